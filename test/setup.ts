@@ -1,0 +1,36 @@
+import { format } from 'node:util';
+
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Hermes lacks these APIs, so code that calls one must fail here too.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+delete Intl.ListFormat;
+delete Intl.DisplayNames;
+delete Intl.Segmenter;
+delete Intl.Locale;
+delete Intl.supportedValuesOf;
+delete Intl.NumberFormat.prototype.formatToParts;
+delete Intl.DateTimeFormat.prototype.formatRange;
+
+// A console warning or error fails the test that caused it.
+const consoleMessages = [];
+console.warn = console.error = (...values) => consoleMessages.push(format(...values));
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+});
