@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '@/utils/calendarDate';
+import { minuteOfDaySchema } from '@/utils/localTime';
+import { centsSchema } from '@/utils/money';
+import { recordIdSchema } from '@/utils/recordId';
+
+const percentSchema = z.number().min(0);
+
+/** One role's hourly rate from a date. The earliest row also covers earlier dates. */
+const rateSchema = z.object({
+  role: z.string().optional(),
+  effectiveFrom: calendarDateSchema,
+  baseRateCents: centsSchema,
+  cashWageCents: centsSchema.optional(),
+  /** Present only when the user overrides the rule set's minimum. */
+  minWageCents: centsSchema.optional(),
+  minCashWageCents: centsSchema.optional(),
+});
+export type Rate = z.infer<typeof rateSchema>;
+
+/** A window whose start equals its end covers the whole day. */
+const windowShape = { startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema };
+
+const differentialSchema = z.discriminatedUnion('kind', [
+  z.object({ ...windowShape, kind: z.literal('flat'), amountCents: centsSchema }),
+  z.object({ ...windowShape, kind: z.literal('pct'), percent: percentSchema }),
+]);
+export type Differential = z.infer<typeof differentialSchema>;
+
+/** `name` is the recipient, such as "Bar", and may be empty. */
+const tipOutRuleShape = { id: recordIdSchema, name: z.string() };
+
+export const tipOutRuleSchema = z.discriminatedUnion('kind', [
+  z.object({
+    ...tipOutRuleShape,
+    kind: z.literal('pctSales'),
+    percent: percentSchema,
+    /** The part of sales that the rule uses, such as "Drinks". Absent for total sales. */
+    salesCategory: z.string().optional(),
+  }),
+  z.object({ ...tipOutRuleShape, kind: z.literal('pctTips'), percent: percentSchema }),
+  z.object({ ...tipOutRuleShape, kind: z.literal('fixed'), amountCents: centsSchema }),
+]);
+export type TipOutRule = z.infer<typeof tipOutRuleSchema>;
+
+export const payPeriodKindSchema = z.enum(['weekly', 'biweekly', 'semimonthly', 'monthly']);
+export type PayPeriodKind = z.infer<typeof payPeriodKindSchema>;
+
+export const poolMethodSchema = z.enum(['hours', 'points']);
+export type PoolMethod = z.infer<typeof poolMethodSchema>;
+
+export const distanceUnitSchema = z.enum(['mi', 'km']);
+export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
+
+export const jobOptionSchema = z.enum([
+  'compressedSchedule',
+  'casual',
+  'awardLevel3OrHigher',
+  'commerceOrServices',
+  'nonSundayRestDay',
+  'sixDayWeek',
+  'ordinarilyWorksSundays',
+  'shiftWorker',
+]);
+export type JobOption = z.infer<typeof jobOptionSchema>;
+
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+
+export const jobSchema = z.object({
+  id: recordIdSchema,
+  name: z.string().min(1),
+  employer: z.string(),
+  employerAddress: z.string().optional(),
+  currency: currencySchema,
+  tipped: z.boolean(),
+  ruleSetId: z.string(),
+  options: z.array(jobOptionSchema),
+  rates: z.tuple([rateSchema], rateSchema),
+  payPeriod: payPeriodKindSchema,
+  /** The first day of any one pay period. */
+  periodAnchor: calendarDateSchema,
+  /** Days from a period's last day to its payday. */
+  paydayOffsetDays: z.int(),
+  /** 0 is Sunday. */
+  workweekStartDay: z.int().min(0).max(6),
+  /** Start of the employer's fixed 24-hour workday. Absent: a shift belongs to its start day. */
+  workdayStartMinute: minuteOfDaySchema.optional(),
+  roundingMinutes: z.literal([0, 5, 6, 15]),
+  roundingMode: z.enum(['nearest', 'down', 'up']),
+  /** Deducted once per shift. */
+  mealDeductionCents: centsSchema,
+  autoMealBreak: z.object({ minutes: z.int().positive(), afterMinutes: z.int().min(0) }).optional(),
+  contractOvertime: z
+    .object({
+      dailyMinutes: z.int().positive().optional(),
+      weeklyMinutes: z.int().positive().optional(),
+      multiplier: z.number().min(1),
+    })
+    .optional(),
+  wageSupplementPercent: percentSchema.optional(),
+  nightDifferential: differentialSchema.optional(),
+  weekendDifferential: differentialSchema.optional(),
+  holidayDifferential: differentialSchema.optional(),
+  holidays: z.array(calendarDateSchema),
+  specialHolidays: z.array(calendarDateSchema),
+  tipOutRules: z.array(tipOutRuleSchema),
+  poolMethod: poolMethodSchema.optional(),
+  tracksServiceCharge: z.boolean(),
+  /** Present when the job records distance driven. */
+  distanceUnit: distanceUnitSchema.optional(),
+  archived: z.boolean(),
+});
+export type Job = z.infer<typeof jobSchema>;

@@ -1,0 +1,31 @@
+import { getNextPayPeriod, getPayday, getPayPeriod } from './payPeriod';
+
+it.each([
+  ['weekly', '2027-01-03', '2027-01-09', '2027-01-03', '2027-01-09'],
+  ['biweekly', '2027-01-03', '2027-01-02', '2026-12-20', '2027-01-02'],
+  ['semimonthly', '2027-01-01', '2028-02-15', '2028-02-01', '2028-02-15'],
+  ['semimonthly', '2027-01-01', '2028-02-16', '2028-02-16', '2028-02-29'],
+  ['monthly', '2027-01-10', '2027-01-09', '2026-12-10', '2027-01-09'],
+])(
+  'finds the %s period anchored on %s that contains %s',
+  (payPeriod, periodAnchor, date, start, end) => {
+    expect(getPayPeriod({ payPeriod, periodAnchor }, date)).toEqual({ start, end });
+  },
+);
+
+it('leaves no gap or overlap around February for monthly periods anchored on January 31', () => {
+  const schedule = { payPeriod: 'monthly', periodAnchor: '2027-01-31' };
+  const first = getPayPeriod(schedule, '2027-01-31');
+  const second = getNextPayPeriod(schedule, first);
+
+  expect([first, second, getNextPayPeriod(schedule, second)]).toEqual([
+    { start: '2027-01-31', end: '2027-02-27' },
+    { start: '2027-02-28', end: '2027-03-30' },
+    { start: '2027-03-31', end: '2027-04-29' },
+  ]);
+});
+
+it('counts the payday from the last day of the period', () => {
+  const period = { start: '2027-03-14', end: '2027-03-20' };
+  expect(getPayday({ paydayOffsetDays: 6 }, period)).toBe('2027-03-26');
+});

@@ -1,0 +1,68 @@
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  countDaysBetween,
+  type DateRange,
+  getClampedDate,
+  getDayOfMonth,
+  getMonth,
+  getMonthRange,
+} from '@/utils/calendarDate';
+
+import type { Job } from './job.types';
+
+export type PaySchedule = Pick<Job, 'payPeriod' | 'periodAnchor'>;
+
+function getFixedLengthPeriod(
+  anchor: CalendarDate,
+  dayCount: number,
+  date: CalendarDate,
+): DateRange {
+  const periodIndex = Math.floor(countDaysBetween(anchor, date) / dayCount);
+  const start = addDays(anchor, periodIndex * dayCount);
+  return { start, end: addDays(start, dayCount - 1) };
+}
+
+function getSemimonthlyPeriod(date: CalendarDate): DateRange {
+  const month = getMonth(date);
+  return getDayOfMonth(date) <= 15
+    ? { start: `${month}-01`, end: `${month}-15` }
+    : { start: `${month}-16`, end: getMonthRange(month).end };
+}
+
+function getMonthlyPeriod(anchor: CalendarDate, date: CalendarDate): DateRange {
+  const anchorDay = getDayOfMonth(anchor);
+  const month = getMonth(date);
+  const startMonth = date >= getClampedDate(month, anchorDay) ? month : addMonths(month, -1);
+  return {
+    start: getClampedDate(startMonth, anchorDay),
+    end: addDays(getClampedDate(addMonths(startMonth, 1), anchorDay), -1),
+  };
+}
+
+/** Returns the pay period that contains `date`. */
+export function getPayPeriod(schedule: PaySchedule, date: CalendarDate): DateRange {
+  switch (schedule.payPeriod) {
+    case 'weekly':
+      return getFixedLengthPeriod(schedule.periodAnchor, 7, date);
+    case 'biweekly':
+      return getFixedLengthPeriod(schedule.periodAnchor, 14, date);
+    case 'semimonthly':
+      return getSemimonthlyPeriod(date);
+    case 'monthly':
+      return getMonthlyPeriod(schedule.periodAnchor, date);
+  }
+}
+
+export function getNextPayPeriod(schedule: PaySchedule, period: DateRange): DateRange {
+  return getPayPeriod(schedule, addDays(period.end, 1));
+}
+
+export function getPreviousPayPeriod(schedule: PaySchedule, period: DateRange): DateRange {
+  return getPayPeriod(schedule, addDays(period.start, -1));
+}
+
+export function getPayday(job: Pick<Job, 'paydayOffsetDays'>, period: DateRange): CalendarDate {
+  return addDays(period.end, job.paydayOffsetDays);
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { instantSchema } from '@/utils/localTime';
+import { recordIdSchema } from '@/utils/recordId';
+
+export const LANGUAGES = ['en', 'es', 'fr', 'pt'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
+export type ThemeMode = (typeof THEME_MODES)[number];
+
+export const settingsSchema = z.object({
+  /** Absent: follow the phone's language. */
+  language: z.enum(LANGUAGES).optional(),
+  themeMode: z.enum(THEME_MODES),
+  lockEnabled: z.boolean(),
+  /** The job that Start clocks in to. */
+  activeJobId: recordIdSchema.optional(),
+  /** The job that stays usable on the free tier when there are several. */
+  freeTierJobId: recordIdSchema.optional(),
+  workerName: z.string().optional(),
+  workerAddress: z.string().optional(),
+  lastBackupAtMs: instantSchema.optional(),
+  backupReminderDismissedAtMs: instantSchema.optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = { themeMode: 'system', lockEnabled: false };

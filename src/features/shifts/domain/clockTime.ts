@@ -1,0 +1,43 @@
+import { type LocalTime, MS_PER_MINUTE, toLocalTime } from '@/utils/localTime';
+import { getUtcOffsetMinutes } from '@/utils/timeZone';
+
+import type { ClockTime } from './shift.types';
+
+type ClockInterval = Pick<ClockTime, 'startMs' | 'endMs' | 'timeZone' | 'breaks'>;
+
+/** Finds, by bisection, the first minute of `interval` that has `endOffsetMinutes`. */
+function findOffsetChangeMs(interval: ClockInterval, endOffsetMinutes: number): number {
+  let minuteBefore = Math.floor(interval.startMs / MS_PER_MINUTE);
+  let minuteAfter = Math.floor(interval.endMs / MS_PER_MINUTE);
+  while (minuteAfter - minuteBefore > 1) {
+    const middleMinute = Math.floor((minuteBefore + minuteAfter) / 2);
+    const offsetMinutes = getUtcOffsetMinutes(middleMinute * MS_PER_MINUTE, interval.timeZone);
+    if (offsetMinutes === endOffsetMinutes) minuteAfter = middleMinute;
+    else minuteBefore = middleMinute;
+  }
+  return minuteAfter * MS_PER_MINUTE;
+}
+
+/** Resolves the UTC offsets of `interval` once, so that no later calculation needs its zone. */
+export function createClockTime(interval: ClockInterval): ClockTime {
+  const { startMs, endMs, timeZone, breaks } = interval;
+  const startOffsetMinutes = getUtcOffsetMinutes(startMs, timeZone);
+  const endOffsetMinutes = getUtcOffsetMinutes(endMs, timeZone);
+  const time: ClockTime = {
+    kind: 'clock',
+    startMs,
+    endMs,
+    timeZone,
+    startOffsetMinutes,
+    endOffsetMinutes,
+    breaks,
+  };
+  if (startOffsetMinutes === endOffsetMinutes) return time;
+  return { ...time, offsetChangeMs: findOffsetChangeMs(interval, endOffsetMinutes) };
+}
+
+/** Returns what the workplace's clock showed at `instantMs`, wherever the phone is now. */
+export function getShiftLocalTime(time: ClockTime, instantMs: number): LocalTime {
+  const isAfterChange = time.offsetChangeMs !== undefined && instantMs >= time.offsetChangeMs;
+  return toLocalTime(instantMs, isAfterChange ? time.endOffsetMinutes : time.startOffsetMinutes);
+}

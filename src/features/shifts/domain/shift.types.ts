@@ -1,0 +1,130 @@
+import { z } from 'zod';
+
+import {
+  distanceUnitSchema,
+  poolMethodSchema,
+  tipOutRuleSchema,
+} from '@/features/jobs/domain/job.types';
+import { calendarDateSchema, type CalendarMonth } from '@/utils/calendarDate';
+import { instantSchema, MINUTES_PER_DAY, utcOffsetSchema } from '@/utils/localTime';
+import { centsSchema } from '@/utils/money';
+import { recordIdSchema } from '@/utils/recordId';
+
+const breakSchema = z.object({ startMs: instantSchema, endMs: instantSchema, paid: z.boolean() });
+export type Break = z.infer<typeof breakSchema>;
+
+const clockTimeSchema = z.object({
+  kind: z.literal('clock'),
+  startMs: instantSchema,
+  endMs: instantSchema,
+  /** The IANA zone where the shift was worked. Calculations use the stored offsets instead. */
+  timeZone: z.string(),
+  startOffsetMinutes: utcOffsetSchema,
+  endOffsetMinutes: utcOffsetSchema,
+  /** The instant from which `endOffsetMinutes` applies. Present only when the offsets differ. */
+  offsetChangeMs: instantSchema.optional(),
+  breaks: z.array(breakSchema),
+});
+export type ClockTime = z.infer<typeof clockTimeSchema>;
+
+/** The user gave only the hours, so the shift has no clock times to show or export. */
+const durationTimeSchema = z.object({
+  kind: z.literal('duration'),
+  workedMinutes: z.int().min(0).max(MINUTES_PER_DAY),
+});
+
+const shiftTimeSchema = z.discriminatedUnion('kind', [clockTimeSchema, durationTimeSchema]);
+export type ShiftTime = z.infer<typeof shiftTimeSchema>;
+
+/** A copy of a job's rule with its suggested amount, so that later rule changes leave it alone. */
+const tipOutItemSchema = z.object({
+  rule: tipOutRuleSchema,
+  /** Sales in `rule.salesCategory`. */
+  categorySalesCents: centsSchema.optional(),
+  amountCents: centsSchema,
+});
+export type TipOutItem = z.infer<typeof tipOutItemSchema>;
+
+const tipPoolSchema = z.object({
+  totalCents: centsSchema,
+  method: poolMethodSchema,
+  /** The user's hours or points, by `method`. */
+  ownUnits: z.number().min(0),
+  /** The whole team's hours or points, the user's included. */
+  teamUnits: z.number().positive(),
+  shareCents: centsSchema,
+  /** True when the user's own tips went into the pool. */
+  includesOwnTips: z.boolean(),
+});
+export type TipPool = z.infer<typeof tipPoolSchema>;
+
+/** The photo's file is `<id>.jpg` in the photo directory, so no absolute path is stored. */
+export const photoSchema = z.object({ id: recordIdSchema, takenAtMs: instantSchema });
+export type Photo = z.infer<typeof photoSchema>;
+
+/** The fields that a user can edit. */
+const shiftValuesSchema = z.object({
+  jobId: recordIdSchema,
+  role: z.string().optional(),
+  /** The local day of the unrounded start. */
+  date: calendarDateSchema,
+  time: shiftTimeSchema,
+  isRestDay: z.boolean(),
+  cashTipsCents: centsSchema,
+  cardTipsCents: centsSchema,
+  salesCents: centsSchema.optional(),
+  tipOutCents: centsSchema,
+  tipOutOverridden: z.boolean(),
+  tipOutItems: z.array(tipOutItemSchema),
+  pool: tipPoolSchema.optional(),
+  serviceChargeCents: centsSchema,
+  distance: z.object({ value: z.number().min(0), unit: distanceUnitSchema }).optional(),
+  section: z.string(),
+  notes: z.string(),
+  photos: z.array(photoSchema),
+});
+export type ShiftValues = z.infer<typeof shiftValuesSchema>;
+
+/** One changed field of one save. The values are locale-independent, and empty when unset. */
+const editEntrySchema = z.object({
+  editedAtMs: instantSchema,
+  field: z.string(),
+  oldValue: z.string(),
+  newValue: z.string(),
+});
+export type EditEntry = z.infer<typeof editEntrySchema>;
+
+/** A completed shift. */
+export const shiftSchema = shiftValuesSchema.extend({
+  id: recordIdSchema,
+  createdAtMs: instantSchema,
+  updatedAtMs: instantSchema,
+  startedRetroactively: z.boolean(),
+  /** Identifies the import that created the shift. */
+  importId: recordIdSchema.optional(),
+  history: z.array(editEntrySchema),
+});
+export type Shift = z.infer<typeof shiftSchema>;
+
+/** The shift on the clock. Ending it creates a `Shift` with the same id. */
+export const runningShiftSchema = z.object({
+  id: recordIdSchema,
+  jobId: recordIdSchema,
+  role: z.string().optional(),
+  startMs: instantSchema,
+  timeZone: z.string(),
+  startOffsetMinutes: utcOffsetSchema,
+  /** Completed breaks. */
+  breaks: z.array(breakSchema),
+  /** Present while the user is on a break. */
+  breakStartMs: instantSchema.optional(),
+  createdAtMs: instantSchema,
+  startedRetroactively: z.boolean(),
+});
+export type RunningShift = z.infer<typeof runningShiftSchema>;
+
+/**
+ * Completed shifts of all jobs, by the month of `date`, each month in chronological order. A month's
+ * array and its shifts keep their identity until they change, so both can be cache keys.
+ */
+export type ShiftsByMonth = Readonly<Record<CalendarMonth, readonly Shift[]>>;

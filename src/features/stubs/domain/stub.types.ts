@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '@/utils/calendarDate';
+import { instantSchema } from '@/utils/localTime';
+import { centsSchema } from '@/utils/money';
+import { recordIdSchema } from '@/utils/recordId';
+
+/** The figures on one pay stub. It keeps both dates, so a change of pay schedule cannot move it. */
+export const stubSchema = z.object({
+  id: recordIdSchema,
+  jobId: recordIdSchema,
+  periodStart: calendarDateSchema,
+  periodEnd: calendarDateSchema,
+  grossCents: centsSchema,
+  /** Tips that `grossCents` includes. */
+  includedTipsCents: centsSchema.optional(),
+  workedMinutes: z.int().min(0).optional(),
+  overtimeMinutes: z.int().min(0).optional(),
+  createdAtMs: instantSchema,
+});
+export type Stub = z.infer<typeof stubSchema>;

@@ -1,0 +1,40 @@
+import { parseMoneyInput, roundCents } from './money';
+
+describe('parseMoneyInput', () => {
+  it.each([
+    ['12,50', 1250],
+    ['12.5', 1250],
+    ['1.234,56', 123456],
+    ['1,234.56', 123456],
+    ['1\u202f234,56', 123456],
+    ['1.234.567', 123456700],
+    [' 40 ', 4000],
+    ['.5', 50],
+    ['19.', 1900],
+  ])('parses %j as %i cents', (input, cents) => {
+    expect(parseMoneyInput(input)).toEqual({ ok: true, cents });
+  });
+
+  it.each([
+    ['12,5,0', 'invalid'],
+    ['', 'invalid'],
+    ['1e3', 'invalid'],
+    ['0.125', 'invalid'],
+    ['1.234', 'ambiguous'],
+    ['-5', 'negative'],
+    ['1000000000', 'tooLarge'],
+  ])('rejects %j as %s', (input, error) => {
+    expect(parseMoneyInput(input)).toEqual({ ok: false, error });
+  });
+});
+
+describe('roundCents', () => {
+  it.each([
+    [5437.5, 5438],
+    [1.005 * 100, 101],
+    [-2.5, -3],
+    [-0.2, 0],
+  ])('rounds %d to %i', (exactCents, expected) => {
+    expect(roundCents(exactCents)).toBe(expected);
+  });
+});

@@ -1,0 +1,55 @@
+import { MS_PER_DAY } from './calendarDate';
+import { countMinutesBetween, type LocalTime, toInstantMs, toLocalTime } from './localTime';
+
+// This is the only module that asks Intl about a time zone. Constructing a formatter is slow.
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    formattersByZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
+  const fields = getZoneFormatter(timeZone).format(instantMs).split(/\D+/).map(Number);
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = fields;
+  // With hour12 off, some engines print midnight as hour 24.
+  return countMinutesBetween(instantMs, Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+export function getZonedTime(instantMs: number, timeZone: string): LocalTime {
+  return toLocalTime(instantMs, getUtcOffsetMinutes(instantMs, timeZone));
+}
+
+/**
+ * Lists the instants at which clocks in `timeZone` show `localTime`, earliest first. A time that a
+ * clock change repeats has two. A time that it skips resolves to the same distance past the gap.
+ */
+export function listZonedInstants(localTime: LocalTime, timeZone: string): [number, ...number[]] {
+  const approximateMs = toInstantMs(localTime, 0);
+  const offsetBefore = getUtcOffsetMinutes(approximateMs - MS_PER_DAY, timeZone);
+  const offsetAfter = getUtcOffsetMinutes(approximateMs + MS_PER_DAY, timeZone);
+  const instantBefore = toInstantMs(localTime, offsetBefore);
+  if (offsetBefore === offsetAfter) return [instantBefore];
+
+  const instantAfter = toInstantMs(localTime, offsetAfter);
+  if (getUtcOffsetMinutes(instantAfter, timeZone) !== offsetAfter) return [instantBefore];
+  if (getUtcOffsetMinutes(instantBefore, timeZone) !== offsetBefore) return [instantAfter];
+  return [instantBefore, instantAfter];
+}
+
+/** Returns the earliest instant at which clocks in `timeZone` show `localTime`. */
+export function getZonedInstant(localTime: LocalTime, timeZone: string): number {
+  return listZonedInstants(localTime, timeZone)[0];
+}

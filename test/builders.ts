@@ -1,0 +1,93 @@
+import { createClockTime } from '@/features/shifts/domain/clockTime';
+import { createShift } from '@/features/shifts/domain/createShift';
+import { getUtcOffsetMinutes, getZonedInstant } from '@/utils/timeZone';
+
+export const TEST_TIME_ZONE = 'America/New_York';
+
+/** Converts `HH:mm` to minutes since midnight. */
+export function parseMinuteOfDay(text) {
+  const [hour, minute] = text.split(':').map(Number);
+  return hour * 60 + minute;
+}
+
+/** Converts a wall-clock `YYYY-MM-DD HH:mm` in `timeZone` to epoch milliseconds. */
+export function parseInstant(text, timeZone = TEST_TIME_ZONE) {
+  const [date, time] = text.split(' ');
+  return getZonedInstant({ date, minuteOfDay: parseMinuteOfDay(time) }, timeZone);
+}
+
+/** Builds a tipped federal job at 20.00 an hour, paid weekly from Sunday 2027-01-03. */
+export function buildJob({ rateCents = 2000, ...overrides } = {}) {
+  return {
+    id: 'job-1',
+    name: 'Harbor Grill',
+    employer: 'Harbor Grill LLC',
+    currency: 'USD',
+    tipped: true,
+    ruleSetId: 'us',
+    options: [],
+    rates: [{ effectiveFrom: '2000-01-01', baseRateCents: rateCents }],
+    payPeriod: 'weekly',
+    periodAnchor: '2027-01-03',
+    paydayOffsetDays: 6,
+    workweekStartDay: 0,
+    roundingMinutes: 0,
+    roundingMode: 'nearest',
+    mealDeductionCents: 0,
+    holidays: [],
+    specialHolidays: [],
+    tipOutRules: [],
+    tracksServiceCharge: false,
+    archived: false,
+    ...overrides,
+  };
+}
+
+let shiftCount = 0;
+
+/**
+ * Builds a completed shift of `job-1`. `start`, `end` and each break's `start` and `end` are
+ * wall-clock `YYYY-MM-DD HH:mm`. For an hours-only shift, pass `date` and `time` instead.
+ */
+export function buildShift({
+  start = '2027-03-15 09:00',
+  end = '2027-03-15 17:00',
+  breaks = [],
+  timeZone = TEST_TIME_ZONE,
+  ...overrides
+} = {}) {
+  shiftCount += 1;
+  const time = createClockTime({
+    startMs: parseInstant(start, timeZone),
+    endMs: parseInstant(end, timeZone),
+    timeZone,
+    breaks: breaks.map((shiftBreak) => ({
+      startMs: parseInstant(shiftBreak.start, timeZone),
+      endMs: parseInstant(shiftBreak.end, timeZone),
+      paid: shiftBreak.paid,
+    })),
+  });
+  return createShift({
+    id: `shift-${shiftCount}`,
+    jobId: 'job-1',
+    date: start.slice(0, 10),
+    time,
+    createdAtMs: time.startMs,
+    ...overrides,
+  });
+}
+
+export function buildRunningShift({ start = '2027-03-19 17:00', ...overrides } = {}) {
+  const startMs = parseInstant(start);
+  return {
+    id: 'running-1',
+    jobId: 'job-1',
+    startMs,
+    timeZone: TEST_TIME_ZONE,
+    startOffsetMinutes: getUtcOffsetMinutes(startMs, TEST_TIME_ZONE),
+    breaks: [],
+    createdAtMs: startMs,
+    startedRetroactively: false,
+    ...overrides,
+  };
+}
