@@ -1,0 +1,27 @@
+import type { Job, Rate } from '@/features/jobs/domain/job.types';
+import type { CalendarDate } from '@/utils/calendarDate';
+
+/** A role with no rate of its own uses the role with no name, or else the job's first role. */
+function resolveRole({ rates }: Pick<Job, 'rates'>, role: string | undefined): string | undefined {
+  const roles = rates.map((rate) => rate.role);
+  if (roles.includes(role)) return role;
+  return roles.includes(undefined) ? undefined : rates[0].role;
+}
+
+/** Returns the rate row of `role` on `date`. The earliest row also covers earlier dates. */
+export function getRate(
+  job: Pick<Job, 'rates'>,
+  role: string | undefined,
+  date: CalendarDate,
+): Rate {
+  const resolvedRole = resolveRole(job, role);
+  const rates = job.rates
+    .filter((rate) => rate.role === resolvedRole)
+    .sort((first, second) => Date.parse(first.effectiveFrom) - Date.parse(second.effectiveFrom));
+  return rates.findLast((rate) => rate.effectiveFrom <= date) ?? rates[0] ?? job.rates[0];
+}
+
+/** Returns what the employer pays for an hour, before any top-up. */
+export function getPaidRateCents(rate: Pick<Rate, 'baseRateCents' | 'cashWageCents'>): number {
+  return rate.cashWageCents ?? rate.baseRateCents;
+}

@@ -1,0 +1,55 @@
+import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
+import type { RuleSet } from './ruleSet.types';
+import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS, SUNDAY } from './ruleSetParts';
+
+const CANADA_DEFAULTS = {
+  ...RULE_SET_DEFAULTS,
+  countryCode: 'CA',
+  currency: 'CAD',
+  workweekStartDay: SUNDAY,
+  notCounted: ['holidayPayFromPastEarnings'],
+} satisfies Partial<RuleSet>;
+
+export const CANADA_RULE_SETS: RuleSet[] = [
+  {
+    ...CANADA_DEFAULTS,
+    id: 'ca-on',
+    statute: 'Employment Standards Act, 2000',
+    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-on'],
+    overtime: { weekly: [{ hours: 44 }], excludesHolidays: true },
+    premiums: [createOvertimePremium(1, 1.5), createDayPremium('holiday', 1.5)],
+  },
+  {
+    ...CANADA_DEFAULTS,
+    id: 'ca-qc',
+    statute: 'Loi sur les normes du travail',
+    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-qc'],
+    tippedMinimums: INTERNATIONAL_MINIMUM_WAGES['ca-qc-tipped'],
+    overtime: { weekly: [{ hours: 40 }] },
+    premiums: [createOvertimePremium(1, 1.5)],
+  },
+  {
+    ...CANADA_DEFAULTS,
+    id: 'ca-bc',
+    statute: 'Employment Standards Act, RSBC 1996, c. 113',
+    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-bc'],
+    overtime: {
+      daily: [{ hours: 8 }],
+      weekly: [{ hours: 40 }],
+      tier2: { per: 'workday', counts: 'workedHours', threshold: [{ hours: 12 }] },
+    },
+    premiums: [
+      createOvertimePremium(1, 1.5),
+      createOvertimePremium(2, 2),
+      createDayPremium('holiday', 1.5),
+    ],
+  },
+  {
+    ...CANADA_DEFAULTS,
+    id: 'ca-ab',
+    statute: 'Employment Standards Code, RSA 2000, c. E-9',
+    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-ab'],
+    overtime: { daily: [{ hours: 8 }], weekly: [{ hours: 44 }], excludesHolidays: true },
+    premiums: [createOvertimePremium(1, 1.5), createDayPremium('holiday', 1.5)],
+  },
+];

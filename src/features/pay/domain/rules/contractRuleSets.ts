@@ -1,0 +1,36 @@
+import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
+import type { RuleSet } from './ruleSet.types';
+import { createDayPremium, RULE_SET_DEFAULTS } from './ruleSetParts';
+
+const CUSTOM: RuleSet = { ...RULE_SET_DEFAULTS, id: 'custom', overtime: { isContractual: true } };
+
+/** The rule sets with no statutory overtime. */
+export const CONTRACT_RULE_SETS: RuleSet[] = [
+  {
+    ...CUSTOM,
+    id: 'gb',
+    countryCode: 'GB',
+    currency: 'GBP',
+    statute: 'National Minimum Wage Act 1998',
+    minimums: INTERNATIONAL_MINIMUM_WAGES.gb,
+  },
+  {
+    ...CUSTOM,
+    id: 'ie',
+    countryCode: 'IE',
+    currency: 'EUR',
+    statute: 'National Minimum Wage Act 2000',
+    minimums: INTERNATIONAL_MINIMUM_WAGES.ie,
+    notCounted: ['holidayPayFromPastEarnings'],
+  },
+  {
+    ...CUSTOM,
+    id: 'nz',
+    countryCode: 'NZ',
+    currency: 'NZD',
+    statute: 'Minimum Wage Act 1983; Holidays Act 2003',
+    minimums: INTERNATIONAL_MINIMUM_WAGES.nz,
+    premiums: [createDayPremium('holiday', 1.5)],
+  },
+  CUSTOM,
+];

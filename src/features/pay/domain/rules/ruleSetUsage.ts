@@ -1,0 +1,37 @@
+import { type JobOption, jobOptionSchema } from '@/features/jobs/domain/job.types';
+
+import type { RuleSet } from './ruleSet.types';
+
+/** The inputs that can change pay under a rule set. Forms hide the others. */
+export interface RuleSetUsage {
+  options: JobOption[];
+  usesRestDays: boolean;
+  /** A job's own holiday differential needs holidays under any rule set. */
+  usesHolidays: boolean;
+  usesSpecialHolidays: boolean;
+  usesContractOvertime: boolean;
+  usesDailyThreshold: boolean;
+  usesTipCredit: boolean;
+}
+
+export function getRuleSetUsage({ overtime, premiums, minimums }: RuleSet): RuleSetUsage {
+  const thresholds = [
+    overtime.daily,
+    overtime.weekly,
+    overtime.consecutive,
+    overtime.tier2?.threshold,
+  ];
+  const usedOptions = new Set([
+    ...thresholds.flatMap((threshold) => threshold ?? []).map(({ option }) => option),
+    ...premiums.flatMap(({ options = [], withoutOption }) => [...options, withoutOption]),
+  ]);
+  return {
+    options: jobOptionSchema.options.filter((option) => usedOptions.has(option)),
+    usesRestDays: premiums.some((premium) => premium.isRestDay),
+    usesHolidays: premiums.some((premium) => premium.isHoliday),
+    usesSpecialHolidays: premiums.some((premium) => premium.isSpecialHoliday),
+    usesContractOvertime: overtime.isContractual === true,
+    usesDailyThreshold: overtime.daily !== undefined,
+    usesTipCredit: minimums.some((minimum) => minimum.minCashWageCents !== undefined),
+  };
+}
