@@ -1,0 +1,64 @@
+import { getEpochDayWeekday } from '@/utils/calendarDate';
+import { groupBy } from '@/utils/collections';
+
+import {
+  type CombinedPremium,
+  combinePremiums,
+  isConditionMet,
+  type MinuteFacts,
+} from '../rules/premiums';
+import { createAmountEntry, NO_PREMIUM, type PayEntry } from './payEntry';
+import type { PayTerms } from './payTerms';
+import { type Segment, segmentShift, sumMinutes } from './segments';
+
+/** Returns the calendar day with most of the worked minutes of the shift. The first wins a tie. */
+function findMajorityDay(terms: PayTerms, { shift, calendarDay }: Segment): number {
+  const { segments } = segmentShift(terms, shift);
+  let majority = { day: calendarDay, minutes: 0 };
+  for (const [day, daySegments] of groupBy(segments, (segment) => segment.calendarDay)) {
+    const minutes = sumMinutes(daySegments);
+    if (minutes > majority.minutes) majority = { day, minutes };
+  }
+  return majority.day;
+}
+
+function getMinuteFacts(terms: PayTerms, segment: Segment): MinuteFacts {
+  const epochDay = terms.ruleSet.usesMajorityDate
+    ? findMajorityDay(terms, segment)
+    : segment.calendarDay;
+  return {
+    tier: segment.mark.tier,
+    epochDay,
+    weekday: getEpochDayWeekday(epochDay),
+    minuteOfDay: segment.minuteOfDay,
+    isHoliday: terms.holidays.has(epochDay),
+    isSpecialHoliday: terms.specialHolidays.has(epochDay),
+    isRestDay: segment.shift.isRestDay,
+  };
+}
+
+export function getSegmentPremium(terms: PayTerms, segment: Segment): CombinedPremium {
+  const premiums = terms.premiumsByTier[segment.mark.tier];
+  if (premiums.length === 0) return NO_PREMIUM;
+  return combinePremiums(premiums, getMinuteFacts(terms, segment));
+}
+
+/** Lists the fixed amounts per started hour of each shift. `segments` must have overtime marked. */
+export function listAllowanceEntries(terms: PayTerms, segments: Segment[]): PayEntry[] {
+  const { allowances } = terms.ruleSet;
+  if (!allowances) return [];
+  return [...groupBy(segments, (segment) => segment.shift).values()].flatMap((shiftSegments) =>
+    allowances.flatMap((allowance) => {
+      const [firstSegment] = shiftSegments;
+      const matches = shiftSegments.filter((segment) =>
+        isConditionMet(allowance, getMinuteFacts(terms, segment)),
+      );
+      if (!firstSegment || matches.length === 0) return [];
+      const hourCount = Math.ceil(sumMinutes(matches) / 60);
+      return createAmountEntry(allowance.kind, firstSegment, hourCount * allowance.amountCents, {
+        quantity: hourCount,
+        rateCents: allowance.amountCents,
+      });
+    }),
+  );
+}

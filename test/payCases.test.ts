@@ -1,0 +1,117 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { jobSchema } from '@/features/jobs/domain/job.types';
+import { calculatePay } from '@/features/pay/domain/calculatePay';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { createClockTime } from '@/features/shifts/domain/clockTime';
+import { createShift } from '@/features/shifts/domain/createShift';
+import { toLocalTime } from '@/utils/localTime';
+
+import { buildJob, parseMinuteOfDay } from './builders';
+
+const CASE_DIRECTORY = join(__dirname, 'fixtures', 'pay-cases');
+
+const toCents = (amount) => (amount == null ? undefined : Math.round(amount * 100));
+const toMinutes = (hours) => (hours == null ? undefined : Math.round(hours * 60));
+
+function toDifferential(differential) {
+  if (!differential) return undefined;
+  const { start = '00:00', end = '00:00', kind = 'flat', amount } = differential;
+  const window = { startMinute: parseMinuteOfDay(start), endMinute: parseMinuteOfDay(end) % 1440 };
+  return kind === 'pct'
+    ? { ...window, kind, percent: amount }
+    : { ...window, kind, amountCents: toCents(amount) };
+}
+
+function toRate(rate) {
+  return {
+    role: rate.role,
+    effectiveFrom: rate.effectiveFrom ?? '2000-01-01',
+    baseRateCents: toCents(rate.baseRate),
+    cashWageCents: toCents(rate.cashWage),
+    minWageCents: toCents(rate.minWage),
+    minCashWageCents: toCents(rate.minCashWage),
+  };
+}
+
+function toJob({ job, period }) {
+  const { contractOvertime, workdayStartTime } = job;
+  return jobSchema.parse(
+    buildJob({
+      ruleSetId: job.ruleSetId,
+      tipped: job.tipped ?? false,
+      options: job.options ?? [],
+      rates: job.rates.map(toRate),
+      periodAnchor: job.periodAnchor ?? period.start,
+      workweekStartDay: job.workweekStartDay ?? getRuleSet(job.ruleSetId).workweekStartDay,
+      workdayStartMinute: workdayStartTime ? parseMinuteOfDay(workdayStartTime) : undefined,
+      roundingMinutes: job.roundingMinutes ?? 0,
+      roundingMode: job.roundingMode ?? 'nearest',
+      mealDeductionCents: toCents(job.mealDeduction ?? 0),
+      autoMealBreak: job.autoMealBreak,
+      contractOvertime: contractOvertime && {
+        dailyMinutes: toMinutes(contractOvertime.dailyHours),
+        weeklyMinutes: toMinutes(contractOvertime.weeklyHours),
+        multiplier: contractOvertime.multiplier,
+      },
+      wageSupplementPercent: job.wageSupplementPercent,
+      nightDifferential: toDifferential(job.nightDiff),
+      weekendDifferential: toDifferential(job.weekendDiff),
+      holidayDifferential: toDifferential(job.holidayDiff),
+      holidays: job.holidays ?? [],
+      specialHolidays: job.specialHolidays ?? [],
+    }),
+  );
+}
+
+/** A shift has `start` and `end`, or a `date` with `hours` or `workedMinutes`. */
+function toDateAndTime(shift, timeZone) {
+  if (!shift.start) {
+    const workedMinutes = shift.workedMinutes ?? toMinutes(shift.hours);
+    return { date: shift.date, time: { kind: 'duration', workedMinutes } };
+  }
+  const toInterval = ({ start, end }) => ({ startMs: Date.parse(start), endMs: Date.parse(end) });
+  const breaks = (shift.breaks ?? []).map((item) => ({ ...toInterval(item), paid: !!item.paid }));
+  const time = createClockTime({ ...toInterval(shift), timeZone, breaks });
+  return { date: toLocalTime(time.startMs, time.startOffsetMinutes).date, time };
+}
+
+function toShifts({ job, shifts }) {
+  return shifts.map((shift, index) =>
+    createShift({
+      id: `shift-${index}`,
+      jobId: 'job-1',
+      createdAtMs: index,
+      ...toDateAndTime(shift, job.timeZone),
+      role: shift.role,
+      isRestDay: shift.isRestDay ?? false,
+      cashTipsCents: toCents(shift.cashTips ?? 0),
+      cardTipsCents: toCents(shift.cardTips ?? 0),
+      tipOutCents: toCents(shift.tipOut ?? 0),
+      serviceChargeCents: toCents(shift.serviceCharge ?? 0),
+    }),
+  );
+}
+
+const fileNames = readdirSync(CASE_DIRECTORY).filter((fileName) => fileName.endsWith('.json'));
+
+describe.each(fileNames)('%s', (fileName) => {
+  for (const payCase of JSON.parse(readFileSync(join(CASE_DIRECTORY, fileName), 'utf8'))) {
+    test(payCase.title, () => {
+      const { expected } = payCase;
+
+      const pay = calculatePay(toJob(payCase), toShifts(payCase), payCase.period);
+
+      expect(pay).toMatchObject({
+        workedMinutes: expected.workedMinutes ?? 0,
+        tier1OvertimeMinutes: expected.tier1OvertimeMinutes ?? 0,
+        tier2OvertimeMinutes: expected.tier2OvertimeMinutes ?? 0,
+        shortfallCents: toCents(expected.shortfall ?? 0),
+      });
+      // The expected gross is rounded once, and each line may add half a cent of rounding.
+      const errorCents = Math.abs(pay.grossCents - toCents(expected.gross ?? 0));
+      expect(errorCents).toBeLessThanOrEqual(pay.lines.length / 2);
+    });
+  }
+});
