@@ -1,0 +1,107 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import { addDays, type DateRange } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
+
+import { summarizeWeeks } from '../domain/calculatePay';
+import { calculateGrossParts, groupEntries } from '../domain/engine/gross';
+import { sumMinutes } from '../domain/engine/segments';
+import { clipWeeks } from '../domain/engine/weekPay';
+import { getInputRange } from '../domain/engine/workweeks';
+import type { Earnings, PayBreakdown } from '../domain/pay.types';
+import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
+import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
+import { getRuleSet } from '../domain/rules/ruleSets';
+import { getWorkedMinutes } from '../domain/workedTime';
+import { getWeeks } from './weekPayCache';
+
+/** Returns the dates whose shifts must be loaded before any query here is right for `range`. */
+export function getRequiredRange(job: Job, range: DateRange): DateRange {
+  return getInputRange({ job, ruleSet: getRuleSet(job.ruleSetId) }, range);
+}
+
+/** Lists the shifts of `job` that the pay of `range` depends on, oldest first. */
+export function listRequiredShifts(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): Shift[] {
+  return listShiftsInRange(shiftsByMonth, getRequiredRange(job, range)).filter(
+    (shift) => shift.jobId === job.id,
+  );
+}
+
+export function getPayBreakdown(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): PayBreakdown {
+  return summarizeWeeks(job, clipWeeks(getWeeks(job, shiftsByMonth, range), range));
+}
+
+export function getPayInsights(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): PayInsights {
+  return calculatePayInsights(job, listRequiredShifts(job, shiftsByMonth, range), range);
+}
+
+/** Returns undefined outside US rules. */
+export function getQualifiedOvertime(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): QualifiedOvertime | undefined {
+  const weeks = getWeeks(job, shiftsByMonth, range);
+  return calculateQualifiedOvertime(getRuleSet(job.ruleSetId), weeks, range);
+}
+
+/** Totals `jobs`, which must share a currency. A job's wages equal its `getPayBreakdown` gross. */
+export function getEarnings(
+  jobs: readonly Job[],
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): Earnings {
+  const currencies = [...new Set(jobs.map((job) => job.currency))];
+  if (currencies.length > 1) {
+    throw new Error(`jobs must share one currency, received ${currencies.join(', ')}`);
+  }
+  const jobIds = new Set(jobs.map((job) => job.id));
+  const shifts = listShiftsInRange(shiftsByMonth, range).filter((shift) => jobIds.has(shift.jobId));
+  const earnings: Earnings = {
+    shiftCount: shifts.length,
+    workedMinutes: 0,
+    wagesCents: 0,
+    netTipsCents: sumBy(shifts, calculateNetTipsCents),
+  };
+  for (const job of jobs) {
+    const weeks = clipWeeks(getWeeks(job, shiftsByMonth, range), range);
+    earnings.workedMinutes += sumBy(weeks, (week) => sumMinutes(week.segments));
+    earnings.wagesCents += calculateGrossParts(job, groupEntries(weeks)).grossCents;
+  }
+  return earnings;
+}
+
+/**
+ * Returns the earnings of one shift in `shiftsByMonth`. An amount of the whole week, such as a
+ * minimum-wage top-up, goes to the week's last shift. Each shift is rounded by itself, so a sum of
+ * shifts can differ from the gross by cents: take totals from `getEarnings`.
+ */
+export function getShiftEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: Shift): Earnings {
+  const workdays =
+    job.workdayStartMinute === undefined
+      ? { start: shift.date, end: shift.date }
+      : { start: addDays(shift.date, -1), end: addDays(shift.date, 2) };
+  const shiftWeeks = getWeeks(job, shiftsByMonth, workdays).map((week) => ({
+    entries: week.entries.filter((entry) => entry.shift.id === shift.id),
+  }));
+  return {
+    shiftCount: 1,
+    workedMinutes: getWorkedMinutes(job, shift.time),
+    wagesCents: calculateGrossParts(job, groupEntries(shiftWeeks)).grossCents,
+    netTipsCents: calculateNetTipsCents(shift),
+  };
+}
