@@ -25,3 +25,9 @@ export function getRate(
 export function getPaidRateCents(rate: Pick<Rate, 'baseRateCents' | 'cashWageCents'>): number {
   return rate.cashWageCents ?? rate.baseRateCents;
 }
+
+/** Returns a copy of `job` with each rate row replaced by the result of `transformRate`. */
+export function mapRates(job: Job, transformRate: (rate: Rate) => Rate): Job {
+  const [firstRate, ...otherRates] = job.rates;
+  return { ...job, rates: [transformRate(firstRate), ...otherRates.map(transformRate)] };
+}

@@ -1,0 +1,77 @@
+import { buildJob } from '@test/builders';
+import { buildDailyShifts } from '@test/payBuilders';
+
+import { compareStub } from './compareStub';
+
+const PERIOD = { periodStart: '2027-01-10', periodEnd: '2027-01-16' };
+
+describe('45 hours at 20.00, which pay 950.00', () => {
+  const compareFigures = (figures) =>
+    compareStub(buildJob(), buildDailyShifts('2027-01-11', [9, 9, 9, 9, 9]), {
+      ...PERIOD,
+      ...figures,
+    });
+
+  test.each([
+    [95000, 'match', 0, 0],
+    [94951, 'rounding', -49, 0],
+    [95049, 'rounding', 49, 0],
+    [94950, 'short', -50, 50],
+    [94000, 'short', -1000, 1000],
+    [96000, 'over', 1000, 0],
+  ])('classifies a gross of %i as %s', (grossCents, outcome, difference, unpaidCents) => {
+    expect(compareFigures({ grossCents })).toEqual({
+      outcome,
+      unpaidCents,
+      grossCents: { stub: grossCents, expected: 95000, difference },
+    });
+  });
+
+  test('returns the signed difference of the hours and the overtime hours', () => {
+    expect(
+      compareFigures({ grossCents: 95000, workedMinutes: 2730, overtimeMinutes: 0 }),
+    ).toMatchObject({
+      workedMinutes: { stub: 2730, expected: 2700, difference: 30 },
+      overtimeMinutes: { stub: 0, expected: 300, difference: -300 },
+    });
+  });
+});
+
+describe('30 hours at 2.13 with tips in the gross', () => {
+  const job = buildJob({ rateCents: 213 });
+  const tips = { cardTipsCents: 20000, cashTipsCents: 5000, tipOutCents: 1000 };
+  const shifts = buildDailyShifts('2027-01-11', [10, 10, 10], tips);
+  const buildStub = (includedTipsCents) => ({
+    ...PERIOD,
+    grossCents: 6390 + includedTipsCents,
+    includedTipsCents,
+  });
+
+  test('matches a gross of 663.90 that includes 600.00 of tips', () => {
+    expect(compareStub(job, shifts, buildStub(60000)).outcome).toBe('match');
+  });
+
+  test.each([
+    [72000, 'net', 0],
+    [60000, 'card', 0],
+    [59500, 'card', -500],
+    [57000, 'cardLessTipOut', 0],
+    [75000, 'cashAndCard', 0],
+  ])('compares included tips of %i with the %s total', (includedTipsCents, basis, difference) => {
+    expect(compareStub(job, shifts, buildStub(includedTipsCents)).tipsCents).toMatchObject({
+      basis,
+      difference,
+    });
+  });
+
+  test('ignores the tips of other jobs and other periods', () => {
+    const otherShifts = [
+      ...buildDailyShifts('2027-01-17', [8], tips),
+      ...buildDailyShifts('2027-01-15', [8], { ...tips, jobId: 'job-2' }),
+    ];
+
+    expect(compareStub(job, [...shifts, ...otherShifts], buildStub(60000)).tipsCents.expected).toBe(
+      60000,
+    );
+  });
+});

@@ -1,0 +1,195 @@
+import { buildJob } from '@test/builders';
+import {
+  buildDailyShifts,
+  buildRegionJob,
+  buildTimedShift,
+  buildUntimedShift,
+} from '@test/payBuilders';
+
+import { compareStub } from './compareStub';
+import { findLikelyCause } from './findLikelyCause';
+
+const MONDAY = '2027-01-11';
+const SERVER_JOB = buildJob({ rateCents: 213 });
+
+function buildStub(grossCents, overrides = {}) {
+  return { periodStart: '2027-01-10', periodEnd: '2027-01-16', grossCents, ...overrides };
+}
+
+describe('minimum-wage errors', () => {
+  test.each([
+    [9, 10118, 1280],
+    [12, 14920, 5110],
+  ])(
+    'names overtime on the cash wage for five %i-hour shifts',
+    (hours, grossCents, unpaidCents) => {
+      const shifts = buildDailyShifts(MONDAY, Array(5).fill(hours), { cardTipsCents: 20000 });
+
+      expect(compareStub(SERVER_JOB, shifts, buildStub(grossCents)).unpaidCents).toBe(unpaidCents);
+      expect(findLikelyCause(SERVER_JOB, shifts, buildStub(grossCents))).toEqual({
+        kind: 'overtimeOnCashWage',
+        cashWageCents: 213,
+        minWageCents: 725,
+      });
+    },
+  );
+
+  test('names overtime on the cash wage when the top-up was paid', () => {
+    const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
+
+    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(10118 + 23040)).kind).toBe(
+      'overtimeOnCashWage',
+    );
+  });
+
+  test('names a missing top-up', () => {
+    const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
+
+    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(11398))).toEqual({
+      kind: 'noMinimumTopUp',
+      shortfallCents: 23040,
+    });
+  });
+
+  test('names a missing top-up when overtime was also paid on an untipped rate below the minimum', () => {
+    const job = buildRegionJob('us-ca', { rateCents: 1600 });
+
+    expect(findLikelyCause(job, buildDailyShifts(MONDAY, [12]), buildStub(22400)).kind).toBe(
+      'noMinimumTopUp',
+    );
+  });
+});
+
+describe('overtime errors', () => {
+  test('names a missing overtime premium', () => {
+    expect(
+      findLikelyCause(buildJob(), buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]), buildStub(90000)),
+    ).toEqual({
+      kind: 'noOvertimePremium',
+      unpaidOvertimeMinutes: 300,
+    });
+  });
+
+  test('names two averaged weeks', () => {
+    const shifts = buildDailyShifts(MONDAY, [10, 10, 10, 10, 10, 0, 0, 9, 9, 9, 9]);
+    const stub = buildStub(178000, { periodEnd: '2027-01-23' });
+
+    expect(findLikelyCause(buildJob(), shifts, stub)).toEqual({
+      kind: 'twoWeeksAveraged',
+      unpaidOvertimeMinutes: 240,
+    });
+  });
+
+  test('names ignored daily overtime', () => {
+    const shifts = buildDailyShifts(MONDAY, [13, 13, 10, 8]);
+
+    expect(findLikelyCause(buildRegionJob('us-ca'), shifts, buildStub(92000))).toEqual({
+      kind: 'dailyOvertimeIgnored',
+      unpaidOvertimeMinutes: 480,
+    });
+  });
+
+  test('names a missing premium when the stub lists the daily overtime hours', () => {
+    const stub = buildStub(20000, { overtimeMinutes: 120 });
+
+    expect(
+      findLikelyCause(buildRegionJob('us-ca'), buildDailyShifts(MONDAY, [10]), stub).kind,
+    ).toBe('noOvertimePremium');
+  });
+});
+
+describe('rate errors', () => {
+  test('names unpaid differentials', () => {
+    const nightDifferential = { kind: 'flat', amountCents: 150, startMinute: 1320, endMinute: 360 };
+    const shifts = [buildTimedShift(MONDAY, '22:00-06:00')];
+
+    expect(findLikelyCause(buildJob({ nightDifferential }), shifts, buildStub(16000))).toEqual({
+      kind: 'differentialsUnpaid',
+    });
+  });
+
+  test.each([
+    ['us', 1500, 1700],
+    ['us-ca', 1690, 1740],
+  ])(
+    'names the old rate under %s after a raise from %i to %i',
+    (ruleSetId, oldRateCents, newRateCents) => {
+      const rates = [
+        { effectiveFrom: '2026-01-01', baseRateCents: oldRateCents },
+        { effectiveFrom: '2027-01-01', baseRateCents: newRateCents },
+      ];
+      const shifts = buildDailyShifts(MONDAY, [8, 8]);
+
+      expect(
+        findLikelyCause(buildRegionJob(ruleSetId, { rates }), shifts, buildStub(16 * oldRateCents)),
+      ).toEqual({
+        kind: 'oldRate',
+        oldRateCents,
+        newRateCents,
+        effectiveFrom: '2027-01-01',
+      });
+    },
+  );
+});
+
+describe('time errors', () => {
+  const shifts = buildDailyShifts(MONDAY, [8, 5, 8]);
+
+  test('names the missing shift', () => {
+    expect(findLikelyCause(buildJob(), shifts, buildStub(32000))).toEqual({
+      kind: 'shiftMissing',
+      shifts: [shifts[1]],
+    });
+  });
+
+  test('lists every shift that could be the missing one', () => {
+    expect(findLikelyCause(buildJob(), shifts, buildStub(26000)).shifts).toEqual([
+      shifts[0],
+      shifts[2],
+    ]);
+  });
+
+  test('does not name a missing shift when the stub has all the hours', () => {
+    expect(
+      findLikelyCause(buildJob(), shifts, buildStub(32000, { workedMinutes: 21 * 60 })),
+    ).toBeUndefined();
+  });
+
+  test.each([
+    ['with no break', buildTimedShift(MONDAY, '09:00-17:00')],
+    ['with no clock times', buildUntimedShift(MONDAY, 8)],
+    [
+      'that already has one',
+      buildTimedShift(MONDAY, '09:00-17:30', {
+        breaks: [{ start: `${MONDAY} 13:00`, end: `${MONDAY} 13:30`, paid: false }],
+      }),
+    ],
+  ])('names a meal break removed from a shift %s', (_description, shift) => {
+    expect(findLikelyCause(buildJob(), [shift], buildStub(15000))).toEqual({
+      kind: 'mealBreakRemoved',
+      breakMinutes: 30,
+    });
+  });
+});
+
+test('names tips counted in the gross', () => {
+  const shifts = buildDailyShifts(MONDAY, [10, 10, 10], {
+    cardTipsCents: 20000,
+    cashTipsCents: 3000,
+  });
+
+  expect(findLikelyCause(SERVER_JOB, shifts, buildStub(66390))).toEqual({
+    kind: 'tipsInGross',
+    basis: 'card',
+    tipsCents: 60000,
+  });
+});
+
+test.each([
+  ['differs only by rounding', 94975],
+  ['no error reproduces', 93333],
+])('names no cause for a stub that %s', (_description, grossCents) => {
+  expect(
+    findLikelyCause(buildJob(), buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]), buildStub(grossCents)),
+  ).toBeUndefined();
+});

@@ -1,0 +1,71 @@
+import type { Rate } from '@/features/jobs/domain/job.types';
+import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
+import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
+import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
+
+import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
+
+const DIFFERENTIAL_FIELDS = [
+  'nightDifferential',
+  'weekendDifferential',
+  'holidayDifferential',
+] as const;
+
+/** Leaves out all of the job's differentials, and then each one alone. */
+export function listDifferentialScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
+  const removals = DIFFERENTIAL_FIELDS.filter((field) => job[field]).map((field) => [
+    field,
+    undefined,
+  ]);
+  if (removals.length === 0) return [];
+  return [removals, ...removals.map((removal) => [removal])].map((entries) => ({
+    error: { kind: 'differentialsUnpaid' },
+    pay: recalculate({ job: { ...job, ...Object.fromEntries(entries) } }),
+  }));
+}
+
+function removeMinimumsFrom(ruleSet: RuleSet, date: CalendarDate): RuleSet {
+  const isEarlier = ({ effectiveFrom }: Pick<Rate, 'effectiveFrom'>): boolean =>
+    effectiveFrom < date;
+  return {
+    ...ruleSet,
+    minimums: ruleSet.minimums.filter(isEarlier),
+    tippedMinimums: ruleSet.tippedMinimums?.filter(isEarlier),
+  };
+}
+
+function listMissedRaiseScenarios(
+  { job, ruleSet, recalculate }: ScenarioContext,
+  raise: Rate,
+): Scenario[] {
+  const { role, effectiveFrom } = raise;
+  const getPreviousRate = (rate: Rate): Rate => getRate(job, rate.role, addDays(effectiveFrom, -1));
+  const oldRateCents = getPaidRateCents(getPreviousRate(raise));
+  const newRateCents = getPaidRateCents(raise);
+  if (oldRateCents === newRateCents) return [];
+
+  const error: PayrollError = { kind: 'oldRate', oldRateCents, newRateCents, effectiveFrom };
+  const sameDayRaises = job.rates.filter((rate) => rate.effectiveFrom === effectiveFrom);
+  const roleRaises = sameDayRaises.filter((rate) => rate.role === role);
+  // A payroll that missed a raise may also have missed the new minimum that caused it.
+  const ruleSets = [ruleSet, removeMinimumsFrom(ruleSet, effectiveFrom)];
+  return [roleRaises, sameDayRaises].flatMap((missedRaises) => {
+    const revertRate = (rate: Rate): Rate =>
+      missedRaises.includes(rate) ? getPreviousRate(rate) : rate;
+    return ruleSets.map((staleRuleSet) => ({
+      error,
+      pay: recalculate({ job: mapRates(job, revertRate), ruleSet: staleRuleSet }),
+    }));
+  });
+}
+
+/** Reverts each rate that applies in the period to the one before it. */
+export function listOldRateScenarios(context: ScenarioContext): Scenario[] {
+  const { job, range } = context;
+  return job.rates
+    .filter(
+      (rate) =>
+        isDateInRange(rate.effectiveFrom, range) || rate === getRate(job, rate.role, range.start),
+    )
+    .flatMap((rate) => listMissedRaiseScenarios(context, rate));
+}
