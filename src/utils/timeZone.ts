@@ -1,13 +1,11 @@
 import { MS_PER_DAY } from './calendarDate';
 import { countMinutesBetween, type LocalTime, toInstantMs, toLocalTime } from './localTime';
+import { memoizeByKey } from './memoizeByKey';
 
 // This is the only module that asks Intl about a time zone. Constructing a formatter is slow.
-const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
+const getZoneFormatter = memoizeByKey(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
       year: 'numeric',
@@ -15,11 +13,8 @@ function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
       day: 'numeric',
       hour: 'numeric',
       minute: 'numeric',
-    });
-    formattersByZone.set(timeZone, formatter);
-  }
-  return formatter;
-}
+    }),
+);
 
 export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
   const fields = getZoneFormatter(timeZone).format(instantMs).split(/\D+/).map(Number);

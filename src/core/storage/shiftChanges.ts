@@ -1,0 +1,27 @@
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { compareShifts } from '@/features/shifts/domain/shiftQueries';
+import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
+import { groupBy } from '@/utils/collections';
+
+interface ShiftChanges {
+  /** Every month that loses or gains a shift. */
+  months: readonly CalendarMonth[];
+  removedShiftIds: ReadonlySet<string>;
+  addedShifts: readonly Shift[];
+}
+
+/** Returns the new contents of `changes.months`. */
+export function applyShiftChanges(
+  shiftsByMonth: ShiftsByMonth,
+  changes: ShiftChanges,
+): ShiftsByMonth {
+  const addedByMonth = groupBy(changes.addedShifts, (shift) => getMonth(shift.date));
+  return Object.fromEntries(
+    changes.months.map((month) => {
+      const keptShifts = (shiftsByMonth[month] ?? []).filter(
+        ({ id }) => !changes.removedShiftIds.has(id),
+      );
+      return [month, [...keptShifts, ...(addedByMonth.get(month) ?? [])].sort(compareShifts)];
+    }),
+  );
+}

@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+
+import { parseJson } from '@/utils/json';
+
+import type { TransactionalStorage } from './transactionalStorage';
+
+/** A damaged value is never overwritten. Later writes go to its key plus this suffix. */
+const SUCCESSOR_SUFFIX = '+';
+
+export interface StoredValue<Value> {
+  /** The readable values of the key and its successors, oldest first. */
+  readable: { key: string; value: Value }[];
+  isDamaged: boolean;
+  /** The key that can be written without destroying a damaged value. */
+  writableKey: string;
+}
+
+export async function readStoredValue<Value>(
+  storage: Pick<TransactionalStorage, 'keys' | 'read'>,
+  baseKey: string,
+  schema: z.ZodType<Value>,
+): Promise<StoredValue<Value>> {
+  const readable: StoredValue<Value>['readable'] = [];
+  let isDamaged = false;
+  let key = baseKey;
+  while (storage.keys.has(key)) {
+    const value = parseJson(await storage.read(key), schema);
+    if (value === undefined) isDamaged = true;
+    else readable.push({ key, value });
+    key += SUCCESSOR_SUFFIX;
+  }
+  return { readable, isDamaged, writableKey: readable.at(-1)?.key ?? key };
+}

@@ -1,0 +1,12 @@
+/** Caches every result of `createValue`, so the set of keys must stay small. */
+export function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    let value = values.get(key);
+    if (value === undefined) {
+      value = createValue(key);
+      values.set(key, value);
+    }
+    return value;
+  };
+}
