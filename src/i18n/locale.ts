@@ -1,0 +1,31 @@
+import type { i18n } from 'i18next';
+
+import type { DeviceLocale } from '@/core/services.types';
+import type { Language } from '@/features/settings/domain/settings.types';
+
+import { createDateFormatter, type DateFormatter } from './dateFormatter';
+import { createNumberFormatter, type NumberFormatter } from './numberFormatter';
+import { createTranslator, findDeviceLanguage } from './translator';
+
+export type Formatter = DateFormatter & NumberFormatter;
+
+export interface Locale {
+  language: Language;
+  deviceLocale: DeviceLocale;
+  translator: i18n;
+  formatter: Formatter;
+}
+
+/** An undefined `chosenLanguage` follows the phone. */
+export function createLocale(
+  chosenLanguage: Language | undefined,
+  deviceLocale: DeviceLocale,
+): Locale {
+  const language = chosenLanguage ?? findDeviceLanguage(deviceLocale.languageCodes);
+  const translator = createTranslator(language);
+  const formatter = {
+    ...createDateFormatter(language, deviceLocale),
+    ...createNumberFormatter(deviceLocale, translator.t),
+  };
+  return { language, deviceLocale, translator, formatter };
+}

@@ -1,0 +1,45 @@
+import activity from './fr/activity.json';
+import backup from './fr/backup.json';
+import billing from './fr/billing.json';
+import common from './fr/common.json';
+import editor from './fr/editor.json';
+import goals from './fr/goals.json';
+import history from './fr/history.json';
+import importer from './fr/importer.json';
+import jobs from './fr/jobs.json';
+import lock from './fr/lock.json';
+import onboarding from './fr/onboarding.json';
+import pay from './fr/pay.json';
+import photos from './fr/photos.json';
+import regions from './fr/regions.json';
+import reports from './fr/reports.json';
+import settings from './fr/settings.json';
+import shifts from './fr/shifts.json';
+import stats from './fr/stats.json';
+import storage from './fr/storage.json';
+import stubs from './fr/stubs.json';
+import today from './fr/today.json';
+
+export const fr = {
+  activity,
+  backup,
+  billing,
+  common,
+  editor,
+  goals,
+  history,
+  importer,
+  jobs,
+  lock,
+  onboarding,
+  pay,
+  photos,
+  regions,
+  reports,
+  settings,
+  shifts,
+  stats,
+  storage,
+  stubs,
+  today,
+};

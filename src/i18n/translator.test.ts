@@ -1,0 +1,27 @@
+import { createTranslator, findDeviceLanguage, TRANSLATIONS } from './translator';
+
+/** Replaces each string with the sorted names of its placeholders. `count` may be spelled out. */
+function mapToPlaceholders(node) {
+  if (typeof node !== 'string') {
+    return Object.fromEntries(
+      Object.entries(node).map(([key, child]) => [key, mapToPlaceholders(child)]),
+    );
+  }
+  const names = [...node.matchAll(/{{(\w+)/g)].map(([, name]) => name);
+  return [...new Set(names)].filter((name) => name !== 'count').sort();
+}
+
+it.each(['es', 'fr', 'pt'])('has the English keys and placeholders in %s', (language) => {
+  expect(mapToPlaceholders(TRANSLATIONS[language])).toEqual(mapToPlaceholders(TRANSLATIONS.en));
+});
+
+it('treats 0 as singular in French without a native Intl.PluralRules', () => {
+  expect(createTranslator('fr').t('common.shiftCount', { count: 0 })).toBe('0 quart');
+});
+
+it.each([
+  [['de', 'pt', 'en'], 'pt'],
+  [['de'], 'en'],
+])('maps the phone languages %j to %s', (languageCodes, expected) => {
+  expect(findDeviceLanguage(languageCodes)).toBe(expected);
+});
