@@ -1,0 +1,37 @@
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CenteredScreen } from '@/components/layout/CenteredScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+function RenderFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CenteredScreen>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="negative"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </CenteredScreen>
+  );
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <RenderFailure onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

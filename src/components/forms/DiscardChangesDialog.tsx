@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+
+interface DiscardChangesDialogProps {
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardChangesDialog({
+  onDiscard,
+  onCancel,
+}: DiscardChangesDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      isDestructive
+      icon="create-outline"
+      title={t('common.discardChanges.title')}
+      message={t('common.discardChanges.message')}
+      confirmLabel={t('common.discardChanges.confirm')}
+      cancelLabel={t('common.discardChanges.cancel')}
+      onConfirm={onDiscard}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Row';
+import { useTheme } from '@/theme/ThemeProvider';
+import { TEXT_STYLES } from '@/theme/typography';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
+  prefix?: string;
+  suffix?: string;
+  onBlur?: () => void;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
+}
+
+export function TextField({
+  label,
+  accessibilityLabel = label,
+  error,
+  hint,
+  prefix,
+  suffix,
+  onBlur,
+  ref,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const affixColor = inputProps.value ? 'textPrimary' : 'textMuted';
+
+  function focusInput(): void {
+    inputRef.current?.focus();
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={focusInput}>
+      <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused}>
+        <Row gap={2}>
+          {prefix ? (
+            <AppText aria-hidden variant="value" color={affixColor}>
+              {prefix}
+            </AppText>
+          ) : null}
+          <TextInput
+            ref={inputRef}
+            aria-label={accessibilityLabel}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.accent}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            style={[
+              styles.input,
+              inputProps.multiline && styles.multiline,
+              { color: colors.textPrimary },
+            ]}
+            {...inputProps}
+          />
+          {suffix ? (
+            <AppText aria-hidden variant="value" color={affixColor}>
+              {suffix}
+            </AppText>
+          ) : null}
+        </Row>
+      </FieldFrame>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The frame shows the focus, so the input draws no outline of its own.
+  input: {
+    ...TEXT_STYLES.value,
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { ...TEXT_STYLES.body, minHeight: 64, textAlignVertical: 'top' },
+});

@@ -1,0 +1,63 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AccentGradient } from '@/components/ui/AccentGradient';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { RADII, SPACING } from '@/theme/metrics';
+
+interface GradientHeaderProps {
+  title: string;
+  subtitle?: string;
+  dismissKind?: 'back' | 'close';
+}
+
+/** The header of a secondary screen, with its round back button. */
+export function GradientHeader({
+  title,
+  subtitle,
+  dismissKind = 'back',
+}: GradientHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <AccentGradient style={[styles.header, { paddingTop: insets.top + SPACING.gap }]}>
+      {isFocused && <StatusBar style="dark" />}
+      <IconButton
+        icon={dismissKind === 'back' ? 'chevron-back' : 'close'}
+        color="onAccent"
+        fill="onAccentFill"
+        label={t(`common.${dismissKind}`)}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" color="onAccent" numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="detail" color="onAccent" maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </AccentGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    padding: SPACING.screen,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+  },
+  text: { flex: 1 },
+});

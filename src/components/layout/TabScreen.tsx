@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Row';
+import { SPACING } from '@/theme/metrics';
+
+import { useTabContentStyle } from './useTabContentStyle';
+
+interface TabScreenProps {
+  title: string;
+  /** Shown beside the title, or below it when it does not fit. */
+  headerAccessory?: ReactNode;
+  /** A `TabScrollView`, or a list that uses `useTabContentStyle`. */
+  children: ReactNode;
+}
+
+export function TabScreen({ title, headerAccessory, children }: TabScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <Row wrap justify="space-between" style={styles.header}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        {headerAccessory}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+export function TabScrollView({ children }: PropsWithChildren): ReactElement {
+  const contentStyle = useTabContentStyle();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[contentStyle, styles.content]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
+  title: { paddingVertical: 6 },
+  content: { gap: SPACING.gap },
+});

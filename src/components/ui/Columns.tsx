@@ -1,0 +1,24 @@
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+
+const MIN_COLUMN_WIDTH = 116;
+
+/** Lays children out in two equal columns, or in one when large text needs the width. */
+export function Columns({ children }: PropsWithChildren): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, 2);
+  return (
+    <View style={styles.columns}>
+      {Children.map(children, (child) =>
+        child ? <View style={[styles.column, { minWidth }]}>{child}</View> : null,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  column: { flexGrow: 1, flexBasis: '40%' },
+});

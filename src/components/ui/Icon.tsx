@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeProvider';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Icons are decorative. The control around one carries the label. */
+export function Icon({ name, size = 20, color = 'textPrimary' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Role, StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+import type { Tone } from '@/theme/tones';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { LockBadge } from './LockBadge';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  /** `plain` has no border, for rows grouped in a card. */
+  variant?: 'bordered' | 'plain';
+  isLocked?: boolean;
+  onPress?: () => void;
+  /** Defaults to the title and the detail. */
+  accessibilityLabel?: string;
+  role?: Role;
+  isChecked?: boolean;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  trailing,
+  variant = 'bordered',
+  isLocked,
+  onPress,
+  accessibilityLabel,
+  role,
+  isChecked,
+}: ListRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const style = [
+    styles.row,
+    variant === 'bordered' && [
+      styles.bordered,
+      { backgroundColor: colors.surface, borderColor: colors.border },
+    ],
+  ];
+  const content = (
+    <>
+      {icon && <IconBadge name={icon} tone={tone} />}
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {detail ? (
+          <AppText variant="detail" color="textMuted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {isLocked && <LockBadge />}
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+    </>
+  );
+
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable
+      label={accessibilityLabel ?? (detail ? `${title}, ${detail}` : title)}
+      accessibilityHint={isLocked ? t('common.proFeature') : undefined}
+      role={role}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: 10,
+  },
+  bordered: { borderWidth: 1, borderRadius: RADII.field, paddingHorizontal: SPACING.gap },
+  text: { flex: 1 },
+});

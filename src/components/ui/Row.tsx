@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+
+interface RowProps extends ViewProps {
+  gap?: number;
+  justify?: ViewStyle['justifyContent'];
+  /** Moves children to the next line when they do not fit, as with large text. */
+  wrap?: boolean;
+}
+
+export function Row({
+  gap = SPACING.small,
+  justify,
+  wrap = false,
+  style,
+  ...props
+}: RowProps): ReactElement {
+  return (
+    <View
+      style={[styles.row, wrap && styles.wrap, { gap, justifyContent: justify }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  wrap: { flexWrap: 'wrap' },
+});
