@@ -1,6 +1,16 @@
+import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listLatestShifts } from '@/features/shifts/domain/shiftQueries';
+
 import type { Job } from './job.types';
 
 /** Lists the job's roles in the order they were added. `undefined` is the role with no name. */
 export function listRoles(job: Pick<Job, 'rates'>): (string | undefined)[] {
   return [...new Set(job.rates.map((rate) => rate.role))];
+}
+
+/** Returns the role of the job's last shift if the job still has it, or else its first role. */
+export function getDefaultRole(job: Job, shiftsByMonth: ShiftsByMonth): string | undefined {
+  const roles = listRoles(job);
+  const [lastShift] = listLatestShifts(shiftsByMonth, 1, (shift) => shift.jobId === job.id);
+  return lastShift && roles.includes(lastShift.role) ? lastShift.role : roles[0];
 }

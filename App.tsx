@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ShiftActivitySync } from '@/components/activity/ShiftActivitySync';
+import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+import { ToastHost } from '@/components/feedback/ToastHost';
+import { DeferredLaunchTasks } from '@/components/launch/DeferredLaunchTasks';
+import { LaunchGate } from '@/components/launch/LaunchGate';
+import { LockProvider } from '@/components/lock/LockProvider';
+import { Coverable } from '@/components/ui/Coverable';
+import type { Services } from '@/core/services.types';
+import { ServicesContext } from '@/core/ServicesContext';
+import { EntitlementProvider } from '@/features/billing/application/EntitlementProvider';
+import { LocaleProvider } from '@/i18n/LocaleProvider';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+function AppContent(): ReactElement {
+  return (
+    <EntitlementProvider>
+      <LaunchGate>
+        <ErrorBoundary>
+          <LockProvider>
+            <Coverable>
+              <RootNavigator />
+              <ToastHost />
+            </Coverable>
+          </LockProvider>
+          <ShiftActivitySync />
+          <DeferredLaunchTasks />
+        </ErrorBoundary>
+      </LaunchGate>
+    </EntitlementProvider>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <LocaleProvider>
+              <ThemeProvider>
+                <AppContent />
+              </ThemeProvider>
+            </LocaleProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { createBaseServices } from '@/core/infrastructure/createBaseServices';
+import { createExpoServices } from '@/core/infrastructure/createExpoServices';
+import type { Services } from '@/core/services.types';
+import { registerReconcileTask } from '@/features/activity/infrastructure/reconcileTask';
+import { createDeviceNotifier } from '@/features/activity/infrastructure/deviceNotifier';
+import { createDeviceShiftActivity } from '@/features/activity/infrastructure/deviceShiftActivity';
+import { createDeviceBilling } from '@/features/billing/infrastructure/deviceBilling';
+
+import { App } from './App';
+
+const baseServices = createBaseServices();
+const services: Services = {
+  ...baseServices,
+  ...createExpoServices(),
+  billing: createDeviceBilling(baseServices),
+  shiftActivity: createDeviceShiftActivity(),
+  notifier: createDeviceNotifier(),
+};
+
+void preventAutoHideAsync();
+registerReconcileTask(services);
+registerRootComponent(() => createElement(App, { services }));

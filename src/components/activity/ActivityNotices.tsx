@@ -1,0 +1,3 @@
+export function ActivityNotices(): null {
+  return null;
+}

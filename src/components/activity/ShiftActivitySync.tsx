@@ -1,0 +1,3 @@
+export function ShiftActivitySync(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EraseDataRow(): null {
+  return null;
+}

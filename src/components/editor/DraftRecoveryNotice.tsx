@@ -1,0 +1,3 @@
+export function DraftRecoveryNotice(): null {
+  return null;
+}

@@ -1,0 +1,28 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+
+import { StorageFailure } from '@/components/storage/StorageFailure';
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { FONT_ASSETS } from '@/theme/typography';
+
+/** Keeps the splash screen up until the fonts and the latest records are loaded. */
+export function LaunchGate({ children }: PropsWithChildren): ReactNode {
+  const { database } = useServices();
+  const status = useRecords((records) => records.status);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  const isLoading = status === 'loading' || (!areFontsLoaded && !fontError);
+
+  useEffect(() => {
+    void database.open();
+  }, [database]);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  return status === 'ready' ? children : <StorageFailure />;
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { useRecords } from '@/core/storage/useRecords';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getShiftEarnings } from '@/features/pay/application/payQueries';
+import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
+import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+interface ShiftRowProps {
+  shift: Shift;
+  job: Job;
+}
+
+export const ShiftRow = memo(function ShiftRow({ shift, job }: ShiftRowProps): ReactElement {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const earnings = getShiftEarnings(job, shiftsByMonth, shift);
+  const hourlyCents = calculateRealHourlyCents(earnings);
+  const { time } = shift;
+
+  const title = formatter.formatDate(shift.date, 'weekdayMonthDay');
+  const total = formatter.formatMoney(calculateTotalCents(earnings), job.currency);
+  const clockTimes =
+    time.kind === 'clock' &&
+    formatter.formatTimeRange(
+      getShiftLocalTime(time, time.startMs).minuteOfDay,
+      getShiftLocalTime(time, time.endMs).minuteOfDay,
+    );
+  const detail = [clockTimes, formatter.formatDuration(earnings.workedMinutes)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListRow
+      icon="time-outline"
+      title={title}
+      detail={detail}
+      accessibilityLabel={`${title}, ${detail}, ${total}`}
+      onPress={() => navigation.navigate('ShiftEditor', { mode: 'edit', shiftId: shift.id })}
+      trailing={
+        <View>
+          <AppText variant="figure" align="right">
+            {total}
+          </AppText>
+          {hourlyCents !== undefined && (
+            <AppText variant="detail" color="textMuted" align="right">
+              {formatter.formatHourlyRate(hourlyCents, job.currency)}
+            </AppText>
+          )}
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,3 @@
+export function DamagedDataNotice(): null {
+  return null;
+}

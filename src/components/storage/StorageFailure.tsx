@@ -1,0 +1,3 @@
+export function StorageFailure(): null {
+  return null;
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimeField } from '@/components/forms/DateTimeFields';
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { useServices } from '@/core/ServicesContext';
+import { getLocalStart } from '@/features/clock/domain/runningShift';
+import type { RunningShift } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { countMinutesBetween, MS_PER_HOUR } from '@/utils/localTime';
+import { getNextOccurrence } from '@/utils/timeOccurrences';
+import { getZonedTime } from '@/utils/timeZone';
+
+const PROPOSED_SHIFT_MS = 8 * MS_PER_HOUR;
+
+interface EndTimeModalProps {
+  shift: RunningShift;
+  error: string | undefined;
+  onConfirm: (endMs: number) => void;
+  onClose: () => void;
+}
+
+/** Asks only for a time: a shift lasts at most 24 hours, so the day follows from the start. */
+export function EndTimeModal({
+  shift,
+  error,
+  onConfirm,
+  onClose,
+}: EndTimeModalProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { formatDate, formatDateTime, formatDuration } = useFormatter();
+  const [endMs, setEndMs] = useState(() =>
+    Math.min(shift.startMs + PROPOSED_SHIFT_MS, clock.getNowMs()),
+  );
+  const localEnd = getZonedTime(endMs, shift.timeZone);
+  const duration = formatDuration(countMinutesBetween(shift.startMs, endMs));
+
+  return (
+    <BottomSheet
+      title={t('today.endedAt')}
+      onClose={onClose}
+      footer={<Button label={t('today.endTime.confirm')} onPress={() => onConfirm(endMs)} />}
+    >
+      <AppText color="textMuted">
+        {t('today.endTime.started', {
+          time: formatDateTime(getLocalStart(shift), 'longWeekdayMonthDay'),
+        })}
+      </AppText>
+      <TimeField
+        label={t('today.endTime.label')}
+        hint={`${formatDate(localEnd.date, 'longWeekdayMonthDay')} · ${duration}`}
+        error={error}
+        value={localEnd.minuteOfDay}
+        onChange={(minuteOfDay) =>
+          setEndMs(getNextOccurrence(minuteOfDay, shift.startMs, shift.timeZone))
+        }
+      />
+    </BottomSheet>
+  );
+}

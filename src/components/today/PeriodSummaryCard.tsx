@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useRecords } from '@/core/storage/useRecords';
+import { useToday } from '@/core/useClockValue';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayday, getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getEarnings } from '@/features/pay/application/payQueries';
+import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+interface FigureProps {
+  icon: IconName;
+  text: string;
+  isHighlighted?: boolean;
+}
+
+function Figure({ icon, text, isHighlighted = false }: FigureProps): ReactElement {
+  const color = isHighlighted ? 'positive' : 'textMuted';
+  return (
+    <Row gap={5}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant={isHighlighted ? 'detailStrong' : 'detail'} color={color}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney, formatDuration, formatHourlyRate } = useFormatter();
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const period = getPayPeriod(job, useToday());
+  const earnings = getEarnings([job], shiftsByMonth, period);
+  const hourlyCents = calculateRealHourlyCents(earnings);
+
+  return (
+    <Card>
+      <SectionLabel
+        title={t('today.thisPayPeriod')}
+        detail={t('today.payday', { date: formatDate(getPayday(job, period), 'monthDay') })}
+      />
+      <AppText variant="amount">{formatMoney(calculateTotalCents(earnings), job.currency)}</AppText>
+      <Row wrap justify="space-between">
+        <Figure icon="time-outline" text={formatDuration(earnings.workedMinutes)} />
+        {(job.tipped || earnings.netTipsCents !== 0) && (
+          <Figure
+            icon="cash-outline"
+            text={t('today.tips', { amount: formatMoney(earnings.netTipsCents, job.currency) })}
+          />
+        )}
+        {hourlyCents !== undefined && (
+          <Figure
+            isHighlighted
+            icon="trending-up"
+            text={formatHourlyRate(hourlyCents, job.currency)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { useToday } from '@/core/useClockValue';
+import type { RunningShift } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { RADII } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+import { sumBy } from '@/utils/collections';
+import { countMinutesBetween } from '@/utils/localTime';
+import { getZonedTime } from '@/utils/timeZone';
+
+import { ShiftTimer } from './ShiftTimer';
+
+export function RunningShiftSummary({ shift }: { shift: RunningShift }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatTime, formatDateTime, formatDuration } = useFormatter();
+  const today = useToday();
+
+  const isOnBreak = shift.breakStartMs !== undefined;
+  const since = getZonedTime(shift.breakStartMs ?? shift.startMs, shift.timeZone);
+  const time =
+    since.date === today ? formatTime(since.minuteOfDay) : formatDateTime(since, 'monthDay');
+  const breakMinutes = sumBy(shift.breaks, ({ startMs, endMs }) =>
+    countMinutesBetween(startMs, endMs),
+  );
+  const breakSummary =
+    shift.breaks.length === 0
+      ? t('today.noBreaks')
+      : t('today.breakCount', {
+          count: shift.breaks.length,
+          duration: formatDuration(breakMinutes),
+        });
+
+  return (
+    <>
+      <Row gap={6} style={[styles.status, { backgroundColor: colors.accentTint }]}>
+        <Icon name={isOnBreak ? 'cafe' : 'ellipse'} size={isOnBreak ? 14 : 9} color="accentText" />
+        <AppText variant="detailStrong" color="accentText">
+          {t(isOnBreak ? 'today.onBreakSince' : 'today.onClockSince', { time })}
+        </AppText>
+      </Row>
+      <ShiftTimer startMs={shift.startMs} />
+      <AppText variant="detail" color="textMuted" align="center">
+        {shift.role ? `${shift.role} · ${breakSummary}` : breakSummary}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    alignSelf: 'center',
+    borderRadius: RADII.card,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+  },
+});

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { showToast } from '@/core/toast';
+import { useSave } from '@/core/useSave';
+import { startShift } from '@/features/clock/application/clockActions';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getDefaultRole, listRoles } from '@/features/jobs/domain/roles';
+
+import { BackdatedStartPicker } from './BackdatedStartPicker';
+import { ClockButton } from './ClockButton';
+
+export function StartShiftCard({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { runSave } = useSave();
+  const defaultRole = useRecords(({ shiftsByMonth }) => getDefaultRole(job, shiftsByMonth));
+  const [selection, setSelection] = useState<{ role: string | undefined }>();
+  const [isPickingStart, setIsPickingStart] = useState(false);
+  const roles = listRoles(job);
+  const role = selection && roles.includes(selection.role) ? selection.role : defaultRole;
+
+  function handleStart(startMs?: number): void {
+    setIsPickingStart(false);
+    void runSave(async () => {
+      const error = await startShift(services, { jobId: job.id, role, startMs });
+      if (error) showToast('error', t(`today.errors.${error}`));
+      else services.playSuccessHaptic();
+    });
+  }
+
+  return (
+    <Card>
+      <AppText color="textMuted" align="center">
+        {t('today.noShiftRunning')}
+      </AppText>
+      <ClockButton kind="start" label={t('today.startShift')} onPress={handleStart} />
+      {roles.length > 1 && (
+        <ChipGroup
+          label={t('common.role')}
+          options={roles.map((value) => ({ value, label: value ?? t('common.mainRole') }))}
+          value={role}
+          onChange={(value) => setSelection({ role: value })}
+        />
+      )}
+      <Button variant="text" label={t('today.startedAt')} onPress={() => setIsPickingStart(true)} />
+      {isPickingStart && (
+        <BackdatedStartPicker onConfirm={handleStart} onCancel={() => setIsPickingStart(false)} />
+      )}
+    </Card>
+  );
+}

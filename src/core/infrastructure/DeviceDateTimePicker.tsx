@@ -1,0 +1,94 @@
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useTheme } from '@/theme/ThemeProvider';
+import { type LocalTime, MINUTES_PER_DAY, toInstantMs, toLocalTime } from '@/utils/localTime';
+
+import type { DateTimePickerProps } from '../services.types';
+
+// The native picker runs in UTC, so that the phone's zone cannot alter a wall-clock value.
+function toPickerDate(localTime: LocalTime): Date {
+  return new Date(toInstantMs(localTime, 0));
+}
+
+function fromPickerDate(date: Date, { mode, value }: DateTimePickerProps): LocalTime {
+  const picked = toLocalTime(date.getTime(), 0);
+  return mode === 'date'
+    ? { ...value, date: picked.date }
+    : { ...value, minuteOfDay: picked.minuteOfDay };
+}
+
+interface SharedOptions {
+  mode: DateTimePickerProps['mode'];
+  timeZoneName: string;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+function getSharedOptions({ mode, minimumDate, maximumDate }: DateTimePickerProps): SharedOptions {
+  return {
+    mode,
+    timeZoneName: 'UTC',
+    minimumDate: minimumDate ? toPickerDate({ date: minimumDate, minuteOfDay: 0 }) : undefined,
+    maximumDate: maximumDate
+      ? toPickerDate({ date: maximumDate, minuteOfDay: MINUTES_PER_DAY - 1 })
+      : undefined,
+  };
+}
+
+function AndroidPickerDialog(props: DateTimePickerProps): null {
+  const { deviceLocale } = useLocale();
+  const { mode } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getSharedOptions(props),
+      value: toPickerDate(props.value),
+      is24Hour: deviceLocale.uses24HourClock,
+      onValueChange: (_event, date) => props.onConfirm(fromPickerDate(date, props)),
+      onDismiss: props.onCancel,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosPickerSheet(props: DateTimePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const [date, setDate] = useState(() => toPickerDate(props.value));
+  return (
+    <BottomSheet
+      title={props.title}
+      onClose={props.onCancel}
+      footer={
+        <Button
+          label={t('common.done')}
+          onPress={() => props.onConfirm(fromPickerDate(date, props))}
+        />
+      }
+    >
+      <NativePicker
+        {...getSharedOptions(props)}
+        value={date}
+        display={props.mode === 'date' ? 'inline' : 'spinner'}
+        themeVariant={scheme}
+        accentColor={colors.accentText}
+        style={styles.picker}
+        onValueChange={(_event, pickedDate) => setDate(pickedDate)}
+      />
+    </BottomSheet>
+  );
+}
+
+export const DeviceDateTimePicker =
+  Platform.OS === 'android' ? AndroidPickerDialog : IosPickerSheet;
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

@@ -1,0 +1,21 @@
+import { deviceCipher } from '@/features/backup/infrastructure/deviceCipher';
+import { deviceSecretStore } from '@/features/backup/infrastructure/deviceSecretStore';
+import { deviceAuthenticator } from '@/features/lock/infrastructure/deviceAuthenticator';
+import { devicePhotoCapture } from '@/features/photos/infrastructure/devicePhotoCapture';
+import { devicePdfPrinter } from '@/features/reports/infrastructure/devicePdfPrinter';
+
+import type { ExpoServices } from '../services.types';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceFiles } from './deviceFiles';
+
+export function createExpoServices(): ExpoServices {
+  return {
+    DateTimePicker: DeviceDateTimePicker,
+    files: deviceFiles,
+    photoCapture: devicePhotoCapture,
+    pdfPrinter: devicePdfPrinter,
+    cipher: deviceCipher,
+    secretStore: deviceSecretStore,
+    authenticator: deviceAuthenticator,
+  };
+}

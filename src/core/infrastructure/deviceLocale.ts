@@ -1,0 +1,19 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { DeviceLocale } from '../services.types';
+
+export function getDeviceLocale(): DeviceLocale {
+  const locales = getLocales();
+  const [locale] = locales;
+  const [calendar] = getCalendars();
+  return {
+    languageTag: locale.languageTag,
+    languageCodes: locales.flatMap(({ languageCode }) => languageCode ?? []),
+    regionCode: locale.regionCode,
+    currencyCode: locale.currencyCode,
+    decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
+    uses24HourClock: calendar.uses24hourClock ?? false,
+    // expo-localization counts weekdays from 1.
+    firstWeekday: (calendar.firstWeekday ?? 1) - 1,
+  };
+}

@@ -1,0 +1,52 @@
+import type { ParseKeys } from 'i18next';
+import { z } from 'zod';
+
+import { parseHoursInput } from '@/utils/hoursInput';
+import { parseMoneyInput } from '@/utils/money';
+
+/** A form's validation messages are translation keys. This function type-checks one. */
+export function toErrorMessage(key: ParseKeys): string {
+  return key;
+}
+
+function rejectInput(context: z.RefinementCtx, key: ParseKeys): never {
+  context.addIssue({ code: 'custom', message: key });
+  return z.NEVER;
+}
+
+function parseCents(text: string, context: z.RefinementCtx): number {
+  const result = parseMoneyInput(text);
+  return result.ok ? result.cents : rejectInput(context, `common.moneyErrors.${result.error}`);
+}
+
+function parseMinutes(text: string, context: z.RefinementCtx): number {
+  return parseHoursInput(text) ?? rejectInput(context, 'common.invalidHours');
+}
+
+function parseDecimal(text: string, context: z.RefinementCtx): number {
+  const isDecimal = /^(\d{1,9}([.,]\d{0,2})?|[.,]\d{1,2})$/.test(text);
+  return isDecimal ? Number(text.replace(',', '.')) : rejectInput(context, 'common.invalidNumber');
+}
+
+function createOptionalInput(
+  parse: (text: string, context: z.RefinementCtx) => number,
+): z.ZodType<number | undefined, string> {
+  return z
+    .string()
+    .trim()
+    .transform((text, context) => (text === '' ? undefined : parse(text, context)));
+}
+
+export const requiredTextInput = z.string().trim().min(1, toErrorMessage('common.required'));
+
+/** Typed money, as integer cents. */
+export const moneyInput = requiredTextInput.transform(parseCents);
+export const optionalMoneyInput = createOptionalInput(parseCents);
+
+/** Typed hours (`38.5` or `38:30`), as minutes. */
+export const hoursInput = requiredTextInput.transform(parseMinutes);
+export const optionalHoursInput = createOptionalInput(parseMinutes);
+
+/** A typed non-negative number with up to two decimals, such as a percentage. */
+export const decimalInput = requiredTextInput.transform(parseDecimal);
+export const optionalDecimalInput = createOptionalInput(parseDecimal);

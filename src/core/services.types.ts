@@ -1,0 +1,83 @@
+import type { ComponentType } from 'react';
+
+import type { Notifier } from '@/features/activity/domain/notifier.types';
+import type { ShiftActivity } from '@/features/activity/domain/shiftActivity.types';
+import type { Cipher, SecretStore } from '@/features/backup/domain/encryption.types';
+import type { Billing } from '@/features/billing/domain/billing.types';
+import type { Authenticator } from '@/features/lock/domain/authenticator.types';
+import type { PhotoCapture } from '@/features/photos/application/photoCapture.types';
+import type { PdfPrinter } from '@/features/reports/domain/pdfPrinter.types';
+import type { CalendarDate } from '@/utils/calendarDate';
+import type { LocalTime } from '@/utils/localTime';
+
+import type { Clock } from './clock';
+import type { Files } from './files.types';
+import type { Database } from './storage/database.types';
+import type { KeyValueStorage } from './storage/storage.types';
+import type { SystemUiTracker } from './systemUi';
+
+export interface DeviceLocale {
+  /** The BCP 47 tag that numbers and amounts follow. */
+  languageTag: string;
+  /** The user's languages, most preferred first. */
+  languageCodes: string[];
+  regionCode: string | null;
+  currencyCode: string | null;
+  decimalSeparator: '.' | ',';
+  uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getStatus(): AppStatus;
+  subscribe(listener: (status: AppStatus) => void): () => void;
+}
+
+/** The picker is open while it is mounted. It changes only the part of `value` that `mode` names. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  value: LocalTime;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+  onConfirm: (value: LocalTime) => void;
+  onCancel: () => void;
+}
+
+/** Services that need no phone hardware and no native code of our own. */
+export interface BaseServices {
+  clock: Clock;
+  createId(): string;
+  getDeviceLocale(): DeviceLocale;
+  lifecycle: AppLifecycle;
+  /** For values that belong to this phone and stay out of backups. Records go in `database`. */
+  storage: KeyValueStorage;
+  database: Database;
+  systemUi: SystemUiTracker;
+  playSuccessHaptic(): void;
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+/** Everything outside the JavaScript process. Each entry point passes its own set to `App`. */
+export interface Services extends BaseServices {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: Files;
+  photoCapture: PhotoCapture;
+  pdfPrinter: PdfPrinter;
+  cipher: Cipher;
+  secretStore: SecretStore;
+  authenticator: Authenticator;
+  billing: Billing;
+  shiftActivity: ShiftActivity;
+  notifier: Notifier;
+}
+
+/** The services that Expo's own modules provide on a phone, in Expo Go too. */
+export type ExpoServices = Omit<
+  Services,
+  keyof BaseServices | 'billing' | 'shiftActivity' | 'notifier'
+>;

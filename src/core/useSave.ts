@@ -1,0 +1,49 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ValueTooLargeError } from './storage/storageErrors';
+import { showToast } from './toast';
+
+export interface SaveControls {
+  /**
+   * Runs `write`, unless an earlier one is still running, so a double tap saves once. Resolves to
+   * true after a successful write. A failure shows a toast and sets `saveError`.
+   */
+  runSave: (write: () => Promise<unknown>) => Promise<boolean>;
+  isSaving: boolean;
+  /** The translated reason why the last write failed. */
+  saveError: string | undefined;
+}
+
+export function useSave(): SaveControls {
+  const { t } = useTranslation();
+  const isRunningRef = useRef(false);
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState<string>();
+
+  const runSave = useCallback(
+    async (write: () => Promise<unknown>) => {
+      if (isRunningRef.current) return false;
+      isRunningRef.current = true;
+      setIsSaving(true);
+      setSaveError(undefined);
+      try {
+        await write();
+        return true;
+      } catch (error) {
+        const message = t(
+          error instanceof ValueTooLargeError ? 'common.monthFull' : 'common.saveFailed',
+        );
+        setSaveError(message);
+        showToast('error', message);
+        return false;
+      } finally {
+        isRunningRef.current = false;
+        setIsSaving(false);
+      }
+    },
+    [t],
+  );
+
+  return { runSave, isSaving, saveError };
+}

@@ -1,0 +1,3 @@
+export function createDeviceNotifier(): object {
+  return {};
+}

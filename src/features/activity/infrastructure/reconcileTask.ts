@@ -1,0 +1,3 @@
+import type { Services } from '@/core/services.types';
+
+export function registerReconcileTask(_services: Services): void {}

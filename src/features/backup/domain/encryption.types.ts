@@ -1,0 +1,2 @@
+export type Cipher = object;
+export type SecretStore = object;

@@ -1,0 +1,71 @@
+import type { Services } from '@/core/services.types';
+import type { RunningShift } from '@/features/shifts/domain/shift.types';
+import { getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+
+import { type ClockError, findEndError, findStartError } from '../domain/clockValidation';
+import {
+  beginBreak,
+  completeShift,
+  createRunningShift,
+  finishBreak,
+  getLocalStart,
+} from '../domain/runningShift';
+
+export interface StartRequest {
+  jobId: string;
+  role: string | undefined;
+  /** A backdated start. Absent: now. */
+  startMs?: number;
+}
+
+/** Does nothing while another shift is running. Resolves to the reason for a refusal, if any. */
+export async function startShift(
+  { database, clock, createId }: Services,
+  request: StartRequest,
+): Promise<ClockError | undefined> {
+  const nowMs = clock.getNowMs();
+  const shift = createRunningShift({
+    ...request,
+    id: createId(),
+    startMs: request.startMs ?? nowMs,
+    timeZone: clock.getTimeZone(),
+    createdAtMs: nowMs,
+    startedRetroactively: request.startMs !== undefined,
+  });
+  const error = findStartError(database.store.getState().shiftsByMonth, shift, nowMs);
+  if (!error)
+    await database.commit(({ runningShift }) => (runningShift ? {} : { runningShift: shift }));
+  return error;
+}
+
+/** Ends `shift` at `endMs`, or now. Resolves to the reason for a refusal, if any. */
+export async function endShift(
+  { database, clock }: Services,
+  shift: RunningShift,
+  endMs?: number,
+): Promise<ClockError | undefined> {
+  // End must still work after the phone's clock was set back to before the start.
+  const nowMs = Math.max(clock.getNowMs(), shift.startMs + 1);
+  await database.loadRange(getOverlapRange(getLocalStart(shift).date));
+  const error = findEndError(database.store.getState().shiftsByMonth, shift, endMs ?? nowMs, nowMs);
+  if (error) return error;
+
+  await database.commit(({ runningShift }) =>
+    runningShift?.id === shift.id
+      ? { runningShift: null, savedShifts: [completeShift(runningShift, endMs ?? nowMs, nowMs)] }
+      : {},
+  );
+  return undefined;
+}
+
+export function discardRunningShift({ database }: Services): Promise<void> {
+  return database.commit(() => ({ runningShift: null }));
+}
+
+export function setOnBreak({ database, clock }: Services, isOnBreak: boolean): Promise<void> {
+  const nowMs = clock.getNowMs();
+  const updateShift = isOnBreak ? beginBreak : finishBreak;
+  return database.commit(({ runningShift }) =>
+    runningShift ? { runningShift: updateShift(runningShift, nowMs) } : {},
+  );
+}

@@ -1,0 +1,35 @@
+import type { RunningShift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { findOverlappingShift } from '@/features/shifts/domain/shiftQueries';
+import { MS_PER_MINUTE } from '@/utils/localTime';
+
+import { completeShift, getClockStatus } from './runningShift';
+
+export type ClockError = 'overlap' | 'endBeforeStart' | 'endInFuture' | 'tooLong';
+
+function findOverlapError(
+  shiftsByMonth: ShiftsByMonth,
+  shift: RunningShift,
+  endMs: number,
+): ClockError | undefined {
+  return findOverlappingShift(shiftsByMonth, completeShift(shift, endMs, endMs)) && 'overlap';
+}
+
+export function findStartError(
+  shiftsByMonth: ShiftsByMonth,
+  shift: RunningShift,
+  nowMs: number,
+): ClockError | undefined {
+  return findOverlapError(shiftsByMonth, shift, nowMs + MS_PER_MINUTE);
+}
+
+export function findEndError(
+  shiftsByMonth: ShiftsByMonth,
+  shift: RunningShift,
+  endMs: number,
+  nowMs: number,
+): ClockError | undefined {
+  if (endMs <= shift.startMs) return 'endBeforeStart';
+  if (endMs > nowMs) return 'endInFuture';
+  if (getClockStatus(shift, endMs) === 'expired') return 'tooLong';
+  return findOverlapError(shiftsByMonth, shift, endMs);
+}

@@ -1,0 +1,34 @@
+import { buildRunningShift, parseInstant } from '@test/builders';
+
+import { completeShift, createBreak, getClockStatus } from './runningShift';
+
+it.each([
+  [20, true],
+  [21, false],
+])('creates a break of %i minutes with paid = %s', (minutes, paid) => {
+  expect(createBreak(0, minutes * 60_000).paid).toBe(paid);
+});
+
+it.each([
+  ['2027-03-20 04:59', 'current'],
+  ['2027-03-20 05:00', 'stale'],
+  ['2027-03-20 17:00', 'stale'],
+  ['2027-03-20 17:01', 'expired'],
+])('at %s, a shift from 17:00 the day before is %s', (now, status) => {
+  const shift = buildRunningShift({ start: '2027-03-19 17:00' });
+  expect(getClockStatus(shift, parseInstant(now))).toBe(status);
+});
+
+it('drops a break that began after a backdated end', () => {
+  const shift = buildRunningShift({
+    breaks: [createBreak(parseInstant('2027-03-19 22:00'), parseInstant('2027-03-19 22:30'))],
+  });
+
+  const { time } = completeShift(
+    shift,
+    parseInstant('2027-03-19 21:00'),
+    parseInstant('2027-03-20 09:00'),
+  );
+
+  expect(time.breaks).toEqual([]);
+});

@@ -1,0 +1,66 @@
+import { createClockTime } from '@/features/shifts/domain/clockTime';
+import { createShift } from '@/features/shifts/domain/createShift';
+import type { Break, RunningShift, Shift } from '@/features/shifts/domain/shift.types';
+import {
+  MAX_SHIFT_MINUTES,
+  SHORT_BREAK_MINUTES,
+  STALE_SHIFT_MINUTES,
+} from '@/features/shifts/domain/shiftLimits';
+import { countMinutesBetween, type LocalTime, toLocalTime } from '@/utils/localTime';
+import { getUtcOffsetMinutes } from '@/utils/timeZone';
+
+export type ShiftStart = Omit<RunningShift, 'startOffsetMinutes' | 'breaks' | 'breakStartMs'>;
+
+/** A `stale` clock may have been forgotten. An `expired` one is too long to be one shift. */
+export type ClockStatus = 'current' | 'stale' | 'expired';
+
+export function createRunningShift(start: ShiftStart): RunningShift {
+  return {
+    ...start,
+    startOffsetMinutes: getUtcOffsetMinutes(start.startMs, start.timeZone),
+    breaks: [],
+  };
+}
+
+export function getLocalStart(shift: RunningShift): LocalTime {
+  return toLocalTime(shift.startMs, shift.startOffsetMinutes);
+}
+
+export function getClockStatus(shift: RunningShift, nowMs: number): ClockStatus {
+  const elapsedMinutes = countMinutesBetween(shift.startMs, nowMs);
+  if (elapsedMinutes > MAX_SHIFT_MINUTES) return 'expired';
+  return elapsedMinutes >= STALE_SHIFT_MINUTES ? 'stale' : 'current';
+}
+
+/** Creates a break that is paid if it is short. */
+export function createBreak(startMs: number, endMs: number): Break {
+  return { startMs, endMs, paid: countMinutesBetween(startMs, endMs) <= SHORT_BREAK_MINUTES };
+}
+
+export function beginBreak(shift: RunningShift, startMs: number): RunningShift {
+  return { ...shift, breakStartMs: shift.breakStartMs ?? startMs };
+}
+
+/** A break that ends in the minute it began is an accidental tap, and is dropped. */
+export function finishBreak({ breakStartMs, ...shift }: RunningShift, endMs: number): RunningShift {
+  if (breakStartMs === undefined || countMinutesBetween(breakStartMs, endMs) <= 0) return shift;
+  return { ...shift, breaks: [...shift.breaks, createBreak(breakStartMs, endMs)] };
+}
+
+/** Ends the shift and any open break at `endMs`. Break time after `endMs` is cut off. */
+export function completeShift(shift: RunningShift, endMs: number, nowMs: number): Shift {
+  const { id, jobId, role, startMs, timeZone, createdAtMs, startedRetroactively } = shift;
+  const breaks = finishBreak(shift, endMs)
+    .breaks.filter((shiftBreak) => countMinutesBetween(shiftBreak.startMs, endMs) > 0)
+    .map((shiftBreak) => createBreak(shiftBreak.startMs, Math.min(shiftBreak.endMs, endMs)));
+  return createShift({
+    id,
+    jobId,
+    role,
+    date: getLocalStart(shift).date,
+    time: createClockTime({ startMs, endMs, timeZone, breaks }),
+    createdAtMs,
+    updatedAtMs: nowMs,
+    startedRetroactively,
+  });
+}

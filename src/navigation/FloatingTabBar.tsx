@@ -1,0 +1,95 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
+import { FLOATING_SHADOW, RADII, TAB_BAR } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import type { TabParamList } from './navigation.types';
+import { TabButton } from './TabButton';
+
+/** A 60 px button inside a 4 px ring. */
+const ADD_BUTTON_SIZE = 68;
+
+export function FloatingTabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isPayAllowed = useIsFeatureAllowed('pay');
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  function renderTab(name: keyof TabParamList): ReactElement {
+    return (
+      <TabButton
+        name={name}
+        isActive={state.routes[state.index]?.name === name}
+        isLocked={name === 'Pay' && !isPayAllowed}
+        onPress={() => navigation.navigate(name)}
+      />
+    );
+  }
+
+  if (isKeyboardVisible) return null;
+  return (
+    <View style={[styles.container, { bottom: Math.max(insets.bottom, TAB_BAR.bottomMargin) }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      >
+        {renderTab('Today')}
+        {renderTab('Shifts')}
+        <View style={styles.addButtonSpace} />
+        {renderTab('Pay')}
+        {renderTab('Stats')}
+      </View>
+      <Touchable
+        label={t('common.addShift')}
+        onPress={() => navigation.navigate('ShiftEditor', { mode: 'add' })}
+        style={[
+          styles.addButton,
+          { backgroundColor: colors.accent, borderColor: colors.background },
+        ]}
+      >
+        <Icon name="add" size={30} color="onAccent" />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: TAB_BAR.sideMargin,
+    right: TAB_BAR.sideMargin,
+    paddingTop: TAB_BAR.addButtonRise,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    height: TAB_BAR.height,
+    flexDirection: 'row',
+    paddingHorizontal: 4,
+    borderWidth: 1,
+    borderRadius: 22,
+    boxShadow: FLOATING_SHADOW,
+  },
+  addButtonSpace: { width: ADD_BUTTON_SIZE },
+  addButton: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 4,
+    borderRadius: RADII.pill,
+  },
+});

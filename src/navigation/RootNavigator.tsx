@@ -1,0 +1,60 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+
+import { useRecords } from '@/core/storage/useRecords';
+import { BackupScreen } from '@/screens/backup/BackupScreen';
+import { PaywallScreen } from '@/screens/billing/PaywallScreen';
+import { ShiftEditorScreen } from '@/screens/editor/ShiftEditorScreen';
+import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { ImportScreen } from '@/screens/import/ImportScreen';
+import { JobFormScreen } from '@/screens/jobs/JobFormScreen';
+import { JobsScreen } from '@/screens/jobs/JobsScreen';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { StubHistoryScreen } from '@/screens/pay/StubHistoryScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import type { RootStackParamList } from './navigation.types';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const { scheme, colors } = useTheme();
+  const hasJob = useRecords(({ jobs }) => jobs.length > 0);
+  const generation = useRecords((records) => records.generation.current);
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+
+  // The key discards every screen's state when a restore replaces the records.
+  return (
+    <NavigationContainer key={generation} theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasJob ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Jobs" component={JobsScreen} />
+            <Stack.Screen name="JobForm" component={JobFormScreen} />
+            <Stack.Screen name="StubHistory" component={StubHistoryScreen} />
+            <Stack.Screen name="Goals" component={GoalsScreen} />
+            <Stack.Screen name="Reports" component={ReportsScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            {/* A modal presentation would draw these above the app lock. */}
+            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+              <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+              <Stack.Screen name="Paywall" component={PaywallScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

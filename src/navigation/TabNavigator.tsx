@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { PayScreen } from '@/screens/pay/PayScreen';
+import { ShiftsScreen } from '@/screens/shifts/ShiftsScreen';
+import { StatsScreen } from '@/screens/stats/StatsScreen';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParamList } from './navigation.types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <FloatingTabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Shifts" component={ShiftsScreen} />
+      <Tabs.Screen name="Pay" component={PayScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
+import type { CalendarDate } from '@/utils/calendarDate';
+
+export type TabParamList = {
+  Today: undefined;
+  Shifts: undefined;
+  /** Opens the pay period of `jobId` that contains `date`. */
+  Pay: { jobId: string; date: CalendarDate } | undefined;
+  Stats: undefined;
+};
+
+export type ShiftEditorParams =
+  | { mode: 'edit'; shiftId: string; focusTips?: boolean }
+  | { mode: 'add'; date?: CalendarDate; jobId?: string };
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ShiftEditor: ShiftEditorParams;
+  Jobs: undefined;
+  /** Without `jobId`, the form adds a job. */
+  JobForm: { jobId?: string; openSection?: 'rates' | 'workweek' | 'tipOuts' };
+  StubHistory: { jobId: string };
+  Goals: { currency: string } | undefined;
+  Reports: undefined;
+  Import: undefined;
+  Settings: undefined;
+  Backup: undefined;
+  Paywall: { feature?: PaidFeature };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
