@@ -1,0 +1,3 @@
+export function createBrowserAuthenticator(): object {
+  return {};
+}

@@ -1,0 +1,33 @@
+import type { Files } from '@/core/files.types';
+
+import { createFakeFiles } from '../files.fake';
+
+/** Opens the browser's file chooser. Resolves to undefined when the user cancels. */
+export function chooseBrowserFile(accept = ''): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.addEventListener('change', () => resolve(input.files?.[0]));
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.click();
+  });
+}
+
+/** Files stay in memory until the page reloads. Sharing a file downloads it. */
+export function createBrowserFiles(): Files {
+  const files = createFakeFiles();
+  return {
+    ...files,
+    async pickFile() {
+      const file = await chooseBrowserFile();
+      if (file) files.setNextPickedFile(file.name, new Uint8Array(await file.arrayBuffer()));
+      return files.pickFile();
+    },
+    async shareFile(uri, mimeType) {
+      const blob = new Blob([(await files.readBytes(uri)).slice()], { type: mimeType });
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(blob);
+      link.download = uri.slice(uri.lastIndexOf('/') + 1);
+      link.click();
+    },
+  };
+}

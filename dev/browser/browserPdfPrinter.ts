@@ -1,0 +1,3 @@
+export function createBrowserPdfPrinter(_files: object): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createBrowserPhotoCapture(_files: object): object {
+  return {};
+}

@@ -1,0 +1,22 @@
+import type { ExpoServices } from '@/core/services.types';
+
+import { createFakeCipher } from '../cipher.fake';
+import { createFakeSecretStore } from '../secretStore.fake';
+import { createBrowserAuthenticator } from './browserAuthenticator';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserFiles } from './browserFiles';
+import { createBrowserPdfPrinter } from './browserPdfPrinter';
+import { createBrowserPhotoCapture } from './browserPhotoCapture';
+
+export function createBrowserServices(): ExpoServices {
+  const files = createBrowserFiles();
+  return {
+    DateTimePicker: BrowserDateTimePicker,
+    files,
+    photoCapture: createBrowserPhotoCapture(files),
+    pdfPrinter: createBrowserPdfPrinter(files),
+    cipher: createFakeCipher(),
+    secretStore: createFakeSecretStore(),
+    authenticator: createBrowserAuthenticator(),
+  };
+}

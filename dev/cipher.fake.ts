@@ -1,0 +1,3 @@
+export function createFakeCipher(): object {
+  return {};
+}

@@ -1,0 +1,38 @@
+import { Platform } from 'react-native';
+
+import { createBaseServices } from '@/core/infrastructure/createBaseServices';
+import type { ExpoServices } from '@/core/services.types';
+
+import { createDevActivity } from './activity/createDevActivity';
+import { createDevBilling } from './billing/createDevBilling';
+import type { DevEnvironment } from './dev.types';
+import { createSampleActions } from './samples/sampleActions';
+
+/** Each set is imported on demand, because its modules load only on its own platform. */
+async function loadExpoServices(): Promise<ExpoServices> {
+  if (Platform.OS === 'web') {
+    return (await import('./browser/createBrowserServices')).createBrowserServices();
+  }
+  return (await import('@/core/infrastructure/createExpoServices')).createExpoServices();
+}
+
+export async function createDevEnvironment(): Promise<DevEnvironment> {
+  const baseServices = createBaseServices();
+  const { billing, actions: billingActions } = await createDevBilling(baseServices);
+  const {
+    shiftActivity,
+    notifier,
+    actions: activityActions,
+  } = await createDevActivity(baseServices);
+  const services = {
+    ...baseServices,
+    ...(await loadExpoServices()),
+    billing,
+    shiftActivity,
+    notifier,
+  };
+  return {
+    services,
+    actions: [...createSampleActions(services), ...billingActions, ...activityActions],
+  };
+}

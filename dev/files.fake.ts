@@ -1,0 +1,84 @@
+import type { Files, PickedFile } from '@/core/files.types';
+
+export interface FakeFiles extends Files {
+  /** File contents by URI. */
+  readonly contents: Map<string, Uint8Array>;
+  readonly sharedFiles: { uri: string; mimeType: string }[];
+  /** Stores a file and makes the next `pickFile` return it. Otherwise `pickFile` is cancelled. */
+  setNextPickedFile(name: string, bytes: Uint8Array): void;
+}
+
+function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Creates an in-memory file system whose app container is at `containerUri`. */
+export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
+  const contents = new Map<string, Uint8Array>();
+  const sharedFiles: FakeFiles['sharedFiles'] = [];
+  const pickedFiles: PickedFile[] = [];
+
+  function getBytes(uri: string): Uint8Array {
+    const bytes = contents.get(uri);
+    if (!bytes) throw new Error(`No file exists at uri "${uri}"`);
+    return bytes;
+  }
+
+  function listUrisUnder(directoryUri: string): string[] {
+    return [...contents.keys()].filter((uri) => uri.startsWith(`${directoryUri}/`));
+  }
+
+  return {
+    contents,
+    sharedFiles,
+    setNextPickedFile(name, bytes) {
+      const uri = `file:///picked/${name}`;
+      contents.set(uri, bytes);
+      pickedFiles.push({ uri, name, sizeBytes: bytes.length });
+    },
+    getDocumentUri: (relativePath) => `${containerUri}/documents/${relativePath}`,
+    getCacheUri: (relativePath) => `${containerUri}/cache/${relativePath}`,
+    getSizeBytes: (uri) => contents.get(uri)?.length ?? null,
+    readBytes: async (uri) => getBytes(uri),
+    writeBytes: (uri, bytes) => void contents.set(uri, bytes.slice()),
+    openForReading(uri) {
+      const bytes = getBytes(uri);
+      let offset = 0;
+      return {
+        read(byteCount) {
+          const chunk = bytes.slice(offset, offset + byteCount);
+          offset += chunk.length;
+          return chunk;
+        },
+        close: () => undefined,
+      };
+    },
+    openForWriting(uri) {
+      const chunks: Uint8Array[] = [];
+      contents.set(uri, new Uint8Array());
+      return {
+        write: (bytes) => void chunks.push(bytes.slice()),
+        close: () => void contents.set(uri, concatenateChunks(chunks)),
+      };
+    },
+    async moveFile(sourceUri, destinationUri) {
+      contents.set(destinationUri, getBytes(sourceUri));
+      contents.delete(sourceUri);
+    },
+    deleteFile: (uri) => void contents.delete(uri),
+    deleteDirectory: (directoryUri) =>
+      listUrisUnder(directoryUri).forEach((uri) => contents.delete(uri)),
+    listDirectory(directoryUri) {
+      const paths = listUrisUnder(directoryUri).map((uri) => uri.slice(directoryUri.length + 1));
+      return [...new Set(paths.flatMap((path) => path.split('/', 1)))];
+    },
+    pickFile: async () => pickedFiles.shift() ?? null,
+    shareFile: async (uri, mimeType) => void sharedFiles.push({ uri, mimeType }),
+  };
+}

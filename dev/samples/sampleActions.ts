@@ -1,0 +1,42 @@
+import { getLocalNow } from '@/core/clock';
+import type { BaseServices } from '@/core/services.types';
+
+import type { DevAction } from '../dev.types';
+import { BARTENDER_JOB, SERVER_JOB } from './sampleJobs';
+import { createSampleShifts, type SampleSchedule } from './sampleShifts';
+
+const DINNER_SCHEDULE: SampleSchedule = {
+  job: SERVER_JOB,
+  weekdays: [2, 3, 4, 5, 6],
+  startHour: 15,
+  hourCount: 8,
+};
+const BRUNCH_SCHEDULE: SampleSchedule = {
+  job: BARTENDER_JOB,
+  weekdays: [0],
+  startHour: 10,
+  hourCount: 9,
+};
+
+function loadSampleData(
+  { database, clock }: BaseServices,
+  schedule: SampleSchedule,
+  shiftLimit = Infinity,
+): Promise<void> {
+  const { job } = schedule;
+  const shifts = createSampleShifts(schedule, getLocalNow(clock).date, clock.getTimeZone());
+  return database.commit(({ jobs, settings }) => ({
+    jobs: [...jobs.filter(({ id }) => id !== job.id), job],
+    settings: { ...settings, activeJobId: job.id, freeTierJobId: job.id },
+    savedShifts: shifts.slice(0, shiftLimit),
+  }));
+}
+
+export function createSampleActions(services: BaseServices): DevAction[] {
+  return [
+    { label: 'Load a year of shifts', run: () => loadSampleData(services, DINNER_SCHEDULE) },
+    { label: 'Load a second job', run: () => loadSampleData(services, BRUNCH_SCHEDULE) },
+    { label: 'Load one shift', run: () => loadSampleData(services, DINNER_SCHEDULE, 1) },
+    { label: 'Load a job with no shifts', run: () => loadSampleData(services, DINNER_SCHEDULE, 0) },
+  ];
+}
