@@ -91,3 +91,16 @@ export function buildRunningShift({ start = '2027-03-19 17:00', ...overrides } =
     ...overrides,
   };
 }
+
+export function buildDeviceLocale(overrides = {}) {
+  return {
+    languageTag: 'en-US',
+    languageCodes: ['en'],
+    regionCode: 'US',
+    currencyCode: 'USD',
+    decimalSeparator: '.',
+    uses24HourClock: false,
+    firstWeekday: 0,
+    ...overrides,
+  };
+}

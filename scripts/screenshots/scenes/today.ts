@@ -1,0 +1,33 @@
+import type { Driver, Scenes } from '../driver';
+
+async function startShift({ runDevAction, pressControl, t }: Driver): Promise<void> {
+  await runDevAction('Load a year of shifts');
+  await pressControl(t('today.startShift'));
+}
+
+export const scenes: Scenes = {
+  'today-empty': ({ runDevAction }) => runDevAction('Load a job with no shifts'),
+  today: ({ runDevAction }) => runDevAction('Load a year of shifts'),
+  'today-job-picker': async ({ runDevAction, pressControl, t }) => {
+    await runDevAction('Load a second job');
+    await runDevAction('Load a year of shifts');
+    await pressControl(t('today.chooseJob', { name: 'Harbor Grill' }));
+  },
+  'today-running': async (driver) => {
+    await startShift(driver);
+    await driver.advanceClock(150);
+    await driver.pressControl(driver.t('today.startBreak'));
+    await driver.advanceClock(15);
+    await driver.pressControl(driver.t('today.endBreak'));
+    await driver.advanceClock(56);
+  },
+  'today-stale': async (driver) => {
+    await startShift(driver);
+    await driver.advanceClock(15 * 60);
+  },
+  'today-end-time': async (driver) => {
+    await startShift(driver);
+    await driver.advanceClock(40 * 60);
+    await driver.pressControl(driver.t('today.endedAt'));
+  },
+};

@@ -1,0 +1,39 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { createDatabase } from '@/core/storage/database';
+
+import { App } from '../App';
+import { createTestServices } from './testServices';
+import { flushUpdates } from './userActions';
+
+/** Timers are fake while the app is rendered, so that no update happens outside `act`. */
+export async function launchApp(services) {
+  jest.useFakeTimers({
+    doNotFake: [
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'setImmediate',
+      'clearImmediate',
+    ],
+  });
+  render(<App services={services} />);
+  await flushUpdates(services.database.open);
+  await flushUpdates(services.database.loadHistory);
+  return services;
+}
+
+afterEach(() => jest.useRealTimers());
+
+/** Launches the whole app. It takes the options of `createTestServices` and returns the services. */
+export async function renderApp(options) {
+  return launchApp(await createTestServices(options));
+}
+
+/** Ends the app's process, runs `whileClosed`, and launches the app on the same phone. */
+export async function restartApp(services, whileClosed = () => {}) {
+  screen.unmount();
+  await whileClosed();
+  return launchApp({ ...services, database: createDatabase(services.storage, services.clock) });
+}
