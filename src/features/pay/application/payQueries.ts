@@ -6,16 +6,16 @@ import { addDays, type DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
 import { summarizeWeeks } from '../domain/calculatePay';
-import { calculateGrossParts, groupEntries } from '../domain/engine/gross';
-import { sumMinutes } from '../domain/engine/segments';
+import { calculateGrossParts } from '../domain/engine/gross';
+import { sumLineAmounts } from '../domain/engine/ledger';
 import { clipWeeks } from '../domain/engine/weekPay';
-import { getInputRange } from '../domain/engine/workweeks';
+import { getInputRange, MAX_WORKDAY_DISTANCE_DAYS } from '../domain/engine/workweeks';
 import type { Earnings, PayBreakdown } from '../domain/pay.types';
 import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
 import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
 import { getRuleSet } from '../domain/rules/ruleSets';
 import { getWorkedMinutes } from '../domain/workedTime';
-import { getWeeks } from './weekPayCache';
+import { getMonthSummaries, getWeeks } from './weekPayCache';
 
 /** Returns the dates whose shifts must be loaded before any query here is right for `range`. */
 export function getRequiredRange(job: Job, range: DateRange): DateRange {
@@ -78,9 +78,10 @@ export function getEarnings(
     netTipsCents: sumBy(shifts, calculateNetTipsCents),
   };
   for (const job of jobs) {
-    const weeks = clipWeeks(getWeeks(job, shiftsByMonth, range), range);
-    earnings.workedMinutes += sumBy(weeks, (week) => sumMinutes(week.segments));
-    earnings.wagesCents += calculateGrossParts(job, groupEntries(weeks)).grossCents;
+    const summaries = getMonthSummaries(job, shiftsByMonth, range);
+    const lineAmounts = sumLineAmounts(summaries.flatMap((summary) => summary.lineAmounts));
+    earnings.workedMinutes += sumBy(summaries, (summary) => summary.workedMinutes);
+    earnings.wagesCents += calculateGrossParts(job, lineAmounts).grossCents;
   }
   return earnings;
 }
@@ -91,17 +92,17 @@ export function getEarnings(
  * shifts can differ from the gross by cents: take totals from `getEarnings`.
  */
 export function getShiftEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: Shift): Earnings {
-  const workdays =
-    job.workdayStartMinute === undefined
-      ? { start: shift.date, end: shift.date }
-      : { start: addDays(shift.date, -1), end: addDays(shift.date, 2) };
-  const shiftWeeks = getWeeks(job, shiftsByMonth, workdays).map((week) => ({
-    entries: week.entries.filter((entry) => entry.shift.id === shift.id),
-  }));
+  const workdays = {
+    start: addDays(shift.date, -MAX_WORKDAY_DISTANCE_DAYS),
+    end: addDays(shift.date, MAX_WORKDAY_DISTANCE_DAYS),
+  };
+  const entries = getWeeks(job, shiftsByMonth, workdays).flatMap((week) =>
+    week.entries.filter((entry) => entry.shift.id === shift.id),
+  );
   return {
     shiftCount: 1,
     workedMinutes: getWorkedMinutes(job, shift.time),
-    wagesCents: calculateGrossParts(job, groupEntries(shiftWeeks)).grossCents,
+    wagesCents: calculateGrossParts(job, sumLineAmounts(entries)).grossCents,
     netTipsCents: calculateNetTipsCents(shift),
   };
 }

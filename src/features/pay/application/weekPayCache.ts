@@ -8,16 +8,26 @@ import {
   listMonths,
   toEpochDay,
 } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
 
+import { type LineAmount, sumLineAmounts } from '../domain/engine/ledger';
 import { createPayTerms, type PayTerms } from '../domain/engine/payTerms';
-import { calculateWeeks, type WeekPay } from '../domain/engine/weekPay';
+import { sumMinutes } from '../domain/engine/segments';
+import { calculateWeeks, clipWeeks, type WeekPay } from '../domain/engine/weekPay';
 import { getInputRange, getWorkweekStartDay } from '../domain/engine/workweeks';
 import { getRuleSet } from '../domain/rules/ruleSets';
+
+interface WeeksSummary {
+  lineAmounts: LineAmount[];
+  workedMinutes: number;
+}
 
 /** The workweeks that start in one month, with the month arrays that they were calculated from. */
 interface MonthEntry {
   inputs: { month: CalendarMonth; shifts: readonly Shift[] | undefined }[];
   weeks: WeekPay[];
+  /** Set when a range first covers all of `weeks`. */
+  summary?: WeeksSummary;
 }
 
 interface JobCache {
@@ -50,28 +60,52 @@ function calculateMonthEntry(
     shifts: shiftsByMonth[inputMonth],
   }));
   const shifts = inputs.flatMap((input) => input.shifts ?? []);
-  return { inputs, weeks: calculateWeeks(terms, shifts, range) };
+  return { inputs, weeks: [...calculateWeeks(terms, shifts, range)] };
 }
 
-function getMonthWeeks(
-  cache: JobCache,
-  shiftsByMonth: ShiftsByMonth,
-  month: CalendarMonth,
-): WeekPay[] {
-  let entry = cache.entriesByMonth.get(month);
-  if (!entry || entry.inputs.some((input) => input.shifts !== shiftsByMonth[input.month])) {
-    entry = calculateMonthEntry(cache.terms, shiftsByMonth, month);
-    cache.entriesByMonth.set(month, entry);
-  }
-  return entry.weeks;
+/** Lists the entries that cover `range`. Only those whose month arrays changed are recalculated. */
+function listMonthEntries(job: Job, shiftsByMonth: ShiftsByMonth, range: DateRange): MonthEntry[] {
+  const { terms, entriesByMonth } = getJobCache(job);
+  const start = fromEpochDay(getWorkweekStartDay(terms, toEpochDay(range.start)));
+  return listMonths({ start, end: range.end }).map((month) => {
+    const cached = entriesByMonth.get(month);
+    if (cached?.inputs.every((input) => input.shifts === shiftsByMonth[input.month])) return cached;
+    const entry = calculateMonthEntry(terms, shiftsByMonth, month);
+    entriesByMonth.set(month, entry);
+    return entry;
+  });
 }
 
-/** Returns the whole workweeks that overlap `range`. Only those near a changed month are recalculated. */
+function createSummary(weeks: WeekPay[]): WeeksSummary {
+  return {
+    lineAmounts: sumLineAmounts(weeks.flatMap((week) => week.entries)),
+    workedMinutes: sumBy(weeks, (week) => sumMinutes(week.segments)),
+  };
+}
+
+/** Returns the whole workweeks that overlap `range`. */
 export function getWeeks(job: Job, shiftsByMonth: ShiftsByMonth, range: DateRange): WeekPay[] {
-  const cache = getJobCache(job);
-  const firstDay = getWorkweekStartDay(cache.terms, toEpochDay(range.start));
+  const firstDay = toEpochDay(range.start);
   const lastDay = toEpochDay(range.end);
-  return listMonths({ start: fromEpochDay(firstDay), end: range.end })
-    .flatMap((month) => getMonthWeeks(cache, shiftsByMonth, month))
-    .filter(({ startDay }) => startDay >= firstDay && startDay <= lastDay);
+  return listMonthEntries(job, shiftsByMonth, range)
+    .flatMap((entry) => entry.weeks)
+    .filter((week) => week.endDay >= firstDay && week.startDay <= lastDay);
+}
+
+/** Returns the pay of the workdays in `range`, merged month by month. */
+export function getMonthSummaries(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): WeeksSummary[] {
+  const firstDay = toEpochDay(range.start);
+  const lastDay = toEpochDay(range.end);
+  return listMonthEntries(job, shiftsByMonth, range).map((entry) => {
+    const isCovered = entry.weeks.every(
+      (week) => week.startDay >= firstDay && week.endDay <= lastDay,
+    );
+    if (!isCovered) return createSummary([...clipWeeks(entry.weeks, range)]);
+    entry.summary ??= createSummary(entry.weeks);
+    return entry.summary;
+  });
 }

@@ -3,47 +3,45 @@ import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
+import { addEntries, type Ledger, listLineTotals } from './engine/ledger';
 import { listPayLines } from './engine/payLines';
 import { createPayTerms } from './engine/payTerms';
 import { calculateWeeks, clipWeeks, type WeekPay } from './engine/weekPay';
-import { listWeekSubtotals } from './engine/weekSubtotals';
-import type { MinimumStatus, PayBreakdown } from './pay.types';
+import {
+  calculateWeekTotals,
+  type ExactWeekTotals,
+  getLessCertainStatus,
+  listWeekSubtotals,
+} from './engine/weekSubtotals';
+import type { PayBreakdown } from './pay.types';
 import type { RuleSet } from './rules/ruleSet.types';
 import { getRuleSet } from './rules/ruleSets';
 
-function summarizeSegments(
-  weeks: readonly WeekPay[],
-): Pick<PayBreakdown, 'tier2OvertimeMinutes' | 'minimumStatus'> {
-  let tier2OvertimeMinutes = 0;
-  let minimumStatus: MinimumStatus = 'known';
-  for (const week of weeks) {
-    week.segments.forEach(({ mark, minutes, wage }) => {
-      if (mark.tier === 2) tier2OvertimeMinutes += minutes;
-      if (wage.minimumStatus !== 'known' && minimumStatus !== 'unknown') {
-        minimumStatus = wage.minimumStatus;
-      }
-    });
-  }
-  return { tier2OvertimeMinutes, minimumStatus };
-}
-
 /** Rounds and totals `weeks`, which are already clipped to a range. */
-export function summarizeWeeks(job: Job, weeks: readonly WeekPay[]): PayBreakdown {
-  const lines = listPayLines(job, weeks);
+export function summarizeWeeks(job: Job, weeks: Iterable<WeekPay>): PayBreakdown {
+  const ledger: Ledger = new Map();
+  const weekTotals: ExactWeekTotals[] = [];
+  for (const week of weeks) {
+    addEntries(ledger, week.entries);
+    weekTotals.push(calculateWeekTotals(job, week));
+  }
+
+  const lines = listPayLines(job, listLineTotals(ledger));
   const grossCents = sumBy(lines, (line) => line.amountCents);
-  const subtotals = listWeekSubtotals(job, weeks, grossCents);
-  const overtimeMinutes = sumBy(subtotals, (week) => week.overtimeMinutes);
-  const { tier2OvertimeMinutes, minimumStatus } = summarizeSegments(weeks);
+  const overtimeMinutes = sumBy(weekTotals, (week) => week.overtimeMinutes);
+  const tier2OvertimeMinutes = sumBy(weekTotals, (week) => week.tier2OvertimeMinutes);
   return {
     lines,
-    weeks: subtotals,
+    weeks: listWeekSubtotals(weekTotals, grossCents),
     grossCents,
-    shortfallCents: sumBy(subtotals, (week) => week.shortfallCents),
-    workedMinutes: sumBy(subtotals, (week) => week.workedMinutes),
+    shortfallCents: lines.find((line) => line.kind === 'minimumTopUp')?.amountCents ?? 0,
+    workedMinutes: sumBy(weekTotals, (week) => week.workedMinutes),
     overtimeMinutes,
     tier1OvertimeMinutes: overtimeMinutes - tier2OvertimeMinutes,
     tier2OvertimeMinutes,
-    minimumStatus,
+    minimumStatus: weekTotals
+      .map((week) => week.minimumStatus)
+      .reduce(getLessCertainStatus, 'known'),
   };
 }
 

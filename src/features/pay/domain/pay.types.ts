@@ -57,7 +57,7 @@ export type PayLine = PayFormula & {
   kind: PayLineKind;
   /** Signed, and rounded once. */
   amountCents: number;
-  /** The shifts behind the line, oldest first. */
+  /** The shifts behind the line. */
   shiftIds: string[];
   /** The statutory premiums in the multiplier, other than overtime itself. */
   reasons: readonly PremiumReason[];

@@ -4,11 +4,11 @@ import { roundCents } from '@/utils/money';
 
 import { WEEKLY } from './engine/overtime';
 import { markMinutesAfter } from './engine/overtimeMarks';
-import { isOvertime, sumMinutes, UNMARKED } from './engine/segments';
+import { sumOvertimeMinutes, UNMARKED } from './engine/segments';
 import { clipWeeks, type WeekPay } from './engine/weekPay';
 import type { RuleSet } from './rules/ruleSet.types';
 
-const FEDERAL_WEEKLY_MINUTES = 40 * 60;
+const FEDERAL_THRESHOLD = { mark: WEEKLY, thresholdMinutes: 40 * 60 };
 const FEDERAL_PREMIUM_MULTIPLIER = 0.5;
 
 /** The overtime that federal law requires, whose premium is deductible from 2025 to 2028. */
@@ -20,7 +20,7 @@ export interface QualifiedOvertime {
 /** Replaces the state's marks with the federal ones: the minutes past 40 hours. */
 function markFederalOvertime(week: WeekPay): WeekPay {
   const segments = week.segments.map((segment) => ({ ...segment, mark: UNMARKED }));
-  return { ...week, segments: markMinutesAfter(segments, FEDERAL_WEEKLY_MINUTES, WEEKLY) };
+  return { ...week, segments: markMinutesAfter(segments, FEDERAL_THRESHOLD) };
 }
 
 /** Totals the workdays of `range` in whole `weeks`. Returns undefined outside US rules. */
@@ -32,8 +32,8 @@ export function calculateQualifiedOvertime(
   if (!ruleSet.usesRegularRate) return undefined;
   // The 8/80 rule is itself federal, so all of its overtime qualifies.
   const federalWeeks = ruleSet.workweekDays === 14 ? weeks : weeks.map(markFederalOvertime);
-  const clippedWeeks = clipWeeks(federalWeeks, range);
-  const getMinutes = (week: WeekPay): number => sumMinutes(week.segments.filter(isOvertime));
+  const clippedWeeks = [...clipWeeks(federalWeeks, range)];
+  const getMinutes = (week: WeekPay): number => sumOvertimeMinutes(week.segments);
   const baseCents = sumBy(clippedWeeks, (week) => (getMinutes(week) * week.regularRateCents) / 60);
   return {
     minutes: sumBy(clippedWeeks, getMinutes),

@@ -1,15 +1,18 @@
+import { groupBy } from '@/utils/collections';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 
+import type { NightWorkday } from '../rules/ruleSet.types';
 import type { Thresholds } from '../rules/thresholds';
 import { isInTimeWindow } from '../timeWindow';
-import { isCountedTowardThresholds, markEachWorkday, markMinutesAfter } from './overtimeMarks';
+import { markMinutesAfter } from './overtimeMarks';
 import type { PayTerms } from './payTerms';
 import {
+  compareWorkdays,
   hasClockTimes,
   hasLongGap,
   type OvertimeMark,
   type Segment,
-  splitSegment,
+  sliceSegment,
   sumMinutes,
   UNMARKED,
 } from './segments';
@@ -17,27 +20,27 @@ import type { Workweek } from './workweeks';
 
 const DAILY: OvertimeMark = { tier: 1, kind: 'dailyOvertime' };
 
-function getWorkdayLimit(terms: PayTerms, daySegments: Segment[], dailyMinutes: number): number {
-  const { nightWorkday } = terms.ruleSet.overtime;
-  if (!nightWorkday) return dailyMinutes;
+function getNightLimitMinutes(
+  { window, limits }: NightWorkday,
+  daySegments: Segment[],
+): number | undefined {
   const nightMinutes = sumMinutes(
-    daySegments.filter(({ minuteOfDay }) => isInTimeWindow(minuteOfDay, nightWorkday.window)),
+    daySegments.filter(({ minuteOfDay }) => isInTimeWindow(minuteOfDay, window)),
   );
-  const limit = nightWorkday.limits.findLast(
-    ({ minNightMinutes }) => nightMinutes >= minNightMinutes,
-  );
-  return limit ? limit.hours * 60 : dailyMinutes;
+  const limit = limits.findLast(({ minNightMinutes }) => nightMinutes >= minNightMinutes);
+  return limit && limit.hours * 60;
 }
 
 function markWorkdays(terms: PayTerms, segments: Segment[], dailyMinutes: number): Segment[] {
-  const isCounted = (segment: Segment): boolean => isCountedTowardThresholds(terms, segment);
-  return markEachWorkday(segments, (daySegments) =>
-    markMinutesAfter(
-      daySegments,
-      getWorkdayLimit(terms, daySegments, dailyMinutes),
-      DAILY,
-      isCounted,
-    ),
+  const { excludesHolidays, nightWorkday } = terms.ruleSet.overtime;
+  const isOutsideHoliday = (segment: Segment): boolean => !terms.holidays.has(segment.calendarDay);
+  const isCounted = excludesHolidays ? isOutsideHoliday : undefined;
+  const markDays = (days: Segment[], thresholdMinutes: number): Segment[] =>
+    markMinutesAfter(days, { mark: DAILY, thresholdMinutes, isPerWorkday: true, isCounted });
+
+  if (!nightWorkday) return markDays(segments, dailyMinutes);
+  return [...groupBy(segments, (segment) => segment.workday).values()].flatMap((day) =>
+    markDays(day, getNightLimitMinutes(nightWorkday, day) ?? dailyMinutes),
   );
 }
 
@@ -53,9 +56,8 @@ function listRollingWindows(segments: Segment[]): Segment[][] {
       windows.push([segment]);
       closeMinute = segment.startMinute + MINUTES_PER_DAY;
     } else {
-      const [head, tail] = splitSegment(segment, openMinutes);
-      windows.at(-1)?.push(head);
-      windows.push([tail]);
+      windows.at(-1)?.push(sliceSegment(segment, 0, openMinutes));
+      windows.push([sliceSegment(segment, openMinutes, segment.minutes)]);
       closeMinute += MINUTES_PER_DAY;
     }
   }
@@ -76,7 +78,7 @@ function listRuns(segments: Segment[]): Segment[][] {
 /** Marks each span of clock time, then keeps the minutes that are inside `week`. */
 function markSpans(week: Workweek, spans: Segment[][], thresholdMinutes: number): Segment[] {
   return spans
-    .flatMap((span) => markMinutesAfter(span, thresholdMinutes, DAILY))
+    .flatMap((span) => markMinutesAfter(span, { mark: DAILY, thresholdMinutes }))
     .filter((segment) => segment.workday >= week.startDay);
 }
 
@@ -85,7 +87,7 @@ function listUntimedSegments(segments: Segment[]): Segment[] {
 }
 
 function mergeByWorkday(timed: Segment[], untimed: Segment[]): Segment[] {
-  return [...timed, ...untimed].sort((first, second) => first.workday - second.workday);
+  return [...timed, ...untimed].sort(compareWorkdays);
 }
 
 /** Shifts with no clock times cannot be placed in a window, so they are counted by workday. */

@@ -7,10 +7,23 @@ import { createHourlyEntry, type PayEntry } from './payEntry';
 import type { PayTerms } from './payTerms';
 import type { Segment } from './segments';
 
+interface DifferentialRates {
+  nightCents: number;
+  /** The larger of the weekend and holiday differentials. */
+  dayCents: number;
+  dayKind: 'weekendDifferential' | 'holidayDifferential';
+}
+
 interface DifferentialPay {
   entries: PayEntry[];
   /** Weekend and holiday pay of at least half the full rate (29 CFR 778.203). */
   premiumPayCents: number;
+}
+
+function hasDifferentials({ job }: PayTerms): boolean {
+  return (
+    (job.nightDifferential ?? job.weekendDifferential ?? job.holidayDifferential) !== undefined
+  );
 }
 
 function getRateCents(differential: Differential | undefined, segment: Segment): number {
@@ -20,33 +33,39 @@ function getRateCents(differential: Differential | undefined, segment: Segment):
     : (segment.wage.fullRateCents * differential.percent) / 100;
 }
 
-/** The night differential adds to the larger of the weekend and holiday differentials. */
-export function calculateDifferentialPay(
-  { job, holidays }: PayTerms,
-  segments: readonly Segment[],
-): DifferentialPay {
-  const { nightDifferential, weekendDifferential, holidayDifferential } = job;
+function getRates({ job, holidays }: PayTerms, segment: Segment): DifferentialRates {
+  const weekday = getEpochDayWeekday(segment.calendarDay);
+  const isWeekend = weekday === SATURDAY || weekday === SUNDAY;
+  const isHoliday = holidays.has(segment.calendarDay);
+  const weekendCents = isWeekend ? getRateCents(job.weekendDifferential, segment) : 0;
+  const holidayCents = isHoliday ? getRateCents(job.holidayDifferential, segment) : 0;
+  return {
+    nightCents: getRateCents(job.nightDifferential, segment),
+    dayCents: Math.max(weekendCents, holidayCents),
+    dayKind: weekendCents > holidayCents ? 'weekendDifferential' : 'holidayDifferential',
+  };
+}
+
+/** Returns what the job's differentials together add to an hour of `segment`. */
+export function getDifferentialRateCents(terms: PayTerms, segment: Segment): number {
+  if (!hasDifferentials(terms)) return 0;
+  const { nightCents, dayCents } = getRates(terms, segment);
+  return nightCents + dayCents;
+}
+
+export function calculateDifferentialPay(terms: PayTerms, segments: Segment[]): DifferentialPay {
   const pay: DifferentialPay = { entries: [], premiumPayCents: 0 };
-  if (!nightDifferential && !weekendDifferential && !holidayDifferential) return pay;
-
+  if (!hasDifferentials(terms)) return pay;
   for (const segment of segments) {
-    const nightCents = getRateCents(nightDifferential, segment);
-    if (nightCents > 0)
+    const { nightCents, dayCents, dayKind } = getRates(terms, segment);
+    if (nightCents > 0) {
       pay.entries.push(createHourlyEntry('nightDifferential', segment, nightCents));
-
-    const weekday = getEpochDayWeekday(segment.calendarDay);
-    const isWeekend = weekday === SATURDAY || weekday === SUNDAY;
-    const isHoliday = holidays.has(segment.calendarDay);
-    const weekendCents = isWeekend ? getRateCents(weekendDifferential, segment) : 0;
-    const holidayCents = isHoliday ? getRateCents(holidayDifferential, segment) : 0;
-    if (weekendCents === 0 && holidayCents === 0) continue;
-
-    const entry =
-      weekendCents > holidayCents
-        ? createHourlyEntry('weekendDifferential', segment, weekendCents)
-        : createHourlyEntry('holidayDifferential', segment, holidayCents);
-    pay.entries.push(entry);
-    if (entry.rateCents >= segment.wage.fullRateCents / 2) pay.premiumPayCents += entry.exactCents;
+    }
+    if (dayCents > 0) {
+      const entry = createHourlyEntry(dayKind, segment, dayCents);
+      pay.entries.push(entry);
+      if (dayCents >= segment.wage.fullRateCents / 2) pay.premiumPayCents += entry.exactCents;
+    }
   }
   return pay;
 }

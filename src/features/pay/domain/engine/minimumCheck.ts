@@ -2,6 +2,7 @@ import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { sumBy } from '@/utils/collections';
 
 import { createHourlyEntry, type PayEntry, sumExactCents } from './payEntry';
+import type { Segment } from './segments';
 import type { Workweek } from './workweeks';
 
 interface MinimumCheck {
@@ -14,29 +15,34 @@ interface MinimumCheck {
   regularRateCents: number;
 }
 
+function listGapEntries(segment: Segment): PayEntry[] {
+  const { paidRateCents, fullRateCents, maxTipCreditCents } = segment.wage;
+  return [
+    createHourlyEntry('tipCredit', segment, -maxTipCreditCents),
+    createHourlyEntry('belowMinimum', segment, paidRateCents + maxTipCreditCents - fullRateCents),
+  ].filter((entry) => entry.rateCents < 0);
+}
+
+function calculateTipCreditCents(week: Workweek, gapEntries: PayEntry[]): number {
+  const maxCents = -sumExactCents(gapEntries.filter((entry) => entry.kind === 'tipCredit'));
+  const netTipsCents = sumBy(week.shifts, ({ shift }) => calculateNetTipsCents(shift));
+  return Math.max(0, Math.min(netTipsCents, maxCents));
+}
+
 /** Tests one workweek against the minimum wage. `extraPayCents` counts toward the minimum. */
 export function checkMinimum(week: Workweek, extraPayCents: number): MinimumCheck {
-  const creditEntries: PayEntry[] = [];
-  const uncoveredEntries: PayEntry[] = [];
+  const entries: PayEntry[] = [];
   let minutes = 0;
   let paidCentMinutes = 0;
-  for (const segment of week.segments) {
-    const { paidRateCents, fullRateCents, maxTipCreditCents } = segment.wage;
-    const uncoveredCents = fullRateCents - paidRateCents - maxTipCreditCents;
-    if (maxTipCreditCents > 0) {
-      creditEntries.push(createHourlyEntry('tipCredit', segment, -maxTipCreditCents));
-    }
-    if (uncoveredCents > 0) {
-      uncoveredEntries.push(createHourlyEntry('belowMinimum', segment, -uncoveredCents));
-    }
+  week.segments.forEach((segment) => {
+    const { paidRateCents, fullRateCents } = segment.wage;
     minutes += segment.minutes;
     paidCentMinutes += segment.minutes * paidRateCents;
-  }
+    if (paidRateCents < fullRateCents) entries.push(...listGapEntries(segment));
+  });
 
-  const entries = creditEntries.concat(uncoveredEntries);
   const gapCents = -sumExactCents(entries);
-  const netTipsCents = sumBy(week.shifts, ({ shift }) => calculateNetTipsCents(shift));
-  const tipCreditCents = Math.max(0, Math.min(netTipsCents, -sumExactCents(creditEntries)));
+  const tipCreditCents = gapCents > 0 ? calculateTipCreditCents(week, entries) : 0;
   const shortfallCents = Math.max(0, gapCents - tipCreditCents - extraPayCents);
   const addedCents = extraPayCents + tipCreditCents + shortfallCents;
   const regularRateCents = minutes > 0 ? (paidCentMinutes + addedCents * 60) / minutes : 0;

@@ -1,8 +1,10 @@
+import { fromEpochDay } from '@/utils/calendarDate';
+
 import { getThresholds } from '../rules/thresholds';
 import { markDailyOvertime } from './dailyOvertime';
-import { isCountedTowardThresholds, markEachWorkday, markMinutesAfter } from './overtimeMarks';
+import { markMinutesAfter } from './overtimeMarks';
 import type { PayTerms } from './payTerms';
-import { isOvertime, type OvertimeMark, type Segment, sumMinutes } from './segments';
+import { type OvertimeMark, type Segment, sumMinutes } from './segments';
 import type { Workweek } from './workweeks';
 
 export const WEEKLY: OvertimeMark = { tier: 1, kind: 'weeklyOvertime' };
@@ -10,36 +12,46 @@ const TIER_2: OvertimeMark = { tier: 2, kind: 'extendedOvertime' };
 const SEVENTH_DAY: OvertimeMark = { tier: 1, kind: 'seventhDay' };
 const SEVENTH_DAY_TIER_2: OvertimeMark = { tier: 2, kind: 'seventhDay' };
 
-function markSeventhDay(terms: PayTerms, week: Workweek, segments: Segment[]): Segment[] {
-  const { seventhDay } = terms.ruleSet.overtime;
-  const isOnLastDay = (segment: Segment): boolean => segment.workday === week.endDay;
-  if (!seventhDay || new Set(segments.map((segment) => segment.workday)).size < 7) return segments;
-
-  const { tier2AfterHours = Infinity, onlyOverWeeklyHours = 0 } = seventhDay;
-  if (sumMinutes(segments) <= onlyOverWeeklyHours * 60) return segments;
-  const tier1Segments = markMinutesAfter(segments, 0, SEVENTH_DAY, isOnLastDay);
-  return markMinutesAfter(tier1Segments, tier2AfterHours * 60, SEVENTH_DAY_TIER_2, isOnLastDay);
+function isEveryDayWorked({ segments, startDay, endDay }: Workweek): boolean {
+  const firstDayOff = segments.reduce(
+    (day, { workday }) => (workday === day ? day + 1 : day),
+    startDay,
+  );
+  return firstDayOff > endDay;
 }
 
-function markTier2(terms: PayTerms, segments: Segment[], thresholdMinutes?: number): Segment[] {
-  const { tier2 } = terms.ruleSet.overtime;
-  if (!tier2 || !segments.some(isOvertime)) return segments;
-  const isCounted = tier2.counts === 'overtimeHours' ? isOvertime : undefined;
-  const markGroup = (group: Segment[]): Segment[] =>
-    markMinutesAfter(group, thresholdMinutes, TIER_2, isCounted);
-  return tier2.per === 'workday' ? markEachWorkday(segments, markGroup) : markGroup(segments);
+function markSeventhDay(terms: PayTerms, week: Workweek, segments: Segment[]): Segment[] {
+  const { seventhDay } = terms.ruleSet.overtime;
+  if (!seventhDay || !isEveryDayWorked(week)) return segments;
+
+  const { tier2AfterHours, onlyOverWeeklyHours = 0 } = seventhDay;
+  if (sumMinutes(segments) <= onlyOverWeeklyHours * 60) return segments;
+  const isCounted = (segment: Segment): boolean => segment.workday === week.endDay;
+  const afterTier1 = markMinutesAfter(segments, {
+    mark: SEVENTH_DAY,
+    thresholdMinutes: 0,
+    isCounted,
+  });
+  const thresholdMinutes = tier2AfterHours && tier2AfterHours * 60;
+  return markMinutesAfter(afterTier1, { mark: SEVENTH_DAY_TIER_2, thresholdMinutes, isCounted });
 }
 
 /** Returns the segments of `week` in time order, each in exactly one overtime tier. */
 export function markOvertime(terms: PayTerms, week: Workweek): Segment[] {
-  const thresholds = getThresholds(terms.ruleSet, terms.job, week.startDate);
+  const { tier2, excludesHolidays } = terms.ruleSet.overtime;
+  const thresholds = getThresholds(terms.ruleSet, terms.job, fromEpochDay(week.startDay));
   const afterDaily = markDailyOvertime(terms, week, thresholds);
   const afterSeventhDay = markSeventhDay(terms, week, afterDaily);
-  const afterWeekly = markMinutesAfter(
-    afterSeventhDay,
-    thresholds.weeklyMinutes,
-    WEEKLY,
-    (segment) => !isOvertime(segment) && isCountedTowardThresholds(terms, segment),
-  );
-  return markTier2(terms, afterWeekly, thresholds.tier2Minutes);
+  const afterWeekly = markMinutesAfter(afterSeventhDay, {
+    mark: WEEKLY,
+    thresholdMinutes: thresholds.weeklyMinutes,
+    isCounted: ({ mark, calendarDay }) =>
+      mark.tier === 0 && !(excludesHolidays && terms.holidays.has(calendarDay)),
+  });
+  return markMinutesAfter(afterWeekly, {
+    mark: TIER_2,
+    thresholdMinutes: thresholds.tier2Minutes,
+    isPerWorkday: tier2?.per === 'workday',
+    isCounted: tier2?.counts === 'overtimeHours' ? ({ mark }) => mark.tier > 0 : undefined,
+  });
 }

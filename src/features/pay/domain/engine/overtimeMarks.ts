@@ -1,52 +1,41 @@
-import { groupBy } from '@/utils/collections';
+import { type OvertimeMark, type Segment, sliceSegment } from './segments';
 
-import type { PayTerms } from './payTerms';
-import { type OvertimeMark, type Segment, splitSegment, sumMinutes } from './segments';
-
-/** Applies `mark` unless the segment is already in the same tier or a higher one. */
-function raiseMark(segment: Segment, mark: OvertimeMark): Segment {
-  return mark.tier > segment.mark.tier ? { ...segment, mark } : segment;
+interface ThresholdRule {
+  mark: OvertimeMark;
+  /** Undefined marks nothing. */
+  thresholdMinutes: number | undefined;
+  /** Restarts the count on each workday. */
+  isPerWorkday?: boolean;
+  /** The other segments are neither counted nor marked. */
+  isCounted?: (segment: Segment) => boolean;
 }
 
-/** Marks the counted minutes past `thresholdMinutes`, splitting the segment that crosses it. */
+/**
+ * Marks the counted minutes past the threshold, splitting the segment that crosses it. Minutes that
+ * are already in the same tier or a higher one keep their mark.
+ */
 export function markMinutesAfter(
   segments: Segment[],
-  thresholdMinutes: number | undefined,
-  mark: OvertimeMark,
-  isCounted?: (segment: Segment) => boolean,
+  { mark, thresholdMinutes, isPerWorkday, isCounted }: ThresholdRule,
 ): Segment[] {
-  if (thresholdMinutes === undefined || sumMinutes(segments) <= thresholdMinutes) return segments;
+  if (thresholdMinutes === undefined) return segments;
   const result: Segment[] = [];
   let remainingMinutes = thresholdMinutes;
-  for (const segment of segments) {
-    if (isCounted && !isCounted(segment)) {
-      result.push(segment);
-      continue;
+  let workday: number | undefined;
+  segments.forEach((segment) => {
+    if (isPerWorkday && segment.workday !== workday) {
+      workday = segment.workday;
+      remainingMinutes = thresholdMinutes;
     }
-    if (remainingMinutes >= segment.minutes) {
+    const minutes = !isCounted || isCounted(segment) ? segment.minutes : 0;
+    const unmarkedMinutes = minutes < remainingMinutes ? minutes : remainingMinutes;
+    remainingMinutes -= unmarkedMinutes;
+    if (unmarkedMinutes === minutes || segment.mark.tier >= mark.tier) {
       result.push(segment);
-    } else if (remainingMinutes <= 0) {
-      result.push(raiseMark(segment, mark));
-    } else {
-      const [head, tail] = splitSegment(segment, remainingMinutes);
-      result.push(head, raiseMark(tail, mark));
+      return;
     }
-    remainingMinutes -= segment.minutes;
-  }
-  return result;
-}
-
-export function markEachWorkday(
-  segments: Segment[],
-  markWorkday: (daySegments: Segment[]) => Segment[],
-): Segment[] {
-  const result: Segment[] = [];
-  groupBy(segments, (segment) => segment.workday).forEach((daySegments) => {
-    result.push(...markWorkday(daySegments));
+    if (unmarkedMinutes > 0) result.push(sliceSegment(segment, 0, unmarkedMinutes));
+    result.push(sliceSegment(segment, unmarkedMinutes, minutes, mark));
   });
   return result;
-}
-
-export function isCountedTowardThresholds(terms: PayTerms, segment: Segment): boolean {
-  return !(terms.ruleSet.overtime.excludesHolidays && terms.holidays.has(segment.calendarDay));
 }

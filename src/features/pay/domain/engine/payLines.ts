@@ -3,31 +3,17 @@ import { groupBy } from '@/utils/collections';
 import { roundCents } from '@/utils/money';
 
 import { PAY_LINE_FORMULAS, type PayFormula, type PayLine } from '../pay.types';
-import { calculateGrossParts, calculateGroupCents, type EntryGroup, groupEntries } from './gross';
-import type { PayEntry } from './payEntry';
-import type { WeekPay } from './weekPay';
+import { calculateGrossParts } from './gross';
+import { type LineTotal, roundLineCents } from './ledger';
 
 const KIND_ORDER = Object.keys(PAY_LINE_FORMULAS);
 
-function listShiftIds(entries: readonly PayEntry[]): string[] {
-  const shiftIds = new Set<string>();
-  entries.forEach(({ shift, sourceShifts }) => {
-    sourceShifts?.forEach(({ id }) => shiftIds.add(id));
-    shiftIds.add(shift.id);
-  });
-  return [...shiftIds];
-}
-
-function getFormula({ first, quantity }: EntryGroup, amountCents: number): PayFormula {
-  const rateCents = Math.abs(first.rateCents);
-  switch (PAY_LINE_FORMULAS[first.kind]) {
+function getFormula(total: LineTotal, amountCents: number): PayFormula {
+  const { quantity, premium } = total;
+  const rateCents = Math.abs(total.rateCents);
+  switch (PAY_LINE_FORMULAS[total.kind]) {
     case 'hourly':
-      return {
-        formula: 'hourly',
-        minutes: quantity,
-        rateCents,
-        multiplier: first.premium.multiplier,
-      };
+      return { formula: 'hourly', minutes: quantity, rateCents, multiplier: premium.multiplier };
     case 'count':
       return { formula: 'count', count: quantity, rateCents };
     case 'difference': {
@@ -39,26 +25,25 @@ function getFormula({ first, quantity }: EntryGroup, amountCents: number): PayFo
   }
 }
 
-function createLine(group: EntryGroup): PayLine {
-  const { kind, premium, role } = group.first;
-  const amountCents = calculateGroupCents(group);
-  const shiftIds = listShiftIds(group.entries);
+function createLine(total: LineTotal): PayLine {
+  const { kind, premium, role } = total;
+  const amountCents = roundLineCents(total);
+  const shiftIds = [...new Set(total.shiftIds)];
   return {
     kind,
     amountCents,
     shiftIds,
     reasons: premium.reasons,
     role,
-    ...getFormula(group, amountCents),
+    ...getFormula(total, amountCents),
   };
 }
 
-/** Lists the rounded lines of `weeks` in display order. */
-export function listPayLines(job: Job, weeks: readonly WeekPay[]): PayLine[] {
-  const groups = groupEntries(weeks);
-  const { wagesCents, supplementCents, deductionLimitCents } = calculateGrossParts(job, groups);
-  const listAllShiftIds = (): string[] => listShiftIds(weeks.flatMap((week) => week.entries));
-  const lines = groups.map(createLine);
+/** Rounds `totals`, adds the lines that depend on their sum, and puts all in display order. */
+export function listPayLines(job: Job, totals: readonly LineTotal[]): PayLine[] {
+  const { wagesCents, supplementCents, deductionLimitCents } = calculateGrossParts(job, totals);
+  const listAllShiftIds = (): string[] => [...new Set(totals.flatMap((total) => total.shiftIds))];
+  const lines = totals.map(createLine);
   if (job.wageSupplementPercent && supplementCents > 0) {
     lines.push({
       kind: 'wageSupplement',

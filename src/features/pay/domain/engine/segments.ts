@@ -27,6 +27,7 @@ export interface Segment {
 
 export interface WorkedShift {
   shift: Shift;
+  startDay: number;
   /** The workday of the first worked minute, or the start day when there is none. */
   workday: number;
   segments: Segment[];
@@ -39,8 +40,15 @@ export function sumMinutes(segments: readonly Segment[]): number {
   return segments.reduce((total, segment) => total + segment.minutes, 0);
 }
 
-export function isOvertime(segment: Segment): boolean {
-  return segment.mark.tier > 0;
+export function sumOvertimeMinutes(segments: readonly Segment[]): number {
+  return segments.reduce(
+    (total, { mark, minutes }) => (mark.tier > 0 ? total + minutes : total),
+    0,
+  );
+}
+
+export function compareWorkdays(first: Segment, second: Segment): number {
+  return first.workday - second.workday;
 }
 
 export function hasClockTimes(segment: Segment): segment is Segment & { startMinute: number } {
@@ -53,17 +61,25 @@ export function hasLongGap(previous: Segment | undefined, next: Segment): boolea
   return next.startMinute - previous.startMinute - previous.minutes > MAX_CONTINUOUS_GAP_MINUTES;
 }
 
-export function splitSegment(segment: Segment, headMinutes: number): [Segment, Segment] {
-  const { minutes, startMinute, minuteOfDay } = segment;
-  return [
-    { ...segment, minutes: headMinutes },
-    {
-      ...segment,
-      minutes: minutes - headMinutes,
-      startMinute: startMinute === undefined ? undefined : startMinute + headMinutes,
-      minuteOfDay: minuteOfDay === undefined ? undefined : minuteOfDay + headMinutes,
-    },
-  ];
+/** Returns the minutes of `segment` from `startOffset` up to `endOffset`, under `mark`. */
+export function sliceSegment(
+  segment: Segment,
+  startOffset: number,
+  endOffset: number,
+  mark = segment.mark,
+): Segment {
+  // Naming each field is several times quicker than a spread, and keeps one object layout.
+  const { shift, startMinute, minuteOfDay, calendarDay, workday, wage } = segment;
+  return {
+    shift,
+    minutes: endOffset - startOffset,
+    startMinute: startMinute === undefined ? undefined : startMinute + startOffset,
+    minuteOfDay: minuteOfDay === undefined ? undefined : minuteOfDay + startOffset,
+    calendarDay,
+    workday,
+    wage,
+    mark,
+  };
 }
 
 /** Cuts worked time at midnight, at each of `terms.boundaryMinutes` and at a clock change. */
@@ -132,10 +148,11 @@ function listDurationSegments(
 
 export function segmentShift(terms: PayTerms, shift: Shift): WorkedShift {
   const { time } = shift;
-  const startDay = toEpochDay(shift.date);
+  // Math.floor yields a small integer, which an interpreter stores without allocating.
+  const startDay = Math.floor(toEpochDay(shift.date));
   const segments =
     time.kind === 'clock'
       ? listClockSegments(terms, shift, time, startDay)
       : listDurationSegments(terms, shift, time.workedMinutes, startDay);
-  return { shift, workday: segments[0]?.workday ?? startDay, segments };
+  return { shift, startDay, workday: segments[0]?.workday ?? startDay, segments };
 }

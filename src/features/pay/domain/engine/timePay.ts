@@ -10,8 +10,8 @@ interface TimePay {
   premiumCents: number;
 }
 
-function getLineKind({ kind }: OvertimeMark, multiplier: number): PayLineKind {
-  if (kind === 'regular' && multiplier > 1) return 'premium';
+function getPremiumLineKind({ kind }: OvertimeMark, multiplier: number): PayLineKind {
+  if (kind === 'regular') return 'premium';
   if (kind === 'extendedOvertime' && multiplier === 2) return 'doubleTime';
   return kind;
 }
@@ -25,27 +25,29 @@ export function calculateTimePay(
   segments: Segment[],
   regularRateCents: number,
 ): TimePay {
-  const { usesRegularRate } = terms.ruleSet;
   const entries: PayEntry[] = [];
   let premiumCents = 0;
-  for (const segment of segments) {
+  segments.forEach((segment) => {
     const { fullRateCents } = segment.wage;
     const { role } = segment.shift;
     const premium = getSegmentPremium(terms, segment);
-    const kind = getLineKind(segment.mark, premium.multiplier);
-    const extraMultiplier = premium.multiplier - 1;
-    const baseCents = usesRegularRate ? regularRateCents : fullRateCents;
-    premiumCents += (segment.minutes * extraMultiplier * baseCents) / 60;
+    if (premium.multiplier === 1) {
+      entries.push(createHourlyEntry(segment.mark.kind, segment, fullRateCents, NO_PREMIUM, role));
+      return;
+    }
 
-    if (extraMultiplier === 0 || isNegligible(baseCents - fullRateCents)) {
+    const kind = getPremiumLineKind(segment.mark, premium.multiplier);
+    const baseCents = terms.ruleSet.usesRegularRate ? regularRateCents : fullRateCents;
+    const extra = { multiplier: premium.multiplier - 1, reasons: premium.reasons };
+    premiumCents += (segment.minutes * extra.multiplier * baseCents) / 60;
+    if (isNegligible(baseCents - fullRateCents)) {
       entries.push(createHourlyEntry(kind, segment, fullRateCents, premium, role));
     } else {
-      const extra = { multiplier: extraMultiplier, reasons: premium.reasons };
       entries.push(
         createHourlyEntry(kind, segment, fullRateCents, NO_PREMIUM, role),
         createHourlyEntry('overtimePremium', segment, baseCents, extra),
       );
     }
-  }
+  });
   return { entries, premiumCents };
 }

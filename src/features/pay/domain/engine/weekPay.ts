@@ -11,7 +11,7 @@ import type { Segment } from './segments';
 import { listSplitShiftEntries } from './splitShift';
 import { listAllowanceEntries } from './statutoryPremiums';
 import { calculateTimePay } from './timePay';
-import { getInputRange, listWorkweeks, type Workweek } from './workweeks';
+import { getInputRange, generateWorkweeks, type Workweek } from './workweeks';
 
 /** The unrounded pay of one workweek, before the wage supplement. */
 export interface WeekPay extends Pick<Workweek, 'startDay' | 'endDay'> {
@@ -73,37 +73,39 @@ function calculateWeekPay(terms: PayTerms, week: Workweek): WeekPay {
   return { startDay: week.startDay, endDay: week.endDay, segments, entries, regularRateCents };
 }
 
-/** Calculates, whole, each workweek that overlaps `range`. Shifts of other jobs are ignored. */
-export function calculateWeeks(
+/** Yields each workweek that overlaps `range`, calculated whole. Other jobs' shifts are ignored. */
+export function* calculateWeeks(
   terms: PayTerms,
   shifts: readonly Shift[],
   range: DateRange,
-): WeekPay[] {
+): Generator<WeekPay> {
   const inputRange = getInputRange(terms, range);
   const inputShifts = shifts
     .filter((shift) => shift.jobId === terms.job.id && isDateInRange(shift.date, inputRange))
     .sort(compareShifts);
   const firstDay = toEpochDay(range.start);
   const lastDay = toEpochDay(range.end);
-  return listWorkweeks(terms, inputShifts)
-    .filter((week) => week.endDay >= firstDay && week.startDay <= lastDay)
-    .map((week) => calculateWeekPay(terms, week));
+  for (const week of generateWorkweeks(terms, inputShifts)) {
+    if (week.endDay >= firstDay && week.startDay <= lastDay) yield calculateWeekPay(terms, week);
+  }
 }
 
 /** Reduces `weeks` to their workdays inside `range`, and drops those that have no pay left. */
-export function clipWeeks(weeks: readonly WeekPay[], range: DateRange): WeekPay[] {
+export function* clipWeeks(weeks: Iterable<WeekPay>, range: DateRange): Generator<WeekPay> {
   const firstDay = toEpochDay(range.start);
   const lastDay = toEpochDay(range.end);
   const isInRange = ({ workday }: Segment | PayEntry): boolean =>
     workday >= firstDay && workday <= lastDay;
-  const clipWeek = (week: WeekPay): WeekPay => ({
-    startDay: Math.max(week.startDay, firstDay),
-    endDay: Math.min(week.endDay, lastDay),
-    segments: week.segments.filter(isInRange),
-    entries: week.entries.filter(isInRange),
-    regularRateCents: week.regularRateCents,
-  });
-  return weeks
-    .map((week) => (week.startDay >= firstDay && week.endDay <= lastDay ? week : clipWeek(week)))
-    .filter((week) => week.entries.length > 0);
+  for (const week of weeks) {
+    const isWhole = week.startDay >= firstDay && week.endDay <= lastDay;
+    const entries = isWhole ? week.entries : week.entries.filter(isInRange);
+    if (entries.length === 0) continue;
+    yield {
+      startDay: Math.max(week.startDay, firstDay),
+      endDay: Math.min(week.endDay, lastDay),
+      segments: isWhole ? week.segments : week.segments.filter(isInRange),
+      entries,
+      regularRateCents: week.regularRateCents,
+    };
+  }
 }

@@ -2,25 +2,47 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { fromEpochDay } from '@/utils/calendarDate';
 import { roundCents } from '@/utils/money';
 
-import type { WeekSubtotal } from '../pay.types';
+import type { MinimumStatus, WeekSubtotal } from '../pay.types';
 import { calculateSupplementCents } from './gross';
-import { isOvertime, sumMinutes } from './segments';
 import type { WeekPay } from './weekPay';
 
-function calculateExactTotals(
-  job: Job,
-  week: WeekPay,
-): { grossCents: number; shortfallCents: number } {
-  let wagesCents = 0;
-  let deductionsCents = 0;
-  let shortfallCents = 0;
-  week.entries.forEach(({ kind, exactCents }) => {
-    if (kind === 'mealDeduction') deductionsCents -= exactCents;
-    else wagesCents += exactCents;
-    if (kind === 'minimumTopUp') shortfallCents += exactCents;
+/** The totals of one week, with `grossCents` and `shortfallCents` not yet rounded. */
+export interface ExactWeekTotals extends WeekSubtotal {
+  tier2OvertimeMinutes: number;
+  minimumStatus: MinimumStatus;
+}
+
+export function getLessCertainStatus(first: MinimumStatus, second: MinimumStatus): MinimumStatus {
+  return first === 'unknown' || second === 'known' ? first : second;
+}
+
+export function calculateWeekTotals(job: Job, week: WeekPay): ExactWeekTotals {
+  const totals: ExactWeekTotals = {
+    range: { start: fromEpochDay(week.startDay), end: fromEpochDay(week.endDay) },
+    workedMinutes: 0,
+    overtimeMinutes: 0,
+    tier2OvertimeMinutes: 0,
+    shortfallCents: 0,
+    grossCents: 0,
+    minimumStatus: 'known',
+  };
+  week.segments.forEach(({ minutes, mark, wage }) => {
+    totals.workedMinutes += minutes;
+    if (mark.tier > 0) totals.overtimeMinutes += minutes;
+    if (mark.tier === 2) totals.tier2OvertimeMinutes += minutes;
+    if (wage.minimumStatus !== totals.minimumStatus) {
+      totals.minimumStatus = getLessCertainStatus(totals.minimumStatus, wage.minimumStatus);
+    }
   });
-  const grossCents = wagesCents + calculateSupplementCents(job, wagesCents) - deductionsCents;
-  return { grossCents, shortfallCents };
+
+  let deductionsCents = 0;
+  week.entries.forEach(({ kind, exactCents }) => {
+    totals.grossCents += exactCents;
+    if (kind === 'mealDeduction') deductionsCents -= exactCents;
+    if (kind === 'minimumTopUp') totals.shortfallCents += exactCents;
+  });
+  totals.grossCents += calculateSupplementCents(job, totals.grossCents + deductionsCents);
+  return totals;
 }
 
 /**
@@ -28,23 +50,21 @@ function calculateExactTotals(
  * also takes the cents by which the rounded lines differ from the exact total.
  */
 export function listWeekSubtotals(
-  job: Job,
-  weeks: readonly WeekPay[],
+  weeks: readonly ExactWeekTotals[],
   grossCents: number,
 ): WeekSubtotal[] {
   let runningGrossCents = 0;
   let runningShortfallCents = 0;
   return weeks.map((week, index) => {
-    const exact = calculateExactTotals(job, week);
     const earlierGrossCents = roundCents(runningGrossCents);
     const earlierShortfallCents = roundCents(runningShortfallCents);
     const isLast = index === weeks.length - 1;
-    runningGrossCents = isLast ? grossCents : runningGrossCents + exact.grossCents;
-    runningShortfallCents += exact.shortfallCents;
+    runningGrossCents = isLast ? grossCents : runningGrossCents + week.grossCents;
+    runningShortfallCents += week.shortfallCents;
     return {
-      range: { start: fromEpochDay(week.startDay), end: fromEpochDay(week.endDay) },
-      workedMinutes: sumMinutes(week.segments),
-      overtimeMinutes: sumMinutes(week.segments.filter(isOvertime)),
+      range: week.range,
+      workedMinutes: week.workedMinutes,
+      overtimeMinutes: week.overtimeMinutes,
       shortfallCents: roundCents(runningShortfallCents) - earlierShortfallCents,
       grossCents: roundCents(runningGrossCents) - earlierGrossCents,
     };

@@ -1,20 +1,16 @@
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import {
-  type CalendarDate,
-  type DateRange,
-  fromEpochDay,
-  getEpochDayWeekday,
-  toEpochDay,
-} from '@/utils/calendarDate';
+import { type DateRange, fromEpochDay, getEpochDayWeekday, toEpochDay } from '@/utils/calendarDate';
 
 import type { PayTerms } from './payTerms';
-import { type Segment, segmentShift, type WorkedShift } from './segments';
+import { compareWorkdays, type Segment, segmentShift, type WorkedShift } from './segments';
+
+/** How far from a shift's start day a fixed workday can put its minutes. */
+export const MAX_WORKDAY_DISTANCE_DAYS = 2;
 
 type WorkweekSettings = Pick<PayTerms, 'job' | 'ruleSet'>;
 
 /** The unit of calculation: 7 workdays, or 14 under the 8/80 rule. */
 export interface Workweek {
-  startDate: CalendarDate;
   startDay: number;
   /** Inclusive. */
   endDay: number;
@@ -22,9 +18,10 @@ export interface Workweek {
   shifts: WorkedShift[];
   /** The worked time in the week, in time order and with no overtime marked. */
   segments: Segment[];
-  /** The `segments` of the adjacent weeks, for rules that look across a week's boundary. */
+  /** All the worked time of each start day that can have minutes in the week. */
+  nearbySegments: Segment[];
+  /** The `segments` of the week before. */
   previousSegments: Segment[];
-  nextSegments: Segment[];
 }
 
 export function getWorkweekStartDay({ job, ruleSet }: WorkweekSettings, workday: number): number {
@@ -40,42 +37,63 @@ export function getInputRange(settings: WorkweekSettings, range: DateRange): Dat
   const lookbackDays = overtime.rollingWorkday || overtime.consecutive ? workweekDays : 0;
   const firstDay = getWorkweekStartDay(settings, toEpochDay(range.start)) - lookbackDays;
   const lastDay = getWorkweekStartDay(settings, toEpochDay(range.end)) + workweekDays - 1;
-  // A fixed workday can put a shift's minutes from 1 day before its start day to 2 days after it.
-  return { start: fromEpochDay(firstDay - 2), end: fromEpochDay(lastDay + 1) };
+  return {
+    start: fromEpochDay(firstDay - MAX_WORKDAY_DISTANCE_DAYS),
+    end: fromEpochDay(lastDay + MAX_WORKDAY_DISTANCE_DAYS),
+  };
 }
 
-/** Groups chronological `shifts` into the workweeks that they touch, oldest first. */
-export function listWorkweeks(terms: PayTerms, shifts: readonly Shift[]): Workweek[] {
+function createWorkweek(
+  terms: PayTerms,
+  startDay: number,
+  nearbyShifts: WorkedShift[],
+  previousSegments: Segment[],
+): Workweek {
+  const endDay = startDay + terms.ruleSet.workweekDays - 1;
+  const nearbySegments: Segment[] = [];
+  nearbyShifts.forEach(({ segments }) => nearbySegments.push(...segments));
+
+  const hasFixedWorkday = terms.job.workdayStartMinute !== undefined;
+  const isInWeek = ({ workday }: Segment | WorkedShift): boolean =>
+    workday >= startDay && workday <= endDay;
+  return {
+    startDay,
+    endDay,
+    shifts: hasFixedWorkday ? nearbyShifts.filter(isInWeek) : nearbyShifts,
+    segments: hasFixedWorkday
+      ? nearbySegments.filter(isInWeek).sort(compareWorkdays)
+      : nearbySegments,
+    nearbySegments,
+    previousSegments,
+  };
+}
+
+/**
+ * Yields the workweeks that chronological `shifts` touch, oldest first. Shifts are segmented
+ * as they are reached, so a long history is never in memory all at once.
+ */
+export function* generateWorkweeks(terms: PayTerms, shifts: readonly Shift[]): Generator<Workweek> {
   const dayCount = terms.ruleSet.workweekDays;
-  const weeksByStartDay = new Map<number, Workweek>();
-  let latestWeek: Workweek | undefined;
+  const marginDays = terms.job.workdayStartMinute === undefined ? 0 : MAX_WORKDAY_DISTANCE_DAYS;
+  let nearbyShifts: WorkedShift[] = [];
+  let previousSegments: Segment[] = [];
+  let shiftIndex = 0;
+  const readShift = (): WorkedShift | undefined => {
+    const shift = shifts[shiftIndex++];
+    return shift && segmentShift(terms, shift);
+  };
 
-  function getWeek(workday: number): Workweek {
-    if (latestWeek && workday >= latestWeek.startDay && workday <= latestWeek.endDay) {
-      return latestWeek;
+  let nextShift = readShift();
+  let startDay = getWorkweekStartDay(terms, (nextShift?.startDay ?? 0) - marginDays);
+  while (nextShift || nearbyShifts.length > 0) {
+    while (nextShift && nextShift.startDay < startDay + dayCount + marginDays) {
+      nearbyShifts.push(nextShift);
+      nextShift = readShift();
     }
-    const startDay = getWorkweekStartDay(terms, workday);
-    latestWeek = weeksByStartDay.get(startDay) ?? {
-      startDate: fromEpochDay(startDay),
-      startDay,
-      endDay: startDay + dayCount - 1,
-      shifts: [],
-      segments: [],
-      previousSegments: [],
-      nextSegments: [],
-    };
-    weeksByStartDay.set(startDay, latestWeek);
-    return latestWeek;
+    const week = createWorkweek(terms, startDay, nearbyShifts, previousSegments);
+    if (week.shifts.length > 0 || week.segments.length > 0) yield week;
+    previousSegments = week.segments;
+    startDay += dayCount;
+    nearbyShifts = nearbyShifts.filter((shift) => shift.startDay >= startDay - marginDays);
   }
-
-  for (const shift of shifts) {
-    const workedShift = segmentShift(terms, shift);
-    getWeek(workedShift.workday).shifts.push(workedShift);
-    for (const segment of workedShift.segments) getWeek(segment.workday).segments.push(segment);
-  }
-  for (const week of weeksByStartDay.values()) {
-    week.previousSegments = weeksByStartDay.get(week.startDay - dayCount)?.segments ?? [];
-    week.nextSegments = weeksByStartDay.get(week.startDay + dayCount)?.segments ?? [];
-  }
-  return [...weeksByStartDay.values()].sort((first, second) => first.startDay - second.startDay);
 }

@@ -22,6 +22,12 @@ export type Threshold = readonly {
   effectiveFrom?: CalendarDate;
 }[];
 
+/** Lowers the daily threshold to the last limit whose `minNightMinutes` the workday has in `window`. */
+export interface NightWorkday {
+  window: TimeWindow;
+  limits: readonly { minNightMinutes: number; hours: number }[];
+}
+
 export interface OvertimeRules {
   /** The job's `contractOvertime` supplies the thresholds and the multiplier. */
   isContractual?: boolean;
@@ -34,11 +40,7 @@ export interface OvertimeRules {
     counts: 'workedHours' | 'overtimeHours';
     threshold: Threshold;
   };
-  /** Lowers `daily` to the last limit whose `minNightMinutes` the workday has in `window`. */
-  nightWorkday?: {
-    window: TimeWindow;
-    limits: readonly { minNightMinutes: number; hours: number }[];
-  };
+  nightWorkday?: NightWorkday;
   /** Counts `daily` in 24-hour windows, and only for rates below this multiple of the minimum. */
   rollingWorkday?: { exemptMinimumMultiple: number };
   seventhDay?: { tier2AfterHours?: number; onlyOverWeeklyHours?: number };
