@@ -28,12 +28,12 @@ function haveSameTerms(first: LineAmount, second: LineAmount): boolean {
 
 /** Adds `amount` to the total with the same terms, and returns that total. */
 function addAmount(ledger: Ledger, amount: LineAmount): LineTotal {
-  const totals = ledger.get(amount.rateCents) ?? [];
-  let total = totals.find((candidate) => haveSameTerms(candidate, amount));
+  const totals = ledger.get(amount.rateCents);
+  let total = totals?.find((candidate) => haveSameTerms(candidate, amount));
   if (!total) {
     const { kind, rateCents, premium, role } = amount;
     total = { kind, rateCents, premium, role, quantity: 0, exactCents: 0, shiftIds: [] };
-    ledger.set(rateCents, [...totals, total]);
+    ledger.set(rateCents, [...(totals ?? []), total]);
   }
   total.quantity += amount.quantity;
   total.exactCents += amount.exactCents;

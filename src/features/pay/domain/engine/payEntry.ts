@@ -1,7 +1,7 @@
 import type { Shift } from '@/features/shifts/domain/shift.types';
 
 import type { PayLineKind } from '../pay.types';
-import type { CombinedPremium } from '../rules/premiums';
+import { type CombinedPremium, NO_PREMIUM } from '../rules/premiums';
 import type { Segment } from './segments';
 
 /** One unrounded amount, dated on a workday. Entries with the same terms make up a line. */
@@ -21,8 +21,6 @@ export interface PayEntry {
   /** For an amount per day or per week, all the shifts that it was calculated from. */
   sourceShifts: readonly Shift[] | undefined;
 }
-
-export const NO_PREMIUM: CombinedPremium = { multiplier: 1, reasons: [] };
 
 export function createHourlyEntry(
   kind: PayLineKind,

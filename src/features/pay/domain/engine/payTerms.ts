@@ -1,7 +1,13 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { toEpochDay } from '@/utils/calendarDate';
+import { MINUTES_PER_DAY } from '@/utils/localTime';
 
-import { listJobPremiums } from '../rules/premiums';
+import {
+  type CombinedPremium,
+  getOvertimeMultiplier,
+  listJobPremiums,
+  NO_PREMIUM,
+} from '../rules/premiums';
 import type { OvertimeTier, Premium, RuleSet } from '../rules/ruleSet.types';
 import { createWageLookup, type WageLookup } from './wages';
 
@@ -10,11 +16,17 @@ export interface PayTerms {
   job: Job;
   ruleSet: RuleSet;
   getWage: WageLookup;
-  premiumsByTier: Record<OvertimeTier, Premium[]>;
+  premiums: Premium[];
+  /** Present when overtime is the only premium, so that a minute's tier decides its multiplier. */
+  premiumByTier: Record<OvertimeTier, CombinedPremium> | undefined;
   holidays: Set<number>;
   specialHolidays: Set<number>;
-  /** The minutes of the day at which a window or the workday starts or ends, in ascending order. */
+  /** The times of day at which pay can change, in ascending order. Midnight, if any, is 1440. */
   boundaryMinutes: number[];
+}
+
+function hasOnlyOvertimePremiums({ premiums }: RuleSet): boolean {
+  return premiums.every(({ reason }) => reason === undefined);
 }
 
 function listBoundaryMinutes(job: Job, ruleSet: RuleSet): number[] {
@@ -30,18 +42,23 @@ function listBoundaryMinutes(job: Job, ruleSet: RuleSet): number[] {
     window ? [window.startMinute, window.endMinute] : [],
   );
   if (job.workdayStartMinute !== undefined) minutes.push(job.workdayStartMinute);
+  if (minutes.length > 0 || !hasOnlyOvertimePremiums(ruleSet)) minutes.push(MINUTES_PER_DAY);
   return [...new Set(minutes)].sort((first, second) => first - second);
 }
 
 export function createPayTerms(job: Job, ruleSet: RuleSet): PayTerms {
-  const premiums = listJobPremiums(ruleSet, job);
-  const listTierPremiums = (tier: OvertimeTier): Premium[] =>
-    premiums.filter(({ tiers }) => !tiers || tiers.includes(tier));
+  const getTierPremium = (tier: 1 | 2): CombinedPremium => ({
+    multiplier: getOvertimeMultiplier(ruleSet, job, tier),
+    reasons: [],
+  });
   return {
     job,
     ruleSet,
     getWage: createWageLookup(job, ruleSet),
-    premiumsByTier: [listTierPremiums(0), listTierPremiums(1), listTierPremiums(2)],
+    premiums: listJobPremiums(ruleSet, job),
+    premiumByTier: hasOnlyOvertimePremiums(ruleSet)
+      ? [NO_PREMIUM, getTierPremium(1), getTierPremium(2)]
+      : undefined,
     holidays: new Set(job.holidays.map(toEpochDay)),
     specialHolidays: new Set(job.specialHolidays.map(toEpochDay)),
     boundaryMinutes: listBoundaryMinutes(job, ruleSet),

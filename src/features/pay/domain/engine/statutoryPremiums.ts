@@ -7,7 +7,7 @@ import {
   isConditionMet,
   type MinuteFacts,
 } from '../rules/premiums';
-import { createAmountEntry, NO_PREMIUM, type PayEntry } from './payEntry';
+import { createAmountEntry, type PayEntry } from './payEntry';
 import type { PayTerms } from './payTerms';
 import { type Segment, segmentShift, sumMinutes } from './segments';
 
@@ -38,9 +38,10 @@ function getMinuteFacts(terms: PayTerms, segment: Segment): MinuteFacts {
 }
 
 export function getSegmentPremium(terms: PayTerms, segment: Segment): CombinedPremium {
-  const premiums = terms.premiumsByTier[segment.mark.tier];
-  if (premiums.length === 0) return NO_PREMIUM;
-  return combinePremiums(premiums, getMinuteFacts(terms, segment));
+  return (
+    terms.premiumByTier?.[segment.mark.tier] ??
+    combinePremiums(terms.premiums, getMinuteFacts(terms, segment))
+  );
 }
 
 /** Lists the fixed amounts per started hour of each shift. `segments` must have overtime marked. */

@@ -1,5 +1,6 @@
 import type { PayLineKind } from '../pay.types';
-import { createHourlyEntry, isNegligible, NO_PREMIUM, type PayEntry } from './payEntry';
+import { NO_PREMIUM } from '../rules/premiums';
+import { createHourlyEntry, isNegligible, type PayEntry } from './payEntry';
 import type { PayTerms } from './payTerms';
 import type { OvertimeMark, Segment } from './segments';
 import { getSegmentPremium } from './statutoryPremiums';

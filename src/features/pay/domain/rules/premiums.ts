@@ -28,6 +28,8 @@ export interface CombinedPremium {
   reasons: readonly PremiumReason[];
 }
 
+export const NO_PREMIUM: CombinedPremium = { multiplier: 1, reasons: [] };
+
 /** Lists the premiums that the job's options enable, its contract overtime included. */
 export function listJobPremiums(ruleSet: RuleSet, job: OvertimeSettings): Premium[] {
   const premiums = ruleSet.premiums.filter(
