@@ -1,0 +1,45 @@
+import { getRuleSet, listRuleSets } from './ruleSets';
+import { getRuleSetUsage } from './ruleSetUsage';
+
+test('has 50 states, the District of Columbia and Puerto Rico, each once', () => {
+  const ids = listRuleSets()
+    .map(({ id }) => id)
+    .filter((id) => /^us-[a-z]{2}$/.test(id));
+
+  expect([ids.length, new Set(ids).size]).toEqual([52, 52]);
+});
+
+test('lists the minimums of every rule set oldest first', () => {
+  for (const { minimums } of listRuleSets()) {
+    const dates = minimums.map(({ effectiveFrom }) => effectiveFrom);
+
+    expect(dates).toEqual([...dates].sort());
+  }
+});
+
+test('throws for an unknown id', () => {
+  expect(() => getRuleSet('us-zz')).toThrow(
+    'ruleSetId must name a bundled rule set, received "us-zz"',
+  );
+});
+
+test.each([
+  ['us', []],
+  ['us-ca', ['compressedSchedule']],
+  ['au-hospitality', ['casual']],
+  ['au-restaurant', ['casual', 'awardLevel3OrHigher']],
+  ['co', ['compressedSchedule', 'nonSundayRestDay']],
+  ['za', ['sixDayWeek', 'ordinarilyWorksSundays']],
+])('%s uses the options %j', (ruleSetId, options) => {
+  expect(getRuleSetUsage(getRuleSet(ruleSetId)).options).toEqual(options);
+});
+
+test.each([
+  ['usesRestDays', ['mx', 'br', 'ar', 'co', 'pe', 'do', 'ph', 'ae']],
+  ['usesSpecialHolidays', ['ph']],
+  ['usesContractOvertime', ['gb', 'ie', 'nz', 'custom']],
+])('%s is true only for %j', (field, expectedIds) => {
+  const ruleSets = listRuleSets().filter((ruleSet) => getRuleSetUsage(ruleSet)[field]);
+
+  expect(ruleSets.map(({ id }) => id)).toEqual(expectedIds);
+});
