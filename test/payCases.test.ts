@@ -77,6 +77,25 @@ function toDateAndTime(shift, timeZone) {
   return { date: toLocalTime(time.startMs, time.startOffsetMinutes).date, time };
 }
 
+function toPool({
+  total = 0,
+  method = 'hours',
+  mine = 1,
+  teamTotal = 1,
+  share,
+  includesOwnTips = true,
+}) {
+  const shareCents = toCents(share ?? (total * mine) / teamTotal);
+  return {
+    totalCents: toCents(total),
+    method,
+    ownUnits: mine,
+    teamUnits: teamTotal,
+    shareCents,
+    includesOwnTips,
+  };
+}
+
 function toShifts({ job, shifts }) {
   return shifts.map((shift, index) =>
     createShift({
@@ -89,6 +108,7 @@ function toShifts({ job, shifts }) {
       cashTipsCents: toCents(shift.cashTips ?? 0),
       cardTipsCents: toCents(shift.cardTips ?? 0),
       tipOutCents: toCents(shift.tipOut ?? 0),
+      pool: shift.pool && toPool(shift.pool),
       serviceChargeCents: toCents(shift.serviceCharge ?? 0),
     }),
   );

@@ -17,6 +17,9 @@ import { getRuleSet } from '../domain/rules/ruleSets';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { getMonthSummaries, getWeeks } from './weekPayCache';
 
+// The workweeks behind these queries are cached, but each call returns a new object. Call them in
+// render or `useMemo`, never inside a store selector.
+
 /** Returns the dates whose shifts must be loaded before any query here is right for `range`. */
 export function getRequiredRange(job: Job, range: DateRange): DateRange {
   return getInputRange({ job, ruleSet: getRuleSet(job.ruleSetId) }, range);

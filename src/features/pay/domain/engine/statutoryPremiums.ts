@@ -1,13 +1,7 @@
 import { getEpochDayWeekday } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 
-import {
-  type CombinedPremium,
-  combinePremiums,
-  isConditionMet,
-  type MinuteFacts,
-} from '../rules/premiums';
-import { createAmountEntry, type PayEntry } from './payEntry';
+import { type CombinedPremium, combinePremiums, type MinuteFacts } from '../rules/premiums';
 import type { PayTerms } from './payTerms';
 import { type Segment, segmentShift, sumMinutes } from './segments';
 
@@ -22,7 +16,7 @@ function findMajorityDay(terms: PayTerms, { shift, calendarDay }: Segment): numb
   return majority.day;
 }
 
-function getMinuteFacts(terms: PayTerms, segment: Segment): MinuteFacts {
+export function getMinuteFacts(terms: PayTerms, segment: Segment): MinuteFacts {
   const epochDay = terms.ruleSet.usesMajorityDate
     ? findMajorityDay(terms, segment)
     : segment.calendarDay;
@@ -41,25 +35,5 @@ export function getSegmentPremium(terms: PayTerms, segment: Segment): CombinedPr
   return (
     terms.premiumByTier?.[segment.mark.tier] ??
     combinePremiums(terms.premiums, getMinuteFacts(terms, segment))
-  );
-}
-
-/** Lists the fixed amounts per started hour of each shift. `segments` must have overtime marked. */
-export function listAllowanceEntries(terms: PayTerms, segments: Segment[]): PayEntry[] {
-  const { allowances } = terms.ruleSet;
-  if (!allowances) return [];
-  return [...groupBy(segments, (segment) => segment.shift).values()].flatMap((shiftSegments) =>
-    allowances.flatMap((allowance) => {
-      const [firstSegment] = shiftSegments;
-      const matches = shiftSegments.filter((segment) =>
-        isConditionMet(allowance, getMinuteFacts(terms, segment)),
-      );
-      if (!firstSegment || matches.length === 0) return [];
-      const hourCount = Math.ceil(sumMinutes(matches) / 60);
-      return createAmountEntry(allowance.kind, firstSegment, hourCount * allowance.amountCents, {
-        quantity: hourCount,
-        rateCents: allowance.amountCents,
-      });
-    }),
   );
 }

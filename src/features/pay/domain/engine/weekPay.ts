@@ -2,6 +2,7 @@ import type { Shift } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import { type DateRange, isDateInRange, toEpochDay } from '@/utils/calendarDate';
 
+import { listAllowanceEntries } from './allowances';
 import { calculateDifferentialPay } from './differentials';
 import { checkMinimum } from './minimumCheck';
 import { markOvertime } from './overtime';
@@ -9,7 +10,6 @@ import { createAmountEntry, isNegligible, type PayEntry, sumExactCents } from '.
 import type { PayTerms } from './payTerms';
 import type { Segment } from './segments';
 import { listSplitShiftEntries } from './splitShift';
-import { listAllowanceEntries } from './statutoryPremiums';
 import { calculateTimePay } from './timePay';
 import { getInputRange, generateWorkweeks, type Workweek } from './workweeks';
 
@@ -66,7 +66,7 @@ function calculateWeekPay(terms: PayTerms, week: Workweek): WeekPay {
     minimum.entries,
     listWeeklyEntries('minimumTopUp', week, minimum.shortfallCents, minimum.gapCents),
     listWeeklyEntries('overtimeCredit', week, -Math.min(creditableCents, timePay.premiumCents)),
-    listAllowanceEntries(terms, segments),
+    listAllowanceEntries(terms, week, segments),
     listSplitShiftEntries(terms, week),
     listMealDeductionEntries(terms, week),
   );

@@ -105,6 +105,13 @@ test.each([
   );
 });
 
+test('dates an allowance on the first workday of a shift that runs into the next workweek', () => {
+  const job = buildRegionJob('au-restaurant', { rateCents: 3000, workdayStartMinute: 0 });
+  const { weeks } = calculateAllPay(job, [buildTimedShift(DATES.Sunday, '23:00-01:00')]);
+
+  expect(weeks.map((week) => week.grossCents)).toEqual([4500 + 442, 3000]);
+});
+
 test.each([
   ['us', 1, 1.5],
   ['mx', 2, 3],

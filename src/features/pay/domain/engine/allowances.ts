@@ -1,0 +1,41 @@
+import { isConditionMet } from '../rules/premiums';
+import { markOvertime } from './overtime';
+import { createAmountEntry, type PayEntry } from './payEntry';
+import type { PayTerms } from './payTerms';
+import { type Segment, sumMinutes } from './segments';
+import { getMinuteFacts } from './statutoryPremiums';
+import type { Workweek } from './workweeks';
+
+/** Marks the minutes of the week's last shift that a fixed workday puts in the next week. */
+function markOverflowSegments(terms: PayTerms, week: Workweek): Segment[] {
+  const segments = week.shifts
+    .flatMap((shift) => shift.segments)
+    .filter(({ workday }) => workday > week.endDay);
+  return markOvertime(terms, { ...week, segments });
+}
+
+/** Lists the fixed amounts per started hour of each shift that begins in `week`. */
+export function listAllowanceEntries(
+  terms: PayTerms,
+  week: Workweek,
+  markedSegments: Segment[],
+): PayEntry[] {
+  const { allowances } = terms.ruleSet;
+  if (!allowances) return [];
+  const segments = [...markedSegments, ...markOverflowSegments(terms, week)];
+  return allowances.flatMap((allowance) => {
+    const matches = segments.filter((segment) =>
+      isConditionMet(allowance, getMinuteFacts(terms, segment)),
+    );
+    return week.shifts.flatMap((worked) => {
+      const hourCount = Math.ceil(
+        sumMinutes(matches.filter(({ shift }) => shift === worked.shift)) / 60,
+      );
+      if (hourCount === 0) return [];
+      return createAmountEntry(allowance.kind, worked, hourCount * allowance.amountCents, {
+        quantity: hourCount,
+        rateCents: allowance.amountCents,
+      });
+    });
+  });
+}
