@@ -1,5 +1,12 @@
 import { z } from 'zod';
 
+import { instantSchema } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 
-export const lastImportSchema = z.object({ id: recordIdSchema });
+/** The import that can still be undone. Its shifts are those whose `importId` equals `id`. */
+export const lastImportSchema = z.object({
+  id: recordIdSchema,
+  fileName: z.string(),
+  importedAtMs: instantSchema,
+});
+export type LastImport = z.infer<typeof lastImportSchema>;

@@ -1,0 +1,66 @@
+import Papa from 'papaparse';
+
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getShiftEarnings } from '@/features/pay/application/payQueries';
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import type { Locale } from '@/i18n/locale';
+import { type BatchOptions, mapBatches } from '@/utils/batches';
+import type { DateRange } from '@/utils/calendarDate';
+
+import { type ExportRow, OPTIONAL_COLUMNS, STANDARD_COLUMNS } from '../domain/exportColumns';
+import { type CellFormat, formatExportRow } from '../domain/exportRow';
+
+const LINE_ENDING = '\r\n';
+
+interface CsvExportRequest extends BatchOptions {
+  jobs: readonly Job[];
+  /** Must hold each job's `getRequiredRange` for `range`, or overtime would be missed. */
+  shiftsByMonth: ShiftsByMonth;
+  range: DateRange;
+  locale: Locale;
+}
+
+async function formatRows(request: CsvExportRequest): Promise<ExportRow[]> {
+  const { jobs, shiftsByMonth, range, locale } = request;
+  const format: CellFormat = {
+    formatCents: locale.formatter.formatMoneyInput,
+    formatDecimal: locale.formatter.formatDecimalInput,
+    trueText: locale.translator.t('importer.yes'),
+  };
+
+  function formatShift(shift: Shift): ExportRow[] {
+    const job = jobs.find(({ id }) => id === shift.jobId);
+    if (!job) return [];
+    return [formatExportRow(job, shift, getShiftEarnings(job, shiftsByMonth, shift), format)];
+  }
+
+  const shifts = listShiftsInRange(shiftsByMonth, range);
+  return (await mapBatches(shifts, (batch) => batch.flatMap(formatShift), request)).flat();
+}
+
+/** Returns the UTF-8 CSV of the shifts of `jobs` in `range`. Rejects once `signal` is aborted. */
+export async function exportShiftsCsv(request: CsvExportRequest): Promise<Uint8Array> {
+  const { locale, signal } = request;
+  const rows = await formatRows(request);
+  const columns = [
+    ...STANDARD_COLUMNS,
+    ...OPTIONAL_COLUMNS.filter((column) => rows.some((row) => row[column])),
+  ];
+  // Excel expects semicolons wherever the comma is the decimal separator.
+  const delimiter = locale.deviceLocale.decimalSeparator === ',' ? ';' : ',';
+
+  function serializeRows(cells: string[][]): string {
+    return Papa.unparse(cells, { delimiter, newline: LINE_ENDING }) + LINE_ENDING;
+  }
+
+  const headers = columns.map((column) => locale.translator.t(`importer.fields.${column}`));
+  const chunks = await mapBatches(
+    rows,
+    (batch) => serializeRows(batch.map((row) => columns.map((column) => row[column] ?? ''))),
+    { signal },
+  );
+  return new TextEncoder().encode(
+    Papa.BYTE_ORDER_MARK + serializeRows([headers]) + chunks.join(''),
+  );
+}

@@ -1,0 +1,26 @@
+import { yieldToEventLoop } from './scheduling';
+
+const BATCH_SIZE = 250;
+
+export interface BatchOptions {
+  signal?: AbortSignal;
+  /** Receives the completed fraction, from 0 to 1, after each batch. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Maps consecutive slices of `items`, yielding between them. Rejects once `signal` is aborted. */
+export async function mapBatches<Item, Result>(
+  items: readonly Item[],
+  mapBatch: (batch: Item[]) => Result,
+  { signal, onProgress }: BatchOptions,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    if (startIndex > 0) await yieldToEventLoop();
+    if (signal?.aborted) throw new Error(`signal was aborted at index ${startIndex}`);
+    const endIndex = Math.min(startIndex + BATCH_SIZE, items.length);
+    results.push(mapBatch(items.slice(startIndex, endIndex)));
+    onProgress?.(endIndex / items.length);
+  }
+  return results;
+}
