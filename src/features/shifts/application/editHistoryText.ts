@@ -1,0 +1,146 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { Formatter } from '@/i18n/locale';
+import { calendarDateSchema } from '@/utils/calendarDate';
+import { parseJson } from '@/utils/json';
+import { type LocalTime, minuteOfDaySchema } from '@/utils/localTime';
+import { centsSchema } from '@/utils/money';
+import { getZonedTime } from '@/utils/timeZone';
+
+import { type EditField, isEditField } from '../domain/editHistory';
+import { type EditEntry, type Shift, shiftSchema } from '../domain/shift.types';
+
+interface EditTextContext {
+  t: TFunction;
+  formatter: Formatter;
+  /** The currency of the shift's job. */
+  currency: string;
+  jobs: readonly Pick<Job, 'id' | 'name'>[];
+}
+
+interface EditText {
+  label: string;
+  oldText: string;
+  newText: string;
+}
+
+/** Returns undefined when `storedValue` is not a value of the field. */
+type ValueFormatter = (storedValue: string, context: EditTextContext) => string | undefined;
+
+function createJsonFormatter<Value>(
+  schema: z.ZodType<Value>,
+  formatValue: (value: Value, context: EditTextContext) => string,
+): ValueFormatter {
+  return (storedValue, context) => {
+    const value = parseJson(storedValue, schema);
+    return value === undefined ? undefined : formatValue(value, context);
+  };
+}
+
+const formatText: ValueFormatter = (text) => text;
+
+const formatCents = createJsonFormatter(centsSchema, (cents, { formatter, currency }) =>
+  formatter.formatMoney(cents, currency),
+);
+
+const formatPunch = createJsonFormatter(
+  z.object({ date: calendarDateSchema, minuteOfDay: minuteOfDaySchema }),
+  (localTime, { formatter }) => formatter.formatDateTime(localTime, 'monthDay'),
+);
+
+const formatBreaks = createJsonFormatter(
+  z.array(
+    z.object({ startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema, paid: z.boolean() }),
+  ),
+  (breaks, { t, formatter }) =>
+    breaks
+      .map(({ startMinute, endMinute, paid }) =>
+        t(paid ? 'history.paidBreak' : 'history.unpaidBreak', {
+          times: formatter.formatTimeRange(startMinute, endMinute),
+        }),
+      )
+      .join(', '),
+);
+
+const formatCategorySales = createJsonFormatter(
+  z.array(z.object({ category: z.string(), salesCents: centsSchema })),
+  (sales, { formatter, currency }) =>
+    sales
+      .map(({ category, salesCents }) => `${category} ${formatter.formatMoney(salesCents, currency)}`)
+      .join(' · '),
+);
+
+const formatPool = createJsonFormatter(
+  shiftSchema.shape.pool.unwrap(),
+  (pool, { t, formatter, currency }) =>
+    t(`history.pool.${pool.method}`, {
+      share: formatter.formatMoney(pool.shareCents, currency),
+      total: formatter.formatMoney(pool.totalCents, currency),
+      own: formatter.formatNumber(pool.ownUnits),
+      team: formatter.formatNumber(pool.teamUnits),
+      ownTips: t(pool.includesOwnTips ? 'history.pool.tipsPooled' : 'history.pool.tipsKept'),
+    }),
+);
+
+const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
+  jobId: (jobId, { t, jobs }) => jobs.find(({ id }) => id === jobId)?.name ?? t('history.otherJob'),
+  role: formatText,
+  date: (date, { formatter }) =>
+    calendarDateSchema.safeParse(date).success
+      ? formatter.formatDate(date, 'monthDayYear')
+      : undefined,
+  start: formatPunch,
+  end: formatPunch,
+  workedMinutes: createJsonFormatter(z.int(), (minutes, { formatter }) =>
+    formatter.formatDuration(minutes),
+  ),
+  breaks: formatBreaks,
+  isRestDay: createJsonFormatter(z.boolean(), (isRestDay, { t }) =>
+    t(isRestDay ? 'history.yes' : 'history.no'),
+  ),
+  cashTipsCents: formatCents,
+  cardTipsCents: formatCents,
+  salesCents: formatCents,
+  categorySales: formatCategorySales,
+  tipOutCents: formatCents,
+  pool: formatPool,
+  serviceChargeCents: formatCents,
+  distance: createJsonFormatter(
+    shiftSchema.shape.distance.unwrap(),
+    ({ value, unit }, { formatter }) => `${formatter.formatNumber(value)} ${unit}`,
+  ),
+  section: formatText,
+  notes: formatText,
+  photos: createJsonFormatter(z.array(z.string()), (photoIds, { t }) =>
+    t('history.photoCount', { count: photoIds.length }),
+  ),
+};
+
+function formatStoredValue(field: string, storedValue: string, context: EditTextContext): string {
+  if (storedValue === '') return context.t(field === 'role' ? 'common.mainRole' : 'history.empty');
+  const text = isEditField(field) ? VALUE_FORMATTERS[field](storedValue, context) : undefined;
+  return text ?? context.t('history.unreadable');
+}
+
+/** Returns plain text in the user's language and formats. It may contain text that the user typed. */
+export function describeEditEntry(
+  { field, oldValue, newValue }: EditEntry,
+  context: EditTextContext,
+): EditText {
+  return {
+    label: context.t(isEditField(field) ? `history.fields.${field}` : 'history.otherField'),
+    oldText: formatStoredValue(field, oldValue, context),
+    newText: formatStoredValue(field, newValue, context),
+  };
+}
+
+/** Returns a creation or edit time in the shift's zone. An hours-only shift uses `deviceTimeZone`. */
+export function getHistoryLocalTime(
+  { time }: Pick<Shift, 'time'>,
+  instantMs: number,
+  deviceTimeZone: string,
+): LocalTime {
+  return getZonedTime(instantMs, time.kind === 'clock' ? time.timeZone : deviceTimeZone);
+}

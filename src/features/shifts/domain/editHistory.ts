@@ -1,0 +1,77 @@
+import { listCategorySales } from '@/features/tips/domain/tipOut';
+
+import { getShiftLocalTime } from './clockTime';
+import type { EditEntry, Shift, ShiftTime, ShiftValues } from './shift.types';
+
+function serializeValue(value: unknown): string {
+  const isUnset = value === undefined || (Array.isArray(value) && value.length === 0);
+  return isUnset ? '' : JSON.stringify(value);
+}
+
+function serializePunch(time: ShiftTime, key: 'startMs' | 'endMs'): string {
+  if (time.kind !== 'clock') return '';
+  return serializeValue({ ...getShiftLocalTime(time, time[key]), instantMs: time[key] });
+}
+
+function serializeBreaks(time: ShiftTime): string {
+  if (time.kind !== 'clock') return '';
+  return serializeValue(
+    time.breaks.map(({ startMs, endMs, paid }) => ({
+      startMinute: getShiftLocalTime(time, startMs).minuteOfDay,
+      endMinute: getShiftLocalTime(time, endMs).minuteOfDay,
+      paid,
+    })),
+  );
+}
+
+/** Sorts the keys, so that equal records give equal text. */
+function serializeRecord(record: object | undefined): string {
+  return record ? JSON.stringify(record, Object.keys(record).sort()) : '';
+}
+
+/** Maps each `EditEntry.field` to its stored value: text as typed, and anything else as JSON. */
+const FIELD_SERIALIZERS = {
+  jobId: ({ jobId }) => jobId,
+  role: ({ role }) => role ?? '',
+  date: ({ date }) => date,
+  start: ({ time }) => serializePunch(time, 'startMs'),
+  end: ({ time }) => serializePunch(time, 'endMs'),
+  workedMinutes: ({ time }) => (time.kind === 'duration' ? serializeValue(time.workedMinutes) : ''),
+  breaks: ({ time }) => serializeBreaks(time),
+  isRestDay: ({ isRestDay }) => serializeValue(isRestDay),
+  cashTipsCents: ({ cashTipsCents }) => serializeValue(cashTipsCents),
+  cardTipsCents: ({ cardTipsCents }) => serializeValue(cardTipsCents),
+  salesCents: ({ salesCents }) => serializeValue(salesCents),
+  categorySales: ({ tipOutItems }) => serializeValue(listCategorySales(tipOutItems)),
+  tipOutCents: ({ tipOutCents }) => serializeValue(tipOutCents),
+  pool: ({ pool }) => serializeRecord(pool),
+  serviceChargeCents: ({ serviceChargeCents }) => serializeValue(serviceChargeCents),
+  distance: ({ distance }) => serializeRecord(distance),
+  section: ({ section }) => section,
+  notes: ({ notes }) => notes,
+  photos: ({ photos }) => serializeValue(photos.map(({ id }) => id)),
+} satisfies Record<string, (values: ShiftValues) => string>;
+
+export type EditField = keyof typeof FIELD_SERIALIZERS;
+
+export function isEditField(field: string): field is EditField {
+  return Object.keys(FIELD_SERIALIZERS).includes(field);
+}
+
+/** Returns `shift` with `values`, and one more history entry for each field that differs. */
+export function applyShiftEdit(shift: Shift, values: ShiftValues, editedAtMs: number): Shift {
+  const editedShift = { ...shift, ...values };
+  const entries: EditEntry[] = Object.entries(FIELD_SERIALIZERS)
+    .map(([field, serializeField]) => ({
+      editedAtMs,
+      field,
+      oldValue: serializeField(shift),
+      newValue: serializeField(editedShift),
+    }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+  return {
+    ...editedShift,
+    updatedAtMs: entries.length > 0 ? editedAtMs : shift.updatedAtMs,
+    history: [...shift.history, ...entries],
+  };
+}

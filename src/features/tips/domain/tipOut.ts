@@ -1,0 +1,62 @@
+import type { TipOutRule } from '@/features/jobs/domain/job.types';
+import type { Shift, TipOutItem } from '@/features/shifts/domain/shift.types';
+import { sumBy } from '@/utils/collections';
+import { roundCents } from '@/utils/money';
+
+interface CategorySales {
+  category: string;
+  salesCents: number | undefined;
+}
+
+/** The amounts that tip-out rules take a percentage of. */
+export interface TipOutBasis extends Pick<Shift, 'cashTipsCents' | 'cardTipsCents' | 'salesCents'> {
+  categorySales: readonly CategorySales[];
+}
+
+function getSalesCategory(rule: TipOutRule): string | undefined {
+  return rule.kind === 'pctSales' ? rule.salesCategory : undefined;
+}
+
+/** Lists each part of sales that `rules` use, once. */
+export function listSalesCategories(rules: readonly TipOutRule[]): string[] {
+  return [...new Set(rules.flatMap((rule) => getSalesCategory(rule) ?? []))];
+}
+
+/** Lists the parts of sales for which `items` hold an amount. */
+export function listCategorySales(items: readonly TipOutItem[]): CategorySales[] {
+  return listSalesCategories(items.map(({ rule }) => rule))
+    .map((category) => ({
+      category,
+      salesCents: items.find(({ rule }) => getSalesCategory(rule) === category)?.categorySalesCents,
+    }))
+    .filter(({ salesCents }) => salesCents !== undefined);
+}
+
+function calculatePercentCents(percent: number, basisCents = 0): number {
+  return roundCents((basisCents * percent) / 100);
+}
+
+function calculateTipOutItem(rule: TipOutRule, basis: TipOutBasis): TipOutItem {
+  if (rule.kind === 'fixed') return { rule, amountCents: rule.amountCents };
+  if (rule.kind === 'pctTips') {
+    const tipsCents = basis.cashTipsCents + basis.cardTipsCents;
+    return { rule, amountCents: calculatePercentCents(rule.percent, tipsCents) };
+  }
+  if (rule.salesCategory === undefined)
+    return { rule, amountCents: calculatePercentCents(rule.percent, basis.salesCents) };
+
+  const categorySalesCents = basis.categorySales.find(
+    ({ category }) => category === rule.salesCategory,
+  )?.salesCents;
+  const amountCents = calculatePercentCents(rule.percent, categorySalesCents);
+  return { rule, categorySalesCents, amountCents };
+}
+
+/** Each item is rounded to the cent, because each recipient is paid separately. */
+export function calculateTipOut(
+  rules: readonly TipOutRule[],
+  basis: TipOutBasis,
+): { items: TipOutItem[]; totalCents: number } {
+  const items = rules.map((rule) => calculateTipOutItem(rule, basis));
+  return { items, totalCents: sumBy(items, ({ amountCents }) => amountCents) };
+}
