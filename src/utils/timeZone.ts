@@ -2,6 +2,8 @@ import { MS_PER_DAY } from './calendarDate';
 import { countMinutesBetween, type LocalTime, toInstantMs, toLocalTime } from './localTime';
 import { memoizeByKey } from './memoizeByKey';
 
+const MS_PER_WEEK = 7 * MS_PER_DAY;
+
 // This is the only module that asks Intl about a time zone. Constructing a formatter is slow.
 const getZoneFormatter = memoizeByKey(
   (timeZone: string) =>
@@ -16,11 +18,24 @@ const getZoneFormatter = memoizeByKey(
     }),
 );
 
-export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
+function queryUtcOffsetMinutes(instantMs: number, timeZone: string): number {
   const fields = getZoneFormatter(timeZone).format(instantMs).split(/\D+/).map(Number);
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = fields;
   // With hour12 off, some engines print midnight as hour 24.
   return countMinutesBetween(instantMs, Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+const getWeekOffsetReader = memoizeByKey((timeZone: string) =>
+  memoizeByKey((weekIndex: number) => queryUtcOffsetMinutes(weekIndex * MS_PER_WEEK, timeZone)),
+);
+
+/** Intl is slow on Hermes, so only a week that contains a clock change is queried per instant. */
+export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
+  const getWeekOffset = getWeekOffsetReader(timeZone);
+  const weekIndex = Math.floor(instantMs / MS_PER_WEEK);
+  const offsetMinutes = getWeekOffset(weekIndex);
+  const hasClockChange = offsetMinutes !== getWeekOffset(weekIndex + 1);
+  return hasClockChange ? queryUtcOffsetMinutes(instantMs, timeZone) : offsetMinutes;
 }
 
 export function getZonedTime(instantMs: number, timeZone: string): LocalTime {
