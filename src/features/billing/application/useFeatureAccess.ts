@@ -1,5 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import { isFeatureAllowed, type PaidFeature } from '../domain/tierPolicy';
 import { useEntitlement } from './EntitlementProvider';
@@ -30,6 +31,7 @@ export function useFeatureAccess(feature: PaidFeature): FeatureAccess {
   function runWithAccess(action?: () => void): void {
     if (isAllowed) return action?.();
     pendingActionRef.current = action;
+    Keyboard.dismiss();
     navigation.navigate('Paywall', { feature });
   }
 

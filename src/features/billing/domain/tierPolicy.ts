@@ -1,7 +1,21 @@
 import type { Entitlement } from './billing.types';
 
-export type PaidFeature = 'pay' | 'multipleJobs' | 'tipOutRules' | 'tipPool' | 'photos' | 'reports';
+const PAID_FEATURES = [
+  'pay',
+  'multipleJobs',
+  'tipOutRules',
+  'tipPool',
+  'photos',
+  'reports',
+] as const;
+export type PaidFeature = (typeof PAID_FEATURES)[number];
 
-export function isFeatureAllowed(tier: Entitlement['tier'], _feature: PaidFeature): boolean {
-  return tier !== 'free';
+const FEATURES_BY_TIER: Record<Entitlement['tier'], readonly PaidFeature[]> = {
+  free: [],
+  trial: PAID_FEATURES,
+  pro: PAID_FEATURES,
+};
+
+export function isFeatureAllowed(tier: Entitlement['tier'], feature: PaidFeature): boolean {
+  return FEATURES_BY_TIER[tier].includes(feature);
 }

@@ -1,7 +1,87 @@
 import type { BaseServices } from '@/core/services.types';
+import { MS_PER_DAY } from '@/utils/calendarDate';
 
-import { type Billing, FREE_ENTITLEMENT } from '../domain/billing.types';
+import { trialRecordCache } from '../application/billingCaches';
+import type { Billing, BillingResult, Entitlement } from '../domain/billing.types';
+import { resolveEntitlement } from '../domain/resolveEntitlement';
+import { type SelectedOffer, selectOffers } from '../domain/selectOffers';
+import type { StorePurchase } from '../domain/store.types';
+import { loadStoreBillingModule } from './storeBillingModule';
+import { readStoreConfig } from './storeConfig';
 
-export function createDeviceBilling(_services: BaseServices): Billing {
-  return { getEntitlement: async () => FREE_ENTITLEMENT, subscribe: () => () => undefined };
+const UNREACHABLE: BillingResult = { status: 'unreachable' };
+
+export function createDeviceBilling({ clock, storage }: BaseServices): Billing {
+  const nativeModule = loadStoreBillingModule();
+  const { productIds, storefront } = readStoreConfig();
+  /** A purchase uses the offer whose terms `getProducts` last returned for display. */
+  let displayedOffers: SelectedOffer[] = [];
+
+  /** Google Play refunds a paid purchase that is not acknowledged within three days. */
+  function acknowledgePurchases(purchases: readonly StorePurchase[]): void {
+    for (const { isPaid, isAcknowledged, token } of purchases) {
+      // The purchase stays unacknowledged after a failure, so the next refresh retries.
+      if (isPaid && !isAcknowledged) nativeModule.acknowledgePurchase(token).catch(() => undefined);
+    }
+  }
+
+  async function processPurchases(purchases: readonly StorePurchase[]): Promise<Entitlement> {
+    acknowledgePurchases(purchases);
+    const trialRecord = await trialRecordCache.read(storage);
+    return resolveEntitlement({ purchases, productIds, trialRecord, nowMs: clock.getNowMs() });
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    return processPurchases(await nativeModule.getPurchases());
+  }
+
+  /** `newPurchase` counts even if the store's list omits it or cannot be read. */
+  async function listPurchasesIncluding(newPurchase?: StorePurchase): Promise<StorePurchase[]> {
+    if (!newPurchase) return nativeModule.getPurchases();
+    const listedPurchases = await nativeModule.getPurchases().catch(() => []);
+    return [newPurchase, ...listedPurchases.filter(({ token }) => token !== newPurchase.token)];
+  }
+
+  async function purchaseOffer({ product, offerToken }: SelectedOffer): Promise<BillingResult> {
+    const {
+      status,
+      purchases: [newPurchase],
+    } = await nativeModule.purchase(product.id, offerToken);
+    if (status !== 'completed' && status !== 'alreadyOwned') return { status };
+
+    if (newPurchase && product.trialDays && newPurchase.isFreeTrial === undefined) {
+      const endsAtMs = newPurchase.purchasedAtMs + product.trialDays * MS_PER_DAY;
+      await trialRecordCache.write(storage, { purchaseToken: newPurchase.token, endsAtMs });
+    }
+
+    const purchases = await listPurchasesIncluding(newPurchase);
+    const productPurchase = purchases.find((purchase) => purchase.productIds.includes(product.id));
+    if (!productPurchase) return { status: 'refused' };
+    if (!productPurchase.isPaid) return { status: 'pending' };
+    return { status: 'completed', entitlement: await processPurchases(purchases) };
+  }
+
+  async function restorePurchases(): Promise<BillingResult> {
+    const status = await nativeModule.syncPurchases();
+    return status === 'completed' ? { status, entitlement: await getEntitlement() } : { status };
+  }
+
+  return {
+    storefront,
+    getEntitlement,
+    async getProducts() {
+      const offers = await nativeModule.getOffers(productIds.monthly, productIds.lifetime);
+      displayedOffers = selectOffers(offers, productIds);
+      return displayedOffers.map(({ product }) => product);
+    },
+    async purchase(productId) {
+      const offer = displayedOffers.find(({ product }) => product.id === productId);
+      return offer ? purchaseOffer(offer).catch(() => UNREACHABLE) : { status: 'refused' };
+    },
+    restore: () => restorePurchases().catch(() => UNREACHABLE),
+    subscribe(listener) {
+      const subscription = nativeModule.addListener('onPurchasesChanged', listener);
+      return () => subscription.remove();
+    },
+  };
 }

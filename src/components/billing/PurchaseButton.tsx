@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useServices } from '@/core/ServicesContext';
+import type { Product } from '@/features/billing/domain/billing.types';
+
+interface PurchaseButtonProps {
+  product: Product;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+/** The button, with the price, renewal and cancellation terms that both stores require beside it. */
+export function PurchaseButton({ product, isLoading, onPress }: PurchaseButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { storefront } = useServices().billing;
+  const offerKind = product.trialDays ? 'trial' : product.plan;
+  return (
+    <>
+      <Button label={t(`billing.purchase.${offerKind}`)} isLoading={isLoading} onPress={onPress} />
+      <AppText variant="detail" color="textMuted" align="center">
+        {t(`billing.disclosures.${offerKind}`, {
+          price: product.displayPrice,
+          days: product.trialDays,
+          store: storefront.name,
+        })}
+      </AppText>
+    </>
+  );
+}

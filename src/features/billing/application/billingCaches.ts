@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+
+import type { KeyValueStorage } from '@/core/storage/storage.types';
+import { parseJson } from '@/utils/json';
+
+import { entitlementSchema } from '../domain/billing.types';
+import { trialRecordSchema } from '../domain/resolveEntitlement';
+
+/** The store is the source of truth, so a storage failure is a cache miss and never rejects. */
+interface Cache<Value> {
+  read(storage: KeyValueStorage): Promise<Value | undefined>;
+  write(storage: KeyValueStorage, value: Value): Promise<void>;
+}
+
+function createCache<Value>(key: string, schema: z.ZodType<Value>): Cache<Value> {
+  return {
+    read: async (storage) => parseJson(await storage.getItem(key).catch(() => null), schema),
+    write: (storage, value) => storage.setItem(key, JSON.stringify(value)).catch(() => undefined),
+  };
+}
+
+export const entitlementCache = createCache('shiftjar/billing/entitlement', entitlementSchema);
+export const trialRecordCache = createCache('shiftjar/billing/trial', trialRecordSchema);

@@ -1,0 +1,73 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/core/ServicesContext';
+import { showToast } from '@/core/toast';
+
+import type { BillingResult } from '../domain/billing.types';
+import { useEntitlementState } from './EntitlementProvider';
+
+type RequestKind = 'purchase' | 'restore';
+
+export type BillingProblem =
+  'pending' | 'refused' | 'unreachable' | 'restoreFailed' | 'nothingToRestore';
+
+interface BillingActions {
+  purchaseProduct: (productId: string) => void;
+  restorePurchases: () => void;
+  activeRequest: RequestKind | undefined;
+  /** Why the last request unlocked nothing. A request that the user cancelled has none. */
+  problem: BillingProblem | undefined;
+}
+
+function findProblem(kind: RequestKind, result: BillingResult): BillingProblem | undefined {
+  switch (result.status) {
+    case 'completed':
+      return result.entitlement.tier === 'free' ? 'nothingToRestore' : undefined;
+    case 'cancelled':
+      return undefined;
+    case 'refused':
+      return kind === 'restore' ? 'restoreFailed' : 'refused';
+    default:
+      return result.status;
+  }
+}
+
+/** Runs one request at a time. Its result is applied even if the screen has closed meanwhile. */
+export function useBillingActions(): BillingActions {
+  const { t } = useTranslation();
+  const { billing, systemUi, playSuccessHaptic } = useServices();
+  const applyEntitlement = useEntitlementState((state) => state.applyEntitlement);
+  const isRunningRef = useRef(false);
+  const [activeRequest, setActiveRequest] = useState<RequestKind>();
+  const [problem, setProblem] = useState<BillingProblem>();
+
+  async function runRequest(
+    kind: RequestKind,
+    sendRequest: () => Promise<BillingResult>,
+  ): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setActiveRequest(kind);
+    setProblem(undefined);
+
+    const result = await systemUi.track(sendRequest);
+    isRunningRef.current = false;
+    setActiveRequest(undefined);
+    setProblem(findProblem(kind, result));
+    if (result.status !== 'completed') return;
+
+    applyEntitlement(result.entitlement);
+    if (result.entitlement.tier !== 'free') {
+      playSuccessHaptic();
+      showToast('success', t('billing.unlocked'));
+    }
+  }
+
+  return {
+    purchaseProduct: (productId) => void runRequest('purchase', () => billing.purchase(productId)),
+    restorePurchases: () => void runRequest('restore', () => billing.restore()),
+    activeRequest,
+    problem,
+  };
+}
