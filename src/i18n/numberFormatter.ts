@@ -5,6 +5,7 @@ import { memoizeByKey } from '@/utils/memoizeByKey';
 import { roundCents } from '@/utils/money';
 
 const MINUS_SIGN = '\u2212';
+const MAX_RATE_DIGIT_COUNT = 8;
 
 export interface NumberFormatter {
   /** "$1,234.50" or "−$12.80" */
@@ -13,6 +14,8 @@ export interface NumberFormatter {
   formatSignedMoney(cents: number, currency: string): string;
   /** "$1,235" */
   formatWholeMoney(cents: number, currency: string): string;
+  /** "$7.25", or "$7.8333" for a rate with a fraction of a cent. */
+  formatPreciseMoney(cents: number, currency: string): string;
   /** "$20.52/h" */
   formatHourlyRate(cents: number, currency: string): string;
   getCurrencySymbol(currency: string): { symbol: string; isPrefix: boolean };
@@ -35,16 +38,23 @@ export function createNumberFormatter(
   { languageTag, decimalSeparator }: DeviceLocale,
   t: TFunction,
 ): NumberFormatter {
-  function createCurrencyFormat(currency: string, digitCount: number): Intl.NumberFormat {
+  function createCurrencyFormat(
+    currency: string,
+    minimumFractionDigits: number,
+    maximumFractionDigits = minimumFractionDigits,
+  ): Intl.NumberFormat {
     return new Intl.NumberFormat(languageTag, {
       style: 'currency',
       currency,
-      minimumFractionDigits: digitCount,
-      maximumFractionDigits: digitCount,
+      minimumFractionDigits,
+      maximumFractionDigits,
     });
   }
   const getMoneyFormat = memoizeByKey((currency: string) => createCurrencyFormat(currency, 2));
   const getWholeMoneyFormat = memoizeByKey((currency: string) => createCurrencyFormat(currency, 0));
+  const getPreciseMoneyFormat = memoizeByKey((currency: string) =>
+    createCurrencyFormat(currency, 2, MAX_RATE_DIGIT_COUNT),
+  );
   const getNumberFormat = memoizeByKey(
     (maximumFractionDigits: number) =>
       new Intl.NumberFormat(languageTag, { maximumFractionDigits }),
@@ -85,6 +95,8 @@ export function createNumberFormatter(
     formatSignedMoney: (cents, currency) => (cents > 0 ? '+' : '') + formatMoney(cents, currency),
     formatWholeMoney: (cents, currency) =>
       formatWithMinus(getWholeMoneyFormat(currency), Math.round(cents / 100)),
+    formatPreciseMoney: (cents, currency) =>
+      formatWithMinus(getPreciseMoneyFormat(currency), cents / 100),
     formatHourlyRate: (cents, currency) =>
       t('common.perHour', { amount: formatMoney(cents, currency) }),
     getCurrencySymbol(currency) {

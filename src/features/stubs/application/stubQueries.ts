@@ -1,0 +1,43 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listRequiredShifts } from '@/features/pay/application/payQueries';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { DateRange } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
+
+import { compareStub, getStubRange, type StubComparison } from '../domain/compareStub';
+import type { Stub } from '../domain/stub.types';
+import { listCountedStubs } from '../domain/stubPeriods';
+
+export interface ComparedPeriod {
+  stub: Stub;
+  range: DateRange;
+  comparison: StubComparison;
+  /** False when a later stub covers some of the same days, after a change of pay schedule. */
+  isCounted: boolean;
+}
+
+interface StubHistory {
+  /** Newest first. */
+  periods: ComparedPeriod[];
+  /** The sum over the counted periods. An overpaid period does not offset a short one. */
+  unpaidCents: number;
+}
+
+/** Compares each of `stubs` that belongs to `job`. Their required ranges must be loaded. */
+export function getStubHistory(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  stubs: readonly Stub[],
+): StubHistory {
+  const jobStubs = stubs
+    .filter((stub) => stub.jobId === job.id)
+    .sort((first, second) => Date.parse(second.periodStart) - Date.parse(first.periodStart));
+  const countedStubs = new Set(listCountedStubs(jobStubs));
+  const periods = jobStubs.map((stub) => {
+    const range = getStubRange(stub);
+    const comparison = compareStub(job, listRequiredShifts(job, shiftsByMonth, range), stub);
+    return { stub, range, comparison, isCounted: countedStubs.has(stub) };
+  });
+  const countedPeriods = periods.filter((period) => period.isCounted);
+  return { periods, unpaidCents: sumBy(countedPeriods, (period) => period.comparison.unpaidCents) };
+}
