@@ -15,9 +15,17 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 interface ShiftRowProps {
   shift: Shift;
   job: Job;
+  showsJob?: boolean;
+  /** The text that a search matched. */
+  excerpt?: string;
 }
 
-export const ShiftRow = memo(function ShiftRow({ shift, job }: ShiftRowProps): ReactElement {
+export const ShiftRow = memo(function ShiftRow({
+  shift,
+  job,
+  showsJob = false,
+  excerpt,
+}: ShiftRowProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
@@ -33,16 +41,17 @@ export const ShiftRow = memo(function ShiftRow({ shift, job }: ShiftRowProps): R
       getShiftLocalTime(time, time.startMs).minuteOfDay,
       getShiftLocalTime(time, time.endMs).minuteOfDay,
     );
-  const detail = [clockTimes, formatter.formatDuration(earnings.workedMinutes)]
+  const timeText = [clockTimes, formatter.formatDuration(earnings.workedMinutes)]
     .filter(Boolean)
     .join(' · ');
+  const detailLines = [showsJob && job.name, timeText, excerpt].filter(Boolean);
 
   return (
     <ListRow
       icon="time-outline"
       title={title}
-      detail={detail}
-      accessibilityLabel={`${title}, ${detail}, ${total}`}
+      detail={detailLines.join('\n')}
+      accessibilityLabel={[title, ...detailLines, total].join(', ')}
       onPress={() => navigation.navigate('ShiftEditor', { mode: 'edit', shiftId: shift.id })}
       trailing={
         <View>

@@ -1,7 +1,69 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { GradientHeader } from '@/components/layout/GradientHeader';
+import { TabScreen } from '@/components/layout/TabScreen';
+import { JobFilter } from '@/components/shifts/JobFilter';
+import { SearchField } from '@/components/shifts/SearchField';
+import { ShiftCalendar } from '@/components/shifts/ShiftCalendar';
+import { ShiftHistoryList } from '@/components/shifts/ShiftHistoryList';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useRecords } from '@/core/storage/useRecords';
+import { useJob } from '@/features/jobs/application/useJobs';
+import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
+import { SPACING } from '@/theme/metrics';
+
+const VIEWS = ['list', 'calendar'] as const;
+/** Never equal to a job's id. */
+const ALL_JOBS = '*';
 
 export function ShiftsScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+  const { t } = useTranslation();
+  const allJobs = useRecords((records) => records.jobs);
+  const hasShifts = useHasShifts();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const [jobId, setJobId] = useState(ALL_JOBS);
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const job = useJob(jobId);
+  const jobs = useMemo(() => (job ? [job] : allJobs), [job, allJobs]);
+
+  return (
+    <TabScreen
+      title={t('common.tabs.Shifts')}
+      headerAccessory={
+        <SegmentedControl
+          label={t('shifts.view')}
+          options={VIEWS.map((value) => ({ value, label: t(`shifts.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+    >
+      {allJobs.length > 1 && (
+        <Row style={styles.control}>
+          <JobFilter
+            groupOptions={[{ value: ALL_JOBS, label: t('common.allJobs') }]}
+            value={job?.id ?? ALL_JOBS}
+            onChange={setJobId}
+          />
+        </Row>
+      )}
+      {view === 'list' && hasShifts && (
+        <View style={styles.control}>
+          <SearchField value={searchText} onChange={setSearchText} />
+        </View>
+      )}
+      {view === 'list' ? (
+        <ShiftHistoryList key={`${jobId}/${query}`} jobs={jobs} query={query} />
+      ) : (
+        <ShiftCalendar jobs={jobs} />
+      )}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  control: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.small },
+});

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Chip } from '@/components/ui/Chip';
+import type { ChoiceOption } from '@/components/ui/choice.types';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { useRecords } from '@/core/storage/useRecords';
+
+interface JobFilterProps {
+  /** The options that stand for several jobs. They come before the jobs. */
+  groupOptions: readonly ChoiceOption<string>[];
+  /** A job's id, or the value of a group option. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** Selects one job, archived ones included, or a group of jobs. */
+export function JobFilter({ groupOptions, value, onChange }: JobFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const jobs = useRecords((records) => records.jobs);
+  const [isOpen, setIsOpen] = useState(false);
+  const options: (ChoiceOption<string> & { detail?: string })[] = [
+    ...groupOptions,
+    ...jobs.map((job) => ({
+      value: job.id,
+      label: job.name,
+      detail: job.archived ? t('shifts.archived') : job.employer,
+    })),
+  ];
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function selectValue(nextValue: string): void {
+    setIsOpen(false);
+    onChange(nextValue);
+  }
+
+  return (
+    <>
+      <Chip
+        icon="briefcase-outline"
+        trailingIcon="chevron-down"
+        numberOfLines={1}
+        label={selectedLabel}
+        accessibilityLabel={`${t('common.job')}, ${selectedLabel}`}
+        onPress={openSheet}
+      />
+      {isOpen && (
+        <BottomSheet title={t('common.job')} onClose={() => setIsOpen(false)}>
+          {options.map((option) => (
+            <RadioRow
+              key={option.value}
+              title={option.label}
+              detail={option.detail}
+              isSelected={option.value === value}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </BottomSheet>
+      )}
+    </>
+  );
+}

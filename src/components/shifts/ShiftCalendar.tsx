@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatList, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Stepper } from '@/components/ui/Stepper';
+import { useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
+import { useToday } from '@/core/useClockValue';
+import { useUsableJobs } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listMonthGroups } from '@/features/shiftList/application/shiftListQueries';
+import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
+import { belongsToJobs } from '@/features/shiftList/domain/periodGroups';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { SPACING } from '@/theme/metrics';
+import { addMonths, type CalendarDate, getMonth, getMonthRange } from '@/utils/calendarDate';
+
+import { CalendarGrid } from './CalendarGrid';
+import { DayShifts } from './DayShifts';
+import { MissingShiftsNotice } from './MissingShiftsNotice';
+import { PeriodList, type PeriodListItem } from './PeriodList';
+
+/** Shows a month, above its pay periods or the shifts of its selected day. */
+export function ShiftCalendar({ jobs }: { jobs: readonly Job[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMonth } = useFormatter();
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const unloadedMonths = useRecords((records) => records.unloadedMonths);
+  const filteredJob = useUsableJobs().find((job) => jobs.length === 1 && jobs.includes(job));
+  const listRef = useRef<FlatList<PeriodListItem>>(null);
+  const [monthOffset, setMonthOffset] = useState(0);
+  const [pressedDate, setPressedDate] = useState<CalendarDate>();
+
+  const month = addMonths(getMonth(useToday()), monthOffset);
+  const isLoaded = useIsRangeLoaded(getMonthRange(month));
+  const damagedMonths = useDamagedMonths(getMonthRange(month));
+  const shifts = (shiftsByMonth[month] ?? []).filter((shift) => belongsToJobs(shift, jobs));
+  const groups = listMonthGroups(jobs, { shiftsByMonth, unloadedMonths }, month);
+  // The selection ends when its day has no shift left or leaves the screen.
+  const selectedDate = shifts.find((shift) => shift.date === pressedDate)?.date;
+
+  function addShift(date: CalendarDate): void {
+    navigation.navigate('ShiftEditor', { mode: 'add', date, jobId: filteredJob?.id });
+  }
+
+  function handlePressDate(date: CalendarDate): void {
+    setPressedDate(date === selectedDate ? undefined : date);
+    if (!shifts.some((shift) => shift.date === date)) addShift(date);
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (selectedDate) {
+      return <DayShifts date={selectedDate} groups={groups} onAdd={() => addShift(selectedDate)} />;
+    }
+    if (!isLoaded || shifts.length > 0 || damagedMonths.length > 0) return null;
+    return (
+      <AppText color="textMuted" align="center" style={styles.emptyText}>
+        {t('shifts.calendar.empty')}
+      </AppText>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <MissingShiftsNotice months={damagedMonths} />
+      <Card style={styles.card}>
+        <Stepper
+          variant="plain"
+          text={formatMonth(month)}
+          previous={{
+            label: t('shifts.calendar.previous'),
+            onPress: () => setMonthOffset(monthOffset - 1),
+          }}
+          next={{
+            label: t('shifts.calendar.next'),
+            onPress: () => setMonthOffset(monthOffset + 1),
+          }}
+        />
+        {isLoaded ? (
+          <CalendarGrid
+            month={month}
+            jobs={jobs}
+            shifts={shifts}
+            selectedDate={selectedDate}
+            onPressDate={handlePressDate}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Card>
+    </View>
+  );
+
+  return (
+    <PeriodList
+      ref={listRef}
+      groups={selectedDate ? [] : groups}
+      ListHeaderComponent={header}
+      ListFooterComponent={renderFooter()}
+      // On a small phone, the selected day's shifts start below the visible area.
+      onContentSizeChange={(_width, height) =>
+        selectedDate && listRef.current?.scrollToOffset({ offset: height })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.gap },
+  card: { padding: 6, gap: 0 },
+  emptyText: { padding: SPACING.card },
+});

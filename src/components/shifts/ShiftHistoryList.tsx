@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listLatestGroups } from '@/features/shiftList/application/shiftListQueries';
+import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
+import { parseSearchTerms } from '@/features/shiftList/domain/shiftSearch';
+import { sumBy } from '@/utils/collections';
+
+import { MissingShiftsNotice } from './MissingShiftsNotice';
+import { PeriodList } from './PeriodList';
+
+const PAGE_SHIFT_COUNT = 30;
+
+interface ShiftHistoryListProps {
+  jobs: readonly Job[];
+  query: string;
+}
+
+function NoShiftsState({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!useHasShifts()) {
+    const action = {
+      label: t('shifts.goToToday'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Today' }),
+    };
+    return <EmptyState icon="calendar-outline" title={t('shifts.empty')} action={action} />;
+  }
+  return query === '' ? (
+    <EmptyState
+      icon="briefcase-outline"
+      title={t('shifts.emptyJob')}
+      message={t('shifts.emptyJobHint')}
+    />
+  ) : (
+    <EmptyState
+      icon="search"
+      title={t('shifts.search.noMatch', { query })}
+      message={t('shifts.search.noMatchHint')}
+    />
+  );
+}
+
+/** Lists the latest pay periods, and adds earlier ones as the user scrolls. */
+export const ShiftHistoryList = memo(function ShiftHistoryList({
+  jobs,
+  query,
+}: ShiftHistoryListProps): ReactElement {
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const unloadedMonths = useRecords((records) => records.unloadedMonths);
+  const damagedMonths = useRecords((records) => records.damagedMonths);
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const [shiftLimit, setShiftLimit] = useState(PAGE_SHIFT_COUNT);
+  if (query !== '' && !isHistoryLoaded) return <LoadingState />;
+
+  const searchTerms = parseSearchTerms(query);
+  const groups = listLatestGroups(jobs, { shiftsByMonth, unloadedMonths }, shiftLimit, searchTerms);
+  const listedShiftCount = sumBy(groups, (group) => group.shifts.length);
+  const isDamaged = damagedMonths.length > 0;
+  return (
+    <PeriodList
+      testID="shift-history"
+      groups={groups}
+      searchTerms={searchTerms}
+      onEndReached={() => setShiftLimit(listedShiftCount + PAGE_SHIFT_COUNT)}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={isDamaged ? <MissingShiftsNotice months={damagedMonths} /> : null}
+      ListEmptyComponent={isHistoryLoaded && !isDamaged ? <NoShiftsState query={query} /> : null}
+      ListFooterComponent={isHistoryLoaded ? null : <LoadingState />}
+    />
+  );
+});

@@ -1,0 +1,42 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import type { DateRange } from '@/utils/calendarDate';
+
+/** One pay period of one job. */
+export interface PeriodGroup {
+  job: Job;
+  period: DateRange;
+  /** Newest first. */
+  shifts: Shift[];
+}
+
+export function belongsToJobs(shift: Shift, jobs: readonly Job[]): boolean {
+  return jobs.some((job) => job.id === shift.jobId);
+}
+
+/**
+ * Lists the pay periods that contain `seedShifts`, in their order, each with all of its shifts that
+ * satisfy `isMatch`. Appending to `seedShifts` therefore only appends groups.
+ */
+export function listPeriodGroups(
+  jobs: readonly Job[],
+  shiftsByMonth: ShiftsByMonth,
+  seedShifts: readonly Shift[],
+  isMatch: (shift: Shift) => boolean = () => true,
+): PeriodGroup[] {
+  const groups: PeriodGroup[] = [];
+  const groupedShifts = new Set<Shift>();
+  for (const seedShift of seedShifts) {
+    const job = jobs.find(({ id }) => id === seedShift.jobId);
+    if (!job || groupedShifts.has(seedShift)) continue;
+    const period = getPayPeriod(job, seedShift.date);
+    const shifts = listShiftsInRange(shiftsByMonth, period)
+      .filter((shift) => shift.jobId === job.id && isMatch(shift))
+      .reverse();
+    for (const shift of shifts) groupedShifts.add(shift);
+    groups.push({ job, period, shifts });
+  }
+  return groups;
+}

@@ -1,0 +1,51 @@
+import type { Shift } from '@/features/shifts/domain/shift.types';
+
+const EXCERPT_WORD_COUNT = 10;
+const EXCERPT_LEADING_WORD_COUNT = 3;
+
+const searchTextsByShift = new WeakMap<Shift, string>();
+
+/** Removes letter case, accents and the difference between apostrophes. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/’/g, "'")
+    .toLowerCase();
+}
+
+function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
+function getSearchText(shift: Shift): string {
+  let text = searchTextsByShift.get(shift);
+  if (text === undefined) {
+    text = normalizeText(`${shift.section} ${shift.notes}`);
+    searchTextsByShift.set(shift, text);
+  }
+  return text;
+}
+
+export function parseSearchTerms(query: string): string[] {
+  return splitWords(normalizeText(query));
+}
+
+/** Returns whether each of `terms` occurs in the shift's section or notes. */
+export function matchesSearchTerms(shift: Shift, terms: readonly string[]): boolean {
+  return terms.every((term) => getSearchText(shift).includes(term));
+}
+
+/** Returns the shift's section, and the words of its notes around the first of `terms` found. */
+export function getSearchExcerpt(shift: Shift, terms: readonly string[]): string {
+  const words = splitWords(shift.notes);
+  const matchIndex = words.findIndex((word) =>
+    terms.some((term) => normalizeText(word).includes(term)),
+  );
+  const lastStartIndex = words.length - EXCERPT_WORD_COUNT;
+  const startIndex = Math.max(0, Math.min(matchIndex - EXCERPT_LEADING_WORD_COUNT, lastStartIndex));
+  const prefix = startIndex > 0 ? '…' : '';
+  const suffix = startIndex < lastStartIndex ? '…' : '';
+  const notes = words.slice(startIndex, startIndex + EXCERPT_WORD_COUNT).join(' ');
+  return [shift.section, prefix + notes + suffix].filter(Boolean).join(' · ');
+}

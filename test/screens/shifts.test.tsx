@@ -1,0 +1,126 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addDays } from '@/utils/calendarDate';
+import { buildJob } from '@test/builders';
+import { buildHoursShift } from '@test/hoursShift';
+import { launchApp, renderApp } from '@test/renderApp';
+import { renderDamagedApp } from '@test/renderDamagedApp';
+import { createTestServices } from '@test/testServices';
+import { enterText, flushUpdates, pressControl } from '@test/userActions';
+
+const EMPTY_TEXT = 'No shifts yet — start one on Today.';
+const SEARCH_LABEL = 'Search notes and sections';
+
+async function openShifts(options) {
+  const services = await renderApp({ now: '2027-03-19 17:00', ...options });
+  await pressControl('Shifts');
+  return services;
+}
+
+describe('list', () => {
+  it('shows the empty state with no shifts', async () => {
+    await openShifts();
+
+    expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('updates the period total as soon as a shift is saved', async () => {
+    const { database } = await openShifts({ shifts: [buildHoursShift('2027-03-15')] });
+    const addedShift = buildHoursShift('2027-03-16', { cashTipsCents: 4000 });
+
+    await flushUpdates(() => database.commit(() => ({ savedShifts: [addedShift] })));
+
+    expect(screen.getByText('10 h · $240.00')).toBeOnTheScreen();
+  });
+
+  it('groups earlier periods only when the end is reached', async () => {
+    const shifts = Array.from({ length: 50 }, (_, index) =>
+      buildHoursShift(addDays('2027-01-03', index), { id: `day-${index}` }),
+    );
+    const listItemKeys = () => screen.getByTestId('shift-history').props.data.map(({ key }) => key);
+    await openShifts({ shifts });
+    expect(listItemKeys()).not.toContain('day-0');
+
+    await flushUpdates(() => void fireEvent(screen.getByTestId('shift-history'), 'endReached'));
+
+    expect(listItemKeys()).toContain('day-0');
+  });
+
+  it('filters by an archived job', async () => {
+    await openShifts({
+      jobs: [buildJob(), buildJob({ id: 'job-2', name: 'Old Diner', archived: true })],
+      shifts: [buildHoursShift('2027-03-15'), buildHoursShift('2027-03-16', { jobId: 'job-2' })],
+    });
+
+    await pressControl('Job, All jobs');
+    await pressControl('Old Diner, Archived');
+
+    expect(screen.getByLabelText('Tue, Mar 16, Old Diner, 5 h, $100.00')).toBeOnTheScreen();
+    expect(screen.queryByText('Mon, Mar 15')).toBeNull();
+  });
+
+  it('names a damaged month instead of showing the empty state', async () => {
+    await renderDamagedApp('2027-03', { shifts: [buildHoursShift('2027-03-15')] });
+
+    await pressControl('Shifts');
+
+    expect(screen.getByText(/March 2027 can’t be read/)).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_TEXT)).toBeNull();
+  });
+});
+
+describe('search', () => {
+  const shifts = [
+    buildHoursShift('2025-06-02', { notes: 'Fête privée' }),
+    buildHoursShift('2027-03-15', { notes: 'Slow night' }),
+  ];
+
+  it('lists only the matching shifts, with their text', async () => {
+    await openShifts({ shifts });
+
+    await enterText(SEARCH_LABEL, 'FETE');
+
+    expect(screen.getByLabelText('Mon, Jun 2, 5 h, Fête privée, $100.00')).toBeOnTheScreen();
+    expect(screen.queryByText('Mon, Mar 15')).toBeNull();
+  });
+
+  it('shows no result until the whole history has loaded', async () => {
+    const services = await createTestServices({ shifts });
+    jest.spyOn(services.database, 'loadHistory').mockResolvedValue();
+    await launchApp(services);
+    await pressControl('Shifts');
+
+    await enterText(SEARCH_LABEL, 'slow');
+
+    expect(screen.getByText('Loading your shifts…')).toBeOnTheScreen();
+    expect(screen.queryByText('Mon, Mar 15')).toBeNull();
+  });
+});
+
+describe('calendar', () => {
+  it('shows only the shifts of a tapped day', async () => {
+    await openShifts({
+      shifts: [
+        buildHoursShift('2027-03-15', { cardTipsCents: 12000, tipOutCents: 1800 }),
+        buildHoursShift('2027-03-16'),
+      ],
+    });
+    await pressControl('Calendar');
+
+    await pressControl('Monday, March 15, 1 shift · $102.00 net tips');
+
+    expect(screen.getByText('Mon, Mar 15')).toBeOnTheScreen();
+    expect(screen.queryByText('Tue, Mar 16')).toBeNull();
+  });
+
+  it('does not call a damaged month empty', async () => {
+    await renderDamagedApp('2027-02', { shifts: [buildHoursShift('2027-02-15')] });
+    await pressControl('Shifts');
+    await pressControl('Calendar');
+
+    await pressControl('Previous month');
+
+    expect(screen.getByText(/February 2027 can’t be read/)).toBeOnTheScreen();
+    expect(screen.queryByText(/No shifts this month/)).toBeNull();
+  });
+});
