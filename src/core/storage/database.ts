@@ -1,20 +1,25 @@
 import { createStore } from 'zustand';
 
 import { shiftSchema } from '@/features/shifts/domain/shift.types';
-import { addDays, type CalendarMonth, getMonth, listMonths } from '@/utils/calendarDate';
+import { type CalendarMonth, getMonth, listMonths } from '@/utils/calendarDate';
 import { createTaskQueue, yieldToEventLoop } from '@/utils/scheduling';
 
 import { type Clock, getLocalNow } from '../clock';
 import type { Changes, Database, Records } from './database.types';
-import { documentsSchema, EMPTY_DOCUMENTS } from './documents';
-import { INITIAL_GENERATION, readGenerationPointer } from './generations';
+import { DOCUMENT_NAMES, type Documents, documentsSchema, EMPTY_DOCUMENTS } from './documents';
+import {
+  deleteDiscardedGenerations,
+  type GenerationPointer,
+  INITIAL_GENERATION,
+  readGenerationPointer,
+  writeGenerationPointer,
+} from './generations';
+import { readLaunchRecords, readMonths } from './readRecords';
 import { openRecordRepository, type RecordRepository } from './records.repository';
 import { applyShiftChanges } from './shiftChanges';
 import type { KeyValueStorage } from './storage.types';
 import { UnsupportedSchemaVersionError } from './storageErrors';
 
-/** Covers a monthly pay period and the workweeks before it that affect its overtime. */
-const LAUNCH_DAY_COUNT = 52;
 const HISTORY_BATCH_MONTH_COUNT = 6;
 
 const changedDocumentsSchema = documentsSchema.partial();
@@ -29,11 +34,18 @@ const INITIAL_RECORDS: Records = {
   damagedDocuments: [],
 };
 
+/** A document whose value in `changes` is undefined counts as unchanged. */
+function pickChangedDocuments(changes: Changes): Partial<Documents> {
+  const names = DOCUMENT_NAMES.filter((name) => changes[name] !== undefined);
+  return Object.fromEntries(names.map((name) => [name, changes[name]]));
+}
+
 export function createDatabase(storage: KeyValueStorage, clock: Clock): Database {
   const store = createStore<Records>(() => INITIAL_RECORDS);
   const enqueue = createTaskQueue();
-  const monthsByShiftId = new Map<string, CalendarMonth>();
   let repository: RecordRepository | undefined;
+  /** True after a rejected write of the pointer, which may have been stored all the same. */
+  let needsPointerRollback = false;
 
   function getRepository(): RecordRepository {
     const { status } = store.getState();
@@ -42,64 +54,42 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     return repository;
   }
 
-  /** Returns `records` with those of `months` added that were not loaded yet. */
-  async function readMonths(
-    source: RecordRepository,
-    records: Records,
-    months: readonly CalendarMonth[],
-  ): Promise<Records> {
-    const requestedMonths = new Set(months);
-    const missingMonths = records.unloadedMonths.filter((month) => requestedMonths.has(month));
-    if (missingMonths.length === 0) return records;
-
-    const shiftsByMonth = { ...records.shiftsByMonth };
-    const damagedMonths = [...records.damagedMonths];
-    for (const month of missingMonths) {
-      const { shifts, isDamaged } = await source.readMonth(month);
-      shiftsByMonth[month] = shifts;
-      if (isDamaged) damagedMonths.push(month);
-      for (const shift of shifts) monthsByShiftId.set(shift.id, month);
-    }
-    const unloadedMonths = records.unloadedMonths.filter((month) => !requestedMonths.has(month));
-    return { ...records, shiftsByMonth, damagedMonths, unloadedMonths };
-  }
-
   async function loadMonths(months: readonly CalendarMonth[]): Promise<void> {
     store.setState(await readMonths(getRepository(), store.getState(), months));
   }
 
-  async function loadLaunchRecords(): Promise<void> {
-    const generation = await readGenerationPointer(storage);
-    repository = await openRecordRepository(storage, generation.current);
-    const { documents, damagedDocuments } = await repository.readDocuments();
-    // Without its jobs the store would look like a new install.
-    if (damagedDocuments.includes('jobs')) throw new Error('The "jobs" document is damaged');
-
-    monthsByShiftId.clear();
-    const unloadedMonths = repository.listMonths();
-    const records = {
-      ...INITIAL_RECORDS,
-      ...documents,
-      generation,
-      damagedDocuments,
-      unloadedMonths,
-    };
-    const today = getLocalNow(clock).date;
-    const launchMonths = listMonths({
-      start: addDays(today, -LAUNCH_DAY_COUNT),
-      end: addDays(today, 1),
-    });
-    store.setState({ ...(await readMonths(repository, records, launchMonths)), status: 'ready' });
+  async function readGeneration(
+    pointer: GenerationPointer,
+  ): Promise<{ source: RecordRepository; records: Records }> {
+    const source = await openRecordRepository(storage, pointer.current);
+    return { source, records: await readLaunchRecords(source, pointer, getLocalNow(clock).date) };
   }
 
   async function open(): Promise<void> {
     if (store.getState().status === 'ready') return;
     try {
-      await loadLaunchRecords();
+      const { source, records } = await readGeneration(await readGenerationPointer(storage));
+      repository = source;
+      store.setState(records);
     } catch (error) {
       const isUnsupported = error instanceof UnsupportedSchemaVersionError;
       store.setState({ status: isUnsupported ? 'unsupportedVersion' : 'failed' });
     }
+  }
+
+  async function switchGeneration(pointer: GenerationPointer): Promise<void> {
+    const { source, records } = await readGeneration(pointer);
+    needsPointerRollback = store.getState().status === 'ready';
+    await writeGenerationPointer(storage, pointer);
+    needsPointerRollback = false;
+    repository = source;
+    store.setState(records);
+  }
+
+  async function rollBackFailedSwitch(): Promise<void> {
+    if (!needsPointerRollback) return;
+    await writeGenerationPointer(storage, store.getState().generation);
+    needsPointerRollback = false;
   }
 
   async function loadHistory(): Promise<void> {
@@ -111,17 +101,15 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     }
   }
 
-  async function writeChanges({
-    savedShifts = [],
-    deletedShiftIds = [],
-    ...documents
-  }: Changes): Promise<void> {
+  async function writeChanges(changes: Changes): Promise<void> {
+    const { savedShifts = [], deletedShiftIds = [] } = changes;
+    const documents = pickChangedDocuments(changes);
     // A record that fails its schema would make its whole key unreadable at the next launch.
     changedDocumentsSchema.parse(documents);
     for (const shift of savedShifts) shiftSchema.parse(shift);
 
     const changedIds = [...deletedShiftIds, ...savedShifts.map((shift) => shift.id)];
-    const sourceMonths = changedIds.flatMap((id) => monthsByShiftId.get(id) ?? []);
+    const sourceMonths = changedIds.flatMap((id) => getRepository().findShiftMonth(id) ?? []);
     const months = [
       ...new Set([...savedShifts.map((shift) => getMonth(shift.date)), ...sourceMonths]),
     ];
@@ -134,10 +122,8 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
       removedShiftIds: new Set(changedIds),
       addedShifts: savedShifts,
     });
+    await rollBackFailedSwitch();
     await getRepository().write(documents, changedMonths);
-
-    for (const id of deletedShiftIds) monthsByShiftId.delete(id);
-    for (const shift of savedShifts) monthsByShiftId.set(shift.id, getMonth(shift.date));
     store.setState({
       ...documents,
       shiftsByMonth: months.length > 0 ? { ...shiftsByMonth, ...changedMonths } : shiftsByMonth,
@@ -150,5 +136,12 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     loadRange: (range) => enqueue(() => loadMonths(listMonths(range))),
     loadHistory,
     commit: (getChanges) => enqueue(() => writeChanges(getChanges(store.getState()))),
+    switchGeneration: (prepareGeneration) =>
+      enqueue(async () => switchGeneration(await prepareGeneration(store.getState()))),
+    deleteDiscardedGenerations: (deleteFiles) =>
+      enqueue(async () => {
+        await rollBackFailedSwitch();
+        await deleteDiscardedGenerations(storage, deleteFiles);
+      }),
   };
 }

@@ -37,4 +37,13 @@ export interface Database {
    * transaction. It rejects, with nothing changed, if `getChanges` throws or the write fails.
    */
   commit(getChanges: (records: Records) => Changes): Promise<void>;
+  /**
+   * Runs `prepareGeneration` between commits, loads the generation that its result names, and stores
+   * that pointer last. It rejects, with the records unchanged, if any of these steps fails.
+   */
+  switchGeneration(
+    prepareGeneration: (records: Records) => Promise<GenerationPointer>,
+  ): Promise<void>;
+  /** Deletes the discardable generations. `deleteFiles` removes the files that belong to one. */
+  deleteDiscardedGenerations(deleteFiles: (generation: number) => void): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type Shift, type ShiftsByMonth, shiftSchema } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import type { CalendarMonth } from '@/utils/calendarDate';
+import { parseJson } from '@/utils/json';
 
 import {
   DOCUMENT_NAMES,
@@ -12,18 +13,24 @@ import {
   EMPTY_DOCUMENTS,
 } from './documents';
 import { getGenerationPrefix } from './generations';
-import { migrateStorage, MIGRATIONS } from './migrations';
+import { migrateStorage } from './migrations';
+import { removeDuplicateShifts } from './shiftChanges';
 import type { KeyValueStorage } from './storage.types';
 import { readStoredValue } from './storedValue';
 import { openTransactionalStorage } from './transactionalStorage';
 
 const MONTH_KEY_PATTERN = /^shifts\/(\d{4}-\d{2})$/;
-const monthSchema = z.array(shiftSchema);
+/** No shift can be shown without its job, so the jobs are stored twice. */
+const JOBS_COPY_KEY = 'jobs/copy';
+
+export const monthShiftsSchema = z.array(shiftSchema);
 
 /** Reads and writes the records of one generation. A stored value must be read before a write. */
 export interface RecordRepository {
   /** Lists the stored months, newest first. */
   listMonths(): CalendarMonth[];
+  /** Returns the month in which the shift was last read or written. */
+  findShiftMonth(shiftId: string): CalendarMonth | undefined;
   readDocuments(): Promise<{ documents: Documents; damagedDocuments: DocumentName[] }>;
   readMonth(month: CalendarMonth): Promise<{ shifts: Shift[]; isDamaged: boolean }>;
   /** Replaces the given documents and months in one transaction. */
@@ -39,8 +46,9 @@ export async function openRecordRepository(
   generation: number,
 ): Promise<RecordRepository> {
   const storage = await openTransactionalStorage(keyValueStorage, getGenerationPrefix(generation));
-  await migrateStorage(storage, MIGRATIONS);
+  await migrateStorage(storage);
 
+  const monthsByShiftId = new Map<string, CalendarMonth>();
   const writableKeys = new Map<string, string>();
   /** Keys of a month that became readable again. Its next write moves their shifts. */
   const mergedKeys = new Map<CalendarMonth, string[]>();
@@ -50,6 +58,21 @@ export async function openRecordRepository(
     read: (key: string) => storage.read(key).catch(() => null),
   };
 
+  function indexShifts(month: CalendarMonth, shifts: readonly Shift[]): void {
+    for (const { id } of shifts) monthsByShiftId.set(id, month);
+  }
+
+  /** Resolves to undefined when the document is damaged. */
+  async function readDocument(name: DocumentName): Promise<unknown> {
+    const schema: z.ZodType = documentsSchema.shape[name];
+    const { readable, isDamaged, writableKey } = await readStoredValue(storage, name, schema);
+    writableKeys.set(name, writableKey);
+    const latest = readable.at(-1);
+    if (latest) return latest.value;
+    if (!isDamaged) return EMPTY_DOCUMENTS[name];
+    return name === 'jobs' ? parseJson(await storage.read(JOBS_COPY_KEY), schema) : undefined;
+  }
+
   return {
     listMonths() {
       return [...storage.keys]
@@ -58,15 +81,19 @@ export async function openRecordRepository(
         .reverse();
     },
 
+    findShiftMonth: (shiftId) => monthsByShiftId.get(shiftId),
+
     async readDocuments() {
       const documents = { ...EMPTY_DOCUMENTS };
       const damagedDocuments: DocumentName[] = [];
       for (const name of DOCUMENT_NAMES) {
-        const stored = await readStoredValue<unknown>(storage, name, documentsSchema.shape[name]);
-        writableKeys.set(name, stored.writableKey);
-        const latest = stored.readable.at(-1);
-        if (latest) Object.assign(documents, { [name]: latest.value });
-        else if (stored.isDamaged) damagedDocuments.push(name);
+        const value = await readDocument(name);
+        if (value === undefined) damagedDocuments.push(name);
+        else Object.assign(documents, { [name]: value });
+      }
+      // Damage must not turn the app lock off.
+      if (damagedDocuments.includes('settings')) {
+        documents.settings = { ...documents.settings, lockEnabled: true };
       }
       return { documents, damagedDocuments };
     },
@@ -75,27 +102,31 @@ export async function openRecordRepository(
       const { readable, isDamaged, writableKey } = await readStoredValue(
         monthStorage,
         getMonthKey(month),
-        monthSchema,
+        monthShiftsSchema,
       );
       writableKeys.set(getMonthKey(month), writableKey);
       mergedKeys.set(
         month,
         readable.slice(0, -1).map(({ key }) => key),
       );
-      return { shifts: readable.flatMap(({ value }) => value).sort(compareShifts), isDamaged };
+      const shifts = removeDuplicateShifts(readable.flatMap(({ value }) => value));
+      indexShifts(month, shifts);
+      return { shifts: shifts.sort(compareShifts), isDamaged };
     },
 
-    write(documents, months) {
+    async write(documents, months) {
       const values = new Map<string, string>();
       function setValue(baseKey: string, value: unknown): void {
         values.set(writableKeys.get(baseKey) ?? baseKey, JSON.stringify(value));
       }
       for (const [name, value] of Object.entries(documents)) setValue(name, value);
+      if (documents.jobs) setValue(JOBS_COPY_KEY, documents.jobs);
       for (const [month, shifts] of Object.entries(months)) {
         setValue(getMonthKey(month), shifts);
         for (const key of mergedKeys.get(month) ?? []) values.set(key, '[]');
       }
-      return storage.write(values);
+      await storage.write(values);
+      for (const [month, shifts] of Object.entries(months)) indexShifts(month, shifts);
     },
   };
 }

@@ -10,12 +10,24 @@ interface ShiftChanges {
   addedShifts: readonly Shift[];
 }
 
+/** Keeps one shift per id: the one with the latest `updatedAtMs`, or the last of those. */
+export function removeDuplicateShifts(shifts: readonly Shift[]): Shift[] {
+  const shiftsById = new Map<string, Shift>();
+  for (const shift of shifts) {
+    const duplicate = shiftsById.get(shift.id);
+    if (!duplicate || duplicate.updatedAtMs <= shift.updatedAtMs) shiftsById.set(shift.id, shift);
+  }
+  return [...shiftsById.values()];
+}
+
 /** Returns the new contents of `changes.months`. */
 export function applyShiftChanges(
   shiftsByMonth: ShiftsByMonth,
   changes: ShiftChanges,
 ): ShiftsByMonth {
-  const addedByMonth = groupBy(changes.addedShifts, (shift) => getMonth(shift.date));
+  const addedByMonth = groupBy(removeDuplicateShifts(changes.addedShifts), (shift) =>
+    getMonth(shift.date),
+  );
   return Object.fromEntries(
     changes.months.map((month) => {
       const keptShifts = (shiftsByMonth[month] ?? []).filter(

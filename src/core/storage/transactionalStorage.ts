@@ -47,7 +47,7 @@ export async function openTransactionalStorage(
 
   /** Applies the staged values if they were committed, and removes them either way. */
   async function finishTransaction(): Promise<void> {
-    if (stagedKeys.length === 0) return;
+    if (stagedKeys.length === 0 && !isCommitted) return;
     for (const key of isCommitted ? stagedKeys : []) {
       const value = await read(key);
       if (value !== null) await storage.setItem(prefix + key, value);

@@ -1,0 +1,52 @@
+import { addDays, type CalendarDate, type CalendarMonth, listMonths } from '@/utils/calendarDate';
+
+import type { Records } from './database.types';
+import type { GenerationPointer } from './generations';
+import type { RecordRepository } from './records.repository';
+
+/** Covers a monthly pay period and the workweeks before it that affect its overtime. */
+const LAUNCH_DAY_COUNT = 52;
+
+/** Returns `records` with those of `months` added that were not loaded yet. */
+export async function readMonths(
+  repository: RecordRepository,
+  records: Records,
+  months: readonly CalendarMonth[],
+): Promise<Records> {
+  const requestedMonths = new Set(months);
+  const missingMonths = records.unloadedMonths.filter((month) => requestedMonths.has(month));
+  if (missingMonths.length === 0) return records;
+
+  const shiftsByMonth = { ...records.shiftsByMonth };
+  const damagedMonths = [...records.damagedMonths];
+  for (const month of missingMonths) {
+    const { shifts, isDamaged } = await repository.readMonth(month);
+    shiftsByMonth[month] = shifts;
+    if (isDamaged) damagedMonths.push(month);
+  }
+  const unloadedMonths = records.unloadedMonths.filter((month) => !requestedMonths.has(month));
+  return { ...records, shiftsByMonth, damagedMonths, unloadedMonths };
+}
+
+/** Reads the documents and the months that the first screen needs. */
+export async function readLaunchRecords(
+  repository: RecordRepository,
+  generation: GenerationPointer,
+  today: CalendarDate,
+): Promise<Records> {
+  const { documents, damagedDocuments } = await repository.readDocuments();
+  // Without its jobs the store would look like a new install.
+  if (damagedDocuments.includes('jobs')) throw new Error('The "jobs" document is damaged');
+
+  const records: Records = {
+    ...documents,
+    status: 'ready',
+    generation,
+    shiftsByMonth: {},
+    unloadedMonths: repository.listMonths(),
+    damagedMonths: [],
+    damagedDocuments,
+  };
+  const range = { start: addDays(today, -LAUNCH_DAY_COUNT), end: addDays(today, 1) };
+  return readMonths(repository, records, listMonths(range));
+}
