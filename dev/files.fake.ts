@@ -1,27 +1,26 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
 import type { Files, PickedFile } from '@/core/files.types';
 
 export interface FakeFiles extends Files {
   /** File contents by URI. */
   readonly contents: Map<string, Uint8Array>;
   readonly sharedFiles: { uri: string; mimeType: string }[];
+  /** The files that `saveToPickedDirectory` copied. */
+  readonly savedFiles: { name: string; bytes: Uint8Array }[];
   /** Stores a file and makes the next `pickFile` return it. Otherwise `pickFile` is cancelled. */
   setNextPickedFile(name: string, bytes: Uint8Array): void;
 }
 
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+export function getFileName(uri: string): string {
+  return uri.slice(uri.lastIndexOf('/') + 1);
 }
 
 /** Creates an in-memory file system whose app container is at `containerUri`. */
 export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
   const contents = new Map<string, Uint8Array>();
   const sharedFiles: FakeFiles['sharedFiles'] = [];
+  const savedFiles: FakeFiles['savedFiles'] = [];
   const pickedFiles: PickedFile[] = [];
 
   function getBytes(uri: string): Uint8Array {
@@ -37,6 +36,7 @@ export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
   return {
     contents,
     sharedFiles,
+    savedFiles,
     setNextPickedFile(name, bytes) {
       const uri = `file:///picked/${name}`;
       contents.set(uri, bytes);
@@ -64,8 +64,11 @@ export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
       contents.set(uri, new Uint8Array());
       return {
         write: (bytes) => void chunks.push(bytes.slice()),
-        close: () => void contents.set(uri, concatenateChunks(chunks)),
+        close: () => void contents.set(uri, concatBytes(...chunks)),
       };
+    },
+    async copyFile(sourceUri, destinationUri) {
+      contents.set(destinationUri, getBytes(sourceUri));
     },
     async moveFile(sourceUri, destinationUri) {
       contents.set(destinationUri, getBytes(sourceUri));
@@ -79,6 +82,10 @@ export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
       return [...new Set(paths.flatMap((path) => path.split('/', 1)))];
     },
     pickFile: async () => pickedFiles.shift() ?? null,
+    async saveToPickedDirectory(uri) {
+      savedFiles.push({ name: getFileName(uri), bytes: getBytes(uri) });
+      return true;
+    },
     shareFile: async (uri, mimeType) => void sharedFiles.push({ uri, mimeType }),
   };
 }

@@ -1,6 +1,6 @@
 import type { Files } from '@/core/files.types';
 
-import { createFakeFiles } from '../files.fake';
+import { createFakeFiles, getFileName } from '../files.fake';
 
 /** Opens the browser's file chooser. Resolves to undefined when the user cancels. */
 export function chooseBrowserFile(accept = ''): Promise<File | undefined> {
@@ -12,9 +12,18 @@ export function chooseBrowserFile(accept = ''): Promise<File | undefined> {
   });
 }
 
-/** Files stay in memory until the page reloads. Sharing a file downloads it. */
+/** Files stay in memory until the page reloads. Sharing or saving a file downloads it. */
 export function createBrowserFiles(): Files {
   const files = createFakeFiles();
+
+  async function downloadFile(uri: string, mimeType: string): Promise<void> {
+    const blob = new Blob([(await files.readBytes(uri)).slice()], { type: mimeType });
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(blob);
+    link.download = getFileName(uri);
+    link.click();
+  }
+
   return {
     ...files,
     async pickFile() {
@@ -22,12 +31,10 @@ export function createBrowserFiles(): Files {
       if (file) files.setNextPickedFile(file.name, new Uint8Array(await file.arrayBuffer()));
       return files.pickFile();
     },
-    async shareFile(uri, mimeType) {
-      const blob = new Blob([(await files.readBytes(uri)).slice()], { type: mimeType });
-      const link = document.createElement('a');
-      link.href = URL.createObjectURL(blob);
-      link.download = uri.slice(uri.lastIndexOf('/') + 1);
-      link.click();
+    async saveToPickedDirectory(uri) {
+      await downloadFile(uri, 'application/octet-stream');
+      return true;
     },
+    shareFile: downloadFile,
   };
 }

@@ -24,8 +24,10 @@ export interface Files {
   getSizeBytes(uri: string): number | null;
   readBytes(uri: string): Promise<Uint8Array>;
   writeBytes(uri: string, bytes: Uint8Array): void;
+  /** Copy a picked file first: Android's document providers do not all support a handle. */
   openForReading(uri: string): FileReadHandle;
   openForWriting(uri: string): FileWriteHandle;
+  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Does nothing when the file does not exist. */
   deleteFile(uri: string): void;
@@ -35,6 +37,8 @@ export interface Files {
   listDirectory(uri: string): string[];
   /** Opens the system's file picker. Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Copies the file into a directory that the user picks. Resolves to false when they cancel. */
+  saveToPickedDirectory(uri: string): Promise<boolean>;
   /** Opens the share sheet. It resolves in the same way when the user cancels. */
   shareFile(uri: string, mimeType: string): Promise<void>;
 }

@@ -9,6 +9,12 @@ function createEmptyFile(uri: string): File {
   return file;
 }
 
+function prepareDestination(uri: string): File {
+  const file = new File(uri);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
 export const deviceFiles: Files = {
   getDocumentUri: (relativePath) => Paths.join(Paths.document, relativePath),
   getCacheUri: (relativePath) => Paths.join(Paths.cache, relativePath),
@@ -26,10 +32,11 @@ export const deviceFiles: Files = {
     const handle = createEmptyFile(uri).open(FileMode.WriteOnly);
     return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
   },
+  async copyFile(sourceUri, destinationUri) {
+    await new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true });
+  },
   async moveFile(sourceUri, destinationUri) {
-    const destination = new File(destinationUri);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(sourceUri).move(destination, { overwrite: true });
+    await new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true });
   },
   deleteFile(uri) {
     const file = new File(uri);
@@ -46,6 +53,12 @@ export const deviceFiles: Files = {
   async pickFile() {
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
     return file && { uri: file.uri, name: file.name, sizeBytes: file.size };
+  },
+  async saveToPickedDirectory(uri) {
+    // The picker rejects when the user cancels.
+    const directory = await Directory.pickDirectoryAsync().catch(() => null);
+    if (directory) await new File(uri).copy(directory, { overwrite: true });
+    return directory !== null;
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 };

@@ -1,1 +1,22 @@
-export const deviceCipher = {};
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  getRandomValues,
+} from 'expo-crypto';
+
+import type { Cipher } from '../domain/encryption.types';
+
+export const deviceCipher: Cipher = {
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+  async encrypt(plaintext, key, additionalData) {
+    const encryptionKey = await AESEncryptionKey.import(key);
+    const sealed = await aesEncryptAsync(plaintext, encryptionKey, { additionalData });
+    return sealed.combined();
+  },
+  async decrypt(sealed, key, additionalData) {
+    const encryptionKey = await AESEncryptionKey.import(key);
+    return aesDecryptAsync(AESSealedData.fromCombined(sealed), encryptionKey, { additionalData });
+  },
+};
