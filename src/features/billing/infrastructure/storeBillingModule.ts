@@ -1,4 +1,4 @@
-import { type NativeModule, requireNativeModule } from 'expo';
+import { NativeModule, requireNativeModule } from 'expo';
 
 import type { IncompleteStatus } from '../domain/billing.types';
 import type { PurchaseResponse, StoreOffer, StorePurchase } from '../domain/store.types';
@@ -6,7 +6,7 @@ import type { PurchaseResponse, StoreOffer, StorePurchase } from '../domain/stor
 type StoreBillingEvents = { onPurchasesChanged: () => void };
 
 /** The Swift and Kotlin code in modules/store-billing. */
-export interface StoreBillingModule extends InstanceType<typeof NativeModule<StoreBillingEvents>> {
+declare class StoreBillingModule extends NativeModule<StoreBillingEvents> {
   /** Omits a product id that the store does not know. */
   getOffers(subscriptionId: string, oneTimeProductId: string): Promise<StoreOffer[]>;
   purchase(productId: string, offerToken: string | null): Promise<PurchaseResponse>;
