@@ -1,5 +1,34 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
 
-export function LockProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+import { CoverContext } from '@/components/ui/Coverable';
+import { useAppLock } from '@/features/lock/application/useAppLock';
+
+import { LockCard } from './LockCard';
+import { PrivacyCover } from './PrivacyCover';
+
+/** Blocks the input that a cover cannot: the keyboard and Android's back button. */
+function useInputBlock(isBlocked: boolean): void {
+  useEffect(() => {
+    if (!isBlocked) return undefined;
+    Keyboard.dismiss();
+    const subscriptions = [
+      // A screen that opens behind the lock can focus a field.
+      Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss()),
+      BackHandler.addEventListener('hardwareBackPress', () => true),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [isBlocked]);
+}
+
+export function LockProvider({ children }: PropsWithChildren): ReactElement {
+  const { isLocked, isContentHidden, hasFailed, requestUnlock } = useAppLock();
+  useInputBlock(isLocked);
+
+  const cover = isContentHidden ? (
+    <PrivacyCover>
+      {isLocked && <LockCard hasFailed={hasFailed} onUnlock={() => void requestUnlock()} />}
+    </PrivacyCover>
+  ) : null;
+  return <CoverContext value={cover}>{children}</CoverContext>;
 }

@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CenteredScreen } from '@/components/layout/CenteredScreen';
+import { Logo } from '@/components/ui/Logo';
+import { SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+
+/** An opaque screen with the logo. iOS's app switcher blur does not cover an open modal. */
+export function PrivacyCover({ children }: PropsWithChildren): ReactElement {
+  const { scheme } = useTheme();
+  return (
+    <CenteredScreen>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View style={styles.content}>
+        <Logo size={72} />
+        {children}
+      </View>
+    </CenteredScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', gap: SPACING.screen, paddingVertical: SPACING.screen },
+});
