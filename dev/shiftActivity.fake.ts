@@ -1,3 +1,16 @@
-export function createFakeShiftActivity(): object {
-  return {};
+import type { ShiftActivity } from '@/features/activity/domain/shiftActivity.types';
+import { createDeviceShiftActivity } from '@/features/activity/infrastructure/deviceShiftActivity';
+
+import {
+  type BridgeServices,
+  createFakeActivityBridge,
+  type LockScreen,
+} from './activity/activityBridge.fake';
+
+/** The phone's adapter over an in-memory native module. `lockScreen` taps the native views. */
+export function createFakeShiftActivity(
+  services: BridgeServices,
+): ShiftActivity & { lockScreen: LockScreen } {
+  const { bridge, lockScreen } = createFakeActivityBridge(services);
+  return { ...createDeviceShiftActivity(bridge), lockScreen };
 }

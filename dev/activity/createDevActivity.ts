@@ -1,11 +1,44 @@
+import { requireOptionalNativeModule } from 'expo';
+
 import type { BaseServices, Services } from '@/core/services.types';
+import type { Notifier } from '@/features/activity/domain/notifier.types';
+import { createDeviceShiftActivity } from '@/features/activity/infrastructure/deviceShiftActivity';
+import { SHIFT_ACTIVITY_MODULE_NAME } from '@/features/activity/infrastructure/shiftActivityModule';
 
 import type { DevAction } from '../dev.types';
+import { createFakeShiftActivity } from '../shiftActivity.fake';
 
 interface DevActivity extends Pick<Services, 'shiftActivity' | 'notifier'> {
   actions: DevAction[];
 }
 
-export async function createDevActivity(_services: BaseServices): Promise<DevActivity> {
-  return { shiftActivity: {}, notifier: {}, actions: [] };
+const DISABLED_NOTIFIER: Notifier = {
+  requestPermission: async () => false,
+  schedule: async () => undefined,
+  cancel: async () => undefined,
+};
+
+/** A development build has the native module. Expo Go and the browser get stand-ins. */
+export async function createDevActivity(services: BaseServices): Promise<DevActivity> {
+  if (requireOptionalNativeModule(SHIFT_ACTIVITY_MODULE_NAME)) {
+    // expo-notifications reports an error when Expo Go imports it.
+    const { createDeviceNotifier } =
+      await import('@/features/activity/infrastructure/deviceNotifier');
+    return {
+      shiftActivity: createDeviceShiftActivity(),
+      notifier: createDeviceNotifier(),
+      actions: [],
+    };
+  }
+
+  const { lockScreen, ...shiftActivity } = createFakeShiftActivity(services);
+  return {
+    shiftActivity,
+    notifier: DISABLED_NOTIFIER,
+    actions: [
+      { label: 'Tap Start on the widget', run: () => lockScreen.tapStart() },
+      { label: 'Tap End on the lock screen', run: () => lockScreen.tapEnd() },
+      { label: 'Queue an unreadable action', run: () => lockScreen.queueUnreadableAction() },
+    ],
+  };
 }

@@ -1,3 +1,32 @@
-export function ActivityNotices(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { useRecords } from '@/core/storage/useRecords';
+import type { ActivityNotice } from '@/features/activity/domain/activityLog.types';
+import { getNoticeKey, listUnresolvedNotices } from '@/features/activity/domain/activityNotices';
+
+import { ActionWarning } from './ActionWarning';
+import { EndTimePrompt } from './EndTimePrompt';
+import { TipsPrompt } from './TipsPrompt';
+
+/** What the taps on the lock screen and the widget left to ask or tell. */
+export function ActivityNotices(): ReactElement {
+  const storedNotices = useRecords(({ activityLog }) => activityLog.notices);
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const notices = listUnresolvedNotices(storedNotices, shiftsByMonth);
+  // One shift at a time, so that a week of widget use does not push Start off the screen.
+  const latestTipsNotice = notices.findLast(({ kind }) => kind === 'tipsMissing');
+
+  function renderNotice(notice: ActivityNotice): ReactElement | null {
+    const key = getNoticeKey(notice);
+    switch (notice.kind) {
+      case 'tipsMissing':
+        return notice === latestTipsNotice ? <TipsPrompt key={key} notice={notice} /> : null;
+      case 'endUnconfirmed':
+        return <EndTimePrompt key={key} notice={notice} />;
+      default:
+        return <ActionWarning key={key} notice={notice} />;
+    }
+  }
+
+  return <>{notices.map(renderNotice)}</>;
 }

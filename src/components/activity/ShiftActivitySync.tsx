@@ -1,3 +1,48 @@
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { showToast } from '@/core/toast';
+import { publishSnapshot } from '@/features/activity/application/publishSnapshot';
+import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
+import { updateReminder } from '@/features/activity/application/updateReminder';
+import { toSnapshotJob } from '@/features/activity/domain/shiftSnapshot';
+import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
+import { getDefaultRole } from '@/features/jobs/domain/roles';
+
+/** Keeps the records, the native views and the reminder in agreement while the app runs. */
 export function ShiftActivitySync(): null {
+  const { t } = useTranslation();
+  const services = useServices();
+  const runningShift = useRecords((records) => records.runningShift);
+  const runningJob = useJob(runningShift?.jobId);
+  const job = useActiveJob();
+  const role = useRecords(({ shiftsByMonth }) => job && getDefaultRole(job, shiftsByMonth));
+
+  const syncActivity = useCallback(async () => {
+    if (!(await reconcileShiftActions(services))) showToast('error', t('activity.notSaved'));
+    const labels = t('activity.labels', { returnObjects: true });
+    // A failure here loses no record, and the next return to the foreground repeats both calls.
+    await Promise.allSettled([
+      publishSnapshot(services, job && toSnapshotJob(job, role), labels),
+      updateReminder(services, labels),
+    ]);
+  }, [services, t, job, role]);
+
+  useEffect(() => {
+    void syncActivity();
+  }, [syncActivity, runningShift, runningJob]);
+
+  useEffect(() => services.shiftActivity.subscribe(syncActivity), [services, syncActivity]);
+
+  useEffect(
+    () =>
+      services.lifecycle.subscribe((status) => {
+        if (status === 'active') void syncActivity();
+      }),
+    [services, syncActivity],
+  );
+
   return null;
 }

@@ -15,8 +15,14 @@ import { getZonedTime } from '@/utils/timeZone';
 
 const PROPOSED_SHIFT_MS = 8 * MS_PER_HOUR;
 
+function getProposedEndMs({ startMs }: RunningShift, latestEndMs: number): number {
+  return Math.max(startMs, Math.min(startMs + PROPOSED_SHIFT_MS, latestEndMs));
+}
+
 interface EndTimeModalProps {
   shift: RunningShift;
+  /** When the clock stopped, if it has. The proposed end is no later. */
+  stoppedAtMs?: number;
   error: string | undefined;
   onConfirm: (endMs: number) => void;
   onClose: () => void;
@@ -25,6 +31,7 @@ interface EndTimeModalProps {
 /** Asks only for a time: a shift lasts at most 24 hours, so the day follows from the start. */
 export function EndTimeModal({
   shift,
+  stoppedAtMs,
   error,
   onConfirm,
   onClose,
@@ -33,7 +40,7 @@ export function EndTimeModal({
   const { clock } = useServices();
   const { formatDate, formatDateTime, formatDuration } = useFormatter();
   const [endMs, setEndMs] = useState(() =>
-    Math.min(shift.startMs + PROPOSED_SHIFT_MS, clock.getNowMs()),
+    getProposedEndMs(shift, stoppedAtMs ?? clock.getNowMs()),
   );
   const localEnd = getZonedTime(endMs, shift.timeZone);
   const duration = formatDuration(countMinutesBetween(shift.startMs, endMs));

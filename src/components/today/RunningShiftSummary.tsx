@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/core/useClockValue';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { RADII } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, RADII } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sumBy } from '@/utils/collections';
 import { countMinutesBetween } from '@/utils/localTime';
@@ -16,7 +17,12 @@ import { getZonedTime } from '@/utils/timeZone';
 
 import { ShiftTimer } from './ShiftTimer';
 
-export function RunningShiftSummary({ shift }: { shift: RunningShift }): ReactElement {
+interface RunningShiftSummaryProps {
+  shift: RunningShift;
+  onEdit: () => void;
+}
+
+export function RunningShiftSummary({ shift, onEdit }: RunningShiftSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime, formatDateTime, formatDuration } = useFormatter();
@@ -26,6 +32,7 @@ export function RunningShiftSummary({ shift }: { shift: RunningShift }): ReactEl
   const since = getZonedTime(shift.breakStartMs ?? shift.startMs, shift.timeZone);
   const time =
     since.date === today ? formatTime(since.minuteOfDay) : formatDateTime(since, 'monthDay');
+  const status = t(isOnBreak ? 'today.onBreakSince' : 'today.onClockSince', { time });
   const breakMinutes = sumBy(shift.breaks, ({ startMs, endMs }) =>
     countMinutesBetween(startMs, endMs),
   );
@@ -39,12 +46,23 @@ export function RunningShiftSummary({ shift }: { shift: RunningShift }): ReactEl
 
   return (
     <>
-      <Row gap={6} style={[styles.status, { backgroundColor: colors.accentTint }]}>
-        <Icon name={isOnBreak ? 'cafe' : 'ellipse'} size={isOnBreak ? 14 : 9} color="accentText" />
-        <AppText variant="detailStrong" color="accentText">
-          {t(isOnBreak ? 'today.onBreakSince' : 'today.onClockSince', { time })}
-        </AppText>
-      </Row>
+      <Touchable
+        label={`${t('today.startTime.title')}, ${status}`}
+        onPress={onEdit}
+        style={styles.statusButton}
+      >
+        <Row gap={6} style={[styles.status, { backgroundColor: colors.accentTint }]}>
+          <Icon
+            name={isOnBreak ? 'cafe' : 'ellipse'}
+            size={isOnBreak ? 14 : 9}
+            color="accentText"
+          />
+          <AppText variant="detailStrong" color="accentText">
+            {status}
+          </AppText>
+          <Icon name="pencil" size={14} color="accentText" />
+        </Row>
+      </Touchable>
       <ShiftTimer startMs={shift.startMs} />
       <AppText variant="detail" color="textMuted" align="center">
         {shift.role ? `${shift.role} · ${breakSummary}` : breakSummary}
@@ -54,8 +72,14 @@ export function RunningShiftSummary({ shift }: { shift: RunningShift }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  status: {
+  statusButton: {
     alignSelf: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    marginVertical: -6,
+  },
+  status: {
     borderRadius: RADII.card,
     paddingHorizontal: 14,
     paddingVertical: 7,

@@ -1,6 +1,8 @@
 import type { Services } from '@/core/services.types';
+import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+import { countMinutesBetween } from '@/utils/localTime';
 
 import { type ClockError, findEndError, findStartError } from '../domain/clockValidation';
 import {
@@ -9,9 +11,10 @@ import {
   createRunningShift,
   finishBreak,
   getLocalStart,
+  moveStart,
 } from '../domain/runningShift';
 
-export interface StartRequest {
+interface StartRequest {
   jobId: string;
   role: string | undefined;
   /** A backdated start. Absent: now. */
@@ -20,9 +23,11 @@ export interface StartRequest {
 
 /** Does nothing while another shift is running. Resolves to the reason for a refusal, if any. */
 export async function startShift(
-  { database, clock, createId }: Services,
+  services: Services,
   request: StartRequest,
 ): Promise<ClockError | undefined> {
+  const { database, clock, createId } = services;
+  await reconcileShiftActions(services);
   const nowMs = clock.getNowMs();
   const shift = createRunningShift({
     ...request,
@@ -40,10 +45,14 @@ export async function startShift(
 
 /** Ends `shift` at `endMs`, or now. Resolves to the reason for a refusal, if any. */
 export async function endShift(
-  { database, clock }: Services,
+  services: Services,
   shift: RunningShift,
   endMs?: number,
 ): Promise<ClockError | undefined> {
+  const { database, clock } = services;
+  await reconcileShiftActions(services);
+  if (database.store.getState().runningShift?.id !== shift.id) return 'alreadyEnded';
+
   // End must still work after the phone's clock was set back to before the start.
   const nowMs = Math.max(clock.getNowMs(), shift.startMs + 1);
   await database.loadRange(getOverlapRange(getLocalStart(shift).date));
@@ -58,8 +67,27 @@ export async function endShift(
   return undefined;
 }
 
-export function discardRunningShift({ database }: Services): Promise<void> {
-  return database.commit(() => ({ runningShift: null }));
+/** Moves the start of `shift` to `startMs`. Resolves to the reason for a refusal, if any. */
+export async function correctShiftStart(
+  { database, clock }: Services,
+  shift: RunningShift,
+  startMs: number,
+): Promise<ClockError | undefined> {
+  if (countMinutesBetween(shift.startMs, startMs) === 0) return undefined;
+  const { shiftsByMonth } = database.store.getState();
+  const error = findStartError(shiftsByMonth, moveStart(shift, startMs), clock.getNowMs());
+  if (error) return error;
+
+  await database.commit(({ runningShift }) =>
+    runningShift?.id === shift.id ? { runningShift: moveStart(runningShift, startMs) } : {},
+  );
+  return undefined;
+}
+
+export function discardRunningShift({ database }: Services, shift: RunningShift): Promise<void> {
+  return database.commit(({ runningShift }) =>
+    runningShift?.id === shift.id ? { runningShift: null } : {},
+  );
 }
 
 export function setOnBreak({ database, clock }: Services, isOnBreak: boolean): Promise<void> {

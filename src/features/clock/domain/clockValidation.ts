@@ -4,7 +4,8 @@ import { MS_PER_MINUTE } from '@/utils/localTime';
 
 import { completeShift, getClockStatus } from './runningShift';
 
-export type ClockError = 'overlap' | 'endBeforeStart' | 'endInFuture' | 'tooLong';
+export type ClockError =
+  'overlap' | 'endBeforeStart' | 'inFuture' | 'tooLong' | 'startAfterBreak' | 'alreadyEnded';
 
 function findOverlapError(
   shiftsByMonth: ShiftsByMonth,
@@ -19,6 +20,9 @@ export function findStartError(
   shift: RunningShift,
   nowMs: number,
 ): ClockError | undefined {
+  if (shift.startMs > nowMs) return 'inFuture';
+  const firstBreakMs = shift.breaks[0]?.startMs ?? shift.breakStartMs;
+  if (firstBreakMs !== undefined && shift.startMs > firstBreakMs) return 'startAfterBreak';
   return findOverlapError(shiftsByMonth, shift, nowMs + MS_PER_MINUTE);
 }
 
@@ -29,7 +33,7 @@ export function findEndError(
   nowMs: number,
 ): ClockError | undefined {
   if (endMs <= shift.startMs) return 'endBeforeStart';
-  if (endMs > nowMs) return 'endInFuture';
+  if (endMs > nowMs) return 'inFuture';
   if (getClockStatus(shift, endMs) === 'expired') return 'tooLong';
   return findOverlapError(shiftsByMonth, shift, endMs);
 }

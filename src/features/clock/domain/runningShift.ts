@@ -6,10 +6,11 @@ import {
   SHORT_BREAK_MINUTES,
   STALE_SHIFT_MINUTES,
 } from '@/features/shifts/domain/shiftLimits';
-import { countMinutesBetween, type LocalTime, toLocalTime } from '@/utils/localTime';
+import { countMinutesBetween, type LocalTime, MS_PER_HOUR, toLocalTime } from '@/utils/localTime';
+import { getLatestOccurrence } from '@/utils/timeOccurrences';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
 
-export type ShiftStart = Omit<RunningShift, 'startOffsetMinutes' | 'breaks' | 'breakStartMs'>;
+type ShiftStart = Omit<RunningShift, 'startOffsetMinutes' | 'breaks' | 'breakStartMs'>;
 
 /** A `stale` clock may have been forgotten. An `expired` one is too long to be one shift. */
 export type ClockStatus = 'current' | 'stale' | 'expired';
@@ -24,6 +25,17 @@ export function createRunningShift(start: ShiftStart): RunningShift {
 
 export function getLocalStart(shift: RunningShift): LocalTime {
   return toLocalTime(shift.startMs, shift.startOffsetMinutes);
+}
+
+/** Returns the occurrence of `minuteOfDay` within 12 hours of the shift's start, before or after. */
+export function getNearestStartMs(shift: RunningShift, minuteOfDay: number): number {
+  return getLatestOccurrence(minuteOfDay, shift.startMs + 12 * MS_PER_HOUR, shift.timeZone);
+}
+
+/** A start that the user typed is marked, because it is weaker evidence than a tap. */
+export function moveStart(shift: RunningShift, startMs: number): RunningShift {
+  const startOffsetMinutes = getUtcOffsetMinutes(startMs, shift.timeZone);
+  return { ...shift, startMs, startOffsetMinutes, startedRetroactively: true };
 }
 
 export function getClockStatus(shift: RunningShift, nowMs: number): ClockStatus {

@@ -1,0 +1,85 @@
+import type { BaseServices } from '@/core/services.types';
+import { type ShiftAction, shiftActionSchema } from '@/features/activity/domain/shiftAction.types';
+import { shiftSnapshotSchema } from '@/features/activity/domain/shiftSnapshot.types';
+import type { ActivityBridge } from '@/features/activity/infrastructure/deviceShiftActivity';
+import type { ActionFile } from '@/features/activity/infrastructure/shiftActivityModule';
+import { parseJson } from '@/utils/json';
+
+type ShiftReference = Pick<ShiftAction, 'shiftId' | 'jobId'>;
+type ActionFields = ShiftReference & Pick<ShiftAction, 'kind' | 'role'>;
+
+export type BridgeServices = Pick<BaseServices, 'clock' | 'createId'>;
+
+export interface LockScreen {
+  /** Returns the shift that the native views show. */
+  getShift(): ShiftReference | undefined;
+  tapStart(): void;
+  /** An outdated view passes the `shift` that it still shows. */
+  tapEnd(shift?: ShiftReference): void;
+  queueUnreadableAction(): void;
+}
+
+/** An in-memory stand-in for the queue and the snapshot of modules/shift-activity. */
+export function createFakeActivityBridge({ clock, createId }: BridgeServices): {
+  bridge: ActivityBridge;
+  lockScreen: LockScreen;
+} {
+  const listeners = new Set<() => void>();
+  let actionFiles: ActionFile[] = [];
+  let snapshotJson: string | null = null;
+  let queuedAtMs = 0;
+
+  function queueFile(createJson: (actionId: string) => string): void {
+    queuedAtMs = Math.max(clock.getNowMs(), queuedAtMs + 1);
+    const actionId = `${queuedAtMs}-${createId()}`;
+    actionFiles = [...actionFiles, { actionId, json: createJson(actionId) }];
+    listeners.forEach((listener) => listener());
+  }
+
+  function queueAction(fields: ActionFields): void {
+    const tap = { schemaVersion: 1, occurredAtMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
+    queueFile((actionId) => JSON.stringify({ ...tap, ...fields, actionId }));
+  }
+
+  function getShift(): ShiftReference | undefined {
+    let shift: ShiftReference | undefined = parseJson(
+      snapshotJson,
+      shiftSnapshotSchema,
+    )?.runningShift;
+    for (const { json } of actionFiles) {
+      const action = parseJson(json, shiftActionSchema);
+      if (action?.kind === 'start') shift ??= action;
+      else if (action?.shiftId === shift?.shiftId) shift = undefined;
+    }
+    return shift;
+  }
+
+  return {
+    bridge: {
+      listPendingActions: async () => actionFiles,
+      async acknowledgeActions(actionIds) {
+        actionFiles = actionFiles.filter(({ actionId }) => !actionIds.includes(actionId));
+      },
+      readSnapshot: async () => snapshotJson,
+      async writeSnapshot(json) {
+        snapshotJson = json;
+      },
+      addListener(_eventName, listener) {
+        listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      },
+    },
+    lockScreen: {
+      getShift,
+      tapStart() {
+        const job = parseJson(snapshotJson, shiftSnapshotSchema)?.startJob;
+        if (!job || getShift()) return;
+        queueAction({ kind: 'start', shiftId: createId(), jobId: job.jobId, role: job.role });
+      },
+      tapEnd(shift = getShift()) {
+        if (shift) queueAction({ kind: 'end', shiftId: shift.shiftId, jobId: shift.jobId });
+      },
+      queueUnreadableAction: () => queueFile(() => '{"schemaVersion":'),
+    },
+  };
+}

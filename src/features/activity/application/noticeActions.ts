@@ -1,0 +1,30 @@
+import type { Services } from '@/core/services.types';
+import { type ClockError, findEndError } from '@/features/clock/domain/clockValidation';
+import { completeShift, getLocalStart } from '@/features/clock/domain/runningShift';
+import { getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+
+import type { ActivityNotice, EndUnconfirmedNotice } from '../domain/activityLog.types';
+import { removeNotice } from '../domain/activityNotices';
+
+export function dismissNotice({ database }: Services, notice: ActivityNotice): Promise<void> {
+  return database.commit(({ activityLog }) => ({ activityLog: removeNotice(activityLog, notice) }));
+}
+
+/** Saves the notice's shift with `endMs` as its end. Resolves to the reason for a refusal, if any. */
+export async function confirmShiftEnd(
+  { database, clock }: Services,
+  notice: EndUnconfirmedNotice,
+  endMs: number,
+): Promise<ClockError | undefined> {
+  const { shift } = notice;
+  const nowMs = clock.getNowMs();
+  await database.loadRange(getOverlapRange(getLocalStart(shift).date));
+  const error = findEndError(database.store.getState().shiftsByMonth, shift, endMs, nowMs);
+  if (error) return error;
+
+  await database.commit(({ activityLog }) => ({
+    savedShifts: [completeShift(shift, endMs, nowMs)],
+    activityLog: removeNotice(activityLog, notice),
+  }));
+  return undefined;
+}

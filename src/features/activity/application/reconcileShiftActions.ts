@@ -1,0 +1,61 @@
+import type { Services } from '@/core/services.types';
+import { getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+import { getZonedTime } from '@/utils/timeZone';
+
+import { applyPendingActions } from '../domain/applyPendingActions';
+import { resolveTimeZone } from '../domain/resolveTimeZone';
+import type { PendingAction } from '../domain/shiftAction.types';
+import { toSnapshotShift } from '../domain/shiftSnapshot';
+import { enqueueActivityTask } from './activityQueue';
+
+type ReconcileServices = Pick<Services, 'clock' | 'database' | 'shiftActivity'>;
+
+async function commitActions(
+  { database }: ReconcileServices,
+  pendingActions: readonly PendingAction[],
+): Promise<void> {
+  for (const { action } of pendingActions) {
+    if (action?.kind !== 'end') continue;
+    const { date } = getZonedTime(action.occurredAtMs, action.timeZone);
+    await database.loadRange(getOverlapRange(date));
+  }
+  await database.commit((records) => applyPendingActions(records, pendingActions));
+}
+
+/** Native views show the snapshot alone once the queue is empty, so it is updated first. */
+async function updateSnapshotShift({ database, shiftActivity }: ReconcileServices): Promise<void> {
+  const snapshot = await shiftActivity.readSnapshot();
+  if (!snapshot) return;
+  const { runningShift, jobs } = database.store.getState();
+  await shiftActivity.writeSnapshot({
+    ...snapshot,
+    runningShift: toSnapshotShift(runningShift, jobs),
+  });
+}
+
+async function drainActionQueue(services: ReconcileServices): Promise<void> {
+  const { clock, database, shiftActivity } = services;
+  const pendingActions = await shiftActivity.listPendingActions();
+  // A shift needs a job, so the queue waits for onboarding or a restore.
+  if (pendingActions.length === 0 || database.store.getState().jobs.length === 0) return;
+
+  await commitActions(
+    services,
+    pendingActions.map((pending) => resolveTimeZone(pending, clock.getTimeZone())),
+  );
+  await updateSnapshotShift(services);
+  await shiftActivity.acknowledgeActions(pendingActions.map(({ actionId }) => actionId));
+}
+
+/**
+ * Saves the taps made on the lock screen and the widget. It never rejects: after a failure it
+ * resolves to false, and the actions stay queued for the next call.
+ */
+export async function reconcileShiftActions(services: ReconcileServices): Promise<boolean> {
+  try {
+    await enqueueActivityTask(() => drainActionQueue(services));
+    return true;
+  } catch {
+    return false;
+  }
+}

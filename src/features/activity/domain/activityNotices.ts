@@ -1,0 +1,40 @@
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { getMonth } from '@/utils/calendarDate';
+
+import type { ActivityLog, ActivityNotice, TipsMissingNotice } from './activityLog.types';
+
+export function getNoticeKey(notice: ActivityNotice): string {
+  switch (notice.kind) {
+    case 'endUnconfirmed':
+      return `${notice.kind}:${notice.shift.id}`;
+    case 'actionUnreadable':
+      return `${notice.kind}:${notice.queuedAtMs}`;
+    default:
+      return `${notice.kind}:${notice.shiftId}`;
+  }
+}
+
+export function removeNotice(activityLog: ActivityLog, notice: ActivityNotice): ActivityLog {
+  const key = getNoticeKey(notice);
+  const notices = activityLog.notices.filter((candidate) => getNoticeKey(candidate) !== key);
+  return { ...activityLog, notices };
+}
+
+/** Returns the notice's shift, unless the user has since edited or deleted it. */
+export function findShiftWithoutTips(
+  notice: TipsMissingNotice,
+  shiftsByMonth: ShiftsByMonth,
+): Shift | undefined {
+  return shiftsByMonth[getMonth(notice.date)]?.find(
+    (shift) => shift.id === notice.shiftId && shift.history.length === 0,
+  );
+}
+
+export function listUnresolvedNotices(
+  notices: readonly ActivityNotice[],
+  shiftsByMonth: ShiftsByMonth,
+): ActivityNotice[] {
+  return notices.filter(
+    (notice) => notice.kind !== 'tipsMissing' || findShiftWithoutTips(notice, shiftsByMonth),
+  );
+}

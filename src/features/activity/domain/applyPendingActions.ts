@@ -1,0 +1,116 @@
+import { findEndError } from '@/features/clock/domain/clockValidation';
+import { completeShift, createRunningShift } from '@/features/clock/domain/runningShift';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { RunningShift, Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { MS_PER_MINUTE } from '@/utils/localTime';
+
+import type { ActivityLog, ActivityNotice } from './activityLog.types';
+import { listUnresolvedNotices } from './activityNotices';
+import type { PendingAction, ShiftAction } from './shiftAction.types';
+
+/** A Start this close to the running shift's start is a repeated tap. */
+const REPEATED_START_WINDOW_MS = 5 * MS_PER_MINUTE;
+
+interface ClockRecords {
+  jobs: readonly Job[];
+  shiftsByMonth: ShiftsByMonth;
+  runningShift: RunningShift | null;
+  activityLog: ActivityLog;
+}
+
+interface ClockChanges {
+  runningShift: RunningShift | null;
+  savedShifts: Shift[];
+  activityLog: ActivityLog;
+}
+
+interface ClockState extends Omit<ClockChanges, 'activityLog'> {
+  notices: ActivityNotice[];
+}
+
+function addNotice(state: ClockState, notice: ActivityNotice): ClockState {
+  return { ...state, notices: [...state.notices, notice] };
+}
+
+/** Moves the running shift into a notice that asks for its end, so that later actions still apply. */
+function deferEnd(state: ClockState, stoppedAtMs: number): ClockState {
+  const { runningShift: shift } = state;
+  if (!shift) return state;
+  return addNotice(
+    { ...state, runningShift: null },
+    { kind: 'endUnconfirmed', shift, stoppedAtMs },
+  );
+}
+
+function findStartJob(jobs: readonly Job[], jobId: string): Job {
+  const job =
+    jobs.find(({ id }) => id === jobId) ?? jobs.find(({ archived }) => !archived) ?? jobs[0];
+  if (!job) throw new Error(`jobs must not be empty to apply a start for jobId "${jobId}"`);
+  return job;
+}
+
+function isRepeatedStart(shift: RunningShift | null, action: ShiftAction): boolean {
+  return shift !== null && Math.abs(action.occurredAtMs - shift.startMs) < REPEATED_START_WINDOW_MS;
+}
+
+function applyStart(state: ClockState, action: ShiftAction, { jobs }: ClockRecords): ClockState {
+  if (isRepeatedStart(state.runningShift, action)) return state;
+
+  const job = findStartJob(jobs, action.jobId);
+  const isJobDeleted = job.id !== action.jobId;
+  const runningShift = createRunningShift({
+    id: action.shiftId,
+    jobId: job.id,
+    role: isJobDeleted ? undefined : action.role,
+    startMs: action.occurredAtMs,
+    timeZone: action.timeZone,
+    createdAtMs: action.occurredAtMs,
+    startedRetroactively: false,
+  });
+  const startedState = { ...deferEnd(state, action.occurredAtMs), runningShift };
+  if (!isJobDeleted && !job.archived) return startedState;
+  const kind = isJobDeleted ? 'jobDeleted' : 'jobArchived';
+  return addNotice(startedState, { kind, shiftId: action.shiftId, jobId: job.id });
+}
+
+function applyEnd(state: ClockState, action: ShiftAction, records: ClockRecords): ClockState {
+  const { runningShift } = state;
+  // An outdated view still shows a shift that has already ended.
+  if (runningShift?.id !== action.shiftId) return state;
+
+  const endMs = action.occurredAtMs;
+  if (findEndError(records.shiftsByMonth, runningShift, endMs, endMs))
+    return deferEnd(state, endMs);
+
+  const shift = completeShift(runningShift, endMs, endMs);
+  const endedState = { ...state, runningShift: null, savedShifts: [...state.savedShifts, shift] };
+  const isTipped = records.jobs.some((job) => job.id === shift.jobId && job.tipped);
+  if (!isTipped) return endedState;
+  return addNotice(endedState, { kind: 'tipsMissing', shiftId: shift.id, date: shift.date });
+}
+
+function applyAction(state: ClockState, pending: PendingAction, records: ClockRecords): ClockState {
+  const { action, queuedAtMs } = pending;
+  if (!action) return addNotice(state, { kind: 'actionUnreadable', queuedAtMs });
+  return action.kind === 'start'
+    ? applyStart(state, action, records)
+    : applyEnd(state, action, records);
+}
+
+/** `pendingActions` is the whole native queue, oldest first. Those applied before are skipped. */
+export function applyPendingActions(
+  records: ClockRecords,
+  pendingActions: readonly PendingAction[],
+): ClockChanges {
+  const { activityLog, shiftsByMonth } = records;
+  const initialState: ClockState = {
+    runningShift: records.runningShift,
+    savedShifts: [],
+    notices: listUnresolvedNotices(activityLog.notices, shiftsByMonth),
+  };
+  const { runningShift, savedShifts, notices } = pendingActions
+    .filter(({ actionId }) => !activityLog.appliedActionIds.includes(actionId))
+    .reduce((state, pending) => applyAction(state, pending, records), initialState);
+  const appliedActionIds = pendingActions.map(({ actionId }) => actionId);
+  return { runningShift, savedShifts, activityLog: { appliedActionIds, notices } };
+}

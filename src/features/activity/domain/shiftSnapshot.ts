@@ -1,0 +1,31 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { RunningShift } from '@/features/shifts/domain/shift.types';
+import { STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
+import { MS_PER_MINUTE } from '@/utils/localTime';
+
+import type { SnapshotJob, SnapshotShift } from './shiftSnapshot.types';
+
+export const STALE_AFTER_MS = STALE_SHIFT_MINUTES * MS_PER_MINUTE;
+
+function formatTitle(job: Job | undefined, role: string | undefined): string {
+  return [job?.name, role].filter(Boolean).join(' · ');
+}
+
+export function toSnapshotJob(job: Job, role: string | undefined): SnapshotJob {
+  return { jobId: job.id, role, title: formatTitle(job, role) };
+}
+
+export function toSnapshotShift(
+  shift: RunningShift | null,
+  jobs: readonly Job[],
+): SnapshotShift | undefined {
+  if (!shift) return undefined;
+  const job = jobs.find(({ id }) => id === shift.jobId);
+  return {
+    shiftId: shift.id,
+    jobId: shift.jobId,
+    title: formatTitle(job, shift.role),
+    startMs: shift.startMs,
+    isOnBreak: shift.breakStartMs !== undefined,
+  };
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { instantSchema } from '@/utils/localTime';
+
+export const snapshotShiftSchema = z.object({
+  shiftId: z.string(),
+  jobId: z.string(),
+  title: z.string(),
+  startMs: instantSchema,
+  isOnBreak: z.boolean(),
+});
+export type SnapshotShift = z.infer<typeof snapshotShiftSchema>;
+
+export const snapshotJobSchema = z.object({
+  jobId: z.string(),
+  role: z.string().optional(),
+  title: z.string(),
+});
+export type SnapshotJob = z.infer<typeof snapshotJobSchema>;
+
+/** Native resources follow the phone's language, so text in the app's language is passed in. */
+export const snapshotLabelsSchema = z.object({
+  start: z.string(),
+  end: z.string(),
+  onClock: z.string(),
+  onBreak: z.string(),
+  offClock: z.string(),
+  noJob: z.string(),
+  openToConfirm: z.string(),
+  reminderTitle: z.string(),
+  shiftChannel: z.string(),
+  reminderChannel: z.string(),
+  widgetDescription: z.string(),
+});
+export type SnapshotLabels = z.infer<typeof snapshotLabelsSchema>;
+
+/** What native views show. They apply the pending actions to it, so they work with the app closed. */
+export const shiftSnapshotSchema = z.object({
+  runningShift: snapshotShiftSchema.optional(),
+  /** The job and role that Start uses. Absent when no job can take a shift. */
+  startJob: snapshotJobSchema.optional(),
+  staleAfterMs: z.int(),
+  labels: snapshotLabelsSchema,
+});
+export type ShiftSnapshot = z.infer<typeof shiftSnapshotSchema>;
