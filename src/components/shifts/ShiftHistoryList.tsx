@@ -8,8 +8,8 @@ import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestGroups } from '@/features/shiftList/application/shiftListQueries';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
-import { parseSearchTerms } from '@/features/shiftList/domain/shiftSearch';
 import { sumBy } from '@/utils/collections';
+import { parseSearchTerms } from '@/utils/searchText';
 
 import { MissingShiftsNotice } from './MissingShiftsNotice';
 import { PeriodList } from './PeriodList';

@@ -2,9 +2,9 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchField } from '@/components/forms/SearchField';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { JobFilter } from '@/components/shifts/JobFilter';
-import { SearchField } from '@/components/shifts/SearchField';
 import { ShiftCalendar } from '@/components/shifts/ShiftCalendar';
 import { ShiftHistoryList } from '@/components/shifts/ShiftHistoryList';
 import { Row } from '@/components/ui/Row';
@@ -52,7 +52,11 @@ export function ShiftsScreen(): ReactElement {
       )}
       {view === 'list' && hasShifts && (
         <View style={styles.control}>
-          <SearchField value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={t('shifts.search.label')}
+            value={searchText}
+            onChange={setSearchText}
+          />
         </View>
       )}
       {view === 'list' ? (

@@ -1,6 +1,7 @@
+import { parseSearchTerms } from '@/utils/searchText';
 import { buildShift } from '@test/builders';
 
-import { getSearchExcerpt, matchesSearchTerms, parseSearchTerms } from './shiftSearch';
+import { getSearchExcerpt, matchesSearchTerms } from './shiftSearch';
 
 it.each([
   ['salao', true],

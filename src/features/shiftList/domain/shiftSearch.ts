@@ -1,22 +1,10 @@
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { normalizeText, splitWords } from '@/utils/searchText';
 
 const EXCERPT_WORD_COUNT = 10;
 const EXCERPT_LEADING_WORD_COUNT = 3;
 
 const searchTextsByShift = new WeakMap<Shift, string>();
-
-/** Removes letter case, accents and the difference between apostrophes. */
-export function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/’/g, "'")
-    .toLowerCase();
-}
-
-function splitWords(text: string): string[] {
-  return text.split(/\s+/).filter(Boolean);
-}
 
 function getSearchText(shift: Shift): string {
   let text = searchTextsByShift.get(shift);
@@ -25,10 +13,6 @@ function getSearchText(shift: Shift): string {
     searchTextsByShift.set(shift, text);
   }
   return text;
-}
-
-export function parseSearchTerms(query: string): string[] {
-  return splitWords(normalizeText(query));
 }
 
 /** Returns whether each of `terms` occurs in the shift's section or notes. */

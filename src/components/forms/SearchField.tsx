@@ -12,19 +12,20 @@ import { TEXT_STYLES } from '@/theme/typography';
 const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
+  label: string;
   value: string;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   return (
     <Row style={[styles.field, { backgroundColor: colors.inputFill, borderColor: colors.border }]}>
       <Icon name="search" size={18} color="textMuted" />
       <TextInput
-        aria-label={t('shifts.search.label')}
-        placeholder={t('shifts.search.label')}
+        aria-label={label}
+        placeholder={label}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"
@@ -41,7 +42,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactElement
         <IconButton
           icon="close-circle"
           color="textMuted"
-          label={t('shifts.search.clear')}
+          label={t('common.clearSearch')}
           onPress={() => onChange('')}
         />
       )}
