@@ -30,6 +30,8 @@ export interface NumberFormatter {
   formatPercent(percent: number, maximumFractionDigits?: number): string;
   /** "7 h 30 min", "8 h" or "15 min" */
   formatDuration(minutes: number): string;
+  /** "+30 min", "−5 h" or "0 h" */
+  formatSignedDuration(minutes: number): string;
   /** "7.5 h", as pay stubs print it. */
   formatDecimalHours(minutes: number): string;
 }
@@ -117,6 +119,7 @@ export function createNumberFormatter(
     formatPercent: (percent, maximumFractionDigits = 2) =>
       formatWithMinus(getPercentFormat(maximumFractionDigits), percent / 100),
     formatDuration,
+    formatSignedDuration: (minutes) => (minutes > 0 ? '+' : '') + formatDuration(minutes),
     formatDecimalHours: (minutes) => t('common.hours', { hours: formatNumber(minutes / 60) }),
   };
 }

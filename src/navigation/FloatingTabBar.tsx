@@ -27,12 +27,14 @@ export function FloatingTabBar({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function renderTab(name: keyof TabParamList): ReactElement {
+    const isActive = state.routes[state.index]?.name === name;
+    // A tab keeps its params while the user is away. Pressing it again resets them.
     return (
       <TabButton
         name={name}
-        isActive={state.routes[state.index]?.name === name}
+        isActive={isActive}
         isLocked={name === 'Pay' && !isPayAllowed}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, undefined, { merge: !isActive })}
       />
     );
   }

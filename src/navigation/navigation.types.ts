@@ -8,7 +8,7 @@ export type TabParamList = {
   Today: undefined;
   Shifts: undefined;
   /** Opens the pay period of `jobId` that contains `date`. */
-  Pay: { jobId: string; date: CalendarDate } | undefined;
+  Pay: { jobId?: string; date?: CalendarDate } | undefined;
   Stats: undefined;
 };
 

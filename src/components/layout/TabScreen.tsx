@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,10 +31,14 @@ export function TabScreen({ title, headerAccessory, children }: TabScreenProps):
   );
 }
 
-export function TabScrollView({ children }: PropsWithChildren): ReactElement {
+export function TabScrollView({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
   const contentStyle = useTabContentStyle();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.content]}
     >

@@ -8,7 +8,7 @@ import { useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getShiftEarnings } from '@/features/pay/application/payQueries';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
-import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
@@ -31,16 +31,10 @@ export const ShiftRow = memo(function ShiftRow({
   const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
   const earnings = getShiftEarnings(job, shiftsByMonth, shift);
   const hourlyCents = calculateRealHourlyCents(earnings);
-  const { time } = shift;
 
   const title = formatter.formatDate(shift.date, 'weekdayMonthDay');
   const total = formatter.formatMoney(calculateTotalCents(earnings), job.currency);
-  const clockTimes =
-    time.kind === 'clock' &&
-    formatter.formatTimeRange(
-      getShiftLocalTime(time, time.startMs).minuteOfDay,
-      getShiftLocalTime(time, time.endMs).minuteOfDay,
-    );
+  const clockTimes = formatClockTimes(shift.time, formatter);
   const timeText = [clockTimes, formatter.formatDuration(earnings.workedMinutes)]
     .filter(Boolean)
     .join(' · ');
