@@ -1,0 +1,97 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getEarnings } from '@/features/pay/application/payQueries';
+import { MAX_WORKDAY_DISTANCE_DAYS } from '@/features/pay/domain/engine/workweeks';
+import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  getYear,
+  getYearRange,
+} from '@/utils/calendarDate';
+
+import { splitPeriod } from '../domain/chartBuckets';
+import { findHistoryRange } from '../domain/historyRange';
+import { calculateShiftTotals, mergeShiftTotals, type ShiftTotals } from '../domain/shiftTotals';
+import type {
+  PeriodComparison,
+  PeriodKind,
+  RangeEarnings,
+  Stats,
+  StatsPeriod,
+} from '../domain/stats.types';
+import { getComparisonRanges, getPeriodRange } from '../domain/statsPeriods';
+import { calculateTipStats } from '../domain/tipStats';
+
+export interface StatsQuery {
+  /** They must share a currency. */
+  jobs: readonly Job[];
+  /** The whole history. */
+  shiftsByMonth: ShiftsByMonth;
+  periodKind: PeriodKind;
+  /** Any day of the period. Defaults to `today`. */
+  date?: CalendarDate;
+  today: CalendarDate;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+const listMonthTotals = memoizeByMonth(calculateShiftTotals);
+
+function getShiftTotals({ jobs, shiftsByMonth }: StatsQuery, range: DateRange): ShiftTotals {
+  return mergeShiftTotals(listMonthTotals(jobs, shiftsByMonth, range));
+}
+
+function getRangeEarnings({ jobs, shiftsByMonth }: StatsQuery, range: DateRange): RangeEarnings {
+  return { range, earnings: getEarnings(jobs, shiftsByMonth, range) };
+}
+
+/** A fixed workday can date pay before the first shift's start day or after the last one's. */
+function getWorkdayRange({ kind, range }: StatsPeriod): DateRange {
+  const marginDays = kind === 'all' ? MAX_WORKDAY_DISTANCE_DAYS : 0;
+  return { start: addDays(range.start, -marginDays), end: addDays(range.end, marginDays) };
+}
+
+function getComparison(
+  query: StatsQuery,
+  { kind, range }: StatsPeriod,
+): PeriodComparison | undefined {
+  if (kind === 'all') return undefined;
+  const ranges = getComparisonRanges(kind, range, query.today);
+  const previousTotal = getRangeEarnings(query, ranges.previousTotal);
+  if (previousTotal.earnings.shiftCount === 0) return undefined;
+  return {
+    kind,
+    current: getRangeEarnings(query, ranges.current),
+    previous: getRangeEarnings(query, ranges.previous),
+    previousTotal,
+  };
+}
+
+/** Returns every figure of the Stats tab, or undefined when `query.jobs` have no shift at all. */
+export function getStats(query: StatsQuery): Stats | undefined {
+  const { jobs, shiftsByMonth, periodKind: kind, today, date = today, firstWeekday } = query;
+  const historyRange = findHistoryRange(jobs, shiftsByMonth);
+  if (!historyRange) return undefined;
+
+  const range = kind === 'all' ? historyRange : getPeriodRange(kind, date, firstWeekday);
+  const period = { kind, range };
+  const buckets = splitPeriod(period, firstWeekday, historyRange.end);
+  const totals = getShiftTotals(query, range);
+  const year = Math.min(getYear(range.end), getYear(today));
+  return {
+    period,
+    historyRange,
+    earnings: getEarnings(jobs, shiftsByMonth, getWorkdayRange(period)),
+    bucketUnit: buckets.unit,
+    buckets: buckets.ranges.map((bucketRange) => getRangeEarnings(query, bucketRange)),
+    comparison: getComparison(query, period),
+    tips: calculateTipStats(totals),
+    distance: {
+      periodTotal: totals.distance,
+      year,
+      yearTotal: getShiftTotals(query, getYearRange(year)).distance,
+    },
+  };
+}

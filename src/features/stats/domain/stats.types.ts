@@ -1,0 +1,83 @@
+import type { DistanceUnit } from '@/features/jobs/domain/job.types';
+import type { Earnings } from '@/features/pay/domain/pay.types';
+import type { DateRange } from '@/utils/calendarDate';
+
+export const PERIOD_KINDS = ['week', 'month', 'year', 'all'] as const;
+export type PeriodKind = (typeof PERIOD_KINDS)[number];
+export type CalendarPeriodKind = Exclude<PeriodKind, 'all'>;
+
+export interface StatsPeriod {
+  kind: PeriodKind;
+  /** For `all`, from the first shift to the last. */
+  range: DateRange;
+}
+
+/** The length of time behind one bar of the earnings chart. */
+export type BucketUnit = 'day' | 'week' | 'month' | 'year';
+
+export interface RangeEarnings {
+  range: DateRange;
+  earnings: Earnings;
+}
+
+export interface PeriodComparison {
+  kind: CalendarPeriodKind;
+  /** The period, up to today while it is in progress. */
+  current: RangeEarnings;
+  /** The same days of the previous period, or all of it once the period is over. */
+  previous: RangeEarnings;
+  previousTotal: RangeEarnings;
+}
+
+/** Net tips per hour over a group of shifts. */
+export interface TipRate {
+  shiftCount: number;
+  /** Unrounded. */
+  hourlyCents: number;
+}
+
+export interface WeekdayTipRate extends TipRate {
+  /** 0 is Sunday. */
+  weekday: number;
+}
+
+export interface SectionTipRate extends TipRate {
+  jobName: string;
+  section: string;
+}
+
+export interface TipStats {
+  /** Only the weekdays with worked time, highest rate first. */
+  weekdays: WeekdayTipRate[];
+  /** Undefined unless a weekday has positive net tips. */
+  bestWeekday: WeekdayTipRate | undefined;
+  bestSection: SectionTipRate | undefined;
+  cashTipsCents: number;
+  cardTipsCents: number;
+  salesCents: number;
+  /** The cash and card tips of the shifts that have sales, as a percentage of `salesCents`. */
+  salesPercent: number | undefined;
+}
+
+export type DistanceByUnit = Record<DistanceUnit, number>;
+
+export interface DistanceStats {
+  periodTotal: DistanceByUnit;
+  /** The year in which the period ends, or the current year if that is earlier. */
+  year: number;
+  yearTotal: DistanceByUnit;
+}
+
+export interface Stats {
+  period: StatsPeriod;
+  /** From the jobs' first shift to their last. */
+  historyRange: DateRange;
+  earnings: Earnings;
+  bucketUnit: BucketUnit;
+  /** Oldest first. Each is rounded by itself, so their sum can differ from `earnings` by cents. */
+  buckets: RangeEarnings[];
+  /** Undefined for all time, and when the previous period has no shift. */
+  comparison: PeriodComparison | undefined;
+  tips: TipStats;
+  distance: DistanceStats;
+}

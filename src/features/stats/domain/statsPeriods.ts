@@ -1,0 +1,69 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  type DateRange,
+  getClampedDate,
+  getDayOfMonth,
+  getMonth,
+  getMonthRange,
+  getWeekday,
+  getWeekRange,
+  getYear,
+  getYearRange,
+  isDateInRange,
+} from '@/utils/calendarDate';
+
+import type { CalendarPeriodKind } from './stats.types';
+
+interface ComparisonRanges {
+  current: DateRange;
+  previous: DateRange;
+  previousTotal: DateRange;
+}
+
+/** Returns the workweek start that `jobs` share, or `defaultWeekday` when they differ. */
+export function getFirstWeekday(jobs: readonly Job[], defaultWeekday: number): number {
+  const weekday = jobs[0]?.workweekStartDay ?? defaultWeekday;
+  return jobs.every((job) => job.workweekStartDay === weekday) ? weekday : defaultWeekday;
+}
+
+/** Returns the week, month or year that contains `date`. */
+export function getPeriodRange(
+  kind: CalendarPeriodKind,
+  date: CalendarDate,
+  firstWeekday: number,
+): DateRange {
+  switch (kind) {
+    case 'week':
+      return getWeekRange(date, firstWeekday);
+    case 'month':
+      return getMonthRange(getMonth(date));
+    case 'year':
+      return getYearRange(getYear(date));
+  }
+}
+
+/** A day that the earlier month lacks becomes that month's last day. */
+function subtractPeriod(kind: CalendarPeriodKind, date: CalendarDate): CalendarDate {
+  if (kind === 'week') return addDays(date, -7);
+  const month = addMonths(getMonth(date), kind === 'month' ? -1 : -12);
+  return getClampedDate(month, getDayOfMonth(date));
+}
+
+/** A period in progress is compared with the same days of the previous one. */
+export function getComparisonRanges(
+  kind: CalendarPeriodKind,
+  range: DateRange,
+  today: CalendarDate,
+): ComparisonRanges {
+  const previousTotal = getPeriodRange(kind, addDays(range.start, -1), getWeekday(range.start));
+  if (!isDateInRange(today, range))
+    return { current: range, previous: previousTotal, previousTotal };
+  return {
+    current: { start: range.start, end: today },
+    previous: { start: previousTotal.start, end: subtractPeriod(kind, today) },
+    previousTotal,
+  };
+}
