@@ -1,9 +1,9 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
-import { normalizeText } from '@/features/shiftList/domain/shiftSearch';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { getWeekday } from '@/utils/calendarDate';
+import { normalizeText } from '@/utils/searchText';
 
 import type { DistanceByUnit } from './stats.types';
 
