@@ -7,10 +7,14 @@ export function getTemporaryFileUri(files: Files, fileName: string): string {
   return files.getCacheUri(`${TEMPORARY_DIRECTORY}/${fileName}`);
 }
 
-/** Runs at launch, because the receiver of a shared file may read it after the sheet closes. */
-export function deleteTemporaryFiles(files: Files): void {
+/**
+ * Deletes the temporary files under `subdirectory`, or all of them. A shared file must stay until
+ * the next launch, because its receiver may read it after the sheet closes.
+ */
+export function deleteTemporaryFiles(files: Files, subdirectory?: string): void {
+  const path = subdirectory ? `${TEMPORARY_DIRECTORY}/${subdirectory}` : TEMPORARY_DIRECTORY;
   try {
-    files.deleteDirectory(files.getCacheUri(TEMPORARY_DIRECTORY));
+    files.deleteDirectory(files.getCacheUri(path));
   } catch {
     // The next launch retries, and the system may clear the cache directory at any time.
   }

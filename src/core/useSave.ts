@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,7 @@ export interface SaveControls {
   saveError: string | undefined;
 }
 
-export function useSave(): SaveControls {
+export function useSave(failureKey: ParseKeys = 'common.saveFailed'): SaveControls {
   const { t } = useTranslation();
   const isRunningRef = useRef(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -31,9 +32,7 @@ export function useSave(): SaveControls {
         await write();
         return true;
       } catch (error) {
-        const message = t(
-          error instanceof ValueTooLargeError ? 'common.monthFull' : 'common.saveFailed',
-        );
+        const message = t(error instanceof ValueTooLargeError ? 'common.monthFull' : failureKey);
         setSaveError(message);
         showToast('error', message);
         return false;
@@ -42,7 +41,7 @@ export function useSave(): SaveControls {
         setIsSaving(false);
       }
     },
-    [t],
+    [t, failureKey],
   );
 
   return { runSave, isSaving, saveError };

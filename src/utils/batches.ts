@@ -8,6 +8,12 @@ export interface BatchOptions {
   onProgress?: (fraction: number) => void;
 }
 
+/** Passes `fraction` to `onProgress`. Throws instead once `signal` is aborted. */
+export function reportProgress({ signal, onProgress }: BatchOptions, fraction: number): void {
+  if (signal?.aborted) throw new Error(`signal was aborted at fraction ${fraction}`);
+  onProgress?.(fraction);
+}
+
 /** Maps consecutive slices of `items`, yielding between them. Rejects once `signal` is aborted. */
 export async function mapBatches<Item, Result>(
   items: readonly Item[],

@@ -61,6 +61,14 @@ export function markDiscardable(storage: KeyValueStorage, generation: number): P
   return storage.setItem(getMarkerKey(generation), 'true');
 }
 
+/** Returns an unused generation. It is discardable, so an interrupted restore leaves nothing. */
+export async function reserveGeneration(storage: KeyValueStorage): Promise<number> {
+  const generation =
+    Math.max(INITIAL_GENERATION.current, ...(await listStoredGenerations(storage))) + 1;
+  await markDiscardable(storage, generation);
+  return generation;
+}
+
 /**
  * Deletes each marked generation that the pointer does not name, and removes all markers. An
  * unmarked generation always stays, so a lost or damaged pointer cannot cause a deletion.

@@ -22,6 +22,8 @@ export const settingsSchema = z.object({
   workerAddress: z.string().optional(),
   lastBackupAtMs: instantSchema.optional(),
   backupReminderDismissedAtMs: instantSchema.optional(),
+  /** The damaged months and documents that Today no longer reports. */
+  dismissedDamage: z.array(z.string()).optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
