@@ -9,3 +9,8 @@ export function parseJson<Value>(text: string | null, schema: z.ZodType<Value>):
     return undefined;
   }
 }
+
+/** Sorts the keys, so that equal records give equal text. `record` must have no nested objects. */
+export function stringifyFlatRecord(record: object): string {
+  return JSON.stringify(record, Object.keys(record).sort());
+}

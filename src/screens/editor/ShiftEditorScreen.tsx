@@ -1,7 +1,36 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ShiftForm } from '@/components/editor/ShiftForm';
 import { GradientHeader } from '@/components/layout/GradientHeader';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useEditorTarget } from '@/features/shifts/application/useEditorTarget';
+import type { RootScreenProps } from '@/navigation/navigation.types';
 
-export function ShiftEditorScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+export function ShiftEditorScreen({
+  route: { params },
+  navigation,
+}: RootScreenProps<'ShiftEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const target = useEditorTarget(params);
+
+  if (target) return <ShiftForm target={target} />;
+  return (
+    <StackScreen header={<GradientHeader title={t('editor.title')} dismissKind="close" />}>
+      {params.mode === 'add' ? (
+        <EmptyState
+          icon="briefcase-outline"
+          title={t('editor.noJob')}
+          action={{ label: t('today.manageJobs'), onPress: () => navigation.replace('Jobs') }}
+        />
+      ) : (
+        <EmptyState
+          icon="time-outline"
+          title={t('editor.notFound')}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
+      )}
+    </StackScreen>
+  );
 }

@@ -10,7 +10,13 @@ import { centsSchema } from '@/utils/money';
 import { getZonedTime } from '@/utils/timeZone';
 
 import { type EditField, isEditField } from '../domain/editHistory';
-import { type EditEntry, type Shift, shiftSchema } from '../domain/shift.types';
+import {
+  type EditEntry,
+  type Shift,
+  shiftSchema,
+  type TipPool,
+  tipPoolSchema,
+} from '../domain/shift.types';
 
 interface EditTextContext {
   t: TFunction;
@@ -68,21 +74,24 @@ const formatCategorySales = createJsonFormatter(
   z.array(z.object({ category: z.string(), salesCents: centsSchema })),
   (sales, { formatter, currency }) =>
     sales
-      .map(({ category, salesCents }) => `${category} ${formatter.formatMoney(salesCents, currency)}`)
+      .map(
+        ({ category, salesCents }) => `${category} ${formatter.formatMoney(salesCents, currency)}`,
+      )
       .join(' · '),
 );
 
-const formatPool = createJsonFormatter(
-  shiftSchema.shape.pool.unwrap(),
-  (pool, { t, formatter, currency }) =>
-    t(`history.pool.${pool.method}`, {
-      share: formatter.formatMoney(pool.shareCents, currency),
-      total: formatter.formatMoney(pool.totalCents, currency),
-      own: formatter.formatNumber(pool.ownUnits),
-      team: formatter.formatNumber(pool.teamUnits),
-      ownTips: t(pool.includesOwnTips ? 'history.pool.tipsPooled' : 'history.pool.tipsKept'),
-    }),
-);
+export function describeTipPool(
+  pool: TipPool,
+  { t, formatter, currency }: Omit<EditTextContext, 'jobs'>,
+): string {
+  return t(`history.pool.${pool.method}`, {
+    share: formatter.formatMoney(pool.shareCents, currency),
+    total: formatter.formatMoney(pool.totalCents, currency),
+    own: formatter.formatNumber(pool.ownUnits),
+    team: formatter.formatNumber(pool.teamUnits),
+    ownTips: t(pool.includesOwnTips ? 'history.pool.tipsPooled' : 'history.pool.tipsKept'),
+  });
+}
 
 const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
   jobId: (jobId, { t, jobs }) => jobs.find(({ id }) => id === jobId)?.name ?? t('history.otherJob'),
@@ -105,7 +114,7 @@ const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
   salesCents: formatCents,
   categorySales: formatCategorySales,
   tipOutCents: formatCents,
-  pool: formatPool,
+  pool: createJsonFormatter(tipPoolSchema, describeTipPool),
   serviceChargeCents: formatCents,
   distance: createJsonFormatter(
     shiftSchema.shape.distance.unwrap(),

@@ -1,4 +1,5 @@
 import { listCategorySales } from '@/features/tips/domain/tipOut';
+import { stringifyFlatRecord } from '@/utils/json';
 
 import { getShiftLocalTime } from './clockTime';
 import type { EditEntry, Shift, ShiftTime, ShiftValues } from './shift.types';
@@ -24,9 +25,8 @@ function serializeBreaks(time: ShiftTime): string {
   );
 }
 
-/** Sorts the keys, so that equal records give equal text. */
 function serializeRecord(record: object | undefined): string {
-  return record ? JSON.stringify(record, Object.keys(record).sort()) : '';
+  return record ? stringifyFlatRecord(record) : '';
 }
 
 /** Maps each `EditEntry.field` to its stored value: text as typed, and anything else as JSON. */

@@ -13,7 +13,7 @@ import { recordIdSchema } from '@/utils/recordId';
 const breakSchema = z.object({ startMs: instantSchema, endMs: instantSchema, paid: z.boolean() });
 export type Break = z.infer<typeof breakSchema>;
 
-const clockTimeSchema = z.object({
+export const clockTimeSchema = z.object({
   kind: z.literal('clock'),
   startMs: instantSchema,
   endMs: instantSchema,
@@ -45,7 +45,7 @@ const tipOutItemSchema = z.object({
 });
 export type TipOutItem = z.infer<typeof tipOutItemSchema>;
 
-const tipPoolSchema = z.object({
+export const tipPoolSchema = z.object({
   totalCents: centsSchema,
   method: poolMethodSchema,
   /** The user's hours or points, by `method`. */

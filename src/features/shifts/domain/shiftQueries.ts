@@ -43,6 +43,11 @@ export function listLatestShifts(
   return shifts.slice(0, limit);
 }
 
+/** Searches the loaded months, newest first. */
+export function findShift(shiftsByMonth: ShiftsByMonth, shiftId: string): Shift | undefined {
+  return listLatestShifts(shiftsByMonth, 1, ({ id }) => id === shiftId)[0];
+}
+
 /** Compares whole minutes, so one interval may start in the minute in which the other ends. */
 export function areIntervalsOverlapping(first: Interval, second: Interval): boolean {
   return (

@@ -1,6 +1,7 @@
 import type { TipOutRule } from '@/features/jobs/domain/job.types';
 import type { Shift, TipOutItem } from '@/features/shifts/domain/shift.types';
 import { sumBy } from '@/utils/collections';
+import { stringifyFlatRecord } from '@/utils/json';
 import { roundCents } from '@/utils/money';
 
 interface CategorySales {
@@ -11,6 +12,13 @@ interface CategorySales {
 /** The amounts that tip-out rules take a percentage of. */
 export interface TipOutBasis extends Pick<Shift, 'cashTipsCents' | 'cardTipsCents' | 'salesCents'> {
   categorySales: readonly CategorySales[];
+}
+
+export function areTipOutRulesEqual(
+  first: readonly TipOutRule[],
+  second: readonly TipOutRule[],
+): boolean {
+  return first.map(stringifyFlatRecord).join() === second.map(stringifyFlatRecord).join();
 }
 
 function getSalesCategory(rule: TipOutRule): string | undefined {

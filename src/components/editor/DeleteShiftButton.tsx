@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useServices } from '@/core/ServicesContext';
+import { showToast } from '@/core/toast';
+import { useSave } from '@/core/useSave';
+import { deleteShift } from '@/features/shifts/application/shiftActions';
+
+import { useModalState } from './useModalState';
+
+interface DeleteShiftButtonProps {
+  shiftId: string;
+  onDeleted: () => void;
+}
+
+export function DeleteShiftButton({ shiftId, onDeleted }: DeleteShiftButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { runSave, saveError } = useSave();
+  const modal = useModalState();
+
+  async function confirmDeletion(): Promise<void> {
+    await deleteShift(services, shiftId);
+    modal.close();
+    showToast('success', t('editor.delete.done'));
+    onDeleted();
+  }
+
+  return (
+    <>
+      <Button
+        variant="dangerText"
+        icon="trash-outline"
+        label={t('editor.delete.button')}
+        onPress={modal.open}
+      />
+      {modal.isOpen && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-outline"
+          title={t('editor.delete.title')}
+          message={t('editor.delete.message')}
+          confirmLabel={t('editor.delete.confirm')}
+          error={saveError}
+          onConfirm={() => void runSave(confirmDeletion)}
+          onCancel={modal.close}
+        />
+      )}
+    </>
+  );
+}

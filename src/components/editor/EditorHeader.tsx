@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { useToday } from '@/core/useClockValue';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
+import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
+import { getStartDate } from '@/features/shifts/domain/clockTimeEdits';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { SPACING } from '@/theme/metrics';
+import { getYear } from '@/utils/calendarDate';
+
+import { HistoryModal } from './HistoryModal';
+import { useModalState } from './useModalState';
+
+/** Below this window width, divided by the font scale, the history button shows only its icon. */
+const MIN_LABELLED_BUTTON_WIDTH = 360;
+
+interface EditorHeaderProps {
+  job: Job;
+  savedShift: Shift | undefined;
+}
+
+export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const { formatDate, formatDuration } = useFormatter();
+  const historyModal = useModalState();
+  const date = useShiftFormValue(({ clockTime }) => getStartDate(clockTime));
+  const role = useShiftFormValue((values) => values.role);
+  const workedMinutes = getWorkedMinutes(job, useShiftFormValue(parseShiftTime));
+  const isCurrentYear = getYear(useToday()) === getYear(date);
+  const HistoryButton = width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? IconButton : Chip;
+
+  return (
+    <Row gap={SPACING.gap} style={[styles.header, { paddingTop: insets.top + SPACING.gap }]}>
+      <IconButton
+        icon="close"
+        fill="inputFill"
+        label={t('common.close')}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          {formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'monthDayYear')}
+        </AppText>
+        <AppText variant="detail" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {[job.name, role, formatDuration(workedMinutes)].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      {savedShift && (
+        <HistoryButton icon="time-outline" label={t('history.title')} onPress={historyModal.open} />
+      )}
+      {savedShift && historyModal.isOpen && (
+        <HistoryModal shift={savedShift} currency={job.currency} onClose={historyModal.close} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.screen, paddingBottom: 4 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Card } from '@/components/ui/Card';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import {
+  describeEditEntry,
+  getHistoryLocalTime,
+} from '@/features/shifts/application/editHistoryText';
+import type { EditEntry, Shift } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { groupBy } from '@/utils/collections';
+
+function EditRow({ entry, currency }: { entry: EditEntry; currency: string }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const jobs = useRecords((records) => records.jobs);
+  const { label, oldText, newText } = describeEditEntry(entry, { t, formatter, currency, jobs });
+  return (
+    <View accessible aria-label={t('history.change', { label, oldText, newText })}>
+      <AppText variant="detail" color="textMuted">
+        {label}
+      </AppText>
+      <AppText variant="rowTitle">{`${oldText} → ${newText}`}</AppText>
+    </View>
+  );
+}
+
+interface HistoryModalProps {
+  shift: Shift;
+  currency: string;
+  onClose: () => void;
+}
+
+/** Lists each save with its changes, newest first, and then the shift's creation. */
+export function HistoryModal({ shift, currency, onClose }: HistoryModalProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { formatDateTime } = useFormatter();
+  const saves = [...groupBy(shift.history, ({ editedAtMs }) => editedAtMs)].reverse();
+
+  function formatInstant(instantMs: number): string {
+    return formatDateTime(getHistoryLocalTime(shift, instantMs, clock.getTimeZone()));
+  }
+
+  return (
+    <BottomSheet title={t('history.title')} onClose={onClose}>
+      {saves.length === 0 && <AppText color="textMuted">{t('history.noEdits')}</AppText>}
+      {saves.map(([editedAtMs, entries]) => (
+        <Card key={editedAtMs}>
+          <SectionLabel title={t('history.edited')} detail={formatInstant(editedAtMs)} />
+          {entries.map((entry, index) => (
+            <EditRow key={index} entry={entry} currency={currency} />
+          ))}
+        </Card>
+      ))}
+      <Card>
+        <SectionLabel
+          title={t(shift.importId ? 'history.imported' : 'history.created')}
+          detail={formatInstant(shift.createdAtMs)}
+        />
+        {shift.startedRetroactively && <AppText>{t('history.backdated')}</AppText>}
+      </Card>
+    </BottomSheet>
+  );
+}

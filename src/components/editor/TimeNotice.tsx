@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
+import { useClockValue } from '@/core/useClockValue';
+import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
+import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
+import { getMinuteOfDay } from '@/features/shifts/domain/clockTimeEdits';
+import { findOverlappingShift, getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+import { findIntervalError, findTimeWarning } from '@/features/shifts/domain/shiftValidation';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import type { CalendarDate } from '@/utils/calendarDate';
+
+interface TimeNoticeProps {
+  shiftId: string;
+  jobId: string;
+  date: CalendarDate;
+}
+
+/** Shows an error or a warning about the shift's start and end as soon as they change. */
+export function TimeNotice({ shiftId, jobId, date }: TimeNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate, formatTimeRange } = useFormatter();
+  const shift = { id: shiftId, jobId, date, time: useShiftFormValue(parseShiftTime) };
+  const isLoaded = useIsRangeLoaded(getOverlapRange(date));
+  const error = useRecords((records) => findIntervalError(records, shift));
+  const otherShift = useRecords(({ shiftsByMonth }) => findOverlappingShift(shiftsByMonth, shift));
+  const warning = useClockValue((clock) => findTimeWarning(shift.time, clock.getNowMs()) ?? false);
+
+  if (!isLoaded) return null;
+  if (error === 'overlap' && otherShift?.time.kind === 'clock') {
+    const { time } = otherShift;
+    const message = t('editor.overlapDetail', {
+      date: formatDate(otherShift.date, 'weekdayMonthDay'),
+      times: formatTimeRange(getMinuteOfDay(time, time.startMs), getMinuteOfDay(time, time.endMs)),
+    });
+    return <Notice tone="negative" message={message} />;
+  }
+  if (error) return <Notice tone="negative" message={t(`editor.errors.${error}`)} />;
+  return warning ? <Notice tone="caution" message={t(`editor.warnings.${warning}`)} /> : null;
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from '@/components/forms/DateTimeFields';
+import { FormTextField } from '@/components/forms/FormFields';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { Row } from '@/components/ui/Row';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useToday } from '@/core/useClockValue';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSetUsage } from '@/features/pay/domain/rules/ruleSetUsage';
+import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
+import { getStartDate, setStartDate } from '@/features/shifts/domain/clockTimeEdits';
+import type { ClockTime } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+import { AddBreakButton, BreakRow } from './BreakControls';
+import { PunchFields } from './PunchFields';
+import { TimeNotice } from './TimeNotice';
+
+interface TimeSectionProps {
+  job: Job;
+  shiftId: string;
+}
+
+export function TimeSection({ job, shiftId }: TimeSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatHoursInput } = useFormatter();
+  const today = useToday();
+  const { control, updateValues } = useShiftForm();
+  const time = useShiftFormValue(({ clockTime }) => clockTime);
+  const hasClockTimes = useShiftFormValue(({ timeKind }) => timeKind === 'clock');
+  const isRestDay = useShiftFormValue((values) => values.isRestDay);
+  const date = getStartDate(time);
+
+  function setTime(clockTime: ClockTime): void {
+    updateValues({ clockTime });
+  }
+
+  function toggleTimeKind(): void {
+    updateValues(
+      hasClockTimes
+        ? { timeKind: 'duration', hours: formatHoursInput(getWorkedMinutes(job, time)) }
+        : { timeKind: 'clock', hours: '' },
+    );
+  }
+
+  return (
+    <>
+      <SectionLabel title={t('editor.sections.time')} />
+      <Columns>
+        <DateField
+          label={t('editor.date')}
+          value={date}
+          maximumDate={date > today ? date : today}
+          onChange={(pickedDate) => setTime(setStartDate(time, pickedDate))}
+        />
+        {!hasClockTimes && (
+          <FormTextField
+            control={control}
+            name="hours"
+            label={t('editor.hours')}
+            keyboardType="numbers-and-punctuation"
+            selectTextOnFocus
+          />
+        )}
+      </Columns>
+      {hasClockTimes && <PunchFields time={time} onChange={setTime} />}
+      <TimeNotice shiftId={shiftId} jobId={job.id} date={date} />
+      {hasClockTimes &&
+        time.breaks.map((shiftBreak, index) => (
+          <BreakRow key={index} time={time} shiftBreak={shiftBreak} onChange={setTime} />
+        ))}
+      <Row wrap justify="space-between">
+        {hasClockTimes && <AddBreakButton time={time} onChange={setTime} />}
+        <Button
+          variant="text"
+          label={t(hasClockTimes ? 'editor.useHours' : 'editor.useClockTimes')}
+          onPress={toggleTimeKind}
+        />
+      </Row>
+      {getRuleSetUsage(getRuleSet(job.ruleSetId)).usesRestDays && (
+        <SwitchRow
+          icon="bed-outline"
+          title={t('editor.restDay.title')}
+          detail={t('editor.restDay.detail')}
+          value={isRestDay}
+          onChange={(value) => updateValues({ isRestDay: value })}
+        />
+      )}
+    </>
+  );
+}

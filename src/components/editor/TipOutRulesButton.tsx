@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { LockBadge } from '@/components/ui/LockBadge';
+import { Row } from '@/components/ui/Row';
+import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { createTipOutRuleValues } from '@/features/shifts/application/shiftFormValues';
+import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
+import { areTipOutRulesEqual } from '@/features/tips/domain/tipOut';
+
+/** Applies the job's current rules to a shift that has others, or leads to setting some up. */
+export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isAllowed, runWithAccess } = useFeatureAccess('tipOutRules');
+  const { getValues, updateValues } = useShiftForm();
+  const shiftRules = useShiftFormValue(({ tipOutRules }) => tipOutRules);
+  const hasJobRules = job.tipOutRules.length > 0;
+  const isOffered = hasJobRules
+    ? !areTipOutRulesEqual(shiftRules, job.tipOutRules)
+    : job.tipped && shiftRules.length === 0;
+
+  function applyJobRules(): void {
+    updateValues({
+      ...createTipOutRuleValues(job.tipOutRules, getValues('categorySales')),
+      isTipOutTyped: false,
+      tipOut: '',
+    });
+  }
+
+  function openJobRules(): void {
+    navigation.navigate('JobForm', { jobId: job.id, openSection: 'tipOuts' });
+  }
+
+  if (!isOffered) return null;
+  return (
+    <Row wrap>
+      <Chip
+        icon="calculator-outline"
+        label={t(hasJobRules ? 'editor.tipOut.useJobRules' : 'editor.tipOut.setUpRules')}
+        onPress={() => runWithAccess(hasJobRules ? applyJobRules : openJobRules)}
+      />
+      {!isAllowed && <LockBadge />}
+    </Row>
+  );
+}

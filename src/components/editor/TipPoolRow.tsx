@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { describeTipPool } from '@/features/shifts/application/editHistoryText';
+import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
+import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
+import type { TipPool } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+import { TipPoolModal } from './TipPoolModal';
+import { useModalState } from './useModalState';
+
+export function TipPoolRow({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { isAllowed, runWithAccess } = useFeatureAccess('tipPool');
+  const { getValues, updateValues } = useShiftForm();
+  const pool = useShiftFormValue((values) => values.pool);
+  const modal = useModalState();
+
+  function confirmPool(confirmedPool: TipPool | null): void {
+    updateValues({ pool: confirmedPool });
+    modal.close();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="people-outline"
+        title={t('editor.pool.title')}
+        detail={pool ? describeTipPool(pool, { t, formatter, currency: job.currency }) : undefined}
+        isLocked={!isAllowed}
+        onPress={() => runWithAccess(modal.open)}
+      />
+      {modal.isOpen && (
+        <TipPoolModal
+          job={job}
+          pool={pool}
+          workedMinutes={getWorkedMinutes(job, parseShiftTime(getValues()))}
+          onConfirm={confirmPool}
+          onClose={modal.close}
+        />
+      )}
+    </>
+  );
+}

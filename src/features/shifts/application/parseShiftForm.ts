@@ -1,0 +1,75 @@
+import { optionalDecimalInput, optionalMoneyInput } from '@/core/inputSchemas';
+import type { TipAmounts } from '@/features/tips/domain/netTips';
+import { calculateTipOut, type TipOutBasis } from '@/features/tips/domain/tipOut';
+
+import { getStartDate } from '../domain/clockTimeEdits';
+import type { ShiftTime, ShiftValues } from '../domain/shift.types';
+import { type ShiftFormValues, workedHoursInput } from './shiftFormSchema';
+
+// Invalid text counts as empty in this module, so that totals can follow a form while it is typed.
+
+function parseCents(text: string): number | undefined {
+  return optionalMoneyInput.safeParse(text).data;
+}
+
+function parseTipOutBasis(values: ShiftFormValues): TipOutBasis {
+  return {
+    cashTipsCents: parseCents(values.cashTips) ?? 0,
+    cardTipsCents: parseCents(values.cardTips) ?? 0,
+    salesCents: parseCents(values.sales),
+    categorySales: values.categorySales.map(({ category, sales }) => ({
+      category,
+      salesCents: parseCents(sales),
+    })),
+  };
+}
+
+/** A shift with no tips and no sales owes nothing, even under a fixed rule. */
+export function suggestTipOut(values: ShiftFormValues): ReturnType<typeof calculateTipOut> {
+  const basis = parseTipOutBasis(values);
+  const hasAmounts = [
+    basis.cashTipsCents,
+    basis.cardTipsCents,
+    basis.salesCents,
+    values.pool?.shareCents,
+    ...basis.categorySales.map(({ salesCents }) => salesCents),
+  ].some(Boolean);
+  return calculateTipOut(hasAmounts ? values.tipOutRules : [], basis);
+}
+
+export function parseTipAmounts(values: ShiftFormValues): TipAmounts {
+  const { cashTipsCents, cardTipsCents } = parseTipOutBasis(values);
+  const tipOutCents = values.isTipOutTyped
+    ? (parseCents(values.tipOut) ?? 0)
+    : suggestTipOut(values).totalCents;
+  return { cashTipsCents, cardTipsCents, tipOutCents, pool: values.pool ?? undefined };
+}
+
+export function parseShiftTime({ timeKind, clockTime, hours }: ShiftFormValues): ShiftTime {
+  if (timeKind === 'clock') return clockTime;
+  return { kind: 'duration', workedMinutes: workedHoursInput.safeParse(hours).data ?? 0 };
+}
+
+function parseDistance({ distance, distanceUnit }: ShiftFormValues): ShiftValues['distance'] {
+  const value = optionalDecimalInput.safeParse(distance).data;
+  return value !== undefined && distanceUnit ? { value, unit: distanceUnit } : undefined;
+}
+
+export function parseShiftValues(values: ShiftFormValues): ShiftValues {
+  return {
+    ...parseTipAmounts(values),
+    jobId: values.jobId,
+    role: values.role ?? undefined,
+    date: getStartDate(values.clockTime),
+    time: parseShiftTime(values),
+    isRestDay: values.isRestDay,
+    salesCents: parseCents(values.sales),
+    tipOutOverridden: values.isTipOutTyped && values.tipOutRules.length > 0,
+    tipOutItems: suggestTipOut(values).items,
+    serviceChargeCents: parseCents(values.serviceCharge) ?? 0,
+    distance: parseDistance(values),
+    section: values.section.trim(),
+    notes: values.notes.trim(),
+    photos: values.photos,
+  };
+}

@@ -1,0 +1,114 @@
+import type { Clock } from '@/core/clock';
+import type { Job, TipOutRule } from '@/features/jobs/domain/job.types';
+import { getDefaultRole } from '@/features/jobs/domain/roles';
+import { listCategorySales, listSalesCategories } from '@/features/tips/domain/tipOut';
+import type { Formatter } from '@/i18n/locale';
+import type { CalendarDate } from '@/utils/calendarDate';
+
+import { getStartDate } from '../domain/clockTimeEdits';
+import { createShift } from '../domain/createShift';
+import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTimes';
+import type { ShiftValues } from '../domain/shift.types';
+import { listLatestShifts } from '../domain/shiftQueries';
+import type { ExistingShifts } from '../domain/shiftValidation';
+import { suggestTipOut } from './parseShiftForm';
+import type { ShiftFormValues } from './shiftFormSchema';
+
+export interface ShiftFormEnvironment {
+  clock: Clock;
+  formatter: Formatter;
+  allowsTipOutRules: boolean;
+}
+
+type TipOutRuleValues = Pick<ShiftFormValues, 'tipOutRules' | 'categorySales'>;
+
+/** Returns `tipOutRules` with one field for each part of sales, filled from `typedSales`. */
+export function createTipOutRuleValues(
+  tipOutRules: TipOutRule[],
+  typedSales: ShiftFormValues['categorySales'],
+): TipOutRuleValues {
+  const categorySales = listSalesCategories(tipOutRules).map(
+    (category) =>
+      typedSales.find((typed) => typed.category === category) ?? { category, sales: '' },
+  );
+  return { tipOutRules, categorySales };
+}
+
+/** A shift keeps the rules that it was saved with. One with no amounts yet takes the job's. */
+function selectTipOutRules(shift: ShiftValues, jobRules: TipOutRule[]): TipOutRule[] {
+  const { cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool, tipOutItems } = shift;
+  const hasAmounts = [cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool].some(Boolean);
+  return hasAmounts || tipOutItems.length > 0 ? tipOutItems.map(({ rule }) => rule) : jobRules;
+}
+
+export function toShiftFormValues(
+  shift: ShiftValues,
+  job: Job,
+  { clock, formatter, allowsTipOutRules }: ShiftFormEnvironment,
+): ShiftFormValues {
+  const { time } = shift;
+  const { formatMoneyInput } = formatter;
+
+  function formatNonZeroCents(cents: number): string {
+    return cents === 0 ? '' : formatMoneyInput(cents);
+  }
+
+  const values: ShiftFormValues = {
+    ...createTipOutRuleValues(
+      selectTipOutRules(shift, allowsTipOutRules ? job.tipOutRules : []),
+      listCategorySales(shift.tipOutItems).map(({ category, salesCents }) => ({
+        category,
+        sales: formatMoneyInput(salesCents),
+      })),
+    ),
+    jobId: shift.jobId,
+    role: shift.role ?? null,
+    timeKind: time.kind,
+    clockTime:
+      time.kind === 'clock' ? time : createDefaultClockTime(shift.date, clock.getTimeZone()),
+    hours: time.kind === 'duration' ? formatter.formatHoursInput(time.workedMinutes) : '',
+    isRestDay: shift.isRestDay,
+    cashTips: formatNonZeroCents(shift.cashTipsCents),
+    cardTips: formatNonZeroCents(shift.cardTipsCents),
+    sales: formatMoneyInput(shift.salesCents),
+    isTipOutTyped: false,
+    tipOut: '',
+    pool: shift.pool ?? null,
+    serviceCharge: formatNonZeroCents(shift.serviceChargeCents),
+    distance: formatter.formatDecimalInput(shift.distance?.value),
+    distanceUnit: shift.distance?.unit ?? job.distanceUnit ?? null,
+    section: shift.section,
+    notes: shift.notes,
+    photos: shift.photos,
+  };
+  const isTipOutTyped =
+    shift.tipOutOverridden || shift.tipOutCents !== suggestTipOut(values).totalCents;
+  return isTipOutTyped
+    ? { ...values, isTipOutTyped, tipOut: formatMoneyInput(shift.tipOutCents) }
+    : values;
+}
+
+/** Proposes a new shift with the role, times and breaks of the job's last one, and no amounts. */
+export function proposeShiftFormValues(
+  existingShifts: ExistingShifts,
+  { job, date }: { job: Job; date?: CalendarDate },
+  environment: ShiftFormEnvironment,
+): ShiftFormValues {
+  const { shiftsByMonth, runningShift } = existingShifts;
+  const nowMs = environment.clock.getNowMs();
+  const timeZone = environment.clock.getTimeZone();
+  const lastTime = listLatestShifts(shiftsByMonth, 1, ({ jobId }) => jobId === job.id)[0]?.time;
+  const clockTime = proposeClockTime(
+    { shiftsByMonth, runningShift, jobId: job.id, lastTime, nowMs, timeZone },
+    date,
+  );
+  const shift = createShift({
+    id: 'proposal',
+    jobId: job.id,
+    role: getDefaultRole(job, shiftsByMonth),
+    date: getStartDate(clockTime),
+    time: lastTime?.kind === 'duration' ? lastTime : clockTime,
+    createdAtMs: nowMs,
+  });
+  return toShiftFormValues(shift, job, environment);
+}

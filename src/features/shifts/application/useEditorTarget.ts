@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { useServices } from '@/core/ServicesContext';
+import { useActiveJob, useUsableJobs } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { ShiftEditorParams } from '@/navigation/navigation.types';
+
+import { findShift } from '../domain/shiftQueries';
+import type { ShiftReference } from './shiftActions';
+import type { ShiftFormValues } from './shiftFormSchema';
+import { proposeShiftFormValues, toShiftFormValues } from './shiftFormValues';
+import { useShiftFormEnvironment } from './useShiftForm';
+
+export interface EditorTarget extends ShiftReference {
+  params: ShiftEditorParams;
+  initialJob: Job;
+  initialValues: ShiftFormValues;
+}
+
+/** Resolves `params` once, when the editor opens. It is undefined without such a shift or job. */
+export function useEditorTarget(params: ShiftEditorParams): EditorTarget | undefined {
+  const { database, createId } = useServices();
+  const environment = useShiftFormEnvironment();
+  const usableJobs = useUsableJobs();
+  const activeJob = useActiveJob();
+
+  function resolveTarget(): EditorTarget | undefined {
+    const records = database.store.getState();
+    switch (params.mode) {
+      case 'add': {
+        const job = usableJobs.find(({ id }) => id === params.jobId) ?? activeJob;
+        if (!job) return undefined;
+        const initialValues = proposeShiftFormValues(
+          records,
+          { job, date: params.date },
+          environment,
+        );
+        return {
+          params,
+          shiftId: createId(),
+          savedShift: undefined,
+          initialJob: job,
+          initialValues,
+        };
+      }
+      case 'edit': {
+        const savedShift = findShift(records.shiftsByMonth, params.shiftId);
+        const job = records.jobs.find(({ id }) => id === savedShift?.jobId);
+        if (!savedShift || !job) return undefined;
+        const initialValues = toShiftFormValues(savedShift, job, environment);
+        return { params, shiftId: savedShift.id, savedShift, initialJob: job, initialValues };
+      }
+    }
+  }
+
+  const [target] = useState(resolveTarget);
+  return target;
+}

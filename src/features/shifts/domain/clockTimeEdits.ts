@@ -1,0 +1,113 @@
+import { createBreak } from '@/features/clock/domain/runningShift';
+import type { CalendarDate } from '@/utils/calendarDate';
+import { countMinutesBetween, MINUTES_PER_DAY, MS_PER_MINUTE } from '@/utils/localTime';
+import { getLatestOccurrence, getNextOccurrence } from '@/utils/timeOccurrences';
+import { getZonedInstant, listZonedInstants } from '@/utils/timeZone';
+
+import { createClockTime, getShiftLocalTime } from './clockTime';
+import type { Break, ClockTime } from './shift.types';
+
+/** A start that moves by at most this much may cross midnight. A larger move keeps the date. */
+const MAX_CORRECTION_MINUTES = 120;
+
+export type PunchKey = 'startMs' | 'endMs';
+
+export function getMinuteOfDay(time: ClockTime, instantMs: number): number {
+  return getShiftLocalTime(time, instantMs).minuteOfDay;
+}
+
+export function getStartDate(time: ClockTime): CalendarDate {
+  return getShiftLocalTime(time, time.startMs).date;
+}
+
+/** Returns the first occurrence of `minuteOfDay` in or after the minute of `startMs`. */
+function getOccurrenceFrom(minuteOfDay: number, startMs: number, timeZone: string): number {
+  return getNextOccurrence(minuteOfDay, startMs - MS_PER_MINUTE, timeZone);
+}
+
+/** Returns the same wall-clock times on `date` in `timeZone`. */
+export function copyToDate(time: ClockTime, date: CalendarDate, timeZone: string): ClockTime {
+  const minuteOfDay = getMinuteOfDay(time, time.startMs);
+  const startMs = getZonedInstant({ date, minuteOfDay }, timeZone);
+  return createClockTime({
+    startMs,
+    endMs: getNextOccurrence(getMinuteOfDay(time, time.endMs), startMs, timeZone),
+    timeZone,
+    breaks: time.breaks.map((shiftBreak) => ({
+      ...shiftBreak,
+      startMs: getOccurrenceFrom(getMinuteOfDay(time, shiftBreak.startMs), startMs, timeZone),
+      endMs: getOccurrenceFrom(getMinuteOfDay(time, shiftBreak.endMs), startMs, timeZone),
+    })),
+  });
+}
+
+export function setStartDate(time: ClockTime, date: CalendarDate): ClockTime {
+  return date === getStartDate(time) ? time : copyToDate(time, date, time.timeZone);
+}
+
+function resolveStartMs(time: ClockTime, minuteOfDay: number): number {
+  const { startMs, timeZone } = time;
+  const correctedMs = [
+    getLatestOccurrence(minuteOfDay, startMs, timeZone),
+    getNextOccurrence(minuteOfDay, startMs, timeZone),
+  ].find(
+    (instantMs) => Math.abs(countMinutesBetween(startMs, instantMs)) <= MAX_CORRECTION_MINUTES,
+  );
+  return correctedMs ?? getZonedInstant({ date: getStartDate(time), minuteOfDay }, timeZone);
+}
+
+/** The end and the breaks keep their instants while those are in the 24 hours after the start. */
+export function setStartTime(time: ClockTime, minuteOfDay: number): ClockTime {
+  if (minuteOfDay === getMinuteOfDay(time, time.startMs)) return time;
+  const startMs = resolveStartMs(time, minuteOfDay);
+
+  function resolveInstant(instantMs: number): number {
+    const elapsedMinutes = countMinutesBetween(startMs, instantMs);
+    return elapsedMinutes >= 0 && elapsedMinutes < MINUTES_PER_DAY
+      ? instantMs
+      : getOccurrenceFrom(getMinuteOfDay(time, instantMs), startMs, time.timeZone);
+  }
+
+  return createClockTime({
+    ...time,
+    startMs,
+    endMs: resolveInstant(time.endMs),
+    breaks: time.breaks.map((shiftBreak) => ({
+      ...shiftBreak,
+      startMs: resolveInstant(shiftBreak.startMs),
+      endMs: resolveInstant(shiftBreak.endMs),
+    })),
+  });
+}
+
+/** An end that is not later than the start on the clock falls on the next day. */
+export function setEndTime(time: ClockTime, minuteOfDay: number): ClockTime {
+  if (minuteOfDay === getMinuteOfDay(time, time.endMs) && time.endMs > time.startMs) return time;
+  const endMs = getNextOccurrence(minuteOfDay, time.startMs, time.timeZone);
+  return createClockTime({ ...time, endMs });
+}
+
+/** Lists the instants that share a punch's wall-clock time: two when clocks went back, or one. */
+export function listPunchInstants(time: ClockTime, key: PunchKey): [number, ...number[]] {
+  return listZonedInstants(getShiftLocalTime(time, time[key]), time.timeZone);
+}
+
+/** Moves the break and keeps its length. */
+export function setBreakStart(time: ClockTime, shiftBreak: Break, minuteOfDay: number): Break {
+  if (minuteOfDay === getMinuteOfDay(time, shiftBreak.startMs)) return shiftBreak;
+  const startMs = getOccurrenceFrom(minuteOfDay, time.startMs, time.timeZone);
+  const lengthMinutes = countMinutesBetween(shiftBreak.startMs, shiftBreak.endMs);
+  return { ...shiftBreak, startMs, endMs: startMs + lengthMinutes * MS_PER_MINUTE };
+}
+
+/** `paid` follows the new length, unless the user had changed it from its default. */
+export function setBreakEnd(time: ClockTime, shiftBreak: Break, minuteOfDay: number): Break {
+  const { startMs, endMs, paid } = shiftBreak;
+  if (minuteOfDay === getMinuteOfDay(time, endMs)) return shiftBreak;
+  const resizedBreak = createBreak(startMs, getNextOccurrence(minuteOfDay, startMs, time.timeZone));
+  return paid === createBreak(startMs, endMs).paid ? resizedBreak : { ...resizedBreak, paid };
+}
+
+export function setBreaks(time: ClockTime, breaks: readonly Break[]): ClockTime {
+  return { ...time, breaks: [...breaks].sort((first, second) => first.startMs - second.startMs) };
+}

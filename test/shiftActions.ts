@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pickDateOrTime, pressControl } from './userActions';
+
+const AMOUNT_LABELS = {
+  cashTips: 'Cash tips',
+  cardTips: 'Card tips',
+  sales: 'Sales',
+  tipOut: 'Tip-out',
+};
+
+async function pressIfPresent(label) {
+  if (screen.queryByLabelText(label)) await pressControl(label);
+}
+
+/**
+ * Fills the open editor. `date` is `YYYY-MM-DD`, `start` and `end` are `HH:mm`, and `hours` and the
+ * amounts are text as typed. A field that is left out keeps its value.
+ */
+export async function fillShiftForm({ date, start, end, hours, ...amounts }) {
+  if (date) await pickDateOrTime(/^Date,/, date);
+  if (start) {
+    await pressIfPresent('Enter start and end');
+    await pickDateOrTime(/^Start time,/, start);
+  }
+  if (end) await pickDateOrTime(/^End time,/, end);
+  if (hours) {
+    await pressIfPresent('Enter hours only');
+    await enterText('Hours worked', hours);
+  }
+  for (const [name, text] of Object.entries(amounts)) await enterText(AMOUNT_LABELS[name], text);
+}
+
+/** Adds a shift with the centre button of any tab. It takes the fields of `fillShiftForm`. */
+export async function addShift(fields = {}) {
+  await pressControl('Add a shift');
+  await fillShiftForm(fields);
+  await pressControl('Save shift');
+}
