@@ -14,6 +14,8 @@ interface GradientHeaderProps {
   title: string;
   subtitle?: string;
   dismissKind?: 'back' | 'close';
+  /** Puts the title below the button, at the full width. */
+  isStacked?: boolean;
 }
 
 /** The header of a secondary screen, with its round back button. */
@@ -21,13 +23,20 @@ export function GradientHeader({
   title,
   subtitle,
   dismissKind = 'back',
+  isStacked = false,
 }: GradientHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <AccentGradient style={[styles.header, { paddingTop: insets.top + SPACING.gap }]}>
+    <AccentGradient
+      style={[
+        styles.header,
+        isStacked ? styles.column : styles.row,
+        { paddingTop: insets.top + SPACING.gap },
+      ]}
+    >
       {isFocused && <StatusBar style="dark" />}
       <IconButton
         icon={dismissKind === 'back' ? 'chevron-back' : 'close'}
@@ -36,7 +45,7 @@ export function GradientHeader({
         label={t(`common.${dismissKind}`)}
         onPress={navigation.goBack}
       />
-      <View style={styles.text}>
+      <View style={!isStacked && styles.text}>
         <AppText role="heading" variant="title" color="onAccent" numberOfLines={3}>
           {title}
         </AppText>
@@ -52,12 +61,12 @@ export function GradientHeader({
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.gap,
     padding: SPACING.screen,
     borderBottomLeftRadius: RADII.header,
     borderBottomRightRadius: RADII.header,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });
