@@ -1,10 +1,11 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { CoverContext } from '@/components/ui/Coverable';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
 import { type LocalTime, MINUTES_PER_DAY, toInstantMs, toLocalTime } from '@/utils/localTime';
@@ -43,6 +44,7 @@ function getSharedOptions({ mode, minimumDate, maximumDate }: DateTimePickerProp
 
 function AndroidPickerDialog(props: DateTimePickerProps): null {
   const { deviceLocale } = useLocale();
+  const isCovered = useContext(CoverContext) !== null;
   const { mode } = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -54,9 +56,11 @@ function AndroidPickerDialog(props: DateTimePickerProps): null {
     }),
   );
   useEffect(() => {
+    // The dialog has its own window, which the app lock cannot cover.
+    if (isCovered) return undefined;
     openDialog();
     return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [mode]);
+  }, [isCovered, mode]);
   return null;
 }
 
