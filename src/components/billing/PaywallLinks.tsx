@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type Policy, PolicyModal } from '@/components/settings/PolicyModal';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
 import { useServices } from '@/core/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
@@ -26,7 +25,7 @@ export function PaywallLinks({ isRestoring, onRestore }: PaywallLinksProps): Rea
   }
 
   return (
-    <Row wrap justify="center" style={styles.links}>
+    <View style={styles.links}>
       <Button
         variant="text"
         label={t('billing.restore')}
@@ -42,8 +41,15 @@ export function PaywallLinks({ isRestoring, onRestore }: PaywallLinksProps): Rea
       {summaryPolicy && (
         <PolicyModal policy={summaryPolicy} onClose={() => setSummaryPolicy(undefined)} />
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ links: { columnGap: SPACING.screen, rowGap: 0 } });
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.screen,
+  },
+});

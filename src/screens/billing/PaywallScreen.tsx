@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -14,18 +15,25 @@ import { SPACING } from '@/theme/metrics';
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const entitlement = useEntitlement();
   const [initialEntitlement] = useState(entitlement);
   const hasNewPurchase =
     entitlement.tier !== 'free' && entitlement.source !== initialEntitlement.source;
 
+  // goBack closes the top screen, which can be an editor that a lock-screen End opened.
   useEffect(() => {
-    if (hasNewPurchase) navigation.goBack();
-  }, [hasNewPurchase, navigation]);
+    if (hasNewPurchase && isFocused) navigation.goBack();
+  }, [hasNewPurchase, isFocused, navigation]);
 
   return (
     <>
-      <GradientHeader title={t('billing.title')} subtitle={t('billing.pro')} dismissKind="close" />
+      <GradientHeader
+        title={t('billing.title')}
+        subtitle={t('billing.pro')}
+        dismissKind="close"
+        isStacked
+      />
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.small }]}
       >
