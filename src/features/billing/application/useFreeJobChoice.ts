@@ -1,0 +1,34 @@
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { useSave } from '@/core/useSave';
+import { useUsableJobs } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { updateSettings } from '@/features/settings/application/updateSettings';
+
+interface FreeJobChoice {
+  /** The one job that takes new shifts. */
+  job: Job;
+  /** False until the user selects `job`, and again after they switch jobs on a paid tier. */
+  isConfirmed: boolean;
+  options: { value: string; label: string }[];
+  selectJob: (jobId: string) => void;
+}
+
+/** Returns undefined when the tier allows every job that is not archived. */
+export function useFreeJobChoice(): FreeJobChoice | undefined {
+  const { database } = useServices();
+  const { runSave } = useSave();
+  const { freeTierJobId, activeJobId } = useRecords(({ settings }) => settings);
+  const currentJobs = useRecords(({ jobs }) => jobs).filter(({ archived }) => !archived);
+  const usableJobs = useUsableJobs();
+  const [job] = usableJobs;
+  if (!job || usableJobs.length === currentJobs.length) return undefined;
+
+  return {
+    job,
+    isConfirmed: freeTierJobId === job.id && (activeJobId ?? job.id) === job.id,
+    options: currentJobs.map(({ id, name }) => ({ value: id, label: name })),
+    selectJob: (jobId) =>
+      void runSave(() => updateSettings(database, { freeTierJobId: jobId, activeJobId: jobId })),
+  };
+}
