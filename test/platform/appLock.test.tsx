@@ -1,0 +1,117 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import { ServicesContext } from '@/core/ServicesContext';
+import { useAppLock } from '@/features/lock/application/useAppLock';
+import { deviceAuthenticator } from '@/features/lock/infrastructure/deviceAuthenticator';
+import { LocaleProvider } from '@/i18n/LocaleProvider';
+import { createTestServices } from '@test/testServices';
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+}));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
+  authenticateAsync.mockResolvedValue({ success: true });
+});
+
+/** Renders the enabled lock over the phone's authenticator, and waits for the launch prompt. */
+async function renderAppLock() {
+  const services = await createTestServices({
+    settings: { lockEnabled: true },
+    overrides: { authenticator: deviceAuthenticator },
+  });
+  await services.database.open();
+  const { result } = renderHook(useAppLock, {
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <LocaleProvider>{children}</LocaleProvider>
+      </ServicesContext>
+    ),
+  });
+  await act(async () => {});
+  return { services, result };
+}
+
+function showSystemUi({ systemUi, lifecycle }, appStatus) {
+  return systemUi.track(async () => {
+    await act(async () => lifecycle.setStatus(appStatus));
+    await act(async () => lifecycle.setStatus('active'));
+  });
+}
+
+it('prompts with the passcode fallback on a phone without biometrics', async () => {
+  await renderAppLock();
+
+  expect(authenticateAsync).toHaveBeenCalledWith(
+    expect.not.objectContaining({ disableDeviceFallback: true }),
+  );
+});
+
+it('unlocks on a phone without a passcode', async () => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
+  const error = Platform.select({ ios: 'passcode_not_set', android: 'not_enrolled' });
+  authenticateAsync.mockResolvedValue({ success: false, error });
+
+  const { result } = await renderAppLock();
+
+  expect(result.current.isLocked).toBe(false);
+});
+
+it.each([
+  ['user_cancel', false],
+  ['lockout', true],
+])('stays locked after the error %s, with hasFailed %s', async (error, hasFailed) => {
+  authenticateAsync.mockResolvedValue({ success: false, error });
+
+  const { result } = await renderAppLock();
+
+  expect(result.current).toMatchObject({ isLocked: true, hasFailed });
+});
+
+it('stays locked when the prompt rejects', async () => {
+  authenticateAsync.mockRejectedValue(new Error('The current activity is no longer available'));
+
+  const { result } = await renderAppLock();
+
+  expect(result.current).toMatchObject({ isLocked: true, hasFailed: true });
+});
+
+it('turns on the platform’s app switcher protection', async () => {
+  await renderAppLock();
+
+  expect(
+    Platform.select({ ios: enableAppSwitcherProtectionAsync, android: preventScreenCaptureAsync }),
+  ).toHaveBeenCalledTimes(1);
+});
+
+it('does not prompt again after a camera permission prompt, a picker or the share sheet', async () => {
+  const { services } = await renderAppLock();
+
+  await showSystemUi(services, Platform.select({ ios: 'inactive', android: 'background' }));
+
+  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'ios') {
+  it('prompts again when the user leaves the app with the share sheet open', async () => {
+    const { services } = await renderAppLock();
+
+    await showSystemUi(services, 'background');
+
+    expect(authenticateAsync).toHaveBeenCalledTimes(2);
+  });
+}

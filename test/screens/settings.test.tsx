@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import { DARK_COLORS } from '@/theme/colors';
+import { parseInstant } from '@test/builders';
+import { renderApp, restartApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
+
+async function openSettings(options) {
+  const services = await renderApp(options);
+  await pressControl('Settings');
+  return services;
+}
+
+it('keeps the chosen language across a restart', async () => {
+  const services = await openSettings();
+  await pressControl(/^Language/);
+  await pressControl('Español');
+
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Turnos')).toBeOnTheScreen();
+});
+
+it('returns to the phone’s language', async () => {
+  await openSettings({ settings: { language: 'en' }, deviceLocale: { languageCodes: ['fr'] } });
+
+  await pressControl('Language, English');
+  await pressControl('Phone’s language');
+
+  expect(screen.getByText('Langue')).toBeOnTheScreen();
+});
+
+it('applies the dark theme', async () => {
+  await openSettings();
+
+  await pressControl(/^Theme/);
+  await pressControl('Dark');
+
+  expect(screen.getByText('Theme')).toHaveStyle({ color: DARK_COLORS.textPrimary });
+});
+
+it('shows the date of the last backup in the phone’s time zone', async () => {
+  await openSettings({ settings: { lastBackupAtMs: parseInstant('2027-03-10 23:30') } });
+
+  expect(screen.getByText('Last backup: Mar 10, 2027')).toBeOnTheScreen();
+});
+
+it('shows when the trial ends', async () => {
+  await openSettings({ tier: 'trial', now: '2027-03-19 18:00' });
+
+  expect(screen.getByText(/^Ends Mar 26, 2027, then renews/)).toBeOnTheScreen();
+});
+
+it('opens the store’s subscription page', async () => {
+  const { billing, openUrl } = await openSettings({ tier: 'trial' });
+
+  await pressControl('Manage or cancel subscription');
+
+  expect(openUrl).toHaveBeenCalledWith(billing.storefront.manageUrl);
+});
+
+it('says so when there is no purchase to restore', async () => {
+  await openSettings({ tier: 'free' });
+
+  await pressControl('Restore purchases');
+
+  expect(screen.getByText(/has no active Shiftjar Pro/)).toBeOnTheScreen();
+});
+
+it('reminds a subscriber who buys lifetime to cancel the subscription', async () => {
+  await openSettings({ tier: 'trial' });
+
+  await pressControl('Switch to lifetime');
+  await pressControl('Buy lifetime');
+
+  expect(screen.getByText('Shiftjar Pro, lifetime')).toBeOnTheScreen();
+  expect(screen.getByText(/^Lifetime doesn’t stop your monthly plan/)).toBeOnTheScreen();
+});
+
+it('shows the privacy statement inside the app', async () => {
+  await openSettings();
+
+  await pressControl(/^Your privacy/);
+
+  expect(screen.getByText(/are kept on this phone/)).toBeOnTheScreen();
+});
