@@ -31,10 +31,6 @@ export function createDeviceBilling({ clock, storage }: BaseServices): Billing {
     return resolveEntitlement({ purchases, productIds, trialRecord, nowMs: clock.getNowMs() });
   }
 
-  async function getEntitlement(): Promise<Entitlement> {
-    return processPurchases(await nativeModule.getPurchases());
-  }
-
   /** `newPurchase` counts even if the store's list omits it or cannot be read. */
   async function listPurchasesIncluding(newPurchase?: StorePurchase): Promise<StorePurchase[]> {
     if (!newPurchase) return nativeModule.getPurchases();
@@ -63,12 +59,17 @@ export function createDeviceBilling({ clock, storage }: BaseServices): Billing {
 
   async function restorePurchases(): Promise<BillingResult> {
     const status = await nativeModule.syncPurchases();
-    return status === 'completed' ? { status, entitlement: await getEntitlement() } : { status };
+    if (status !== 'completed') return { status };
+
+    const purchases = await nativeModule.getPurchases();
+    const entitlement = await processPurchases(purchases);
+    const isPending = entitlement.tier === 'free' && purchases.some(({ isPaid }) => !isPaid);
+    return isPending ? { status: 'pending' } : { status, entitlement };
   }
 
   return {
     storefront,
-    getEntitlement,
+    getEntitlement: async () => processPurchases(await nativeModule.getPurchases()),
     async getProducts() {
       const offers = await nativeModule.getOffers(productIds.monthly, productIds.lifetime);
       displayedOffers = selectOffers(offers, productIds);

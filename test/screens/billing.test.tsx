@@ -1,0 +1,223 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildJob, buildRunningShift, buildShift } from '@test/builders';
+import { renderApp, restartApp } from '@test/renderApp';
+import { readStoredRecords } from '@test/testServices';
+import { flushUpdates, pressControl } from '@test/userActions';
+
+const PAYWALL_TITLE = 'Know what you’re owed';
+const TWO_JOBS = [buildJob(), buildJob({ id: 'job-2', name: 'Blue Bar', employer: 'Blue LLC' })];
+
+/** Opens the paywall from Settings on the free tier. */
+async function openPaywall(configureBilling = (_billing) => {}) {
+  const services = await renderApp({ tier: 'free' });
+  await flushUpdates(() => configureBilling(services.billing));
+  await pressControl('Settings');
+  await pressControl('Get Shiftjar Pro');
+  return services;
+}
+
+async function startTrial(behavior) {
+  const services = await openPaywall();
+  services.billing.setBehavior(behavior);
+  await pressControl('Start free trial');
+  return services;
+}
+
+describe('the paywall', () => {
+  it('states the trial’s length, the price after it and how to cancel', async () => {
+    await openPaywall();
+
+    expect(
+      screen.getByText(
+        /^Free for 7 days, then \$2\.99 a month, renewing.* cancel in your App Store/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no second trial', async () => {
+    await openPaywall((billing) => billing.expireTrial());
+
+    expect(screen.getByLabelText('Subscribe')).toBeOnTheScreen();
+    expect(screen.getByText(/^\$2\.99 today, then every month/)).toBeOnTheScreen();
+  });
+
+  it('links to the hosted terms', async () => {
+    const { billing, openUrl } = await openPaywall();
+    billing.storefront.termsUrl = 'https://example.com/terms';
+
+    await pressControl('Terms');
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/terms');
+  });
+
+  it('loads the prices on a retry after the store was unreachable', async () => {
+    const services = await openPaywall((billing) => billing.setBehavior({ status: 'unreachable' }));
+    services.billing.setBehavior({});
+
+    await pressControl('Try again');
+
+    expect(screen.getByLabelText('Monthly, $2.99 a month, 7 days free')).toBeOnTheScreen();
+  });
+
+  it('sells the selected plan', async () => {
+    await openPaywall();
+
+    await pressControl('Lifetime, $29.99 once');
+    await pressControl('Buy lifetime');
+
+    expect(screen.getByText('Shiftjar Pro, lifetime')).toBeOnTheScreen();
+  });
+
+  it('restores a purchase made on another phone', async () => {
+    await openPaywall((billing) => billing.purchase('lifetime'));
+
+    await pressControl('Restore purchases');
+
+    expect(screen.getByText('Shiftjar Pro, lifetime')).toBeOnTheScreen();
+  });
+});
+
+describe('a slow purchase', () => {
+  const delayMs = 30_000;
+  let billing;
+  beforeEach(async () => {
+    ({ billing } = await startTrial({ delayMs }));
+  });
+
+  it('keeps the paywall open with a spinner', () => {
+    expect(screen.getByLabelText('Start free trial')).toBeBusy();
+  });
+
+  it('blocks a second request', async () => {
+    jest.spyOn(billing, 'restore');
+
+    await pressControl('Restore purchases');
+
+    expect(billing.restore).not.toHaveBeenCalled();
+  });
+
+  it('changes the tier only when the result arrives, even after the paywall is closed', async () => {
+    await pressControl('Close');
+    expect(screen.getByText('Free plan')).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+
+    expect(screen.getByText('Shiftjar Pro, free trial')).toBeOnTheScreen();
+  });
+});
+
+describe('an incomplete purchase', () => {
+  it('shows no message when the user cancels', async () => {
+    await startTrial({ status: 'cancelled' });
+
+    expect(screen.getByLabelText('Start free trial')).not.toBeBusy();
+    expect(screen.queryByText(/try again|pending/)).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['refused', /^The purchase didn’t go through/],
+    ['unreachable', /^Can’t reach the store/],
+    ['pending', /^Your payment is pending/],
+  ])('explains the status %s and keeps the free tier', async (status, expectedMessage) => {
+    await startTrial({ status });
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Free plan')).toBeOnTheScreen();
+  });
+
+  it('unlocks when the pending payment is approved', async () => {
+    const { billing } = await startTrial({ status: 'pending' });
+
+    await flushUpdates(billing.approvePendingPurchase);
+
+    expect(screen.getByText('Shiftjar Pro, free trial')).toBeOnTheScreen();
+  });
+});
+
+describe('a locked feature that opened the paywall', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp({ tier: 'free', jobs: TWO_JOBS });
+    await pressControl('Harbor Grill. Change job');
+    await pressControl(/^Blue Bar/);
+  });
+
+  it('runs after the purchase', async () => {
+    await pressControl('Start free trial');
+
+    expect(screen.queryByText(PAYWALL_TITLE)).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Blue Bar. Change job')).toBeOnTheScreen();
+  });
+
+  it('does not run on a later purchase once the paywall is closed', async () => {
+    await pressControl('Close');
+
+    await flushUpdates(() => services.billing.setTier('pro'));
+
+    expect(screen.getByLabelText('Harbor Grill. Change job')).toBeOnTheScreen();
+  });
+});
+
+describe('the entitlement', () => {
+  it('comes from the cache when the app launches offline', async () => {
+    const services = await renderApp({ tier: 'pro' });
+
+    await restartApp(services, () => services.billing.setBehavior({ status: 'unreachable' }));
+    await pressControl('Settings');
+
+    expect(screen.getByText('Shiftjar Pro, lifetime')).toBeOnTheScreen();
+  });
+
+  it('is refreshed on return to the foreground', async () => {
+    const { billing, lifecycle } = await renderApp({ tier: 'free' });
+    await pressControl('Settings');
+    await flushUpdates(() => lifecycle.setStatus('background'));
+    await billing.purchase('lifetime');
+
+    await flushUpdates(() => lifecycle.setStatus('active'));
+
+    expect(screen.getByText('Shiftjar Pro, lifetime')).toBeOnTheScreen();
+  });
+});
+
+describe('after the trial lapses with two jobs', () => {
+  async function renderLapsedApp(options = {}) {
+    const services = await renderApp({ tier: 'trial', jobs: TWO_JOBS, ...options });
+    await flushUpdates(services.billing.expireTrial);
+    return services;
+  }
+
+  it('lists the shifts of both jobs', async () => {
+    await renderLapsedApp({ shifts: [buildShift(), buildShift({ jobId: 'job-2' })] });
+
+    await pressControl('Shifts');
+
+    expect(screen.getAllByLabelText(/^Mon, Mar 15/)).toHaveLength(2);
+  });
+
+  it('starts shifts in the job chosen in Settings', async () => {
+    const services = await renderLapsedApp();
+    await pressControl('Settings');
+    await pressControl('Job on the free plan, Harbor Grill');
+    await pressControl('Blue Bar');
+    await pressControl('Back');
+
+    await pressControl('Start shift');
+
+    expect((await readStoredRecords(services)).runningShift.jobId).toBe('job-2');
+  });
+
+  it('ends a running shift of the locked job', async () => {
+    const services = await renderLapsedApp({ runningShift: buildRunningShift({ jobId: 'job-2' }) });
+
+    await pressControl('End shift');
+
+    expect(await readStoredRecords(services)).toMatchObject({
+      runningShift: null,
+      shifts: [{ jobId: 'job-2' }],
+    });
+  });
+});
