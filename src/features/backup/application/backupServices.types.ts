@@ -1,0 +1,13 @@
+import type { Services } from '@/core/services.types';
+
+export type BackupServices = Pick<
+  Services,
+  | 'cipher'
+  | 'clock'
+  | 'createId'
+  | 'database'
+  | 'files'
+  | 'secretStore'
+  | 'shiftActivity'
+  | 'storage'
+>;

@@ -1,0 +1,68 @@
+import {
+  buildDatedShift,
+  createBackupBytes,
+  createOpenServices,
+  validateBackupBytes,
+} from '@test/backupHelpers';
+
+import { readBackupHeader } from './backupFile';
+import { createBackup } from './createBackup';
+
+const SHIFTS = [buildDatedShift('2025-06-10'), buildDatedShift('2027-03-15', 3)];
+
+async function validateOwnBackup(services) {
+  return validateBackupBytes(services, await createBackupBytes(services));
+}
+
+it('names the file by its local date and time', async () => {
+  const services = await createOpenServices({ now: '2027-03-19 08:05' });
+  expect((await createBackup(services)).fileName).toBe('Shiftjar-2027-03-19-0805.shiftjar');
+});
+
+it('includes the months that launch did not load', async () => {
+  const { shiftsByMonth } = await validateOwnBackup(await createOpenServices({ shifts: SHIFTS }));
+  expect(shiftsByMonth).toEqual({ '2025-06': [SHIFTS[0]], '2027-03': [SHIFTS[1]] });
+});
+
+it('splits 3 photos of 900 KB into 2 parts', async () => {
+  const services = await createOpenServices({ shifts: SHIFTS, photoBytes: 900_000 });
+  const onProgress = jest.fn();
+  const { file } = await createBackup(services, undefined, { onProgress });
+  expect(readBackupHeader(services.files, file.uri).partCount).toBe(2);
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+});
+
+it('leaves out the entitlement', async () => {
+  const services = await createOpenServices();
+  await services.storage.setItem('shiftjar/billing/entitlement', '{"source":"lifetime"}');
+  expect(Buffer.from(await createBackupBytes(services)).toString()).not.toMatch(
+    /entitlement|lifetime/,
+  );
+});
+
+it('records a damaged month as an omission', async () => {
+  const services = await createOpenServices({ shifts: SHIFTS });
+  await services.storage.setItem('shiftjar/1/shifts/2025-06', '[{"id":');
+  expect((await validateOwnBackup(services)).manifest.omissions.months).toEqual(['2025-06']);
+});
+
+it('records a photo with no file as an omission', async () => {
+  const services = await createOpenServices({ shifts: SHIFTS });
+  services.files.deleteFile(services.files.getDocumentUri('photos/1/2027-03-15-0.jpg'));
+  const { manifest, summary } = await createBackup(services);
+  expect([manifest.omissions.photoCount, summary.photoCount]).toEqual([1, 2]);
+});
+
+it('refuses a photo that a restore would refuse', async () => {
+  const shifts = [buildDatedShift('2027-03-15', 1)];
+  const services = await createOpenServices({ shifts, photoBytes: 16_000_001 });
+  await expect(createBackup(services)).rejects.toMatchObject({ reason: 'overLimit' });
+});
+
+it('leaves no file after an abort', async () => {
+  const services = await createOpenServices();
+  await expect(createBackup(services, undefined, { signal: AbortSignal.abort() })).rejects.toThrow(
+    'aborted',
+  );
+  expect(services.files.contents.size).toBe(0);
+});

@@ -1,0 +1,96 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { getLocalNow } from '@/core/clock';
+import type { Files } from '@/core/files.types';
+import type { Records } from '@/core/storage/database.types';
+import { DOCUMENT_NAMES } from '@/core/storage/documents';
+import { SCHEMA_VERSION } from '@/core/storage/migrations';
+import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
+import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
+import { getPhotoPath } from '@/features/photos/domain/photoPaths';
+import type { BatchOptions } from '@/utils/batches';
+import type { LocalTime } from '@/utils/localTime';
+
+import type { EntryKey, EntrySource, Manifest } from '../domain/backupEntries';
+import type { BackupKey } from '../domain/backupKey';
+import { listPhotoIds, type RecordSummary, summarizeRecords } from '../domain/recordSummary';
+import { type BackupFile, writeBackupFile } from './backupFile';
+import type { BackupServices } from './backupServices.types';
+
+export interface CreatedBackup {
+  file: BackupFile;
+  fileName: string;
+  manifest: Manifest;
+  summary: RecordSummary;
+}
+
+/** The name has the time, so that saving it does not replace an earlier backup of the same day. */
+function getBackupFileName({ date, minuteOfDay }: LocalTime): string {
+  const time = [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map((value) => String(value).padStart(2, '0'))
+    .join('');
+  return `Shiftjar-${date}-${time}.shiftjar`;
+}
+
+function createJsonSource(key: EntryKey, value: unknown): EntrySource {
+  const bytes = utf8ToBytes(JSON.stringify(value));
+  return { ...key, sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
+function listRecordSources(records: Records): EntrySource[] {
+  return [
+    ...DOCUMENT_NAMES.map((id) => createJsonSource({ kind: 'documents', id }, records[id])),
+    ...Object.entries(records.shiftsByMonth)
+      .filter(([, shifts]) => shifts.length > 0)
+      .map(([id, shifts]) => createJsonSource({ kind: 'shifts', id }, shifts)),
+  ];
+}
+
+/** Returns undefined when the photo's file does not exist. */
+function findPhotoSource(files: Files, generation: number, id: string): EntrySource | undefined {
+  const uri = files.getDocumentUri(getPhotoPath(generation, id));
+  const sizeBytes = files.getSizeBytes(uri);
+  if (sizeBytes === null) return undefined;
+  return { kind: 'photos', id, sizeBytes, readBytes: () => files.readBytes(uri) };
+}
+
+/** Writes every record and photo to a temporary file, encrypted when `key` is given. */
+export async function createBackup(
+  services: BackupServices,
+  key: BackupKey | undefined,
+  options: BatchOptions = {},
+): Promise<CreatedBackup> {
+  const { clock, createId, database, files } = services;
+  await reconcileShiftActions(services);
+  await database.loadHistory();
+
+  const records = database.store.getState();
+  const photoIds = listPhotoIds(records.shiftsByMonth);
+  const photoSources = photoIds.flatMap(
+    (id) => findPhotoSource(files, records.generation.current, id) ?? [],
+  );
+  const sources = [...listRecordSources(records), ...photoSources];
+  const manifest: Manifest = {
+    schemaVersion: SCHEMA_VERSION,
+    createdAtMs: clock.getNowMs(),
+    entryCount: sources.length,
+    omissions: {
+      months: [...records.damagedMonths],
+      documents: [...records.damagedDocuments],
+      photoCount: photoIds.length - photoSources.length,
+    },
+  };
+  const manifestSource = createJsonSource({ kind: 'backup', id: 'manifest' }, manifest);
+
+  const directoryName = createId();
+  const fileName = getBackupFileName(getLocalNow(clock));
+  const file = { uri: getTemporaryFileUri(files, `${directoryName}/${fileName}`), key };
+  try {
+    await writeBackupFile(services, file, [manifestSource, ...sources], options);
+  } catch (error) {
+    deleteTemporaryFiles(files, directoryName);
+    throw error;
+  }
+  const summary = summarizeRecords(records, manifest.omissions.photoCount);
+  return { file, fileName, manifest, summary };
+}

@@ -1,0 +1,141 @@
+import {
+  buildDatedShift,
+  createBackupBytes,
+  createOpenServices,
+  readUserData,
+  restoreBackupBytes,
+  validateBackupBytes,
+} from '@test/backupHelpers';
+import { buildJob } from '@test/builders';
+import { openDatabase } from '@test/testServices';
+
+import { listStoredGenerations } from '@/core/storage/generations';
+
+import { readCachedKey, setBackupPassword } from './backupKeyCache';
+import { eraseAllData } from './eraseAllData';
+import { restoreBackup, undoRestore } from './restoreBackup';
+
+let source, target, bytes;
+
+beforeEach(async () => {
+  source = await createOpenServices({
+    jobs: [buildJob({ name: 'Café Zoë 🍸' })],
+    shifts: [buildDatedShift('2025-06-10', 2)],
+  });
+  target = await createOpenServices({ shifts: [buildDatedShift('2027-03-15', 1)] });
+  bytes = await createBackupBytes(source);
+});
+
+function listPhotoDirectories({ files }) {
+  return files.listDirectory(files.getDocumentUri('photos'));
+}
+
+function enableLock({ database }) {
+  return database.commit(({ settings }) => ({ settings: { ...settings, lockEnabled: true } }));
+}
+
+describe('restoreBackup', () => {
+  it('replaces every record and photo, and dates the last backup', async () => {
+    await restoreBackupBytes(target, bytes);
+    const expected = await readUserData(source);
+    expect(await readUserData(target)).toEqual({
+      ...expected,
+      settings: { ...expected.settings, lastBackupAtMs: source.clock.getNowMs() },
+    });
+  });
+
+  it('never turns the app lock off', async () => {
+    await enableLock(target);
+    await restoreBackupBytes(target, bytes);
+    expect((await readUserData(target)).settings.lockEnabled).toBe(true);
+  });
+
+  it('caches the key of an encrypted backup for later backups', async () => {
+    const key = await setBackupPassword(source, 'closing shift');
+    await restoreBackupBytes(target, await createBackupBytes(source, key), 'closing shift');
+    expect(await readCachedKey(target)).toEqual(key);
+  });
+
+  it('leaves no trace after an abort', async () => {
+    const expectedValues = new Map(target.storage.values);
+    const backup = await validateBackupBytes(target, bytes);
+    await expect(restoreBackup(target, backup, { signal: AbortSignal.abort() })).rejects.toThrow(
+      'aborted',
+    );
+    expect(target.storage.values).toEqual(expectedValues);
+    expect(listPhotoDirectories(target)).toEqual(['1']);
+  });
+
+  it('keeps only the data that the latest restore replaced', async () => {
+    await restoreBackupBytes(target, bytes);
+    await restoreBackupBytes(target, bytes);
+    expect(await listStoredGenerations(target.storage)).toEqual([2, 3]);
+    expect(listPhotoDirectories(target)).toEqual(['2', '3']);
+  });
+
+  it('offers no undo in a new install', async () => {
+    const newInstall = await createOpenServices({ jobs: [] });
+    await restoreBackupBytes(newInstall, bytes);
+    expect(newInstall.database.store.getState().generation.previous).toBeUndefined();
+  });
+
+  it.each(['shiftjar/generation', 'shiftjar/1/schemaVersion'])(
+    'keeps the shifts of a store that cannot open because %s is damaged',
+    async (key) => {
+      await target.storage.setItem(key, '{');
+      await restoreBackupBytes({ ...target, database: await openDatabase(target) }, bytes);
+      expect((await readUserData(target)).shifts).toMatchObject([{ id: '2025-06-10' }]);
+      expect(target.storage.values.has('shiftjar/1/shifts/2027-03')).toBe(true);
+    },
+  );
+});
+
+describe('undoRestore', () => {
+  it('brings back the replaced records and photos after a restart', async () => {
+    const expected = await readUserData(target);
+    await restoreBackupBytes(target, bytes);
+    await undoRestore({ ...target, database: await openDatabase(target) });
+    expect(await readUserData(target)).toEqual(expected);
+    expect(listPhotoDirectories(target)).toEqual(['1']);
+  });
+
+  it('works once', async () => {
+    await restoreBackupBytes(target, bytes);
+    await undoRestore(target);
+    await expect(undoRestore(target)).rejects.toThrow('no previous generation');
+  });
+
+  it('never turns the app lock off', async () => {
+    await restoreBackupBytes(target, bytes);
+    await enableLock(target);
+    await undoRestore(target);
+    expect((await readUserData(target)).settings.lockEnabled).toBe(true);
+  });
+});
+
+describe('eraseAllData', () => {
+  beforeEach(async () => {
+    await restoreBackupBytes(target, bytes);
+    await createBackupBytes(target);
+    await target.secretStore.setItem('shiftjar.backupKey', '{}');
+    await target.storage.setItem('shiftjar/billing/entitlement', '{}');
+    await target.storage.setItem('shiftjar/other', '{}');
+    await eraseAllData(target);
+  });
+
+  it('keeps only an empty generation and the entitlement in storage', async () => {
+    expect((await target.storage.getAllKeys()).sort()).toEqual([
+      'shiftjar/3/schemaVersion',
+      'shiftjar/billing/entitlement',
+      'shiftjar/generation',
+    ]);
+  });
+
+  it('deletes the photos of every generation and the temporary files', () => {
+    expect(target.files.listDirectory('file:///container')).toEqual([]);
+  });
+
+  it('deletes the cached key', () => {
+    expect(target.secretStore.values.size).toBe(0);
+  });
+});

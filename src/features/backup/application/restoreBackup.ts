@@ -1,0 +1,112 @@
+import type { Records } from '@/core/storage/database.types';
+import {
+  type GenerationPointer,
+  markDiscardable,
+  readGenerationPointer,
+  reserveGeneration,
+} from '@/core/storage/generations';
+import { openRecordRepository } from '@/core/storage/records.repository';
+import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
+import { getPhotoPath } from '@/features/photos/domain/photoPaths';
+import type { Settings } from '@/features/settings/domain/settings.types';
+import type { BatchOptions } from '@/utils/batches';
+
+import type { BackupEntry } from '../domain/backupEntries';
+import { readBackupEntries } from './backupFile';
+import { readCachedKey, writeCachedKey } from './backupKeyCache';
+import type { BackupServices } from './backupServices.types';
+import { deleteDiscardedData } from './generationCleanup';
+import { deleteOpenedBackups, type ValidatedBackup } from './validateBackup';
+
+function getRestoredSettings(
+  { documents, manifest }: ValidatedBackup,
+  current: Settings,
+): Settings {
+  return {
+    ...documents.settings,
+    // Turning the lock off needs authentication, so a restore never does it.
+    lockEnabled: documents.settings.lockEnabled || current.lockEnabled,
+    lastBackupAtMs: manifest.createdAtMs,
+    dismissedDamage: undefined,
+  };
+}
+
+/** Writes `backup` as a generation that the pointer does not name yet, and returns its number. */
+async function stageBackup(
+  services: BackupServices,
+  backup: ValidatedBackup,
+  records: Records,
+  options: BatchOptions,
+): Promise<number> {
+  const { files, storage } = services;
+  const generation = await reserveGeneration(storage);
+  const repository = await openRecordRepository(storage, generation);
+  const settings = getRestoredSettings(backup, records.settings);
+  await repository.write({ ...backup.documents, settings }, {});
+  // One key per write needs no staged copy.
+  for (const [month, shifts] of Object.entries(backup.shiftsByMonth)) {
+    await repository.write({}, { [month]: shifts });
+  }
+
+  function writePhoto({ kind, id, bytes }: BackupEntry): void {
+    if (kind === 'photos')
+      files.writeBytes(files.getDocumentUri(getPhotoPath(generation, id)), bytes);
+  }
+  await readBackupEntries(services, backup.file, writePhoto, options);
+  return generation;
+}
+
+/** Marks what can no longer be brought back, and returns the generation that can. */
+async function retireCurrentGeneration(
+  { clock, storage }: BackupServices,
+  { status, generation, jobs }: Records,
+): Promise<GenerationPointer['previous']> {
+  const isOpen = status === 'ready';
+  const pointer = isOpen ? generation : await readGenerationPointer(storage).catch(() => undefined);
+  if (!pointer) return undefined;
+  if (pointer.previous) await markDiscardable(storage, pointer.previous.generation);
+
+  const isNewInstall = isOpen && jobs.length === 0;
+  return isNewInstall ? undefined : { generation: pointer.current, replacedAtMs: clock.getNowMs() };
+}
+
+/** Replaces every record and photo in one step. It rejects only with nothing changed. */
+export async function restoreBackup(
+  services: BackupServices,
+  backup: ValidatedBackup,
+  options: BatchOptions = {},
+): Promise<void> {
+  await reconcileShiftActions(services);
+  try {
+    await services.database.switchGeneration(async (records) => ({
+      current: await stageBackup(services, backup, records, options),
+      previous: await retireCurrentGeneration(services, records),
+    }));
+  } finally {
+    await deleteDiscardedData(services);
+  }
+  deleteOpenedBackups(services);
+
+  // Backups on a new phone keep the password. After a failure the Backup screen shows it as off.
+  const { key } = backup.file;
+  if (key && !(await readCachedKey(services))) {
+    await writeCachedKey(services, key).catch(() => undefined);
+  }
+}
+
+/** Brings back the data that the last restore replaced, and deletes the current data. */
+export async function undoRestore(services: BackupServices): Promise<void> {
+  const { database, storage } = services;
+  await reconcileShiftActions(services);
+  await database.switchGeneration(async ({ generation: { current, previous }, settings }) => {
+    if (!previous) throw new Error(`Generation ${current} has no previous generation`);
+    if (settings.lockEnabled) {
+      const repository = await openRecordRepository(storage, previous.generation);
+      const { documents } = await repository.readDocuments();
+      await repository.write({ settings: { ...documents.settings, lockEnabled: true } }, {});
+    }
+    await markDiscardable(storage, current);
+    return { current: previous.generation };
+  });
+  await deleteDiscardedData(services);
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/core/ServicesContext';
+import { showToast } from '@/core/toast';
+import { updateSettings } from '@/features/settings/application/updateSettings';
+
+import type { CreatedBackup } from './createBackup';
+
+const MIME_TYPE = 'application/octet-stream';
+
+export interface BackupDelivery {
+  /** `unconfirmed`: the share sheet has closed, and only the user knows whether it sent the file. */
+  status: 'idle' | 'saving' | 'unconfirmed' | 'failed';
+  saveToDirectory(backup: CreatedBackup): Promise<void>;
+  shareBackup(backup: CreatedBackup): Promise<void>;
+  confirmDelivery(backup: CreatedBackup): Promise<void>;
+  resetDelivery(): void;
+}
+
+/** Gets a backup out of the app. Its date is recorded only once a copy is known to exist. */
+export function useBackupDelivery(onDelivered: () => void): BackupDelivery {
+  const { t } = useTranslation();
+  const { database, files, playSuccessHaptic, systemUi } = useServices();
+  const [status, setStatus] = useState<BackupDelivery['status']>('idle');
+
+  async function confirmDelivery({ manifest }: CreatedBackup): Promise<void> {
+    // The copy exists even if its date cannot be stored; the reminder then comes early.
+    await updateSettings(database, { lastBackupAtMs: manifest.createdAtMs }).catch(() => undefined);
+    setStatus('idle');
+    onDelivered();
+    playSuccessHaptic();
+    showToast('success', t('backup.create.saved'));
+  }
+
+  return {
+    status,
+    confirmDelivery,
+    resetDelivery: () => setStatus('idle'),
+    async saveToDirectory(backup) {
+      if (systemUi.isOpen()) return;
+      setStatus('saving');
+      try {
+        const isSaved = await systemUi.track(() => files.saveToPickedDirectory(backup.file.uri));
+        if (isSaved) await confirmDelivery(backup);
+        else setStatus('idle');
+      } catch {
+        setStatus('failed');
+      }
+    },
+    async shareBackup(backup) {
+      if (systemUi.isOpen()) return;
+      try {
+        await systemUi.track(() => files.shareFile(backup.file.uri, MIME_TYPE));
+        setStatus('unconfirmed');
+      } catch {
+        setStatus('failed');
+      }
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/core/ServicesContext';
+import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+
+import { countShifts } from '../domain/recordSummary';
+
+const REMINDER_SHIFT_COUNT = 30;
+
+/**
+ * The count reads the whole history, so neither launch nor a save runs it. It runs once the history
+ * has loaded, after an import, and whenever the app goes to the background.
+ */
+export function useIsBackupDue(): boolean {
+  const { database, lifecycle } = useServices();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const lastImportId = useRecords(({ lastImport }) => lastImport?.id);
+  const sinceMs = useRecords(({ settings }) =>
+    Math.max(settings.lastBackupAtMs ?? 0, settings.backupReminderDismissedAtMs ?? 0),
+  );
+  const [isDue, setIsDue] = useState(false);
+
+  useEffect(() => {
+    if (!isHistoryLoaded) return undefined;
+    function updateIsDue(): void {
+      const { shiftsByMonth } = database.store.getState();
+      const newShiftCount = countShifts(shiftsByMonth, (shift) => shift.createdAtMs > sinceMs);
+      setIsDue(newShiftCount >= REMINDER_SHIFT_COUNT);
+    }
+    const timeoutId = setTimeout(updateIsDue, 0);
+    const unsubscribe = lifecycle.subscribe((status) => {
+      if (status === 'background') updateIsDue();
+    });
+    return () => {
+      clearTimeout(timeoutId);
+      unsubscribe();
+    };
+  }, [database, lifecycle, isHistoryLoaded, lastImportId, sinceMs]);
+
+  return isDue;
+}

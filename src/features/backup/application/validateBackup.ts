@@ -1,0 +1,127 @@
+import type { z } from 'zod';
+
+import type { PickedFile } from '@/core/files.types';
+import { type Documents, documentsSchema, EMPTY_DOCUMENTS } from '@/core/storage/documents';
+import { migrateValue, SCHEMA_VERSION } from '@/core/storage/migrations';
+import { monthShiftsSchema } from '@/core/storage/records.repository';
+import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { BatchOptions } from '@/utils/batches';
+import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
+
+import {
+  type BackupEntry,
+  getEntryName,
+  type Manifest,
+  manifestSchema,
+} from '../domain/backupEntries';
+import { assertIntact, assertSupportedVersion, BackupError } from '../domain/backupErrors';
+import type { Encryption } from '../domain/backupKey';
+import { assertWithinLimit } from '../domain/backupLimits';
+import { type BackupFile, readBackupEntries, readBackupHeader } from './backupFile';
+import { readCachedKey } from './backupKeyCache';
+import type { BackupServices } from './backupServices.types';
+
+const COPY_DIRECTORY = 'restore';
+
+/** It needs a password when it has `encryption` and no `key`. */
+export interface OpenedBackup extends BackupFile {
+  encryption: Encryption | undefined;
+}
+
+/** The records of a file that passed every check. Its photos stay in `file`. */
+export interface ValidatedBackup {
+  file: BackupFile;
+  manifest: Manifest;
+  documents: Documents;
+  shiftsByMonth: ShiftsByMonth;
+}
+
+export function deleteOpenedBackups({ files }: BackupServices): void {
+  deleteTemporaryFiles(files, COPY_DIRECTORY);
+}
+
+/** Copies `pickedFile`, so that it cannot change between validation and restore, and reads its header. */
+export async function openBackup(
+  services: BackupServices,
+  pickedFile: PickedFile,
+): Promise<OpenedBackup> {
+  const { createId, files } = services;
+  assertWithinLimit('fileBytes', pickedFile.sizeBytes);
+  const uri = getTemporaryFileUri(files, `${COPY_DIRECTORY}/${createId()}`);
+  await files.copyFile(pickedFile.uri, uri);
+
+  const { encryption } = readBackupHeader(files, uri);
+  const cachedKey = await readCachedKey(services);
+  const isSameKey = cachedKey?.encryption.keyHashHex === encryption?.keyHashHex;
+  return { uri, encryption, key: isSameKey ? cachedKey : undefined };
+}
+
+function parseValue<Value>(value: unknown, schema: z.ZodType<Value>): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  throw new BackupError('damaged', result.error.message);
+}
+
+function decodeEntry(entry: BackupEntry, schemaVersion = SCHEMA_VERSION): unknown {
+  try {
+    const value: unknown = JSON.parse(new TextDecoder().decode(entry.bytes));
+    return migrateValue(entry.kind === 'documents' ? entry.id : entry.kind, value, schemaVersion);
+  } catch (error) {
+    throw new BackupError('damaged', `Entry "${getEntryName(entry)}" is invalid: ${error}`);
+  }
+}
+
+function parseManifest(entry: BackupEntry): Manifest {
+  assertIntact(entry.kind === 'backup', `Expected the manifest, found "${getEntryName(entry)}"`);
+  const manifest = parseValue(decodeEntry(entry), manifestSchema);
+  assertSupportedVersion('schemaVersion', manifest.schemaVersion, SCHEMA_VERSION);
+  assertWithinLimit('entryCount', manifest.entryCount);
+  return manifest;
+}
+
+function parseShifts(entry: BackupEntry, schemaVersion: number): Shift[] {
+  const shifts = parseValue(decodeEntry(entry, schemaVersion), monthShiftsSchema);
+  assertIntact(
+    shifts.every(({ date }) => getMonth(date) === entry.id),
+    `Entry "${getEntryName(entry)}" has a shift of another month`,
+  );
+  return shifts;
+}
+
+/** Reads the whole file and writes nothing. Rejects with a `BackupError` for a fault in the file. */
+export async function validateBackup(
+  services: BackupServices,
+  file: BackupFile,
+  options: BatchOptions = {},
+): Promise<ValidatedBackup> {
+  const entryNames = new Set<string>();
+  const documentValues: Record<string, unknown> = { ...EMPTY_DOCUMENTS };
+  const shiftsByMonth: Record<CalendarMonth, Shift[]> = {};
+  let manifest: Manifest | undefined;
+
+  function collectEntry(entry: BackupEntry): void {
+    if (!manifest) {
+      manifest = parseManifest(entry);
+      return;
+    }
+    const { entryCount, schemaVersion } = manifest;
+    const name = getEntryName(entry);
+    assertIntact(
+      !entryNames.has(name) && entryNames.size < entryCount,
+      `Unexpected entry "${name}"`,
+    );
+    entryNames.add(name);
+    if (entry.kind === 'documents') documentValues[entry.id] = decodeEntry(entry, schemaVersion);
+    if (entry.kind === 'shifts') shiftsByMonth[entry.id] = parseShifts(entry, schemaVersion);
+  }
+
+  await readBackupEntries(services, file, collectEntry, options);
+  assertIntact(
+    manifest?.entryCount === entryNames.size,
+    `Expected ${manifest?.entryCount} entries, found ${entryNames.size}`,
+  );
+  const documents = parseValue(documentValues, documentsSchema);
+  assertIntact(documents.jobs.length > 0, 'The backup has no job');
+  return { file, manifest, documents, shiftsByMonth };
+}

@@ -1,0 +1,52 @@
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import type { CalendarDate } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
+
+interface CountedRecords {
+  jobs: readonly unknown[];
+  stubs: readonly unknown[];
+  shiftsByMonth: ShiftsByMonth;
+}
+
+export interface RecordSummary {
+  jobCount: number;
+  shiftCount: number;
+  photoCount: number;
+  stubCount: number;
+  lastShiftDate: CalendarDate | undefined;
+}
+
+export function summarizeRecords(records: CountedRecords, omittedPhotoCount = 0): RecordSummary {
+  const shifts = listAllShifts(records.shiftsByMonth);
+  return {
+    jobCount: records.jobs.length,
+    shiftCount: shifts.length,
+    photoCount: listPhotoIds(records.shiftsByMonth).length - omittedPhotoCount,
+    stubCount: records.stubs.length,
+    lastShiftDate: shifts.at(-1)?.date,
+  };
+}
+
+export function listPhotoIds(shiftsByMonth: ShiftsByMonth): string[] {
+  const photos = listAllShifts(shiftsByMonth).flatMap((shift) => shift.photos);
+  return [...new Set(photos.map(({ id }) => id))];
+}
+
+export function countShifts(
+  shiftsByMonth: ShiftsByMonth,
+  isMatch: (shift: Shift) => boolean,
+): number {
+  return sumBy(Object.values(shiftsByMonth), (shifts) => shifts.filter(isMatch).length);
+}
+
+/** Counts the shifts of `current` that `replacement` lacks or has in an older version. */
+export function countLostShifts(current: ShiftsByMonth, replacement: ShiftsByMonth): number {
+  const updateTimes = new Map(
+    listAllShifts(replacement).map((shift) => [shift.id, shift.updatedAtMs]),
+  );
+  return countShifts(
+    current,
+    ({ id, updatedAtMs }) => updatedAtMs > (updateTimes.get(id) ?? -Infinity),
+  );
+}
