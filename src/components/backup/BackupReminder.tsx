@@ -1,3 +1,33 @@
-export function BackupReminder(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import { useSave } from '@/core/useSave';
+import { useIsBackupDue } from '@/features/backup/application/useIsBackupDue';
+import { updateSettings } from '@/features/settings/application/updateSettings';
+
+export function BackupReminder(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clock, database } = useServices();
+  const { runSave } = useSave();
+  const isDue = useIsBackupDue();
+
+  function dismissReminder(): void {
+    void runSave(() => updateSettings(database, { backupReminderDismissedAtMs: clock.getNowMs() }));
+  }
+
+  if (!isDue) return null;
+  return (
+    <Notice
+      tone="accent"
+      message={t('backup.reminder.message')}
+      actions={[
+        { label: t('backup.reminder.action'), onPress: () => navigation.navigate('Backup') },
+        { label: t('backup.reminder.dismiss'), onPress: dismissReminder },
+      ]}
+    />
+  );
 }

@@ -1,3 +1,56 @@
-export function EraseDataRow(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLastBackupText } from '@/components/settings/useLastBackupText';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import { useSave } from '@/core/useSave';
+import { eraseAllData } from '@/features/backup/application/eraseAllData';
+
+export function EraseDataRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const lastBackupText = useLastBackupText();
+  const { runSave, isSaving, saveError } = useSave('backup.erase.failed');
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openBackupScreen(): void {
+    setIsConfirming(false);
+    navigation.navigate('Backup');
+  }
+
+  return (
+    <>
+      <ListRow
+        variant="plain"
+        tone="negative"
+        icon="trash-outline"
+        title={t('backup.erase.action')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-outline"
+          title={t('backup.erase.title')}
+          message={t('backup.erase.message')}
+          confirmLabel={t('backup.erase.confirm')}
+          isLoading={isSaving}
+          error={saveError}
+          onConfirm={() => void runSave(() => eraseAllData(services))}
+          onCancel={() => setIsConfirming(false)}
+        >
+          <Notice
+            tone="accent"
+            message={lastBackupText}
+            actions={[{ label: t('backup.erase.backUpFirst'), onPress: openBackupScreen }]}
+          />
+        </ConfirmDialog>
+      )}
+    </>
+  );
 }

@@ -3,16 +3,19 @@ import { useEffect } from 'react';
 import { useServices } from '@/core/ServicesContext';
 import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
+import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { useOrphanPhotoCleanup } from '@/features/photos/application/useOrphanPhotoCleanup';
 
 /** Runs the work that the first frame does not need. */
 export function DeferredLaunchTasks(): null {
-  const { database, files } = useServices();
+  const services = useServices();
+  const { database, files } = services;
   const isHistoryLoaded = useIsHistoryLoaded();
 
   useEffect(() => {
-    if (!isHistoryLoaded) void database.loadHistory();
-  }, [database, isHistoryLoaded]);
+    if (isHistoryLoaded) void deleteDiscardedData(services);
+    else void database.loadHistory();
+  }, [services, database, isHistoryLoaded]);
 
   useEffect(() => deleteTemporaryFiles(files), [files]);
   useOrphanPhotoCleanup();

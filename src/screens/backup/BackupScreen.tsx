@@ -1,7 +1,59 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { BackupStatus } from '@/components/backup/BackupStatus';
+import { CreateBackupButton } from '@/components/backup/CreateBackupButton';
+import { PasswordGroup } from '@/components/backup/PasswordGroup';
+import { RestoreModal } from '@/components/backup/RestoreModal';
+import { UndoRestoreRow } from '@/components/backup/UndoRestoreRow';
 import { GradientHeader } from '@/components/layout/GradientHeader';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { ListRow } from '@/components/ui/ListRow';
+import { useRecords } from '@/core/storage/useRecords';
+import { useCachedKey } from '@/features/backup/application/useCachedKey';
+import { useRestoreFlow } from '@/features/backup/application/useRestoreFlow';
+import { SPACING } from '@/theme/metrics';
 
 export function BackupScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+  const { t } = useTranslation();
+  const { isLoaded, key, setKey } = useCachedKey();
+  const restoreFlow = useRestoreFlow();
+  const replacedAtMs = useRecords(({ generation }) => generation.previous?.replacedAtMs);
+
+  return (
+    <StackScreen
+      header={<GradientHeader title={t('backup.title')} subtitle={t('backup.subtitle')} />}
+    >
+      <FadeIn>
+        <Card style={styles.card}>
+          <BackupStatus />
+          <AppText color="textMuted">{t('backup.contents')}</AppText>
+          <CreateBackupButton backupKey={key} disabled={!isLoaded} />
+        </Card>
+      </FadeIn>
+      <FadeIn index={1}>
+        <PasswordGroup hasPassword={key !== undefined} onKeyChange={setKey} />
+      </FadeIn>
+      <FadeIn index={2}>
+        <SettingsGroup title={t('backup.restore.group')}>
+          <ListRow
+            variant="plain"
+            icon="folder-open-outline"
+            title={t('backup.restore.action')}
+            detail={t('backup.restore.detail')}
+            onPress={restoreFlow.pickBackup}
+          />
+          {replacedAtMs !== undefined && <UndoRestoreRow replacedAtMs={replacedAtMs} />}
+        </SettingsGroup>
+      </FadeIn>
+      <RestoreModal flow={restoreFlow} />
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.gap } });

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLastBackupText } from '@/components/settings/useLastBackupText';
+import { AppText } from '@/components/ui/AppText';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Row } from '@/components/ui/Row';
+import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+import { countShifts } from '@/features/backup/domain/recordSummary';
+import { SPACING } from '@/theme/metrics';
+
+export function BackupStatus(): ReactElement {
+  const { t } = useTranslation();
+  const lastBackupText = useLastBackupText();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
+  const changedCount = useRecords(({ shiftsByMonth }) =>
+    countShifts(shiftsByMonth, (shift) => shift.updatedAtMs > (lastBackupAtMs ?? 0)),
+  );
+  const isUpToDate = isHistoryLoaded && lastBackupAtMs !== undefined && changedCount === 0;
+
+  return (
+    <Row gap={SPACING.gap}>
+      <IconBadge
+        size={48}
+        name={isUpToDate ? 'shield-checkmark-outline' : 'archive-outline'}
+        tone={isUpToDate ? 'positive' : 'accent'}
+      />
+      <View style={styles.text}>
+        <AppText variant="value">{lastBackupText}</AppText>
+        {isUpToDate && (
+          <AppText variant="detail" color="positive">
+            {t('backup.upToDate')}
+          </AppText>
+        )}
+        {isHistoryLoaded && changedCount > 0 && (
+          <AppText variant="detail" color="caution">
+            {t('backup.changedShifts', { count: changedCount })}
+          </AppText>
+        )}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import { createBackup, type CreatedBackup } from '@/features/backup/application/createBackup';
+import { useBackupDelivery } from '@/features/backup/application/useBackupDelivery';
+import { useBackupTask } from '@/features/backup/application/useBackupTask';
+import type { BackupKey } from '@/features/backup/domain/backupKey';
+
+import { CreatedBackupDetails } from './CreatedBackupDetails';
+import { DeliveryButtons } from './DeliveryButtons';
+import { TaskProgress } from './TaskProgress';
+
+interface CreateBackupButtonProps {
+  backupKey: BackupKey | undefined;
+  disabled: boolean;
+}
+
+export function CreateBackupButton({ backupKey, disabled }: CreateBackupButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const task = useBackupTask();
+  const [backup, setBackup] = useState<CreatedBackup>();
+  const delivery = useBackupDelivery(() => setBackup(undefined));
+
+  function startBackup(): void {
+    delivery.resetDelivery();
+    task.runTask('creating', (options) => createBackup(services, backupKey, options), setBackup);
+  }
+
+  // Both branches return a BottomSheet, so the modal stays mounted from one step to the next.
+  function renderSheet(): ReactElement | null {
+    if (backup) {
+      const isUnconfirmed = delivery.status === 'unconfirmed';
+      return (
+        <BottomSheet
+          title={t(isUnconfirmed ? 'backup.shared.title' : 'backup.create.readyTitle')}
+          onClose={() => setBackup(undefined)}
+          footer={<DeliveryButtons backup={backup} delivery={delivery} />}
+        >
+          {isUnconfirmed ? (
+            <AppText color="textMuted">{t('backup.shared.message')}</AppText>
+          ) : (
+            <CreatedBackupDetails backup={backup} />
+          )}
+        </BottomSheet>
+      );
+    }
+    if (!task.runningName) return null;
+    return (
+      <BottomSheet title={t('backup.create.action')} onClose={task.cancelTask}>
+        <TaskProgress task={task} />
+      </BottomSheet>
+    );
+  }
+
+  return (
+    <>
+      {task.failure && (
+        <Notice
+          tone="negative"
+          message={t(
+            task.failure === 'overLimit' ? 'backup.errors.overLimit' : 'backup.create.failed',
+          )}
+        />
+      )}
+      <Button label={t('backup.create.action')} disabled={disabled} onPress={startBackup} />
+      {renderSheet()}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useServices } from '@/core/ServicesContext';
+import { showToast } from '@/core/toast';
+import { useSave } from '@/core/useSave';
+import { deleteCachedKey } from '@/features/backup/application/backupKeyCache';
+import type { BackupKey } from '@/features/backup/domain/backupKey';
+
+import { NewPasswordModal } from './NewPasswordModal';
+
+interface PasswordGroupProps {
+  hasPassword: boolean;
+  onKeyChange: (key: BackupKey | undefined) => void;
+}
+
+export function PasswordGroup({ hasPassword, onKeyChange }: PasswordGroupProps): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { runSave, saveError } = useSave('backup.password.failed');
+  const [openModal, setOpenModal] = useState<'set' | 'remove'>();
+
+  function applyNewKey(key: BackupKey): void {
+    onKeyChange(key);
+    setOpenModal(undefined);
+    showToast('info', t('backup.password.saved'));
+  }
+
+  async function removePassword(): Promise<void> {
+    if (!(await runSave(() => deleteCachedKey(services)))) return;
+    onKeyChange(undefined);
+    setOpenModal(undefined);
+  }
+
+  return (
+    <>
+      <SettingsGroup title={t('backup.password.group')}>
+        <SwitchRow
+          variant="plain"
+          icon="lock-closed-outline"
+          title={t('backup.password.switch')}
+          detail={t(hasPassword ? 'backup.password.onDetail' : 'backup.password.offDetail')}
+          value={hasPassword}
+          onChange={(isOn) => setOpenModal(isOn ? 'set' : 'remove')}
+        />
+        {hasPassword && (
+          <ListRow
+            variant="plain"
+            icon="key-outline"
+            title={t('backup.password.change')}
+            onPress={() => setOpenModal('set')}
+          />
+        )}
+      </SettingsGroup>
+      {openModal === 'set' && (
+        <NewPasswordModal onSaved={applyNewKey} onClose={() => setOpenModal(undefined)} />
+      )}
+      {openModal === 'remove' && (
+        <ConfirmDialog
+          icon="lock-open-outline"
+          title={t('backup.password.removeTitle')}
+          message={t('backup.password.removeMessage')}
+          confirmLabel={t('backup.password.remove')}
+          error={saveError}
+          onConfirm={removePassword}
+          onCancel={() => setOpenModal(undefined)}
+        />
+      )}
+    </>
+  );
+}

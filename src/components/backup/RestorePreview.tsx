@@ -1,0 +1,55 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Columns } from '@/components/ui/Columns';
+import { Notice } from '@/components/ui/Notice';
+import { useRecords } from '@/core/storage/useRecords';
+import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
+import { countLostShifts, summarizeRecords } from '@/features/backup/domain/recordSummary';
+
+import { OmissionsNotice } from './OmissionsNotice';
+import { RecordSummaryCard } from './RecordSummaryCard';
+import { useBackupText } from './useBackupText';
+
+/** Shows what a backup holds beside what it would replace. */
+export function RestorePreview({ backup }: { backup: ValidatedBackup }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInstant } = useBackupText();
+  const records = useRecords((state) => state);
+  const { backupSummary, currentSummary, lostShiftCount } = useMemo(() => {
+    const { documents, shiftsByMonth, manifest } = backup;
+    return {
+      backupSummary: summarizeRecords(
+        { ...documents, shiftsByMonth },
+        manifest.omissions.photoCount,
+      ),
+      currentSummary: summarizeRecords(records),
+      lostShiftCount: countLostShifts(records.shiftsByMonth, shiftsByMonth),
+    };
+  }, [backup, records]);
+
+  const hasCurrentData = currentSummary.jobCount > 0;
+  const warnings = [
+    lostShiftCount > 0 && t('backup.restore.lostShifts', { count: lostShiftCount }),
+    records.runningShift && t('backup.restore.runningShift'),
+    records.generation.previous && t('backup.restore.earlierUndo'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <AppText color="textMuted">
+        {t('backup.restore.createdAt', { time: formatInstant(backup.manifest.createdAtMs) })}
+      </AppText>
+      {warnings.length > 0 && <Notice tone="caution" message={warnings.join(' ')} />}
+      <OmissionsNotice omissions={backup.manifest.omissions} />
+      <Columns>
+        <RecordSummaryCard title={t('backup.restore.inBackup')} summary={backupSummary} />
+        {hasCurrentData && (
+          <RecordSummaryCard title={t('backup.restore.onPhone')} summary={currentSummary} />
+        )}
+      </Columns>
+      {hasCurrentData && <AppText color="textMuted">{t('backup.restore.replaces')}</AppText>}
+    </>
+  );
+}

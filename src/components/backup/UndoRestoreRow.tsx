@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+import { showToast } from '@/core/toast';
+import { useSave } from '@/core/useSave';
+import { undoRestore } from '@/features/backup/application/restoreBackup';
+import { countShifts } from '@/features/backup/domain/recordSummary';
+
+import { useBackupText } from './useBackupText';
+
+export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const time = useBackupText().formatInstant(replacedAtMs);
+  const { runSave, isSaving, saveError } = useSave('backup.undo.failed');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);
+  const changedCount = useRecords(({ shiftsByMonth }) =>
+    countShifts(shiftsByMonth, (shift) => shift.updatedAtMs > replacedAtMs),
+  );
+  const warnings = [
+    changedCount > 0 && t('backup.undo.lostShifts', { count: changedCount }),
+    isShiftRunning && t('backup.restore.runningShift'),
+  ].filter(Boolean);
+
+  async function confirmUndo(): Promise<void> {
+    if (await runSave(() => undoRestore(services))) showToast('success', t('backup.undo.done'));
+  }
+
+  return (
+    <>
+      <ListRow
+        variant="plain"
+        icon="arrow-undo-outline"
+        title={t('backup.undo.action')}
+        detail={t('backup.undo.detail', { time })}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon="arrow-undo-outline"
+          title={t('backup.undo.title')}
+          message={t('backup.undo.message', { time })}
+          confirmLabel={t('backup.undo.confirm')}
+          isLoading={isSaving || !isHistoryLoaded}
+          error={saveError}
+          onConfirm={confirmUndo}
+          onCancel={() => setIsConfirming(false)}
+        >
+          {warnings.length > 0 && <Notice tone="caution" message={warnings.join(' ')} />}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

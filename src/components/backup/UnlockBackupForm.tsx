@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/forms/FormFields';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { existingPasswordSchema } from '@/features/backup/application/passwordForms';
+import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
+
+import { PASSWORD_INPUT_PROPS } from './passwordInputProps';
+import { TaskProgress } from './TaskProgress';
+
+export function UnlockBackupForm({ flow }: { flow: RestoreFlow }): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(existingPasswordSchema),
+    defaultValues: { password: '' },
+  });
+  const submitForm = handleSubmit(({ password }) => flow.submitPassword(password));
+
+  return (
+    <>
+      {!flow.task.failure && (
+        <AppText color="textMuted">{t('backup.restore.passwordPrompt')}</AppText>
+      )}
+      <FormTextField
+        {...PASSWORD_INPUT_PROPS}
+        autoFocus
+        control={control}
+        name="password"
+        label={t('backup.password.label')}
+        autoComplete="current-password"
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      {flow.task.runningName ? (
+        <TaskProgress task={flow.task} />
+      ) : (
+        <Button label={t('backup.restore.unlock')} onPress={submitForm} />
+      )}
+    </>
+  );
+}
