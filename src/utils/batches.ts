@@ -14,6 +14,12 @@ export function reportProgress({ signal, onProgress }: BatchOptions, fraction: n
   onProgress?.(fraction);
 }
 
+/** Lets input and rendering run, then calls `reportProgress`. */
+export async function completeStep(options: BatchOptions, fraction: number): Promise<void> {
+  await yieldToEventLoop();
+  reportProgress(options, fraction);
+}
+
 /** Maps consecutive slices of `items`, yielding between them. Rejects once `signal` is aborted. */
 export async function mapBatches<Item, Result>(
   items: readonly Item[],
