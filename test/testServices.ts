@@ -9,6 +9,7 @@ import { getMonthRange } from '@/utils/calendarDate';
 import { createFakeBilling } from '../dev/billing.fake';
 import { createFakeCipher } from '../dev/cipher.fake';
 import { createFakeFiles } from '../dev/files.fake';
+import { createFakePdfPrinter } from '../dev/pdfPrinter.fake';
 import { createFakeSecretStore } from '../dev/secretStore.fake';
 import { createFakeShiftActivity } from '../dev/shiftActivity.fake';
 import { createFakeAuthenticator } from './authenticator.fake';
@@ -17,7 +18,6 @@ import { createFakeClock } from './clock.fake';
 import { FakeDateTimePicker } from './dateTimePicker.fake';
 import { createFakeLifecycle } from './lifecycle.fake';
 import { createFakeNotifier } from './notifier.fake';
-import { createFakePdfPrinter } from './pdfPrinter.fake';
 import { createFakePhotoCapture } from './photoCapture.fake';
 import { createFakeStorage } from './storage.fake';
 

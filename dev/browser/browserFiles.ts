@@ -12,6 +12,15 @@ export function chooseBrowserFile(accept = ''): Promise<File | undefined> {
   });
 }
 
+/** The fake printer's files hold HTML, which the browser's print dialog can save as a PDF. */
+function openPrintDialog(htmlBytes: Uint8Array): void {
+  const frame = document.createElement('iframe');
+  frame.hidden = true;
+  frame.srcdoc = new TextDecoder().decode(htmlBytes);
+  frame.addEventListener('load', () => frame.contentWindow?.print());
+  document.body.append(frame);
+}
+
 /** Files stay in memory until the page reloads. Sharing or saving a file downloads it. */
 export function createBrowserFiles(): Files {
   const files = createFakeFiles();
@@ -35,6 +44,9 @@ export function createBrowserFiles(): Files {
       await downloadFile(uri, 'application/octet-stream');
       return true;
     },
-    shareFile: downloadFile,
+    async shareFile(uri, mimeType) {
+      if (mimeType === 'application/pdf') openPrintDialog(await files.readBytes(uri));
+      else await downloadFile(uri, mimeType);
+    },
   };
 }

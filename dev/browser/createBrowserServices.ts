@@ -1,11 +1,11 @@
 import type { ExpoServices } from '@/core/services.types';
 
 import { createFakeCipher } from '../cipher.fake';
+import { createFakePdfPrinter } from '../pdfPrinter.fake';
 import { createFakeSecretStore } from '../secretStore.fake';
 import { createBrowserAuthenticator } from './browserAuthenticator';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFiles } from './browserFiles';
-import { createBrowserPdfPrinter } from './browserPdfPrinter';
 import { createBrowserPhotoCapture } from './browserPhotoCapture';
 
 export function createBrowserServices(): ExpoServices {
@@ -14,7 +14,7 @@ export function createBrowserServices(): ExpoServices {
     DateTimePicker: BrowserDateTimePicker,
     files,
     photoCapture: createBrowserPhotoCapture(files),
-    pdfPrinter: createBrowserPdfPrinter(files),
+    pdfPrinter: createFakePdfPrinter(files),
     cipher: createFakeCipher(),
     secretStore: createFakeSecretStore(),
     authenticator: createBrowserAuthenticator(),

@@ -25,7 +25,8 @@ export type RootStackParamList = {
   JobForm: { jobId?: string; openSection?: 'rates' | 'workweek' | 'tipOuts' };
   StubHistory: { jobId: string };
   Goals: { currency: string } | undefined;
-  Reports: undefined;
+  /** `claimJobId` puts that job's claim pack first. */
+  Reports: { claimJobId: string } | undefined;
   Import: undefined;
   Settings: undefined;
   Backup: undefined;

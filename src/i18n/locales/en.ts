@@ -2,6 +2,7 @@ import activity from './en/activity.json';
 import backup from './en/backup.json';
 import billing from './en/billing.json';
 import common from './en/common.json';
+import documents from './en/documents.json';
 import editor from './en/editor.json';
 import goals from './en/goals.json';
 import history from './en/history.json';
@@ -25,6 +26,7 @@ export const en = {
   backup,
   billing,
   common,
+  documents,
   editor,
   goals,
   history,

@@ -2,6 +2,7 @@ import activity from './es/activity.json';
 import backup from './es/backup.json';
 import billing from './es/billing.json';
 import common from './es/common.json';
+import documents from './es/documents.json';
 import editor from './es/editor.json';
 import goals from './es/goals.json';
 import history from './es/history.json';
@@ -25,6 +26,7 @@ export const es = {
   backup,
   billing,
   common,
+  documents,
   editor,
   goals,
   history,

@@ -2,6 +2,7 @@ import activity from './fr/activity.json';
 import backup from './fr/backup.json';
 import billing from './fr/billing.json';
 import common from './fr/common.json';
+import documents from './fr/documents.json';
 import editor from './fr/editor.json';
 import goals from './fr/goals.json';
 import history from './fr/history.json';
@@ -25,6 +26,7 @@ export const fr = {
   backup,
   billing,
   common,
+  documents,
   editor,
   goals,
   history,

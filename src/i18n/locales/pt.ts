@@ -2,6 +2,7 @@ import activity from './pt/activity.json';
 import backup from './pt/backup.json';
 import billing from './pt/billing.json';
 import common from './pt/common.json';
+import documents from './pt/documents.json';
 import editor from './pt/editor.json';
 import goals from './pt/goals.json';
 import history from './pt/history.json';
@@ -25,6 +26,7 @@ export const pt = {
   backup,
   billing,
   common,
+  documents,
   editor,
   goals,
   history,

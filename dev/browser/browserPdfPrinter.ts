@@ -1,3 +1,0 @@
-export function createBrowserPdfPrinter(_files: object): object {
-  return {};
-}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JobFilter } from '@/components/shifts/JobFilter';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { useRecords } from '@/core/storage/useRecords';
+import { useToday } from '@/core/useClockValue';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { createClaimPack } from '@/features/reports/application/claim/claimPack';
+import {
+  getClaim,
+  getShortRange,
+  listCountedPeriods,
+} from '@/features/reports/application/claim/claimQueries';
+import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
+import { listRangePresets } from '@/features/reports/domain/rangePresets';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+import { RangePicker } from './RangePicker';
+import { RangeSummary } from './RangeSummary';
+import { ReportCard, type ShareProps } from './ReportCard';
+import { ReportContent } from './ReportContent';
+import { ReportFigure } from './ReportFigure';
+
+interface ClaimPackCardProps extends ShareProps {
+  initialJob: Job;
+}
+
+export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatter();
+  const today = useToday();
+  const jobs = useRecords((records) => records.jobs);
+  const stubs = useRecords((records) => records.stubs);
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const [jobId, setJobId] = useState(initialJob.id);
+  const job = jobs.find(({ id }) => id === jobId) ?? initialJob;
+
+  const countedPeriods = useMemo(
+    () => listCountedPeriods(job, { shiftsByMonth, stubs }),
+    [job, shiftsByMonth, stubs],
+  );
+  const shiftDates = listAllShifts(shiftsByMonth)
+    .filter((shift) => shift.jobId === job.id)
+    .map((shift) => shift.date);
+  const presets = listRangePresets(today, shiftDates);
+  const shortRange = getShortRange(countedPeriods);
+  const rangeChoice = useRangeChoice(
+    shortRange ? [{ name: 'shortStubs', range: shortRange }, ...presets] : presets,
+  );
+  const claim = getClaim(job, shiftsByMonth, countedPeriods, rangeChoice.range);
+
+  function openPay(): void {
+    const params = { jobId: job.id, date: claim.range.start };
+    navigation.navigate('Tabs', { screen: 'Pay', params }, { pop: true });
+  }
+
+  return (
+    <ReportCard kind="claim">
+      {jobs.length > 1 && (
+        <Row>
+          <JobFilter groupOptions={[]} value={job.id} onChange={setJobId} />
+        </Row>
+      )}
+      <RangePicker choice={rangeChoice} />
+      <ReportContent range={claim.range} isEmpty={claim.shifts.length === 0}>
+        <RangeSummary range={claim.range} shiftCount={claim.shifts.length} />
+        {claim.comparedPeriods.length > 0 ? (
+          <ReportFigure
+            label={t('documents.claim.unpaidTotal')}
+            value={formatMoney(claim.unpaidCents, job.currency)}
+          />
+        ) : (
+          <Notice
+            tone="caution"
+            message={t('reports.claim.noStubs')}
+            actions={[{ label: t('reports.claim.openPay'), onPress: openPay }]}
+          />
+        )}
+        <Button
+          label={t('reports.claim.share')}
+          onPress={() => onShare((context) => createClaimPack(context, claim))}
+        />
+      </ReportContent>
+    </ReportCard>
+  );
+}

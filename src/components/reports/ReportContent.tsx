@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
+import { Notice } from '@/components/ui/Notice';
+import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
+import type { DateRange } from '@/utils/calendarDate';
+
+interface ReportContentProps {
+  range: DateRange;
+  isEmpty: boolean;
+  children: ReactNode;
+}
+
+/** Shows `children` when `range` has shifts to report, and says so when it has none. */
+export function ReportContent({ range, isEmpty, children }: ReportContentProps): ReactElement {
+  const { t } = useTranslation();
+  const damagedMonths = useDamagedMonths(range);
+  return (
+    <>
+      <MissingShiftsNotice months={damagedMonths} />
+      {isEmpty ? <Notice tone="accent" message={t('reports.emptyRange')} /> : children}
+    </>
+  );
+}

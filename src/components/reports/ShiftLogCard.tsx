@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JobFilter } from '@/components/shifts/JobFilter';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { Row } from '@/components/ui/Row';
+import { useRecords } from '@/core/storage/useRecords';
+import { useToday } from '@/core/useClockValue';
+import { createShiftLogCsv, createShiftLogPdf } from '@/features/reports/application/shiftLog';
+import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
+import { listRangePresets } from '@/features/reports/domain/rangePresets';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { isDateInRange } from '@/utils/calendarDate';
+
+import { RangePicker } from './RangePicker';
+import { RangeSummary } from './RangeSummary';
+import { ReportCard, type ShareProps } from './ReportCard';
+import { ReportContent } from './ReportContent';
+
+const ALL_JOBS = 'all';
+
+export function ShiftLogCard({ onShare }: ShareProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const allJobs = useRecords((records) => records.jobs);
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const [jobChoice, setJobChoice] = useState(ALL_JOBS);
+  const isChosen = (jobId: string): boolean => jobChoice === ALL_JOBS || jobChoice === jobId;
+  const shiftDates = listAllShifts(shiftsByMonth)
+    .filter((shift) => isChosen(shift.jobId))
+    .map((shift) => shift.date);
+  const rangeChoice = useRangeChoice(listRangePresets(today, shiftDates));
+  const { range } = rangeChoice;
+  const shiftCount = shiftDates.filter((date) => isDateInRange(date, range)).length;
+  const scope = { jobs: allJobs.filter((job) => isChosen(job.id)), range };
+
+  return (
+    <ReportCard kind="shiftLog">
+      {allJobs.length > 1 && (
+        <Row>
+          <JobFilter
+            groupOptions={[{ value: ALL_JOBS, label: t('common.allJobs') }]}
+            value={jobChoice}
+            onChange={setJobChoice}
+          />
+        </Row>
+      )}
+      <RangePicker choice={rangeChoice} />
+      <ReportContent range={range} isEmpty={shiftCount === 0}>
+        <RangeSummary range={range} shiftCount={shiftCount} />
+        <Columns>
+          <Button
+            label={t('reports.shiftLog.sharePdf')}
+            onPress={() => onShare((context) => createShiftLogPdf(context, scope))}
+          />
+          <Button
+            variant="secondary"
+            label={t('reports.shiftLog.shareCsv')}
+            onPress={() => onShare((context) => createShiftLogCsv(context, scope))}
+          />
+        </Columns>
+      </ReportContent>
+    </ReportCard>
+  );
+}

@@ -1,0 +1,63 @@
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Stepper } from '@/components/ui/Stepper';
+import { useRecords } from '@/core/storage/useRecords';
+import { useToday } from '@/core/useClockValue';
+import { createTipReport } from '@/features/reports/application/tipReport';
+import { listEmployers } from '@/features/reports/domain/employers';
+import { getNextDueMonth, getTipReportDueDate } from '@/features/reports/domain/tipLines';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { addMonths, getMonth, getMonthRange } from '@/utils/calendarDate';
+
+import { ReportCard, type ShareProps } from './ReportCard';
+import { ReportContent } from './ReportContent';
+import { ReportFigure } from './ReportFigure';
+
+export function TipReportCard({ onShare }: ShareProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney, formatMonth } = useFormatter();
+  const today = useToday();
+  const [month, setMonth] = useState(getNextDueMonth(today));
+  const jobs = useRecords((records) => records.jobs);
+  const shifts = useRecords((records) => records.shiftsByMonth[month]);
+  const employers = listEmployers(jobs, shifts ?? []);
+
+  return (
+    <ReportCard kind="tipReport">
+      <Stepper
+        text={formatMonth(month)}
+        previous={{
+          label: t('reports.tipReport.previous'),
+          onPress: () => setMonth(addMonths(month, -1)),
+        }}
+        next={{
+          label: t('reports.tipReport.next'),
+          onPress: () => setMonth(addMonths(month, 1)),
+          disabled: month >= getMonth(today),
+        }}
+      />
+      <AppText variant="detailStrong" color="accentText">
+        {t('reports.tipReport.due', {
+          date: formatDate(getTipReportDueDate(month), 'monthDayYear'),
+        })}
+      </AppText>
+      <ReportContent range={getMonthRange(month)} isEmpty={employers.length === 0}>
+        {employers.map((employer) => (
+          <Fragment key={employer.key}>
+            <ReportFigure
+              label={t('documents.netTips')}
+              value={formatMoney(employer.netTipsCents, employer.currency)}
+            />
+            <Button
+              label={t('reports.tipReport.share', { employer: employer.name })}
+              onPress={() => onShare((context) => createTipReport(context, employer, month))}
+            />
+          </Fragment>
+        ))}
+      </ReportContent>
+    </ReportCard>
+  );
+}

@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useRecords } from '@/core/storage/useRecords';
+import { joinParts } from '@/utils/text';
+
+import { WorkerDetailsModal } from './WorkerDetailsModal';
+
+export function WorkerDetailsRow(): ReactElement {
+  const { t } = useTranslation();
+  const { workerName = '', workerAddress = '' } = useRecords((records) => records.settings);
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="person-outline"
+        title={t('reports.worker.title')}
+        detail={joinParts([workerName, workerAddress]) || t('reports.worker.hint')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <WorkerDetailsModal
+          details={{ workerName, workerAddress }}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

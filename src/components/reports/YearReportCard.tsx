@@ -1,0 +1,69 @@
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Stepper } from '@/components/ui/Stepper';
+import { useRecords } from '@/core/storage/useRecords';
+import { useToday } from '@/core/useClockValue';
+import { listEmployerYears } from '@/features/reports/application/yearQueries';
+import { createYearReport } from '@/features/reports/application/yearReport';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { getYear, getYearRange } from '@/utils/calendarDate';
+
+import { ReportCard, type ShareProps } from './ReportCard';
+import { ReportContent } from './ReportContent';
+import { ReportFigure } from './ReportFigure';
+
+export function YearReportCard({ onShare }: ShareProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const currentYear = getYear(useToday());
+  const [year, setYear] = useState(currentYear);
+  const jobs = useRecords((records) => records.jobs);
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const employers = useMemo(
+    () => listEmployerYears({ jobs, shiftsByMonth }, year),
+    [jobs, shiftsByMonth, year],
+  );
+
+  return (
+    <ReportCard kind="year">
+      <Stepper
+        text={String(year)}
+        previous={{ label: t('reports.year.previous'), onPress: () => setYear(year - 1) }}
+        next={{
+          label: t('reports.year.next'),
+          onPress: () => setYear(year + 1),
+          disabled: year >= currentYear,
+        }}
+      />
+      <ReportContent range={getYearRange(year)} isEmpty={employers.length === 0}>
+        {employers.map(({ key, name, currency, netTipsCents, qualifiedOvertime }) => (
+          <Fragment key={key}>
+            <AppText variant="rowTitle">{name}</AppText>
+            <ReportFigure
+              label={t('documents.netTips')}
+              value={formatMoney(netTipsCents, currency)}
+            />
+            {qualifiedOvertime && (
+              <ReportFigure
+                label={t('reports.year.qualifiedOvertime')}
+                value={formatMoney(qualifiedOvertime.premiumCents, currency)}
+              />
+            )}
+          </Fragment>
+        ))}
+        {employers.some((employer) => employer.qualifiedOvertime) && (
+          <AppText variant="detail" color="textMuted">
+            {t('reports.year.w2Hint')}
+          </AppText>
+        )}
+        <Button
+          label={t('reports.year.share', { year })}
+          onPress={() => onShare((context) => createYearReport(context, employers, year))}
+        />
+      </ReportContent>
+    </ReportCard>
+  );
+}

@@ -1,0 +1,57 @@
+import { getPayBreakdown } from '@/features/pay/application/payQueries';
+import { getWorkweekStartDay } from '@/features/pay/domain/engine/workweeks';
+import type { PayBreakdown, WeekSubtotal } from '@/features/pay/domain/pay.types';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
+import { completeStep } from '@/utils/batches';
+import { type DateRange, toEpochDay } from '@/utils/calendarDate';
+
+import { listClaimPeriods } from '../../domain/claimPeriods';
+import type { ReportContext } from '../report.types';
+import type { Claim } from './claimQueries';
+
+const PERIODS_PER_STEP = 26;
+
+export interface PeriodPay {
+  range: DateRange;
+  pay: PayBreakdown;
+  /** Undefined when the period has no stub. */
+  compared: ComparedPeriod | undefined;
+}
+
+/** Calculates each pay period of `claim` that has pay or a stub, oldest first. */
+export async function listPeriodPay(context: ReportContext, claim: Claim): Promise<PeriodPay[]> {
+  const { job, comparedPeriods } = claim;
+  const stubRanges = comparedPeriods.map((period) => period.range);
+  const ranges = listClaimPeriods(job, stubRanges, claim.range);
+  const periods: PeriodPay[] = [];
+  for (const [index, range] of ranges.entries()) {
+    if (index % PERIODS_PER_STEP === 0) await completeStep(context, index / ranges.length);
+    const pay = getPayBreakdown(job, context.records.shiftsByMonth, range);
+    const compared = comparedPeriods.find((period) => period.range.start === range.start);
+    if (compared || pay.weeks.length > 0) periods.push({ range, pay, compared });
+  }
+  return periods;
+}
+
+function mergeWeekParts(first: WeekSubtotal, second: WeekSubtotal): WeekSubtotal {
+  return {
+    range: { start: first.range.start, end: second.range.end },
+    workedMinutes: first.workedMinutes + second.workedMinutes,
+    overtimeMinutes: first.overtimeMinutes + second.overtimeMinutes,
+    shortfallCents: first.shortfallCents + second.shortfallCents,
+    grossCents: first.grossCents + second.grossCents,
+  };
+}
+
+/** Lists workweeks whose wages add up to those of `periods`, also where a period ends mid-week. */
+export function listWeekPay({ job }: Claim, periods: readonly PeriodPay[]): WeekSubtotal[] {
+  const settings = { job, ruleSet: getRuleSet(job.ruleSetId) };
+  const weeksByStartDay = new Map<number, WeekSubtotal>();
+  for (const part of periods.flatMap((period) => period.pay.weeks)) {
+    const startDay = getWorkweekStartDay(settings, toEpochDay(part.range.start));
+    const earlierPart = weeksByStartDay.get(startDay);
+    weeksByStartDay.set(startDay, earlierPart ? mergeWeekParts(earlierPart, part) : part);
+  }
+  return [...weeksByStartDay.values()];
+}

@@ -1,0 +1,57 @@
+import type { Records } from '@/core/storage/database.types';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { type ComparedPeriod, getStubHistory } from '@/features/stubs/application/stubQueries';
+import { type DateRange, isDateInRange } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
+
+import { getClaimRange } from '../../domain/claimPeriods';
+
+/** What a claim pack covers. */
+export interface Claim {
+  job: Job;
+  /** Whole pay periods. */
+  range: DateRange;
+  shifts: Shift[];
+  /** The periods in `range` that have a stub. */
+  comparedPeriods: ComparedPeriod[];
+  unpaidCents: number;
+}
+
+/** Lists the job's compared periods that count toward an unpaid total, oldest first. */
+export function listCountedPeriods(
+  job: Job,
+  { shiftsByMonth, stubs }: Pick<Records, 'shiftsByMonth' | 'stubs'>,
+): ComparedPeriod[] {
+  const { periods } = getStubHistory(job, shiftsByMonth, stubs);
+  return periods.filter((period) => period.isCounted).reverse();
+}
+
+/** Returns the dates from the first short stub to the last, or undefined when none is short. */
+export function getShortRange(countedPeriods: readonly ComparedPeriod[]): DateRange | undefined {
+  const isShort = (period: ComparedPeriod): boolean => period.comparison.unpaidCents > 0;
+  const firstPeriod = countedPeriods.find(isShort);
+  const lastPeriod = countedPeriods.findLast(isShort);
+  return firstPeriod && lastPeriod && { start: firstPeriod.range.start, end: lastPeriod.range.end };
+}
+
+export function getClaim(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  countedPeriods: readonly ComparedPeriod[],
+  chosenRange: DateRange,
+): Claim {
+  const stubRanges = countedPeriods.map((period) => period.range);
+  const range = getClaimRange(job, stubRanges, chosenRange);
+  const comparedPeriods = countedPeriods.filter((period) =>
+    isDateInRange(period.range.start, range),
+  );
+  return {
+    job,
+    range,
+    shifts: listShiftsInRange(shiftsByMonth, range).filter((shift) => shift.jobId === job.id),
+    comparedPeriods,
+    unpaidCents: sumBy(comparedPeriods, (period) => period.comparison.unpaidCents),
+  };
+}

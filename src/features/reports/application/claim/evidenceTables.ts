@@ -1,0 +1,132 @@
+import { getRoundedTimes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import { joinParts } from '@/utils/text';
+
+import { type ClaimPhoto, countZips } from '../../domain/claimPhotos';
+import { html, type Html } from '../../domain/html';
+import {
+  formatInterval,
+  formatShiftLabel,
+  formatShiftTimes,
+  formatTimestamp,
+} from '../documents/shiftCells';
+import { type Column, createSumColumn, renderTable } from '../documents/table';
+import type { ReportContext } from '../report.types';
+import type { Claim } from './claimQueries';
+
+function describeBreaks({ t, formatter }: ReportContext, { time }: Shift): string[] {
+  if (time.kind !== 'clock') return [];
+  return time.breaks.map((shiftBreak) =>
+    t(shiftBreak.paid ? 'documents.claim.paidBreak' : 'documents.claim.unpaidBreak', {
+      times: formatInterval(formatter, time, shiftBreak),
+    }),
+  );
+}
+
+function describeShift(context: ReportContext, shift: Shift): string {
+  const { t } = context;
+  const { time, role, section, notes } = shift;
+  const hasClockChange = time.kind === 'clock' && time.offsetChangeMs !== undefined;
+  const facts = joinParts([
+    ...describeBreaks(context, shift),
+    hasClockChange && t('documents.claim.clockChange'),
+    shift.isRestDay && t('history.fields.isRestDay'),
+    shift.startedRetroactively && t('documents.claim.backdated'),
+    shift.importId !== undefined && t('history.imported'),
+    shift.history.length > 0 && t('history.edited'),
+    role,
+    section,
+  ]);
+  return joinParts([facts, notes && t('documents.claim.note', { notes })], '\n');
+}
+
+export function renderDailyLog(context: ReportContext, { job, shifts }: Claim): Html {
+  const { t, formatter } = context;
+  const columns: (Column<Shift> | false)[] = [
+    {
+      header: t('documents.date'),
+      kind: 'label',
+      formatCell: (shift) => formatter.formatDate(shift.date, 'weekdayMonthDayYear'),
+    },
+    {
+      header: t('documents.times'),
+      kind: 'label',
+      formatCell: (shift) => formatShiftTimes(context, shift),
+    },
+    job.roundingMinutes > 0 && {
+      header: t('documents.claim.roundedTimes'),
+      kind: 'label',
+      formatCell: ({ time }) =>
+        time.kind === 'clock'
+          ? formatInterval(formatter, time, getRoundedTimes(job, time))
+          : undefined,
+    },
+    {
+      header: t('documents.claim.created'),
+      kind: 'text',
+      formatCell: (shift) => formatTimestamp(context, shift, shift.createdAtMs),
+    },
+    createSumColumn(
+      t('documents.hours'),
+      (shift) => getWorkedMinutes(job, shift.time),
+      formatter.formatDuration,
+    ),
+    createSumColumn(t('documents.netTips'), calculateNetTipsCents, (cents) =>
+      formatter.formatMoney(cents, job.currency),
+    ),
+  ];
+  return renderTable(shifts, columns, {
+    totalLabel: t('documents.total'),
+    formatDetail: (shift) => describeShift(context, shift),
+  });
+}
+
+export function renderEditHistory(context: ReportContext, { job, shifts }: Claim): Html {
+  const { t, formatter, records } = context;
+  const textContext = { t, formatter, currency: job.currency, jobs: records.jobs };
+  const edits = shifts.flatMap((shift) =>
+    shift.history.map((entry) => ({
+      ...describeEditEntry(entry, textContext),
+      shiftLabel: formatShiftLabel(context, shift),
+      timestamp: formatTimestamp(context, shift, entry.editedAtMs),
+    })),
+  );
+  if (edits.length === 0) return html`<p>${t('documents.claim.noEdits')}</p>`;
+  return renderTable(edits, [
+    { header: t('documents.shift'), kind: 'label', formatCell: (edit) => edit.shiftLabel },
+    { header: t('history.edited'), kind: 'label', formatCell: (edit) => edit.timestamp },
+    { header: t('documents.claim.field'), kind: 'label', formatCell: (edit) => edit.label },
+    { header: t('documents.claim.before'), kind: 'text', formatCell: (edit) => edit.oldText },
+    { header: t('documents.claim.after'), kind: 'text', formatCell: (edit) => edit.newText },
+  ]);
+}
+
+export function renderPhotoIndex(context: ReportContext, photos: readonly ClaimPhoto[]): Html {
+  const { t } = context;
+  if (photos.length === 0) return html`<p>${t('documents.claim.noPhotos')}</p>`;
+  return renderTable(photos, [
+    {
+      header: t('documents.claim.file'),
+      kind: 'text',
+      formatCell: ({ fileName, zipNumber }) =>
+        zipNumber === undefined ? t('documents.claim.missingPhoto') : fileName,
+    },
+    {
+      header: t('documents.shift'),
+      kind: 'label',
+      formatCell: ({ shift }) => formatShiftLabel(context, shift),
+    },
+    {
+      header: t('documents.claim.photoTime'),
+      kind: 'label',
+      formatCell: ({ shift, photo }) => formatTimestamp(context, shift, photo.takenAtMs),
+    },
+    countZips(photos) > 1 && {
+      header: t('documents.claim.zipNumber'),
+      kind: 'number',
+      formatCell: ({ zipNumber }) => zipNumber?.toString(),
+    },
+  ]);
+}

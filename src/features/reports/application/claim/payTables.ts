@@ -1,0 +1,106 @@
+import { describePayLine } from '@/features/pay/application/payLineText';
+import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
+import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import type { Stub } from '@/features/stubs/domain/stub.types';
+import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import { sumBy } from '@/utils/collections';
+import { joinParts } from '@/utils/text';
+
+import type { Html } from '../../domain/html';
+import { type Column, createSumColumn, renderTable } from '../documents/table';
+import type { ReportContext } from '../report.types';
+import { listWeekPay, type PeriodPay } from './claimPay';
+import type { Claim } from './claimQueries';
+
+function describeStub({ t, formatter }: ReportContext, stub: Stub, currency: string): string {
+  const { grossCents, includedTipsCents, workedMinutes, overtimeMinutes } = stub;
+  const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
+  return joinParts([
+    t('documents.claim.stubGross', { amount: formatCents(grossCents) }),
+    includedTipsCents !== undefined &&
+      t('documents.claim.stubTips', { amount: formatCents(includedTipsCents) }),
+    workedMinutes !== undefined && formatter.formatDuration(workedMinutes),
+    overtimeMinutes !== undefined &&
+      t('documents.claim.stubOvertime', { hours: formatter.formatDuration(overtimeMinutes) }),
+  ]);
+}
+
+/** Describes the period's stub and, when it is short, the arithmetic of the earned amount. */
+function describePeriod(context: ReportContext, { job }: Claim, period: PeriodPay): string {
+  const { t, formatter } = context;
+  const { currency } = job;
+  if (!period.compared) return '';
+  const { stub, comparison } = period.compared;
+  const lines = comparison.unpaidCents > 0 ? period.pay.lines : [];
+  const lineTexts = lines.map((line) => {
+    const { title, arithmetic } = describePayLine(line, { t, formatter, currency });
+    const amount = formatter.formatMoney(line.amountCents, currency);
+    return `${joinParts([title, arithmetic])} = ${amount}`;
+  });
+  return joinParts([...lineTexts, describeStub(context, stub, currency)], '\n');
+}
+
+export function renderPeriodTable(
+  context: ReportContext,
+  claim: Claim,
+  periods: readonly PeriodPay[],
+): Html {
+  const { t, formatter } = context;
+  const formatCents = (cents: number): string => formatter.formatMoney(cents, claim.job.currency);
+  const getPaidCents = ({ compared }: PeriodPay): number | undefined =>
+    compared?.comparison.grossCents.stub;
+  const getOwedCents = ({ compared }: PeriodPay): number | undefined =>
+    compared?.comparison.unpaidCents;
+  const columns: Column<PeriodPay>[] = [
+    {
+      header: t('documents.claim.payPeriod'),
+      kind: 'label',
+      formatCell: ({ range }) => formatter.formatDateRange(range),
+    },
+    createSumColumn(t('documents.hours'), ({ pay }) => pay.workedMinutes, formatter.formatDuration),
+    createSumColumn(t('documents.claim.earned'), ({ pay }) => pay.grossCents, formatCents),
+    {
+      ...createSumColumn(t('documents.claim.paid'), getPaidCents, formatCents),
+      emptyText: t('documents.claim.noStub'),
+    },
+    {
+      ...createSumColumn(t('documents.claim.owed'), getOwedCents, formatCents),
+      emptyText: t('documents.claim.notCounted'),
+    },
+  ];
+  return renderTable(periods, columns, {
+    totalLabel: t('documents.total'),
+    formatDetail: (period) => describePeriod(context, claim, period),
+  });
+}
+
+export function renderWeekTable(
+  { t, formatter, records }: ReportContext,
+  claim: Claim,
+  periods: readonly PeriodPay[],
+): Html {
+  const { job } = claim;
+  const { formatDuration } = formatter;
+  const formatCents = (cents: number): string => formatter.formatMoney(cents, job.currency);
+
+  function sumNetTipsCents({ range }: WeekSubtotal): number {
+    const shifts = listShiftsInRange(records.shiftsByMonth, range);
+    return sumBy(
+      shifts.filter((shift) => shift.jobId === job.id),
+      calculateNetTipsCents,
+    );
+  }
+
+  const columns: Column<WeekSubtotal>[] = [
+    {
+      header: t('documents.claim.workweek'),
+      kind: 'label',
+      formatCell: ({ range }) => formatter.formatDateRange(range),
+    },
+    createSumColumn(t('documents.hours'), (week) => week.workedMinutes, formatDuration),
+    createSumColumn(t('documents.overtime'), (week) => week.overtimeMinutes, formatDuration),
+    createSumColumn(t('documents.claim.earned'), (week) => week.grossCents, formatCents),
+    createSumColumn(t('documents.netTips'), sumNetTipsCents, formatCents),
+  ];
+  return renderTable(listWeekPay(claim, periods), columns, { totalLabel: t('documents.total') });
+}

@@ -1,0 +1,12 @@
+import { html, type Html } from '../../domain/html';
+
+/** A field with no value is left blank, to fill in by hand. */
+type Field = readonly [label: string, value?: string];
+
+/** Renders one row of labelled boxes. */
+export function renderFields(...fields: Field[]): Html {
+  const boxes = fields.map(
+    ([label, value]) => html`<div class="field"><small>${label}</small>${value}</div>`,
+  );
+  return html`<div class="fields">${boxes}</div>`;
+}

@@ -1,0 +1,104 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { describePayLine } from '@/features/pay/application/payLineText';
+import { getEarnings, getPayBreakdown } from '@/features/pay/application/payQueries';
+import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { calculateNetTipsCents, calculatePooledTipsCents } from '@/features/tips/domain/netTips';
+import type { CalendarMonth, DateRange } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
+
+import { html, type Html } from '../../domain/html';
+import type { ReportContext } from '../report.types';
+import { renderFields } from './fields';
+import { formatShiftTimes } from './shiftCells';
+import { type Column, createSumColumn, renderTable } from './table';
+
+/** Returns what the pool added to the shift's tips, which is negative when it took more away. */
+function getPoolBalanceCents(shift: Shift): number | undefined {
+  return shift.pool && shift.pool.shareCents - calculatePooledTipsCents(shift);
+}
+
+/** Renders the job's totals over `range`, and the lines that add up to its wages. */
+export function renderJobSummary(context: ReportContext, job: Job, range: DateRange): Html {
+  const { t, formatter, records } = context;
+  const { currency } = job;
+  const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
+  const earnings = getEarnings([job], records.shiftsByMonth, range);
+  const lines = getPayBreakdown(job, records.shiftsByMonth, range).lines.map((line) => ({
+    ...describePayLine(line, { t, formatter, currency }),
+    amountCents: line.amountCents,
+  }));
+  const totals = renderFields(
+    [t('documents.shifts'), formatter.formatNumber(earnings.shiftCount)],
+    [t('documents.hours'), formatter.formatDuration(earnings.workedMinutes)],
+    [t('documents.expectedWages'), formatCents(earnings.wagesCents)],
+    [t('documents.netTips'), formatCents(earnings.netTipsCents)],
+  );
+  const wageTable = renderTable(
+    lines,
+    [
+      { header: t('documents.expectedWages'), kind: 'text', formatCell: (line) => line.title },
+      { header: t('documents.calculation'), kind: 'label', formatCell: (line) => line.arithmetic },
+      createSumColumn(t('documents.amount'), (line) => line.amountCents, formatCents),
+    ],
+    { totalLabel: t('documents.total') },
+  );
+  return html`<h2>${job.name}</h2>
+    <p>${joinParts([job.employer, job.employerAddress])}</p>
+    ${totals} ${wageTable}`;
+}
+
+export function renderShiftMonth(
+  context: ReportContext,
+  job: Job,
+  month: CalendarMonth,
+  shifts: readonly Shift[],
+): Html {
+  const { t, formatter } = context;
+
+  /** The column is left out when no shift of the month has the amount. */
+  function createMoneyColumn(
+    header: string,
+    getCents: (shift: Shift) => number | undefined,
+  ): Column<Shift> | false {
+    const formatCents = (cents: number): string => formatter.formatMoney(cents, job.currency);
+    const isUsed = shifts.some((shift) => getCents(shift) !== undefined);
+    return isUsed && createSumColumn(header, getCents, formatCents);
+  }
+
+  const columns: (Column<Shift> | false)[] = [
+    {
+      header: t('documents.date'),
+      kind: 'label',
+      formatCell: (shift) => formatter.formatDate(shift.date, 'weekdayMonthDay'),
+    },
+    {
+      header: t('documents.times'),
+      kind: 'text',
+      formatCell: (shift) => formatShiftTimes(context, shift),
+    },
+    createSumColumn(
+      t('documents.hours'),
+      (shift) => getWorkedMinutes(job, shift.time),
+      formatter.formatDuration,
+    ),
+    createMoneyColumn(t('history.fields.salesCents'), (shift) => shift.salesCents),
+    createMoneyColumn(t('documents.tipLines.cash'), (shift) => shift.cashTipsCents),
+    createMoneyColumn(t('documents.tipLines.card'), (shift) => shift.cardTipsCents),
+    createMoneyColumn(t('history.fields.tipOutCents'), (shift) => shift.tipOutCents),
+    createMoneyColumn(t('history.fields.pool'), getPoolBalanceCents),
+    createMoneyColumn(t('documents.netTips'), calculateNetTipsCents),
+  ];
+  const table = renderTable(shifts, columns, {
+    totalLabel: t('documents.total'),
+    formatDetail: ({ role, section, distance, notes }) =>
+      joinParts([
+        role,
+        section,
+        distance && `${formatter.formatNumber(distance.value)} ${distance.unit}`,
+        notes,
+      ]),
+  });
+  return html`<h3>${formatter.formatMonth(month)}</h3>
+    ${table}`;
+}

@@ -1,0 +1,61 @@
+import { useCallback, useState } from 'react';
+
+import { useServices } from '@/core/ServicesContext';
+import { showToast } from '@/core/toast';
+import { useCancellableTask } from '@/core/useCancellableTask';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import type { ReportFile, ReportGenerator } from './report.types';
+
+interface ReportSharing {
+  /** Undefined while no report is being generated. */
+  progress: number | undefined;
+  /** The files of a report that has several. The share sheet takes one at a time. */
+  parts: readonly ReportFile[];
+  shareReport: (generateReport: ReportGenerator) => Promise<void>;
+  shareFile: (file: ReportFile) => Promise<void>;
+  cancelReport: () => void;
+  clearParts: () => void;
+}
+
+export function useReportSharing(): ReportSharing {
+  const services = useServices();
+  const locale = useLocale();
+  const { t } = locale.translator;
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  const [parts, setParts] = useState<ReportFile[]>([]);
+
+  const showFailure = useCallback(() => {
+    setParts([]);
+    showToast('error', t('reports.failed'));
+  }, [t]);
+
+  const shareFile = useCallback(
+    ({ uri, mimeType }: ReportFile) =>
+      services.systemUi.track(() => services.files.shareFile(uri, mimeType)).catch(showFailure),
+    [services, showFailure],
+  );
+
+  const shareReport = useCallback(
+    async (generateReport: ReportGenerator) => {
+      const { clock, database, files, pdfPrinter } = services;
+      const records = database.store.getState();
+      const reportFiles = await runTask((options) =>
+        generateReport({ ...locale, ...options, t, records, clock, files, pdfPrinter }),
+      ).catch(showFailure);
+      if (!reportFiles?.[0]) return;
+      if (reportFiles.length > 1) setParts(reportFiles);
+      else await shareFile(reportFiles[0]);
+    },
+    [services, locale, t, runTask, shareFile, showFailure],
+  );
+
+  return {
+    progress,
+    parts,
+    shareReport,
+    shareFile,
+    cancelReport: cancelTask,
+    clearParts: () => setParts([]),
+  };
+}

@@ -1,0 +1,28 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
+import { getMinimum, type Minimum } from '@/features/pay/domain/rules/minimumWage';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { DateRange } from '@/utils/calendarDate';
+
+export interface AppliedRate {
+  /** The first and last shift at this rate. */
+  range: DateRange;
+  role: string | undefined;
+  paidRateCents: number;
+  minimum: Minimum | undefined;
+}
+
+/** Lists each combination of role, rate and minimum wage among `shifts`, which are oldest first. */
+export function listAppliedRates(job: Job, shifts: readonly Shift[]): AppliedRate[] {
+  const appliedRates = new Map<string, AppliedRate>();
+  for (const { role, date } of shifts) {
+    const rate = getRate(job, role, date);
+    const minimum = getMinimum(getRuleSet(job.ruleSetId), job, date, rate);
+    const terms = { role: rate.role, paidRateCents: getPaidRateCents(rate), minimum };
+    const key = JSON.stringify(terms);
+    const start = appliedRates.get(key)?.range.start ?? date;
+    appliedRates.set(key, { ...terms, range: { start, end: date } });
+  }
+  return [...appliedRates.values()];
+}

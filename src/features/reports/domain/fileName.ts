@@ -1,0 +1,11 @@
+const MAX_PART_LENGTH = 40;
+
+function toAsciiWords(text: string): string[] {
+  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
+  return unaccentedText.slice(0, MAX_PART_LENGTH).match(/[A-Za-z0-9]+/g) ?? [];
+}
+
+/** Joins the words of `parts` with hyphens. No other character survives, so none can form a path. */
+export function createFileName(parts: readonly string[], extension: string): string {
+  return `${parts.flatMap(toAsciiWords).join('-')}.${extension}`;
+}
