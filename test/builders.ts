@@ -1,3 +1,4 @@
+import { createJob } from '@/features/jobs/domain/createJob';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import { getUtcOffsetMinutes, getZonedInstant } from '@/utils/timeZone';
@@ -18,29 +19,17 @@ export function parseInstant(text, timeZone = TEST_TIME_ZONE) {
 
 /** Builds a tipped federal job at 20.00 an hour, paid weekly from Sunday 2027-01-03. */
 export function buildJob({ rateCents = 2000, ...overrides } = {}) {
-  return {
+  return createJob({
     id: 'job-1',
     name: 'Harbor Grill',
     employer: 'Harbor Grill LLC',
     currency: 'USD',
-    tipped: true,
     ruleSetId: 'us',
-    options: [],
     rates: [{ effectiveFrom: '2000-01-01', baseRateCents: rateCents }],
-    payPeriod: 'weekly',
     periodAnchor: '2027-01-03',
-    paydayOffsetDays: 6,
     workweekStartDay: 0,
-    roundingMinutes: 0,
-    roundingMode: 'nearest',
-    mealDeductionCents: 0,
-    holidays: [],
-    specialHolidays: [],
-    tipOutRules: [],
-    tracksServiceCharge: false,
-    archived: false,
     ...overrides,
-  };
+  });
 }
 
 let shiftCount = 0;

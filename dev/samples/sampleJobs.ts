@@ -1,28 +1,17 @@
+import { createJob } from '@/features/jobs/domain/createJob';
 import type { Job } from '@/features/jobs/domain/job.types';
 
-export const SERVER_JOB: Job = {
+export const SERVER_JOB = createJob({
   id: 'sample-server',
   name: 'Harbor Grill',
   employer: 'Harbor Grill LLC',
   employerAddress: '210 Seawall Blvd, Galveston, TX 77550',
   currency: 'USD',
-  tipped: true,
   ruleSetId: 'us-tx',
-  options: [],
   rates: [{ effectiveFrom: '2024-01-07', baseRateCents: 213 }],
-  payPeriod: 'weekly',
   periodAnchor: '2024-01-07',
-  paydayOffsetDays: 6,
-  workweekStartDay: 0,
-  roundingMinutes: 0,
-  roundingMode: 'nearest',
-  mealDeductionCents: 0,
-  holidays: [],
-  specialHolidays: [],
   tipOutRules: [{ id: 'sample-bar', name: 'Bar', kind: 'pctSales', percent: 3 }],
-  tracksServiceCharge: false,
-  archived: false,
-};
+});
 
 export const BARTENDER_JOB: Job = {
   ...SERVER_JOB,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { listRuleSets } from '@/features/pay/domain/rules/ruleSets';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { minuteOfDaySchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
@@ -16,6 +17,8 @@ const rateSchema = z.object({
   /** Present only when the user overrides the rule set's minimum. */
   minWageCents: centsSchema.optional(),
   minCashWageCents: centsSchema.optional(),
+  /** True on each row of a removed role, which then only prices the shifts saved with it. */
+  archived: z.boolean().optional(),
 });
 export type Rate = z.infer<typeof rateSchema>;
 
@@ -67,6 +70,12 @@ export type JobOption = z.infer<typeof jobOptionSchema>;
 
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 
+const ruleSetIdSchema = z
+  .string()
+  .refine((ruleSetId) => listRuleSets().some(({ id }) => id === ruleSetId), {
+    error: ({ input }) => `ruleSetId must name a bundled rule set, received "${input}"`,
+  });
+
 export const jobSchema = z.object({
   id: recordIdSchema,
   name: z.string().min(1),
@@ -74,7 +83,7 @@ export const jobSchema = z.object({
   employerAddress: z.string().optional(),
   currency: currencySchema,
   tipped: z.boolean(),
-  ruleSetId: z.string(),
+  ruleSetId: ruleSetIdSchema,
   options: z.array(jobOptionSchema),
   rates: z.tuple([rateSchema], rateSchema),
   payPeriod: payPeriodKindSchema,

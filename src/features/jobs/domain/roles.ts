@@ -3,9 +3,9 @@ import { listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 
 import type { Job } from './job.types';
 
-/** Lists the job's roles in the order they were added. `undefined` is the role with no name. */
+/** Lists the roles that a new shift can take, oldest first. `undefined` is the role with no name. */
 export function listRoles(job: Pick<Job, 'rates'>): (string | undefined)[] {
-  return [...new Set(job.rates.map((rate) => rate.role))];
+  return [...new Set(job.rates.filter((rate) => !rate.archived).map((rate) => rate.role))];
 }
 
 /** Returns the role of the job's last shift if the job still has it, or else its first role. */
