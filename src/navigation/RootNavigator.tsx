@@ -10,13 +10,13 @@ import { GoalsScreen } from '@/screens/goals/GoalsScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { JobFormScreen } from '@/screens/jobs/JobFormScreen';
 import { JobsScreen } from '@/screens/jobs/JobsScreen';
-import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { StubHistoryScreen } from '@/screens/pay/StubHistoryScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import type { RootStackParamList } from './navigation.types';
+import { OnboardingNavigator } from './OnboardingNavigator';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -52,7 +52,7 @@ export function RootNavigator(): ReactElement {
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingNavigator} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -12,6 +12,17 @@ export type TabParamList = {
   Stats: undefined;
 };
 
+export type OnboardingParamList = {
+  Welcome: undefined;
+  FirstJob: undefined;
+  PaySchedule: undefined;
+};
+
+export type OnboardingScreenProps<Name extends keyof OnboardingParamList> = NativeStackScreenProps<
+  OnboardingParamList,
+  Name
+>;
+
 export type ShiftEditorParams =
   | { mode: 'edit'; shiftId: string; focusTips?: boolean }
   | { mode: 'add'; date?: CalendarDate; jobId?: string };

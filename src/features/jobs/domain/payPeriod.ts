@@ -14,6 +14,8 @@ import type { Job } from './job.types';
 
 export type PaySchedule = Pick<Job, 'payPeriod' | 'periodAnchor'>;
 
+const MAX_PAYDAY_OFFSET_DAYS = 60;
+
 function getFixedLengthPeriod(
   anchor: CalendarDate,
   dayCount: number,
@@ -65,4 +67,13 @@ export function getPreviousPayPeriod(schedule: PaySchedule, period: DateRange): 
 
 export function getPayday(job: Pick<Job, 'paydayOffsetDays'>, period: DateRange): CalendarDate {
   return addDays(period.end, job.paydayOffsetDays);
+}
+
+/** Returns the dates on which `period` can be paid. A month or half of one may be paid early. */
+export function getPaydayRange(payPeriod: Job['payPeriod'], period: DateRange): DateRange {
+  const canBePaidEarly = payPeriod === 'monthly' || payPeriod === 'semimonthly';
+  return {
+    start: canBePaidEarly ? period.start : period.end,
+    end: addDays(period.end, MAX_PAYDAY_OFFSET_DAYS),
+  };
 }

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormMoneyField } from '@/components/forms/FormFields';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { lowerMinimumInput } from '@/features/jobs/application/roleInputs';
+import { useHasTipCredit, useJobValue } from '@/features/jobs/application/useJobForm';
+import type { LowerMinimumPrompt } from '@/features/jobs/application/useJobSave';
+import { getPaidRateCents } from '@/features/pay/domain/rates';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+export function LowerMinimumModal({
+  lowRate: { rate, minimum },
+  onAnswer,
+  onClose,
+}: LowerMinimumPrompt): ReactElement {
+  const { t } = useTranslation();
+  const { formatHourlyRate, formatMoneyInput } = useFormatter();
+  const currency = useJobValue('currency');
+  const hasTipCredit = useHasTipCredit();
+  const [hasLowerMinimum, setHasLowerMinimum] = useState(false);
+  const paidRateCents = getPaidRateCents(rate);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(lowerMinimumInput),
+    defaultValues: {
+      minWageCents: formatMoneyInput(hasTipCredit ? minimum.minWageCents : paidRateCents),
+      minCashWageCents: formatMoneyInput(hasTipCredit ? paidRateCents : undefined),
+    },
+  });
+
+  function submitAnswer(): void {
+    if (hasLowerMinimum) void handleSubmit(onAnswer)();
+    else onAnswer(undefined);
+  }
+
+  return (
+    <FormSheet
+      title={t('jobs.lowerMinimum.title')}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={submitAnswer} />}
+    >
+      <AppText color="textMuted">
+        {t('jobs.lowerMinimum.message', {
+          rate: formatHourlyRate(paidRateCents, currency),
+          minimum: formatHourlyRate(minimum.minPaidRateCents, currency),
+        })}
+      </AppText>
+      <RadioRow
+        title={t('jobs.lowerMinimum.no')}
+        detail={t('jobs.lowerMinimum.noDetail')}
+        isSelected={!hasLowerMinimum}
+        onPress={() => setHasLowerMinimum(false)}
+      />
+      <RadioRow
+        title={t('jobs.lowerMinimum.yes')}
+        detail={t('jobs.lowerMinimum.yesDetail')}
+        isSelected={hasLowerMinimum}
+        onPress={() => setHasLowerMinimum(true)}
+      />
+      {hasLowerMinimum && (
+        <FormMoneyField
+          control={control}
+          name="minWageCents"
+          currency={currency}
+          label={t('jobs.lowerMinimum.minWage')}
+        />
+      )}
+      {hasLowerMinimum && hasTipCredit && (
+        <FormMoneyField
+          control={control}
+          name="minCashWageCents"
+          currency={currency}
+          label={t('jobs.lowerMinimum.minCashWage')}
+        />
+      )}
+    </FormSheet>
+  );
+}

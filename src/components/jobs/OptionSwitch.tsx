@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListRowProps } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useJobField } from '@/features/jobs/application/useJobForm';
+import { type JobOption, jobOptionSchema } from '@/features/jobs/domain/job.types';
+
+interface OptionSwitchProps extends Pick<ListRowProps, 'variant'> {
+  option: JobOption;
+}
+
+export function OptionSwitch({ option, variant }: OptionSwitchProps): ReactElement {
+  const { t } = useTranslation();
+  const { value: options, onChange } = useJobField('options');
+
+  function handleChange(isEnabled: boolean): void {
+    onChange(
+      jobOptionSchema.options.filter((name) =>
+        name === option ? isEnabled : options.includes(name),
+      ),
+    );
+  }
+
+  return (
+    <SwitchRow
+      variant={variant}
+      title={t(`jobs.options.${option}.title`)}
+      detail={t(`jobs.options.${option}.detail`)}
+      value={options.includes(option)}
+      onChange={handleChange}
+    />
+  );
+}

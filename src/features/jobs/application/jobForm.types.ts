@@ -1,0 +1,92 @@
+import type { CalendarDate } from '@/utils/calendarDate';
+
+import type {
+  Differential,
+  DistanceUnit,
+  Job,
+  PoolMethod,
+  Rate,
+  TipOutRule,
+} from '../domain/job.types';
+
+/** A `string` field holds the text as typed, under the name of the number that it parses to. */
+export interface RateValues {
+  effectiveFrom: CalendarDate;
+  baseRateCents: string;
+  cashWageCents: string;
+  minWageCents: string;
+  minCashWageCents: string;
+}
+
+export interface RoleValues {
+  archived: boolean;
+  /** The role's stored rows, with the one in force first. Empty for a new role. */
+  savedRates: Rate[];
+  name: string;
+  currentRate: RateValues;
+  otherRates: RateValues[];
+}
+
+export interface DifferentialValues {
+  isEnabled: boolean;
+  kind: Differential['kind'];
+  amountCents: string;
+  percent: string;
+  isAllDay: boolean;
+  startMinute: number;
+  endMinute: number;
+}
+
+export interface TipOutRuleValues {
+  id: string;
+  name: string;
+  kind: TipOutRule['kind'];
+  amountCents: string;
+  percent: string;
+  salesCategory: string;
+}
+
+type UnconvertedField =
+  | 'id'
+  | 'name'
+  | 'employer'
+  | 'currency'
+  | 'tipped'
+  | 'ruleSetId'
+  | 'options'
+  | 'payPeriod'
+  | 'paydayOffsetDays'
+  | 'roundingMinutes'
+  | 'roundingMode'
+  | 'holidays'
+  | 'specialHolidays'
+  | 'tracksServiceCharge'
+  | 'archived';
+
+/** A group that is switched off keeps its text, so that switching it back on loses nothing. */
+export interface JobFormValues extends Pick<Job, UnconvertedField> {
+  employerAddress: string;
+  roles: RoleValues[];
+  /** `periodAnchor` for monthly pay. */
+  monthAnchor: CalendarDate;
+  /** `periodAnchor` for every other kind of pay period. */
+  weekAnchor: CalendarDate;
+  /** `null` follows `proposeWorkweekStartDay`. */
+  workweekStartDay: number | null;
+  fixedWorkday: { isEnabled: boolean; startMinute: number };
+  contractOvertime: {
+    isEnabled: boolean;
+    dailyMinutes: string;
+    weeklyMinutes: string;
+    multiplier: string;
+  };
+  mealDeductionCents: string;
+  autoMealBreak: { isEnabled: boolean; minutes: string; afterMinutes: string };
+  wageSupplementPercent: string;
+  nightDifferential: DifferentialValues;
+  weekendDifferential: DifferentialValues;
+  holidayDifferential: DifferentialValues;
+  tipOutRules: TipOutRuleValues[];
+  poolMethod: PoolMethod | null;
+  distance: { isEnabled: boolean; unit: DistanceUnit };
+}

@@ -1,0 +1,97 @@
+import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
+import type { RuleSetId } from '@/features/pay/domain/rules/ruleSetIds';
+import { getRuleSet, listRuleSets } from '@/features/pay/domain/rules/ruleSets';
+import { type CalendarDate, getMonth, getWeekday, getWeekRange } from '@/utils/calendarDate';
+
+import { createJob } from './createJob';
+import type { Job, PayPeriodKind } from './job.types';
+
+interface DeviceRegion {
+  regionCode: string | null;
+  currencyCode: string | null;
+  languageCodes: readonly string[];
+  timeZone: string;
+}
+
+type JobRegion = Pick<Job, 'ruleSetId' | 'currency'>;
+
+/** Time zones whose users nearly all work under one rule set. */
+const TIME_ZONE_RULE_SETS: Partial<Record<string, RuleSetId>> = {
+  'America/Anchorage': 'us-ak',
+  'America/Phoenix': 'us-az',
+  'Pacific/Honolulu': 'us-hi',
+  'America/Puerto_Rico': 'us-pr',
+  'America/Vancouver': 'ca-bc',
+  'America/Edmonton': 'ca-ab',
+  'America/Montreal': 'ca-qc',
+};
+
+/** By country code. The other countries default to weekly pay. */
+const USUAL_PAY_PERIODS: Partial<Record<string, PayPeriodKind>> = {
+  CA: 'biweekly',
+  CO: 'semimonthly',
+  DO: 'semimonthly',
+  PH: 'semimonthly',
+  AE: 'monthly',
+  AR: 'monthly',
+  BR: 'monthly',
+  CL: 'monthly',
+  PE: 'monthly',
+};
+
+function proposeRuleSet({ regionCode, languageCodes, timeZone }: DeviceRegion): RuleSet {
+  const zoneRuleSetId = TIME_ZONE_RULE_SETS[timeZone];
+  if (zoneRuleSetId?.startsWith(`${regionCode?.toLowerCase()}-`)) return getRuleSet(zoneRuleSetId);
+
+  // Canada has no national rule set, and Ontario and Québec share a time zone.
+  if (regionCode === 'CA') {
+    if (timeZone !== 'America/Toronto') return getRuleSet('custom');
+    return getRuleSet(languageCodes[0] === 'fr' ? 'ca-qc' : 'ca-on');
+  }
+  return (
+    listRuleSets().find(({ countryCode }) => countryCode === regionCode) ?? getRuleSet('custom')
+  );
+}
+
+export function proposeRegion(device: DeviceRegion): JobRegion {
+  const ruleSet = proposeRuleSet(device);
+  return { ruleSetId: ruleSet.id, currency: ruleSet.currency ?? device.currencyCode ?? 'USD' };
+}
+
+export function proposePeriodAnchor(
+  payPeriod: PayPeriodKind,
+  workweekStartDay: number,
+  today: CalendarDate,
+): CalendarDate {
+  return payPeriod === 'monthly'
+    ? `${getMonth(today)}-01`
+    : getWeekRange(today, workweekStartDay).start;
+}
+
+/** Returns the first weekday of a weekly or biweekly period, or else the region's usual day. */
+export function proposeWorkweekStartDay(
+  job: Pick<Job, 'ruleSetId' | 'payPeriod' | 'periodAnchor'>,
+): number {
+  return job.payPeriod === 'weekly' || job.payPeriod === 'biweekly'
+    ? getWeekday(job.periodAnchor)
+    : getRuleSet(job.ruleSetId).workweekStartDay;
+}
+
+/** Returns the defaults of a new job. The user still has to give its name and its rate. */
+export function proposeJob(
+  id: string,
+  { ruleSetId, currency }: JobRegion,
+  today: CalendarDate,
+): Job {
+  const { countryCode = '', workweekStartDay } = getRuleSet(ruleSetId);
+  const payPeriod = USUAL_PAY_PERIODS[countryCode] ?? 'weekly';
+  return createJob({
+    id,
+    name: '',
+    ruleSetId,
+    currency,
+    rates: [{ effectiveFrom: today, baseRateCents: 0 }],
+    payPeriod,
+    periodAnchor: proposePeriodAnchor(payPeriod, workweekStartDay, today),
+  });
+}

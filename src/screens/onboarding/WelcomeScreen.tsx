@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
+import { FeatureCard } from '@/components/onboarding/FeatureCard';
+import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
+import { Button } from '@/components/ui/Button';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useServices } from '@/core/ServicesContext';
+import { useSave } from '@/core/useSave';
+import { updateSettings } from '@/features/settings/application/updateSettings';
+import { type Language, LANGUAGES } from '@/features/settings/domain/settings.types';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { findDeviceLanguage, LANGUAGE_NAMES } from '@/i18n/translator';
+import type { OnboardingScreenProps } from '@/navigation/navigation.types';
+import { SPACING } from '@/theme/metrics';
+
+export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { runSave } = useSave();
+  const locale = useLocale();
+
+  function selectLanguage(language: Language): void {
+    const isDeviceLanguage = language === findDeviceLanguage(locale.deviceLocale.languageCodes);
+    void runSave(() =>
+      updateSettings(database, { language: isDeviceLanguage ? undefined : language }),
+    );
+  }
+
+  return (
+    <OnboardingStep
+      stepNumber={1}
+      title={t('onboarding.welcome.title')}
+      subtitle={t('onboarding.welcome.subtitle')}
+      footer={
+        <>
+          <Button label={t('common.continue')} onPress={() => navigation.navigate('FirstJob')} />
+          <RestoreBackupButton />
+        </>
+      }
+    >
+      <FeatureCard />
+      <SectionLabel title={t('onboarding.language')} />
+      <View role="radiogroup" aria-label={t('onboarding.language')} style={styles.languages}>
+        {LANGUAGES.map((language) => (
+          <RadioRow
+            key={language}
+            title={LANGUAGE_NAMES[language]}
+            isSelected={language === locale.language}
+            onPress={() => selectLanguage(language)}
+          />
+        ))}
+      </View>
+    </OnboardingStep>
+  );
+}
+
+const styles = StyleSheet.create({ languages: { gap: SPACING.small } });
