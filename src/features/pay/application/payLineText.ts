@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Formatter } from '@/i18n/locale';
 
-import { getDisplayFactors, type HourlyPayLine } from '../domain/displayFactors';
-import type { PayLine } from '../domain/pay.types';
+import { getDisplayFactors } from '../domain/displayFactors';
+import type { HourlyPayLine, PayLine } from '../domain/pay.types';
 
 export interface PayTextContext {
   t: TFunction;

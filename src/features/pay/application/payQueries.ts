@@ -10,7 +10,8 @@ import { calculateGrossParts } from '../domain/engine/gross';
 import { sumLineAmounts } from '../domain/engine/ledger';
 import { clipWeeks } from '../domain/engine/weekPay';
 import { getInputRange, MAX_WORKDAY_DISTANCE_DAYS } from '../domain/engine/workweeks';
-import type { Earnings, PayBreakdown } from '../domain/pay.types';
+import { sumLineMinutes } from '../domain/lineMinutes';
+import type { Earnings, HourlyPayLine, PayBreakdown } from '../domain/pay.types';
 import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
 import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
 import { getRuleSet } from '../domain/rules/ruleSets';
@@ -42,6 +43,17 @@ export function getPayBreakdown(
   range: DateRange,
 ): PayBreakdown {
   return summarizeWeeks(job, clipWeeks(getWeeks(job, shiftsByMonth, range), range));
+}
+
+/** Returns the minutes that one shift has in `line`, a line of the breakdown of `range`. */
+export function getLineMinutes(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+  line: HourlyPayLine,
+  shiftId: string,
+): number {
+  return sumLineMinutes([...clipWeeks(getWeeks(job, shiftsByMonth, range), range)], line, shiftId);
 }
 
 export function getPayInsights(

@@ -1,8 +1,7 @@
 import { roundCents } from '@/utils/money';
 
-import type { PayLine } from './pay.types';
+import type { HourlyPayLine } from './pay.types';
 
-export type HourlyPayLine = Extract<PayLine, { formula: 'hourly' }>;
 type Factors = Pick<HourlyPayLine, 'rateCents' | 'multiplier'>;
 
 const DIGIT_COUNTS = [4, 5, 6, 7, 8];

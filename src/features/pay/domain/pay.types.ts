@@ -65,6 +65,8 @@ export type PayLine = PayFormula & {
   role?: string;
 };
 
+export type HourlyPayLine = Extract<PayLine, { formula: 'hourly' }>;
+
 export interface PayTotals {
   workedMinutes: number;
   /** Both tiers. */

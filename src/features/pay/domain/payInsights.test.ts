@@ -42,9 +42,8 @@ describe('short unpaid breaks', () => {
   test('values those of 20 minutes or less, overtime included', () => {
     expect(calculatePayInsights(buildRegionJob('us-ca'), [shift], WEEK).shortUnpaidBreaks).toEqual({
       breakCount: 2,
-      minutes: 30,
       valueCents: 1500,
-      shiftIds: [shift.id],
+      shifts: [{ shift, minutes: 30 }],
     });
   });
 

@@ -11,10 +11,10 @@ import { getRuleSet } from './rules/ruleSets';
 /** Unpaid breaks of 20 minutes or less, which US rules count as work (29 CFR 785.18). */
 export interface ShortUnpaidBreaks {
   breakCount: number;
-  minutes: number;
   /** What the gross would gain if they were paid. */
   valueCents: number;
-  shiftIds: string[];
+  /** Each shift that has such breaks, with their total length. */
+  shifts: { shift: Shift; minutes: number }[];
 }
 
 /** Comparisons that explain a gross. None of them is part of it. */
@@ -62,15 +62,16 @@ function findShortUnpaidBreaks(
   const affectedShifts = shifts.filter(isAffected);
   if (affectedShifts.length === 0) return undefined;
 
-  const breaks = affectedShifts.flatMap(listShortUnpaidBreaks);
   const paidShifts = shifts.map((shift) =>
     isAffected(shift) ? removeShortUnpaidBreaks(shift) : shift,
   );
   return {
-    breakCount: breaks.length,
-    minutes: sumBy(breaks, getBreakMinutes),
+    breakCount: affectedShifts.flatMap(listShortUnpaidBreaks).length,
     valueCents: calculatePay(job, paidShifts, range).grossCents - grossCents,
-    shiftIds: affectedShifts.map((shift) => shift.id),
+    shifts: affectedShifts.map((shift) => ({
+      shift,
+      minutes: sumBy(listShortUnpaidBreaks(shift), getBreakMinutes),
+    })),
   };
 }
 

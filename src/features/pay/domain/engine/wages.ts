@@ -3,7 +3,7 @@ import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
 
 import type { MinimumStatus } from '../pay.types';
 import { getPaidRateCents, getRate } from '../rates';
-import { getMinimum, type Minimum } from '../rules/minimumWage';
+import { getMinimum, getMinimumStatus } from '../rules/minimumWage';
 import type { RuleSet } from '../rules/ruleSet.types';
 
 /** The hourly figures of one role, from `startDay` until a rate or a minimum changes. */
@@ -20,11 +20,6 @@ export interface Wage {
 export type WageLookup = (role: string | undefined, workday: number) => Wage;
 
 const EARLIEST_DATE = '0000-01-01';
-
-function getMinimumStatus(minimum: Minimum | undefined): MinimumStatus {
-  if (!minimum) return 'unknown';
-  return minimum.isFederalFallback ? 'federalFallback' : 'known';
-}
 
 function createWage(
   job: Job,

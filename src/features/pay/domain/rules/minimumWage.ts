@@ -1,6 +1,7 @@
 import type { Job, Rate } from '@/features/jobs/domain/job.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
+import type { MinimumStatus } from '../pay.types';
 import type { MinimumWage, RuleSet } from './ruleSet.types';
 
 export interface Minimum {
@@ -55,4 +56,9 @@ export function getMinimum(
     minPaidRateCents: Math.min(minCashWageCents, minWageCents),
     isFederalFallback: !hasOwnFigure && override?.minWageCents === undefined,
   };
+}
+
+export function getMinimumStatus(minimum: Minimum | undefined): MinimumStatus {
+  if (!minimum) return 'unknown';
+  return minimum.isFederalFallback ? 'federalFallback' : 'known';
 }

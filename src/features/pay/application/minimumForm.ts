@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { moneyInput, toErrorMessage } from '@/core/inputSchemas';
+import type { Database } from '@/core/storage/database.types';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { DateRange } from '@/utils/calendarDate';
+
+import { setMissingMinimum } from '../domain/missingMinimum';
+import { getMinimum } from '../domain/rules/minimumWage';
+import { getRuleSet } from '../domain/rules/ruleSets';
+
+export function createMinimumFormSchema(
+  job: Job,
+  period: DateRange,
+): z.ZodType<{ minWageCents: number }, { minWageCents: string }> {
+  const federalMinimum = getMinimum(getRuleSet(job.ruleSetId), job, period.start);
+  return z.object({
+    minWageCents: moneyInput.pipe(
+      z.number().min(federalMinimum?.minWageCents ?? 0, toErrorMessage('pay.minimum.belowFederal')),
+    ),
+  });
+}
+
+export function saveMissingMinimum(
+  database: Database,
+  jobId: string,
+  period: DateRange,
+  minWageCents: number,
+): Promise<void> {
+  return database.commit(({ jobs }) => ({
+    jobs: jobs.map((job) =>
+      job.id === jobId ? setMissingMinimum(job, period, minWageCents) : job,
+    ),
+  }));
+}

@@ -1,0 +1,144 @@
+import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Locale } from '@/i18n/locale';
+import { type DateRange, isDateInRange } from '@/utils/calendarDate';
+
+import type { PayLine, PayLineKind } from '../domain/pay.types';
+import type { ShortUnpaidBreaks } from '../domain/payInsights';
+import { getWorkedMinutes } from '../domain/workedTime';
+import { describePayLine, formatMinuteArithmetic } from './payLineText';
+import { getLineMinutes, listRequiredShifts } from './payQueries';
+
+export interface ExplanationContext {
+  job: Job;
+  shiftsByMonth: ShiftsByMonth;
+  period: DateRange;
+  locale: Locale;
+}
+
+/** What is behind one amount on the Pay tab, in the user's language. */
+export interface PayExplanation {
+  title: string;
+  amount: string;
+  /** Equivalent ways to calculate `amount`. */
+  arithmetic: string[];
+  rules: string[];
+  /** The statute and its date, when the amount comes from the law and not from the job's terms. */
+  source?: string;
+  /** Oldest first. `share` is the shift's part of the amount, as a duration or as money. */
+  shifts: { shift: Shift; share: string }[];
+}
+
+const OVERTIME_KINDS: readonly PayLineKind[] = [
+  'dailyOvertime',
+  'weeklyOvertime',
+  'seventhDay',
+  'doubleTime',
+  'extendedOvertime',
+];
+
+const CONTRACTUAL_KINDS: readonly PayLineKind[] = [
+  'nightDifferential',
+  'weekendDifferential',
+  'holidayDifferential',
+  'serviceCharge',
+  'wageSupplement',
+  'mealDeduction',
+  'deductionLimit',
+];
+
+function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContext): string {
+  const { job, shiftsByMonth, period, locale } = context;
+  const { formatDuration, formatMoney } = locale.formatter;
+  if (line.formula === 'hourly') {
+    return formatDuration(getLineMinutes(job, shiftsByMonth, period, line, shift.id));
+  }
+  if (line.kind === 'serviceCharge') return formatMoney(shift.serviceChargeCents, job.currency);
+  if (line.kind === 'mealDeduction') return formatMoney(-job.mealDeductionCents, job.currency);
+  return formatDuration(getWorkedMinutes(job, shift.time));
+}
+
+export function explainPayLine(line: PayLine, context: ExplanationContext): PayExplanation {
+  const { job, shiftsByMonth, period, locale } = context;
+  const { t } = locale.translator;
+  const textContext = { t, formatter: locale.formatter, currency: job.currency };
+  const { title, arithmetic } = describePayLine(line, textContext);
+  const ruleSetText = describeRuleSet(job, period.start, locale);
+
+  const rules = [t(`pay.rules.${line.kind}`)];
+  if (OVERTIME_KINDS.includes(line.kind)) {
+    rules.push(ruleSetText.rule);
+    if (line.formula === 'hourly' && line.multiplier === 1)
+      rules.push(t('pay.rules.separatePremium'));
+  }
+  return {
+    title,
+    amount: locale.formatter.formatMoney(line.amountCents, job.currency),
+    arithmetic: [arithmetic, formatMinuteArithmetic(line, textContext)].filter(
+      (text) => text !== undefined,
+    ),
+    rules,
+    source: CONTRACTUAL_KINDS.includes(line.kind) ? undefined : ruleSetText.source,
+    shifts: listRequiredShifts(job, shiftsByMonth, period)
+      .filter((shift) => line.shiftIds.includes(shift.id))
+      .map((shift) => ({ shift, share: formatLineShare(line, shift, context) })),
+  };
+}
+
+export function explainGross(
+  grossCents: number,
+  { job, period, locale }: ExplanationContext,
+): PayExplanation {
+  const { t } = locale.translator;
+  const { name, rule, notCounted, source } = describeRuleSet(job, period.start, locale);
+  return {
+    title: t('pay.gross'),
+    amount: locale.formatter.formatMoney(grossCents, job.currency),
+    arithmetic: [],
+    rules: [t('pay.rules.gross'), t('pay.rules.region', { name, rule }), notCounted],
+    source,
+    shifts: [],
+  };
+}
+
+export function explainRounding(
+  grossCents: number,
+  roundingEffectCents: number,
+  { job, shiftsByMonth, period, locale }: ExplanationContext,
+): PayExplanation {
+  const { t } = locale.translator;
+  const { formatMoney, formatSignedMoney, formatSignedDuration } = locale.formatter;
+  const unroundedCents = grossCents - roundingEffectCents;
+  const getEffectMinutes = ({ time }: Shift): number =>
+    getWorkedMinutes(job, time) - getWorkedMinutes({ ...job, roundingMinutes: 0 }, time);
+  return {
+    title: t('pay.rounding.title'),
+    amount: formatSignedMoney(roundingEffectCents, job.currency),
+    arithmetic: [
+      `${formatMoney(grossCents, job.currency)} − ${formatMoney(unroundedCents, job.currency)}`,
+    ],
+    rules: [
+      t('pay.rounding.rule'),
+      t(`pay.rounding.modes.${job.roundingMode}`, { minutes: job.roundingMinutes }),
+    ],
+    shifts: listRequiredShifts(job, shiftsByMonth, period)
+      .filter((shift) => isDateInRange(shift.date, period) && getEffectMinutes(shift) !== 0)
+      .map((shift) => ({ shift, share: formatSignedDuration(getEffectMinutes(shift)) })),
+  };
+}
+
+export function explainShortBreaks(
+  { valueCents, shifts }: ShortUnpaidBreaks,
+  { job, locale }: ExplanationContext,
+): PayExplanation {
+  const { t } = locale.translator;
+  const { formatMoney, formatDuration } = locale.formatter;
+  return {
+    title: t('pay.shortBreaks.title'),
+    amount: formatMoney(valueCents, job.currency),
+    arithmetic: [],
+    rules: [t('pay.shortBreaks.rule')],
+    shifts: shifts.map(({ shift, minutes }) => ({ shift, share: formatDuration(minutes) })),
+  };
+}
