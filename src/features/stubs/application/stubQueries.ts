@@ -16,7 +16,7 @@ export interface ComparedPeriod {
   isCounted: boolean;
 }
 
-interface StubHistory {
+export interface StubHistory {
   /** Newest first. */
   periods: ComparedPeriod[];
   /** The sum over the counted periods. An overpaid period does not offset a short one. */

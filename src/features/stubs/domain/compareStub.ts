@@ -7,6 +7,8 @@ import { findClosestLoggedTips, type TipBasis } from './loggedTips';
 import type { Stub } from './stub.types';
 
 const ROUNDING_LIMIT_CENTS = 50;
+/** A stub that shows tenths of an hour is off by up to 3 minutes. */
+const HOURS_TOLERANCE_MINUTES = 3;
 
 /** A saved stub, or the form's values before they are saved. */
 export type StubFigures = Omit<Stub, 'id' | 'jobId' | 'createdAtMs'>;
@@ -43,6 +45,15 @@ export function isWithinRounding(differenceCents: number): boolean {
   return Math.abs(differenceCents) < ROUNDING_LIMIT_CENTS;
 }
 
+export function isShort(differenceCents: number): boolean {
+  return differenceCents <= -ROUNDING_LIMIT_CENTS;
+}
+
+/** Hours that were not entered agree with any `minutes`. */
+export function areMinutesEqual(stubMinutes: number | undefined, minutes: number): boolean {
+  return stubMinutes === undefined || Math.abs(stubMinutes - minutes) <= HOURS_TOLERANCE_MINUTES;
+}
+
 export function listPeriodShifts(job: Job, shifts: readonly Shift[], range: DateRange): Shift[] {
   return shifts.filter((shift) => shift.jobId === job.id && isDateInRange(shift.date, range));
 }
@@ -54,7 +65,7 @@ function compareFigures(stub: number, expected: number): FigureComparison {
 function getOutcome(differenceCents: number): StubComparison['outcome'] {
   if (differenceCents === 0) return 'match';
   if (isWithinRounding(differenceCents)) return 'rounding';
-  return differenceCents < 0 ? 'short' : 'over';
+  return isShort(differenceCents) ? 'short' : 'over';
 }
 
 /** Compares each figure that `stub` has. `shifts` must cover the period's required range. */

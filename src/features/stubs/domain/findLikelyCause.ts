@@ -5,6 +5,7 @@ import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 
 import {
+  areMinutesEqual,
   getStubRange,
   getStubWagesCents,
   isWithinRounding,
@@ -17,9 +18,6 @@ import { listOvertimeScenarios } from './overtimeScenarios';
 import type { PayInputs, PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 import { listDifferentialScenarios, listOldRateScenarios } from './rateScenarios';
 import { listMealBreakScenarios, listMissingShiftScenarios } from './timeScenarios';
-
-/** A stub that shows tenths of an hour is off by up to 3 minutes. */
-const HOURS_TOLERANCE_MINUTES = 3;
 
 function createContext(inputs: PayInputs): ScenarioContext {
   function recalculate(changes: Partial<PayInputs>): PayBreakdown {
@@ -39,10 +37,6 @@ function listTipsInGrossScenarios(
   if (tips.tipsCents <= 0) return [];
   const grossCents = expected.grossCents + tips.tipsCents;
   return [{ error: { kind: 'tipsInGross', ...tips }, pay: { ...expected, grossCents } }];
-}
-
-function areMinutesEqual(stubMinutes: number | undefined, minutes: number): boolean {
-  return stubMinutes === undefined || Math.abs(stubMinutes - minutes) <= HOURS_TOLERANCE_MINUTES;
 }
 
 /** A stub's hours are either the total or only those outside overtime. */

@@ -19,3 +19,9 @@ export const stubSchema = z.object({
   createdAtMs: instantSchema,
 });
 export type Stub = z.infer<typeof stubSchema>;
+
+/** What the user copies from the stub. */
+export type StubAmounts = Pick<
+  Stub,
+  'grossCents' | 'includedTipsCents' | 'workedMinutes' | 'overtimeMinutes'
+>;

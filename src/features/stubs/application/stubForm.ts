@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import {
+  moneyInput,
+  optionalHoursInput,
+  optionalMoneyInput,
+  toErrorMessage,
+} from '@/core/inputSchemas';
+import type { Formatter } from '@/i18n/locale';
+import { countDaysBetween, type DateRange } from '@/utils/calendarDate';
+import { MINUTES_PER_DAY } from '@/utils/localTime';
+
+import type { Stub, StubAmounts } from '../domain/stub.types';
+
+/** Each amount as the user types it. */
+type StubFormValues = Record<keyof StubAmounts, string>;
+
+export function getStubFormValues(stub: Stub | undefined, formatter: Formatter): StubFormValues {
+  return {
+    grossCents: formatter.formatMoneyInput(stub?.grossCents),
+    includedTipsCents: formatter.formatMoneyInput(stub?.includedTipsCents),
+    workedMinutes: formatter.formatHoursInput(stub?.workedMinutes),
+    overtimeMinutes: formatter.formatHoursInput(stub?.overtimeMinutes),
+  };
+}
+
+export function createStubFormSchema(period: DateRange): z.ZodType<StubAmounts, StubFormValues> {
+  const periodMinutes = (countDaysBetween(period.start, period.end) + 1) * MINUTES_PER_DAY;
+  const periodHoursInput = optionalHoursInput.refine(
+    (minutes = 0) => minutes <= periodMinutes,
+    toErrorMessage('stubs.errors.hoursOverPeriod'),
+  );
+  return z
+    .object({
+      grossCents: moneyInput,
+      includedTipsCents: optionalMoneyInput,
+      workedMinutes: periodHoursInput,
+      overtimeMinutes: periodHoursInput,
+    })
+    .refine(({ grossCents, includedTipsCents = 0 }) => includedTipsCents <= grossCents, {
+      path: ['includedTipsCents'],
+      message: toErrorMessage('stubs.errors.tipsOverGross'),
+    })
+    .refine(
+      ({ workedMinutes = Infinity, overtimeMinutes = 0 }) => overtimeMinutes <= workedMinutes,
+      {
+        path: ['overtimeMinutes'],
+        message: toErrorMessage('stubs.errors.overtimeOverTotal'),
+      },
+    );
+}
