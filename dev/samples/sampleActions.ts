@@ -1,9 +1,11 @@
 import { getLocalNow } from '@/core/clock';
 import type { BaseServices } from '@/core/services.types';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 
 import type { DevAction } from '../dev.types';
 import { BARTENDER_JOB, SERVER_JOB } from './sampleJobs';
 import { createSampleShifts, type SampleSchedule } from './sampleShifts';
+import { createSampleStubs } from './sampleStubs';
 
 const DINNER_SCHEDULE: SampleSchedule = {
   job: SERVER_JOB,
@@ -32,10 +34,22 @@ function loadSampleData(
   }));
 }
 
+async function loadSampleStubs(services: BaseServices): Promise<void> {
+  const today = getLocalNow(services.clock).date;
+  await loadSampleData(services, DINNER_SCHEDULE);
+  await services.database.commit(({ stubs, shiftsByMonth }) => ({
+    stubs: [
+      ...stubs.filter(({ jobId }) => jobId !== SERVER_JOB.id),
+      ...createSampleStubs(SERVER_JOB, listAllShifts(shiftsByMonth), today),
+    ],
+  }));
+}
+
 export function createSampleActions(services: BaseServices): DevAction[] {
   return [
     { label: 'Load a year of shifts', run: () => loadSampleData(services, DINNER_SCHEDULE) },
     { label: 'Load a second job', run: () => loadSampleData(services, BRUNCH_SCHEDULE) },
+    { label: 'Load shifts and pay stubs', run: () => loadSampleStubs(services) },
     { label: 'Load one shift', run: () => loadSampleData(services, DINNER_SCHEDULE, 1) },
     { label: 'Load a job with no shifts', run: () => loadSampleData(services, DINNER_SCHEDULE, 0) },
   ];

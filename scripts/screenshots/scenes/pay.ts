@@ -1,0 +1,42 @@
+import type { Driver, Scenes } from '../driver';
+
+async function openPay(driver: Driver, devAction = 'Load a year of shifts'): Promise<void> {
+  await driver.runDevAction(devAction);
+  await driver.runDevAction('Grant Pro');
+  await driver.pressControl(driver.t('common.tabs.Pay'));
+}
+
+async function openStubHistory(driver: Driver): Promise<void> {
+  await openPay(driver, 'Load shifts and pay stubs');
+  await driver.pressControl(driver.t('stubs.history.title'));
+}
+
+export const scenes: Scenes = {
+  'pay-locked': async ({ runDevAction, pressControl, t }) => {
+    await runDevAction('Load one shift');
+    await pressControl(t('common.tabs.Pay'));
+  },
+  'pay-empty': (driver) => openPay(driver, 'Load a job with no shifts'),
+  pay: async (driver) => {
+    await openPay(driver, 'Load a second job');
+    await driver.pressControl(driver.t('pay.period.previous'));
+  },
+  'pay-line': async (driver) => {
+    await openPay(driver);
+    await driver.pressControl(driver.t('pay.lines.tipCredit'));
+  },
+  'pay-stub-form': async (driver) => {
+    await openPay(driver);
+    await driver.pressControl(driver.t('pay.period.previous'));
+    await driver.pressControl(driver.t('stubs.compare'));
+  },
+  'pay-stub-history': openStubHistory,
+  'pay-stub-short': async (driver) => {
+    await openStubHistory(driver);
+    await driver.page
+      .getByRole('button', { name: /–.*, −/ })
+      .first()
+      .click();
+    await driver.pressControl(driver.t('stubs.history.showPeriod'));
+  },
+};

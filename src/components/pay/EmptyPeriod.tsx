@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useToday } from '@/core/useClockValue';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPreviousPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getEarnings } from '@/features/pay/application/payQueries';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import type { DateRange } from '@/utils/calendarDate';
+
+interface EmptyPeriodProps {
+  job: Job;
+  period: DateRange;
+  shiftsByMonth: ShiftsByMonth;
+}
+
+export function EmptyPeriod({ job, period, shiftsByMonth }: EmptyPeriodProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateRange } = useFormatter();
+  const today = useToday();
+  const previousPeriod = getPreviousPayPeriod(job, period);
+
+  function addShift(): void {
+    const date = period.end < today ? period.start : undefined;
+    navigation.navigate('ShiftEditor', { mode: 'add', jobId: job.id, date });
+  }
+
+  function showPreviousPeriod(): void {
+    const params = { jobId: job.id, date: previousPeriod.start };
+    navigation.navigate('Tabs', { screen: 'Pay', params });
+  }
+
+  return (
+    <>
+      <EmptyState
+        icon="wallet-outline"
+        title={t('pay.empty.title')}
+        message={t(job.archived ? 'pay.empty.archived' : 'pay.empty.message')}
+        action={job.archived ? undefined : { label: t('pay.empty.add'), onPress: addShift }}
+      />
+      {getEarnings([job], shiftsByMonth, previousPeriod).shiftCount > 0 && (
+        <Button
+          variant="text"
+          label={t('pay.period.show', { dates: formatDateRange(previousPeriod, today) })}
+          onPress={showPreviousPeriod}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { TabScreen, TabScrollView } from '@/components/layout/TabScreen';
+import { JobFilter } from '@/components/shifts/JobFilter';
+import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
+import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
+import { AppText } from '@/components/ui/AppText';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Row } from '@/components/ui/Row';
+import { useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getRequiredRange } from '@/features/pay/application/payQueries';
+import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
+import type { CalendarDate } from '@/utils/calendarDate';
+
+import { PeriodPay } from './PeriodPay';
+import { PeriodSelector } from './PeriodSelector';
+
+interface JobPayProps {
+  job: Job;
+  /** Any date in the pay period to show. */
+  date: CalendarDate;
+  onChangeJob: (jobId: string) => void;
+  onChangeDate: (date: CalendarDate) => void;
+}
+
+export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): ReactElement {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const hasSeveralJobs = useRecords(({ jobs }) => jobs.length > 1);
+  const stubCount = useRecords(({ stubs }) => stubs.filter(({ jobId }) => jobId === job.id).length);
+  const period = useMemo(() => getPayPeriod(job, date), [job, date]);
+  const requiredRange = getRequiredRange(job, period);
+  const isLoaded = useIsRangeLoaded(requiredRange);
+  const damagedMonths = useDamagedMonths(requiredRange);
+
+  // The total of another period and the verdict on a new stub both appear at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [period.start, stubCount]);
+
+  return (
+    <TabScreen
+      title={t('common.tabs.Pay')}
+      headerAccessory={<PeriodSelector period={period} onChange={onChangeDate} />}
+    >
+      <TabScrollView ref={scrollRef}>
+        {hasSeveralJobs && (
+          <Row>
+            <JobFilter groupOptions={[]} value={job.id} onChange={onChangeJob} />
+          </Row>
+        )}
+        <MissingShiftsNotice months={damagedMonths} />
+        {isLoaded ? <PeriodPay job={job} period={period} /> : <LoadingState />}
+        <StubHistoryRow job={job} />
+        <AppText variant="detail" color="textMuted" align="center">
+          {t('common.disclaimer')}
+        </AppText>
+      </TabScrollView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { describePayLine } from '@/features/pay/application/payLineText';
+import type { PayBreakdown, PayLine } from '@/features/pay/domain/pay.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+import { AmountRow } from './AmountRow';
+
+interface PayBreakdownCardProps {
+  job: Job;
+  breakdown: PayBreakdown;
+  roundingEffectCents: number;
+  onPressLine: (line: PayLine) => void;
+  onPressGross: () => void;
+  onPressRounding: () => void;
+}
+
+export function PayBreakdownCard({
+  job: { currency, roundingMinutes },
+  breakdown,
+  roundingEffectCents,
+  onPressLine,
+  onPressGross,
+  onPressRounding,
+}: PayBreakdownCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <Card>
+      <SectionLabel title={t('pay.breakdown')} />
+      {breakdown.lines.map((line, index) => {
+        const text = describePayLine(line, { t, formatter, currency });
+        return (
+          <AmountRow
+            key={index}
+            title={text.title}
+            detail={text.arithmetic}
+            amount={formatter.formatMoney(line.amountCents, currency)}
+            amountDetail={text.multipliedRate}
+            onPress={() => onPressLine(line)}
+          />
+        );
+      })}
+      <Divider />
+      <AmountRow
+        isTotal
+        title={t('pay.gross')}
+        amount={formatter.formatMoney(breakdown.grossCents, currency)}
+        onPress={onPressGross}
+      />
+      {roundingMinutes !== 0 && (
+        <AmountRow
+          title={t('pay.rounding.title')}
+          detail={t('pay.rounding.included')}
+          amount={formatter.formatSignedMoney(roundingEffectCents, currency)}
+          amountColor="textMuted"
+          onPress={onPressRounding}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { StubButton } from '@/components/stubs/StubButton';
+import { StubResult } from '@/components/stubs/StubResult';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
+import { useRecords } from '@/core/storage/useRecords';
+import type { Job } from '@/features/jobs/domain/job.types';
+import {
+  explainGross,
+  explainPayLine,
+  explainRounding,
+  explainShortBreaks,
+  type PayExplanation,
+} from '@/features/pay/application/payExplanations';
+import {
+  getEarnings,
+  getPayBreakdown,
+  getPayInsights,
+} from '@/features/pay/application/payQueries';
+import { isStubForPeriod } from '@/features/stubs/domain/stubPeriods';
+import { useLocale } from '@/i18n/LocaleProvider';
+import type { DateRange } from '@/utils/calendarDate';
+
+import { EmptyPeriod } from './EmptyPeriod';
+import { MinimumQuestion } from './MinimumQuestion';
+import { PayBreakdownCard } from './PayBreakdownCard';
+import { PayExplanationModal } from './PayExplanationModal';
+import { PayHints } from './PayHints';
+import { PaySummaryCard } from './PaySummaryCard';
+import { ShortfallNotice } from './ShortfallNotice';
+import { WeekSubtotalsCard } from './WeekSubtotalsCard';
+
+interface PeriodPayProps {
+  job: Job;
+  /** Its required range must be loaded. */
+  period: DateRange;
+}
+
+export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
+  const locale = useLocale();
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
+  const stub = useRecords(({ stubs }) =>
+    stubs.find((item) => isStubForPeriod(item, job.id, period)),
+  );
+  const [explanation, setExplanation] = useState<PayExplanation>();
+  const { earnings, breakdown, insights } = useMemo(
+    () => ({
+      earnings: getEarnings([job], shiftsByMonth, period),
+      breakdown: getPayBreakdown(job, shiftsByMonth, period),
+      insights: getPayInsights(job, shiftsByMonth, period),
+    }),
+    [job, shiftsByMonth, period],
+  );
+  const { grossCents, minimumStatus, weeks } = breakdown;
+  const { roundingEffectCents } = insights;
+  const context = { job, shiftsByMonth, period, locale };
+
+  if (earnings.shiftCount === 0 && earnings.workedMinutes === 0 && !stub) {
+    return <EmptyPeriod job={job} period={period} shiftsByMonth={shiftsByMonth} />;
+  }
+  return (
+    <>
+      <FadeIn>
+        <PaySummaryCard job={job} period={period} earnings={earnings} />
+        {breakdown.shortfallCents > 0 && <ShortfallNotice job={job} breakdown={breakdown} />}
+        {stub && <StubResult job={job} stub={stub} shiftsByMonth={shiftsByMonth} />}
+      </FadeIn>
+      <FadeIn index={1}>
+        <PayBreakdownCard
+          job={job}
+          breakdown={breakdown}
+          roundingEffectCents={roundingEffectCents}
+          onPressLine={(line) => setExplanation(explainPayLine(line, context))}
+          onPressGross={() => setExplanation(explainGross(grossCents, context))}
+          onPressRounding={() =>
+            setExplanation(explainRounding(grossCents, roundingEffectCents, context))
+          }
+        />
+      </FadeIn>
+      <FadeIn index={2}>
+        {!stub && <StubButton job={job} period={period} />}
+        {minimumStatus !== 'known' && (
+          <MinimumQuestion job={job} period={period} status={minimumStatus} />
+        )}
+        <PayHints
+          job={job}
+          insights={insights}
+          onPressShortBreaks={(breaks) => setExplanation(explainShortBreaks(breaks, context))}
+        />
+        {weeks.length > 1 && <WeekSubtotalsCard weeks={weeks} currency={job.currency} />}
+      </FadeIn>
+      {explanation && (
+        <PayExplanationModal explanation={explanation} onClose={() => setExplanation(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useToday } from '@/core/useClockValue';
+import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+import { AmountRow } from './AmountRow';
+
+interface WeekSubtotalsCardProps {
+  weeks: readonly WeekSubtotal[];
+  currency: string;
+}
+
+export function WeekSubtotalsCard({ weeks, currency }: WeekSubtotalsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateRange, formatDuration, formatMoney } = useFormatter();
+  const today = useToday();
+
+  function describeWeek({ workedMinutes, overtimeMinutes, shortfallCents }: WeekSubtotal): string {
+    const details = [
+      formatDuration(workedMinutes),
+      overtimeMinutes > 0 && t('pay.weeks.overtime', { duration: formatDuration(overtimeMinutes) }),
+      shortfallCents > 0 && t('pay.weeks.topUp', { amount: formatMoney(shortfallCents, currency) }),
+    ];
+    return details.filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Card>
+      <SectionLabel title={t('pay.weeks.title')} />
+      {weeks.map((week) => (
+        <AmountRow
+          key={week.range.start}
+          title={formatDateRange(week.range, today)}
+          detail={describeWeek(week)}
+          amount={formatMoney(week.grossCents, currency)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+
+import { StubFormModal, type StubFormProps } from './StubFormModal';
+
+/** Opens the form for a new stub, or for `stub` when it is given. */
+export function StubButton(formProps: StubFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={formProps.stub ? 'create-outline' : 'git-compare-outline'}
+        label={t(formProps.stub ? 'stubs.edit' : 'stubs.compare')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <StubFormModal {...formProps} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

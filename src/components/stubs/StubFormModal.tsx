@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormMoneyField, FormTextField } from '@/components/forms/FormFields';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import { showToast } from '@/core/toast';
+import { useToday } from '@/core/useClockValue';
+import { useSave } from '@/core/useSave';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { saveStub } from '@/features/stubs/application/stubActions';
+import { createStubFormSchema, getStubFormValues } from '@/features/stubs/application/stubForm';
+import type { Stub } from '@/features/stubs/domain/stub.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import type { DateRange } from '@/utils/calendarDate';
+
+import { RemoveStubButton } from './RemoveStubButton';
+
+export interface StubFormProps {
+  job: Job;
+  period: DateRange;
+  stub?: Stub;
+}
+
+export function StubFormModal({
+  job,
+  period,
+  stub,
+  onClose,
+}: StubFormProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const formatter = useFormatter();
+  const today = useToday();
+  const { runSave, isSaving, saveError } = useSave();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createStubFormSchema(period)),
+    defaultValues: getStubFormValues(stub, formatter),
+  });
+  const optionalProps = { control, placeholder: t('stubs.form.optional') };
+
+  const submitForm = handleSubmit(async (amounts) => {
+    if (!(await runSave(() => saveStub(services, job.id, period, amounts)))) return;
+    services.playSuccessHaptic();
+    showToast('success', t('stubs.saved'));
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title={t(stub ? 'stubs.edit' : 'stubs.compare')}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
+    >
+      <AppText color="textMuted">
+        {t('stubs.form.period', { dates: formatter.formatDateRange(period, today) })}
+      </AppText>
+      {period.end > today && <Notice tone="caution" message={t('stubs.form.openPeriod')} />}
+      {saveError ? <Notice tone="negative" message={saveError} /> : null}
+      <FormMoneyField
+        control={control}
+        name="grossCents"
+        autoFocus={!stub}
+        currency={job.currency}
+        label={t('stubs.form.gross')}
+      />
+      <FormMoneyField
+        {...optionalProps}
+        name="includedTipsCents"
+        currency={job.currency}
+        label={t('stubs.form.tips')}
+      />
+      <Columns>
+        <FormTextField
+          {...optionalProps}
+          name="workedMinutes"
+          keyboardType="numbers-and-punctuation"
+          label={t('stubs.form.hours')}
+        />
+        <FormTextField
+          {...optionalProps}
+          name="overtimeMinutes"
+          keyboardType="numbers-and-punctuation"
+          label={t('stubs.form.overtime')}
+        />
+      </Columns>
+      <AppText variant="detail" color="textMuted">
+        {t('stubs.form.hoursHint')}
+      </AppText>
+      {stub && <RemoveStubButton stubId={stub.id} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listRequiredShifts } from '@/features/pay/application/payQueries';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { getStubVerdict } from '@/features/stubs/application/stubVerdict';
+import { compareStub, getStubRange } from '@/features/stubs/domain/compareStub';
+import { findLikelyCause } from '@/features/stubs/domain/findLikelyCause';
+import type { Stub } from '@/features/stubs/domain/stub.types';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { RemoveStubButton } from './RemoveStubButton';
+import { StubButton } from './StubButton';
+import { StubDifferences } from './StubDifferences';
+
+interface StubResultProps {
+  job: Job;
+  stub: Stub;
+  shiftsByMonth: ShiftsByMonth;
+}
+
+/** The verdict on a saved stub, with its likely cause and its differences. */
+export function StubResult({ job, stub, shiftsByMonth }: StubResultProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const isEditable = useIsFeatureAllowed('pay');
+  const { comparison, likelyCause } = useMemo(() => {
+    const shifts = listRequiredShifts(job, shiftsByMonth, getStubRange(stub));
+    return {
+      comparison: compareStub(job, shifts, stub),
+      likelyCause: findLikelyCause(job, shifts, stub),
+    };
+  }, [job, shiftsByMonth, stub]);
+
+  return (
+    <>
+      <Notice {...getStubVerdict(job, comparison, likelyCause, locale)} />
+      <Card>
+        <SectionLabel title={t('stubs.table.title')} detail={t('stubs.table.difference')} />
+        <StubDifferences comparison={comparison} currency={job.currency} />
+        {isEditable ? (
+          <StubButton job={job} period={getStubRange(stub)} stub={stub} />
+        ) : (
+          <RemoveStubButton stubId={stub.id} />
+        )}
+      </Card>
+    </>
+  );
+}

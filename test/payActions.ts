@@ -1,0 +1,29 @@
+import { renderApp } from './renderApp';
+import { enterText, pressControl } from './userActions';
+
+const STUB_FIELD_LABELS = {
+  gross: 'Gross pay, before tax',
+  tips: 'Tips included in that gross',
+  hours: 'Total hours',
+  overtime: 'Overtime hours',
+};
+
+/** Launches the app and opens the Pay tab, by default on the period from 2027-03-14 to 03-20. */
+export async function openPayTab(options) {
+  const services = await renderApp({ now: '2027-03-20 12:00', ...options });
+  await pressControl('Pay');
+  return services;
+}
+
+/** Fills the open stub form with the texts in `values`, and presses Save. */
+export async function submitStubForm(values) {
+  for (const [field, text] of Object.entries(values)) {
+    await enterText(STUB_FIELD_LABELS[field], text);
+  }
+  await pressControl('Save');
+}
+
+export async function enterStub(values) {
+  await pressControl('Compare stub');
+  await submitStubForm(values);
+}
