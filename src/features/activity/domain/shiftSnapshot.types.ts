@@ -30,7 +30,6 @@ export const snapshotLabelsSchema = z.object({
   reminderTitle: z.string(),
   shiftChannel: z.string(),
   reminderChannel: z.string(),
-  widgetDescription: z.string(),
 });
 export type SnapshotLabels = z.infer<typeof snapshotLabelsSchema>;
 
