@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 9 to 11. RKStorage is the AsyncStorage database. -->
+<full-backup-content>
+  <include domain="database" path="RKStorage" requireFlags="clientSideEncryption" />
+  <include domain="database" path="RKStorage" requireFlags="deviceToDeviceTransfer" />
+  <include domain="file" path="photos" requireFlags="deviceToDeviceTransfer" />
+</full-backup-content>
