@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+
+import { shiftActionSchema } from '@/features/activity/domain/shiftAction.types';
+import {
+  shiftSnapshotSchema,
+  snapshotJobSchema,
+  snapshotLabelsSchema,
+  snapshotShiftSchema,
+} from '@/features/activity/domain/shiftSnapshot.types';
+
+import { assertSameItems } from './assertions';
+import {
+  findType,
+  listKotlinFields,
+  listKotlinJsonKeys,
+  listNativeMembers,
+  listSwiftFields,
+  listTypeScriptMembers,
+} from './declarations';
+import { LOCAL_MODULES } from './localModules';
+import { listFiles, parseFile } from './sourceFiles';
+
+/** The records that TypeScript, Swift and Kotlin exchange as JSON files, by native type name. */
+const RECORD_SHAPES: Record<string, Record<string, z.ZodType>> = {
+  ShiftAction: shiftActionSchema.shape,
+  ShiftSnapshot: shiftSnapshotSchema.shape,
+  SnapshotJob: snapshotJobSchema.shape,
+  SnapshotLabels: snapshotLabelsSchema.shape,
+  SnapshotShift: snapshotShiftSchema.shape,
+};
+
+export function checkModuleInterfaces(): void {
+  for (const { directory, declarationPath } of LOCAL_MODULES) {
+    const expected = listTypeScriptMembers(parseFile(declarationPath));
+    for (const extension of ['.swift', '.kt']) {
+      const members = listFiles(directory, extension).map(parseFile).flatMap(listNativeMembers);
+      assertSameItems(members, expected, `The ${extension} definition of ${directory}`);
+    }
+  }
+}
+
+export function checkRecordFields(): void {
+  const swiftFiles = listFiles('modules', '.swift').map(parseFile);
+  const kotlinFiles = listFiles('modules', '.kt').map(parseFile);
+
+  for (const [typeName, shape] of Object.entries(RECORD_SHAPES)) {
+    const expected = Object.entries(shape).map(([name, schema]) =>
+      schema.safeParse(undefined).success ? `${name}?` : name,
+    );
+    const dataClass = findType(kotlinFiles, typeName);
+    assertSameItems(listSwiftFields(findType(swiftFiles, typeName)), expected, `Swift ${typeName}`);
+    assertSameItems(listKotlinFields(dataClass), expected, `Kotlin ${typeName}`);
+    for (const keys of listKotlinJsonKeys(dataClass)) {
+      assertSameItems(keys, Object.keys(shape), `The JSON of Kotlin ${typeName}`);
+    }
+  }
+}

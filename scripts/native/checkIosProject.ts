@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+
+import { LANGUAGES } from '@/features/settings/domain/settings.types';
+
+import { assertFileIncludes, assertSameItems } from './assertions';
+import { listCaptures, listFiles, readText } from './sourceFiles';
+
+const SHARED_SOURCE_DIRECTORY = 'modules/shift-activity/ios/Shared';
+const APP_GROUP_KEY = 'com.apple.security.application-groups';
+const PERMISSION_KEYS = [
+  'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+/** expo-dev-client adds this key, and a build phase that removes it from release builds. */
+const DEV_CLIENT_PERMISSION_KEY = 'NSLocalNetworkUsageDescription';
+
+function listPlistKeys(plistPath: string): string[] {
+  return listCaptures(readText(plistPath), /<key>(.+?)<\/key>/g);
+}
+
+/** The App Group that the Swift code opens is the only entitlement, so push is absent. */
+function checkEntitlements(plistPath: string): void {
+  const storeSource = readText(SHARED_SOURCE_DIRECTORY, 'ShiftStore.swift');
+  const [appGroupId] = listCaptures(storeSource, /appGroupId = "(.+)"/g);
+  assertSameItems(listPlistKeys(plistPath), [APP_GROUP_KEY], plistPath);
+  assertFileIncludes(plistPath, `<array><string>${appGroupId}</string></array>`);
+}
+
+function checkInfoPlist(plistPath: string): void {
+  assertFileIncludes(plistPath, '<key>NSSupportsLiveActivities</key><true/>');
+  assertFileIncludes(plistPath, '<key>RCTAsyncStorageExcludeFromBackup</key><false/>');
+  assertFileIncludes(plistPath, '<key>UIApplicationSceneManifest</key>');
+  assertFileIncludes(
+    plistPath,
+    '<key>UIBackgroundModes</key><array><string>fetch</string><string>processing</string></array>',
+  );
+  assertSameItems(
+    listPlistKeys(plistPath).filter((key) => key.endsWith('UsageDescription')),
+    [...PERMISSION_KEYS, DEV_CLIENT_PERMISSION_KEY],
+    plistPath,
+  );
+}
+
+function checkPermissionTexts(supportingDirectory: string): void {
+  const texts = LANGUAGES.flatMap((language) => {
+    const filePath = path.join(supportingDirectory, `${language}.lproj/InfoPlist.strings`);
+    const strings = readText(filePath);
+    assertSameItems(listCaptures(strings, /^(\w+) = "[^"]+";$/gm), PERMISSION_KEYS, filePath);
+    return listCaptures(strings, /"(.+)"/g);
+  });
+  assert.equal(new Set(texts).size, texts.length, 'Two languages have the same permission text');
+}
+
+/** An intent runs in the app's process, so the app target needs it and the code that it calls. */
+function checkAppTargetSources(projectPath: string): void {
+  assertFileIncludes(projectPath, '_shared/ShiftIntents.swift');
+  for (const filePath of listFiles(SHARED_SOURCE_DIRECTORY, '.swift')) {
+    assertFileIncludes(projectPath, `_shared/${path.basename(filePath, '.swift')}.generated.swift`);
+  }
+}
+
+/** Autolinking skips a pod whose minimum iOS version is above the app's. */
+function checkDeploymentTarget(podfilePropertiesPath: string): void {
+  const deploymentTarget = JSON.parse(readText(podfilePropertiesPath))['ios.deploymentTarget'];
+  for (const podspecPath of listFiles('modules', '.podspec')) {
+    assertFileIncludes(podspecPath, `:ios => '${deploymentTarget}'`);
+  }
+}
+
+export function checkIosProject(projectDirectory: string): void {
+  const directory = path.join(projectDirectory, 'ios');
+  checkEntitlements(path.join(directory, 'Shiftjar/Shiftjar.entitlements'));
+  checkEntitlements(path.join(directory, '.targets/ShiftjarWidget/generated.entitlements'));
+  checkInfoPlist(path.join(directory, 'Shiftjar/Info.plist'));
+  checkPermissionTexts(path.join(directory, 'Shiftjar/Supporting'));
+  checkAppTargetSources(path.join(directory, 'Shiftjar.xcodeproj/project.pbxproj'));
+  checkDeploymentTarget(path.join(directory, 'Podfile.properties.json'));
+}
