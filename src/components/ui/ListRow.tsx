@@ -27,6 +27,7 @@ export interface ListRowProps {
   accessibilityLabel?: string;
   role?: Role;
   isChecked?: boolean;
+  isExpanded?: boolean;
 }
 
 export function ListRow({
@@ -41,6 +42,7 @@ export function ListRow({
   accessibilityLabel,
   role,
   isChecked,
+  isExpanded,
 }: ListRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -74,6 +76,7 @@ export function ListRow({
       accessibilityHint={isLocked ? t('common.proFeature') : undefined}
       role={role}
       aria-checked={isChecked}
+      aria-expanded={isExpanded}
       onPress={() => onPress()}
       style={style}
     >

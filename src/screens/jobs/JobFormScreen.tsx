@@ -1,7 +1,73 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { UnsavedChangesGuard } from '@/components/forms/UnsavedChangesGuard';
+import { BasicFields } from '@/components/jobs/form/BasicFields';
+import { JobSections } from '@/components/jobs/form/JobSections';
+import { LowerMinimumModal } from '@/components/jobs/form/LowerMinimumModal';
+import { RateChangeModal } from '@/components/jobs/form/RateChangeModal';
+import { RegionChangeNotice } from '@/components/jobs/form/RegionChangeNotice';
+import { useOpenSections } from '@/components/jobs/form/useOpenSections';
 import { GradientHeader } from '@/components/layout/GradientHeader';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/core/toast';
+import type { JobFormValues } from '@/features/jobs/application/jobForm.types';
+import { listDefaultSections, listInvalidSections } from '@/features/jobs/application/jobSections';
+import { useJobForm } from '@/features/jobs/application/useJobForm';
+import { useJob } from '@/features/jobs/application/useJobs';
+import { useJobSave } from '@/features/jobs/application/useJobSave';
+import type { JobDraft } from '@/features/jobs/domain/jobDraft';
+import type { RootScreenProps } from '@/navigation/navigation.types';
 
-export function JobFormScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { jobId, openSection } = route.params;
+  const savedJob = useJob(jobId);
+  const form = useJobForm(savedJob);
+  const { submitDraft, rateChangePrompt, lowerMinimumPrompt, isSaving, isSaved } =
+    useJobSave(savedJob);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const initialSections = openSection ? [openSection] : listDefaultSections(savedJob);
+  const sections = useOpenSections(scrollRef, initialSections, openSection);
+  const lowerMinimumModal = lowerMinimumPrompt && <LowerMinimumModal {...lowerMinimumPrompt} />;
+
+  function handleValid(draft: JobDraft): void {
+    Keyboard.dismiss();
+    submitDraft(draft);
+  }
+
+  function handleInvalid(errors: FieldErrors<JobFormValues>): void {
+    sections.revealSections(listInvalidSections(form.getValues(), errors));
+    showToast('error', t('jobs.form.invalid'));
+  }
+
+  return (
+    <FormProvider {...form}>
+      <StackScreen
+        scrollRef={scrollRef}
+        header={<GradientHeader title={t(savedJob ? 'jobs.form.edit' : 'jobs.form.new')} />}
+        footer={
+          <Button
+            label={t('jobs.form.save')}
+            isLoading={isSaving}
+            onPress={form.handleSubmit(handleValid, handleInvalid)}
+          />
+        }
+      >
+        <BasicFields />
+        {savedJob && <RegionChangeNotice savedJob={savedJob} />}
+        <JobSections {...sections} />
+      </StackScreen>
+      {rateChangePrompt ? (
+        <RateChangeModal {...rateChangePrompt}>{lowerMinimumModal}</RateChangeModal>
+      ) : (
+        lowerMinimumModal
+      )}
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} isFinished={isSaved} />
+    </FormProvider>
+  );
 }

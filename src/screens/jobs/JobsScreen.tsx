@@ -1,7 +1,93 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ArchiveJobChip } from '@/components/jobs/ArchiveJobChip';
+import { JobActionChip, JobCard } from '@/components/jobs/JobCard';
 import { GradientHeader } from '@/components/layout/GradientHeader';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { useSave } from '@/core/useSave';
+import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
+import { setJobArchived } from '@/features/jobs/application/jobActions';
+import { useUsableJobs } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { updateSettings } from '@/features/settings/application/updateSettings';
+import type { RootScreenProps } from '@/navigation/navigation.types';
 
-export function JobsScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElement {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { runSave } = useSave();
+  const { isAllowed, runWithAccess } = useFeatureAccess('multipleJobs');
+  const jobs = useRecords((records) => records.jobs);
+  const usableJobs = useUsableJobs();
+  const currentJobs = jobs.filter((job) => !job.archived);
+  const archivedJobs = jobs.filter((job) => job.archived);
+  const isAtJobLimit = !isAllowed && currentJobs.length > 0;
+
+  function runWithinJobLimit(action: () => void): void {
+    if (isAtJobLimit) runWithAccess(action);
+    else action();
+  }
+
+  function restoreJob(job: Job): void {
+    runWithinJobLimit(() => void runSave(() => setJobArchived(database, job.id, false)));
+  }
+
+  function selectFreeTierJob({ id }: Job): void {
+    void runSave(() => updateSettings(database, { freeTierJobId: id, activeJobId: id }));
+  }
+
+  function renderJob(job: Job, index: number): ReactElement {
+    const isLocked = !job.archived && !usableJobs.includes(job);
+    return (
+      <FadeIn key={job.id} index={index}>
+        <JobCard job={job} isLocked={isLocked}>
+          {job.archived ? (
+            <JobActionChip
+              job={job}
+              icon="arrow-undo-outline"
+              label={t('jobs.restore')}
+              onPress={() => restoreJob(job)}
+            />
+          ) : (
+            <ArchiveJobChip job={job} />
+          )}
+          {isLocked && (
+            <JobActionChip
+              job={job}
+              icon="swap-horizontal"
+              label={t('jobs.list.useJob')}
+              onPress={() => selectFreeTierJob(job)}
+            />
+          )}
+        </JobCard>
+      </FadeIn>
+    );
+  }
+
+  return (
+    <StackScreen header={<GradientHeader title={t('jobs.list.title')} />}>
+      {currentJobs.length > usableJobs.length && (
+        <Notice
+          tone="accent"
+          message={t('jobs.list.freeTierLimit', { name: usableJobs[0]?.name })}
+        />
+      )}
+      {currentJobs.map(renderJob)}
+      <ListRow
+        icon="add"
+        title={t('jobs.list.add')}
+        isLocked={isAtJobLimit}
+        onPress={() => runWithinJobLimit(() => navigation.navigate('JobForm', {}))}
+      />
+      {archivedJobs.length > 0 && <SectionLabel title={t('jobs.list.archived')} />}
+      {archivedJobs.map(renderJob)}
+    </StackScreen>
+  );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { BasicFields } from '@/components/jobs/BasicFields';
+import { BasicFields } from '@/components/jobs/form/BasicFields';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { Button } from '@/components/ui/Button';
 import { useJobFormContext } from '@/features/jobs/application/useJobForm';

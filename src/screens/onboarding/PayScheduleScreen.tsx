@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LowerMinimumModal } from '@/components/jobs/LowerMinimumModal';
-import { PayPeriodFields } from '@/components/jobs/PayPeriodFields';
+import { LowerMinimumModal } from '@/components/jobs/form/LowerMinimumModal';
+import { PayPeriodFields } from '@/components/jobs/form/PayPeriodFields';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { Button } from '@/components/ui/Button';
 import { useJobFormContext } from '@/features/jobs/application/useJobForm';

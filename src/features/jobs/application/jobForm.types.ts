@@ -18,6 +18,8 @@ export interface RateValues {
   minCashWageCents: string;
 }
 
+export type RatePath = `roles.${number}.currentRate` | `roles.${number}.otherRates.${number}`;
+
 export interface RoleValues {
   archived: boolean;
   /** The role's stored rows, with the one in force first. Empty for a new role. */

@@ -1,11 +1,10 @@
-import { getRate } from '@/features/pay/domain/rates';
+import { getRate, sortRatesByDate } from '@/features/pay/domain/rates';
 import { createTimeWindow } from '@/features/pay/domain/timeWindow';
 import type { Formatter, Locale } from '@/i18n/locale';
-import type { CalendarDate } from '@/utils/calendarDate';
+import { addMonths, type CalendarDate, getMonth } from '@/utils/calendarDate';
 
 import type { Differential, Job, Rate, TipOutRule } from '../domain/job.types';
 import { proposePeriodAnchor, proposeWorkweekStartDay } from '../domain/jobDefaults';
-import { sortRatesByDate } from '../domain/rateHistory';
 import type {
   DifferentialValues,
   JobFormValues,
@@ -17,7 +16,7 @@ import type {
 const DEFAULT_WINDOW = createTimeWindow(22, 6);
 const MILE_REGION_CODES = ['US', 'PR', 'GB'];
 
-export function createRateValues(effectiveFrom: CalendarDate): RateValues {
+function createRateValues(effectiveFrom: CalendarDate): RateValues {
   return {
     effectiveFrom,
     baseRateCents: '',
@@ -25,6 +24,12 @@ export function createRateValues(effectiveFrom: CalendarDate): RateValues {
     minWageCents: '',
     minCashWageCents: '',
   };
+}
+
+/** Creates an empty rate that starts in the month before the role's earliest one. */
+export function createEarlierRateValues({ currentRate, otherRates }: RoleValues): RateValues {
+  const [earliestRate = currentRate] = sortRatesByDate([currentRate, ...otherRates]);
+  return createRateValues(`${addMonths(getMonth(earliestRate.effectiveFrom), -1)}-01`);
 }
 
 export function createRoleValues(today: CalendarDate): RoleValues {

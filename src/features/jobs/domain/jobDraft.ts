@@ -1,7 +1,8 @@
+import { sortRatesByDate } from '@/features/pay/domain/rates';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { type Job, jobSchema, type Rate } from './job.types';
-import { haveSameAmounts, insertRate, removeOutdatedMinimum, sortRatesByDate } from './rateHistory';
+import { haveSameAmounts, insertRate, removeOutdatedMinimum } from './rateHistory';
 
 interface ArchivedRoleDraft {
   archived: true;

@@ -1,14 +1,9 @@
+import { sortRatesByDate } from '@/features/pay/domain/rates';
 import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
 import type { Job, Rate } from './job.types';
-
-export function sortRatesByDate(rates: readonly Rate[]): Rate[] {
-  return [...rates].sort(
-    (first, second) => Date.parse(first.effectiveFrom) - Date.parse(second.effectiveFrom),
-  );
-}
 
 export function haveSameAmounts(first: Rate, second: Rate): boolean {
   return (

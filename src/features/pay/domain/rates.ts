@@ -8,17 +8,32 @@ function resolveRole({ rates }: Pick<Job, 'rates'>, role: string | undefined): s
   return roles.includes(undefined) ? undefined : rates[0].role;
 }
 
-/** Returns the rate row of `role` on `date`. The earliest row also covers earlier dates. */
+type DatedRow = Pick<Rate, 'effectiveFrom'>;
+
+export function sortRatesByDate<Row extends DatedRow>(rates: readonly Row[]): Row[] {
+  return [...rates].sort(
+    (first, second) => Date.parse(first.effectiveFrom) - Date.parse(second.effectiveFrom),
+  );
+}
+
+/** Returns the one of a role's `rates` that applies on `date`. The earliest also covers earlier dates. */
+export function findRateInForce<Row extends DatedRow>(
+  rates: readonly Row[],
+  date: CalendarDate,
+): Row | undefined {
+  const sortedRates = sortRatesByDate(rates);
+  return sortedRates.findLast((rate) => rate.effectiveFrom <= date) ?? sortedRates[0];
+}
+
+/** Returns the rate row of `role` on `date`. */
 export function getRate(
   job: Pick<Job, 'rates'>,
   role: string | undefined,
   date: CalendarDate,
 ): Rate {
   const resolvedRole = resolveRole(job, role);
-  const rates = job.rates
-    .filter((rate) => rate.role === resolvedRole)
-    .sort((first, second) => Date.parse(first.effectiveFrom) - Date.parse(second.effectiveFrom));
-  return rates.findLast((rate) => rate.effectiveFrom <= date) ?? rates[0] ?? job.rates[0];
+  const rates = job.rates.filter((rate) => rate.role === resolvedRole);
+  return findRateInForce(rates, date) ?? job.rates[0];
 }
 
 /** Returns what the employer pays for an hour, before any top-up. */

@@ -1,0 +1,52 @@
+import type { JobSection } from '@/features/jobs/application/jobSections';
+
+import type { Driver, Scenes } from '../driver';
+
+async function openJobs(
+  { runDevAction, pressControl, t }: Driver,
+  tierAction: string,
+): Promise<void> {
+  await runDevAction('Load a job with no shifts');
+  await runDevAction('Load a second job');
+  await runDevAction(tierAction);
+  await pressControl(t('today.quickActions.Jobs'));
+}
+
+async function openJobForm(driver: Driver, section?: JobSection): Promise<void> {
+  const { pressControl, t } = driver;
+  await openJobs(driver, 'Grant Pro');
+  await pressControl(`${t('jobs.list.edit')}, Harbor Grill`);
+  if (section) await pressControl(t(`jobs.sections.${section}.title`));
+}
+
+export const scenes: Scenes = {
+  jobs: (driver) => openJobs(driver, 'Return to free'),
+  'job-form': (driver) => openJobForm(driver),
+  'job-form-raise': async (driver) => {
+    await openJobForm(driver);
+    await driver.enterText(driver.t('jobs.rate.beforeTips'), '3.50');
+    await driver.pressControl(driver.t('jobs.form.save'));
+  },
+  'job-form-roles': async (driver) => {
+    await openJobForm(driver, 'rates');
+    await driver.pressControl(driver.t('jobs.history.add'));
+    await driver.pressControl(driver.t('jobs.roles.add'));
+    await driver.pressControl(driver.t('jobs.form.save'));
+  },
+  'job-form-tip-outs': (driver) => openJobForm(driver, 'tipOuts'),
+  'job-form-differentials': async (driver) => {
+    const { pressControl, t } = driver;
+    await openJobForm(driver, 'differentials');
+    await pressControl(t('jobs.differentials.nightDifferential'));
+    await pressControl(t('jobs.differentials.holidayDifferential'));
+    await driver.pickDateOrTime(t('jobs.holidays.add'), '2027-07-04');
+  },
+  'job-form-time-clock': async (driver) => {
+    const { pressControl, t } = driver;
+    await openJobForm(driver, 'extras');
+    await pressControl(t('jobs.sections.timeClock.title'));
+    await pressControl(t('common.minutes', { minutes: 15 }));
+    await pressControl(t('jobs.mealBreak.title'));
+    await pressControl(t('jobs.sections.workweek.title'));
+  },
+};

@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { showToast } from '@/core/toast';
+import { useSave } from '@/core/useSave';
+import { setJobArchived } from '@/features/jobs/application/jobActions';
+import type { Job } from '@/features/jobs/domain/job.types';
+
+import { JobActionChip } from './JobCard';
+
+export function ArchiveJobChip({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { runSave, isSaving, saveError } = useSave();
+  const hasRunningShift = useRecords(({ runningShift }) => runningShift?.jobId === job.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestArchive(): void {
+    if (hasRunningShift) showToast('info', t('jobs.archive.shiftRunning'));
+    else setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <JobActionChip
+        job={job}
+        icon="archive-outline"
+        label={t('jobs.archive.button')}
+        onPress={requestArchive}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          icon="archive-outline"
+          title={t('jobs.archive.title', { name: job.name })}
+          message={t('jobs.archive.message')}
+          confirmLabel={t('jobs.archive.confirm')}
+          isLoading={isSaving}
+          error={saveError}
+          onConfirm={() => void runSave(() => setJobArchived(database, job.id, true))}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import type { ButtonAction } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { useToday } from '@/core/useClockValue';
+import { getRuleSetName } from '@/features/jobs/application/ruleSetText';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listRoles } from '@/features/jobs/domain/roles';
+import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { SPACING } from '@/theme/metrics';
+
+interface JobCardProps {
+  job: Job;
+  isLocked: boolean;
+  /** Chips shown after Edit. */
+  children: ReactNode;
+}
+
+export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatHourlyRate } = useFormatter();
+  const today = useToday();
+  const rateTexts = listRoles(job).map((role) => {
+    const rateText = formatHourlyRate(getPaidRateCents(getRate(job, role, today)), job.currency);
+    return role ? `${role} ${rateText}` : rateText;
+  });
+  const terms: { icon: IconName; text: string }[] = [
+    { icon: 'cash-outline', text: rateTexts.join(' · ') },
+    { icon: 'location-outline', text: getRuleSetName(job.ruleSetId, t) },
+    { icon: 'calendar-outline', text: t(`jobs.payPeriod.kinds.${job.payPeriod}`) },
+  ];
+
+  function openForm(): void {
+    navigation.navigate('JobForm', { jobId: job.id });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        variant="plain"
+        icon={job.archived ? 'archive-outline' : 'briefcase-outline'}
+        title={job.name}
+        detail={job.employer}
+        isLocked={isLocked}
+        onPress={openForm}
+      />
+      {terms.map(({ icon, text }) => (
+        <Row key={icon}>
+          <Icon name={icon} size={16} color="textMuted" />
+          <AppText variant="detail">{text}</AppText>
+        </Row>
+      ))}
+      <Row wrap style={styles.actions}>
+        <JobActionChip
+          job={job}
+          icon="create-outline"
+          label={t('jobs.list.edit')}
+          onPress={openForm}
+        />
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+interface JobActionChipProps extends ButtonAction {
+  job: Job;
+  icon: IconName;
+}
+
+/** A chip whose accessibility label names the job that it acts on. */
+export function JobActionChip({ job, ...chipProps }: JobActionChipProps): ReactElement {
+  return <Chip {...chipProps} accessibilityLabel={`${chipProps.label}, ${job.name}`} />;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 6, paddingBottom: SPACING.gap },
+  actions: { rowGap: 0 },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { useJobValue, useRuleSetUsage } from '@/features/jobs/application/useJobForm';
+
+import { DifferentialFields } from './DifferentialFields';
+import { HolidayListField } from './HolidayListField';
+
+export function DifferentialsSection(): ReactElement {
+  const { t } = useTranslation();
+  const { usesHolidays, usesSpecialHolidays } = useRuleSetUsage();
+  const hasHolidayDifferential = useJobValue('holidayDifferential.isEnabled');
+  return (
+    <>
+      <AppText variant="detail" color="textMuted">
+        {t('jobs.differentials.hint')}
+      </AppText>
+      <DifferentialFields name="nightDifferential" />
+      <DifferentialFields name="weekendDifferential" />
+      <DifferentialFields name="holidayDifferential" />
+      {(usesHolidays || hasHolidayDifferential) && <HolidayListField name="holidays" />}
+      {usesSpecialHolidays && <HolidayListField name="specialHolidays" />}
+    </>
+  );
+}

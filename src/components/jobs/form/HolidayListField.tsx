@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { getLocalNow } from '@/core/clock';
+import { useServices } from '@/core/ServicesContext';
+import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import type { CalendarDate } from '@/utils/calendarDate';
+
+export function HolidayListField({ name }: { name: 'holidays' | 'specialHolidays' }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { DateTimePicker, clock } = useServices();
+  const { value: dates, onChange } = useJobField(name);
+  const [isPicking, setIsPicking] = useState(false);
+  const addLabel = t(`jobs.${name}.add`);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  function addDate(date: CalendarDate): void {
+    setIsPicking(false);
+    onChange([...new Set([...dates, date])].sort());
+  }
+
+  function renderDate(date: CalendarDate): ReactElement {
+    const dateText = formatDate(date, 'monthDayYear');
+    return (
+      <Chip
+        key={date}
+        isSelected
+        label={dateText}
+        accessibilityLabel={t('jobs.remove', { name: dateText })}
+        trailingIcon="close"
+        onPress={() => onChange(dates.filter((otherDate) => otherDate !== date))}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <SectionLabel title={t(`jobs.${name}.title`)} />
+      <Row wrap style={styles.dates}>
+        {dates.map(renderDate)}
+        <Chip icon="add" label={addLabel} onPress={openPicker} />
+      </Row>
+      {isPicking && (
+        <DateTimePicker
+          mode="date"
+          title={addLabel}
+          value={getLocalNow(clock)}
+          onConfirm={({ date }) => addDate(date)}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ dates: { rowGap: 0 } });

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '@/components/ui/Columns';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useJobField } from '@/features/jobs/application/useJobForm';
+import { jobSchema } from '@/features/jobs/domain/job.types';
+
+import { JobMoneyField, JobNumberField } from './JobFields';
+import { OptionalGroup } from './OptionalGroup';
+
+export function TimeClockSection(): ReactElement {
+  const { t } = useTranslation();
+  const roundingMinutes = useJobField('roundingMinutes');
+  const roundingMode = useJobField('roundingMode');
+  const intervalOptions = [...jobSchema.shape.roundingMinutes.values].map((minutes) => ({
+    value: minutes,
+    label: minutes === 0 ? t('jobs.rounding.none') : t('common.minutes', { minutes }),
+  }));
+  const modeOptions = jobSchema.shape.roundingMode.options.map((mode) => ({
+    value: mode,
+    label: t(`jobs.rounding.modes.${mode}`),
+  }));
+  return (
+    <>
+      <SectionLabel title={t('jobs.rounding.title')} />
+      <SegmentedControl
+        label={t('jobs.rounding.title')}
+        options={intervalOptions}
+        {...roundingMinutes}
+      />
+      {roundingMinutes.value > 0 && (
+        <SegmentedControl label={t('jobs.rounding.mode')} options={modeOptions} {...roundingMode} />
+      )}
+      <OptionalGroup
+        name="autoMealBreak.isEnabled"
+        title={t('jobs.mealBreak.title')}
+        detail={t('jobs.mealBreak.detail')}
+      >
+        <Columns>
+          <JobNumberField
+            name="autoMealBreak.minutes"
+            label={t('jobs.mealBreak.minutes')}
+            suffix="min"
+          />
+          <JobNumberField
+            name="autoMealBreak.afterMinutes"
+            label={t('jobs.mealBreak.after')}
+            suffix="h"
+          />
+        </Columns>
+      </OptionalGroup>
+      <JobMoneyField name="mealDeductionCents" label={t('jobs.mealDeduction')} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DateField } from '@/components/forms/DateTimeFields';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { getAnchorFieldName } from '@/features/jobs/application/jobFormSchema';
+import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
+import { proposeWorkweekStartDay } from '@/features/jobs/domain/jobDefaults';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+/** A 7-day workweek starts on a weekday. A 14-day one starts on the pay period's anchor. */
+export function WorkweekStartField(): ReactElement {
+  const { t } = useTranslation();
+  const { formatter, deviceLocale } = useLocale();
+  const ruleSetId = useJobValue('ruleSetId');
+  const payPeriod = useJobValue('payPeriod');
+  const anchor = useJobField(getAnchorFieldName(payPeriod));
+  const startDay = useJobField('workweekStartDay');
+
+  if (getRuleSet(ruleSetId).workweekDays === 14) {
+    const hint = payPeriod === 'semimonthly' ? undefined : t('jobs.workweek.movesPayPeriod');
+    return <DateField label={t('jobs.workweek.fourteenDayStart')} hint={hint} {...anchor} />;
+  }
+
+  const proposedDay = proposeWorkweekStartDay({ ruleSetId, payPeriod, periodAnchor: anchor.value });
+  const options = Array.from({ length: 7 }, (_, index) => {
+    const weekday = (deviceLocale.firstWeekday + index) % 7;
+    return { value: weekday, label: formatter.formatWeekday(weekday, 'short') };
+  });
+  return (
+    <View>
+      <SectionLabel title={t('jobs.workweek.startDay')} />
+      <ChipGroup
+        label={t('jobs.workweek.startDay')}
+        options={options}
+        value={startDay.value ?? proposedDay}
+        onChange={startDay.onChange}
+      />
+    </View>
+  );
+}
