@@ -5,7 +5,7 @@ import { createFakeAuthenticator } from '@test/authenticator.fake';
 import { createFakeLifecycle } from '@test/lifecycle.fake';
 import { renderApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/testServices';
-import { flushUpdates, pressControl } from '@test/userActions';
+import { enterText, flushUpdates, pressControl } from '@test/userActions';
 
 // Queries skip what is hidden from screen readers, unless they set includeHiddenElements.
 
@@ -79,6 +79,16 @@ describe('after unlocking', () => {
     await flushUpdates(() => services.lifecycle.setStatus('inactive'));
 
     expect(screen.queryByLabelText('Start shift')).not.toBeOnTheScreen();
+  });
+
+  it('keeps a half-filled editor', async () => {
+    await pressControl('Add a shift');
+    await enterText('Cash tips', '42.5');
+    await lockApp(services);
+
+    await pressControl('Unlock');
+
+    expect(screen.getByLabelText('Cash tips')).toHaveDisplayValue('42.5');
   });
 
   it('covers an open sheet inside the sheet’s own window', async () => {

@@ -67,6 +67,17 @@ it('says so when there is no purchase to restore', async () => {
   expect(screen.getByText(/has no active Shiftjar Pro/)).toBeOnTheScreen();
 });
 
+it('removes the restore message after a purchase', async () => {
+  await openSettings({ tier: 'free' });
+  await pressControl('Restore purchases');
+
+  await pressControl('Get Shiftjar Pro');
+  await pressControl('Start free trial');
+
+  expect(screen.getByText('Shiftjar Pro, free trial')).toBeOnTheScreen();
+  expect(screen.queryByText(/has no active Shiftjar Pro/)).not.toBeOnTheScreen();
+});
+
 it('reminds a subscriber who buys lifetime to cancel the subscription', async () => {
   await openSettings({ tier: 'trial' });
 

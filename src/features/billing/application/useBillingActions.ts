@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 
-import type { BillingResult } from '../domain/billing.types';
-import { useEntitlementState } from './EntitlementProvider';
+import type { BillingResult, Entitlement } from '../domain/billing.types';
+import { useEntitlement, useEntitlementState } from './EntitlementProvider';
 
 type RequestKind = 'purchase' | 'restore';
 
@@ -18,6 +18,12 @@ interface BillingActions {
   activeRequest: RequestKind | undefined;
   /** Why the last request unlocked nothing. A request that the user cancelled has none. */
   problem: BillingProblem | undefined;
+}
+
+interface RequestOutcome {
+  problem: BillingProblem | undefined;
+  /** The entitlement's source after the request. `problem` is outdated once it changes. */
+  source: Entitlement['source'];
 }
 
 function findProblem(kind: RequestKind, result: BillingResult): BillingProblem | undefined {
@@ -37,10 +43,11 @@ function findProblem(kind: RequestKind, result: BillingResult): BillingProblem |
 export function useBillingActions(): BillingActions {
   const { t } = useTranslation();
   const { billing, systemUi, playSuccessHaptic } = useServices();
+  const { source } = useEntitlement();
   const applyEntitlement = useEntitlementState((state) => state.applyEntitlement);
   const isRunningRef = useRef(false);
   const [activeRequest, setActiveRequest] = useState<RequestKind>();
-  const [problem, setProblem] = useState<BillingProblem>();
+  const [outcome, setOutcome] = useState<RequestOutcome>();
 
   async function runRequest(
     kind: RequestKind,
@@ -49,14 +56,15 @@ export function useBillingActions(): BillingActions {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setActiveRequest(kind);
-    setProblem(undefined);
+    setOutcome(undefined);
 
     const result = await systemUi.track(sendRequest);
     isRunningRef.current = false;
     setActiveRequest(undefined);
-    setProblem(findProblem(kind, result));
-    if (result.status !== 'completed') return;
+    const problem = findProblem(kind, result);
+    if (result.status !== 'completed') return setOutcome({ problem, source });
 
+    setOutcome({ problem, source: result.entitlement.source });
     applyEntitlement(result.entitlement);
     if (result.entitlement.tier !== 'free') {
       playSuccessHaptic();
@@ -68,6 +76,6 @@ export function useBillingActions(): BillingActions {
     purchaseProduct: (productId) => void runRequest('purchase', () => billing.purchase(productId)),
     restorePurchases: () => void runRequest('restore', () => billing.restore()),
     activeRequest,
-    problem,
+    problem: outcome?.source === source ? outcome.problem : undefined,
   };
 }
