@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import { DOCUMENT_NAMES } from '@/core/storage/documents';
 import { createBackup } from '@/features/backup/application/createBackup';
@@ -20,15 +20,19 @@ export function buildDatedShift(date, photoCount = 0) {
   return buildShift({ id: date, start: `${date} 09:00`, end: `${date} 17:00`, photos });
 }
 
-/** Like `createTestServices`, with an open database and a random file for each shift's photo. */
+/** Returns pseudorandom bytes that depend only on the arguments. */
+function buildPhotoBytes(photoId, byteCount) {
+  return new Uint8Array(
+    createHash('shake128', { outputLength: byteCount }).update(photoId).digest(),
+  );
+}
+
+/** Like `createTestServices`, with an open database and a file for each shift's photo. */
 export async function createOpenServices({ photoBytes = 100, ...options } = {}) {
   const services = await createTestServices(options);
   const { database, files } = services;
-  for (const { id } of (options.shifts ?? []).flatMap(({ photos }) => photos)) {
-    files.writeBytes(
-      files.getDocumentUri(getPhotoPath(1, id)),
-      new Uint8Array(randomBytes(photoBytes)),
-    );
+  for (const id of listPhotoIds(options.shifts ?? [])) {
+    files.writeBytes(files.getDocumentUri(getPhotoPath(1, id)), buildPhotoBytes(id, photoBytes));
   }
   await database.open();
   return services;
@@ -55,7 +59,7 @@ export async function readUserData(services) {
   expect(records).toMatchObject({ status: 'ready', damagedMonths: [], damagedDocuments: [] });
   const { files } = services;
   const photoHashes = {};
-  for (const id of listPhotoIds(records.shiftsByMonth)) {
+  for (const id of listPhotoIds(records.shifts)) {
     const uri = files.getDocumentUri(getPhotoPath(records.generation.current, id));
     photoHashes[id] = createHash('sha256')
       .update(await files.readBytes(uri))

@@ -11,9 +11,9 @@ import { useBackupDelivery } from '@/features/backup/application/useBackupDelive
 import { useBackupTask } from '@/features/backup/application/useBackupTask';
 import type { BackupKey } from '@/features/backup/domain/backupKey';
 
+import { BackupProgress } from './BackupProgress';
 import { CreatedBackupDetails } from './CreatedBackupDetails';
 import { DeliveryButtons } from './DeliveryButtons';
-import { TaskProgress } from './TaskProgress';
 
 interface CreateBackupButtonProps {
   backupKey: BackupKey | undefined;
@@ -27,9 +27,12 @@ export function CreateBackupButton({ backupKey, disabled }: CreateBackupButtonPr
   const [backup, setBackup] = useState<CreatedBackup>();
   const delivery = useBackupDelivery(() => setBackup(undefined));
 
-  function startBackup(): void {
+  async function startBackup(): Promise<void> {
     delivery.resetDelivery();
-    task.runTask('creating', (options) => createBackup(services, backupKey, options), setBackup);
+    const result = await task.runTask('creating', (options) =>
+      createBackup(services, backupKey, options),
+    );
+    if (result) setBackup(result);
   }
 
   // Both branches return a BottomSheet, so the modal stays mounted from one step to the next.
@@ -53,7 +56,7 @@ export function CreateBackupButton({ backupKey, disabled }: CreateBackupButtonPr
     if (!task.runningName) return null;
     return (
       <BottomSheet title={t('backup.create.action')} onClose={task.cancelTask}>
-        <TaskProgress task={task} />
+        <BackupProgress task={task} />
       </BottomSheet>
     );
   }

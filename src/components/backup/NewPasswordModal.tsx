@@ -13,8 +13,8 @@ import { newPasswordSchema } from '@/features/backup/application/passwordForms';
 import { useBackupTask } from '@/features/backup/application/useBackupTask';
 import type { BackupKey } from '@/features/backup/domain/backupKey';
 
+import { BackupProgress } from './BackupProgress';
 import { PASSWORD_INPUT_PROPS } from './passwordInputProps';
-import { TaskProgress } from './TaskProgress';
 
 interface NewPasswordModalProps {
   onSaved: (key: BackupKey) => void;
@@ -30,13 +30,12 @@ export function NewPasswordModal({ onSaved, onClose }: NewPasswordModalProps): R
     defaultValues: { password: '', confirmation: '' },
   });
   const isRunning = task.runningName !== undefined;
-  const submitForm = handleSubmit(({ password }) =>
-    task.runTask(
-      'derivingKey',
-      (options) => setBackupPassword(services, password, options),
-      onSaved,
-    ),
-  );
+  const submitForm = handleSubmit(async ({ password }) => {
+    const key = await task.runTask('derivingKey', (options) =>
+      setBackupPassword(services, password, options),
+    );
+    if (key) onSaved(key);
+  });
 
   return (
     <FormSheet
@@ -45,7 +44,7 @@ export function NewPasswordModal({ onSaved, onClose }: NewPasswordModalProps): R
       onClose={onClose}
       footer={
         isRunning ? (
-          <TaskProgress task={task} />
+          <BackupProgress task={task} />
         ) : (
           <Button label={t('backup.password.confirm')} onPress={submitForm} />
         )

@@ -1,40 +1,68 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useRecords } from '@/core/storage/useRecords';
+import { listRecoverableShifts } from '@/features/backup/application/recoverDamagedMonths';
 import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
+import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
 
+import { BackupProgress } from './BackupProgress';
 import { RestorePreview } from './RestorePreview';
-import { TaskProgress } from './TaskProgress';
 import { UnlockBackupForm } from './UnlockBackupForm';
+
+interface ConfirmButtonsProps {
+  backup: ValidatedBackup;
+  onConfirm: RestoreFlow['confirmRestore'];
+}
+
+function ConfirmButtons({ backup, onConfirm }: ConfirmButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const records = useRecords((state) => state);
+  const recoverableCount = useMemo(
+    () => listRecoverableShifts(records, backup).length,
+    [records, backup],
+  );
+
+  if (records.jobs.length === 0) {
+    return <Button label={t('backup.restore.confirm')} onPress={() => onConfirm('restore')} />;
+  }
+  return (
+    <>
+      {recoverableCount > 0 && (
+        <Button
+          label={t('backup.recover.action', { count: recoverableCount })}
+          onPress={() => onConfirm('recover')}
+        />
+      )}
+      <Button
+        variant={recoverableCount > 0 ? 'dangerText' : 'danger'}
+        label={t('backup.restore.replace')}
+        onPress={() => onConfirm('restore')}
+      />
+    </>
+  );
+}
 
 /** One sheet for every step, because iOS cannot present a modal while another is closing. */
 export function RestoreModal({ flow }: { flow: RestoreFlow }): ReactElement | null {
   const { t } = useTranslation();
-  const hasCurrentData = useRecords(({ jobs }) => jobs.length > 0);
   const { task, needsPassword, backup } = flow;
 
   function renderFooter(): ReactElement | null {
     if (needsPassword) return null;
-    if (task.runningName) return <TaskProgress task={task} />;
-    if (!backup) return <Button label={t('backup.restore.pickAgain')} onPress={flow.pickBackup} />;
-    return (
-      <Button
-        variant={hasCurrentData ? 'danger' : 'primary'}
-        label={t(hasCurrentData ? 'backup.restore.replace' : 'backup.restore.confirm')}
-        onPress={flow.confirmRestore}
-      />
-    );
+    if (task.runningName) return <BackupProgress task={task} />;
+    if (backup) return <ConfirmButtons backup={backup} onConfirm={flow.confirmRestore} />;
+    return <Button label={t('backup.restore.pickAgain')} onPress={flow.pickBackup} />;
   }
 
   if (!task.runningName && !task.failure && !needsPassword && !backup) return null;
   return (
     <BottomSheet
       title={t(backup ? 'backup.restore.confirmTitle' : 'backup.restore.action')}
-      onClose={flow.cancelRestore}
+      onClose={flow.resetFlow}
       footer={renderFooter()}
     >
       {task.failure && (

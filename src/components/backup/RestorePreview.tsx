@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useRecords } from '@/core/storage/useRecords';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
 import { countLostShifts, summarizeRecords } from '@/features/backup/domain/recordSummary';
+import { joinParts } from '@/utils/text';
 
 import { OmissionsNotice } from './OmissionsNotice';
 import { RecordSummaryCard } from './RecordSummaryCard';
@@ -30,18 +31,21 @@ export function RestorePreview({ backup }: { backup: ValidatedBackup }): ReactEl
   }, [backup, records]);
 
   const hasCurrentData = currentSummary.jobCount > 0;
-  const warnings = [
-    lostShiftCount > 0 && t('backup.restore.lostShifts', { count: lostShiftCount }),
-    records.runningShift && t('backup.restore.runningShift'),
-    records.generation.previous && t('backup.restore.earlierUndo'),
-  ].filter(Boolean);
+  const warning = joinParts(
+    [
+      lostShiftCount > 0 && t('backup.restore.lostShifts', { count: lostShiftCount }),
+      records.runningShift !== null && t('backup.restore.runningShift'),
+      records.generation.previous !== undefined && t('backup.restore.earlierUndo'),
+    ],
+    ' ',
+  );
 
   return (
     <>
       <AppText color="textMuted">
         {t('backup.restore.createdAt', { time: formatInstant(backup.manifest.createdAtMs) })}
       </AppText>
-      {warnings.length > 0 && <Notice tone="caution" message={warnings.join(' ')} />}
+      {warning ? <Notice tone="caution" message={warning} /> : null}
       <OmissionsNotice omissions={backup.manifest.omissions} />
       <Columns>
         <RecordSummaryCard title={t('backup.restore.inBackup')} summary={backupSummary} />

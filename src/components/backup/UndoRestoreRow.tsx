@@ -10,6 +10,7 @@ import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { undoRestore } from '@/features/backup/application/restoreBackup';
 import { countShifts } from '@/features/backup/domain/recordSummary';
+import { joinParts } from '@/utils/text';
 
 import { useBackupText } from './useBackupText';
 
@@ -24,10 +25,13 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
   const changedCount = useRecords(({ shiftsByMonth }) =>
     countShifts(shiftsByMonth, (shift) => shift.updatedAtMs > replacedAtMs),
   );
-  const warnings = [
-    changedCount > 0 && t('backup.undo.lostShifts', { count: changedCount }),
-    isShiftRunning && t('backup.restore.runningShift'),
-  ].filter(Boolean);
+  const warning = joinParts(
+    [
+      changedCount > 0 && t('backup.undo.lostShifts', { count: changedCount }),
+      isShiftRunning && t('backup.restore.runningShift'),
+    ],
+    ' ',
+  );
 
   async function confirmUndo(): Promise<void> {
     if (await runSave(() => undoRestore(services))) showToast('success', t('backup.undo.done'));
@@ -54,7 +58,7 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
           onConfirm={confirmUndo}
           onCancel={() => setIsConfirming(false)}
         >
-          {warnings.length > 0 && <Notice tone="caution" message={warnings.join(' ')} />}
+          {warning ? <Notice tone="caution" message={warning} /> : null}
         </ConfirmDialog>
       )}
     </>

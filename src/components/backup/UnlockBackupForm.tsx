@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { existingPasswordSchema } from '@/features/backup/application/passwordForms';
 import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
 
+import { BackupProgress } from './BackupProgress';
 import { PASSWORD_INPUT_PROPS } from './passwordInputProps';
-import { TaskProgress } from './TaskProgress';
 
 export function UnlockBackupForm({ flow }: { flow: RestoreFlow }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function UnlockBackupForm({ flow }: { flow: RestoreFlow }): ReactElement 
         onSubmitEditing={() => submitForm()}
       />
       {flow.task.runningName ? (
-        <TaskProgress task={flow.task} />
+        <BackupProgress task={flow.task} />
       ) : (
         <Button label={t('backup.restore.unlock')} onPress={submitForm} />
       )}

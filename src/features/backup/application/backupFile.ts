@@ -1,8 +1,9 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
 import type { Files } from '@/core/files.types';
-import { type BatchOptions, reportProgress } from '@/utils/batches';
-import { yieldToEventLoop } from '@/utils/scheduling';
+import { getPhotoPath } from '@/features/photos/domain/photoPaths';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { type BatchOptions, completeStep } from '@/utils/batches';
 
 import {
   type BackupHeader,
@@ -22,6 +23,7 @@ import {
 import { assertIntact } from '../domain/backupErrors';
 import type { BackupKey } from '../domain/backupKey';
 import { assertWithinLimit, BACKUP_LIMITS } from '../domain/backupLimits';
+import { listPhotoIds } from '../domain/recordSummary';
 import { packPart, unpackPart } from '../domain/zipPart';
 import type { BackupServices } from './backupServices.types';
 
@@ -52,14 +54,13 @@ export async function writeBackupFile(
   try {
     handle.write(encodeHeader(header));
     for (const [partIndex, partSources] of parts.entries()) {
-      await yieldToEventLoop();
       const part = await packPart(partSources);
       const content = key
         ? await cipher.encrypt(part, hexToBytes(key.keyHex), getAdditionalData(header, partIndex))
         : part;
       handle.write(encodeLengthPrefix(content));
       handle.write(content);
-      reportProgress(options, (partIndex + 1) / parts.length);
+      await completeStep(options, (partIndex + 1) / parts.length);
     }
   } finally {
     handle.close();
@@ -87,7 +88,6 @@ export async function readBackupEntries(
   try {
     const header = readHeader(handle);
     for (let partIndex = 0; partIndex < header.partCount; partIndex += 1) {
-      await yieldToEventLoop();
       const content = readFrame(handle, BACKUP_LIMITS.partBytes);
       const part = key
         ? await cipher
@@ -96,9 +96,25 @@ export async function readBackupEntries(
         : content;
       assertIntact(part, `Part ${partIndex} fails authentication`);
       for (const entry of await unpackPart(part)) onEntry(entry);
-      reportProgress(options, (partIndex + 1) / header.partCount);
+      await completeStep(options, (partIndex + 1) / header.partCount);
     }
   } finally {
     handle.close();
   }
+}
+
+/** Writes the photos of `shifts` into the photo directory of `generation`. */
+export function extractPhotos(
+  services: BackupServices,
+  file: BackupFile,
+  { shifts, generation }: { shifts: readonly Shift[]; generation: number },
+  options: BatchOptions,
+): Promise<void> {
+  const { files } = services;
+  const photoIds = new Set(listPhotoIds(shifts));
+  function writePhoto({ kind, id, bytes }: BackupEntry): void {
+    if (kind !== 'photos' || !photoIds.has(id)) return;
+    files.writeBytes(files.getDocumentUri(getPhotoPath(generation, id)), bytes);
+  }
+  return readBackupEntries(services, file, writePhoto, options);
 }

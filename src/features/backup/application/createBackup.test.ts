@@ -4,6 +4,7 @@ import {
   createOpenServices,
   validateBackupBytes,
 } from '@test/backupHelpers';
+import { buildRunningShift } from '@test/builders';
 
 import { readBackupHeader } from './backupFile';
 import { createBackup } from './createBackup';
@@ -22,6 +23,15 @@ it('names the file by its local date and time', async () => {
 it('includes the months that launch did not load', async () => {
   const { shiftsByMonth } = await validateOwnBackup(await createOpenServices({ shifts: SHIFTS }));
   expect(shiftsByMonth).toEqual({ '2025-06': [SHIFTS[0]], '2027-03': [SHIFTS[1]] });
+});
+
+it('includes a shift that was just ended on the lock screen', async () => {
+  const services = await createOpenServices({ runningShift: buildRunningShift() });
+  services.shiftActivity.lockScreen.tapEnd({ shiftId: 'running-1', jobId: 'job-1' });
+  expect(await validateOwnBackup(services)).toMatchObject({
+    documents: { runningShift: null },
+    shiftsByMonth: { '2027-03': [{ id: 'running-1' }] },
+  });
 });
 
 it('splits 3 photos of 900 KB into 2 parts', async () => {

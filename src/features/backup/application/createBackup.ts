@@ -8,6 +8,7 @@ import { SCHEMA_VERSION } from '@/core/storage/migrations';
 import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
 import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
 import { getPhotoPath } from '@/features/photos/domain/photoPaths';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
 import type { LocalTime } from '@/utils/localTime';
 
@@ -65,7 +66,7 @@ export async function createBackup(
   await database.loadHistory();
 
   const records = database.store.getState();
-  const photoIds = listPhotoIds(records.shiftsByMonth);
+  const photoIds = listPhotoIds(listAllShifts(records.shiftsByMonth));
   const photoSources = photoIds.flatMap(
     (id) => findPhotoSource(files, records.generation.current, id) ?? [],
   );

@@ -7,16 +7,15 @@ import {
 } from '@/core/storage/generations';
 import { openRecordRepository } from '@/core/storage/records.repository';
 import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
-import { getPhotoPath } from '@/features/photos/domain/photoPaths';
 import type { Settings } from '@/features/settings/domain/settings.types';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
 
-import type { BackupEntry } from '../domain/backupEntries';
-import { readBackupEntries } from './backupFile';
+import { extractPhotos } from './backupFile';
 import { readCachedKey, writeCachedKey } from './backupKeyCache';
 import type { BackupServices } from './backupServices.types';
 import { deleteDiscardedData } from './generationCleanup';
-import { deleteOpenedBackups, type ValidatedBackup } from './validateBackup';
+import type { ValidatedBackup } from './validateBackup';
 
 function getRestoredSettings(
   { documents, manifest }: ValidatedBackup,
@@ -38,7 +37,7 @@ async function stageBackup(
   records: Records,
   options: BatchOptions,
 ): Promise<number> {
-  const { files, storage } = services;
+  const { storage } = services;
   const generation = await reserveGeneration(storage);
   const repository = await openRecordRepository(storage, generation);
   const settings = getRestoredSettings(backup, records.settings);
@@ -47,12 +46,8 @@ async function stageBackup(
   for (const [month, shifts] of Object.entries(backup.shiftsByMonth)) {
     await repository.write({}, { [month]: shifts });
   }
-
-  function writePhoto({ kind, id, bytes }: BackupEntry): void {
-    if (kind === 'photos')
-      files.writeBytes(files.getDocumentUri(getPhotoPath(generation, id)), bytes);
-  }
-  await readBackupEntries(services, backup.file, writePhoto, options);
+  const shifts = listAllShifts(backup.shiftsByMonth);
+  await extractPhotos(services, backup.file, { shifts, generation }, options);
   return generation;
 }
 
@@ -85,7 +80,6 @@ export async function restoreBackup(
   } finally {
     await deleteDiscardedData(services);
   }
-  deleteOpenedBackups(services);
 
   // Backups on a new phone keep the password. After a failure the Backup screen shows it as off.
   const { key } = backup.file;

@@ -1,67 +1,49 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useCancellableTask } from '@/core/useCancellableTask';
 import type { BatchOptions } from '@/utils/batches';
 
 import { BackupError, type BackupErrorReason } from '../domain/backupErrors';
 
-export type BackupTaskName = 'creating' | 'derivingKey' | 'unlocking' | 'validating' | 'restoring';
+type BackupTaskName = 'creating' | 'derivingKey' | 'unlocking' | 'validating' | 'restoring';
 
 export interface BackupTask {
   /** Undefined while no task runs. */
   runningName: BackupTaskName | undefined;
-  percent: number;
+  fraction: number;
   /** Why the last task failed. */
   failure: BackupErrorReason | 'storage' | undefined;
-  /** Does nothing while another task runs. A cancelled task never reaches `onSuccess`. */
+  /** Resolves to undefined when `task` fails or is cancelled, or an earlier one is still running. */
   runTask<Result>(
     name: BackupTaskName,
     task: (options: BatchOptions) => Promise<Result>,
-    onSuccess?: (result: Result) => void,
-  ): void;
+  ): Promise<Result | undefined>;
   /** Aborts the running task, and clears `failure`. */
   cancelTask(): void;
 }
 
-/** Runs one long task at a time, and aborts it on unmount. */
 export function useBackupTask(): BackupTask {
-  const controllerRef = useRef<AbortController>(undefined);
-  const [runningName, setRunningName] = useState<BackupTaskName>();
-  const [percent, setPercent] = useState(0);
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  const [latestName, setLatestName] = useState<BackupTaskName>();
   const [failure, setFailure] = useState<BackupTask['failure']>();
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  function finishTask(reason?: BackupTask['failure']): void {
-    controllerRef.current = undefined;
-    setRunningName(undefined);
-    setFailure(reason);
-  }
-
   return {
-    runningName,
-    percent,
+    runningName: progress === undefined ? undefined : latestName,
+    fraction: progress ?? 0,
     failure,
-    runTask(name, task, onSuccess) {
-      if (controllerRef.current) return;
-      controllerRef.current = new AbortController();
-      const { signal } = controllerRef.current;
-      setRunningName(name);
-      setPercent(0);
+    async runTask(name, task) {
+      setLatestName(name);
       setFailure(undefined);
-      task({ signal, onProgress: (fraction) => setPercent(Math.floor(fraction * 100)) }).then(
-        (result) => {
-          if (signal.aborted) return;
-          finishTask();
-          onSuccess?.(result);
-        },
-        (error: unknown) => {
-          if (!signal.aborted) finishTask(error instanceof BackupError ? error.reason : 'storage');
-        },
-      );
+      try {
+        return await runTask(task);
+      } catch (error) {
+        setFailure(error instanceof BackupError ? error.reason : 'storage');
+        return undefined;
+      }
     },
     cancelTask() {
-      controllerRef.current?.abort();
-      finishTask();
+      cancelTask();
+      setFailure(undefined);
     },
   };
 }

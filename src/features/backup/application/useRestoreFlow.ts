@@ -6,6 +6,7 @@ import { createLocale } from '@/i18n/locale';
 
 import { recoverBackupKey } from '../domain/backupKey';
 import type { BackupFile } from './backupFile';
+import { recoverDamagedMonths } from './recoverDamagedMonths';
 import { restoreBackup } from './restoreBackup';
 import { type BackupTask, useBackupTask } from './useBackupTask';
 import {
@@ -16,84 +17,78 @@ import {
   type ValidatedBackup,
 } from './validateBackup';
 
+const RESTORE_OPERATIONS = { restore: restoreBackup, recover: recoverDamagedMonths };
+type RestoreMode = keyof typeof RESTORE_OPERATIONS;
+
 export interface RestoreFlow {
   task: BackupTask;
   needsPassword: boolean;
   /** Present once the user can confirm. */
   backup: ValidatedBackup | undefined;
   pickBackup(): Promise<void>;
-  submitPassword(password: string): void;
-  confirmRestore(): void;
-  cancelRestore(): void;
+  submitPassword(password: string): Promise<void>;
+  confirmRestore(mode: RestoreMode): Promise<void>;
+  resetFlow(): void;
 }
 
 /** The steps of a restore: pick a file, ask for its password, validate it, confirm. */
 export function useRestoreFlow(): RestoreFlow {
   const services = useServices();
+  const { database, files, systemUi } = services;
   const task = useBackupTask();
   const [lockedBackup, setLockedBackup] = useState<OpenedBackup>();
   const [backup, setBackup] = useState<ValidatedBackup>();
 
-  function cancelRestore(): void {
+  function resetFlow(): void {
     task.cancelTask();
     setLockedBackup(undefined);
     setBackup(undefined);
     deleteOpenedBackups(services);
   }
 
-  function startValidation(file: BackupFile): void {
+  async function runValidation(file: BackupFile): Promise<void> {
     setLockedBackup(undefined);
-    task.runTask(
-      'validating',
-      async (options) => {
-        // The confirmation compares the backup with the whole history.
-        await services.database.loadHistory();
-        return validateBackup(services, file, options);
-      },
-      setBackup,
-    );
+    const validatedBackup = await task.runTask('validating', async (options) => {
+      // The confirmation compares the backup with the whole history.
+      await database.loadHistory();
+      return validateBackup(services, file, options);
+    });
+    if (validatedBackup) setBackup(validatedBackup);
   }
 
   async function pickBackup(): Promise<void> {
-    if (services.systemUi.isOpen()) return;
-    const pickedFile = await services.systemUi.track(() => services.files.pickFile());
+    if (systemUi.isOpen()) return;
+    const pickedFile = await systemUi.track(() => files.pickFile());
     if (!pickedFile) return;
-    cancelRestore();
-    task.runTask(
-      'validating',
-      () => openBackup(services, pickedFile),
-      (file) => (file.encryption && !file.key ? setLockedBackup(file) : startValidation(file)),
-    );
+    resetFlow();
+    const file = await task.runTask('validating', () => openBackup(services, pickedFile));
+    if (!file) return;
+    if (file.encryption && !file.key) setLockedBackup(file);
+    else await runValidation(file);
   }
 
-  function submitPassword(password: string): void {
+  async function submitPassword(password: string): Promise<void> {
     if (!lockedBackup?.encryption) return;
     const { uri, encryption } = lockedBackup;
-    task.runTask(
-      'unlocking',
-      (options) => recoverBackupKey(password, encryption, options),
-      (key) => startValidation({ uri, key }),
+    const key = await task.runTask('unlocking', (options) =>
+      recoverBackupKey(password, encryption, options),
     );
+    if (key) await runValidation({ uri, key });
   }
 
-  function confirmRestore(): void {
+  async function confirmRestore(mode: RestoreMode): Promise<void> {
     if (!backup) return;
     // A restore unmounts every screen and can change the language, so the task reports its success.
-    task.runTask('restoring', async (options) => {
-      await restoreBackup(services, backup, options);
-      const locale = createLocale(backup.documents.settings.language, services.getDeviceLocale());
+    await task.runTask('restoring', async (options) => {
+      await RESTORE_OPERATIONS[mode](services, backup, options);
+      resetFlow();
+      const { language } = database.store.getState().settings;
+      const { translator } = createLocale(language, services.getDeviceLocale());
       services.playSuccessHaptic();
-      showToast('success', locale.translator.t('backup.restore.done'));
+      showToast('success', translator.t(`backup.${mode}.done`));
     });
   }
 
-  return {
-    task,
-    needsPassword: lockedBackup !== undefined,
-    backup,
-    pickBackup,
-    submitPassword,
-    confirmRestore,
-    cancelRestore,
-  };
+  const needsPassword = lockedBackup !== undefined;
+  return { task, needsPassword, backup, pickBackup, submitPassword, confirmRestore, resetFlow };
 }

@@ -22,15 +22,14 @@ export function summarizeRecords(records: CountedRecords, omittedPhotoCount = 0)
   return {
     jobCount: records.jobs.length,
     shiftCount: shifts.length,
-    photoCount: listPhotoIds(records.shiftsByMonth).length - omittedPhotoCount,
+    photoCount: listPhotoIds(shifts).length - omittedPhotoCount,
     stubCount: records.stubs.length,
     lastShiftDate: shifts.at(-1)?.date,
   };
 }
 
-export function listPhotoIds(shiftsByMonth: ShiftsByMonth): string[] {
-  const photos = listAllShifts(shiftsByMonth).flatMap((shift) => shift.photos);
-  return [...new Set(photos.map(({ id }) => id))];
+export function listPhotoIds(shifts: readonly Shift[]): string[] {
+  return [...new Set(shifts.flatMap(({ photos }) => photos.map(({ id }) => id)))];
 }
 
 export function countShifts(

@@ -1,0 +1,90 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Driver, Scenes } from '../driver';
+
+const PASSWORD = 'closing shift';
+
+async function openBackupScreen({ pressControl, t }: Driver): Promise<void> {
+  await pressControl(t('settings.title'));
+  await pressControl(t('settings.backup'));
+}
+
+async function openWithShifts(driver: Driver): Promise<void> {
+  await driver.runDevAction('Load a year of shifts');
+  await openBackupScreen(driver);
+}
+
+async function downloadBackup({ page, pressControl, t }: Driver): Promise<Buffer> {
+  await pressControl(t('backup.create.action'));
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressControl(t('backup.create.save')),
+  ]);
+  return readFile(await download.path());
+}
+
+async function pickBackup({ page, pressControl, t }: Driver, buffer: Buffer): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(t('backup.restore.action')),
+  ]);
+  await chooser.setFiles({ name: 'backup.shiftjar', mimeType: 'application/octet-stream', buffer });
+}
+
+async function enterNewPassword(driver: Driver): Promise<void> {
+  const { enterText, pressControl, t } = driver;
+  await openWithShifts(driver);
+  await pressControl(t('backup.password.switch'));
+  await enterText(t('backup.password.label'), PASSWORD);
+  await enterText(t('backup.password.repeat'), PASSWORD);
+}
+
+async function previewRestore(driver: Driver): Promise<void> {
+  await openWithShifts(driver);
+  const buffer = await downloadBackup(driver);
+  await driver.runDevAction('Load a second job');
+  await pickBackup(driver, buffer);
+}
+
+async function corruptValue({ page, runDevAction }: Driver, key: string): Promise<void> {
+  await runDevAction('Load a year of shifts');
+  await page.evaluate((storageKey) => localStorage.setItem(storageKey, '[{'), `shiftjar/1/${key}`);
+  await page.reload();
+  await page.getByRole('button').nth(1).waitFor();
+}
+
+export const scenes: Scenes = {
+  backup: openWithShifts,
+  'backup-ready': async (driver) => {
+    await openWithShifts(driver);
+    await driver.pressControl(driver.t('backup.create.action'));
+  },
+  'backup-password': enterNewPassword,
+  'backup-wrong-password': async (driver) => {
+    const { enterText, page, pressControl, t } = driver;
+    await enterNewPassword(driver);
+    await pressControl(t('backup.password.confirm'));
+    const buffer = await downloadBackup(driver);
+    // The browser's secret store is in memory, so a reload forgets the key.
+    await page.reload();
+    await openBackupScreen(driver);
+    await pickBackup(driver, buffer);
+    await enterText(t('backup.password.label'), 'opening shift');
+    await pressControl(t('backup.restore.unlock'));
+    await page.getByText(t('backup.errors.wrongPassword')).waitFor();
+  },
+  'backup-restore': previewRestore,
+  'backup-undo': async (driver) => {
+    await previewRestore(driver);
+    await driver.pressControl(driver.t('backup.restore.replace'));
+    await openBackupScreen(driver);
+    await driver.pressControl(driver.t('backup.undo.action'));
+  },
+  'storage-erase': async ({ pressControl, runDevAction, t }) => {
+    await runDevAction('Load one shift');
+    await pressControl(t('settings.title'));
+    await pressControl(t('backup.erase.action'));
+  },
+  'storage-damaged-month': (driver) => corruptValue(driver, 'shifts/2027-02'),
+  'storage-failure': (driver) => corruptValue(driver, 'schemaVersion'),
+};

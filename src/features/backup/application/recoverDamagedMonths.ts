@@ -1,0 +1,53 @@
+import type { Records } from '@/core/storage/database.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import {
+  areIntervalsOverlapping,
+  getOverlapRange,
+  listAllShifts,
+  listShiftsInRange,
+} from '@/features/shifts/domain/shiftQueries';
+import type { BatchOptions } from '@/utils/batches';
+
+import { extractPhotos } from './backupFile';
+import type { BackupServices } from './backupServices.types';
+import type { ValidatedBackup } from './validateBackup';
+
+/** Detects a shift that the user typed in again, which has a new id. */
+function isSameWork(first: Shift, second: Shift): boolean {
+  if (first.jobId !== second.jobId) return false;
+  return first.time.kind === 'clock' && second.time.kind === 'clock'
+    ? areIntervalsOverlapping(first.time, second.time)
+    : first.date === second.date;
+}
+
+/** Lists the shifts of the damaged months that `backup` has and the fully loaded `records` lack. */
+export function listRecoverableShifts(records: Records, backup: ValidatedBackup): Shift[] {
+  const { damagedMonths, jobs, shiftsByMonth } = records;
+  const storedIds = new Set(listAllShifts(shiftsByMonth).map(({ id }) => id));
+  return damagedMonths
+    .flatMap((month) => backup.shiftsByMonth[month] ?? [])
+    .filter((shift) => !storedIds.has(shift.id) && jobs.some(({ id }) => id === shift.jobId))
+    .filter((shift) => {
+      const nearbyShifts = listShiftsInRange(shiftsByMonth, getOverlapRange(shift.date));
+      return !nearbyShifts.some((storedShift) => isSameWork(storedShift, shift));
+    });
+}
+
+/** Adds the recoverable shifts and their photos. Unlike a restore, it keeps all newer records. */
+export async function recoverDamagedMonths(
+  services: BackupServices,
+  backup: ValidatedBackup,
+  options: BatchOptions = {},
+): Promise<void> {
+  const { database } = services;
+  await database.loadHistory();
+  const records = database.store.getState();
+  const shifts = listRecoverableShifts(records, backup);
+  await extractPhotos(
+    services,
+    backup.file,
+    { shifts, generation: records.generation.current },
+    options,
+  );
+  await database.commit(() => ({ savedShifts: shifts }));
+}
