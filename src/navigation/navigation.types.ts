@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
+import type { ShiftDraft } from '@/features/shifts/application/shiftDrafts';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 export type TabParamList = {
@@ -25,7 +26,8 @@ export type OnboardingScreenProps<Name extends keyof OnboardingParamList> = Nati
 
 export type ShiftEditorParams =
   | { mode: 'edit'; shiftId: string; focusTips?: boolean }
-  | { mode: 'add'; date?: CalendarDate; jobId?: string };
+  | { mode: 'add'; date?: CalendarDate; jobId?: string }
+  | { mode: 'recover'; draft: ShiftDraft };
 
 export type RootStackParamList = {
   Onboarding: undefined;

@@ -1,3 +1,45 @@
-export function DraftRecoveryNotice(): null {
-  return null;
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import { listDrafts, type ShiftDraft } from '@/features/shifts/application/shiftDrafts';
+import { getStartDate } from '@/features/shifts/domain/clockTimeEdits';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+/** Leads back to an edit that was open when the app ended. The editor saves or discards it. */
+export function DraftRecoveryNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const navigation = useNavigation();
+  const services = useServices();
+  const [draft, setDraft] = useState<ShiftDraft>();
+
+  useFocusEffect(
+    useCallback(() => {
+      listDrafts(services).then(
+        ([firstDraft]) => setDraft(firstDraft),
+        () => setDraft(undefined),
+      );
+    }, [services]),
+  );
+
+  async function openDraft(openedDraft: ShiftDraft): Promise<void> {
+    const { savedDate } = openedDraft;
+    if (savedDate) await services.database.loadRange({ start: savedDate, end: savedDate });
+    navigation.navigate('ShiftEditor', { mode: 'recover', draft: openedDraft });
+  }
+
+  if (!draft) return null;
+  return (
+    <Notice
+      tone="caution"
+      title={t('editor.draft.title')}
+      message={t('editor.draft.message', {
+        date: formatDate(getStartDate(draft.values.clockTime), 'weekdayMonthDay'),
+      })}
+      actions={[{ label: t('editor.draft.open'), onPress: () => void openDraft(draft) }]}
+    />
+  );
 }

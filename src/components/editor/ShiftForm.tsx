@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { StackScreen } from '@/components/layout/StackScreen';
+import { PhotoSection } from '@/components/photos/PhotoSection';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
@@ -37,6 +38,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
   const services = useServices();
   const { runSave, isSaving } = useSave();
   const [isFinished, setIsFinished] = useState(false);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const timeSectionOffsetRef = useRef(0);
   const form = useForm<ShiftFormValues>({
@@ -69,7 +71,13 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
       <StackScreen
         scrollRef={scrollRef}
         header={<EditorHeader job={job} savedShift={savedShift} />}
-        footer={<EditorFooter currency={job.currency} isBusy={isSaving} onSave={handleSave} />}
+        footer={
+          <EditorFooter
+            currency={job.currency}
+            isBusy={isSaving || isAddingPhotos}
+            onSave={handleSave}
+          />
+        }
       >
         <TipsSection job={job} autoFocus={focusesTips && job.tipped} />
         <JobSection job={job} target={target} />
@@ -83,12 +91,13 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
         </View>
         <SectionLabel title={t('editor.sections.more')} />
         <TipPoolRow job={job} />
+        <PhotoSection target={target} isBusy={isAddingPhotos} onBusyChange={setIsAddingPhotos} />
         <DetailFields job={job} />
         {savedShift && (
           <DeleteShiftButton shiftId={shiftId} onDeleted={() => setIsFinished(true)} />
         )}
       </StackScreen>
-      <UnsavedShiftGuard isFinished={isFinished} />
+      <UnsavedShiftGuard target={target} isFinished={isFinished} />
     </FormProvider>
   );
 }

@@ -1,1 +1,14 @@
-export function useOrphanPhotoCleanup(): void {}
+import { useEffect } from 'react';
+
+import { useServices } from '@/core/ServicesContext';
+
+import { deleteOrphanPhotos } from './photoCleanup';
+
+/** Removes, once per launch, the files that an interrupted edit left behind. */
+export function useOrphanPhotoCleanup(): void {
+  const services = useServices();
+  useEffect(() => {
+    // The next launch retries.
+    deleteOrphanPhotos(services).catch(() => undefined);
+  }, [services]);
+}

@@ -50,6 +50,13 @@ export function useEditorTarget(params: ShiftEditorParams): EditorTarget | undef
         const initialValues = toShiftFormValues(savedShift, job, environment);
         return { params, shiftId: savedShift.id, savedShift, initialJob: job, initialValues };
       }
+      case 'recover': {
+        const { shiftId, values } = params.draft;
+        const job = records.jobs.find(({ id }) => id === values.jobId);
+        if (!job) return undefined;
+        const savedShift = findShift(records.shiftsByMonth, shiftId);
+        return { params, shiftId, savedShift, initialJob: job, initialValues: values };
+      }
     }
   }
 

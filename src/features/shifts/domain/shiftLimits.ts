@@ -8,3 +8,4 @@ export const SHORT_BREAK_MINUTES = 20;
 
 export const MAX_SECTION_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2000;
+export const MAX_PHOTO_COUNT = 8;

@@ -1,0 +1,65 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import type { CameraHandle, SourceImage } from '@/features/photos/application/photoCapture.types';
+
+import { FullScreenModal } from './FullScreenModal';
+
+type CameraStatus = 'starting' | 'ready' | 'capturing' | 'failed';
+
+interface CameraModalProps {
+  onCapture: (image: SourceImage) => void;
+  onClose: () => void;
+}
+
+export function CameraModal({ onCapture, onClose }: CameraModalProps): ReactElement {
+  const { t } = useTranslation();
+  const { CameraPreview } = useServices().photoCapture;
+  const cameraRef = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<CameraStatus>('starting');
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function takePicture(): void {
+    setStatus('capturing');
+    cameraRef.current?.takePicture().then(onCapture, () => setStatus('failed'));
+  }
+
+  return (
+    <FullScreenModal
+      title={t('photos.camera.title')}
+      onClose={onClose}
+      headerButton={
+        <IconButton
+          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+          color={isTorchOn ? 'onAccent' : 'textPrimary'}
+          fill={isTorchOn ? 'accent' : 'inputFill'}
+          label={t(isTorchOn ? 'photos.camera.torchOff' : 'photos.camera.torchOn')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      }
+      footer={
+        <>
+          {status === 'failed' && <Notice tone="negative" message={t('photos.camera.failed')} />}
+          <Button
+            icon="camera"
+            label={t('photos.camera.capture')}
+            disabled={status === 'starting'}
+            isLoading={status === 'capturing'}
+            onPress={takePicture}
+          />
+        </>
+      }
+    >
+      <CameraPreview
+        ref={cameraRef}
+        isTorchOn={isTorchOn}
+        onReady={() => setStatus('ready')}
+        onError={() => setStatus('failed')}
+      />
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,121 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Touchable } from '@/components/ui/Touchable';
+import { useServices } from '@/core/ServicesContext';
+import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
+import type { SourceImage } from '@/features/photos/application/photoCapture.types';
+import { useShiftPhotos } from '@/features/photos/application/useShiftPhotos';
+import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
+import { MAX_PHOTO_COUNT } from '@/features/shifts/domain/shiftLimits';
+import { RADII } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { CameraModal } from './CameraModal';
+import { PhotoThumbnails } from './PhotoThumbnails';
+
+interface PhotoSectionProps {
+  target: EditorTarget;
+  /** True while images are being compressed and stored. */
+  isBusy: boolean;
+  onBusyChange: (isBusy: boolean) => void;
+}
+
+export function PhotoSection({ target, isBusy, onBusyChange }: PhotoSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { photoCapture, systemUi, openSystemSettings } = useServices();
+  const { isAllowed, runWithAccess } = useFeatureAccess('photos');
+  const { photos, hasFailed, addImages, pickFromLibrary, removePhoto } = useShiftPhotos(
+    target,
+    onBusyChange,
+  );
+  const [cameraState, setCameraState] = useState<'closed' | 'open' | 'denied'>('closed');
+
+  async function openCamera(): Promise<void> {
+    Keyboard.dismiss();
+    const isGranted = await systemUi.track(() => photoCapture.requestCameraPermission());
+    setCameraState(isGranted ? 'open' : 'denied');
+  }
+
+  function handleCapture(image: SourceImage): void {
+    setCameraState('closed');
+    void addImages([image]);
+  }
+
+  function renderControls(): ReactElement {
+    if (isBusy) return <LoadingState message={t('photos.adding')} />;
+    if (photos.length >= MAX_PHOTO_COUNT) {
+      return (
+        <AppText variant="detail" color="textMuted">
+          {t('photos.limit', { limit: MAX_PHOTO_COUNT })}
+        </AppText>
+      );
+    }
+    return (
+      <Row>
+        <View style={styles.cameraRow}>
+          <ListRow
+            icon="camera-outline"
+            title={t('photos.add')}
+            detail={t('photos.addDetail')}
+            trailing={false}
+            isLocked={!isAllowed}
+            onPress={() => runWithAccess(() => void openCamera())}
+          />
+        </View>
+        <Touchable
+          label={t('photos.library')}
+          accessibilityHint={isAllowed ? undefined : t('common.proFeature')}
+          onPress={() => runWithAccess(() => void pickFromLibrary())}
+          style={[
+            styles.libraryButton,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+          ]}
+        >
+          <Icon name="images-outline" size={22} color="accentText" />
+        </Touchable>
+      </Row>
+    );
+  }
+
+  return (
+    <>
+      {renderControls()}
+      {photos.length > 0 && <PhotoThumbnails photos={photos} onDelete={removePhoto} />}
+      {hasFailed && <Notice tone="negative" message={t('photos.addFailed')} />}
+      {cameraState === 'denied' && (
+        <Notice
+          tone="caution"
+          title={t('photos.denied.title')}
+          message={t('photos.denied.message')}
+          actions={[
+            { label: t('photos.denied.openSettings'), onPress: () => void openSystemSettings() },
+          ]}
+        />
+      )}
+      {cameraState === 'open' && (
+        <CameraModal onCapture={handleCapture} onClose={() => setCameraState('closed')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cameraRow: { flex: 1 },
+  libraryButton: {
+    width: 58,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADII.field,
+  },
+});

@@ -1,0 +1,63 @@
+import type { Services } from '@/core/services.types';
+import { listDrafts } from '@/features/shifts/application/shiftDrafts';
+import { findShift, listAllShifts } from '@/features/shifts/domain/shiftQueries';
+
+import { getPhotoDirectoryPath, getPhotoPath } from '../domain/photoPaths';
+
+async function listDraftPhotoIds(services: Services): Promise<string[]> {
+  const drafts = await listDrafts(services);
+  return drafts.flatMap(({ values }) => values.photos.map(({ id }) => id));
+}
+
+interface EditedPhotos {
+  generation: number;
+  shiftId: string;
+  /** Every photo that the shift had at any time during the edit. */
+  photoIds: readonly string[];
+}
+
+/** Deletes those of `photoIds` that neither the stored shift nor a draft refers to. */
+export async function deleteUnusedPhotos(
+  services: Services,
+  { generation, shiftId, photoIds }: EditedPhotos,
+): Promise<void> {
+  if (photoIds.length === 0) return;
+  const { database, files } = services;
+  const usedIds = new Set(await listDraftPhotoIds(services));
+  const records = database.store.getState();
+  if (records.status !== 'ready' || records.generation.current !== generation) return;
+
+  for (const { id } of findShift(records.shiftsByMonth, shiftId)?.photos ?? []) usedIds.add(id);
+  for (const id of photoIds) {
+    if (!usedIds.has(id)) files.deleteFile(files.getDocumentUri(getPhotoPath(generation, id)));
+  }
+}
+
+/**
+ * Deletes the current generation's photo files that no shift or draft refers to. It deletes nothing
+ * while a month is damaged, because that month's references are unknown.
+ */
+export async function deleteOrphanPhotos(services: Services): Promise<void> {
+  const { database, files } = services;
+  const generation = database.store.getState().generation.current;
+  const draftPhotoIds = await listDraftPhotoIds(services);
+  const directoryPath = getPhotoDirectoryPath(generation);
+  // Listing first excludes any photo that the user adds while the history loads.
+  const fileNames = files.listDirectory(files.getDocumentUri(directoryPath));
+  if (fileNames.length === 0) return;
+
+  await database.loadHistory();
+  const records = database.store.getState();
+  if (records.generation.current !== generation || records.damagedMonths.length > 0) return;
+
+  const shiftPhotoIds = listAllShifts(records.shiftsByMonth).flatMap(({ photos }) =>
+    photos.map(({ id }) => id),
+  );
+  const usedPaths = new Set(
+    [...shiftPhotoIds, ...draftPhotoIds].map((id) => getPhotoPath(generation, id)),
+  );
+  for (const fileName of fileNames) {
+    const path = `${directoryPath}/${fileName}`;
+    if (!usedPaths.has(path)) files.deleteFile(files.getDocumentUri(path));
+  }
+}

@@ -1,0 +1,44 @@
+import type { Services } from '@/core/services.types';
+import type { Photo } from '@/features/shifts/domain/shift.types';
+
+import { parseExifDateTime } from '../domain/exifDateTime';
+import { getPhotoPath } from '../domain/photoPaths';
+import type { JpegOptions, SourceImage } from './photoCapture.types';
+
+const MAX_PHOTO_BYTES = 240_000;
+
+const PREFERRED_ENCODINGS: readonly JpegOptions[] = [
+  { maxPixelCount: 2_000_000, quality: 0.6 },
+  { maxPixelCount: 1_500_000, quality: 0.45 },
+];
+/** Below this, a slip's small print is no longer legible, so its result is kept at any size. */
+const SMALLEST_ENCODING: JpegOptions = { maxPixelCount: 1_100_000, quality: 0.35 };
+
+export function getPhotoUri({ files, database }: Services, photoId: string): string {
+  return files.getDocumentUri(getPhotoPath(database.store.getState().generation.current, photoId));
+}
+
+async function compressImage(
+  { photoCapture, files }: Services,
+  sourceUri: string,
+): Promise<string> {
+  for (const options of PREFERRED_ENCODINGS) {
+    const uri = await photoCapture.encodeJpeg(sourceUri, options);
+    if ((files.getSizeBytes(uri) ?? Infinity) <= MAX_PHOTO_BYTES) return uri;
+    files.deleteFile(uri);
+  }
+  return photoCapture.encodeJpeg(sourceUri, SMALLEST_ENCODING);
+}
+
+/** Stores a small copy of `image` without its metadata, and deletes the full-size file. */
+export async function storePhoto(services: Services, image: SourceImage): Promise<Photo> {
+  const { files, clock, createId } = services;
+  const id = createId();
+  try {
+    await files.moveFile(await compressImage(services, image.uri), getPhotoUri(services, id));
+  } finally {
+    files.deleteFile(image.uri);
+  }
+  const takenAtMs = parseExifDateTime(image.exifDateTime ?? '', clock.getTimeZone());
+  return { id, takenAtMs: takenAtMs ?? clock.getNowMs() };
+}
