@@ -103,6 +103,14 @@ it('shows a Los Angeles shift at its own date and time on a phone in New York', 
   expect(screen.getByLabelText(/^Sun, Jan 31, 10:00 PM – 2:00 AM/)).toBeOnTheScreen();
 });
 
+it('shows "Open to confirm." once the clock has run for 12 hours', async () => {
+  const runningShift = buildRunningShift({ start: '2027-03-19 17:00' });
+
+  await renderApp({ now: '2027-03-20 05:00', runningShift });
+
+  expect(screen.getByText('Open to confirm.')).toBeOnTheScreen();
+});
+
 describe('a clock left running from Monday to Wednesday', () => {
   const options = {
     now: '2027-03-17 10:00',

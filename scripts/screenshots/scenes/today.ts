@@ -25,6 +25,20 @@ export const scenes: Scenes = {
     await startShift(driver);
     await driver.advanceClock(15 * 60);
   },
+  'today-start-time': async (driver) => {
+    await startShift(driver);
+    await driver.pressControl(driver.t('today.startTime.title'));
+  },
+  'today-lock-screen-end': async (driver) => {
+    await startShift(driver);
+    await driver.advanceClock(6 * 60);
+    await driver.runDevAction('Tap End on the lock screen');
+  },
+  'today-late-lock-screen-end': async (driver) => {
+    await startShift(driver);
+    await driver.advanceClock(30 * 60);
+    await driver.runDevAction('Tap End on the lock screen');
+  },
   'today-end-time': async (driver) => {
     await startShift(driver);
     await driver.advanceClock(40 * 60);

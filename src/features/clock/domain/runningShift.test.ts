@@ -1,6 +1,6 @@
 import { buildRunningShift, parseInstant } from '@test/builders';
 
-import { completeShift, createBreak, getClockStatus } from './runningShift';
+import { completeShift, createBreak, getClockStatus, getNearestStartMs } from './runningShift';
 
 it.each([
   [20, true],
@@ -17,6 +17,11 @@ it.each([
 ])('at %s, a shift from 17:00 the day before is %s', (now, status) => {
   const shift = buildRunningShift({ start: '2027-03-19 17:00' });
   expect(getClockStatus(shift, parseInstant(now))).toBe(status);
+});
+
+it('resolves 23:50 to the day before for a shift that started at 00:10', () => {
+  const shift = buildRunningShift({ start: '2027-03-20 00:10' });
+  expect(getNearestStartMs(shift, 23 * 60 + 50)).toBe(parseInstant('2027-03-19 23:50'));
 });
 
 it('drops a break that began after a backdated end', () => {

@@ -1,0 +1,49 @@
+import { buildRunningShift, buildShift, parseInstant } from '@test/builders';
+import { createTestServices, readStoredRecords } from '@test/testServices';
+
+import { correctShiftStart, endShift } from './clockActions';
+
+const runningShift = buildRunningShift({
+  start: '2027-03-19 17:00',
+  breakStartMs: parseInstant('2027-03-19 19:00'),
+});
+
+async function createServices(now = '2027-03-19 20:00') {
+  const lunchShift = buildShift({ start: '2027-03-19 11:00', end: '2027-03-19 15:00' });
+  const services = await createTestServices({ now, runningShift, shifts: [lunchShift] });
+  await services.database.open();
+  return services;
+}
+
+it.each([
+  ['16:30', true],
+  ['17:00', false],
+])('stores a start corrected to %s with startedRetroactively = %s', async (time, expected) => {
+  const services = await createServices();
+  const startMs = parseInstant(`2027-03-19 ${time}`);
+
+  await correctShiftStart(services, runningShift, startMs);
+
+  expect((await readStoredRecords(services)).runningShift).toMatchObject({
+    startMs,
+    startedRetroactively: expected,
+  });
+});
+
+it.each([
+  ['14:00', 'overlap'],
+  ['19:30', 'startAfterBreak'],
+  ['20:01', 'inFuture'],
+])('refuses a start corrected to %s with "%s"', async (time, expected) => {
+  const startMs = parseInstant(`2027-03-19 ${time}`);
+
+  expect(await correctShiftStart(await createServices(), runningShift, startMs)).toBe(expected);
+});
+
+it("ends a shift after the phone's clock was set back to before its start", async () => {
+  const services = await createServices('2027-03-19 16:00');
+
+  await endShift(services, runningShift);
+
+  expect((await readStoredRecords(services)).shifts.at(-1).id).toBe(runningShift.id);
+});
