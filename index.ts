@@ -18,7 +18,7 @@ const services: Services = {
   ...createExpoServices(),
   billing: createDeviceBilling(baseServices),
   shiftActivity: createDeviceShiftActivity(),
-  notifier: createDeviceNotifier(),
+  notifier: createDeviceNotifier(baseServices.storage),
 };
 
 void preventAutoHideAsync();

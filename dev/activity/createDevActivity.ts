@@ -26,7 +26,7 @@ export async function createDevActivity(services: BaseServices): Promise<DevActi
       await import('@/features/activity/infrastructure/deviceNotifier');
     return {
       shiftActivity: createDeviceShiftActivity(),
-      notifier: createDeviceNotifier(),
+      notifier: createDeviceNotifier(services.storage),
       actions: [],
     };
   }

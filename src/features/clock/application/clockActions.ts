@@ -27,8 +27,8 @@ export async function startShift(
   request: StartRequest,
 ): Promise<ClockError | undefined> {
   const { database, clock, createId } = services;
-  await reconcileShiftActions(services);
   const nowMs = clock.getNowMs();
+  await reconcileShiftActions(services);
   const shift = createRunningShift({
     ...request,
     id: createId(),
@@ -50,11 +50,11 @@ export async function endShift(
   endMs?: number,
 ): Promise<ClockError | undefined> {
   const { database, clock } = services;
+  // End must still work after the phone's clock was set back to before the start.
+  const nowMs = Math.max(clock.getNowMs(), shift.startMs + 1);
   await reconcileShiftActions(services);
   if (database.store.getState().runningShift?.id !== shift.id) return 'alreadyEnded';
 
-  // End must still work after the phone's clock was set back to before the start.
-  const nowMs = Math.max(clock.getNowMs(), shift.startMs + 1);
   await database.loadRange(getOverlapRange(getLocalStart(shift).date));
   const error = findEndError(database.store.getState().shiftsByMonth, shift, endMs ?? nowMs, nowMs);
   if (error) return error;
