@@ -23,6 +23,6 @@ export const scenes: Scenes = {
     await enterFirstJob(driver, '2');
     await driver.pressControl(driver.t('common.continue'));
     await driver.pressControl(driver.t('onboarding.finish'));
-    await driver.pressControl(driver.t('jobs.lowerMinimum.yes'));
+    await driver.pressControl(driver.t('jobs.yes'));
   },
 };

@@ -9,7 +9,7 @@ import { useSave } from '@/core/useSave';
 import { setJobArchived } from '@/features/jobs/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 
-import { JobActionChip } from './JobCard';
+import { JobActionChip } from './JobActionChip';
 
 export function ArchiveJobChip({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { ButtonAction } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
@@ -17,6 +15,8 @@ import { listRoles } from '@/features/jobs/domain/roles';
 import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
+
+import { JobActionChip } from './JobActionChip';
 
 interface JobCardProps {
   job: Job;
@@ -71,16 +71,6 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
       </Row>
     </Card>
   );
-}
-
-interface JobActionChipProps extends ButtonAction {
-  job: Job;
-  icon: IconName;
-}
-
-/** A chip whose accessibility label names the job that it acts on. */
-export function JobActionChip({ job, ...chipProps }: JobActionChipProps): ReactElement {
-  return <Chip {...chipProps} accessibilityLabel={`${chipProps.label}, ${job.name}`} />;
 }
 
 const styles = StyleSheet.create({

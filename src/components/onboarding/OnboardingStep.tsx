@@ -35,7 +35,7 @@ export function OnboardingStep({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const header = (
-    <Row gap={SPACING.gap} style={[styles.header, { marginTop: insets.top + 4 }]}>
+    <Row gap={SPACING.gap} style={[styles.header, { marginTop: insets.top + SPACING.small }]}>
       {onBack && (
         <IconButton
           icon="chevron-back"

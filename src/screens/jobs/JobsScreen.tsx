@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArchiveJobChip } from '@/components/jobs/ArchiveJobChip';
-import { JobActionChip, JobCard } from '@/components/jobs/JobCard';
+import { JobActionChip } from '@/components/jobs/JobActionChip';
+import { JobCard } from '@/components/jobs/JobCard';
 import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -13,10 +14,9 @@ import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
+import { useFreeJobChoice } from '@/features/billing/application/useFreeJobChoice';
 import { setJobArchived } from '@/features/jobs/application/jobActions';
-import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { updateSettings } from '@/features/settings/application/updateSettings';
 import type { RootScreenProps } from '@/navigation/navigation.types';
 
 export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElement {
@@ -25,7 +25,7 @@ export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElemen
   const { runSave } = useSave();
   const { isAllowed, runWithAccess } = useFeatureAccess('multipleJobs');
   const jobs = useRecords((records) => records.jobs);
-  const usableJobs = useUsableJobs();
+  const freeJobChoice = useFreeJobChoice();
   const currentJobs = jobs.filter((job) => !job.archived);
   const archivedJobs = jobs.filter((job) => job.archived);
   const isAtJobLimit = !isAllowed && currentJobs.length > 0;
@@ -39,12 +39,8 @@ export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElemen
     runWithinJobLimit(() => void runSave(() => setJobArchived(database, job.id, false)));
   }
 
-  function selectFreeTierJob({ id }: Job): void {
-    void runSave(() => updateSettings(database, { freeTierJobId: id, activeJobId: id }));
-  }
-
   function renderJob(job: Job, index: number): ReactElement {
-    const isLocked = !job.archived && !usableJobs.includes(job);
+    const isLocked = !job.archived && freeJobChoice !== undefined && freeJobChoice.job !== job;
     return (
       <FadeIn key={job.id} index={index}>
         <JobCard job={job} isLocked={isLocked}>
@@ -63,7 +59,7 @@ export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElemen
               job={job}
               icon="swap-horizontal"
               label={t('jobs.list.useJob')}
-              onPress={() => selectFreeTierJob(job)}
+              onPress={() => freeJobChoice.selectJob(job.id)}
             />
           )}
         </JobCard>
@@ -73,10 +69,10 @@ export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElemen
 
   return (
     <StackScreen header={<GradientHeader title={t('jobs.list.title')} />}>
-      {currentJobs.length > usableJobs.length && (
+      {freeJobChoice && (
         <Notice
           tone="accent"
-          message={t('jobs.list.freeTierLimit', { name: usableJobs[0]?.name })}
+          message={t('jobs.list.freeTierLimit', { name: freeJobChoice.job.name })}
         />
       )}
       {currentJobs.map(renderJob)}

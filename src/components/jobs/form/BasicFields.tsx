@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import {
   useActiveRoleIndexes,
-  useJobField,
   useJobFormContext,
   useRuleSetUsage,
 } from '@/features/jobs/application/useJobForm';
@@ -13,12 +11,12 @@ import { HourlyRateField } from './HourlyRateField';
 import { JobTextField } from './JobFields';
 import { OptionSwitch } from './OptionSwitch';
 import { RegionFields } from './RegionFields';
+import { TippedField } from './TippedField';
 
 /** The fields that every job needs. With several roles, each role's card holds its rate instead. */
 export function BasicFields(): ReactElement {
   const { t } = useTranslation();
   const { setFocus } = useJobFormContext();
-  const tipped = useJobField('tipped');
   const [roleIndex = 0, ...otherRoleIndexes] = useActiveRoleIndexes();
   const hasCasualLoading = useRuleSetUsage().options.includes('casual');
   return (
@@ -38,7 +36,7 @@ export function BasicFields(): ReactElement {
         placeholder={t('jobs.optional')}
         autoCapitalize="words"
       />
-      <SwitchRow title={t('jobs.tipped')} {...tipped} />
+      <TippedField />
       {otherRoleIndexes.length === 0 && <HourlyRateField key={roleIndex} roleIndex={roleIndex} />}
       <RegionFields />
       {hasCasualLoading && <OptionSwitch option="casual" />}

@@ -58,7 +58,7 @@ export function LowerMinimumModal({
         onPress={() => setHasLowerMinimum(false)}
       />
       <RadioRow
-        title={t('jobs.lowerMinimum.yes')}
+        title={t('jobs.yes')}
         detail={t('jobs.lowerMinimum.yesDetail')}
         isSelected={hasLowerMinimum}
         onPress={() => setHasLowerMinimum(true)}

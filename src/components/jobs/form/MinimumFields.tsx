@@ -41,7 +41,7 @@ export function MinimumFields({
   return (
     <>
       {fields
-        .filter(({ name, isRelevant }) => isRelevant || initialRate[name] || rate?.[name])
+        .filter(({ name, isRelevant }) => isRelevant || initialRate[name] || rate[name])
         .map(({ name, defaultCents }) => (
           <JobMoneyField
             key={name}

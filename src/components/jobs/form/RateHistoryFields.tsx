@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/forms/DateTimeFields';
 import { Button } from '@/components/ui/Button';
-import { Columns } from '@/components/ui/Columns';
 import { useToday } from '@/core/useClockValue';
 import type { RatePath } from '@/features/jobs/application/jobForm.types';
 import { createEarlierRateValues } from '@/features/jobs/application/jobFormValues';
@@ -70,14 +69,12 @@ export function RateHistoryFields({ roleIndex }: { roleIndex: number }): ReactEl
         return (
           <Fragment key={id}>
             {renderHeader(title, () => remove(index))}
-            <Columns>
-              <RateDateField ratePath={ratePath} title={title} />
-              <JobMoneyField
-                name={`${ratePath}.baseRateCents`}
-                label={t('jobs.rate.hourly')}
-                accessibilityLabel={title}
-              />
-            </Columns>
+            <RateDateField ratePath={ratePath} title={title} />
+            <JobMoneyField
+              name={`${ratePath}.baseRateCents`}
+              label={t('jobs.rate.hourly')}
+              accessibilityLabel={title}
+            />
             <MinimumFields ratePath={ratePath} />
           </Fragment>
         );

@@ -22,14 +22,19 @@ function PoolMethodField(): ReactElement {
   if (!isAllowed)
     return <ListRow isLocked icon="pie-chart-outline" title={title} onPress={runWithAccess} />;
 
-  const options = [null, ...poolMethodSchema.options].map((value) => ({
+  const options = poolMethodSchema.options.map((value) => ({
     value,
-    label: t(`jobs.pool.methods.${value ?? 'none'}`),
+    label: t(`jobs.pool.methods.${value}`),
   }));
   return (
     <>
       <SectionLabel title={title} />
-      <SegmentedControl label={title} options={options} {...poolMethod} />
+      <SegmentedControl
+        label={title}
+        options={options}
+        value={poolMethod.value ?? 'hours'}
+        onChange={poolMethod.onChange}
+      />
     </>
   );
 }

@@ -42,11 +42,7 @@ function deleteUnusedRoles(records: Records, job: Job, renames: RoleRenames): Jo
 }
 
 /** Adds or replaces `job`, and moves its shifts to their roles' new names in the same transaction. */
-export async function saveJob(
-  database: Database,
-  job: Job,
-  renames: RoleRenames = new Map(),
-): Promise<void> {
+export async function saveJob(database: Database, job: Job, renames: RoleRenames): Promise<void> {
   if (renames.size > 0) await database.loadHistory();
   await database.commit((records) => {
     const { jobs } = records;

@@ -13,7 +13,10 @@ export function useJob(jobId: string | undefined): Job | undefined {
 /** Returns the jobs that can take new shifts on the user's tier. */
 export function useUsableJobs(): Job[] {
   const jobs = useRecords((records) => records.jobs);
-  const freeTierJobId = useRecords(({ settings }) => settings.freeTierJobId);
+  // Until the user chooses, a lapse keeps the job that they were using.
+  const freeTierJobId = useRecords(
+    ({ settings }) => settings.freeTierJobId ?? settings.activeJobId,
+  );
   const allowsMultipleJobs = useIsFeatureAllowed('multipleJobs');
   return useMemo(
     () => listUsableJobs(jobs, allowsMultipleJobs, freeTierJobId),

@@ -1,9 +1,9 @@
-import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
+import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
 import { getMinimum, type Minimum } from '@/features/pay/domain/rules/minimumWage';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { Job, Rate } from './job.types';
+import { type Job, jobSchema, type Rate } from './job.types';
 import { haveSameAmounts } from './rateHistory';
 
 /** A rate that is below the lowest lawful paid rate on `date`. */
@@ -50,16 +50,15 @@ export function applyLowerMinimum(
   lowerMinimum: LowerMinimum,
 ): Job {
   const ruleSet = getRuleSet(job.ruleSetId);
-  const { rates } = mapRates(job, (rate) =>
-    lowRates.some((lowRate) => lowRate.rate === rate) ? { ...rate, ...lowerMinimum } : rate,
-  );
-  // An override lowers the minimum only if it is below the figure on the row's `effectiveFrom`.
-  // A row that is too old for that gets a copy with a later date.
-  const redatedRates = lowRates.flatMap(({ rate, date }) => {
+  const rates = job.rates.flatMap((rate) => {
+    const date = lowRates.find((lowRate) => lowRate.rate === rate)?.date;
+    if (date === undefined) return rate;
+    // An override lowers the minimum only if it is below the figure on the row's `effectiveFrom`.
+    // A row that is too old for that stays as it is, and a copy with the override starts on `date`.
     const overriddenRate = { ...rate, ...lowerMinimum };
     const minimum = getMinimum(ruleSet, job, date, overriddenRate);
     const isInForce = minimum?.minWageCents === lowerMinimum.minWageCents;
-    return isInForce ? [] : { ...overriddenRate, effectiveFrom: date };
+    return isInForce ? overriddenRate : [rate, { ...overriddenRate, effectiveFrom: date }];
   });
-  return { ...job, rates: [...rates, ...redatedRates] };
+  return jobSchema.parse({ ...job, rates });
 }

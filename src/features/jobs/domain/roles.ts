@@ -11,6 +11,7 @@ export function listRoles(job: Pick<Job, 'rates'>): (string | undefined)[] {
 /** Returns the role of the job's last shift if the job still has it, or else its first role. */
 export function getDefaultRole(job: Job, shiftsByMonth: ShiftsByMonth): string | undefined {
   const roles = listRoles(job);
+  if (roles.length === 1) return roles[0];
   const [lastShift] = listLatestShifts(shiftsByMonth, 1, (shift) => shift.jobId === job.id);
   return lastShift && roles.includes(lastShift.role) ? lastShift.role : roles[0];
 }

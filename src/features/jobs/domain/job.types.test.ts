@@ -1,0 +1,8 @@
+import { buildJob } from '@test/builders';
+
+import { jobSchema } from './job.types';
+
+it('rejects a job whose rule set is not bundled', () => {
+  const { error } = jobSchema.safeParse(buildJob({ ruleSetId: 'us-xx' }));
+  expect(error.issues[0].message).toBe('ruleSetId must name a bundled rule set, received "us-xx"');
+});

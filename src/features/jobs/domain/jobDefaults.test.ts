@@ -1,0 +1,20 @@
+import { proposeRegion } from './jobDefaults';
+
+it.each([
+  ['US', 'America/New_York', 'en', 'us', 'USD'],
+  ['US', 'America/Anchorage', 'en', 'us-ak', 'USD'],
+  ['US', 'America/Vancouver', 'en', 'us', 'USD'],
+  ['PR', 'America/Puerto_Rico', 'es', 'us-pr', 'USD'],
+  ['CA', 'America/Toronto', 'en', 'ca-on', 'CAD'],
+  ['CA', 'America/Toronto', 'fr', 'ca-qc', 'CAD'],
+  ['CA', 'America/Vancouver', 'en', 'ca-bc', 'CAD'],
+  ['BR', 'America/Sao_Paulo', 'pt', 'br', 'BRL'],
+  ['CH', 'Europe/Zurich', 'fr', 'custom', 'CHF'],
+  [null, 'UTC', 'en', 'custom', 'CHF'],
+])(
+  'maps region %s in %s and %s to %s in %s',
+  (regionCode, timeZone, language, ruleSetId, currency) => {
+    const device = { regionCode, timeZone, languageCodes: [language], currencyCode: 'CHF' };
+    expect(proposeRegion(device)).toEqual({ ruleSetId, currency });
+  },
+);

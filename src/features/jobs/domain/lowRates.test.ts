@@ -1,0 +1,45 @@
+import { getRate } from '@/features/pay/domain/rates';
+import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { buildJob } from '@test/builders';
+
+import { applyLowerMinimum, listLowRates } from './lowRates';
+
+const TODAY = '2027-03-19';
+
+it.each([
+  [0, 213, 'us', true],
+  [1, 212, 'us', true],
+  [1, 213, 'us', false],
+  [1, 1500, 'us-ca', true],
+  [0, 100, 'custom', true],
+])(
+  'finds %i low rates for %i cents under %s, tipped %s',
+  (expected, rateCents, ruleSetId, tipped) => {
+    expect(listLowRates(buildJob({ rateCents, ruleSetId, tipped }), TODAY)).toHaveLength(expected);
+  },
+);
+
+it('leaves out a low rate that is already saved', () => {
+  const job = buildJob({ rateCents: 200 });
+  expect(listLowRates({ ...job, name: 'Renamed' }, TODAY, job)).toEqual([]);
+});
+
+it('finds a saved rate that a new region makes low', () => {
+  const job = buildJob({ rateCents: 213 });
+  expect(listLowRates({ ...job, ruleSetId: 'us-ca' }, TODAY, job)).toHaveLength(1);
+});
+
+describe('a lower minimum of 12.00 on a row from when the figure was 11.44', () => {
+  const rates = [{ effectiveFrom: '2024-06-01', baseRateCents: 1150 }];
+  const savedJob = buildJob({ ruleSetId: 'gb', rates });
+  const job = applyLowerMinimum(savedJob, listLowRates(savedJob, TODAY), { minWageCents: 1200 });
+
+  it.each([
+    [1200, TODAY],
+    [1144, '2024-07-01'],
+  ])('gives a minimum of %i cents on %s', (expected, date) => {
+    const minimum = getMinimum(getRuleSet('gb'), job, date, getRate(job, undefined, date));
+    expect(minimum.minWageCents).toBe(expected);
+  });
+});

@@ -1,0 +1,14 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
+
+it('check 8: adding a second job on the free tier opens the paywall', async () => {
+  await renderApp({ tier: 'free' });
+
+  await pressControl('Jobs');
+  await pressControl('Add a job');
+
+  expect(await screen.findByLabelText('Start free trial')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Job name', { includeHiddenElements: true })).toBeNull();
+});

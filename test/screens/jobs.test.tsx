@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildJob, buildRunningShift } from '@test/builders';
+import { renderApp } from '@test/renderApp';
+import { readStoredRecords } from '@test/testServices';
+import { enterText, flushUpdates, pressControl } from '@test/userActions';
+
+const SECOND_JOB = buildJob({ id: 'job-2', name: 'Corner Café' });
+
+async function openJobs(options) {
+  const services = await renderApp(options);
+  await pressControl('Jobs');
+  return services;
+}
+
+it('adds one job when Save is tapped twice quickly', async () => {
+  const services = await openJobs();
+  await pressControl('Add a job');
+  await enterText('Job name', 'Corner Café');
+  await enterText('Hourly rate, before tips', '15');
+  const saveButton = screen.getByLabelText('Save job');
+
+  await flushUpdates(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  const { jobs } = await readStoredRecords(services);
+  expect(jobs.map((job) => job.name)).toEqual(['Harbor Grill', 'Corner Café']);
+});
+
+it('proposes the region of the latest job for a new one', async () => {
+  await openJobs({ jobs: [buildJob({ ruleSetId: 'us-ca' })] });
+
+  await pressControl('Add a job');
+
+  expect(screen.getByLabelText('Overtime rules, California')).toBeOnTheScreen();
+});
+
+it('opens the job form after the trial starts on the paywall', async () => {
+  await openJobs({ tier: 'free' });
+
+  await pressControl('Add a job');
+  await pressControl('Start free trial');
+
+  expect(await screen.findByLabelText('Job name')).toBeOnTheScreen();
+});
+
+it('lets the free tier add a job after archiving its only one', async () => {
+  await openJobs({ tier: 'free' });
+
+  await pressControl('Archive, Harbor Grill');
+  await pressControl('Archive job');
+  await pressControl('Add a job');
+
+  expect(screen.getByLabelText('Job name')).toBeOnTheScreen();
+});
+
+it('refuses to archive the job of the running shift', async () => {
+  await openJobs({ runningShift: buildRunningShift() });
+
+  await pressControl('Archive, Harbor Grill');
+
+  expect(screen.getByText(/End the shift first/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Archive job')).toBeNull();
+});
+
+it.each([
+  ['pro', false],
+  ['free', true],
+])('on the %s tier, Restore leaves a second job with archived %s', async (tier, expected) => {
+  const services = await openJobs({ tier, jobs: [buildJob(), { ...SECOND_JOB, archived: true }] });
+
+  await pressControl('Restore, Corner Café');
+
+  expect((await readStoredRecords(services)).jobs[1].archived).toBe(expected);
+});
+
+describe('after the paid tier lapses', () => {
+  const options = { tier: 'free', jobs: [buildJob(), SECOND_JOB] };
+
+  it('starts a shift at the job that was in use', async () => {
+    const services = await renderApp({ ...options, settings: { activeJobId: 'job-2' } });
+
+    await pressControl('Start shift');
+
+    expect((await readStoredRecords(services)).runningShift.jobId).toBe('job-2');
+  });
+
+  it('starts a shift at the job that the user chose', async () => {
+    const services = await openJobs(options);
+
+    await pressControl('Use this job, Corner Café');
+    await pressControl('Back');
+    await pressControl('Start shift');
+
+    expect((await readStoredRecords(services)).runningShift.jobId).toBe('job-2');
+  });
+});
