@@ -198,11 +198,10 @@ describe('after the trial lapses with two jobs', () => {
     expect(screen.getAllByLabelText(/^Mon, Mar 15/)).toHaveLength(2);
   });
 
-  it('starts shifts in the job chosen in Settings', async () => {
+  it('starts shifts in the chosen job', async () => {
     const services = await renderLapsedApp();
-    await pressControl('Settings');
-    await pressControl('Job on the free plan, Harbor Grill');
-    await pressControl('Blue Bar');
+    await pressControl('Jobs');
+    await pressControl('Use this job, Blue Bar');
     await pressControl('Back');
 
     await pressControl('Start shift');

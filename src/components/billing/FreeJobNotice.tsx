@@ -1,38 +1,43 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { Notice } from '@/components/ui/Notice';
-import { useFreeJobChoice } from '@/features/billing/application/useFreeJobChoice';
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { useSave } from '@/core/useSave';
+import { selectFreeTierJob } from '@/features/billing/application/selectFreeTierJob';
+import { useUsableJobs } from '@/features/jobs/application/useJobs';
 
 /** Asks which job stays usable after the paid tier lapses. */
 export function FreeJobNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const choice = useFreeJobChoice();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!choice || choice.isConfirmed) return null;
+  const navigation = useNavigation();
+  const { database } = useServices();
+  const { runSave } = useSave();
+  const jobs = useRecords((records) => records.jobs);
+  const { freeTierJobId, activeJobId } = useRecords((records) => records.settings);
+  const usableJobs = useUsableJobs();
+  const [usableJob] = usableJobs;
+  if (!usableJob) return null;
 
-  const { job, options, selectJob } = choice;
+  const hasLockedJob = jobs.some((job) => !job.archived && !usableJobs.includes(job));
+  // Switching jobs on a paid tier outdates the choice from an earlier lapse.
+  const isChosen = freeTierJobId === usableJob.id && activeJobId === usableJob.id;
+  if (!hasLockedJob || isChosen) return null;
+
   return (
-    <>
-      <Notice
-        tone="accent"
-        title={t('billing.freeJob.noticeTitle')}
-        message={t('billing.freeJob.noticeMessage', { name: job.name })}
-        actions={[
-          { label: t('billing.freeJob.keep'), onPress: () => selectJob(job.id) },
-          { label: t('billing.freeJob.change'), onPress: () => setIsSheetOpen(true) },
-        ]}
-      />
-      {isSheetOpen && (
-        <ChoiceSheet
-          label={t('billing.freeJob.title')}
-          options={options}
-          value={job.id}
-          onChange={selectJob}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <Notice
+      tone="accent"
+      title={t('billing.freeJob.title')}
+      message={t('billing.freeJob.message', { name: usableJob.name })}
+      actions={[
+        {
+          label: t('billing.freeJob.keep'),
+          onPress: () => void runSave(() => selectFreeTierJob(database, usableJob.id)),
+        },
+        { label: t('billing.freeJob.change'), onPress: () => navigation.navigate('Jobs') },
+      ]}
+    />
   );
 }

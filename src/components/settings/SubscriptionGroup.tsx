@@ -11,10 +11,8 @@ import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useEntitlement } from '@/features/billing/application/EntitlementProvider';
 import { useBillingActions } from '@/features/billing/application/useBillingActions';
-import { useFreeJobChoice } from '@/features/billing/application/useFreeJobChoice';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { ChoiceRow } from './ChoiceRow';
 import { SettingsGroup } from './SettingsGroup';
 
 export function SubscriptionGroup(): ReactElement {
@@ -24,7 +22,6 @@ export function SubscriptionGroup(): ReactElement {
   const { billing, openUrl } = useServices();
   const { source, hasSubscription } = useEntitlement();
   const { restorePurchases, activeRequest, problem } = useBillingActions();
-  const freeJobChoice = useFreeJobChoice();
   const { name: store, manageUrl } = billing.storefront;
 
   function openSubscriptions(): void {
@@ -37,15 +34,6 @@ export function SubscriptionGroup(): ReactElement {
     <>
       <SettingsGroup title={t('settings.groups.plan')}>
         <PlanStatusRow />
-        {freeJobChoice && (
-          <ChoiceRow
-            icon="briefcase-outline"
-            label={t('billing.freeJob.title')}
-            options={freeJobChoice.options}
-            value={freeJobChoice.job.id}
-            onChange={freeJobChoice.selectJob}
-          />
-        )}
         {source !== 'lifetime' && (
           <ListRow
             variant="plain"
