@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildShift } from './builders';
+import { renderApp } from './renderApp';
+import { readStoredRecords } from './testServices';
 import { enterText, pickDateOrTime, pressControl } from './userActions';
 
 const AMOUNT_LABELS = {
@@ -36,4 +39,24 @@ export async function addShift(fields = {}) {
   await pressControl('Add a shift');
   await fillShiftForm(fields);
   await pressControl('Save shift');
+}
+
+/** Launches the app with the options of `renderApp`, and opens the editor on a new shift. */
+export async function openNewShift(options) {
+  const services = await renderApp(options);
+  await pressControl('Add a shift');
+  return services;
+}
+
+/** Launches the app with one shift built from `shiftFields`, and opens it in the editor. */
+export async function openSavedShift(shiftFields, options) {
+  const services = await renderApp({ ...options, shifts: [buildShift(shiftFields)] });
+  await pressControl(/^\w{3}, \w{3} \d+, /);
+  return services;
+}
+
+/** Presses Save and returns the latest stored shift. */
+export async function saveAndReadShift(services) {
+  await pressControl('Save shift');
+  return (await readStoredRecords(services)).shifts.at(-1);
 }

@@ -1,0 +1,52 @@
+import { buildShift } from '@test/builders';
+import { createTestServices } from '@test/testServices';
+
+import { getPhotoPath } from '../domain/photoPaths';
+import { deleteOrphanPhotos } from './photoCleanup';
+
+let services;
+
+function writePhotoFile(photoId, generation = 1) {
+  const uri = services.files.getDocumentUri(getPhotoPath(generation, photoId));
+  services.files.writeBytes(uri, new Uint8Array(1));
+  return uri;
+}
+
+async function listUrisAfterCleanup() {
+  await services.database.open();
+  await deleteOrphanPhotos(services);
+  return [...services.files.contents.keys()];
+}
+
+beforeEach(async () => {
+  const photos = [{ id: 'used', takenAtMs: 0 }];
+  const oldShift = buildShift({ start: '2025-06-10 09:00', end: '2025-06-10 17:00', photos });
+  services = await createTestServices({ shifts: [oldShift] });
+});
+
+it('deletes a file that no shift refers to', async () => {
+  writePhotoFile('orphan');
+
+  expect(await listUrisAfterCleanup()).toEqual([]);
+});
+
+it('keeps the photo of a shift that is not loaded at launch', async () => {
+  const uri = writePhotoFile('used');
+
+  expect(await listUrisAfterCleanup()).toEqual([uri]);
+});
+
+it('keeps a photo that a damaged month may refer to', async () => {
+  const uri = writePhotoFile('used');
+  const monthKey = (await services.storage.getAllKeys()).find((key) => key.endsWith('2025-06'));
+  await services.storage.setItem(monthKey, '[{"id":');
+
+  expect(await listUrisAfterCleanup()).toEqual([uri]);
+});
+
+it('keeps the photos of another generation', async () => {
+  writePhotoFile('orphan');
+  const uri = writePhotoFile('orphan', 2);
+
+  expect(await listUrisAfterCleanup()).toEqual([uri]);
+});

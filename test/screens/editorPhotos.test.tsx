@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+
+import { buildShift } from '@test/builders';
+import { restartApp } from '@test/renderApp';
+import { openNewShift, openSavedShift, saveAndReadShift } from '@test/shiftActions';
+import { enterText, flushUpdates, pressControl } from '@test/userActions';
+
+import { createFakeFiles } from '../../dev/files.fake';
+
+const SHIFT_ROW = /^Mon, Mar 15/;
+
+async function saveShiftWithPhoto() {
+  const services = await openSavedShift();
+  await pressControl('Choose from your photos');
+  await pressControl('Save shift');
+  return services;
+}
+
+it('stores a camera photo under its id and no other file', async () => {
+  const services = await openSavedShift();
+
+  await pressControl(/^Add a photo/);
+  await pressControl('Take photo');
+
+  const { photos } = await saveAndReadShift(services);
+  expect([...services.files.contents.keys()]).toEqual([
+    services.files.getDocumentUri(`photos/1/${photos[0].id}.jpg`),
+  ]);
+});
+
+it('explains a denied camera permission and links to the settings', async () => {
+  const services = await openSavedShift();
+  services.photoCapture.requestCameraPermission.mockResolvedValue(false);
+
+  await pressControl(/^Add a photo/);
+  await pressControl('Open phone settings');
+
+  expect(screen.getByText(/^Shiftjar needs the camera/)).toBeOnTheScreen();
+  expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+it('adds the readable image of two and reports the other', async () => {
+  const { photoCapture } = await openSavedShift();
+  photoCapture.pickImages.mockResolvedValue([
+    photoCapture.createSourceImage(),
+    photoCapture.createSourceImage(),
+  ]);
+  photoCapture.encodeJpeg.mockRejectedValueOnce(new Error('not an image'));
+
+  await pressControl('Choose from your photos');
+
+  expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  expect(screen.getByText(/^A photo couldn’t be added/)).toBeOnTheScreen();
+});
+
+it('shows a photo after the document directory changes', async () => {
+  const services = await saveShiftWithPhoto();
+  const [[uri, bytes]] = services.files.contents;
+  const files = createFakeFiles('file:///updated');
+  const movedUri = uri.replace('file:///container', 'file:///updated');
+  files.writeBytes(movedUri, bytes);
+
+  await restartApp({ ...services, files });
+  await pressControl(SHIFT_ROW);
+
+  expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: movedUri });
+});
+
+it('keeps photos visible on the free tier, where adding one opens the paywall', async () => {
+  await openSavedShift({ photos: [{ id: 'slip', takenAtMs: 0 }] }, { tier: 'free' });
+  expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+
+  await pressControl(/^Add a photo/);
+
+  expect(screen.getByLabelText('Start free trial')).toBeOnTheScreen();
+});
+
+it.each([
+  [
+    1,
+    'an edit that added another is abandoned',
+    ['Choose from your photos', 'Close', 'Discard changes'],
+  ],
+  [
+    1,
+    'its deletion is abandoned',
+    ['Photo 1 of 1', 'Delete photo', 'Delete', 'Close', 'Discard changes'],
+  ],
+  [0, 'its deletion is saved', ['Photo 1 of 1', 'Delete photo', 'Delete', 'Save shift']],
+  [0, 'the shift is deleted', ['Delete shift', 'Delete']],
+])('leaves %i files of a shift with one photo when %s', async (expectedCount, _title, labels) => {
+  const services = await saveShiftWithPhoto();
+  await pressControl(SHIFT_ROW);
+
+  for (const label of labels) await pressControl(label);
+
+  expect(services.files.contents.size).toBe(expectedCount);
+});
+
+describe('an edit that the system interrupts', () => {
+  async function interruptInBackground(services) {
+    await enterText('Cash tips', '55');
+    await flushUpdates(() => services.lifecycle.setStatus('background'));
+    await restartApp(services, () => services.lifecycle.setStatus('active'));
+  }
+
+  it('returns with its text, its photo and the image that was being picked', async () => {
+    const services = await openNewShift();
+    const { photoCapture, files } = services;
+    await enterText('Cash tips', '42');
+    await pressControl('Choose from your photos');
+    photoCapture.pickImages.mockReturnValue(new Promise(() => {}));
+    await pressControl('Choose from your photos');
+
+    await restartApp(services);
+    photoCapture.getPendingImages.mockResolvedValue([photoCapture.createSourceImage()]);
+    await pressControl('Continue editing');
+
+    expect(await saveAndReadShift(services)).toMatchObject({
+      cashTipsCents: 4200,
+      photos: [{}, {}],
+    });
+    expect(files.contents.size).toBe(2);
+  });
+
+  it('is saved as an edit of the stored shift', async () => {
+    const services = await openSavedShift({ cashTipsCents: 4000 });
+    await interruptInBackground(services);
+
+    await pressControl('Continue editing');
+
+    expect(await saveAndReadShift(services)).toMatchObject({
+      createdAtMs: buildShift().createdAtMs,
+      history: [{ field: 'cashTipsCents', oldValue: '4000', newValue: '5500' }],
+    });
+  });
+
+  it('is no longer offered after it is discarded', async () => {
+    await interruptInBackground(await openNewShift());
+
+    await pressControl('Continue editing');
+    await pressControl('Close');
+    await pressControl('Discard changes');
+
+    expect(screen.queryByLabelText('Continue editing')).toBeNull();
+  });
+});

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildJob } from '@test/builders';
+import { fillShiftForm, openNewShift, openSavedShift, saveAndReadShift } from '@test/shiftActions';
+import { enterText, pressControl } from '@test/userActions';
+
+describe('typed money', () => {
+  it('saves 12,50 and 1.234,56 and 1,234.56 with either separator', async () => {
+    const services = await openNewShift();
+
+    await fillShiftForm({ cashTips: '12,50', cardTips: '1.234,56', sales: '1,234.56' });
+
+    expect(await saveAndReadShift(services)).toMatchObject({
+      cashTipsCents: 1250,
+      cardTipsCents: 123456,
+      salesCents: 123456,
+    });
+  });
+
+  it('shows an error for 12,5,0 and saves nothing', async () => {
+    const services = await openNewShift();
+
+    await enterText('Cash tips', '12,5,0');
+
+    expect(await saveAndReadShift(services)).toBeUndefined();
+    expect(screen.getByText('Type an amount like 12.50.')).toBeOnTheScreen();
+  });
+});
+
+describe('tip-out', () => {
+  const barRule = { id: 'bar', name: 'Bar', kind: 'pctSales', percent: 3 };
+  const jobs = [buildJob({ tipOutRules: [barRule] })];
+  const categoryJob = buildJob({
+    tipOutRules: [
+      { ...barRule, percent: 5, salesCategory: 'Drinks' },
+      { id: 'busser', name: 'Busser', kind: 'pctSales', percent: 2, salesCategory: 'Food' },
+      { id: 'runner', name: 'Runner', kind: 'pctSales', percent: 1 },
+    ],
+  });
+
+  it('saves 48.00 for 5% of 400 in drinks, 2% of 800 in food and 1% of 1,200', async () => {
+    const services = await openNewShift({ jobs: [categoryJob] });
+
+    await enterText('Sales', '1200');
+    await enterText('Sales: Drinks', '400');
+    await enterText('Sales: Food', '800');
+
+    expect((await saveAndReadShift(services)).tipOutCents).toBe(4800);
+  });
+
+  it("follows the other job's rules when the job changes", async () => {
+    const tipOutRules = [{ ...barRule, salesCategory: 'Food' }];
+    const services = await openNewShift({
+      jobs: [categoryJob, buildJob({ id: 'job-2', name: 'Lantern', tipOutRules })],
+    });
+    await enterText('Sales: Drinks', '400');
+    await enterText('Sales: Food', '800');
+
+    await pressControl('Lantern');
+
+    expect(screen.getByLabelText('Sales: Food')).toHaveDisplayValue('800');
+    expect((await saveAndReadShift(services)).tipOutCents).toBe(2400);
+  });
+
+  it('keeps an override of 12 when sales change', async () => {
+    await openNewShift({ jobs });
+    await fillShiftForm({ sales: '500', tipOut: '12' });
+
+    await enterText('Sales', '600');
+
+    expect(screen.getByLabelText('Tip-out')).toHaveDisplayValue('12');
+  });
+
+  it('returns to the suggestion with one tap', async () => {
+    const services = await openNewShift({ jobs });
+    await fillShiftForm({ sales: '500', tipOut: '12' });
+
+    await pressControl('Use suggested $15.00');
+
+    expect(await saveAndReadShift(services)).toMatchObject({
+      tipOutCents: 1500,
+      tipOutOverridden: false,
+    });
+  });
+
+  it('saves a plain amount on the free tier', async () => {
+    const services = await openNewShift({ jobs, tier: 'free' });
+
+    await fillShiftForm({ sales: '500', tipOut: '12' });
+
+    expect(await saveAndReadShift(services)).toMatchObject({ tipOutCents: 1200, tipOutItems: [] });
+  });
+
+  it('applies the rules to the typed sales once the trial starts', async () => {
+    await openNewShift({ jobs, tier: 'free' });
+    await enterText('Sales', '500');
+
+    await pressControl(/^Use current tip-out rules/);
+    await pressControl('Start free trial');
+
+    expect(screen.getByLabelText('Tip-out')).toHaveDisplayValue('15.00');
+  });
+});
+
+describe('tip pool', () => {
+  const pool = {
+    totalCents: 88000,
+    method: 'hours',
+    ownUnits: 8,
+    teamUnits: 32,
+    shareCents: 22000,
+    includesOwnTips: true,
+  };
+
+  async function enterPool(teamHours) {
+    await pressControl('Tip pool');
+    await enterText('Pool total', '880');
+    await enterText('Team’s hours', teamHours);
+    await pressControl('Done');
+  }
+
+  it('nets 220 after collecting 300, pooling it and receiving 220', async () => {
+    const services = await openSavedShift({ cashTipsCents: 30000 });
+
+    await enterPool('32');
+
+    expect(screen.getByLabelText('Net tips, $220.00')).toBeOnTheScreen();
+    expect((await saveAndReadShift(services)).pool).toEqual(pool);
+  });
+
+  it('blocks a team total of 0 with a message', async () => {
+    await openSavedShift();
+
+    await enterPool('0');
+
+    expect(screen.getByText('The team’s total must be more than 0.')).toBeOnTheScreen();
+  });
+
+  it('can be removed', async () => {
+    const services = await openSavedShift({ pool });
+
+    await pressControl(/^Tip pool/);
+    await pressControl('Remove tip pool');
+
+    expect((await saveAndReadShift(services)).pool).toBeUndefined();
+  });
+
+  it('stays visible on the free tier, where it opens the paywall', async () => {
+    await openSavedShift({ pool }, { tier: 'free' });
+
+    await pressControl(/^Tip pool, \$220\.00 of \$880\.00/);
+
+    expect(screen.getByLabelText('Start free trial')).toBeOnTheScreen();
+  });
+});
