@@ -1,0 +1,42 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { SCHEMA_VERSION } from '@/core/storage/migrations';
+
+import { createOpenServices, readUserData, restoreBackupBytes } from './backupHelpers';
+import { createFakeStorage } from './storage.fake';
+
+// Users hold data in each of these formats. Never regenerate or edit a released version's store or
+// backups; a migration may change only its expected.json.
+const FIXTURE_DIRECTORY = join(__dirname, 'fixtures/formats');
+const FIXTURE_PASSWORD = 'propinas del año';
+const SCHEMA_VERSIONS = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
+
+describe.each(SCHEMA_VERSIONS)('version %i', (version) => {
+  function readFixture(fileName) {
+    return readFileSync(join(FIXTURE_DIRECTORY, `v${version}`, fileName));
+  }
+  const expectedData = JSON.parse(readFixture('expected.json'));
+
+  it('opens the store with every record and photo', async () => {
+    const { values, base64Files } = JSON.parse(readFixture('store.json'));
+    const services = await createOpenServices({
+      overrides: { storage: createFakeStorage(values) },
+    });
+    for (const [path, base64] of Object.entries(base64Files)) {
+      services.files.writeBytes(services.files.getDocumentUri(path), Buffer.from(base64, 'base64'));
+    }
+    expect(await readUserData(services)).toEqual(expectedData);
+  });
+
+  it.each([
+    ['plain.shiftjar', undefined],
+    ['encrypted.shiftjar', FIXTURE_PASSWORD],
+  ])('restores %s with every record and photo', async (fileName, password) => {
+    const services = await createOpenServices({ jobs: [] });
+    await restoreBackupBytes(services, new Uint8Array(readFixture(fileName)), password);
+    // A dismissed damage notice belongs to the store that had the damage.
+    const settings = { ...expectedData.settings, dismissedDamage: undefined };
+    expect(await readUserData(services)).toEqual({ ...expectedData, settings });
+  });
+});
