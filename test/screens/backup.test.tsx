@@ -121,6 +121,15 @@ describe('restoring a backup', () => {
   });
 });
 
+it('returns to onboarding after all data is erased', async () => {
+  const services = await renderApp({ shifts: SHIFTS });
+  await pressControl('Settings');
+  await pressControl('Erase all data');
+  await pressControl('Erase everything');
+  expect(screen.getByLabelText('Restore a backup')).toBeOnTheScreen();
+  expect(await readStoredRecords(services)).toMatchObject({ jobs: [], shifts: [] });
+});
+
 describe('the reminder', () => {
   const dailyShifts = Array.from({ length: 30 }, (_, index) =>
     buildDatedShift(addDays('2026-06-01', index)),

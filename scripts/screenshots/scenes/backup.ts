@@ -46,11 +46,9 @@ async function previewRestore(driver: Driver): Promise<void> {
   await pickBackup(driver, buffer);
 }
 
-async function corruptValue({ page, runDevAction }: Driver, key: string): Promise<void> {
-  await runDevAction('Load a year of shifts');
+async function corruptValue({ page }: Driver, key: string): Promise<void> {
   await page.evaluate((storageKey) => localStorage.setItem(storageKey, '[{'), `shiftjar/1/${key}`);
   await page.reload();
-  await page.getByRole('button').nth(1).waitFor();
 }
 
 export const scenes: Scenes = {
@@ -85,6 +83,20 @@ export const scenes: Scenes = {
     await pressControl(t('settings.title'));
     await pressControl(t('backup.erase.action'));
   },
-  'storage-damaged-month': (driver) => corruptValue(driver, 'shifts/2027-02'),
-  'storage-failure': (driver) => corruptValue(driver, 'schemaVersion'),
+  'storage-damaged-month': async (driver) => {
+    await driver.runDevAction('Load a year of shifts');
+    await corruptValue(driver, 'shifts/2027-02');
+    await driver.page.getByText(driver.t('storage.damaged.title')).waitFor();
+  },
+  'storage-recovery': async (driver) => {
+    await openWithShifts(driver);
+    const buffer = await downloadBackup(driver);
+    await corruptValue(driver, 'shifts/2027-02');
+    await openBackupScreen(driver);
+    await pickBackup(driver, buffer);
+  },
+  'storage-failure': async (driver) => {
+    await corruptValue(driver, 'schemaVersion');
+    await driver.pressControl(driver.t('common.retry'));
+  },
 };

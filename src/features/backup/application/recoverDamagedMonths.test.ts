@@ -40,6 +40,11 @@ it('writes the photos of the recovered shifts', async () => {
   expect(services.files.getSizeBytes(PHOTO_URI)).toBe(100);
 });
 
+it('dismisses the damage notice of the recovered month', async () => {
+  const { services } = await recoverAfterChanges({});
+  expect((await readStoredRecords(services)).settings.dismissedDamage).toEqual(['2025-06']);
+});
+
 it.each([
   ['clock times', JUNE_SHIFT.time],
   ['hours only', { kind: 'duration', workedMinutes: 480 }],

@@ -7,6 +7,7 @@ import {
   listShiftsInRange,
 } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
+import { getMonth } from '@/utils/calendarDate';
 
 import { extractPhotos } from './backupFile';
 import type { BackupServices } from './backupServices.types';
@@ -49,5 +50,9 @@ export async function recoverDamagedMonths(
     { shifts, generation: records.generation.current },
     options,
   );
-  await database.commit(() => ({ savedShifts: shifts }));
+  const recoveredMonths = shifts.map(({ date }) => getMonth(date));
+  await database.commit(({ settings }) => {
+    const dismissedDamage = [...new Set([...(settings.dismissedDamage ?? []), ...recoveredMonths])];
+    return { savedShifts: shifts, settings: { ...settings, dismissedDamage } };
+  });
 }
