@@ -47,11 +47,11 @@ export function Notice({ tone, title, message, actions = [] }: NoticeProps): Rea
       </Row>
       {title ? messageText : null}
       {actions.length > 0 && (
-        <Row wrap style={styles.actions}>
+        <View style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} variant="text" {...action} />
           ))}
-        </Row>
+        </View>
       )}
     </View>
   );
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     gap: 4,
   },
-  actions: { columnGap: SPACING.screen, rowGap: 0, marginBottom: -10 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.screen, marginBottom: -10 },
 });
