@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Row } from '@/components/ui/Row';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
@@ -12,6 +18,7 @@ import { findShiftWithoutTips } from '@/features/activity/domain/activityNotices
 import { useJob } from '@/features/jobs/application/useJobs';
 import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { SPACING } from '@/theme/metrics';
 
 export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElement | null {
   const { t } = useTranslation();
@@ -29,17 +36,26 @@ export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElem
 
   const localEnd = getShiftLocalTime(shift.time, shift.time.endMs);
   return (
-    <Notice
-      tone="positive"
-      title={t('activity.tipsMissing.title')}
-      message={`${job.name} · ${formatDateTime(localEnd, 'monthDay')}`}
-      actions={[
-        { label: t('activity.tipsMissing.add'), onPress: openEditor },
-        {
-          label: t('activity.tipsMissing.skip'),
-          onPress: () => void runSave(() => dismissNotice(services, notice)),
-        },
-      ]}
-    />
+    <Card style={styles.card}>
+      <Row gap={SPACING.gap}>
+        <IconBadge name="checkmark" tone="positive" />
+        <View style={styles.summary}>
+          <AppText variant="bodyStrong">{t('activity.tipsMissing.title')}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {`${job.name} · ${formatDateTime(localEnd, 'monthDay')}`}
+          </AppText>
+        </View>
+      </Row>
+      <Columns>
+        <Button
+          variant="secondary"
+          label={t('activity.tipsMissing.skip')}
+          onPress={() => void runSave(() => dismissNotice(services, notice))}
+        />
+        <Button label={t('activity.tipsMissing.add')} onPress={openEditor} />
+      </Columns>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.gap }, summary: { flex: 1 } });

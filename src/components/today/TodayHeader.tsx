@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +17,8 @@ import { RADII, SPACING } from '@/theme/metrics';
 
 import { JobPicker } from './JobPicker';
 
+const MIN_LONG_DATE_WIDTH = 360;
+
 function getDayPeriod(clock: Clock): 'morning' | 'afternoon' | 'evening' {
   const hour = getLocalNow(clock).minuteOfDay / 60;
   if (hour < 4 || hour >= 18) return 'evening';
@@ -28,6 +30,8 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LONG_DATE_WIDTH;
   const today = useToday();
   const dayPeriod = useClockValue(getDayPeriod);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -45,7 +49,7 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
             {t(`today.greeting.${dayPeriod}`)}
           </AppText>
           <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={1.3}>
-            {formatDate(today, 'longWeekdayMonthDay')}
+            {formatDate(today, isNarrow ? 'weekdayMonthDay' : 'longWeekdayMonthDay')}
           </AppText>
         </View>
         {job && (
