@@ -67,8 +67,12 @@ function formatRecipients(context: ReportContext, shift: Shift, currency: string
   return joinParts([...recipients, pool], '\n');
 }
 
-function renderDailyRecord(context: ReportContext, { shifts, currency }: Employer): Html {
-  const { t, formatter, clock } = context;
+function renderDailyRecord(
+  context: ReportContext,
+  { name, shifts, currency }: Employer,
+  month: CalendarMonth,
+): Html {
+  const { t, formatter, clock, records } = context;
   const columns: Column<Shift>[] = [
     {
       header: t('documents.tipReport.dateReceived'),
@@ -99,6 +103,7 @@ function renderDailyRecord(context: ReportContext, { shifts, currency }: Employe
   const hasPool = shifts.some((shift) => shift.pool);
   return html`<section class="new-page">
     <h2>${t('documents.tipReport.dailyRecord')}</h2>
+    <p>${joinParts([records.settings.workerName, name, formatter.formatMonth(month)])}</p>
     ${renderTable(shifts, columns, { totalLabel: t('documents.total') })}
     ${hasPool && html`<p class="note">${t('documents.poolNote')}</p>`}
   </section>`;
@@ -117,7 +122,7 @@ export async function createTipReport(
     subtitle: t('documents.tipReport.subtitle', { month: formatter.formatMonth(month) }),
     jobs: employer.jobs,
     range: getMonthRange(month),
-    body: [renderForm(context, employer, month), renderDailyRecord(context, employer)],
+    body: [renderForm(context, employer, month), renderDailyRecord(context, employer, month)],
   });
   return [file];
 }

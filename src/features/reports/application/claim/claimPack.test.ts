@@ -73,6 +73,15 @@ describe('the pay tables of a claim pack', () => {
     );
   });
 
+  it('names the likely cause of a short stub', async () => {
+    const { text } = await printClaim({
+      shifts: [14, 15, 16, 17, 18, 19].map((day) => buildEightHourShift(`2027-03-${day}`)),
+      stubs: [buildStub('2027-03-14', '2027-03-20', { grossCents: 96_000 })],
+    });
+
+    expect(text).toMatch(/On the stub: \$960\.00 gross It matches 8 h of overtime/);
+  });
+
   it('lists a workweek that crosses a period boundary as one week', async () => {
     const { rows } = await printClaim({
       jobs: [buildJob({ payPeriod: 'semimonthly' })],

@@ -1,8 +1,10 @@
-import { getPayBreakdown } from '@/features/pay/application/payQueries';
+import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
 import { getWorkweekStartDay } from '@/features/pay/domain/engine/workweeks';
 import type { PayBreakdown, WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
+import { findLikelyCause } from '@/features/stubs/domain/findLikelyCause';
+import type { PayrollError } from '@/features/stubs/domain/payrollError.types';
 import { completeStep } from '@/utils/batches';
 import { type DateRange, toEpochDay } from '@/utils/calendarDate';
 
@@ -17,19 +19,28 @@ export interface PeriodPay {
   pay: PayBreakdown;
   /** Undefined when the period has no stub. */
   compared: ComparedPeriod | undefined;
+  /** Present only for a short stub. */
+  likelyCause?: PayrollError;
 }
 
 /** Calculates each pay period of `claim` that has pay or a stub, oldest first. */
 export async function listPeriodPay(context: ReportContext, claim: Claim): Promise<PeriodPay[]> {
+  const { shiftsByMonth } = context.records;
   const { job, comparedPeriods } = claim;
   const stubRanges = comparedPeriods.map((period) => period.range);
   const ranges = listClaimPeriods(job, stubRanges, claim.range);
   const periods: PeriodPay[] = [];
   for (const [index, range] of ranges.entries()) {
-    if (index % PERIODS_PER_STEP === 0) await completeStep(context, index / ranges.length);
-    const pay = getPayBreakdown(job, context.records.shiftsByMonth, range);
+    const pay = getPayBreakdown(job, shiftsByMonth, range);
     const compared = comparedPeriods.find((period) => period.range.start === range.start);
-    if (compared || pay.weeks.length > 0) periods.push({ range, pay, compared });
+    const isShort = compared?.comparison.outcome === 'short';
+    const likelyCause = isShort
+      ? findLikelyCause(job, listRequiredShifts(job, shiftsByMonth, range), compared.stub)
+      : undefined;
+    if (compared || pay.weeks.length > 0) periods.push({ range, pay, compared, likelyCause });
+    // Finding a cause recalculates the period many times, so a short period is a step by itself.
+    if (isShort || index % PERIODS_PER_STEP === 0)
+      await completeStep(context, index / ranges.length);
   }
   return periods;
 }

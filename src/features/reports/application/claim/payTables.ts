@@ -1,6 +1,7 @@
 import { describePayLine } from '@/features/pay/application/payLineText';
 import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { describePayrollError } from '@/features/stubs/application/stubVerdict';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { sumBy } from '@/utils/collections';
@@ -25,19 +26,21 @@ function describeStub({ t, formatter }: ReportContext, stub: Stub, currency: str
   ]);
 }
 
-/** Describes the period's stub and, when it is short, the arithmetic of the earned amount. */
+/** Describes the period's stub and, when it is short, the earned amount and the likely cause. */
 function describePeriod(context: ReportContext, { job }: Claim, period: PeriodPay): string {
   const { t, formatter } = context;
   const { currency } = job;
-  if (!period.compared) return '';
-  const { stub, comparison } = period.compared;
-  const lines = comparison.unpaidCents > 0 ? period.pay.lines : [];
-  const lineTexts = lines.map((line) => {
+  const { compared, pay, likelyCause } = period;
+  if (!compared) return '';
+  const stubText = describeStub(context, compared.stub, currency);
+  if (compared.comparison.unpaidCents === 0) return stubText;
+  const lineTexts = pay.lines.map((line) => {
     const { title, arithmetic } = describePayLine(line, { t, formatter, currency });
     const amount = formatter.formatMoney(line.amountCents, currency);
     return `${joinParts([title, arithmetic])} = ${amount}`;
   });
-  return joinParts([...lineTexts, describeStub(context, stub, currency)], '\n');
+  const causeText = likelyCause && describePayrollError(likelyCause, currency, context);
+  return joinParts([...lineTexts, stubText, causeText], '\n');
 }
 
 export function renderPeriodTable(

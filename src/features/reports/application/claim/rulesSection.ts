@@ -88,6 +88,7 @@ function renderTermTable(context: ReportContext, claim: Claim): Html {
     ...listTimeTerms(context, job),
     ...listMoneyTerms(context, job),
     ...listHolidayTerms(context, claim),
+    ...job.options.map((option): Term => [t(`jobs.options.${option}.title`), t('history.yes')]),
   ].flatMap(([label, value]) => (value ? { label, value } : []));
   return renderTable(terms, [
     { header: t('documents.terms.title'), kind: 'text', formatCell: (term) => term.label },

@@ -16,7 +16,7 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       box-sizing: border-box;
     }
     body {
-      margin: 0;
+      margin: 0 1pt;
       color: #1a1a1a;
       font:
         9.5pt/1.4 'Helvetica Neue',
@@ -100,7 +100,12 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       text-align: right;
       font-variant-numeric: tabular-nums;
     }
+    .number + .text {
+      padding-left: 14pt;
+    }
+    /* max-width keeps a long detail from taking width from the columns. */
     .detail td {
+      max-width: 0;
       padding: 0 4pt 3pt 14pt;
       color: #555;
     }
@@ -142,6 +147,9 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
     .large table {
       font-size: 11pt;
       margin: 12pt 0;
+    }
+    .large tbody:last-child {
+      font-weight: bold;
     }
     .new-page {
       break-before: page;

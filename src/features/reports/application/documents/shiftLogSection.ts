@@ -5,6 +5,7 @@ import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { calculateNetTipsCents, calculatePooledTipsCents } from '@/features/tips/domain/netTips';
 import type { CalendarMonth, DateRange } from '@/utils/calendarDate';
+import { groupBy, sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
 
 import { html, type Html } from '../../domain/html';
@@ -13,9 +14,34 @@ import { renderFields } from './fields';
 import { formatShiftTimes } from './shiftCells';
 import { type Column, createSumColumn, renderTable } from './table';
 
+const MAX_LINES_PER_TITLE = 4;
+
+interface WageRow {
+  title: string;
+  arithmetic?: string;
+  amountCents: number;
+}
+
 /** Returns what the pool added to the shift's tips, which is negative when it took more away. */
 function getPoolBalanceCents(shift: Shift): number | undefined {
   return shift.pool && shift.pool.shareCents - calculatePooledTipsCents(shift);
+}
+
+/** Lines with one title are merged when there are many, as a year has one premium line a week. */
+function listWageRows(
+  { t, formatter, records }: ReportContext,
+  job: Job,
+  range: DateRange,
+): WageRow[] {
+  const rows = getPayBreakdown(job, records.shiftsByMonth, range).lines.map((line) => ({
+    ...describePayLine(line, { t, formatter, currency: job.currency }),
+    amountCents: line.amountCents,
+  }));
+  return [...groupBy(rows, (row) => row.title)].flatMap(([title, group]): WageRow[] =>
+    group.length > MAX_LINES_PER_TITLE
+      ? [{ title, amountCents: sumBy(group, (row) => row.amountCents) }]
+      : group,
+  );
 }
 
 /** Renders the job's totals over `range`, and the lines that add up to its wages. */
@@ -24,10 +50,6 @@ export function renderJobSummary(context: ReportContext, job: Job, range: DateRa
   const { currency } = job;
   const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
   const earnings = getEarnings([job], records.shiftsByMonth, range);
-  const lines = getPayBreakdown(job, records.shiftsByMonth, range).lines.map((line) => ({
-    ...describePayLine(line, { t, formatter, currency }),
-    amountCents: line.amountCents,
-  }));
   const totals = renderFields(
     [t('documents.shifts'), formatter.formatNumber(earnings.shiftCount)],
     [t('documents.hours'), formatter.formatDuration(earnings.workedMinutes)],
@@ -35,7 +57,7 @@ export function renderJobSummary(context: ReportContext, job: Job, range: DateRa
     [t('documents.netTips'), formatCents(earnings.netTipsCents)],
   );
   const wageTable = renderTable(
-    lines,
+    listWageRows(context, job, range),
     [
       { header: t('documents.expectedWages'), kind: 'text', formatCell: (line) => line.title },
       { header: t('documents.calculation'), kind: 'label', formatCell: (line) => line.arithmetic },
