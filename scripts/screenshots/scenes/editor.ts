@@ -14,6 +14,7 @@ async function endShiftWithTips(driver: Driver): Promise<void> {
   await enterText(t('editor.cashTips'), '42');
   await enterText(t('editor.cardTips'), '168.50');
   await enterText(t('editor.sales'), '1050');
+  await driver.page.getByLabel(t('editor.sales'), { exact: true }).blur();
 }
 
 export const scenes: Scenes = {
@@ -28,6 +29,7 @@ export const scenes: Scenes = {
   'editor-add-two-jobs': async ({ t, runDevAction, pressControl }) => {
     await runDevAction('Load one shift');
     await runDevAction('Load a second job');
+    await runDevAction('Grant Pro');
     await pressControl(t('common.addShift'));
   },
   'editor-pool': async (driver) => {

@@ -61,7 +61,13 @@ export function BreakRow({
           onChange={setPaid}
         />
       </Row>
-      {error && <Notice tone="negative" message={t(`editor.errors.${error}`)} />}
+      {error && (
+        <Notice
+          tone="negative"
+          message={t(`editor.errors.${error}`)}
+          actions={[{ label: t('editor.break.change'), onPress: modal.open }]}
+        />
+      )}
       {modal.isOpen && (
         <BreakModal
           time={time}

@@ -19,6 +19,7 @@ export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {
   const { getValues, updateValues } = useShiftForm();
   const shiftRules = useShiftFormValue(({ tipOutRules }) => tipOutRules);
   const hasJobRules = job.tipOutRules.length > 0;
+  const label = t(hasJobRules ? 'editor.tipOut.useJobRules' : 'editor.tipOut.setUpRules');
   const isOffered = hasJobRules
     ? !areTipOutRulesEqual(shiftRules, job.tipOutRules)
     : job.tipped && shiftRules.length === 0;
@@ -40,7 +41,8 @@ export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {
     <Row wrap>
       <Chip
         icon="calculator-outline"
-        label={t(hasJobRules ? 'editor.tipOut.useJobRules' : 'editor.tipOut.setUpRules')}
+        label={label}
+        accessibilityLabel={isAllowed ? label : `${label}, ${t('common.proFeature')}`}
         onPress={() => runWithAccess(hasJobRules ? applyJobRules : openJobRules)}
       />
       {!isAllowed && <LockBadge />}
