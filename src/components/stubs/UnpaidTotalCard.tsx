@@ -34,7 +34,7 @@ export function UnpaidTotalCard({ job, history }: UnpaidTotalCardProps): ReactEl
       <AppText color="textMuted">
         {hasShortPeriod
           ? t('stubs.history.shortCount', {
-              count: shortPeriods.length,
+              short: shortPeriods.length,
               total: countedPeriods.length,
             })
           : t('stubs.history.noneShort')}
@@ -43,7 +43,9 @@ export function UnpaidTotalCard({ job, history }: UnpaidTotalCardProps): ReactEl
         <Button
           icon="document-text-outline"
           label={t('stubs.history.claimPack')}
-          onPress={() => runWithAccess(() => navigation.navigate('Reports'))}
+          onPress={() =>
+            runWithAccess(() => navigation.navigate('Reports', { claimJobId: job.id }))
+          }
         />
       )}
     </Card>

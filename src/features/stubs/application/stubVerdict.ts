@@ -21,7 +21,8 @@ export function describePayrollError(
   const formatMoney = (cents: number): string => locale.formatter.formatMoney(cents, currency);
   switch (error.kind) {
     case 'overtimeOnCashWage':
-      return t('stubs.causes.overtimeOnCashWage', {
+    case 'cashWageOnly':
+      return t(`stubs.causes.${error.kind}`, {
         cashWage: formatMoney(error.cashWageCents),
         minimum: formatMoney(error.minWageCents),
       });

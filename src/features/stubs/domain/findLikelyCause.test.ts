@@ -42,6 +42,12 @@ describe('minimum-wage errors', () => {
     );
   });
 
+  test('names pay on the cash wage alone when neither the top-up nor its overtime was paid', () => {
+    const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
+
+    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(10118)).kind).toBe('cashWageOnly');
+  });
+
   test('names a missing top-up', () => {
     const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
 
@@ -169,6 +175,18 @@ describe('time errors', () => {
       kind: 'mealBreakRemoved',
       breakMinutes: 30,
     });
+  });
+});
+
+describe('30 hours at 2.13, which pay 58.58 without five 30-minute meal breaks', () => {
+  const shifts = buildDailyShifts(MONDAY, [6, 6, 6, 6, 6], { cardTipsCents: 20000 });
+
+  test('names the meal breaks for a stub of 58.60', () => {
+    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(5860)).kind).toBe('mealBreakRemoved');
+  });
+
+  test('names no cause for a stub of 58.90, which is 9 minutes of pay away', () => {
+    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(5890))).toBeUndefined();
   });
 });
 

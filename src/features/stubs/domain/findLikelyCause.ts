@@ -8,6 +8,7 @@ import {
   areMinutesEqual,
   getStubRange,
   getStubWagesCents,
+  HOURS_TOLERANCE_MINUTES,
   isWithinRounding,
   listPeriodShifts,
   type StubFigures,
@@ -37,6 +38,19 @@ function listTipsInGrossScenarios(
   if (tips.tipsCents <= 0) return [];
   const grossCents = expected.grossCents + tips.tipsCents;
   return [{ error: { kind: 'tipsInGross', ...tips }, pay: { ...expected, grossCents } }];
+}
+
+/**
+ * Tests whether a payroll that rounds its hours, its overtime rate and its total could be
+ * `distanceCents` from `pay`. `isWithinRounding` alone allows 14 minutes of pay at a 2.13 cash
+ * wage, so an unrelated error would often match by chance.
+ */
+function isPayrollRounding(distanceCents: number, pay: Scenario['pay']): boolean {
+  const centsPerMinute = pay.workedMinutes > 0 ? pay.grossCents / pay.workedMinutes : 0;
+  const hoursErrorCents = HOURS_TOLERANCE_MINUTES * centsPerMinute;
+  const rateErrorCents = pay.overtimeMinutes / 60;
+  const limitCents = Math.ceil(hoursErrorCents + rateErrorCents);
+  return isWithinRounding(distanceCents) && distanceCents <= limitCents;
 }
 
 /** A stub's hours are either the total or only those outside overtime. */
@@ -78,7 +92,7 @@ export function findLikelyCause(
     ...listMissingShiftScenarios(context),
     ...listMealBreakScenarios(context),
     ...listTipsInGrossScenarios(context, stub),
-  ].filter(({ pay }) => isWithinRounding(getDistanceCents(pay)) && hasStubHours(stub, pay));
+  ].filter(({ pay }) => isPayrollRounding(getDistanceCents(pay), pay) && hasStubHours(stub, pay));
   const overtimeMatches = matches.filter(({ pay }) =>
     areMinutesEqual(stub.overtimeMinutes, pay.overtimeMinutes),
   );

@@ -8,7 +8,8 @@ import type { LoggedTips } from './loggedTips';
 
 /** A common payroll error, with the figures that explain it to the user. */
 export type PayrollError =
-  | { kind: 'overtimeOnCashWage'; cashWageCents: number; minWageCents: number }
+  /** `cashWageOnly` also leaves out the minimum-wage top-up. */
+  | { kind: 'overtimeOnCashWage' | 'cashWageOnly'; cashWageCents: number; minWageCents: number }
   | {
       kind: 'noOvertimePremium' | 'twoWeeksAveraged' | 'dailyOvertimeIgnored';
       unpaidOvertimeMinutes: number;

@@ -1,26 +1,22 @@
-import type { Rate } from '@/features/jobs/domain/job.types';
+import type { Job, Rate } from '@/features/jobs/domain/job.types';
 import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
 import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
 import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 
-const DIFFERENTIAL_FIELDS = [
-  'nightDifferential',
-  'weekendDifferential',
-  'holidayDifferential',
-] as const;
+const DIFFERENTIAL_REMOVALS: Partial<Job>[] = [
+  { nightDifferential: undefined, weekendDifferential: undefined, holidayDifferential: undefined },
+  { nightDifferential: undefined },
+  { weekendDifferential: undefined },
+  { holidayDifferential: undefined },
+];
 
 /** Leaves out all of the job's differentials, and then each one alone. */
 export function listDifferentialScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
-  const removals = DIFFERENTIAL_FIELDS.filter((field) => job[field]).map((field) => [
-    field,
-    undefined,
-  ]);
-  if (removals.length === 0) return [];
-  return [removals, ...removals.map((removal) => [removal])].map((entries) => ({
+  return DIFFERENTIAL_REMOVALS.map((removal) => ({
     error: { kind: 'differentialsUnpaid' },
-    pay: recalculate({ job: { ...job, ...Object.fromEntries(entries) } }),
+    pay: recalculate({ job: { ...job, ...removal } }),
   }));
 }
 
