@@ -13,11 +13,8 @@ const SEVENTH_DAY: OvertimeMark = { tier: 1, kind: 'seventhDay' };
 const SEVENTH_DAY_TIER_2: OvertimeMark = { tier: 2, kind: 'seventhDay' };
 
 function isEveryDayWorked({ segments, startDay, endDay }: Workweek): boolean {
-  const firstDayOff = segments.reduce(
-    (day, { workday }) => (workday === day ? day + 1 : day),
-    startDay,
-  );
-  return firstDayOff > endDay;
+  const workdays = new Set(segments.map((segment) => segment.workday));
+  return workdays.size === endDay - startDay + 1;
 }
 
 function markSeventhDay(terms: PayTerms, week: Workweek, segments: Segment[]): Segment[] {

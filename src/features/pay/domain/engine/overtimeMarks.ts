@@ -28,7 +28,7 @@ export function markMinutesAfter(
       remainingMinutes = thresholdMinutes;
     }
     const minutes = !isCounted || isCounted(segment) ? segment.minutes : 0;
-    const unmarkedMinutes = minutes < remainingMinutes ? minutes : remainingMinutes;
+    const unmarkedMinutes = Math.min(minutes, remainingMinutes);
     remainingMinutes -= unmarkedMinutes;
     if (unmarkedMinutes === minutes || segment.mark.tier >= mark.tier) {
       result.push(segment);

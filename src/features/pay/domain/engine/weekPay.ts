@@ -11,7 +11,7 @@ import type { PayTerms } from './payTerms';
 import type { Segment } from './segments';
 import { listSplitShiftEntries } from './splitShift';
 import { calculateTimePay } from './timePay';
-import { getInputRange, generateWorkweeks, type Workweek } from './workweeks';
+import { generateWorkweeks, getInputRange, type Workweek } from './workweeks';
 
 /** The unrounded pay of one workweek, before the wage supplement. */
 export interface WeekPay extends Pick<Workweek, 'startDay' | 'endDay'> {

@@ -12,8 +12,14 @@ export interface ExactWeekTotals extends WeekSubtotal {
   minimumStatus: MinimumStatus;
 }
 
+const STATUS_CERTAINTY: Record<MinimumStatus, number> = {
+  unknown: 0,
+  federalFallback: 1,
+  known: 2,
+};
+
 export function getLessCertainStatus(first: MinimumStatus, second: MinimumStatus): MinimumStatus {
-  return first === 'unknown' || second === 'known' ? first : second;
+  return STATUS_CERTAINTY[first] < STATUS_CERTAINTY[second] ? first : second;
 }
 
 export function calculateWeekTotals(job: Job, week: WeekPay): ExactWeekTotals {
