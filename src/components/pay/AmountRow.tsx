@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/theme/colors';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
+import { joinParts } from '@/utils/text';
 
 interface AmountRowProps {
   title: string;
@@ -28,28 +29,28 @@ export function AmountRow({
   isTotal = false,
   onPress,
 }: AmountRowProps): ReactElement {
-  const label = [title, detail, amountDetail, amount].filter(Boolean).join(', ');
+  const label = joinParts([title, detail, amountDetail, amount], ', ');
   const content = (
-    <View style={styles.content}>
-      <Row wrap justify="space-between" style={styles.line}>
+    <Row wrap style={styles.content}>
+      <View style={styles.text}>
         <AppText variant={isTotal ? 'bodyStrong' : 'rowTitle'}>{title}</AppText>
-        <AppText variant="figure" color={amountColor} style={styles.trailing}>
-          {amount}
-        </AppText>
-      </Row>
-      {detail ? (
-        <Row wrap justify="space-between" style={styles.line}>
+        {detail ? (
           <AppText variant="detail" color="textMuted">
             {detail}
           </AppText>
-          {amountDetail ? (
-            <AppText variant="detail" color="textMuted" style={styles.trailing}>
-              {amountDetail}
-            </AppText>
-          ) : null}
-        </Row>
-      ) : null}
-    </View>
+        ) : null}
+      </View>
+      <View style={styles.amount}>
+        <AppText variant="figure" color={amountColor} align="right">
+          {amount}
+        </AppText>
+        {amountDetail ? (
+          <AppText variant="detail" color="textMuted" align="right">
+            {amountDetail}
+          </AppText>
+        ) : null}
+      </View>
+    </Row>
   );
 
   if (!onPress) {
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.small,
   },
-  content: { flex: 1 },
-  line: { rowGap: 0 },
-  trailing: { marginLeft: 'auto' },
+  content: { flex: 1, rowGap: 0 },
+  text: { flexGrow: 1, flexBasis: '55%' },
+  amount: { marginLeft: 'auto', maxWidth: '100%' },
 });

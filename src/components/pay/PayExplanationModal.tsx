@@ -35,11 +35,7 @@ export function PayExplanationModal({
     <BottomSheet title={title} onClose={onClose}>
       <View>
         <AppText variant="amount">{amount}</AppText>
-        {arithmetic.map((text) => (
-          <AppText key={text} color="textMuted">
-            {`= ${text}`}
-          </AppText>
-        ))}
+        {arithmetic ? <AppText color="textMuted">{arithmetic}</AppText> : null}
       </View>
       <Card>
         <SectionLabel title={t('pay.ruleTitle')} />

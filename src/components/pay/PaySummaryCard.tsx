@@ -10,6 +10,7 @@ import type { Earnings } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 import type { DateRange } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
 
 interface PaySummaryCardProps {
   job: Job;
@@ -29,7 +30,7 @@ export function PaySummaryCard({ job, period, earnings }: PaySummaryCardProps): 
   ];
 
   return (
-    <GradientCard accessible testID="pay-summary" style={styles.card}>
+    <GradientCard accessible style={styles.card}>
       <AppText variant="label" color="onAccent">
         {t('pay.summary.title')}
       </AppText>
@@ -37,7 +38,7 @@ export function PaySummaryCard({ job, period, earnings }: PaySummaryCardProps): 
         {formatMoney(wagesCents, job.currency)}
       </AppText>
       <AppText variant="detailStrong" color="onAccent">
-        {details.filter(Boolean).join(' · ')}
+        {joinParts(details)}
       </AppText>
     </GradientCard>
   );

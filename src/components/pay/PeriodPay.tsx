@@ -13,11 +13,7 @@ import {
   explainShortBreaks,
   type PayExplanation,
 } from '@/features/pay/application/payExplanations';
-import {
-  getEarnings,
-  getPayBreakdown,
-  getPayInsights,
-} from '@/features/pay/application/payQueries';
+import { getPeriodPay } from '@/features/pay/application/payQueries';
 import { isStubForPeriod } from '@/features/stubs/domain/stubPeriods';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { DateRange } from '@/utils/calendarDate';
@@ -45,11 +41,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
   );
   const [explanation, setExplanation] = useState<PayExplanation>();
   const { earnings, breakdown, insights } = useMemo(
-    () => ({
-      earnings: getEarnings([job], shiftsByMonth, period),
-      breakdown: getPayBreakdown(job, shiftsByMonth, period),
-      insights: getPayInsights(job, shiftsByMonth, period),
-    }),
+    () => getPeriodPay(job, shiftsByMonth, period),
     [job, shiftsByMonth, period],
   );
   const { grossCents, minimumStatus, weeks } = breakdown;

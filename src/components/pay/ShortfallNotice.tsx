@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -16,17 +17,25 @@ export function ShortfallNotice({ job, breakdown }: ShortfallNoticeProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const amount = useFormatter().formatMoney(breakdown.shortfallCents, job.currency);
-  const isRateTooLow = breakdown.lines.some((line) => line.kind === 'belowMinimum');
-  const checkRateAction = {
-    label: t('pay.shortfall.checkRate'),
-    onPress: () => navigation.navigate('JobForm', { jobId: job.id, openSection: 'rates' }),
-  };
-  return (
-    <Notice
-      tone="caution"
-      title={t('pay.shortfall.title', { amount })}
-      message={t(isRateTooLow ? 'pay.shortfall.lowRate' : 'pay.shortfall.lowTips')}
-      actions={isRateTooLow ? [checkRateAction] : []}
-    />
-  );
+  const today = useToday();
+  const title = t('pay.shortfall.title', { amount });
+
+  function openRates(): void {
+    navigation.navigate('JobForm', { jobId: job.id, openSection: 'rates' });
+  }
+
+  if (breakdown.lines.some((line) => line.kind === 'belowMinimum')) {
+    return (
+      <Notice
+        tone="caution"
+        title={title}
+        message={t('pay.shortfall.lowRate')}
+        actions={[{ label: t('pay.shortfall.checkRate'), onPress: openRates }]}
+      />
+    );
+  }
+  // Tips earned before a workweek ends can still cover its shortfall.
+  const isFinal = breakdown.weeks.some((week) => week.shortfallCents > 0 && week.range.end < today);
+  const message = t(isFinal ? 'pay.shortfall.lowTips' : 'pay.shortfall.lowTipsSoFar');
+  return <Notice tone="caution" title={title} message={message} />;
 }

@@ -6,6 +6,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useToday } from '@/core/useClockValue';
 import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { joinParts } from '@/utils/text';
 
 import { AmountRow } from './AmountRow';
 
@@ -20,12 +21,11 @@ export function WeekSubtotalsCard({ weeks, currency }: WeekSubtotalsCardProps): 
   const today = useToday();
 
   function describeWeek({ workedMinutes, overtimeMinutes, shortfallCents }: WeekSubtotal): string {
-    const details = [
+    return joinParts([
       formatDuration(workedMinutes),
       overtimeMinutes > 0 && t('pay.weeks.overtime', { duration: formatDuration(overtimeMinutes) }),
       shortfallCents > 0 && t('pay.weeks.topUp', { amount: formatMoney(shortfallCents, currency) }),
-    ];
-    return details.filter(Boolean).join(' · ');
+    ]);
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AmountRow } from '@/components/pay/AmountRow';
 import { AppText } from '@/components/ui/AppText';
@@ -8,7 +9,6 @@ import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { RADII, SPACING } from '@/theme/metrics';
 import type { CalendarDate } from '@/utils/calendarDate';
-import { StyleSheet } from 'react-native';
 
 interface ComparedPeriodRowProps {
   period: ComparedPeriod;

@@ -12,7 +12,7 @@ export function StubButton(formProps: StubFormProps): ReactElement {
   return (
     <>
       <Button
-        variant="secondary"
+        variant={formProps.stub ? 'text' : 'secondary'}
         icon={formProps.stub ? 'create-outline' : 'git-compare-outline'}
         label={t(formProps.stub ? 'stubs.edit' : 'stubs.compare')}
         onPress={() => setIsOpen(true)}

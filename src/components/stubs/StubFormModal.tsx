@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useToday } from '@/core/useClockValue';
@@ -43,7 +44,6 @@ export function StubFormModal({
     resolver: zodResolver(createStubFormSchema(period)),
     defaultValues: getStubFormValues(stub, formatter),
   });
-  const optionalProps = { control, placeholder: t('stubs.form.optional') };
 
   const submitForm = handleSubmit(async (amounts) => {
     if (!(await runSave(() => saveStub(services, job.id, period, amounts)))) return;
@@ -71,21 +71,22 @@ export function StubFormModal({
         currency={job.currency}
         label={t('stubs.form.gross')}
       />
+      <SectionLabel title={t('stubs.form.optional')} />
       <FormMoneyField
-        {...optionalProps}
+        control={control}
         name="includedTipsCents"
         currency={job.currency}
         label={t('stubs.form.tips')}
       />
       <Columns>
         <FormTextField
-          {...optionalProps}
+          control={control}
           name="workedMinutes"
           keyboardType="numbers-and-punctuation"
           label={t('stubs.form.hours')}
         />
         <FormTextField
-          {...optionalProps}
+          control={control}
           name="overtimeMinutes"
           keyboardType="numbers-and-punctuation"
           label={t('stubs.form.overtime')}

@@ -3,6 +3,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import type { Locale } from '@/i18n/locale';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
 
 import type { PayLine, PayLineKind } from '../domain/pay.types';
 import type { ShortUnpaidBreaks } from '../domain/payInsights';
@@ -21,8 +22,7 @@ export interface ExplanationContext {
 export interface PayExplanation {
   title: string;
   amount: string;
-  /** Equivalent ways to calculate `amount`. */
-  arithmetic: string[];
+  arithmetic?: string;
   rules: string[];
   /** The statute and its date, when the amount comes from the law and not from the job's terms. */
   source?: string;
@@ -75,9 +75,7 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
   return {
     title,
     amount: locale.formatter.formatMoney(line.amountCents, job.currency),
-    arithmetic: [arithmetic, formatMinuteArithmetic(line, textContext)].filter(
-      (text) => text !== undefined,
-    ),
+    arithmetic: joinParts([arithmetic, formatMinuteArithmetic(line, textContext)], '\n= '),
     rules,
     source: CONTRACTUAL_KINDS.includes(line.kind) ? undefined : ruleSetText.source,
     shifts: listRequiredShifts(job, shiftsByMonth, period)
@@ -95,7 +93,6 @@ export function explainGross(
   return {
     title: t('pay.gross'),
     amount: locale.formatter.formatMoney(grossCents, job.currency),
-    arithmetic: [],
     rules: [t('pay.rules.gross'), t('pay.rules.region', { name, rule }), notCounted],
     source,
     shifts: [],
@@ -115,9 +112,7 @@ export function explainRounding(
   return {
     title: t('pay.rounding.title'),
     amount: formatSignedMoney(roundingEffectCents, job.currency),
-    arithmetic: [
-      `${formatMoney(grossCents, job.currency)} − ${formatMoney(unroundedCents, job.currency)}`,
-    ],
+    arithmetic: `${formatMoney(grossCents, job.currency)} − ${formatMoney(unroundedCents, job.currency)}`,
     rules: [
       t('pay.rounding.rule'),
       t(`pay.rounding.modes.${job.roundingMode}`, { minutes: job.roundingMinutes }),
@@ -137,7 +132,6 @@ export function explainShortBreaks(
   return {
     title: t('pay.shortBreaks.title'),
     amount: formatMoney(valueCents, job.currency),
-    arithmetic: [],
     rules: [t('pay.shortBreaks.rule')],
     shifts: shifts.map(({ shift, minutes }) => ({ shift, share: formatDuration(minutes) })),
   };

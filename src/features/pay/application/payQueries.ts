@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
@@ -56,14 +57,6 @@ export function getLineMinutes(
   return sumLineMinutes([...clipWeeks(getWeeks(job, shiftsByMonth, range), range)], line, shiftId);
 }
 
-export function getPayInsights(
-  job: Job,
-  shiftsByMonth: ShiftsByMonth,
-  range: DateRange,
-): PayInsights {
-  return calculatePayInsights(job, listRequiredShifts(job, shiftsByMonth, range), range);
-}
-
 /** Returns undefined outside US rules. */
 export function getQualifiedOvertime(
   job: Job,
@@ -73,6 +66,11 @@ export function getQualifiedOvertime(
   const weeks = getWeeks(job, shiftsByMonth, range);
   return calculateQualifiedOvertime(getRuleSet(job.ruleSetId), weeks, range);
 }
+
+const listMonthTips = memoizeByMonth((shifts) => ({
+  shiftCount: shifts.length,
+  netTipsCents: sumBy(shifts, calculateNetTipsCents),
+}));
 
 /** Totals `jobs`, which must share a currency. A job's wages equal its `getPayBreakdown` gross. */
 export function getEarnings(
@@ -84,13 +82,12 @@ export function getEarnings(
   if (currencies.length > 1) {
     throw new Error(`jobs must share one currency, received ${currencies.join(', ')}`);
   }
-  const jobIds = new Set(jobs.map((job) => job.id));
-  const shifts = listShiftsInRange(shiftsByMonth, range).filter((shift) => jobIds.has(shift.jobId));
+  const monthTips = listMonthTips(jobs, shiftsByMonth, range);
   const earnings: Earnings = {
-    shiftCount: shifts.length,
+    shiftCount: sumBy(monthTips, (month) => month.shiftCount),
     workedMinutes: 0,
     wagesCents: 0,
-    netTipsCents: sumBy(shifts, calculateNetTipsCents),
+    netTipsCents: sumBy(monthTips, (month) => month.netTipsCents),
   };
   for (const job of jobs) {
     const summaries = getMonthSummaries(job, shiftsByMonth, range);
@@ -119,5 +116,18 @@ export function getShiftEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: 
     workedMinutes: getWorkedMinutes(job, shift.time),
     wagesCents: calculateGrossParts(job, sumLineAmounts(entries)).grossCents,
     netTipsCents: calculateNetTipsCents(shift),
+  };
+}
+
+/** Returns everything that the Pay tab calculates when it opens. */
+export function getPeriodPay(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  period: DateRange,
+): { earnings: Earnings; breakdown: PayBreakdown; insights: PayInsights } {
+  return {
+    earnings: getEarnings([job], shiftsByMonth, period),
+    breakdown: getPayBreakdown(job, shiftsByMonth, period),
+    insights: calculatePayInsights(job, listRequiredShifts(job, shiftsByMonth, period), period),
   };
 }
