@@ -49,3 +49,16 @@ export function getHoursByMultiplier({ lines }) {
   }
   return hoursByMultiplier;
 }
+
+/** Builds a saved stub of `job-1` for the 7 days from `periodStart`. */
+export function buildWeeklyStub(periodStart, grossCents, overrides = {}) {
+  return {
+    id: `stub-${periodStart}`,
+    jobId: 'job-1',
+    periodStart,
+    periodEnd: addDays(periodStart, 6),
+    grossCents,
+    createdAtMs: 0,
+    ...overrides,
+  };
+}

@@ -1,0 +1,111 @@
+import { createLocale } from '@/i18n/locale';
+import { buildDeviceLocale, buildJob } from '@test/builders';
+import { groupShiftsByMonth } from '@test/hoursShift';
+import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
+
+import { explainGross, explainPayLine, explainRounding } from './payExplanations';
+import { getPayBreakdown } from './payQueries';
+
+const MONDAY = '2027-03-15';
+const WEEK = { start: '2027-03-14', end: '2027-03-20' };
+const locale = createLocale('en', buildDeviceLocale());
+
+function buildContext(job, shifts, period = WEEK) {
+  return { job, shiftsByMonth: groupShiftsByMonth(shifts), period, locale };
+}
+
+function explainFirstLine(kind, context) {
+  const { lines } = getPayBreakdown(context.job, context.shiftsByMonth, context.period);
+  return explainPayLine(
+    lines.find((line) => line.kind === kind),
+    context,
+  );
+}
+
+function normalizeSpaces(text) {
+  return text.replace(/\s/g, ' ');
+}
+
+function listShares({ shifts }) {
+  return shifts.map(({ shift, share }) => normalizeSpaces(`${shift.date}: ${share}`));
+}
+
+test('lists the overtime hours of each shift, not its worked hours', () => {
+  const context = buildContext(buildRegionJob('us-ca'), buildDailyShifts(MONDAY, [10, 8, 13]));
+
+  expect(listShares(explainFirstLine('dailyOvertime', context))).toEqual([
+    '2027-03-15: 2 h',
+    '2027-03-17: 4 h',
+  ]);
+});
+
+test('lists only the hours in the period for a shift that a fixed workday splits', () => {
+  const shifts = [buildTimedShift('2027-03-13', '20:00-01:00')];
+  const context = buildContext(buildJob({ workdayStartMinute: 0 }), shifts);
+
+  expect(listShares(explainFirstLine('regular', context))).toEqual(['2027-03-13: 1 h']);
+});
+
+test('lists the amount of each service charge', () => {
+  const shifts = buildDailyShifts(MONDAY, [8], { serviceChargeCents: 4550 });
+
+  expect(listShares(explainFirstLine('serviceCharge', buildContext(buildJob(), shifts)))).toEqual([
+    '2027-03-15: $45.50',
+  ]);
+});
+
+test('repeats the arithmetic in minutes when the hours are not whole', () => {
+  const context = buildContext(buildJob(), [buildTimedShift(MONDAY, '09:00-14:20')]);
+
+  expect(normalizeSpaces(explainFirstLine('regular', context).arithmetic)).toBe(
+    '5 h 20 min × $20.00 = 320 min × $20.00 ÷ 60',
+  );
+});
+
+test('points to the premium line when a service charge raises the regular rate', () => {
+  const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9], { serviceChargeCents: 900 });
+
+  expect(explainFirstLine('weeklyOvertime', buildContext(buildJob(), shifts)).rules).toContain(
+    'The extra pay for these hours is on the “Overtime premium” line.',
+  );
+});
+
+test('says that a split-shift premium needs a gap that the employer scheduled', () => {
+  const shifts = [buildTimedShift(MONDAY, '08:00-11:00'), buildTimedShift(MONDAY, '17:00-21:00')];
+  const context = buildContext(buildRegionJob('us-ca', { rateCents: 1740 }), shifts);
+
+  expect(explainFirstLine('splitShift', context).rules[0]).toMatch(
+    /only if your employer scheduled the gap/,
+  );
+});
+
+test('cites no statute for a meal deduction', () => {
+  const context = buildContext(
+    buildJob({ mealDeductionCents: 300 }),
+    buildDailyShifts(MONDAY, [8]),
+  );
+
+  expect(explainFirstLine('mealDeduction', context).source).toBeUndefined();
+});
+
+test('names the region, its date and what it leaves out for the gross', () => {
+  const { rules, source } = explainGross(0, buildContext(buildRegionJob('us-ca'), []));
+
+  expect(rules.join(' ')).toMatch(
+    /California: Overtime after 8 hours.*Not counted: pay for missed/,
+  );
+  expect(source).toMatch(/^Rules as of Jan 7, 2027: California Labor Code/);
+});
+
+test('lists the minutes that rounding adds to or removes from each shift', () => {
+  const context = buildContext(buildJob({ roundingMinutes: 15 }), [
+    buildTimedShift('2027-03-15', '08:54-17:06'),
+    buildTimedShift('2027-03-16', '09:00-17:00'),
+    buildTimedShift('2027-03-17', '09:03-17:00'),
+  ]);
+
+  expect(listShares(explainRounding(48000, -300, context))).toEqual([
+    '2027-03-15: −12 min',
+    '2027-03-17: +3 min',
+  ]);
+});

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildJob } from '@test/builders';
+import { enterStub, openPayTab, submitStubForm } from '@test/payActions';
+import { buildDailyShifts, buildWeeklyStub } from '@test/payBuilders';
+import { readStoredRecords } from '@test/testServices';
+import { enterText, pressControl } from '@test/userActions';
+
+function openServerWeek(dailyHours) {
+  return openPayTab({
+    jobs: [buildJob({ rateCents: 213 })],
+    shifts: buildDailyShifts('2027-03-15', dailyHours, { cardTipsCents: 20000 }),
+  });
+}
+
+/** Both weeks pay 160.00. The stubs are 10.00 and 25.50 short. */
+function openComparedWeeks(options) {
+  return openPayTab({
+    shifts: buildDailyShifts('2027-03-08', [8, 0, 0, 0, 0, 0, 0, 8]),
+    stubs: [
+      buildWeeklyStub('2027-03-07', 15000),
+      buildWeeklyStub('2027-03-14', 13450, { workedMinutes: 450 }),
+    ],
+    ...options,
+  });
+}
+
+describe('comparison', () => {
+  it('matches 663.90 with 600.00 of tips to 30 hours at 2.13', async () => {
+    await openServerWeek([10, 10, 10]);
+
+    await enterStub({ gross: '663.90', tips: '600' });
+
+    expect(screen.getByText('Your stub matches')).toBeOnTheScreen();
+    expect(screen.getByText('Stub $600.00 · logged $600.00 in net tips')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['101.18', 45, '12.80'],
+    ['149.20', 60, '51.10'],
+  ])('finds %s for %i hours at 2.13 short by %s, with its cause', async (gross, hours, unpaid) => {
+    await openServerWeek(Array(5).fill(hours / 5));
+
+    await enterStub({ gross });
+
+    expect(screen.getByText(`Your stub is $${unpaid} short`)).toBeOnTheScreen();
+    expect(screen.getByText(/overtime paid on your \$2\.13 cash wage/)).toBeOnTheScreen();
+  });
+
+  it('shows the signed difference of hours typed in either form', async () => {
+    await openServerWeek([9, 9, 9, 9, 9]);
+
+    await enterStub({ gross: '100', hours: '45:30', overtime: '3.5' });
+
+    expect(screen.getByLabelText(/^Total hours/)).toHaveTextContent(/\+30 min$/);
+    expect(screen.getByLabelText(/^Overtime hours/)).toHaveTextContent(/−1 h 30 min$/);
+  });
+});
+
+describe('form', () => {
+  it('replaces the amounts of the saved stub, a cleared one included', async () => {
+    const services = await openComparedWeeks();
+
+    await pressControl('Edit stub');
+    await submitStubForm({ gross: '160', hours: '' });
+
+    expect((await readStoredRecords(services)).stubs).toEqual([
+      buildWeeklyStub('2027-03-07', 15000),
+      buildWeeklyStub('2027-03-14', 16000),
+    ]);
+  });
+
+  it('removes only the stub of the period', async () => {
+    const services = await openComparedWeeks();
+
+    await pressControl('Edit stub');
+    await pressControl('Remove stub');
+    await pressControl('Remove');
+
+    expect(screen.getByLabelText('Compare stub')).toBeOnTheScreen();
+    expect((await readStoredRecords(services)).stubs).toMatchObject([
+      { periodStart: '2027-03-07' },
+    ]);
+  });
+
+  it('keeps what was typed when the write fails', async () => {
+    const { storage } = await openServerWeek([8]);
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full'));
+
+    await enterStub({ gross: '17.04' });
+
+    expect(screen.getAllByText(/^Not saved/)[0]).toBeOnTheScreen();
+    expect(screen.getByLabelText('Gross pay, before tax')).toHaveDisplayValue('17.04');
+  });
+
+  it('asks before it closes with changes', async () => {
+    await openServerWeek([8]);
+    await pressControl('Compare stub');
+    await enterText('Gross pay, before tax', '17');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
+describe('history', () => {
+  it.each(['pro', 'free'])('totals what looks unpaid on the %s tier', async (tier) => {
+    await openComparedWeeks({ tier });
+
+    await pressControl(/^Compared stubs/);
+
+    expect(screen.getByText('$35.50')).toBeOnTheScreen();
+  });
+
+  it('opens a compared period on the Pay tab', async () => {
+    await openComparedWeeks();
+    await pressControl(/^Compared stubs/);
+
+    await pressControl(/^Mar 7 – 13/);
+    await pressControl('See this pay period');
+
+    expect(screen.getByLabelText('Go to a date, Mar 7 – 13')).toBeOnTheScreen();
+  });
+
+  it('edits a stub that was saved under another pay schedule', async () => {
+    await openComparedWeeks({ jobs: [buildJob({ payPeriod: 'semimonthly' })] });
+    await pressControl(/^Compared stubs/);
+    await pressControl(/^Mar 7 – 13/);
+
+    await pressControl('Edit stub');
+    await submitStubForm({ gross: '160' });
+
+    expect(screen.getByText('Your stub matches')).toBeOnTheScreen();
+  });
+});
