@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { parseHoursInput } from '@/utils/hoursInput';
 import { parseMoneyInput } from '@/utils/money';
 
+type NumberParser = (text: string, context: z.RefinementCtx) => number;
+
 /** A form's validation messages are translation keys. This function type-checks one. */
 export function toErrorMessage(key: ParseKeys): string {
   return key;
@@ -28,9 +30,17 @@ function parseDecimal(text: string, context: z.RefinementCtx): number {
   return isDecimal ? Number(text.replace(',', '.')) : rejectInput(context, 'common.invalidNumber');
 }
 
-function createOptionalInput(
-  parse: (text: string, context: z.RefinementCtx) => number,
-): z.ZodType<number | undefined, string> {
+/** Empty text aborts like invalid text, so that a check across fields receives only numbers. */
+function createRequiredInput(parse: NumberParser): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .transform((text, context) =>
+      text === '' ? rejectInput(context, 'common.required') : parse(text, context),
+    );
+}
+
+function createOptionalInput(parse: NumberParser): z.ZodType<number | undefined, string> {
   return z
     .string()
     .trim()
@@ -40,13 +50,13 @@ function createOptionalInput(
 export const requiredTextInput = z.string().trim().min(1, toErrorMessage('common.required'));
 
 /** Typed money, as integer cents. */
-export const moneyInput = requiredTextInput.transform(parseCents);
+export const moneyInput = createRequiredInput(parseCents);
 export const optionalMoneyInput = createOptionalInput(parseCents);
 
 /** Typed hours (`38.5` or `38:30`), as minutes. */
-export const hoursInput = requiredTextInput.transform(parseMinutes);
+export const hoursInput = createRequiredInput(parseMinutes);
 export const optionalHoursInput = createOptionalInput(parseMinutes);
 
 /** A typed non-negative number with up to two decimals, such as a percentage. */
-export const decimalInput = requiredTextInput.transform(parseDecimal);
+export const decimalInput = createRequiredInput(parseDecimal);
 export const optionalDecimalInput = createOptionalInput(parseDecimal);
