@@ -1,3 +1,4 @@
+import { BARTENDER_JOB, SERVER_JOB } from '../../../dev/samples/sampleJobs';
 import type { Driver, Scenes } from '../driver';
 
 async function openSettings({ runDevAction, pressControl, t }: Driver): Promise<void> {
@@ -26,9 +27,13 @@ export const scenes: Scenes = {
     await openPaywall(driver);
     await driver.pressControl(driver.t('billing.purchase.trial'));
   },
-  'settings-privacy': async (driver) => {
-    await openSettings(driver);
-    await driver.pressControl(driver.t('settings.privacy.title'));
+  'trial-lapsed': async ({ runDevAction, pressControl, t }) => {
+    await runDevAction('Load a second job');
+    await runDevAction('Load one shift');
+    await runDevAction('Grant Pro');
+    await pressControl(t('today.chooseJob', { name: SERVER_JOB.name }));
+    await pressControl(BARTENDER_JOB.name);
+    await runDevAction('Expire the trial');
   },
   'app-lock': async (driver) => {
     const { page, t } = driver;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActivityNotices } from '@/components/activity/ActivityNotices';
 import { BackupReminder } from '@/components/backup/BackupReminder';
+import { FreeJobNotice } from '@/components/billing/FreeJobNotice';
 import { DraftRecoveryNotice } from '@/components/editor/DraftRecoveryNotice';
 import { TabScrollView } from '@/components/layout/TabScreen';
 import { DamagedDataNotice } from '@/components/storage/DamagedDataNotice';
@@ -46,6 +47,7 @@ export function TodayScreen(): ReactElement {
         <DamagedDataNotice />
         <ActivityNotices />
         <DraftRecoveryNotice />
+        <FreeJobNotice />
         <FadeIn>{renderClock()}</FadeIn>
         {job && (
           <FadeIn index={1}>
