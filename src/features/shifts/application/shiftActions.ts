@@ -1,30 +1,45 @@
 import type { Services } from '@/core/services.types';
+import type { Records } from '@/core/storage/database.types';
+import { getDefaultRole } from '@/features/jobs/domain/roles';
 
 import { createShift } from '../domain/createShift';
 import { applyShiftEdit } from '../domain/editHistory';
 import type { Shift, ShiftValues } from '../domain/shift.types';
-import { getOverlapRange } from '../domain/shiftQueries';
+import { findShift, getOverlapRange } from '../domain/shiftQueries';
 import { findTimeError, type ShiftTimeError } from '../domain/shiftValidation';
 
 export interface ShiftReference {
   shiftId: string;
-  /** Undefined for a shift that is not stored yet. */
+  /** The shift as it was when the editor opened. Undefined for a new shift. */
   savedShift: Shift | undefined;
+}
+
+/** Replaces a role that the job form renamed or deleted while the editor was open beneath it. */
+function resolveRole(
+  { jobs, shiftsByMonth }: Records,
+  { jobId, role }: ShiftValues,
+  storedShift: Shift | undefined,
+): string | undefined {
+  const job = jobs.find(({ id }) => id === jobId);
+  if (!job || job.rates.some((rate) => rate.role === role)) return role;
+  return storedShift?.jobId === jobId ? storedShift.role : getDefaultRole(job, shiftsByMonth);
 }
 
 /** Creates or edits the shift. Resolves to the reason for a refusal, if any. */
 export async function saveShift(
   { database, clock }: Services,
   { shiftId, savedShift }: ShiftReference,
-  values: ShiftValues,
+  formValues: ShiftValues,
 ): Promise<ShiftTimeError | undefined> {
-  const nowMs = clock.getNowMs();
-  const shift = savedShift
-    ? applyShiftEdit(savedShift, values, nowMs)
-    : createShift({ ...values, id: shiftId, createdAtMs: nowMs });
+  await database.loadRange(getOverlapRange(formValues.date));
+  const records = database.store.getState();
+  const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
+  const values = { ...formValues, role: resolveRole(records, formValues, storedShift) };
+  const shift = storedShift
+    ? applyShiftEdit(storedShift, values, clock.getNowMs())
+    : createShift({ ...values, id: shiftId, createdAtMs: clock.getNowMs() });
 
-  await database.loadRange(getOverlapRange(shift.date));
-  const error = findTimeError(database.store.getState(), shift);
+  const error = findTimeError(records, shift);
   if (!error) await database.commit(() => ({ savedShifts: [shift] }));
   return error;
 }
