@@ -31,7 +31,7 @@ function PickerField({ picker, ...fieldProps }: PickerFieldProps): ReactElement 
     <>
       <SelectField
         {...fieldProps}
-        icon={picker.mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        icon={picker.mode === 'date' ? 'calendar-outline' : null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

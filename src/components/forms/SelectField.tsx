@@ -10,7 +10,8 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface SelectFieldProps extends FieldProps {
   valueText: string;
-  icon?: IconName;
+  /** Null leaves the whole width to the value. */
+  icon?: IconName | null;
   onPress: () => void;
 }
 
@@ -38,7 +39,7 @@ export function SelectField({
       <FieldFrame label={label} error={error} hint={hint}>
         <Row gap={4} justify="space-between">
           <AppText variant="value">{valueText}</AppText>
-          <Icon name={icon} size={16} color="textMuted" />
+          {icon && <Icon name={icon} size={16} color="textMuted" />}
         </Row>
       </FieldFrame>
     </Touchable>
