@@ -24,7 +24,7 @@ export function EditorFooter({ currency, isBusy, onSave }: EditorFooterProps): R
   );
   const netTips = formatMoney(netTipsCents, currency);
   return (
-    <Row>
+    <Row wrap>
       <View accessible aria-label={`${t('editor.netTips')}, ${netTips}`} style={styles.column}>
         <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={1.3}>
           {t('editor.netTips')}
@@ -32,19 +32,14 @@ export function EditorFooter({ currency, isBusy, onSave }: EditorFooterProps): R
         <AppText
           variant="heading"
           color={netTipsCents < 0 ? 'negative' : 'textPrimary'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
         >
           {netTips}
         </AppText>
       </View>
-      <Button label={t('editor.save')} isLoading={isBusy} onPress={onSave} style={styles.button} />
+      <Button label={t('editor.save')} isLoading={isBusy} onPress={onSave} style={styles.column} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  column: { flex: 1 },
-  button: { minWidth: '50%', maxWidth: '70%' },
-});
+const styles = StyleSheet.create({ column: { flexGrow: 1, minWidth: '45%' } });

@@ -17,7 +17,7 @@ const SEARCHED_DAY_COUNT = 45;
 const BREAK_MINUTES = 30;
 const BREAK_ALIGNMENT_MS = 15 * MS_PER_MINUTE;
 
-export interface ProposalContext extends ExistingShifts {
+interface ProposalContext extends ExistingShifts {
   jobId: string;
   /** The time of the job's latest shift. */
   lastTime: ShiftTime | undefined;

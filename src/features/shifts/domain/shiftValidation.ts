@@ -11,10 +11,10 @@ import type {
 import { LONG_SHIFT_MINUTES, MAX_SHIFT_MINUTES } from './shiftLimits';
 import { areIntervalsOverlapping, findOverlappingShift } from './shiftQueries';
 
-export type IntervalError = 'endBeforeStart' | 'tooLong' | 'overlap' | 'runningOverlap';
-export type BreakError = 'breakOutsideShift' | 'breakOverlap';
+type IntervalError = 'endBeforeStart' | 'tooLong' | 'overlap' | 'runningOverlap';
+type BreakError = 'breakOutsideShift' | 'breakOverlap';
 export type ShiftTimeError = IntervalError | BreakError;
-export type ShiftTimeWarning = 'longShift' | 'endInFuture';
+type ShiftTimeWarning = 'longShift' | 'endInFuture';
 
 export interface ExistingShifts {
   shiftsByMonth: ShiftsByMonth;
