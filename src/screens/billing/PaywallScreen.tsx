@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -15,16 +14,14 @@ import { SPACING } from '@/theme/metrics';
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const entitlement = useEntitlement();
   const [initialEntitlement] = useState(entitlement);
   const hasNewPurchase =
     entitlement.tier !== 'free' && entitlement.source !== initialEntitlement.source;
 
-  // goBack closes the top screen, which can be an editor that a lock-screen End opened.
   useEffect(() => {
-    if (hasNewPurchase && isFocused) navigation.goBack();
-  }, [hasNewPurchase, isFocused, navigation]);
+    if (hasNewPurchase) navigation.goBack();
+  }, [hasNewPurchase, navigation]);
 
   return (
     <>
