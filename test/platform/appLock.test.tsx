@@ -1,14 +1,20 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, render, renderHook } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import { LockProvider } from '@/components/lock/LockProvider';
+import { DeviceDateTimePicker } from '@/core/infrastructure/DeviceDateTimePicker';
 import { ServicesContext } from '@/core/ServicesContext';
 import { useAppLock } from '@/features/lock/application/useAppLock';
 import { deviceAuthenticator } from '@/features/lock/infrastructure/deviceAuthenticator';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { createTestServices } from '@test/testServices';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   authenticateAsync: jest.fn(),
@@ -28,21 +34,29 @@ beforeEach(() => {
   authenticateAsync.mockResolvedValue({ success: true });
 });
 
-/** Renders the enabled lock over the phone's authenticator, and waits for the launch prompt. */
-async function renderAppLock() {
+/** Creates the providers of an app with the lock on and the phone's authenticator. */
+async function createProviders() {
   const services = await createTestServices({
     settings: { lockEnabled: true },
     overrides: { authenticator: deviceAuthenticator },
   });
   await services.database.open();
-  const { result } = renderHook(useAppLock, {
-    wrapper: ({ children }) => (
-      <ServicesContext value={services}>
-        <LocaleProvider>{children}</LocaleProvider>
-      </ServicesContext>
-    ),
-  });
-  await act(async () => {});
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <LocaleProvider>{children}</LocaleProvider>
+    </ServicesContext>
+  );
+  return { services, wrapper };
+}
+
+function waitForLaunchPrompt() {
+  return act(async () => {});
+}
+
+async function renderAppLock() {
+  const { services, wrapper } = await createProviders();
+  const { result } = renderHook(useAppLock, { wrapper });
+  await waitForLaunchPrompt();
   return { services, result };
 }
 
@@ -113,5 +127,22 @@ if (Platform.OS === 'ios') {
     await showSystemUi(services, 'background');
 
     expect(authenticateAsync).toHaveBeenCalledTimes(2);
+  });
+}
+
+if (Platform.OS === 'android') {
+  it('dismisses an open time picker dialog when the app locks', async () => {
+    const { services, wrapper } = await createProviders();
+    render(
+      <LockProvider>
+        <DeviceDateTimePicker mode="time" value={{ date: '2027-03-19', minuteOfDay: 0 }} />
+      </LockProvider>,
+      { wrapper },
+    );
+    await waitForLaunchPrompt();
+
+    await act(async () => services.lifecycle.setStatus('background'));
+
+    expect(DateTimePickerAndroid.dismiss.mock.calls).toEqual([['time']]);
   });
 }
