@@ -10,6 +10,7 @@ import type { DateRange } from '@/utils/calendarDate';
 
 import { type ExportRow, OPTIONAL_COLUMNS, STANDARD_COLUMNS } from '../domain/exportColumns';
 import { type CellFormat, formatExportRow } from '../domain/exportRow';
+import { formatJobName } from '../domain/jobNames';
 
 const LINE_ENDING = '\r\n';
 
@@ -26,6 +27,7 @@ async function formatRows(request: CsvExportRequest): Promise<ExportRow[]> {
   const format: CellFormat = {
     formatCents: locale.formatter.formatMoneyInput,
     formatDecimal: locale.formatter.formatDecimalInput,
+    formatJobName: (job) => formatJobName(job, jobs),
     trueText: locale.translator.t('importer.yes'),
   };
 

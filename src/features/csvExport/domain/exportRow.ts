@@ -2,6 +2,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import type { Earnings } from '@/features/pay/domain/pay.types';
 import type { Shift, TipPool } from '@/features/shifts/domain/shift.types';
+import { joinParts } from '@/utils/text';
 
 import type { ExportRow } from './exportColumns';
 import { escapeFormula } from './formulaEscape';
@@ -11,6 +12,7 @@ import { formatTimeCells } from './timeCells';
 export interface CellFormat {
   formatCents: (cents: number | undefined) => string;
   formatDecimal: (value: number | undefined) => string;
+  formatJobName: (job: Job) => string;
   trueText: string;
 }
 
@@ -40,12 +42,12 @@ export function formatExportRow(
 ): ExportRow {
   const { formatCents, formatDecimal } = format;
   const { time, pool, distance } = shift;
-  const recipients = shift.tipOutItems.map(
-    ({ rule, amountCents }) => `${rule.name}: ${formatCents(amountCents)}`,
+  const recipients = shift.tipOutItems.map(({ rule, amountCents }) =>
+    joinParts([rule.name, formatCents(amountCents)], ': '),
   );
   return {
     date: shift.date,
-    job: escapeFormula(job.name),
+    job: escapeFormula(format.formatJobName(job)),
     role: escapeFormula(shift.role ?? ''),
     hours: formatDecimal(toDecimalHours(earnings.workedMinutes)),
     wages: formatCents(earnings.wagesCents),
