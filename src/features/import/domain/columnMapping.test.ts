@@ -1,0 +1,30 @@
+import { readCsv } from '@test/importCsv';
+
+import { assignColumn } from './columnMapping';
+
+it.each([
+  ['Shift Date,Time In,Time Out,CC Tips,Cash', 'date,start,end,cardTips,cashTips'],
+  ['Fecha,Hora de entrada,Hora salida,Propina,Ventas', 'date,start,end,tips,sales'],
+  ["Jour,Heure d'arrivee,Départ,Pourboires en espèces,Remarques", 'date,start,end,cashTips,notes'],
+  ['Data,Início,Saída,Gorjeta cartão,Observações', 'date,start,end,cardTips,notes'],
+  ['work_date,TotalHours,Tips (USD),Tips (%),Tips/h', 'date,hours,tips,,'],
+  ['Date (dd/mm/yyyy),Duration (min),Tips (cash)', 'date,minutes,cashTips'],
+  ['Date,Day,Hourly,DailyTotal,Wage,Total', 'date,,,,,'],
+  ['Date,Amount,Cash tips', 'date,,cashTips'],
+  ['Date,Cash,Cash tips', 'date,,cashTips'],
+  ['Date,In,Out,In,Out', 'date,start,breakStart,breakEnd,end'],
+  ['Date,Bar tip out,Tipout (busser),Tip out %', 'date,tipOut,tipOut,'],
+  ['Date,Bar tip out,Total tip out', 'date,,tipOut'],
+])('maps %s to %s', async (headers, expectedFields) => {
+  const { detectedMapping } = await readCsv(`${headers}\n2026-03-13,1`);
+
+  expect(detectedMapping.join()).toBe(expectedFields);
+});
+
+it('moves the date to the column that the user picks', () => {
+  expect(assignColumn(['date', undefined], 1, 'date')).toEqual([undefined, 'date']);
+});
+
+it('lets two columns be tip-outs', () => {
+  expect(assignColumn(['tipOut', undefined], 1, 'tipOut')).toEqual(['tipOut', 'tipOut']);
+});

@@ -1,0 +1,105 @@
+import type { ImportField } from './importFields';
+
+/**
+ * Comma-separated headers that other apps and spreadsheets use, one string for each language. When
+ * a file has two headers of one field, the earlier one here is imported.
+ */
+export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
+  date: [
+    'shift date, work date, date worked, business date, start date, dates',
+    'fecha del turno, fecha de inicio, fecha de entrada',
+    'date du quart, date de début',
+    'data do turno, data de início, data de entrada',
+  ],
+  start: [
+    'start time, clocked in, clock in, clock in time, time in, in time, shift start, started, in, from',
+    'hora de entrada, inicio, hora de inicio, desde',
+    'heure de début, arrivée, heure d’arrivée, entrée',
+    'horário de entrada, horário de início',
+  ],
+  end: [
+    'end time, clocked out, clock out, clock out time, time out, out time, shift end, ended, finish, finish time, stop, out, to',
+    'hora de salida, hora de fin, final, hasta',
+    'heure de fin, départ, heure de départ, sortie',
+    'hora de saída, horário de saída, fim, término, hora de término',
+  ],
+  hours: [
+    'paid hours, total hours, hours worked, worked hours, total hours worked, work hours, shift hours, hrs, total hrs, hrs worked, duration, time worked, total time, shift length',
+    'horas trabajadas, total de horas, horas totales, duración',
+    'heures travaillées, total des heures, nombre d’heures, nb d’heures, durée',
+    'horas trabalhadas, duração',
+  ],
+  minutes: [
+    'minutes, total minutes, duration min, duration minutes',
+    'minutos, duración min',
+    'durée min',
+    'duração min',
+  ],
+  unpaidBreaks: [
+    'unpaid break, breaks, break, break time, break length, meal break, lunch break',
+    'descanso, descansos, pausa',
+    'pause, pauses, pause repas',
+    'intervalo, intervalos',
+  ],
+  breakMinutes: [
+    'break min, break mins, breaks min, unpaid break min, unpaid break minutes',
+    'descanso min, pausa min',
+    'pause min',
+    'intervalo min',
+  ],
+  breakStart: ['lunch start, meal start'],
+  breakEnd: ['lunch end, meal end'],
+  tips: [
+    'tips total, tip total, gross tips, tips, tip, tip amount, tips earned, tips made, gratuity, gratuities',
+    'propinas totales, propinas, propina',
+    'pourboires totaux, pourboires, pourboire',
+    'gorjetas, gorjeta',
+  ],
+  cashTips: [
+    'cash tip, tips cash, tips in cash, declared cash tips, cash',
+    'propina en efectivo, efectivo',
+    'pourboires en espèces, pourboires en argent, pourboires cash, comptant, espèces',
+    'gorjeta em dinheiro, dinheiro',
+  ],
+  cardTips: [
+    'card tip, tips card, credit tips, credit tip, tips credit, credit card tips, cc tips, charge tips, charged tips, non-cash tips, card, credit, credit card, cc',
+    'propina con tarjeta, tarjeta',
+    'pourboire par carte, pourboires cb, carte, cb',
+    'gorjeta no cartão, cartão',
+  ],
+  tipOut: [
+    'total tip-out, tip-out total, tip-outs, tips out, tipped out, tip-out amount, tips paid out',
+    'reparto de propinas',
+    'pourboires reversés',
+    'repasse de gorjetas',
+  ],
+  netTips: ['tips net, take-home tips, tips after tip-out'],
+  sales: [
+    'total sales, net sales, gross sales',
+    'total de ventas, ventas totales, venta',
+    'total des ventes, ventes totales, chiffre d’affaires',
+    'total de vendas, venda',
+  ],
+  notes: [
+    'note, comment, comments, memo',
+    'nota, comentario, comentarios, observaciones',
+    'commentaire, commentaires, remarque, remarques',
+    'observação, obs',
+  ],
+  section: ['station', 'zona', 'secteur', 'seção, setor'],
+  job: [
+    'job name, employer, workplace',
+    'empleo, empleador',
+    'employeur, travail',
+    'emprego, empregador',
+  ],
+  role: ['position, job title', 'rol', 'fonction', 'cargo'],
+  miles: ['mileage, total mileage, miles driven'],
+  kilometers: ['km, kms'],
+};
+
+/** These name the date only when the column holds dates, because it often holds weekdays. */
+export const DAY_HEADERS = ['day', 'día', 'jour'];
+
+/** ServerLife's and HoursTracker's tips. In a file with another tips column they are not tips. */
+export const AMOUNT_HEADERS = ['amount', 'total earnings adjustment', 'monto', 'montant', 'valor'];

@@ -1,0 +1,26 @@
+import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import type { DateRange } from '@/utils/calendarDate';
+import { groupBy, sumBy } from '@/utils/collections';
+
+import type { ShiftRow } from './import.types';
+
+interface ImportTotals {
+  /** Absent when there are no rows. */
+  range: DateRange | undefined;
+  workedMinutes: number;
+  netTips: { currency: string; cents: number }[];
+}
+
+export function calculateImportTotals(rows: readonly ShiftRow[]): ImportTotals {
+  const dates = rows.map(({ values }) => values.date).sort();
+  const [start, end] = [dates[0], dates.at(-1)];
+  return {
+    range: start && end ? { start, end } : undefined,
+    workedMinutes: sumBy(rows, ({ job, values }) => getWorkedMinutes(job, values.time)),
+    netTips: [...groupBy(rows, ({ job }) => job.currency)].map(([currency, currencyRows]) => ({
+      currency,
+      cents: sumBy(currencyRows, ({ values }) => calculateNetTipsCents(values)),
+    })),
+  };
+}

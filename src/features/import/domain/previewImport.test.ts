@@ -1,0 +1,139 @@
+import { buildJob, buildShift } from '@test/builders';
+import { buildHoursShift } from '@test/hoursShift';
+import { listImportedValues, previewCsv } from '@test/importCsv';
+
+function buildDatesCsv(dates) {
+  return ['Date,Hours', ...dates.map((date) => `${date},6`)].join('\n');
+}
+
+it('asks for the time column when the file has only dates and tips', async () => {
+  expect((await previewCsv('Date,Tips\n2026-03-13,80')).question).toBe('timeColumn');
+});
+
+describe('date order', () => {
+  it.each([
+    [['03/04/2026', '13/04/2026'], '2026-04-03'],
+    [['03/04/2026', '03/14/2026'], '2026-03-04'],
+    [['04/04/2026', '05/05/2026'], '2026-04-04'],
+  ])('reads the first of %j as %s without asking', async (dates, expected) => {
+    const [values] = await listImportedValues(buildDatesCsv(dates));
+
+    expect(values.date).toBe(expected);
+  });
+
+  it.each([
+    ['the rows disagree', ['03/04/2026', '13/04/2026', '04/14/2026']],
+    ['only an ISO date is unambiguous', ['03/04/2026', '2026-04-14']],
+    ['the year could be first', ['26-03-13', '26-03-14']],
+  ])('asks when %s', async (_, dates) => {
+    expect((await previewCsv(buildDatesCsv(dates))).question).toBe('dateOrder');
+  });
+});
+
+describe('an amount with three digits after its separator', () => {
+  const PESOS = 'Fecha;Horas;Propinas\n2026-03-13;6;15.000';
+
+  it('asks when no other number shows the decimal separator', async () => {
+    expect((await previewCsv(PESOS)).question).toBe('separatorRole');
+  });
+
+  it('reads thousands when the decimals use the other separator', async () => {
+    const [values] = await listImportedValues(PESOS.replace(';6;', ';6,5;'));
+
+    expect(values.cardTipsCents).toBe(1_500_000);
+  });
+
+  it.each([
+    ['thousands', 1_500_000],
+    ['decimal', 1500],
+  ])('follows the answer %s to %d cents', async (separatorRole, expected) => {
+    const [values] = await listImportedValues(PESOS, { separatorRole });
+
+    expect(values.cardTipsCents).toBe(expected);
+  });
+});
+
+describe('jobs', () => {
+  const jobs = [buildJob(), buildJob({ id: 'job-2', name: 'Café Luna' })];
+  const TWO_JOBS = 'Date,Job,Hours\n2026-03-13,CAFE LUNA,6\n2026-03-14,Pizza,5';
+
+  it('asks about an unknown job among several', async () => {
+    expect((await previewCsv(TWO_JOBS, { jobs })).question).toBe('unknownJobs');
+  });
+
+  it.each([
+    ['merged', { unknownJobAction: 'merge' }, ['job-2', 'job-1']],
+    ['skipped', { unknownJobAction: 'skip' }, ['job-2']],
+    ['assigned', { jobIds: new Map([['pizza', 'job-2']]) }, ['job-2', 'job-2']],
+  ])('matches a job by name while the unknown one is %s', async (_, choices, expected) => {
+    const values = await listImportedValues(TWO_JOBS, { jobs, ...choices });
+
+    expect(values.map(({ jobId }) => jobId)).toEqual(expected);
+  });
+});
+
+describe('stored shifts', () => {
+  const DOUBLE = 'Date,Hours,Tips\n2026-03-13,5,50\n2026-03-13,5,120';
+  const history = [{ editedAtMs: 1, field: 'cardTipsCents', oldValue: '1', newValue: '2' }];
+
+  it.each([
+    ['hours', DOUBLE],
+    ['equal rows', DOUBLE.replace('120', '50')],
+    ['clock times', 'Date,In,Out\n2026-03-13,11:00,14:00\n2026-03-13,17:00,23:00'],
+  ])('adds nothing when a file with %s is imported twice', async (_, text) => {
+    const shifts = (await listImportedValues(text)).map((values) => buildShift(values));
+
+    const { plan } = await previewCsv(text, { shifts });
+
+    expect(plan).toMatchObject({ newRows: [], unreadableRows: [], duplicateCount: 2 });
+  });
+
+  it.each([
+    ['unedited', []],
+    ['edited', history],
+  ])("adds a day's other shift of the same length beside an %s one", async (_, entries) => {
+    const shifts = [buildHoursShift('2026-03-13', { cardTipsCents: 12_000, history: entries })];
+
+    expect(await listImportedValues(DOUBLE, { shifts })).toMatchObject([{ cardTipsCents: 5000 }]);
+  });
+
+  it('recognizes a shift whose tips were corrected after the first import', async () => {
+    const shifts = [buildHoursShift('2026-03-13', { cardTipsCents: 5500, history })];
+
+    expect(await listImportedValues('Date,Hours,Tips\n2026-03-13,5,50', { shifts })).toEqual([]);
+  });
+
+  it('recognizes a shift that was imported in another time zone', async () => {
+    const shifts = [buildShift({ timeZone: 'Asia/Manila' })];
+
+    expect(await listImportedValues('Date,In,Out\n2027-03-15,09:00,17:00', { shifts })).toEqual([]);
+  });
+
+  it('recognizes a clocked shift in a row with hours alone', async () => {
+    expect(
+      await listImportedValues('Date,Hours\n2027-03-15,8', { shifts: [buildShift()] }),
+    ).toEqual([]);
+  });
+
+  it('adds a row that equals a shift of another job', async () => {
+    const shifts = [buildShift({ jobId: 'job-2' })];
+
+    expect(await listImportedValues('Date,Hours\n2027-03-15,8', { shifts })).toHaveLength(1);
+  });
+
+  it('reports a row that overlaps a shift from the day before', async () => {
+    const shifts = [buildShift({ start: '2026-03-12 18:00', end: '2026-03-13 06:00' })];
+
+    const { plan } = await previewCsv('Date,In,Out\n2026-03-13,05:00,13:00', { shifts });
+
+    expect(plan.unreadableRows).toEqual([{ lineNumber: 2, reason: 'overlap' }]);
+  });
+
+  it('reports a row that overlaps an earlier row', async () => {
+    const { plan } = await previewCsv(
+      'Date,In,Out\n2026-03-13,11:00,18:00\n2026-03-13,17:00,23:00',
+    );
+
+    expect(plan.unreadableRows).toEqual([{ lineNumber: 3, reason: 'overlap' }]);
+  });
+});

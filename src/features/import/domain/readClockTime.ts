@@ -1,0 +1,104 @@
+import { createClockTime } from '@/features/shifts/domain/clockTime';
+import type { Break, ClockTime } from '@/features/shifts/domain/shift.types';
+import { LONG_SHIFT_MINUTES, MAX_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
+import { addDays, type CalendarDate } from '@/utils/calendarDate';
+import { countMinutesBetween, toInstantMs } from '@/utils/localTime';
+import { getUtcOffsetMinutes, getZonedInstant } from '@/utils/timeZone';
+
+import { isBlankCell } from './cellText';
+import { containsDate, parseDateCell } from './dateCells';
+import { ImportRowError } from './importErrors';
+import type { ImportField } from './importFields';
+import type { RowReader } from './rowReader';
+import {
+  parseIntervalsCell,
+  parseOffsetCell,
+  parseTimeCell,
+  type TimeCell,
+  type TimeCellInterval,
+} from './timeCells';
+
+/** Reads the date in `timeField`, as in `8/21/26 4:40 PM`, or else the one in `dateField`. */
+export function readDate(
+  row: RowReader,
+  timeField: ImportField,
+  dateField: ImportField,
+): CalendarDate | undefined {
+  const field = containsDate(row.getText(timeField)) ? timeField : dateField;
+  const { dateOrder } = row.conventions;
+  return row.readValue(field, (text) => parseDateCell(text, dateOrder), 'invalidDate');
+}
+
+/** Lists the unpaid breaks that have clock times. */
+export function readUnpaidIntervals(row: RowReader): TimeCellInterval[] {
+  const intervals = parseIntervalsCell(row.getText('unpaidBreaks')) ?? [];
+  const start = row.readValue('breakStart', parseTimeCell, 'invalidTime');
+  const end = row.readValue('breakEnd', parseTimeCell, 'invalidTime');
+  if (start && end) return [...intervals, { start, end }];
+  if ((start || end) && !isBlankCell(row.getText('end'))) throw new ImportRowError('invalidBreak');
+  return intervals;
+}
+
+function parseTimeZone(text: string): string | undefined {
+  try {
+    getUtcOffsetMinutes(0, text);
+    return text;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Places `interval` on `date`, in the row's own time zone or else in `defaultTimeZone`. */
+export function readClockTime(
+  row: RowReader,
+  date: CalendarDate,
+  interval: TimeCellInterval,
+  defaultTimeZone: string,
+): ClockTime {
+  const timeZone = row.readValue('timeZone', parseTimeZone, 'invalidValue') ?? defaultTimeZone;
+  const rowOffsetMinutes = row.readValue('utcOffset', parseOffsetCell, 'invalidValue');
+
+  function getInstant(cell: TimeCell, cellDate: CalendarDate): number {
+    const localTime = { date: cellDate, minuteOfDay: cell.minuteOfDay };
+    const offsetMinutes = cell.offsetMinutes ?? rowOffsetMinutes;
+    return offsetMinutes === undefined
+      ? getZonedInstant(localTime, timeZone)
+      : toInstantMs(localTime, offsetMinutes);
+  }
+
+  const startMs = getInstant(interval.start, date);
+
+  function getInstantFromStart(cell: TimeCell): number {
+    const instantMs = getInstant(cell, date);
+    return instantMs >= startMs ? instantMs : getInstant(cell, addDays(date, 1));
+  }
+
+  function createBreaks(intervals: readonly TimeCellInterval[], paid: boolean): Break[] {
+    return intervals.map(({ start, end }) => ({
+      startMs: getInstantFromStart(start),
+      endMs: getInstantFromStart(end),
+      paid,
+    }));
+  }
+
+  const endDate = readDate(row, 'end', 'endDate');
+  const endMs = endDate ? getInstant(interval.end, endDate) : getInstantFromStart(interval.end);
+  // A very long shift that only an assumed midnight explains is more likely a mistyped time.
+  const isAssumedOvernight = !endDate && interval.end.minuteOfDay < interval.start.minuteOfDay;
+  const maxMinutes = isAssumedOvernight ? LONG_SHIFT_MINUTES : MAX_SHIFT_MINUTES;
+  if (endMs < startMs || countMinutesBetween(startMs, endMs) > maxMinutes) {
+    throw new ImportRowError('invalidLength');
+  }
+
+  const breaks = [
+    ...createBreaks(readUnpaidIntervals(row), false),
+    ...createBreaks(parseIntervalsCell(row.getText('paidBreaks')) ?? [], true),
+  ].sort((first, second) => first.startMs - second.startMs);
+  const areBreaksValid = breaks.every(
+    (current, index) =>
+      current.startMs <= current.endMs && current.endMs <= (breaks[index + 1]?.startMs ?? endMs),
+  );
+  if (!areBreaksValid) throw new ImportRowError('invalidBreak');
+  // A shift that was clocked in and out within one minute must still end after its start.
+  return createClockTime({ startMs, endMs: Math.max(endMs, startMs + 1), timeZone, breaks });
+}

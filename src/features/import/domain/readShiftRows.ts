@@ -1,0 +1,141 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listRoles } from '@/features/jobs/domain/roles';
+import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import type { ShiftValues } from '@/features/shifts/domain/shift.types';
+import { MAX_NOTES_LENGTH, MAX_SECTION_LENGTH } from '@/features/shifts/domain/shiftLimits';
+import { type BatchOptions, mapBatches } from '@/utils/batches';
+import type { CalendarDate } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
+
+import { isBlankCell, normalizeCell } from './cellText';
+import type {
+  ColumnMapping,
+  CsvRow,
+  CsvTable,
+  FileConventions,
+  ShiftRow,
+  UnreadableRow,
+} from './import.types';
+import { catchRowError, ImportRowError } from './importErrors';
+import { parseDecimalCell } from './numberCells';
+import { readDate } from './readClockTime';
+import { readShiftTime } from './readShiftTime';
+import { readTipAmounts, readTipOutDetails } from './readTips';
+import { createRowReader, indexColumns, type RowReader } from './rowReader';
+
+const TOTAL_LABEL_PATTERN = /^(sub|daily )?totals?:?$/i;
+const SUMMARY_PATTERN =
+  /\b((sub)?tota(l|ls|les|is|ux)|sum|suma|somme|soma|average|avg|promedio|moyenne|media)\b/;
+
+interface RowContext {
+  mapping: ColumnMapping;
+  conventions: FileConventions;
+  /** Returns undefined for a job name whose rows are left out. */
+  findJob: (jobName: string) => Job | undefined;
+  timeZone: string;
+  latestDate: CalendarDate;
+}
+
+/** Removes repeated headers, and rows of totals or averages. */
+export function removeSummaryRows({ headers, rows }: CsvTable, mapping: ColumnMapping): CsvTable {
+  const dateIndex = mapping.indexOf(mapping.includes('date') ? 'date' : 'start');
+
+  function isSummaryRow({ cells }: CsvRow): boolean {
+    if (cells.every((cell, index) => cell === headers[index])) return true;
+    if (cells.some((cell, index) => !mapping[index] && TOTAL_LABEL_PATTERN.test(cell))) return true;
+    const dateText = cells[dateIndex] ?? '';
+    if (/^\d/.test(dateText)) return false;
+    return SUMMARY_PATTERN.test(normalizeCell(dateText || (cells.find(Boolean) ?? '')));
+  }
+
+  return { headers, rows: rows.filter((row) => !isSummaryRow(row)) };
+}
+
+function readRole(row: RowReader, job: Job): string | undefined {
+  const text = row.getText('role');
+  if (isBlankCell(text)) return undefined;
+  return listRoles(job).find((role = '') => normalizeCell(role) === normalizeCell(text)) ?? text;
+}
+
+function readDistance(row: RowReader): ShiftValues['distance'] {
+  const miles = row.readValue('miles', parseDecimalCell, 'invalidValue');
+  if (miles !== undefined) return { value: miles, unit: 'mi' };
+  const kilometers = row.readValue('kilometers', parseDecimalCell, 'invalidValue');
+  return kilometers === undefined ? undefined : { value: kilometers, unit: 'km' };
+}
+
+/** Returns undefined for a day off: a row with no hours and no tips. */
+function readShift(
+  row: RowReader,
+  job: Job,
+  context: RowContext,
+): Pick<ShiftRow, 'values' | 'hasTimesInNotes'> | undefined {
+  const date = readDate(row, 'start', 'date');
+  if (!date) throw new ImportRowError('missingDate');
+  const time = readShiftTime(row, job, date, context.timeZone);
+  const tips = readTipAmounts(row);
+  const timeTexts = [row.getText('start'), row.getText('end')].filter((text) => !isBlankCell(text));
+  const hasTimes = timeTexts[0] !== timeTexts[1];
+  const hasHours = time?.kind === 'clock' || Boolean(time?.workedMinutes);
+  if (!hasHours && !hasTimes && !Object.values(tips).some(Boolean)) return undefined;
+  if (!time) throw new ImportRowError('missingTime');
+  if (date > context.latestDate) throw new ImportRowError('futureDate');
+
+  const currency = row.getText('currency').toUpperCase();
+  if (/^[A-Z]{3}$/.test(currency) && currency !== job.currency) {
+    throw row.createError('otherCurrency', 'currency');
+  }
+  const hasTimesInNotes = hasTimes && time.kind === 'duration';
+  const notes = joinParts([row.getText('notes'), hasTimesInNotes && timeTexts.join(' – ')], '\n');
+  if (notes.length > MAX_NOTES_LENGTH) throw row.createError('textTooLong', 'notes');
+  const section = row.getText('section');
+  if (section.length > MAX_SECTION_LENGTH) throw row.createError('textTooLong', 'section');
+
+  const values: ShiftValues = {
+    ...tips,
+    ...readTipOutDetails(row, job, tips.tipOutCents),
+    jobId: job.id,
+    role: readRole(row, job),
+    date: time.kind === 'clock' ? getShiftLocalTime(time, time.startMs).date : date,
+    time,
+    isRestDay: row.readBoolean('restDay'),
+    salesCents: row.readCents('sales'),
+    serviceChargeCents: row.readCents('serviceCharge') ?? 0,
+    distance: readDistance(row),
+    section,
+    notes,
+    photos: [],
+  };
+  return { values, hasTimesInNotes };
+}
+
+export async function readShiftRows(
+  { headers, rows }: CsvTable,
+  context: RowContext,
+  options: BatchOptions,
+): Promise<{ shiftRows: ShiftRow[]; unreadableRows: UnreadableRow[]; dayOffCount: number }> {
+  const columnIndexes = indexColumns(context.mapping);
+  const shiftRows: ShiftRow[] = [];
+  const unreadableRows: UnreadableRow[] = [];
+  let dayOffCount = 0;
+
+  function appendRow({ lineNumber, cells }: CsvRow): void {
+    const row = createRowReader(cells, columnIndexes, context.conventions);
+    const job = context.findJob(row.getText('job'));
+    if (!job) return;
+    const hasExtraCells = cells.slice(headers.length).some(Boolean);
+    const result = hasExtraCells
+      ? new ImportRowError('extraCells')
+      : catchRowError(() => readShift(row, job, context));
+    if (result instanceof ImportRowError) {
+      unreadableRows.push({ lineNumber, reason: result.reason, cell: result.cell });
+    } else if (result) {
+      shiftRows.push({ ...result, lineNumber, job });
+    } else {
+      dayOffCount += 1;
+    }
+  }
+
+  await mapBatches(rows, (batch) => batch.forEach(appendRow), options);
+  return { shiftRows, unreadableRows, dayOffCount };
+}

@@ -1,0 +1,63 @@
+import { MINUTES_PER_DAY } from '@/utils/localTime';
+
+import { normalizeCell } from './cellText';
+import { splitDateTime } from './dateCells';
+
+const OFFSET_PATTERN = /(?:z|(?:utc|gmt)?([+-])(0\d|1[0-4]):?([0-5]\d))$/;
+const TIME_PATTERN =
+  /^(\d{1,2}) ?([:h])? ?([0-5]\d)?(?::[0-5]\d(?:\.\d+)?)? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs?)?$/;
+const INTERVAL_SEPARATOR_PATTERN = /–|—| to | a | as |(?<!utc)-/;
+
+export interface TimeCell {
+  minuteOfDay: number;
+  /** `unknown` is a time such as 5:30, which could be in the morning or in the evening. */
+  clock: '12Hour' | '24Hour' | 'unknown';
+  offsetMinutes: number | undefined;
+}
+
+export interface TimeCellInterval {
+  start: TimeCell;
+  end: TimeCell;
+}
+
+/** Parses the `UTC-05:00`, `-0500` or `Z` at the end of `cell`. */
+export function parseOffsetCell(cell: string): number | undefined {
+  const match = OFFSET_PATTERN.exec(cell.toLowerCase());
+  if (!match) return undefined;
+  const [, sign, hours = 0, minutes = 0] = match;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** Parses `17:30`, `17h30`, `1730`, `5:30 PM` or `5p`, also after a date. */
+export function parseTimeCell(cell: string): TimeCell | undefined {
+  const normalizedText = normalizeCell(cell);
+  const dateTime = splitDateTime(normalizedText);
+  const text = dateTime?.timeText ?? normalizedText;
+  // Without a date or "UTC", the end of `09:00-13:00` is a second time.
+  const offsetMinutes = dateTime || text.includes('utc') ? parseOffsetCell(text) : undefined;
+  const timeText = offsetMinutes === undefined ? text : text.replace(OFFSET_PATTERN, '').trim();
+  const [, hourText, separator, minuteText = 0, dayPeriod] = TIME_PATTERN.exec(timeText) ?? [];
+  if (hourText === undefined) return undefined;
+
+  const hour = Number(hourText);
+  if (hour > (dayPeriod ? 12 : 24)) return undefined;
+  if (dayPeriod) {
+    const minuteOfDay = ((hour % 12) + (dayPeriod === 'p' ? 12 : 0)) * 60 + Number(minuteText);
+    return { minuteOfDay, clock: '12Hour', offsetMinutes };
+  }
+  const is24Hour = hour > 12 || hourText.startsWith('0') || separator === 'h' || Boolean(dateTime);
+  const minuteOfDay = (hour * 60 + Number(minuteText)) % MINUTES_PER_DAY;
+  return { minuteOfDay, clock: is24Hour ? '24Hour' : 'unknown', offsetMinutes };
+}
+
+function parseInterval(text: string): TimeCellInterval | undefined {
+  const intervalText = /\((.*)\)/.exec(text)?.[1] ?? text;
+  const [start, end, ...others] = intervalText.split(INTERVAL_SEPARATOR_PATTERN).map(parseTimeCell);
+  return start && end && others.length === 0 ? { start, end } : undefined;
+}
+
+/** Parses `19:00–19:30 | 21:00–21:10`, or HoursTracker's `0.5h (7:00 PM to 7:30 PM)`. */
+export function parseIntervalsCell(cell: string): TimeCellInterval[] | undefined {
+  const intervals = cell.split(/[|;\n]|, /).map((text) => parseInterval(normalizeCell(text)));
+  return intervals.every((interval) => interval !== undefined) ? intervals : undefined;
+}
