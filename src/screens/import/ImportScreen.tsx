@@ -1,7 +1,57 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { FileErrorNotice } from '@/components/import/FileErrorNotice';
+import { ImportReview } from '@/components/import/ImportReview';
+import { ImportSourcesCard } from '@/components/import/ImportSourcesCard';
+import { LastImportCard } from '@/components/import/LastImportCard';
 import { GradientHeader } from '@/components/layout/GradientHeader';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { TaskProgress } from '@/components/ui/TaskProgress';
+import { useImportFile } from '@/features/import/application/useImportFile';
+import { useActiveJob } from '@/features/jobs/application/useJobs';
+import type { RootScreenProps } from '@/navigation/navigation.types';
 
-export function ImportScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
+  const { t } = useTranslation();
+  const activeJob = useActiveJob();
+  const { file, error, progress, pickFile, cancelReading, closeFile } = useImportFile();
+  const header = (
+    <GradientHeader title={t('importer.title')} subtitle={file?.name ?? t('importer.subtitle')} />
+  );
+
+  if (!activeJob) {
+    return (
+      <StackScreen header={header}>
+        <EmptyState
+          icon="briefcase-outline"
+          title={t('importer.noJob.title')}
+          message={t('importer.noJob.message')}
+          action={{ label: t('importer.noJob.action'), onPress: () => navigation.navigate('Jobs') }}
+        />
+      </StackScreen>
+    );
+  }
+  if (file) {
+    return <ImportReview header={header} file={file} defaultJob={activeJob} onClose={closeFile} />;
+  }
+
+  const footer =
+    progress === undefined ? (
+      <Button icon="folder-open-outline" label={t('importer.chooseFile')} onPress={pickFile} />
+    ) : (
+      <TaskProgress label={t('importer.reading')} fraction={progress} onCancel={cancelReading} />
+    );
+  return (
+    <StackScreen header={header} footer={footer}>
+      {error && <FileErrorNotice error={error} />}
+      <FadeIn>
+        <LastImportCard />
+        <ImportSourcesCard />
+      </FadeIn>
+    </StackScreen>
+  );
 }

@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Divider } from '@/components/ui/Divider';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { calculateImportTotals } from '@/features/import/domain/importTotals';
+import type { ImportPlan } from '@/features/import/domain/previewImport';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+function Total({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <>
+      <AppText variant="detail" color="textMuted">
+        {label}
+      </AppText>
+      <AppText variant="value">{value}</AppText>
+    </>
+  );
+}
+
+export const ImportSummaryCard = memo(function ImportSummaryCard({
+  plan,
+}: {
+  plan: ImportPlan;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateRange, formatDuration, formatMoney } = useFormatter();
+  const { newRows } = plan;
+  const { range, workedMinutes, netTips } = calculateImportTotals(newRows);
+  const footnotes = [
+    { name: 'duplicates', count: plan.duplicateCount },
+    { name: 'daysOff', count: plan.dayOffCount },
+    { name: 'timesInNotes', count: newRows.filter((row) => row.hasTimesInNotes).length },
+  ] as const;
+
+  return (
+    <Card aria-live="polite">
+      {range ? (
+        <>
+          <SectionLabel title={t('importer.summary.title')} />
+          <AppText variant="amount">{t('common.shiftCount', { count: newRows.length })}</AppText>
+          <AppText color="textMuted">{formatDateRange(range)}</AppText>
+          <Divider />
+          <Columns>
+            <Total label={t('importer.fields.hours')} value={formatDuration(workedMinutes)} />
+            {netTips.map(({ currency, cents }) => (
+              <Total
+                key={currency}
+                label={t('importer.fields.netTips')}
+                value={formatMoney(cents, currency)}
+              />
+            ))}
+          </Columns>
+        </>
+      ) : (
+        <AppText variant="value">{t('importer.summary.nothingNew')}</AppText>
+      )}
+      {footnotes
+        .filter(({ count }) => count > 0)
+        .map(({ name, count }) => (
+          <AppText key={name} variant="detail" color="textMuted">
+            {t(`importer.summary.${name}`, { count })}
+          </AppText>
+        ))}
+    </Card>
+  );
+});

@@ -1,0 +1,78 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useServices } from '@/core/ServicesContext';
+import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+import { showToast } from '@/core/toast';
+import { useSave } from '@/core/useSave';
+import { listUndoableShifts, undoLastImport } from '@/features/import/application/importActions';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { getZonedTime } from '@/utils/timeZone';
+
+export function LastImportCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { database, clock } = useServices();
+  const { formatDateTime } = useFormatter();
+  const { runSave, isSaving, saveError } = useSave();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const lastImport = useRecords((records) => records.lastImport);
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const shiftCount = useMemo(
+    () => listUndoableShifts({ lastImport, shiftsByMonth }).length,
+    [lastImport, shiftsByMonth],
+  );
+  if (!lastImport || !isHistoryLoaded || shiftCount === 0) return null;
+
+  async function undoImport(): Promise<void> {
+    if (await runSave(() => undoLastImport(database))) {
+      showToast('success', t('importer.undo.done'));
+    }
+  }
+
+  return (
+    <Card>
+      <SectionLabel
+        title={t('importer.last.title')}
+        detail={formatDateTime(getZonedTime(lastImport.importedAtMs, clock.getTimeZone()))}
+      />
+      <ListRow
+        variant="plain"
+        icon="checkmark"
+        tone="positive"
+        title={t('common.shiftCount', { count: shiftCount })}
+        detail={lastImport.fileName}
+      />
+      <Button
+        variant="secondary"
+        label={t('importer.last.viewShifts')}
+        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts' }))}
+      />
+      <Button
+        variant="dangerText"
+        label={t('importer.undo.action')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon="arrow-undo-outline"
+          title={t('importer.undo.title', { count: shiftCount })}
+          message={t('importer.undo.message')}
+          confirmLabel={t('importer.undo.confirm')}
+          isLoading={isSaving}
+          error={saveError}
+          onConfirm={undoImport}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}

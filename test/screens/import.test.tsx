@@ -1,0 +1,129 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildJob } from '@test/builders';
+import { renderApp, restartApp } from '@test/renderApp';
+import { readStoredRecords } from '@test/testServices';
+import { flushUpdates, pressControl } from '@test/userActions';
+
+const TWO_SHIFTS = 'Date,Hours,Tips\n2026-03-13,6.5,142.50\n2026-04-14,7.25,210';
+
+async function openImport() {
+  await pressControl('Settings');
+  await pressControl(/^Import shifts/);
+}
+
+/** The preview starts in an effect, after the press has been flushed. */
+async function pressAndAwaitPreview(label) {
+  await pressControl(label);
+  await flushUpdates();
+}
+
+async function pickFile(services, content) {
+  services.files.setNextPickedFile('tips.csv', new Uint8Array(Buffer.from(content)));
+  await pressAndAwaitPreview('Choose a CSV file');
+}
+
+async function renderPreview(content, options = {}) {
+  const services = await renderApp({ tier: 'free', ...options });
+  await openImport();
+  await pickFile(services, content);
+  return services;
+}
+
+async function listStoredShifts(services) {
+  return (await readStoredRecords(services)).shifts;
+}
+
+it('previews the totals and an unreadable row without storing anything', async () => {
+  const services = await renderPreview(`${TWO_SHIFTS}\n2026-04-15,6,lots`);
+
+  for (const text of ['2 shifts', 'Mar 13 – Apr 14, 2026', '13 h 45 min', '$352.50']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getByText('Line 4 · Total tips')).toBeOnTheScreen();
+  expect(screen.getByText('“lots” isn’t an amount like 12.50.')).toBeOnTheScreen();
+  expect(await listStoredShifts(services)).toEqual([]);
+});
+
+it('stores each shift once when Import is tapped twice quickly', async () => {
+  const services = await renderPreview(TWO_SHIFTS);
+  const importButton = screen.getByLabelText('Import 2 shifts');
+
+  await flushUpdates(() => {
+    fireEvent.press(importButton);
+    fireEvent.press(importButton);
+  });
+
+  expect(await listStoredShifts(services)).toHaveLength(2);
+});
+
+it('offers nothing to import when the same file is picked again', async () => {
+  const services = await renderPreview(TWO_SHIFTS);
+  await pressControl('Import 2 shifts');
+
+  await pickFile(services, TWO_SHIFTS);
+
+  expect(screen.getByText('2 shifts are already in Shiftjar and are skipped.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Import')).toBeDisabled();
+});
+
+it('undoes the last import after a restart', async () => {
+  const services = await renderPreview(TWO_SHIFTS);
+  await pressControl('Import 2 shifts');
+  await restartApp(services);
+  await openImport();
+
+  await pressControl('Undo this import');
+  await pressControl('Remove');
+
+  expect(await listStoredShifts(services)).toEqual([]);
+});
+
+it('imports 03/04/2026 as April 3 once the user says so', async () => {
+  const services = await renderPreview('Date,Hours\n03/04/2026,6');
+  expect(screen.getByLabelText('Import')).toBeDisabled();
+
+  await pressAndAwaitPreview('Fri, Apr 3, 2026');
+  await pressControl('Import 1 shift');
+
+  expect(await listStoredShifts(services)).toMatchObject([{ date: '2026-04-03' }]);
+});
+
+it('reads the date from the column that the user picks', async () => {
+  await renderPreview(TWO_SHIFTS.replace('Date', 'When'));
+  expect(screen.getByText('Which column has the date?')).toBeOnTheScreen();
+
+  await pressControl('When, Don’t import');
+  await pressAndAwaitPreview('Date');
+
+  expect(screen.getByLabelText('Import 2 shifts')).toBeEnabled();
+});
+
+it('imports into the job that the user picks', async () => {
+  const jobs = [buildJob(), buildJob({ id: 'job-2', name: 'Café Luna' })];
+  const services = await renderPreview(TWO_SHIFTS, { jobs, tier: 'pro' });
+
+  await pressControl('Import into, Harbor Grill');
+  await pressAndAwaitPreview('Café Luna');
+  await pressControl('Import 2 shifts');
+
+  expect(await listStoredShifts(services)).toMatchObject([{ jobId: 'job-2' }, { jobId: 'job-2' }]);
+});
+
+it('says how to save a workbook as CSV', async () => {
+  await renderPreview([0x50, 0x4b, 3, 4, 0xff]);
+
+  expect(screen.getByText(/In Excel, use Save As and pick “CSV UTF-8”/)).toBeOnTheScreen();
+});
+
+it('returns to the start when a preview in progress is cancelled', async () => {
+  const services = await renderApp();
+  await openImport();
+  services.files.setNextPickedFile('tips.csv', new TextEncoder().encode(TWO_SHIFTS));
+  await pressControl('Choose a CSV file');
+  expect(screen.getByLabelText('Checking each row…')).toBeOnTheScreen();
+
+  await pressControl('Cancel');
+
+  expect(screen.getByLabelText('Choose a CSV file')).toBeOnTheScreen();
+});
