@@ -9,7 +9,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/localTime';
 import { roundCents } from '@/utils/money';
 import { getZonedInstant } from '@/utils/timeZone';
 
-import { createRandom, type Random } from '../../bench/support/random';
+import { createRandom, type Random } from './random';
 
 const SECTIONS = ['Patio', 'Main room', 'Main room', 'Bar tops'] as const;
 const NOTES = ['Party of 12', 'Rain, slow night', 'Covered for Dana', 'Game day'] as const;
