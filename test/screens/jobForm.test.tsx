@@ -56,6 +56,31 @@ describe('rates', () => {
     expect((await readStoredJob(services)).rates).toEqual([{ ...FIRST_RATE, baseRateCents: 2200 }]);
   });
 
+  it('adds an earlier rate', async () => {
+    const services = await openJobForm({ rates: [RAISED_RATE] });
+
+    await pressControl(/^Roles and rates/);
+    await pressControl('Add an earlier rate');
+    await enterText('Earlier rate', '20');
+    await pickDateOrTime(/^Earlier rate, From/, '2027-01-01');
+
+    expect((await saveJob(services)).rates).toEqual([FIRST_RATE, RAISED_RATE]);
+  });
+
+  it('stores a city minimum from today', async () => {
+    const services = await openJobForm({ rates: [FIRST_RATE] });
+
+    await pressControl(/^Roles and rates/);
+    await enterText('Minimum wage', '15');
+    await pressControl('Save job');
+    await pressControl('Continue');
+
+    expect((await readStoredJob(services)).rates).toEqual([
+      FIRST_RATE,
+      { effectiveFrom: '2027-03-19', baseRateCents: 2000, minWageCents: 1500 },
+    ]);
+  });
+
   it('returns to the earlier rate when a raise is removed', async () => {
     const services = await openJobForm({ rates: [FIRST_RATE, RAISED_RATE] });
 
@@ -215,6 +240,16 @@ it('warns that a region with another currency converts nothing', async () => {
   expect(screen.getByText(/will show in MXN, with no conversion/)).toBeOnTheScreen();
 });
 
+it('clears a minimum override when the region changes', async () => {
+  const rates = [{ ...FIRST_RATE, minWageCents: 213 }];
+  const services = await openJobForm({ ruleSetId: 'us-ca', rates });
+  await pressControl(/^Roles and rates/);
+
+  await selectRegion('Texas');
+
+  expect(await saveJob(services)).toEqual(buildJob({ ruleSetId: 'us-tx', rates: [FIRST_RATE] }));
+});
+
 it('opens a collapsed section that has an error', async () => {
   await openJobForm();
   await pressControl(/^Time clock and meals/);
@@ -224,6 +259,27 @@ it('opens a collapsed section that has an error', async () => {
   await pressControl('Save job');
 
   expect(screen.getByText('Type an amount like 12.50.')).toBeOnTheScreen();
+});
+
+it('opens at the workday setting from the midnight hint on Pay', async () => {
+  const shifts = [buildShift({ start: '2027-03-15 18:00', end: '2027-03-16 04:00' })];
+  await renderApp({ jobs: [buildJob({ ruleSetId: 'us-ca' })], shifts });
+
+  await pressControl('Pay');
+  await pressControl(/midnight/i);
+
+  expect(screen.getByLabelText(/^The workday starts at a set time/)).toBeOnTheScreen();
+});
+
+it('keeps the form and shows the reason when the write fails', async () => {
+  const { storage } = await openJobForm();
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+  await enterText('Job name', 'Harbor Bar');
+  await pressControl('Save job');
+
+  expect(screen.getByText(/your phone couldn’t store it/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Job name')).toHaveDisplayValue('Harbor Bar');
 });
 
 it('asks before leaving a changed form', async () => {

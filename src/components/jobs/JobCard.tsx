@@ -35,7 +35,7 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
     return role ? `${role} ${rateText}` : rateText;
   });
   const terms: { icon: IconName; text: string }[] = [
-    { icon: 'cash-outline', text: rateTexts.join(' · ') },
+    { icon: 'cash-outline', text: rateTexts.join('\n') },
     { icon: 'location-outline', text: getRuleSetName(job.ruleSetId, t) },
     { icon: 'calendar-outline', text: t(`jobs.payPeriod.kinds.${job.payPeriod}`) },
   ];

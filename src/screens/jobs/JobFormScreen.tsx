@@ -32,7 +32,9 @@ export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactEleme
     useJobSave(savedJob);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const initialSections = openSection ? [openSection] : listDefaultSections(savedJob);
-  const sections = useOpenSections(scrollRef, initialSections, openSection);
+  // Scrolling to `rates` would hide the hourly rate, which is above the sections.
+  const scrollTarget = openSection === 'rates' ? undefined : openSection;
+  const sections = useOpenSections(scrollRef, initialSections, scrollTarget);
   const lowerMinimumModal = lowerMinimumPrompt && <LowerMinimumModal {...lowerMinimumPrompt} />;
 
   function handleValid(draft: JobDraft): void {

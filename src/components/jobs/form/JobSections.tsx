@@ -35,9 +35,11 @@ export function JobSections({ isOpen, toggleSection, handleLayout }: OpenSection
   const payPeriod = useJobValue('payPeriod');
 
   function renderSection(section: JobSection): ReactElement | null {
-    if (section === 'tipOuts' && !isTipped && !hasTipOutRules) return null;
-    const { icon, Fields } = SECTION_VIEWS[section];
     const isExpanded = isOpen(section);
+    const isRelevant = section !== 'tipOuts' || isTipped || hasTipOutRules;
+    if (!isRelevant && !isExpanded) return null;
+
+    const { icon, Fields } = SECTION_VIEWS[section];
     const detail =
       section === 'payPeriod'
         ? t(`jobs.payPeriod.kinds.${payPeriod}`)

@@ -77,6 +77,6 @@ export function PayPeriodFields(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small, rowGap: 2 },
   kind: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

@@ -3,8 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
 import { useToday } from '@/core/useClockValue';
+import { clearMinimumOverrides } from '@/features/jobs/application/jobFormValues';
 import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
-import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
+import {
+  useJobField,
+  useJobFormContext,
+  useJobValue,
+} from '@/features/jobs/application/useJobForm';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -16,6 +21,7 @@ export function RegionFields(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const today = useToday();
+  const { getValues, setValue } = useJobFormContext();
   const ruleSetId = useJobField('ruleSetId');
   const currency = useJobField('currency');
   const options = useJobValue('options');
@@ -27,6 +33,8 @@ export function RegionFields(): ReactElement {
   }
 
   function selectRegion(id: string): void {
+    if (id !== ruleSetId.value)
+      setValue('roles', getValues('roles').map(clearMinimumOverrides), { shouldDirty: true });
     ruleSetId.onChange(id);
     currency.onChange(getRuleSet(id).currency ?? currency.value);
     closeModal();

@@ -37,6 +37,21 @@ export function createRoleValues(today: CalendarDate): RoleValues {
   return { archived: false, savedRates: [], name: '', currentRate, otherRates: [] };
 }
 
+/**
+ * An override is relative to one region's minimum, so a change of region removes it. Clearing
+ * `savedRates` too means that the removal is not taken for a rate change that needs a date.
+ */
+export function clearMinimumOverrides(role: RoleValues): RoleValues {
+  const emptyInputs = { minWageCents: '', minCashWageCents: '' };
+  const emptyAmounts = { minWageCents: undefined, minCashWageCents: undefined };
+  return {
+    ...role,
+    savedRates: role.savedRates.map((rate) => ({ ...rate, ...emptyAmounts })),
+    currentRate: { ...role.currentRate, ...emptyInputs },
+    otherRates: role.otherRates.map((rate) => ({ ...rate, ...emptyInputs })),
+  };
+}
+
 export function createTipOutRuleValues(id: string): TipOutRuleValues {
   return { id, name: '', kind: 'pctSales', amountCents: '', percent: '', salesCategory: '' };
 }

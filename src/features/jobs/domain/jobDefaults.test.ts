@@ -1,4 +1,5 @@
-import { proposeRegion } from './jobDefaults';
+import { proposeJob, proposeRegion } from './jobDefaults';
+import { getPayday, getPayPeriod } from './payPeriod';
 
 it.each([
   ['US', 'America/New_York', 'en', 'us', 'USD'],
@@ -18,3 +19,8 @@ it.each([
     expect(proposeRegion(device)).toEqual({ ruleSetId, currency });
   },
 );
+
+it.each(['us', 'gb'])('proposes the Friday after the week as the payday under %s', (ruleSetId) => {
+  const job = proposeJob('job-1', { ruleSetId, currency: 'USD' }, '2027-03-17');
+  expect(getPayday(job, getPayPeriod(job, '2027-03-17'))).toBe('2027-03-26');
+});

@@ -15,6 +15,8 @@ interface DeviceRegion {
 
 type JobRegion = Pick<Job, 'ruleSetId' | 'currency'>;
 
+const FRIDAY = 5;
+
 /** Time zones whose users nearly all work under one rule set. */
 const TIME_ZONE_RULE_SETS: Partial<Record<string, RuleSetId>> = {
   'America/Anchorage': 'us-ak',
@@ -85,6 +87,7 @@ export function proposeJob(
 ): Job {
   const { countryCode = '', workweekStartDay } = getRuleSet(ruleSetId);
   const payPeriod = USUAL_PAY_PERIODS[countryCode] ?? 'weekly';
+  const lastWeekday = (workweekStartDay + 6) % 7;
   return createJob({
     id,
     name: '',
@@ -93,5 +96,6 @@ export function proposeJob(
     rates: [{ effectiveFrom: today, baseRateCents: 0 }],
     payPeriod,
     periodAnchor: proposePeriodAnchor(payPeriod, workweekStartDay, today),
+    paydayOffsetDays: (FRIDAY - lastWeekday + 7) % 7,
   });
 }
