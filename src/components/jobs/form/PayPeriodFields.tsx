@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DateField } from '@/components/forms/DateTimeFields';
 import { Chip } from '@/components/ui/Chip';
+import { Columns } from '@/components/ui/Columns';
 import { useToday } from '@/core/useClockValue';
 import { getAnchorFieldName } from '@/features/jobs/application/jobFormSchema';
 import { useJobField } from '@/features/jobs/application/useJobForm';
 import { type PayPeriodKind, payPeriodKindSchema } from '@/features/jobs/domain/job.types';
 import { getPayday, getPaydayRange, getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { SPACING } from '@/theme/metrics';
 import { type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
 
 import { PeriodPreview } from './PeriodPreview';
@@ -45,17 +45,18 @@ export function PayPeriodFields(): ReactElement {
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('jobs.sections.payPeriod.title')} style={styles.kinds}>
-        {payPeriodKindSchema.options.map((kind) => (
-          <View key={kind} style={styles.kind}>
+      <View role="radiogroup" aria-label={t('jobs.sections.payPeriod.title')}>
+        <Columns>
+          {payPeriodKindSchema.options.map((kind) => (
             <Chip
+              key={kind}
               role="radio"
               label={t(`jobs.payPeriod.kinds.${kind}`)}
               isSelected={kind === payPeriod.value}
               onPress={() => selectKind(kind)}
             />
-          </View>
-        ))}
+          ))}
+        </Columns>
       </View>
       {payPeriod.value !== 'semimonthly' && (
         <DateField
@@ -75,8 +76,3 @@ export function PayPeriodFields(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small, rowGap: 2 },
-  kind: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
-});
