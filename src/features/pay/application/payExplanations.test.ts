@@ -62,6 +62,14 @@ test('repeats the arithmetic in minutes when the hours are not whole', () => {
   );
 });
 
+test('subtracts the displayed tip credit of 28.27 in the arithmetic of a top-up', () => {
+  const shifts = [buildTimedShift(MONDAY, '09:00-14:20', { cardTipsCents: 20000 })];
+  const context = buildContext(buildJob({ ruleSetId: 'us-ny', rateCents: 213 }), shifts);
+
+  expect(explainFirstLine('tipCredit', context).amount).toBe('−$28.27');
+  expect(explainFirstLine('minimumTopUp', context).arithmetic).toBe('$73.98 − $28.27');
+});
+
 test('points to the premium line when a service charge raises the regular rate', () => {
   const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9], { serviceChargeCents: 900 });
 

@@ -8,6 +8,16 @@ import { type LineTotal, roundLineCents } from './ledger';
 
 const KIND_ORDER = Object.keys(PAY_LINE_FORMULAS);
 
+/** A top-up rounds its covered part instead, so that the part equals the tip credit line. */
+function roundRequiredCents(
+  { kind, quantity, exactCents }: LineTotal,
+  amountCents: number,
+): number {
+  return kind === 'minimumTopUp'
+    ? amountCents + roundCents(quantity - exactCents)
+    : roundCents(quantity);
+}
+
 function getFormula(total: LineTotal, amountCents: number): PayFormula {
   const { quantity, premium } = total;
   const rateCents = Math.abs(total.rateCents);
@@ -17,7 +27,7 @@ function getFormula(total: LineTotal, amountCents: number): PayFormula {
     case 'count':
       return { formula: 'count', count: quantity, rateCents };
     case 'difference': {
-      const requiredCents = roundCents(quantity);
+      const requiredCents = roundRequiredCents(total, amountCents);
       return { formula: 'difference', requiredCents, coveredCents: requiredCents - amountCents };
     }
     default:
