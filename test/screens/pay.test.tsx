@@ -135,12 +135,13 @@ describe('a period with no shifts', () => {
     expect(getGrossRow()).toHaveTextContent(/\$120\.00/);
   });
 
-  it('warns when its month is damaged', async () => {
+  it('shows a warning instead of the empty state when its month is damaged', async () => {
     await renderDamagedApp('2027-03', { shifts: buildDailyShifts(MONDAY, [8]) });
 
     await pressControl('Pay');
 
     expect(screen.getByText(/Shifts saved for March 2027 can’t be read/)).toBeOnTheScreen();
+    expect(screen.queryByText('No shifts in this pay period.')).toBeNull();
   });
 });
 

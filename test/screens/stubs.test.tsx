@@ -123,6 +123,15 @@ describe('history', () => {
     expect(screen.getByLabelText('Go to a date, Mar 7 – 13')).toBeOnTheScreen();
   });
 
+  it('leads to the claim pack', async () => {
+    await openComparedWeeks();
+    await pressControl(/^Compared stubs/);
+
+    await pressControl('Make a claim pack');
+
+    expect(screen.getByText('Claim pack')).toBeOnTheScreen();
+  });
+
   it('edits a stub that was saved under another pay schedule', async () => {
     await openComparedWeeks({ jobs: [buildJob({ payPeriod: 'semimonthly' })] });
     await pressControl(/^Compared stubs/);

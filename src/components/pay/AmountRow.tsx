@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +8,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/theme/colors';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { joinParts } from '@/utils/text';
+
+const MIN_TEXT_WIDTH = 100;
 
 interface AmountRowProps {
   title: string;
@@ -29,10 +31,11 @@ export function AmountRow({
   isTotal = false,
   onPress,
 }: AmountRowProps): ReactElement {
+  const minWidth = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   const label = joinParts([title, detail, amountDetail, amount], ', ');
   const content = (
     <Row wrap style={styles.content}>
-      <View style={styles.text}>
+      <View style={[styles.text, { minWidth }]}>
         <AppText variant={isTotal ? 'bodyStrong' : 'rowTitle'}>{title}</AppText>
         {detail ? (
           <AppText variant="detail" color="textMuted">
@@ -76,6 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
   },
   content: { flex: 1, rowGap: 0 },
-  text: { flexGrow: 1, flexBasis: '55%' },
+  text: { flexGrow: 1, flexBasis: '45%' },
   amount: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -8,6 +8,7 @@ import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPreviousPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getEarnings } from '@/features/pay/application/payQueries';
+import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { DateRange } from '@/utils/calendarDate';
@@ -18,11 +19,13 @@ interface EmptyPeriodProps {
   shiftsByMonth: ShiftsByMonth;
 }
 
-export function EmptyPeriod({ job, period, shiftsByMonth }: EmptyPeriodProps): ReactElement {
+/** Renders nothing for a period in a damaged month, which may not really be empty. */
+export function EmptyPeriod({ job, period, shiftsByMonth }: EmptyPeriodProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
+  const isDamaged = useDamagedMonths(period).length > 0;
   const previousPeriod = getPreviousPayPeriod(job, period);
 
   function addShift(): void {
@@ -35,6 +38,7 @@ export function EmptyPeriod({ job, period, shiftsByMonth }: EmptyPeriodProps): R
     navigation.navigate('Tabs', { screen: 'Pay', params });
   }
 
+  if (isDamaged) return null;
   return (
     <>
       <EmptyState

@@ -56,6 +56,9 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
       <FadeIn>
         <PaySummaryCard job={job} period={period} earnings={earnings} />
         {breakdown.shortfallCents > 0 && <ShortfallNotice job={job} breakdown={breakdown} />}
+        {minimumStatus !== 'known' && (
+          <MinimumQuestion job={job} period={period} status={minimumStatus} />
+        )}
         {stub && <StubResult job={job} stub={stub} shiftsByMonth={shiftsByMonth} />}
       </FadeIn>
       <FadeIn index={1}>
@@ -72,9 +75,6 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
       </FadeIn>
       <FadeIn index={2}>
         {!stub && <StubButton job={job} period={period} />}
-        {minimumStatus !== 'known' && (
-          <MinimumQuestion job={job} period={period} status={minimumStatus} />
-        )}
         <PayHints
           job={job}
           insights={insights}
