@@ -19,10 +19,6 @@ export function buildTimedShift(date, times, overrides = {}) {
   return buildShift({ start: `${date} ${start}`, end: `${endDate} ${end}`, ...overrides });
 }
 
-export function buildUntimedShift(date, hours, overrides = {}) {
-  return buildShift({ date, time: { kind: 'duration', workedMinutes: hours * 60 }, ...overrides });
-}
-
 /** Builds one shift from 06:00 for each nonzero entry of `dailyHours`, on consecutive days. */
 export function buildDailyShifts(firstDate, dailyHours, overrides = {}) {
   return dailyHours.flatMap((hours, dayIndex) => {

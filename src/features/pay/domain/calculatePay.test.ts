@@ -1,9 +1,9 @@
 import { buildJob } from '@test/builders';
+import { buildHoursShift } from '@test/hoursShift';
 import {
   buildDailyShifts,
   buildRegionJob,
   buildTimedShift,
-  buildUntimedShift,
   calculateAllPay,
   listAmounts,
 } from '@test/payBuilders';
@@ -168,8 +168,8 @@ describe('minimum wage', () => {
       ],
     };
     const shifts = [
-      buildUntimedShift(SUNDAY, 8, { cashTipsCents: 20000 }),
-      buildUntimedShift(MONDAY, 8, { role: 'Host' }),
+      buildHoursShift(SUNDAY, { hours: 8, cashTipsCents: 20000 }),
+      buildHoursShift(MONDAY, { hours: 8, role: 'Host' }),
     ];
 
     expect(calculateAllPay(job, shifts).shortfallCents).toBe(0);
@@ -183,7 +183,8 @@ describe('minimum wage', () => {
     ['custom', MONDAY, 'unknown'],
   ])('reports the minimum of %s on %s as %s', (ruleSetId, date, minimumStatus) => {
     expect(
-      calculateAllPay(buildRegionJob(ruleSetId), [buildUntimedShift(date, 8)]).minimumStatus,
+      calculateAllPay(buildRegionJob(ruleSetId), [buildHoursShift(date, { hours: 8 })])
+        .minimumStatus,
     ).toBe(minimumStatus);
   });
 });
@@ -220,7 +221,7 @@ describe('differentials', () => {
       weekendDifferential: { ...NIGHT, ...ALL_DAY },
     });
 
-    expect(listAmounts(calculateAllPay(job, [buildUntimedShift(SUNDAY, 8)]))).toEqual([
+    expect(listAmounts(calculateAllPay(job, [buildHoursShift(SUNDAY, { hours: 8 })]))).toEqual([
       ['regular', 16000],
       ['weekendDifferential', 800],
     ]);
@@ -262,7 +263,9 @@ describe('gross', () => {
   test('never goes below 0', () => {
     expect(
       listAmounts(
-        calculateAllPay(buildJob({ mealDeductionCents: 800 }), [buildUntimedShift(MONDAY, 0.25)]),
+        calculateAllPay(buildJob({ mealDeductionCents: 800 }), [
+          buildHoursShift(MONDAY, { hours: 0.25 }),
+        ]),
       ),
     ).toEqual([
       ['regular', 500],
@@ -272,7 +275,7 @@ describe('gross', () => {
   });
 
   test('pays the service charge of a shift with no worked time, and deducts no meal', () => {
-    const shifts = [buildUntimedShift(MONDAY, 0, { serviceChargeCents: 4000 })];
+    const shifts = [buildHoursShift(MONDAY, { hours: 0, serviceChargeCents: 4000 })];
 
     expect(listAmounts(calculateAllPay(buildJob({ mealDeductionCents: 500 }), shifts))).toEqual([
       ['serviceCharge', 4000],

@@ -1,10 +1,6 @@
 import { buildJob } from '@test/builders';
-import {
-  buildDailyShifts,
-  buildRegionJob,
-  buildTimedShift,
-  buildUntimedShift,
-} from '@test/payBuilders';
+import { buildHoursShift } from '@test/hoursShift';
+import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
 
 import { compareStub } from './compareStub';
 import { findLikelyCause } from './findLikelyCause';
@@ -163,7 +159,7 @@ describe('time errors', () => {
 
   test.each([
     ['with no break', buildTimedShift(MONDAY, '09:00-17:00')],
-    ['with no clock times', buildUntimedShift(MONDAY, 8)],
+    ['with no clock times', buildHoursShift(MONDAY, { hours: 8 })],
     [
       'that already has one',
       buildTimedShift(MONDAY, '09:00-17:30', {

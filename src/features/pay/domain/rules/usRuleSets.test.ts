@@ -1,8 +1,8 @@
+import { buildHoursShift } from '@test/hoursShift';
 import {
   buildDailyShifts,
   buildRegionJob,
   buildTimedShift,
-  buildUntimedShift,
   calculateAllPay,
 } from '@test/payBuilders';
 
@@ -77,7 +77,9 @@ describe('us-nv', () => {
   });
 
   test('counts a shift with no clock times by its day', () => {
-    expect(calculateAllPay(job, [buildUntimedShift(MONDAY, 10)]).overtimeMinutes).toBe(120);
+    expect(calculateAllPay(job, [buildHoursShift(MONDAY, { hours: 10 })]).overtimeMinutes).toBe(
+      120,
+    );
   });
 });
 
@@ -109,7 +111,7 @@ describe('us-ca split shift', () => {
   });
 
   test('is not paid for shifts with no clock times', () => {
-    const shifts = [buildUntimedShift(MONDAY, 3), buildTimedShift(MONDAY, '18:00-21:00')];
+    const shifts = [buildHoursShift(MONDAY, { hours: 3 }), buildTimedShift(MONDAY, '18:00-21:00')];
 
     expect(getPremiumCents(calculateAllPay(job, shifts))).toBeUndefined();
   });
