@@ -23,8 +23,9 @@ export const scenes: Scenes = {
     await runDevAction('Load one shift');
     await runDevAction('Return to free');
     await pressControl(t('common.addShift'));
-    await enterText(t('editor.cashTips'), '12,5,0');
     await pickDateOrTime(t('editor.punches.endMs.accessibilityLabel'), '10:00');
+    await enterText(t('editor.cashTips'), '12,5,0');
+    await pressControl(t('editor.save'));
   },
   'editor-add-two-jobs': async ({ t, runDevAction, pressControl }) => {
     await runDevAction('Load one shift');
