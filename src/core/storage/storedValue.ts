@@ -7,7 +7,7 @@ import type { TransactionalStorage } from './transactionalStorage';
 /** A damaged value is never overwritten. Later writes go to its key plus this suffix. */
 const SUCCESSOR_SUFFIX = '+';
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   /** The readable values of the key and its successors, oldest first. */
   readable: { key: string; value: Value }[];
   isDamaged: boolean;
