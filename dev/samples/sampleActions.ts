@@ -12,12 +12,14 @@ const DINNER_SCHEDULE: SampleSchedule = {
   weekdays: [2, 3, 4, 5, 6],
   startHour: 15,
   hourCount: 8,
+  yearCount: 1,
 };
 const BRUNCH_SCHEDULE: SampleSchedule = {
   job: BARTENDER_JOB,
   weekdays: [0],
   startHour: 10,
   hourCount: 9,
+  yearCount: 1,
 };
 
 function loadSampleData(
@@ -48,6 +50,10 @@ async function loadSampleStubs(services: BaseServices): Promise<void> {
 export function createSampleActions(services: BaseServices): DevAction[] {
   return [
     { label: 'Load a year of shifts', run: () => loadSampleData(services, DINNER_SCHEDULE) },
+    {
+      label: 'Load ten years of shifts',
+      run: () => loadSampleData(services, { ...DINNER_SCHEDULE, yearCount: 10 }),
+    },
     { label: 'Load a second job', run: () => loadSampleData(services, BRUNCH_SCHEDULE) },
     { label: 'Load shifts and pay stubs', run: () => loadSampleStubs(services) },
     { label: 'Load one shift', run: () => loadSampleData(services, DINNER_SCHEDULE, 1) },

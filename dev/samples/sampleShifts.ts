@@ -21,6 +21,7 @@ export interface SampleSchedule {
   weekdays: readonly number[];
   startHour: number;
   hourCount: number;
+  yearCount: number;
 }
 
 function pickItem<Item>(random: Random, items: readonly [Item, ...Item[]]): Item {
@@ -79,14 +80,14 @@ function createSampleShift(
   });
 }
 
-/** Creates a year of shifts that ends yesterday, with an occasional day off. */
+/** Creates `schedule.yearCount` years of shifts up to yesterday, with an occasional day off. */
 export function createSampleShifts(
   schedule: SampleSchedule,
   today: CalendarDate,
   timeZone: string,
 ): Shift[] {
   const random = createRandom(schedule.startHour);
-  return Array.from({ length: 365 }, (_, index) => addDays(today, -1 - index))
+  return Array.from({ length: 365 * schedule.yearCount }, (_, index) => addDays(today, -1 - index))
     .filter((date) => schedule.weekdays.includes(getWeekday(date)) && random.nextInteger(1, 16) > 1)
     .map((date) => createSampleShift(schedule, date, timeZone, random));
 }

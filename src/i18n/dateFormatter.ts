@@ -28,6 +28,8 @@ const DATE_STYLES = {
   longWeekdayMonthDay: { weekday: 'long', month: 'long', day: 'numeric' },
   /** March 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  /** Mar 2027 */
+  shortMonthYear: { month: 'short', year: 'numeric' },
   longMonth: { month: 'long' },
   shortMonth: { month: 'short' },
   longWeekday: { weekday: 'long' },

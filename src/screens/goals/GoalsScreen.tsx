@@ -1,7 +1,43 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { GoalList } from '@/components/goals/GoalList';
 import { GradientHeader } from '@/components/layout/GradientHeader';
+import { StackScreen } from '@/components/layout/StackScreen';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+import { useToday } from '@/core/useClockValue';
+import { listCurrencies } from '@/features/stats/domain/jobSelection';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import type { RootScreenProps } from '@/navigation/navigation.types';
+import { getMonth } from '@/utils/calendarDate';
 
-export function GoalsScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+export function GoalsScreen({ navigation, route }: RootScreenProps<'Goals'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatter();
+  const jobs = useRecords((records) => records.jobs);
+  const activeJobId = useRecords(({ settings }) => settings.activeJobId);
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const month = getMonth(useToday());
+  const currencies = listCurrencies(jobs, activeJobId);
+  const currency = route.params?.currency ?? currencies[0];
+
+  return (
+    <StackScreen header={<GradientHeader title={t('goals.title')} subtitle={formatMonth(month)} />}>
+      {currency && currencies.length > 1 && (
+        <ChipGroup
+          label={t('goals.currency')}
+          options={currencies.map((value) => ({ value, label: value }))}
+          value={currency}
+          onChange={(value) => navigation.setParams({ currency: value })}
+        />
+      )}
+      {currency && isHistoryLoaded ? (
+        <GoalList month={month} currency={currency} />
+      ) : (
+        <LoadingState />
+      )}
+    </StackScreen>
+  );
 }

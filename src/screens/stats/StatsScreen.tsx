@@ -1,7 +1,62 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { GradientHeader } from '@/components/layout/GradientHeader';
+import { TabScreen, TabScrollView } from '@/components/layout/TabScreen';
+import { JobFilter } from '@/components/shifts/JobFilter';
+import { PeriodStats } from '@/components/stats/PeriodStats';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
+import { useIsHistoryLoaded } from '@/core/storage/useRecords';
+import { getCurrencyKey, listCurrencies, selectJobs } from '@/features/stats/domain/jobSelection';
+import { PERIOD_KINDS, type PeriodKind } from '@/features/stats/domain/stats.types';
 
 export function StatsScreen(): ReactElement {
-  return <GradientHeader title="Shiftjar" />;
+  const { t } = useTranslation();
+  const jobs = useFocusedRecords((records) => records.jobs);
+  const activeJobId = useFocusedRecords(({ settings }) => settings.activeJobId);
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const [periodKind, setPeriodKind] = useState<PeriodKind>('month');
+  const [selectionKey, setSelectionKey] = useState<string>();
+  const selection = useMemo(
+    () => selectJobs(jobs, activeJobId, selectionKey),
+    [jobs, activeJobId, selectionKey],
+  );
+  const currencies = listCurrencies(jobs, activeJobId);
+  const currencyOptions = currencies.map((currency) => ({
+    value: getCurrencyKey(currency),
+    label: currencies.length > 1 ? t('stats.allJobsIn', { currency }) : t('common.allJobs'),
+  }));
+
+  return (
+    <TabScreen
+      title={t('common.tabs.Stats')}
+      headerAccessory={
+        <SegmentedControl
+          label={t('stats.period')}
+          options={PERIOD_KINDS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
+          value={periodKind}
+          onChange={setPeriodKind}
+        />
+      }
+    >
+      <TabScrollView>
+        {selection && jobs.length > 1 && (
+          <Row>
+            <JobFilter
+              groupOptions={currencyOptions}
+              value={selection.key}
+              onChange={setSelectionKey}
+            />
+          </Row>
+        )}
+        {selection && isHistoryLoaded ? (
+          <PeriodStats key={periodKind} selection={selection} periodKind={periodKind} />
+        ) : (
+          <LoadingState />
+        )}
+      </TabScrollView>
+    </TabScreen>
+  );
 }

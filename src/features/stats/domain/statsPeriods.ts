@@ -45,6 +45,10 @@ export function getPeriodRange(
   }
 }
 
+export function getPreviousRange(kind: CalendarPeriodKind, range: DateRange): DateRange {
+  return getPeriodRange(kind, addDays(range.start, -1), getWeekday(range.start));
+}
+
 /** A day that the earlier month lacks becomes that month's last day. */
 function subtractPeriod(kind: CalendarPeriodKind, date: CalendarDate): CalendarDate {
   if (kind === 'week') return addDays(date, -7);
@@ -58,7 +62,7 @@ export function getComparisonRanges(
   range: DateRange,
   today: CalendarDate,
 ): ComparisonRanges {
-  const previousTotal = getPeriodRange(kind, addDays(range.start, -1), getWeekday(range.start));
+  const previousTotal = getPreviousRange(kind, range);
   if (!isDateInRange(today, range))
     return { current: range, previous: previousTotal, previousTotal };
   return {

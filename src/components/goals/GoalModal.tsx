@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormMoneyField } from '@/components/forms/FormFields';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
+import { useSave } from '@/core/useSave';
+import { deleteGoal, saveGoal } from '@/features/goals/application/goalActions';
+import { goalFormSchema } from '@/features/goals/application/goalForm';
+import { getPreviousMonthCents } from '@/features/goals/application/goalQueries';
+import type { Goal, GoalKey } from '@/features/goals/domain/goal.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+
+import { useGoalTitle } from './useGoalTitle';
+
+interface GoalModalProps {
+  goalKey: GoalKey;
+  /** The stored goal for `goalKey`, if there is one. */
+  goal: Goal | undefined;
+  onClose: () => void;
+}
+
+export function GoalModal({ goalKey, goal, onClose }: GoalModalProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatMoneyInput } = useFormatter();
+  const services = useServices();
+  const jobs = useRecords((records) => records.jobs);
+  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const title = useGoalTitle(goalKey);
+  const { runSave, isSaving, saveError } = useSave();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(goalFormSchema),
+    defaultValues: { targetCents: formatMoneyInput(goal?.targetCents) },
+  });
+  const previousMonthCents = getPreviousMonthCents({ jobs, shiftsByMonth }, goalKey);
+  const hint = t('goals.lastMonth', { amount: formatMoney(previousMonthCents, goalKey.currency) });
+
+  async function writeAndClose(write: () => Promise<void>): Promise<void> {
+    if (!(await runSave(write))) return;
+    services.playSuccessHaptic();
+    onClose();
+  }
+
+  const submitForm = handleSubmit(({ targetCents }) =>
+    writeAndClose(() => saveGoal(services, goalKey, targetCents)),
+  );
+
+  return (
+    <FormSheet
+      title={title}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('goals.save')} isLoading={isSaving} onPress={submitForm} />}
+    >
+      <FormMoneyField
+        autoFocus
+        control={control}
+        name="targetCents"
+        currency={goalKey.currency}
+        label={t(`goals.targets.${goalKey.kind}`)}
+        hint={previousMonthCents > 0 ? hint : undefined}
+      />
+      {saveError ? <Notice tone="negative" message={saveError} /> : null}
+      {goal && (
+        <Button
+          variant="dangerText"
+          label={t('goals.remove')}
+          onPress={() => writeAndClose(() => deleteGoal(services, goal.id))}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
+import { useToday } from '@/core/useClockValue';
+import { getGoalProgress } from '@/features/goals/application/goalQueries';
+import type { Goal } from '@/features/goals/domain/goal.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { getMonth } from '@/utils/calendarDate';
+
+import { useGoalTitle } from './useGoalTitle';
+
+interface GoalProgressCardProps {
+  goal: Goal;
+  /** Shown below the progress. */
+  children?: ReactNode;
+}
+
+export function GoalProgressCard({ goal, children }: GoalProgressCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormatter();
+  const jobs = useFocusedRecords((records) => records.jobs);
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
+  const title = useGoalTitle(goal);
+  const isMonthOver = goal.month < getMonth(useToday());
+  const progress = getGoalProgress({ jobs, shiftsByMonth }, goal);
+  const isReached = progress.remainingCents === 0;
+
+  function describeStatus(): string {
+    const amount = formatMoney(progress.remainingCents, goal.currency);
+    if (isReached) return t('goals.reached');
+    if (isMonthOver) return t('goals.missed', { amount });
+    return progress.remainingShiftCount === undefined
+      ? t('goals.remainingAmount', { amount })
+      : t('goals.remainingShifts', { count: progress.remainingShiftCount });
+  }
+
+  return (
+    <Card>
+      <Row justify="space-between">
+        <AppText role="heading" variant="label" color="textMuted">
+          {title}
+        </AppText>
+        <AppText
+          variant="figure"
+          color={isReached ? 'positive' : 'accentText'}
+          style={styles.percent}
+        >
+          {formatPercent(progress.percent)}
+        </AppText>
+      </Row>
+      <Row wrap gap={6} style={styles.amounts}>
+        <AppText variant="heading">{formatMoney(progress.earnedCents, goal.currency)}</AppText>
+        <AppText variant="detail" color="textMuted">
+          {t('goals.ofTarget', { amount: formatMoney(goal.targetCents, goal.currency) })}
+        </AppText>
+      </Row>
+      <ProgressBar label={title} fraction={progress.percent / 100} />
+      <AppText variant="detail" color={isReached ? 'positive' : 'textMuted'}>
+        {describeStatus()}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  percent: { flexShrink: 0 },
+  amounts: { alignItems: 'baseline', rowGap: 0 },
+});

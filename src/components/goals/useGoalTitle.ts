@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '@/core/useClockValue';
+import type { GoalKey } from '@/features/goals/domain/goal.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { getYear } from '@/utils/calendarDate';
+
+/** Returns text such as "March tips goal". It includes any year but the current one. */
+export function useGoalTitle({ kind, month }: GoalKey): string {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatter();
+  const style = getYear(month) === getYear(useToday()) ? 'longMonth' : 'monthYear';
+  return t(`goals.titles.${kind}`, { month: formatMonth(month, style) });
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
+import { useToday } from '@/core/useClockValue';
+import { filterMonthsInRange } from '@/features/shiftList/domain/monthFilter';
+import { getStats } from '@/features/stats/application/statsQueries';
+import type { JobSelection } from '@/features/stats/domain/jobSelection';
+import type { PeriodKind, Stats } from '@/features/stats/domain/stats.types';
+import { getFirstWeekday, getPreviousRange } from '@/features/stats/domain/statsPeriods';
+import { useLocale } from '@/i18n/LocaleProvider';
+import type { CalendarDate, CalendarMonth } from '@/utils/calendarDate';
+
+import { StatsCards } from './StatsCards';
+
+interface PeriodStatsProps {
+  selection: JobSelection;
+  periodKind: PeriodKind;
+}
+
+/** Returns those of `months` that are in the period of `stats` or the one it is compared with. */
+function filterRelevantMonths(
+  months: readonly CalendarMonth[],
+  { period: { kind, range } }: Stats,
+): readonly CalendarMonth[] {
+  if (kind === 'all') return months;
+  return filterMonthsInRange(months, {
+    start: getPreviousRange(kind, range).start,
+    end: range.end,
+  });
+}
+
+/** Shows one period, the current one at first. The whole history must be loaded. */
+export function PeriodStats({ selection, periodKind }: PeriodStatsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { deviceLocale } = useLocale();
+  const today = useToday();
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
+  const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
+  const [date, setDate] = useState<CalendarDate>();
+  const { jobs } = selection;
+  const firstWeekday = getFirstWeekday(jobs, deviceLocale.firstWeekday);
+  const stats = useMemo(
+    () => getStats({ jobs, shiftsByMonth, periodKind, date, today, firstWeekday }),
+    [jobs, shiftsByMonth, periodKind, date, today, firstWeekday],
+  );
+
+  if (!stats && damagedMonths.length > 0) return <MissingShiftsNotice months={damagedMonths} />;
+  if (!stats) {
+    return (
+      <EmptyState
+        icon="stats-chart-outline"
+        title={t('stats.empty.title')}
+        message={t('stats.empty.message')}
+        action={{
+          label: t('stats.empty.action'),
+          onPress: () => navigation.navigate('ShiftEditor', { mode: 'add' }),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <MissingShiftsNotice months={filterRelevantMonths(damagedMonths, stats)} />
+      <StatsCards
+        stats={stats}
+        selection={selection}
+        firstWeekday={firstWeekday}
+        onChangeDate={setDate}
+      />
+    </>
+  );
+}

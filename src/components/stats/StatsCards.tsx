@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GoalsOverview } from '@/components/goals/GoalsOverview';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { useToday } from '@/core/useClockValue';
+import type { JobSelection } from '@/features/stats/domain/jobSelection';
+import type { Stats } from '@/features/stats/domain/stats.types';
+import { type CalendarDate, getMonth } from '@/utils/calendarDate';
+
+import { BestSectionCard } from './BestSectionCard';
+import { ComparisonCard } from './ComparisonCard';
+import { DistanceCard } from './DistanceCard';
+import { EarningsCard } from './EarningsCard';
+import { PeriodStepper } from './PeriodStepper';
+import { SummaryTiles } from './SummaryTiles';
+import { TipsCard } from './TipsCard';
+import { WeekdayCard } from './WeekdayCard';
+
+interface StatsCardsProps {
+  stats: Stats;
+  selection: JobSelection;
+  firstWeekday: number;
+  onChangeDate: (date: CalendarDate) => void;
+}
+
+export function StatsCards({
+  stats,
+  selection,
+  firstWeekday,
+  onChangeDate,
+}: StatsCardsProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { period, historyRange } = stats;
+  const { jobs, currency, isSubset } = selection;
+  const hasShifts = stats.earnings.shiftCount > 0;
+  const goalMonth = getMonth(period.kind === 'month' ? period.range.start : today);
+
+  return (
+    <>
+      <PeriodStepper stats={stats} onChangeDate={onChangeDate} />
+      {hasShifts ? (
+        <FadeIn>
+          <SummaryTiles stats={stats} currency={currency} />
+          <WeekdayCard stats={stats} currency={currency} firstWeekday={firstWeekday} />
+        </FadeIn>
+      ) : (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('stats.emptyPeriod')}
+          action={{ label: t('stats.showLatest'), onPress: () => onChangeDate(historyRange.end) }}
+        />
+      )}
+      <FadeIn index={1}>
+        <GoalsOverview month={goalMonth} currency={currency} isJobFiltered={isSubset} />
+        {hasShifts && <EarningsCard stats={stats} currency={currency} />}
+        <ComparisonCard stats={stats} currency={currency} />
+        <TipsCard stats={stats} currency={currency} />
+        <BestSectionCard stats={stats} currency={currency} showsJob={jobs.length > 1} />
+        <DistanceCard stats={stats} />
+        <AppText variant="detail" color="textMuted" align="center">
+          {t('common.disclaimer')}
+        </AppText>
+      </FadeIn>
+    </>
+  );
+}
