@@ -113,6 +113,25 @@ describe('calendar', () => {
     expect(screen.queryByText('Tue, Mar 16')).toBeNull();
   });
 
+  it('adds a shift on a tapped empty day', async () => {
+    await openShifts({ shifts: [buildHoursShift('2027-03-15')] });
+    await pressControl('Calendar');
+
+    await pressControl('Wednesday, March 10, Add a shift');
+    await enterText('Cash tips', '40');
+    await pressControl('Save shift');
+
+    expect(screen.getByLabelText('Wednesday, March 10, 1 shift · $40.00 net tips')).toBeOnTheScreen();
+  });
+
+  it('does not step into a future month, where no shift can be added', async () => {
+    await openShifts();
+
+    await pressControl('Calendar');
+
+    expect(screen.getByLabelText('Next month')).toBeDisabled();
+  });
+
   it('does not call a damaged month empty', async () => {
     await renderDamagedApp('2027-02', { shifts: [buildHoursShift('2027-02-15')] });
     await pressControl('Shifts');

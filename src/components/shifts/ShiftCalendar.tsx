@@ -38,6 +38,7 @@ export function ShiftCalendar({ jobs }: { jobs: readonly Job[] }): ReactElement 
   const month = addMonths(getMonth(useToday()), monthOffset);
   const isLoaded = useIsRangeLoaded(getMonthRange(month));
   const damagedMonths = useDamagedMonths(getMonthRange(month));
+  const hasLaterMonth = Object.keys(shiftsByMonth).some((storedMonth) => storedMonth > month);
   const shifts = (shiftsByMonth[month] ?? []).filter((shift) => belongsToJobs(shift, jobs));
   const groups = listMonthGroups(jobs, { shiftsByMonth, unloadedMonths }, month);
   // The selection ends when its day has no shift left or leaves the screen.
@@ -77,6 +78,7 @@ export function ShiftCalendar({ jobs }: { jobs: readonly Job[] }): ReactElement 
           }}
           next={{
             label: t('shifts.calendar.next'),
+            disabled: monthOffset >= 0 && !hasLaterMonth,
             onPress: () => setMonthOffset(monthOffset + 1),
           }}
         />
