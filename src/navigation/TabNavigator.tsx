@@ -11,11 +11,15 @@ import type { TabParamList } from './navigation.types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+/**
+ * Hidden tabs skip saves through `useFocusedRecords`. `freezeOnBlur` stays off, because React can
+ * render in an endless loop once two tabs are frozen.
+ */
 export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Shifts" component={ShiftsScreen} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
-import { useRecords } from '@/core/storage/useRecords';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import type { PeriodGroup } from '@/features/shiftList/domain/periodGroups';
@@ -28,7 +28,7 @@ export function PeriodHeader({
 }: PeriodHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange, formatDuration, formatMoney } = useFormatter();
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const earnings = getEarnings([job], shiftsByMonth, period);
   const dates = formatDateRange(period, today);
   const total = formatMoney(calculateTotalCents(earnings), job.currency);

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
+import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestGroups } from '@/features/shiftList/application/shiftListQueries';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
@@ -51,9 +52,9 @@ export const ShiftHistoryList = memo(function ShiftHistoryList({
   jobs,
   query,
 }: ShiftHistoryListProps): ReactElement {
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
-  const unloadedMonths = useRecords((records) => records.unloadedMonths);
-  const damagedMonths = useRecords((records) => records.damagedMonths);
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
+  const unloadedMonths = useFocusedRecords((records) => records.unloadedMonths);
+  const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
   const isHistoryLoaded = useIsHistoryLoaded();
   const [shiftLimit, setShiftLimit] = useState(PAGE_SHIFT_COUNT);
   if (query !== '' && !isHistoryLoaded) return <LoadingState />;

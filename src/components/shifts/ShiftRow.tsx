@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRecords } from '@/core/storage/useRecords';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getShiftEarnings } from '@/features/pay/application/payQueries';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
@@ -28,7 +28,7 @@ export const ShiftRow = memo(function ShiftRow({
 }: ShiftRowProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const earnings = getShiftEarnings(job, shiftsByMonth, shift);
   const hourlyCents = calculateRealHourlyCents(earnings);
 
