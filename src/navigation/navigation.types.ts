@@ -24,10 +24,13 @@ export type OnboardingScreenProps<Name extends keyof OnboardingParamList> = Nati
   Name
 >;
 
-export type ShiftEditorParams =
+type ShiftEditorMode =
   | { mode: 'edit'; shiftId: string; focusTips?: boolean }
   | { mode: 'add'; date?: CalendarDate; jobId?: string }
   | { mode: 'recover'; draft: ShiftDraft };
+
+/** A save or a delete leads to the Shifts tab, unless `returnsToCaller` is set. */
+export type ShiftEditorParams = ShiftEditorMode & { returnsToCaller?: boolean };
 
 export type RootStackParamList = {
   Onboarding: undefined;

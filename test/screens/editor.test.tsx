@@ -32,6 +32,28 @@ describe('clocking out', () => {
     expect((await saveAndReadShift(services)).cashTipsCents).toBe(4200);
   });
 
+  it('leads to the Shifts list after Save', async () => {
+    await endShift();
+
+    await pressControl('Save shift');
+
+    expect(screen.getByTestId('shift-history')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { minutes: 59, tab: 'Shifts' },
+    { minutes: 60, tab: 'Today' },
+  ])('resumes on $tab after $minutes minutes in the background', async ({ minutes, tab }) => {
+    const { clock, lifecycle } = await endShift();
+    await pressControl('Save shift');
+
+    await flushUpdates(() => lifecycle.setStatus('background'));
+    await flushUpdates(() => clock.advanceMs(minutes * 60_000));
+    await flushUpdates(() => lifecycle.setStatus('active'));
+
+    expect(screen.getByLabelText(tab)).toBeSelected();
+  });
+
   it('keeps the end when the editor is closed without saving', async () => {
     const services = await endShift();
 

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useFormState } from 'react-hook-form';
 
@@ -15,6 +16,7 @@ interface UnsavedShiftGuardProps {
 
 /** Asks before a changed form closes, and keeps a draft of it while the app is not in front. */
 export function UnsavedShiftGuard({ target, isFinished }: UnsavedShiftGuardProps): ReactElement {
+  const navigation = useNavigation();
   const services = useServices();
   const { control, getValues } = useShiftForm();
   const isRecovered = target.params.mode === 'recover';
@@ -31,5 +33,12 @@ export function UnsavedShiftGuard({ target, isFinished }: UnsavedShiftGuardProps
     if (isRecovered || isFinished) void deleteDraft(services, target.shiftId);
   }, [services, target.shiftId, isRecovered, isFinished]);
 
-  return <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isFinished} />;
+  function closeEditor(): void {
+    if (target.params.returnsToCaller) navigation.goBack();
+    else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts' }));
+  }
+
+  return (
+    <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isFinished} onFinish={closeEditor} />
+  );
 }

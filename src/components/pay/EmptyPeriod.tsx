@@ -30,7 +30,7 @@ export function EmptyPeriod({ job, period, shiftsByMonth }: EmptyPeriodProps): R
 
   function addShift(): void {
     const date = period.end < today ? period.start : undefined;
-    navigation.navigate('ShiftEditor', { mode: 'add', jobId: job.id, date });
+    navigation.navigate('ShiftEditor', { mode: 'add', jobId: job.id, date, returnsToCaller: true });
   }
 
   function showPreviousPeriod(): void {

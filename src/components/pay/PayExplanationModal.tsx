@@ -28,7 +28,7 @@ export function PayExplanationModal({
 
   function openShift(shiftId: string): void {
     onClose();
-    navigation.navigate('ShiftEditor', { mode: 'edit', shiftId });
+    navigation.navigate('ShiftEditor', { mode: 'edit', shiftId, returnsToCaller: true });
   }
 
   return (

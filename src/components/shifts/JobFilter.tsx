@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -30,6 +31,9 @@ export function JobFilter({ groupOptions, value, onChange }: JobFilterProps): Re
     })),
   ];
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
+
+  // A native modal would stay above the next tab.
+  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
 
   function openSheet(): void {
     Keyboard.dismiss();

@@ -12,6 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useRecords } from '@/core/storage/useRecords';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
+import { useTodayOnResume } from '@/navigation/useTodayOnResume';
 import { SPACING } from '@/theme/metrics';
 
 const VIEWS = ['list', 'calendar'] as const;
@@ -28,6 +29,7 @@ export function ShiftsScreen(): ReactElement {
   const query = useDeferredValue(searchText.trim());
   const job = useJob(jobId);
   const jobs = useMemo(() => (job ? [job] : allJobs), [job, allJobs]);
+  useTodayOnResume();
 
   return (
     <TabScreen
