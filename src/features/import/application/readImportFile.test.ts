@@ -58,6 +58,12 @@ it.each([
   ['the bytes of a workbook', [0x50, 0x4b, 3, 4, 0x14, 0, 0xb5, 0xff], 'notText'],
   ['Windows-1252 accents', Buffer.from(`Date,Durée\n${ROWS}`, 'latin1'), 'notText'],
   ['201 columns', `${HEADER}${',Note'.repeat(198)}\n${ROWS}`, 'tooManyColumns'],
+  ['one long line of JSON', '{"a":1,"b":"x"},'.repeat(10_000), 'notText'],
+  [
+    'a quote that stays open for 10,000 rows',
+    `${CLEAN},"big\n${`${ROWS}\n`.repeat(5000)}`,
+    'unclosedQuote',
+  ],
   ['no content', '', 'empty'],
   ['only a header', HEADER, 'empty'],
 ])('refuses a file with %s', async (_, content, reason) => {

@@ -6,7 +6,9 @@ import { sumBy } from '@/utils/collections';
 import type { CsvRow } from './import.types';
 import { ImportFileError } from './importErrors';
 
-const CHUNK_LENGTH = 256 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
+/** No table of shifts has such a line, and Papa Parse can take quadratic time on one. */
+const OVERLONG_LINE_PATTERN = /^.{32000}/m;
 
 interface ParseOptions extends BatchOptions {
   delimiter: string;
@@ -24,14 +26,17 @@ function countLines(cells: readonly string[]): number {
 }
 
 /** Parses the non-empty rows of `text`, whose lines end in `\n`, yielding between chunks. */
-export function parseCsvRows(text: string, options: ParseOptions): Promise<CsvRow[]> {
+export async function parseCsvRows(text: string, options: ParseOptions): Promise<CsvRow[]> {
+  if (text === '') return [];
+  if (OVERLONG_LINE_PATTERN.test(text)) throw new ImportFileError('notText');
   const { delimiter, maxRowCount } = options;
   const rows: CsvRow[] = [];
   let lineNumber = 1;
 
   async function appendChunk({ data, errors, meta }: Papa.ParseResult<string[]>): Promise<void> {
+    // A stray quote takes the rows after it into its cell, which can fill a whole chunk.
+    if (data.length === 0) throw new ImportFileError('unclosedQuote', lineNumber);
     data.forEach((rawCells, index) => {
-      // A stray quote takes the rows after it into its cell, so the rest cannot be trusted.
       if (errors[0]?.row === index) throw new ImportFileError('unclosedQuote', lineNumber);
       const cells = rawCells.map((cell) => cell.trim());
       if (cells.some(Boolean)) rows.push({ lineNumber, cells });
