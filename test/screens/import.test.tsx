@@ -110,6 +110,31 @@ it('imports into the job that the user picks', async () => {
   expect(await listStoredShifts(services)).toMatchObject([{ jobId: 'job-2' }, { jobId: 'job-2' }]);
 });
 
+it('keeps shifts out of a job that the free tier has locked', async () => {
+  const jobs = [buildJob(), buildJob({ id: 'job-2', name: 'Pizza' })];
+
+  await renderPreview('Date,Job,Hours\n2026-03-13,Pizza,6', { jobs });
+
+  expect(screen.getByLabelText('Import “Pizza” into, Harbor Grill')).toBeOnTheScreen();
+});
+
+it('lists the fourth unreadable row after Show all', async () => {
+  await renderPreview(`Date,Hours\n${'2026-03-13,long\n'.repeat(4)}`);
+
+  await pressControl('Show all');
+
+  expect(screen.getByText('Line 5 · Hours')).toBeOnTheScreen();
+});
+
+it('opens the imported shifts in the Shifts tab', async () => {
+  await renderPreview(TWO_SHIFTS);
+  await pressControl('Import 2 shifts');
+
+  await pressControl('See my shifts');
+
+  expect(screen.getByText('Apr 12 – Apr 18, 2026')).toBeOnTheScreen();
+});
+
 it('says how to save a workbook as CSV', async () => {
   await renderPreview([0x50, 0x4b, 3, 4, 0xff]);
 

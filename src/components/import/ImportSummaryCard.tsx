@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { Divider } from '@/components/ui/Divider';
+import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { calculateImportTotals } from '@/features/import/domain/importTotals';
 import type { ImportPlan } from '@/features/import/domain/previewImport';
@@ -12,12 +12,10 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 
 function Total({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <>
-      <AppText variant="detail" color="textMuted">
-        {label}
-      </AppText>
+    <Row wrap justify="space-between">
+      <AppText color="textMuted">{label}</AppText>
       <AppText variant="value">{value}</AppText>
-    </>
+    </Row>
   );
 }
 
@@ -44,16 +42,14 @@ export const ImportSummaryCard = memo(function ImportSummaryCard({
           <AppText variant="amount">{t('common.shiftCount', { count: newRows.length })}</AppText>
           <AppText color="textMuted">{formatDateRange(range)}</AppText>
           <Divider />
-          <Columns>
-            <Total label={t('importer.fields.hours')} value={formatDuration(workedMinutes)} />
-            {netTips.map(({ currency, cents }) => (
-              <Total
-                key={currency}
-                label={t('importer.fields.netTips')}
-                value={formatMoney(cents, currency)}
-              />
-            ))}
-          </Columns>
+          <Total label={t('importer.fields.hours')} value={formatDuration(workedMinutes)} />
+          {netTips.map(({ currency, cents }) => (
+            <Total
+              key={currency}
+              label={t('importer.fields.netTips')}
+              value={formatMoney(cents, currency)}
+            />
+          ))}
         </>
       ) : (
         <AppText variant="value">{t('importer.summary.nothingNew')}</AppText>
