@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as shiftListQueries from '@/features/shiftList/application/shiftListQueries';
 import { addDays } from '@/utils/calendarDate';
 import { buildJob } from '@test/builders';
 import { buildHoursShift } from '@test/hoursShift';
@@ -31,6 +32,20 @@ describe('list', () => {
     await flushUpdates(() => database.commit(() => ({ savedShifts: [addedShift] })));
 
     expect(screen.getByText('10 h · $240.00')).toBeOnTheScreen();
+  });
+
+  it('defers regrouping after a save until the tab is visible again', async () => {
+    const { database } = await openShifts({ shifts: [buildHoursShift('2027-03-15')] });
+    await pressControl('Today');
+    const listLatestGroups = jest.spyOn(shiftListQueries, 'listLatestGroups');
+
+    await flushUpdates(() =>
+      database.commit(() => ({ savedShifts: [buildHoursShift('2027-03-16')] })),
+    );
+    expect(listLatestGroups).not.toHaveBeenCalled();
+
+    await pressControl('Shifts');
+    expect(screen.getByText('10 h · $200.00')).toBeOnTheScreen();
   });
 
   it('groups earlier periods only when the end is reached', async () => {
@@ -121,7 +136,9 @@ describe('calendar', () => {
     await enterText('Cash tips', '40');
     await pressControl('Save shift');
 
-    expect(screen.getByLabelText('Wednesday, March 10, 1 shift · $40.00 net tips')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Wednesday, March 10, 1 shift · $40.00 net tips'),
+    ).toBeOnTheScreen();
   });
 
   it('does not step into a future month, where no shift can be added', async () => {

@@ -46,8 +46,8 @@ export function StackedBar({ orientation, accentFraction, style }: StackedBarPro
             <Stop offset="1" stopColor={colors.accentEnd} />
           </LinearGradient>
         </Defs>
-        {renderSegment(0, neutralLength, colors.neutralFill)}
-        {renderSegment(neutralLength, accentLength, `url(#${gradientId})`)}
+        {neutralLength > 0 && renderSegment(0, neutralLength, colors.neutralFill)}
+        {accentLength > 0 && renderSegment(neutralLength, accentLength, `url(#${gradientId})`)}
       </Svg>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +11,9 @@ import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/do
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+
+/** Below this window width at the default text size, the text needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 350;
 
 interface ShiftRowProps {
   shift: Shift;
@@ -28,6 +31,7 @@ export const ShiftRow = memo(function ShiftRow({
 }: ShiftRowProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
   const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const earnings = getShiftEarnings(job, shiftsByMonth, shift);
   const hourlyCents = calculateRealHourlyCents(earnings);
@@ -42,7 +46,7 @@ export const ShiftRow = memo(function ShiftRow({
 
   return (
     <ListRow
-      icon="time-outline"
+      icon={width >= MIN_WIDTH_FOR_ICON * fontScale ? 'time-outline' : undefined}
       title={title}
       detail={detailLines.join('\n')}
       accessibilityLabel={[title, ...detailLines, total].join(', ')}
