@@ -76,6 +76,12 @@ describe('comparison', () => {
     expect(calculateChangePercent(queryStats(shifts.slice(1)).comparison)).toBeUndefined();
   });
 
+  it('has no percentage for an increase of 1,000%', () => {
+    const largeShift = buildHoursShift('2027-03-15', { cashTipsCents: 100000 });
+
+    expect(calculateChangePercent(queryStats([shifts[0], largeShift]).comparison)).toBeUndefined();
+  });
+
   it('is undefined when last month has no shift', () => {
     expect(queryStats(shifts.slice(2)).comparison).toBeUndefined();
   });
