@@ -21,6 +21,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),

@@ -2,11 +2,7 @@ import { format } from 'node:util';
 
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimated.mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -14,6 +10,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React's development build captures a stack for each element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
 
 // Hermes lacks these APIs, so code that calls one must fail here too.
 delete Intl.PluralRules;

@@ -1,0 +1,79 @@
+import { buildJob } from '@test/builders';
+import { completeOnboarding } from '@test/onboardingActions';
+import { enterStub, openPayTab } from '@test/payActions';
+import { buildDailyShifts } from '@test/payBuilders';
+import { renderApp, restartApp } from '@test/renderApp';
+import { addShift } from '@test/shiftActions';
+import { pressControl } from '@test/userActions';
+import { screen } from '@testing-library/react-native';
+
+it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime hours at 30', async () => {
+  await openPayTab({
+    tier: 'free',
+    jobs: [buildJob({ ruleSetId: 'us-ca', rateCents: 2000 })],
+    shifts: buildDailyShifts('2027-03-15', [10]),
+  });
+
+  await pressControl('Start free trial');
+
+  expect(screen.getByLabelText('Regular, 8 h × $20.00, $160.00')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Daily overtime, 2 h × $20.00 × 1.5, $30.00/h, $60.00'),
+  ).toBeOnTheScreen();
+});
+
+it('check 5: five 9-hour shifts under federal rules have 40 regular and 5 overtime hours', async () => {
+  await openPayTab({
+    jobs: [buildJob({ ruleSetId: 'us' })],
+    shifts: buildDailyShifts('2027-03-15', [9, 9, 9, 9, 9]),
+  });
+
+  expect(screen.getByLabelText(/^Regular/)).toHaveTextContent(/40 h × \$20\.00/);
+  expect(screen.getByLabelText(/^Weekly overtime/)).toHaveTextContent(/5 h × \$20\.00 × 1\.5/);
+});
+
+it('check 6: 45 hours at 2.13 with no tips pay overtime on 7.25 and show the shortfall', async () => {
+  const rates = [{ effectiveFrom: '2027-01-01', baseRateCents: 725, cashWageCents: 213 }];
+
+  await openPayTab({
+    jobs: [buildJob({ rates })],
+    shifts: buildDailyShifts('2027-03-15', [9, 9, 9, 9, 9]),
+  });
+
+  expect(screen.getByText('$230.40 below minimum wage')).toBeOnTheScreen();
+  for (const line of [
+    'Regular, 40 h × $7.25, $290.00',
+    'Weekly overtime, 5 h × $7.25 × 1.5, $10.88/h, $54.38',
+    'Tip credit, 45 h × $5.12, −$230.40',
+    'Minimum-wage top-up, $230.40 − $0.00, $230.40',
+    'Gross estimate, $344.38',
+  ]) {
+    expect(screen.getByLabelText(line)).toBeOnTheScreen();
+  }
+});
+
+it('check 12: a stub gross 10 below the estimate shows a difference of −10.00', async () => {
+  await openPayTab({ shifts: buildDailyShifts('2027-03-15', [9, 9, 9, 9, 9]) });
+
+  await enterStub({ gross: '940' });
+
+  expect(screen.getByText('Stub $940.00 · expected $950.00')).toBeOnTheScreen();
+  expect(screen.getByText('−$10.00')).toBeOnTheScreen();
+});
+
+// The US Department of Labor's example of overtime for a tipped employee.
+it('shows 142.75 for 50 hours at 2.13 entered on a new install, also after a restart', async () => {
+  const services = await renderApp({ jobs: [], tier: 'free', now: '2027-03-20 12:00' });
+  await completeOnboarding({ rate: '2.13' });
+  for (const day of [15, 16, 17, 18, 19]) {
+    await addShift({ date: `2027-03-${day}`, start: '11:00', end: '21:00', cardTips: '150' });
+  }
+
+  await pressControl('Pay');
+  await pressControl('Start free trial');
+  expect(screen.getByLabelText('Gross estimate, $142.75')).toBeOnTheScreen();
+
+  await restartApp(services);
+  await pressControl('Pay');
+  expect(screen.getByLabelText('Gross estimate, $142.75')).toBeOnTheScreen();
+});
