@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import type { Job } from '@/features/jobs/domain/job.types';
 import { describePayLine } from '@/features/pay/application/payLineText';
 import type { PayBreakdown, PayLine } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -12,16 +11,17 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 import { AmountRow } from './AmountRow';
 
 interface PayBreakdownCardProps {
-  job: Job;
+  currency: string;
   breakdown: PayBreakdown;
-  roundingEffectCents: number;
+  /** Undefined when the period has no time-clock rounding. */
+  roundingEffectCents: number | undefined;
   onPressLine: (line: PayLine) => void;
   onPressGross: () => void;
   onPressRounding: () => void;
 }
 
 export function PayBreakdownCard({
-  job: { currency, roundingMinutes },
+  currency,
   breakdown,
   roundingEffectCents,
   onPressLine,
@@ -53,7 +53,7 @@ export function PayBreakdownCard({
         amount={formatter.formatMoney(breakdown.grossCents, currency)}
         onPress={onPressGross}
       />
-      {roundingMinutes !== 0 && (
+      {roundingEffectCents !== undefined && (
         <AmountRow
           title={t('pay.rounding.title')}
           detail={t('pay.rounding.included')}

@@ -1,3 +1,4 @@
+import { hasRounding } from '@/features/jobs/domain/paySettings';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { StubButton } from '@/components/stubs/StubButton';
@@ -63,9 +64,9 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
       </FadeIn>
       <FadeIn index={1}>
         <PayBreakdownCard
-          job={job}
+          currency={job.currency}
           breakdown={breakdown}
-          roundingEffectCents={roundingEffectCents}
+          roundingEffectCents={hasRounding(job, period) ? roundingEffectCents : undefined}
           onPressLine={(line) => setExplanation(explainPayLine(line, context))}
           onPressGross={() => setExplanation(explainGross(grossCents, context))}
           onPressRounding={() =>

@@ -8,7 +8,7 @@ import { UnsavedChangesGuard } from '@/components/forms/UnsavedChangesGuard';
 import { BasicFields } from '@/components/jobs/form/BasicFields';
 import { JobSections } from '@/components/jobs/form/JobSections';
 import { LowerMinimumModal } from '@/components/jobs/form/LowerMinimumModal';
-import { RateChangeModal } from '@/components/jobs/form/RateChangeModal';
+import { PayChangeModal } from '@/components/jobs/form/PayChangeModal';
 import { RegionChangeNotice } from '@/components/jobs/form/RegionChangeNotice';
 import { useOpenSections } from '@/components/jobs/form/useOpenSections';
 import { GradientHeader } from '@/components/layout/GradientHeader';
@@ -28,7 +28,7 @@ export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactEleme
   const { jobId, openSection } = route.params;
   const savedJob = useJob(jobId);
   const form = useJobForm(savedJob);
-  const { submitDraft, rateChangePrompt, lowerMinimumPrompt, isSaving, isSaved } =
+  const { submitDraft, payChangePrompt, lowerMinimumPrompt, isSaving, isSaved } =
     useJobSave(savedJob);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const initialSections = openSection ? [openSection] : listDefaultSections(savedJob);
@@ -64,8 +64,8 @@ export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactEleme
         {savedJob && <RegionChangeNotice savedJob={savedJob} />}
         <JobSections {...sections} />
       </StackScreen>
-      {rateChangePrompt ? (
-        <RateChangeModal {...rateChangePrompt}>{lowerMinimumModal}</RateChangeModal>
+      {payChangePrompt ? (
+        <PayChangeModal {...payChangePrompt}>{lowerMinimumModal}</PayChangeModal>
       ) : (
         lowerMinimumModal
       )}

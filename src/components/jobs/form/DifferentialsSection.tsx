@@ -1,3 +1,4 @@
+import { JobNumberField } from './JobFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,13 @@ export function DifferentialsSection(): ReactElement {
       <DifferentialFields name="holidayDifferential" />
       {(usesHolidays || hasHolidayDifferential) && <HolidayListField name="holidays" />}
       {usesSpecialHolidays && <HolidayListField name="specialHolidays" />}
+      <JobNumberField
+        name="wageSupplementPercent"
+        label={t('jobs.supplement.label')}
+        hint={t('jobs.supplement.hint')}
+        placeholder="0"
+        suffix="%"
+      />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useJobField } from '@/features/jobs/application/useJobForm';
 import { distanceUnitSchema } from '@/features/jobs/domain/job.types';
 
-import { JobNumberField, JobTextField } from './JobFields';
+import { JobTextField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';
 
 export function ExtrasSection(): ReactElement {
@@ -29,13 +29,6 @@ export function ExtrasSection(): ReactElement {
       >
         <SegmentedControl label={t('jobs.distance.unit')} options={unitOptions} {...distanceUnit} />
       </OptionalGroup>
-      <JobNumberField
-        name="wageSupplementPercent"
-        label={t('jobs.supplement.label')}
-        hint={t('jobs.supplement.hint')}
-        placeholder="0"
-        suffix="%"
-      />
       <JobTextField
         name="employerAddress"
         label={t('jobs.address.label')}

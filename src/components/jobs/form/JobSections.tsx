@@ -1,3 +1,4 @@
+import { EarlierSettingsSection } from './EarlierSettingsSection';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,7 @@ const SECTION_VIEWS: Record<JobSection, { icon: IconName; Fields: ComponentType 
   differentials: { icon: 'moon-outline', Fields: DifferentialsSection },
   timeClock: { icon: 'time-outline', Fields: TimeClockSection },
   extras: { icon: 'options-outline', Fields: ExtrasSection },
+  earlierSettings: { icon: 'albums-outline', Fields: EarlierSettingsSection },
 };
 
 export function JobSections({ isOpen, toggleSection, handleLayout }: OpenSections): ReactElement {
@@ -33,11 +35,14 @@ export function JobSections({ isOpen, toggleSection, handleLayout }: OpenSection
   const isTipped = useJobValue('tipped');
   const hasTipOutRules = useJobValue('tipOutRules').length > 0;
   const payPeriod = useJobValue('payPeriod');
+  const isHidden: Partial<Record<JobSection, boolean>> = {
+    tipOuts: !isTipped && !hasTipOutRules,
+    earlierSettings: useJobValue('earlierSettings') === undefined,
+  };
 
   function renderSection(section: JobSection): ReactElement | null {
     const isExpanded = isOpen(section);
-    const isRelevant = section !== 'tipOuts' || isTipped || hasTipOutRules;
-    if (!isRelevant && !isExpanded) return null;
+    if (isHidden[section] && !isExpanded) return null;
 
     const { icon, Fields } = SECTION_VIEWS[section];
     const detail =

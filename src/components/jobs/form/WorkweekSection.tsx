@@ -1,9 +1,15 @@
+import { AppText } from '@/components/ui/AppText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimeField } from '@/components/forms/DateTimeFields';
 import { Columns } from '@/components/ui/Columns';
-import { useJobField, useJobValue, useRuleSetUsage } from '@/features/jobs/application/useJobForm';
+import {
+  useJobField,
+  useJobValue,
+  useRuleSetUsage,
+  useSavedJob,
+} from '@/features/jobs/application/useJobForm';
 
 import { JobNumberField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';
@@ -38,6 +44,7 @@ function ContractOvertimeFields(): ReactElement {
 export function WorkweekSection(): ReactElement {
   const { t } = useTranslation();
   const usage = useRuleSetUsage();
+  const savedJob = useSavedJob();
   const isCasual = useJobValue('options').includes('casual');
   const workdayStart = useJobField('fixedWorkday.startMinute');
   // `BasicFields` shows `casual`, and the award level affects only a casual's pay.
@@ -46,6 +53,11 @@ export function WorkweekSection(): ReactElement {
     .filter((option) => option !== 'awardLevel3OrHigher' || isCasual);
   return (
     <>
+      {savedJob && (
+        <AppText variant="detail" color="textMuted">
+          {t('jobs.workweek.appliesToPast')}
+        </AppText>
+      )}
       <WorkweekStartField />
       {usage.usesContractOvertime && <ContractOvertimeFields />}
       {options.map((option) => (

@@ -18,6 +18,7 @@ export function WorkweekStartField(): ReactElement {
   const ruleSetId = useJobValue('ruleSetId');
   const payPeriod = useJobValue('payPeriod');
   const anchor = useJobField(getAnchorFieldName(payPeriod));
+  const savedDay = useJobValue('savedWorkweekStartDay');
   const startDay = useJobField('workweekStartDay');
 
   if (getRuleSet(ruleSetId).workweekDays === 14) {
@@ -25,7 +26,10 @@ export function WorkweekStartField(): ReactElement {
     return <DateField label={t('jobs.workweek.fourteenDayStart')} hint={hint} {...anchor} />;
   }
 
-  const proposedDay = proposeWorkweekStartDay({ ruleSetId, payPeriod, periodAnchor: anchor.value });
+  const proposedDay = proposeWorkweekStartDay(
+    { ruleSetId, payPeriod, periodAnchor: anchor.value },
+    savedDay,
+  );
   const options = Array.from({ length: 7 }, (_, index) => {
     const weekday = (deviceLocale.firstWeekday + index) % 7;
     return { value: weekday, label: formatter.formatWeekday(weekday, 'short') };

@@ -1,12 +1,22 @@
 import type { Changes, Database, Records } from '@/core/storage/database.types';
 import { getRate } from '@/features/pay/domain/rates';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { listAllShifts, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 
 import { type Job, jobSchema } from '../domain/job.types';
 import type { RoleRenames } from '../domain/jobDraft';
 
 type RoleReference = Pick<Shift, 'jobId' | 'role'>;
+
+function hasUnreadShifts({ unloadedMonths, damagedMonths }: Records): boolean {
+  return unloadedMonths.length > 0 || damagedMonths.length > 0;
+}
+
+/** Returns false only when every month has been read and the job has no shift, running or saved. */
+export function mayHaveShifts(records: Records, jobId: string): boolean {
+  if (hasUnreadShifts(records) || records.runningShift?.jobId === jobId) return true;
+  return listLatestShifts(records.shiftsByMonth, 1, (shift) => shift.jobId === jobId).length > 0;
+}
 
 /** A renamed role is still the same role, so its shifts get no edit history entry. */
 function renameShiftRoles(records: Records, jobId: string, renames: RoleRenames): Changes {
@@ -24,9 +34,8 @@ function renameShiftRoles(records: Records, jobId: string, renames: RoleRenames)
 
 /** Deletes the rates of each removed role that prices no shift. */
 function deleteUnusedRoles(records: Records, job: Job, renames: RoleRenames): Job {
-  const { shiftsByMonth, runningShift, unloadedMonths, damagedMonths } = records;
-  const hasUnreadShifts = unloadedMonths.length > 0 || damagedMonths.length > 0;
-  if (hasUnreadShifts || !job.rates.some((rate) => rate.archived)) return job;
+  const { shiftsByMonth, runningShift } = records;
+  if (hasUnreadShifts(records) || !job.rates.some((rate) => rate.archived)) return job;
 
   const shiftRoles = new Set(
     [...listAllShifts(shiftsByMonth), ...(runningShift ? [runningShift] : [])]

@@ -60,6 +60,7 @@ type UnconvertedField =
   | 'paydayOffsetDays'
   | 'roundingMinutes'
   | 'roundingMode'
+  | 'earlierSettings'
   | 'holidays'
   | 'specialHolidays'
   | 'tracksServiceCharge'
@@ -75,6 +76,8 @@ export interface JobFormValues extends Pick<Job, UnconvertedField> {
   weekAnchor: CalendarDate;
   /** `null` follows `proposeWorkweekStartDay`. */
   workweekStartDay: number | null;
+  /** Undefined for a new job. */
+  savedWorkweekStartDay: number | undefined;
   fixedWorkday: { isEnabled: boolean; startMinute: number };
   contractOvertime: {
     isEnabled: boolean;

@@ -33,6 +33,7 @@ const fieldsInput = jobSchema.omit({ rates: true, periodAnchor: true }).extend({
   monthAnchor: calendarDateSchema,
   weekAnchor: calendarDateSchema,
   workweekStartDay: jobSchema.shape.workweekStartDay.nullable(),
+  savedWorkweekStartDay: jobSchema.shape.workweekStartDay.optional(),
   fixedWorkday: z.object({ isEnabled: z.boolean(), startMinute: minuteOfDaySchema }),
   contractOvertime: contractOvertimeInput,
   mealDeductionCents: optionalMoneyInput,
@@ -68,7 +69,8 @@ function toJobDraft(fields: z.output<typeof fieldsInput>): JobDraft {
     ...fields,
     periodAnchor,
     workweekStartDay:
-      fields.workweekStartDay ?? proposeWorkweekStartDay({ ...fields, periodAnchor }),
+      fields.workweekStartDay ??
+      proposeWorkweekStartDay({ ...fields, periodAnchor }, fields.savedWorkweekStartDay),
     workdayStartMinute: fixedWorkday.isEnabled ? fixedWorkday.startMinute : undefined,
     mealDeductionCents: fields.mealDeductionCents ?? 0,
     poolMethod: fields.poolMethod ?? undefined,

@@ -133,6 +133,7 @@ export function toJobFormValues(job: Job, today: CalendarDate, locale: Locale): 
     monthAnchor: isMonthly ? periodAnchor : proposePeriodAnchor('monthly', workweekStartDay, today),
     weekAnchor: isMonthly ? proposePeriodAnchor('weekly', workweekStartDay, today) : periodAnchor,
     workweekStartDay: workweekStartDay === proposeWorkweekStartDay(job) ? null : workweekStartDay,
+    savedWorkweekStartDay: workweekStartDay,
     fixedWorkday: {
       isEnabled: workdayStartMinute !== undefined,
       startMinute: workdayStartMinute ?? 0,

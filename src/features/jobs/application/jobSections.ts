@@ -13,6 +13,7 @@ export const JOB_SECTIONS = [
   'differentials',
   'timeClock',
   'extras',
+  'earlierSettings',
 ] as const;
 export type JobSection = (typeof JOB_SECTIONS)[number];
 
@@ -22,9 +23,15 @@ const VALIDATED_FIELDS: Record<JobSection, readonly (keyof JobFormValues)[]> = {
   rates: ['roles'],
   tipOuts: ['tipOutRules'],
   workweek: ['contractOvertime'],
-  differentials: ['nightDifferential', 'weekendDifferential', 'holidayDifferential'],
+  differentials: [
+    'nightDifferential',
+    'weekendDifferential',
+    'holidayDifferential',
+    'wageSupplementPercent',
+  ],
   timeClock: ['autoMealBreak', 'mealDeductionCents'],
-  extras: ['wageSupplementPercent'],
+  extras: [],
+  earlierSettings: [],
 };
 
 /** Lists the sections that start open: a new job's pay period, or the rates of several roles. */

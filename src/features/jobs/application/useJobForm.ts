@@ -1,3 +1,4 @@
+import { useJob } from './useJobs';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import {
@@ -41,7 +42,11 @@ export function useJobForm(savedJob?: Job): JobForm {
     if (savedJob) return toJobFormValues(savedJob, today, locale);
     const device = { ...locale.deviceLocale, timeZone: clock.getTimeZone() };
     const job = proposeJob(createId(), latestJob ?? proposeRegion(device), today);
-    return { ...toJobFormValues(job, today, locale), roles: [createRoleValues(today)] };
+    return {
+      ...toJobFormValues(job, today, locale),
+      roles: [createRoleValues(today)],
+      savedWorkweekStartDay: undefined,
+    };
   });
   return useForm({ defaultValues, resolver: zodResolver(jobFormSchema) });
 }
@@ -62,6 +67,11 @@ export function useJobField<Name extends FieldPath<JobFormValues>>(
 ): ControlBinding<FieldPathValue<JobFormValues, Name>> {
   const { field } = useController({ control: useJobFormContext().control, name });
   return { value: field.value, onChange: field.onChange };
+}
+
+/** Returns the stored job that the form edits, or undefined for a new job. */
+export function useSavedJob(): Job | undefined {
+  return useJob(useJobValue('id'));
 }
 
 /** Returns the inputs that matter under the rule set chosen in the form. */

@@ -1,3 +1,8 @@
+import {
+  applySettingChanges,
+  listChangedSettings,
+  type SettingName,
+} from '../domain/settingChanges';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +12,7 @@ import { useToday } from '@/core/useClockValue';
 import { useSave } from '@/core/useSave';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { Job } from '../domain/job.types';
+import type { Job, PaySettings } from '../domain/job.types';
 import {
   createJobFromDraft,
   getRoleRenames,
@@ -21,10 +26,17 @@ import {
   type LowerMinimum,
   type LowRate,
 } from '../domain/lowRates';
-import { saveJob } from './jobActions';
+import { mayHaveShifts, saveJob } from './jobActions';
 
-export interface RateChangePrompt {
-  changes: readonly RateChange[];
+export interface SettingChange {
+  name: SettingName;
+  oldSettings: PaySettings;
+  newSettings: PaySettings;
+}
+
+export interface PayChangePrompt {
+  rateChanges: readonly RateChange[];
+  settingChanges: readonly SettingChange[];
   /** `effectiveFrom` is undefined when the change corrects a mistake. */
   onAnswer: (effectiveFrom: CalendarDate | undefined) => void;
   onClose: () => void;
@@ -39,24 +51,24 @@ export interface LowerMinimumPrompt {
 
 interface JobSave {
   submitDraft: (draft: JobDraft) => void;
-  rateChangePrompt: RateChangePrompt | undefined;
+  payChangePrompt: PayChangePrompt | undefined;
   lowerMinimumPrompt: LowerMinimumPrompt | undefined;
   isSaving: boolean;
   isSaved: boolean;
 }
 
-/** Saves a draft after asking when a changed rate starts, then whether a lower minimum applies. */
+/** Saves a draft after asking when a change of pay starts, then whether a lower minimum applies. */
 export function useJobSave(savedJob?: Job): JobSave {
   const { t } = useTranslation();
   const { database, playSuccessHaptic } = useServices();
   const { runSave, isSaving } = useSave();
   const today = useToday();
-  const [rateChangePrompt, setRateChangePrompt] = useState<RateChangePrompt>();
+  const [payChangePrompt, setPayChangePrompt] = useState<PayChangePrompt>();
   const [lowerMinimumPrompt, setLowerMinimumPrompt] = useState<LowerMinimumPrompt>();
   const [isSaved, setIsSaved] = useState(false);
 
   function closePrompts(): void {
-    setRateChangePrompt(undefined);
+    setPayChangePrompt(undefined);
     setLowerMinimumPrompt(undefined);
   }
 
@@ -69,7 +81,11 @@ export function useJobSave(savedJob?: Job): JobSave {
   }
 
   function checkMinimum(draft: JobDraft, effectiveFrom?: CalendarDate): void {
-    const job = createJobFromDraft(draft, effectiveFrom ? { effectiveFrom, today } : undefined);
+    const editedJob = createJobFromDraft(
+      draft,
+      effectiveFrom ? { effectiveFrom, today } : undefined,
+    );
+    const job = savedJob ? applySettingChanges(savedJob, editedJob, effectiveFrom) : editedJob;
     const lowRates = listLowRates(job, today, savedJob);
     const [lowRate] = lowRates;
     if (!lowRate) return void storeJob(job, draft);
@@ -81,15 +97,27 @@ export function useJobSave(savedJob?: Job): JobSave {
     });
   }
 
+  /** A job with no shifts has no past pay to keep, so its settings need no date. */
+  function listSettingChanges(draft: JobDraft): SettingChange[] {
+    if (!savedJob || !mayHaveShifts(database.store.getState(), savedJob.id)) return [];
+    return listChangedSettings(savedJob, draft).map((name) => ({
+      name,
+      oldSettings: savedJob,
+      newSettings: draft,
+    }));
+  }
+
   function submitDraft(draft: JobDraft): void {
-    const changes = listRateChanges(draft);
-    if (changes.length === 0) return checkMinimum(draft);
-    setRateChangePrompt({
-      changes,
+    const rateChanges = listRateChanges(draft);
+    const settingChanges = listSettingChanges(draft);
+    if (rateChanges.length === 0 && settingChanges.length === 0) return checkMinimum(draft);
+    setPayChangePrompt({
+      rateChanges,
+      settingChanges,
       onAnswer: (effectiveFrom) => checkMinimum(draft, effectiveFrom),
       onClose: closePrompts,
     });
   }
 
-  return { submitDraft, rateChangePrompt, lowerMinimumPrompt, isSaving, isSaved };
+  return { submitDraft, payChangePrompt, lowerMinimumPrompt, isSaving, isSaved };
 }

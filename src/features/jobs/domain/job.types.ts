@@ -76,30 +76,48 @@ const ruleSetIdSchema = z
     error: ({ input }) => `ruleSetId must name a bundled rule set, received "${input}"`,
   });
 
+/** The settings, other than rates, that can change on a date. */
+export const paySettingsSchema = z.object({
+  tipped: z.boolean(),
+  payPeriod: payPeriodKindSchema,
+  /** The first day of any one pay period. */
+  periodAnchor: calendarDateSchema,
+  /** Days from a period's last day to its payday. */
+  paydayOffsetDays: z.int(),
+  roundingMinutes: z.literal([0, 5, 6, 15]),
+  roundingMode: z.enum(['nearest', 'down', 'up']),
+  /** Deducted once per shift. */
+  mealDeductionCents: centsSchema,
+  autoMealBreak: z.object({ minutes: z.int().positive(), afterMinutes: z.int().min(0) }).optional(),
+  wageSupplementPercent: percentSchema.optional(),
+  nightDifferential: differentialSchema.optional(),
+  weekendDifferential: differentialSchema.optional(),
+  holidayDifferential: differentialSchema.optional(),
+});
+export type PaySettings = z.infer<typeof paySettingsSchema>;
+
+/** Applies from the day after the previous row's `endDate` through its own. */
+const earlierSettingsSchema = paySettingsSchema.extend({ endDate: calendarDateSchema });
+export type EarlierSettings = z.infer<typeof earlierSettingsSchema>;
+
 export const jobSchema = z.object({
   id: recordIdSchema,
   name: z.string().min(1),
   employer: z.string(),
   employerAddress: z.string().optional(),
   currency: currencySchema,
-  tipped: z.boolean(),
   ruleSetId: ruleSetIdSchema,
   options: z.array(jobOptionSchema),
   rates: z.tuple([rateSchema], rateSchema),
-  payPeriod: payPeriodKindSchema,
-  /** The first day of any one pay period. */
-  periodAnchor: calendarDateSchema,
-  /** Days from a period's last day to its payday. */
-  paydayOffsetDays: z.int(),
+
+  // These are the latest settings. Read those of a date with `getPaySettings`.
+  ...paySettingsSchema.shape,
+  /** Oldest first. */
+  earlierSettings: z.array(earlierSettingsSchema).optional(),
   /** 0 is Sunday. */
   workweekStartDay: z.int().min(0).max(6),
   /** Start of the employer's fixed 24-hour workday. Absent: a shift belongs to its start day. */
   workdayStartMinute: minuteOfDaySchema.optional(),
-  roundingMinutes: z.literal([0, 5, 6, 15]),
-  roundingMode: z.enum(['nearest', 'down', 'up']),
-  /** Deducted once per shift. */
-  mealDeductionCents: centsSchema,
-  autoMealBreak: z.object({ minutes: z.int().positive(), afterMinutes: z.int().min(0) }).optional(),
   contractOvertime: z
     .object({
       dailyMinutes: z.int().positive().optional(),
@@ -107,10 +125,6 @@ export const jobSchema = z.object({
       multiplier: z.number().min(1),
     })
     .optional(),
-  wageSupplementPercent: percentSchema.optional(),
-  nightDifferential: differentialSchema.optional(),
-  weekendDifferential: differentialSchema.optional(),
-  holidayDifferential: differentialSchema.optional(),
   holidays: z.array(calendarDateSchema),
   specialHolidays: z.array(calendarDateSchema),
   tipOutRules: z.array(tipOutRuleSchema),

@@ -70,13 +70,14 @@ export function proposePeriodAnchor(
     : getWeekRange(today, workweekStartDay).start;
 }
 
-/** Returns the first weekday of a weekly or biweekly period, or else the region's usual day. */
+/** Returns the first weekday of a weekly or biweekly period, else `savedDay`, else the region's day. */
 export function proposeWorkweekStartDay(
   job: Pick<Job, 'ruleSetId' | 'payPeriod' | 'periodAnchor'>,
+  savedDay?: number,
 ): number {
   return job.payPeriod === 'weekly' || job.payPeriod === 'biweekly'
     ? getWeekday(job.periodAnchor)
-    : getRuleSet(job.ruleSetId).workweekStartDay;
+    : (savedDay ?? getRuleSet(job.ruleSetId).workweekStartDay);
 }
 
 /** Returns the defaults of a new job. The user still has to give its name and its rate. */

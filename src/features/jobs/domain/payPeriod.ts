@@ -1,3 +1,4 @@
+import { getPaySettings } from './paySettings';
 import {
   addDays,
   addMonths,
@@ -8,11 +9,12 @@ import {
   getDayOfMonth,
   getMonth,
   getMonthRange,
+  isDateInRange,
 } from '@/utils/calendarDate';
 
 import type { Job } from './job.types';
 
-export type PaySchedule = Pick<Job, 'payPeriod' | 'periodAnchor'>;
+export type PaySchedule = Pick<Job, 'payPeriod' | 'periodAnchor' | 'earlierSettings'>;
 
 const MAX_PAYDAY_OFFSET_DAYS = 60;
 
@@ -43,18 +45,35 @@ function getMonthlyPeriod(anchor: CalendarDate, date: CalendarDate): DateRange {
   };
 }
 
-/** Returns the pay period that contains `date`. */
-export function getPayPeriod(schedule: PaySchedule, date: CalendarDate): DateRange {
-  switch (schedule.payPeriod) {
+function getWholePeriod(schedule: PaySchedule, date: CalendarDate): DateRange {
+  const { payPeriod, periodAnchor } = getPaySettings(schedule, date);
+  switch (payPeriod) {
     case 'weekly':
-      return getFixedLengthPeriod(schedule.periodAnchor, 7, date);
+      return getFixedLengthPeriod(periodAnchor, 7, date);
     case 'biweekly':
-      return getFixedLengthPeriod(schedule.periodAnchor, 14, date);
+      return getFixedLengthPeriod(periodAnchor, 14, date);
     case 'semimonthly':
       return getSemimonthlyPeriod(date);
     case 'monthly':
-      return getMonthlyPeriod(schedule.periodAnchor, date);
+      return getMonthlyPeriod(periodAnchor, date);
   }
+}
+
+function isScheduleReplacedAfter(schedule: PaySchedule, date: CalendarDate): boolean {
+  const before = getWholePeriod(schedule, date);
+  const after = getWholePeriod(schedule, addDays(date, 1));
+  return before.start !== after.start || before.end !== after.end;
+}
+
+/** Returns the pay period that contains `date`. A change of schedule shortens the periods beside it. */
+export function getPayPeriod(schedule: PaySchedule, date: CalendarDate): DateRange {
+  const period = getWholePeriod(schedule, date);
+  for (const { endDate } of schedule.earlierSettings ?? []) {
+    if (!isDateInRange(endDate, period) || !isScheduleReplacedAfter(schedule, endDate)) continue;
+    if (endDate < date) period.start = addDays(endDate, 1);
+    else period.end = endDate;
+  }
+  return period;
 }
 
 export function getNextPayPeriod(schedule: PaySchedule, period: DateRange): DateRange {
@@ -65,8 +84,11 @@ export function getPreviousPayPeriod(schedule: PaySchedule, period: DateRange): 
   return getPayPeriod(schedule, addDays(period.start, -1));
 }
 
-export function getPayday(job: Pick<Job, 'paydayOffsetDays'>, period: DateRange): CalendarDate {
-  return addDays(period.end, job.paydayOffsetDays);
+export function getPayday(
+  job: Pick<Job, 'paydayOffsetDays' | 'earlierSettings'>,
+  period: DateRange,
+): CalendarDate {
+  return addDays(period.end, getPaySettings(job, period.end).paydayOffsetDays);
 }
 
 /** Returns the dates on which `period` can be paid. A month or half of one may be paid early. */

@@ -1,3 +1,4 @@
+import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
@@ -55,7 +56,8 @@ function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContex
     return formatDuration(getLineMinutes(job, shiftsByMonth, period, line, shift.id));
   }
   if (line.kind === 'serviceCharge') return formatMoney(shift.serviceChargeCents, job.currency);
-  if (line.kind === 'mealDeduction') return formatMoney(-job.mealDeductionCents, job.currency);
+  if (line.kind === 'mealDeduction' && line.formula === 'count')
+    return formatMoney(-line.rateCents, job.currency);
   return formatDuration(getWorkedMinutes(job, shift.time));
 }
 
@@ -107,16 +109,19 @@ export function explainRounding(
   const { t } = locale.translator;
   const { formatMoney, formatSignedMoney, formatSignedDuration } = locale.formatter;
   const unroundedCents = grossCents - roundingEffectCents;
+  const unroundedJob = overridePaySettings(job, { roundingMinutes: 0 });
+  const roundingRules = listPaySettings(job, period)
+    .filter(({ roundingMinutes }) => roundingMinutes > 0)
+    .map(({ roundingMode, roundingMinutes }) =>
+      t(`pay.rounding.modes.${roundingMode}`, { minutes: roundingMinutes }),
+    );
   const getEffectMinutes = ({ time }: Shift): number =>
-    getWorkedMinutes(job, time) - getWorkedMinutes({ ...job, roundingMinutes: 0 }, time);
+    getWorkedMinutes(job, time) - getWorkedMinutes(unroundedJob, time);
   return {
     title: t('pay.rounding.title'),
     amount: formatSignedMoney(roundingEffectCents, job.currency),
     arithmetic: `${formatMoney(grossCents, job.currency)} − ${formatMoney(unroundedCents, job.currency)}`,
-    rules: [
-      t('pay.rounding.rule'),
-      t(`pay.rounding.modes.${job.roundingMode}`, { minutes: job.roundingMinutes }),
-    ],
+    rules: [t('pay.rounding.rule'), ...new Set(roundingRules)],
     shifts: listRequiredShifts(job, shiftsByMonth, period)
       .filter((shift) => isDateInRange(shift.date, period) && getEffectMinutes(shift) !== 0)
       .map((shift) => ({ shift, share: formatSignedDuration(getEffectMinutes(shift)) })),

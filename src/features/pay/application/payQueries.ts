@@ -43,7 +43,7 @@ export function getPayBreakdown(
   shiftsByMonth: ShiftsByMonth,
   range: DateRange,
 ): PayBreakdown {
-  return summarizeWeeks(job, clipWeeks(getWeeks(job, shiftsByMonth, range), range));
+  return summarizeWeeks(clipWeeks(getWeeks(job, shiftsByMonth, range), range));
 }
 
 /** Returns the minutes that one shift has in `line`, a line of the breakdown of `range`. */
@@ -93,7 +93,7 @@ export function getEarnings(
     const summaries = getMonthSummaries(job, shiftsByMonth, range);
     const lineAmounts = sumLineAmounts(summaries.flatMap((summary) => summary.lineAmounts));
     earnings.workedMinutes += sumBy(summaries, (summary) => summary.workedMinutes);
-    earnings.wagesCents += calculateGrossParts(job, lineAmounts).grossCents;
+    earnings.wagesCents += calculateGrossParts(lineAmounts).grossCents;
   }
   return earnings;
 }
@@ -114,7 +114,7 @@ export function getShiftEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: 
   return {
     shiftCount: 1,
     workedMinutes: getWorkedMinutes(job, shift.time),
-    wagesCents: calculateGrossParts(job, sumLineAmounts(entries)).grossCents,
+    wagesCents: calculateGrossParts(sumLineAmounts(entries)).grossCents,
     netTipsCents: calculateNetTipsCents(shift),
   };
 }

@@ -18,15 +18,15 @@ import type { RuleSet } from './rules/ruleSet.types';
 import { getRuleSet } from './rules/ruleSets';
 
 /** Rounds and totals `weeks`, which are already clipped to a range. */
-export function summarizeWeeks(job: Job, weeks: Iterable<WeekPay>): PayBreakdown {
+export function summarizeWeeks(weeks: Iterable<WeekPay>): PayBreakdown {
   const ledger: Ledger = new Map();
   const weekTotals: ExactWeekTotals[] = [];
   for (const week of weeks) {
     addEntries(ledger, week.entries);
-    weekTotals.push(calculateWeekTotals(job, week));
+    weekTotals.push(calculateWeekTotals(week));
   }
 
-  const lines = listPayLines(job, listLineTotals(ledger));
+  const lines = listPayLines(listLineTotals(ledger));
   const grossCents = sumBy(lines, (line) => line.amountCents);
   const overtimeMinutes = sumBy(weekTotals, (week) => week.overtimeMinutes);
   const tier2OvertimeMinutes = sumBy(weekTotals, (week) => week.tier2OvertimeMinutes);
@@ -56,5 +56,5 @@ export function calculatePay(
   ruleSet: RuleSet = getRuleSet(job.ruleSetId),
 ): PayBreakdown {
   const weeks = calculateWeeks(createPayTerms(job, ruleSet), shifts, range);
-  return summarizeWeeks(job, clipWeeks(weeks, range));
+  return summarizeWeeks(clipWeeks(weeks, range));
 }

@@ -1,3 +1,4 @@
+import { hasRounding, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { Break, Shift } from '@/features/shifts/domain/shift.types';
 import { SHORT_BREAK_MINUTES } from '@/features/shifts/domain/shiftLimits';
@@ -80,16 +81,17 @@ export function calculatePayInsights(
   shifts: readonly Shift[],
   range: DateRange,
 ): PayInsights {
-  const calculateGrossCents = (changes: Partial<Job>): number =>
-    calculatePay({ ...job, ...changes }, shifts, range).grossCents;
-  const grossCents = calculateGrossCents({});
+  const calculateGrossCents = (variant: Job): number =>
+    calculatePay(variant, shifts, range).grossCents;
+  const grossCents = calculateGrossCents(job);
   const hasFixedWorkday = job.workdayStartMinute !== undefined;
   return {
-    roundingEffectCents:
-      job.roundingMinutes === 0 ? 0 : grossCents - calculateGrossCents({ roundingMinutes: 0 }),
+    roundingEffectCents: hasRounding(job, range)
+      ? grossCents - calculateGrossCents(overridePaySettings(job, { roundingMinutes: 0 }))
+      : 0,
     midnightWorkdayEffectCents: hasFixedWorkday
       ? 0
-      : calculateGrossCents({ workdayStartMinute: 0 }) - grossCents,
+      : calculateGrossCents({ ...job, workdayStartMinute: 0 }) - grossCents,
     shortUnpaidBreaks: findShortUnpaidBreaks(job, shifts, range, grossCents),
   };
 }

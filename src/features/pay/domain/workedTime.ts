@@ -1,10 +1,12 @@
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
+import { getStartDate } from '@/features/shifts/domain/clockTimeEdits';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { ClockTime, ShiftTime } from '@/features/shifts/domain/shift.types';
 import { sumBy } from '@/utils/collections';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
 type RoundingSettings = Pick<Job, 'roundingMinutes' | 'roundingMode'>;
-type TimeClockSettings = RoundingSettings & Pick<Job, 'autoMealBreak'>;
+type TimeClockSettings = RoundingSettings & Pick<Job, 'autoMealBreak' | 'earlierSettings'>;
 
 /** Whole minutes since the epoch. `end` is exclusive. */
 interface MinuteInterval {
@@ -16,6 +18,11 @@ const ROUNDING_FUNCTIONS = { nearest: Math.round, down: Math.floor, up: Math.cei
 
 export function toEpochMinute(instantMs: number): number {
   return Math.floor(instantMs / MS_PER_MINUTE);
+}
+
+function getShiftSettings(job: TimeClockSettings, time: ClockTime): TimeClockSettings {
+  // Deriving the start date is slow, and most jobs have no earlier settings.
+  return job.earlierSettings ? getPaySettings(job, getStartDate(time)) : job;
 }
 
 function roundPunch(job: RoundingSettings, instantMs: number, offsetMinutes: number): number {
@@ -38,7 +45,7 @@ export function getRoundedTimes(
   job: RoundingSettings,
   time: ClockTime,
 ): Pick<ClockTime, 'startMs' | 'endMs'> {
-  const { start, end } = getRoundedInterval(job, time);
+  const { start, end } = getRoundedInterval(getShiftSettings(job, time), time);
   return { startMs: start * MS_PER_MINUTE, endMs: end * MS_PER_MINUTE };
 }
 
@@ -62,10 +69,11 @@ function listUnpaidIntervals(
 
 /** Lists the non-empty intervals of paid time in a shift, in time order. */
 export function listWorkedIntervals(job: TimeClockSettings, time: ClockTime): MinuteInterval[] {
-  const rounded = getRoundedInterval(job, time);
+  const settings = getShiftSettings(job, time);
+  const rounded = getRoundedInterval(settings, time);
   const intervals: MinuteInterval[] = [];
   let start = rounded.start;
-  listUnpaidIntervals(job, time, rounded).forEach((unpaid) => {
+  listUnpaidIntervals(settings, time, rounded).forEach((unpaid) => {
     const end = Math.min(unpaid.start, rounded.end);
     if (end > start) intervals.push({ start, end });
     start = Math.max(start, unpaid.end);

@@ -1,4 +1,4 @@
-import { calculateSupplementCents } from '@/features/pay/domain/engine/gross';
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
 import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
@@ -29,10 +29,11 @@ function findTippedWages({
 }
 
 export function listMinimumWageScenarios(context: ScenarioContext): Scenario[] {
-  const { job, expected } = context;
+  const { job, range, expected } = context;
   const { shortfallCents } = expected;
   const withoutMinimumCents = calculatePayWithoutMinimum(context).grossCents;
-  const topUpCents = shortfallCents + calculateSupplementCents(job, shortfallCents);
+  const { wageSupplementPercent = 0 } = getPaySettings(job, range.end);
+  const topUpCents = shortfallCents * (1 + wageSupplementPercent / 100);
   const tippedWages = findTippedWages(context);
   const scenarios: Scenario[] = [];
 

@@ -1,3 +1,4 @@
+import { overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { Job, Rate } from '@/features/jobs/domain/job.types';
 import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
 import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
@@ -16,7 +17,7 @@ const DIFFERENTIAL_REMOVALS: Partial<Job>[] = [
 export function listDifferentialScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
   return DIFFERENTIAL_REMOVALS.map((removal) => ({
     error: { kind: 'differentialsUnpaid' },
-    pay: recalculate({ job: { ...job, ...removal } }),
+    pay: recalculate({ job: overridePaySettings(job, removal) }),
   }));
 }
 

@@ -1,3 +1,4 @@
+import { overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
@@ -55,7 +56,7 @@ export function listMealBreakScenarios({ job, shifts, recalculate }: ScenarioCon
     shortenedShiftTests.map((isShortened) => ({
       error: { kind: 'mealBreakRemoved', breakMinutes: minutes },
       pay: recalculate({
-        job: { ...job, autoMealBreak: { minutes, afterMinutes: 0 } },
+        job: overridePaySettings(job, { autoMealBreak: { minutes, afterMinutes: 0 } }),
         shifts: shifts.map((shift) => (isShortened(shift) ? shortenShift(shift, minutes) : shift)),
       }),
     })),

@@ -20,12 +20,6 @@ interface DifferentialPay {
   premiumPayCents: number;
 }
 
-function hasDifferentials({ job }: PayTerms): boolean {
-  return (
-    (job.nightDifferential ?? job.weekendDifferential ?? job.holidayDifferential) !== undefined
-  );
-}
-
 function getRateCents(differential: Differential | undefined, segment: Segment): number {
   if (!differential || !isInTimeWindow(segment.minuteOfDay, differential)) return 0;
   return differential.kind === 'flat'
@@ -33,14 +27,15 @@ function getRateCents(differential: Differential | undefined, segment: Segment):
     : (segment.wage.fullRateCents * differential.percent) / 100;
 }
 
-function getRates({ job, holidays }: PayTerms, segment: Segment): DifferentialRates {
+function getRates({ holidays }: PayTerms, segment: Segment): DifferentialRates {
+  const { settings } = segment;
   const weekday = getEpochDayWeekday(segment.calendarDay);
   const isWeekend = weekday === SATURDAY || weekday === SUNDAY;
   const isHoliday = holidays.has(segment.calendarDay);
-  const weekendCents = isWeekend ? getRateCents(job.weekendDifferential, segment) : 0;
-  const holidayCents = isHoliday ? getRateCents(job.holidayDifferential, segment) : 0;
+  const weekendCents = isWeekend ? getRateCents(settings.weekendDifferential, segment) : 0;
+  const holidayCents = isHoliday ? getRateCents(settings.holidayDifferential, segment) : 0;
   return {
-    nightCents: getRateCents(job.nightDifferential, segment),
+    nightCents: getRateCents(settings.nightDifferential, segment),
     dayCents: Math.max(weekendCents, holidayCents),
     dayKind: weekendCents > holidayCents ? 'weekendDifferential' : 'holidayDifferential',
   };
@@ -48,14 +43,14 @@ function getRates({ job, holidays }: PayTerms, segment: Segment): DifferentialRa
 
 /** Returns what the job's differentials together add to an hour of `segment`. */
 export function getDifferentialRateCents(terms: PayTerms, segment: Segment): number {
-  if (!hasDifferentials(terms)) return 0;
+  if (!terms.hasDifferentials) return 0;
   const { nightCents, dayCents } = getRates(terms, segment);
   return nightCents + dayCents;
 }
 
 export function calculateDifferentialPay(terms: PayTerms, segments: Segment[]): DifferentialPay {
   const pay: DifferentialPay = { entries: [], premiumPayCents: 0 };
-  if (!hasDifferentials(terms)) return pay;
+  if (!terms.hasDifferentials) return pay;
   for (const segment of segments) {
     const { nightCents, dayCents, dayKind } = getRates(terms, segment);
     if (nightCents > 0) {

@@ -1,31 +1,36 @@
-import type { Job } from '@/features/jobs/domain/job.types';
+import { groupBy, sumBy } from '@/utils/collections';
 import { roundCents } from '@/utils/money';
 
 import { type LineAmount, roundLineCents } from './ledger';
 
+interface Supplement {
+  percent: number;
+  /** The sum of the rounded lines on which `percent` is paid. */
+  baseCents: number;
+  amountCents: number;
+}
+
 interface GrossParts {
-  /** The sum of the rounded lines on which the supplement is paid. */
-  wagesCents: number;
-  supplementCents: number;
+  supplements: Supplement[];
   deductionLimitCents: number;
   grossCents: number;
 }
 
-/** Returns the unrounded wage supplement on `wagesCents`. */
-export function calculateSupplementCents(job: Job, wagesCents: number): number {
-  return (wagesCents * (job.wageSupplementPercent ?? 0)) / 100;
+function listSupplements(lineAmounts: readonly LineAmount[]): Supplement[] {
+  const supplementedAmounts = lineAmounts.filter((amount) => amount.supplementPercent > 0);
+  return [...groupBy(supplementedAmounts, (amount) => amount.supplementPercent)]
+    .map(([percent, amounts]) => {
+      const baseCents = sumBy(amounts, roundLineCents);
+      return { percent, baseCents, amountCents: roundCents((baseCents * percent) / 100) };
+    })
+    .filter(({ amountCents }) => amountCents > 0);
 }
 
 /** `lineAmounts` must hold one sum per line. */
-export function calculateGrossParts(job: Job, lineAmounts: readonly LineAmount[]): GrossParts {
-  let wagesCents = 0;
-  let deductionsCents = 0;
-  for (const amount of lineAmounts) {
-    if (amount.kind === 'mealDeduction') deductionsCents -= roundLineCents(amount);
-    else wagesCents += roundLineCents(amount);
-  }
-  const supplementCents = roundCents(calculateSupplementCents(job, wagesCents));
-  const netCents = wagesCents + supplementCents - deductionsCents;
+export function calculateGrossParts(lineAmounts: readonly LineAmount[]): GrossParts {
+  const supplements = listSupplements(lineAmounts);
+  const netCents =
+    sumBy(lineAmounts, roundLineCents) + sumBy(supplements, ({ amountCents }) => amountCents);
   const grossCents = Math.max(0, netCents);
-  return { wagesCents, supplementCents, deductionLimitCents: grossCents - netCents, grossCents };
+  return { supplements, deductionLimitCents: grossCents - netCents, grossCents };
 }

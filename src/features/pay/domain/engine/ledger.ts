@@ -5,10 +5,10 @@ import type { PayEntry } from './payEntry';
 
 export type LineAmount = Pick<
   PayEntry,
-  'kind' | 'rateCents' | 'premium' | 'role' | 'quantity' | 'exactCents'
+  'kind' | 'rateCents' | 'premium' | 'role' | 'supplementPercent' | 'quantity' | 'exactCents'
 >;
 
-/** The sum of the entries that share a kind, rate, premium and role. */
+/** The sum of the entries that share a kind, rate, premium, role and supplement. */
 export interface LineTotal extends LineAmount {
   /** May repeat an id. */
   shiftIds: string[];
@@ -19,6 +19,7 @@ export type Ledger = Map<number, LineTotal[]>;
 
 function haveSameTerms(first: LineAmount, second: LineAmount): boolean {
   if (first.kind !== second.kind || first.role !== second.role) return false;
+  if (first.supplementPercent !== second.supplementPercent) return false;
   return (
     first.premium === second.premium ||
     (first.premium.multiplier === second.premium.multiplier &&
@@ -31,8 +32,17 @@ function addAmount(ledger: Ledger, amount: LineAmount): LineTotal {
   const totals = ledger.get(amount.rateCents);
   let total = totals?.find((candidate) => haveSameTerms(candidate, amount));
   if (!total) {
-    const { kind, rateCents, premium, role } = amount;
-    total = { kind, rateCents, premium, role, quantity: 0, exactCents: 0, shiftIds: [] };
+    const { kind, rateCents, premium, role, supplementPercent } = amount;
+    total = {
+      kind,
+      rateCents,
+      premium,
+      role,
+      supplementPercent,
+      quantity: 0,
+      exactCents: 0,
+      shiftIds: [],
+    };
     ledger.set(rateCents, [...(totals ?? []), total]);
   }
   total.quantity += amount.quantity;

@@ -18,13 +18,15 @@ export interface PayEntry {
   rateCents: number;
   premium: CombinedPremium;
   role: string | undefined;
+  /** The wage supplement that is paid on the amount. */
+  supplementPercent: number;
   /** For an amount per day or per week, all the shifts that it was calculated from. */
   sourceShifts: readonly Shift[] | undefined;
 }
 
 export function createHourlyEntry(
   kind: PayLineKind,
-  { workday, shift, minutes }: Segment,
+  { workday, shift, settings, minutes }: Segment,
   rateCents: number,
   premium = NO_PREMIUM,
   role?: string,
@@ -39,13 +41,14 @@ export function createHourlyEntry(
     rateCents,
     premium,
     role,
+    supplementPercent: settings.wageSupplementPercent ?? 0,
     sourceShifts: undefined,
   };
 }
 
 export function createAmountEntry(
   kind: PayLineKind,
-  { workday, shift }: Pick<PayEntry, 'workday' | 'shift'>,
+  { workday, shift, settings }: Pick<Segment, 'workday' | 'shift' | 'settings'>,
   exactCents: number,
   details: Partial<Pick<PayEntry, 'quantity' | 'rateCents' | 'sourceShifts'>> = {},
 ): PayEntry {
@@ -59,6 +62,7 @@ export function createAmountEntry(
     rateCents,
     premium: NO_PREMIUM,
     role: undefined,
+    supplementPercent: kind === 'mealDeduction' ? 0 : (settings.wageSupplementPercent ?? 0),
     sourceShifts,
   };
 }

@@ -1,4 +1,3 @@
-import type { Job } from '@/features/jobs/domain/job.types';
 import { groupBy } from '@/utils/collections';
 import { roundCents } from '@/utils/money';
 
@@ -49,27 +48,30 @@ function createLine(total: LineTotal): PayLine {
   };
 }
 
+function listShiftIds(totals: readonly LineTotal[]): string[] {
+  return [...new Set(totals.flatMap((total) => total.shiftIds))];
+}
+
 /** Rounds `totals`, adds the lines that depend on their sum, and puts all in display order. */
-export function listPayLines(job: Job, totals: readonly LineTotal[]): PayLine[] {
-  const { wagesCents, supplementCents, deductionLimitCents } = calculateGrossParts(job, totals);
-  const listAllShiftIds = (): string[] => [...new Set(totals.flatMap((total) => total.shiftIds))];
+export function listPayLines(totals: readonly LineTotal[]): PayLine[] {
+  const { supplements, deductionLimitCents } = calculateGrossParts(totals);
   const lines = totals.map(createLine);
-  if (job.wageSupplementPercent && supplementCents > 0) {
+
+  for (const supplement of supplements) {
+    const baseTotals = totals.filter((total) => total.supplementPercent === supplement.percent);
     lines.push({
       kind: 'wageSupplement',
-      amountCents: supplementCents,
-      shiftIds: listAllShiftIds(),
+      shiftIds: listShiftIds(baseTotals),
       reasons: [],
       formula: 'percent',
-      percent: job.wageSupplementPercent,
-      baseCents: wagesCents,
+      ...supplement,
     });
   }
   if (deductionLimitCents > 0) {
     lines.push({
       kind: 'deductionLimit',
       amountCents: deductionLimitCents,
-      shiftIds: listAllShiftIds(),
+      shiftIds: listShiftIds(totals),
       reasons: [],
       formula: 'amount',
     });

@@ -1,4 +1,4 @@
-import type { Job } from '@/features/jobs/domain/job.types';
+import type { Differential, Job } from '@/features/jobs/domain/job.types';
 import { toEpochDay } from '@/utils/calendarDate';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 
@@ -19,6 +19,7 @@ export interface PayTerms {
   premiums: Premium[];
   /** Present when overtime is the only premium, so that a minute's tier decides its multiplier. */
   premiumByTier: Record<OvertimeTier, CombinedPremium> | undefined;
+  hasDifferentials: boolean;
   holidays: Set<number>;
   specialHolidays: Set<number>;
   /** The times of day at which pay can change, in ascending order. Midnight, if any, is 1440. */
@@ -29,12 +30,20 @@ function hasOnlyOvertimePremiums({ premiums }: RuleSet): boolean {
   return premiums.every(({ reason }) => reason === undefined);
 }
 
+function listDifferentials(job: Job): Differential[] {
+  return [job, ...(job.earlierSettings ?? [])]
+    .flatMap((settings) => [
+      settings.nightDifferential,
+      settings.weekendDifferential,
+      settings.holidayDifferential,
+    ])
+    .filter((differential) => differential !== undefined);
+}
+
 function listBoundaryMinutes(job: Job, ruleSet: RuleSet): number[] {
   const { premiums, allowances = [], overtime } = ruleSet;
   const windows = [
-    job.nightDifferential,
-    job.weekendDifferential,
-    job.holidayDifferential,
+    ...listDifferentials(job),
     overtime.nightWorkday?.window,
     ...[...premiums, ...allowances].map(({ window }) => window),
   ];
@@ -59,6 +68,7 @@ export function createPayTerms(job: Job, ruleSet: RuleSet): PayTerms {
     premiumByTier: hasOnlyOvertimePremiums(ruleSet)
       ? [NO_PREMIUM, getTierPremium(1), getTierPremium(2)]
       : undefined,
+    hasDifferentials: listDifferentials(job).length > 0,
     holidays: new Set(job.holidays.map(toEpochDay)),
     specialHolidays: new Set(job.specialHolidays.map(toEpochDay)),
     boundaryMinutes: listBoundaryMinutes(job, ruleSet),

@@ -1,3 +1,5 @@
+import type { PaySettings } from '@/features/jobs/domain/job.types';
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
 import { toEpochDay } from '@/utils/calendarDate';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
@@ -15,6 +17,7 @@ export interface OvertimeMark {
 /** Consecutive worked minutes that every rule treats alike. */
 export interface Segment {
   shift: Shift;
+  settings: PaySettings;
   minutes: number;
   /** Minutes since the epoch. Undefined, like `minuteOfDay`, for a shift with no clock times. */
   startMinute: number | undefined;
@@ -28,6 +31,8 @@ export interface Segment {
 
 export interface WorkedShift {
   shift: Shift;
+  /** The job's settings on the start day. */
+  settings: PaySettings;
   startDay: number;
   /** The workday of the first worked minute, or the start day when there is none. */
   workday: number;
@@ -70,9 +75,10 @@ export function sliceSegment(
   mark = segment.mark,
 ): Segment {
   // Naming each field is several times quicker than a spread, and keeps one object layout.
-  const { shift, startMinute, minuteOfDay, calendarDay, workday, wage } = segment;
+  const { shift, settings, startMinute, minuteOfDay, calendarDay, workday, wage } = segment;
   return {
     shift,
+    settings,
     minutes: endOffset - startOffset,
     startMinute: startMinute === undefined ? undefined : startMinute + startOffset,
     minuteOfDay: minuteOfDay === undefined ? undefined : minuteOfDay + startOffset,
@@ -87,6 +93,7 @@ export function sliceSegment(
 function listClockSegments(
   terms: PayTerms,
   shift: Shift,
+  settings: PaySettings,
   time: ClockTime,
   startDay: number,
 ): Segment[] {
@@ -111,6 +118,7 @@ function listClockSegments(
       const wage = terms.getWage(shift.role, workday);
       segments.push({
         shift,
+        settings,
         minutes,
         startMinute,
         minuteOfDay,
@@ -128,6 +136,7 @@ function listClockSegments(
 function listDurationSegments(
   terms: PayTerms,
   shift: Shift,
+  settings: PaySettings,
   minutes: number,
   startDay: number,
 ): Segment[] {
@@ -135,6 +144,7 @@ function listDurationSegments(
   return [
     {
       shift,
+      settings,
       minutes,
       startMinute: undefined,
       minuteOfDay: undefined,
@@ -148,11 +158,12 @@ function listDurationSegments(
 
 export function segmentShift(terms: PayTerms, shift: Shift): WorkedShift {
   const { time } = shift;
+  const settings = getPaySettings(terms.job, shift.date);
   // Math.floor yields a small integer, which an interpreter stores without allocating.
   const startDay = Math.floor(toEpochDay(shift.date));
   const segments =
     time.kind === 'clock'
-      ? listClockSegments(terms, shift, time, startDay)
-      : listDurationSegments(terms, shift, time.workedMinutes, startDay);
-  return { shift, startDay, workday: segments[0]?.workday ?? startDay, segments };
+      ? listClockSegments(terms, shift, settings, time, startDay)
+      : listDurationSegments(terms, shift, settings, time.workedMinutes, startDay);
+  return { shift, settings, startDay, workday: segments[0]?.workday ?? startDay, segments };
 }

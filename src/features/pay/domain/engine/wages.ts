@@ -1,5 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
+import { addDays, type CalendarDate, toEpochDay } from '@/utils/calendarDate';
 
 import type { MinimumStatus } from '../pay.types';
 import { getPaidRateCents, getRate } from '../rates';
@@ -46,6 +46,7 @@ export function createWageLookup(job: Job, ruleSet: RuleSet): WageLookup {
   const { minimums, tippedMinimums = [], federalMinimums = [] } = ruleSet;
   const changeDates = [...job.rates, ...minimums, ...tippedMinimums, ...federalMinimums]
     .map(({ effectiveFrom }) => effectiveFrom)
+    .concat(job.earlierSettings?.map(({ endDate }) => addDays(endDate, 1)) ?? [])
     .sort();
   const latestByRole = new Map<string | undefined, { wage: Wage; nextChangeDay: number }>();
 

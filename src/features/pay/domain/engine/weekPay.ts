@@ -27,14 +27,13 @@ function listServiceChargeEntries(week: Workweek): PayEntry[] {
     .map((worked) => createAmountEntry('serviceCharge', worked, worked.shift.serviceChargeCents));
 }
 
-function listMealDeductionEntries({ job }: PayTerms, week: Workweek): PayEntry[] {
-  if (job.mealDeductionCents === 0) return [];
-  const rateCents = -job.mealDeductionCents;
+function listMealDeductionEntries(week: Workweek): PayEntry[] {
   return week.shifts
-    .filter(({ segments }) => segments.length > 0)
-    .map((worked) =>
-      createAmountEntry('mealDeduction', worked, rateCents, { quantity: 1, rateCents }),
-    );
+    .filter(({ settings, segments }) => settings.mealDeductionCents > 0 && segments.length > 0)
+    .map((worked) => {
+      const rateCents = -worked.settings.mealDeductionCents;
+      return createAmountEntry('mealDeduction', worked, rateCents, { quantity: 1, rateCents });
+    });
 }
 
 /** Lists an amount of the whole week, dated on its last worked day, unless it is 0. */
@@ -68,7 +67,7 @@ function calculateWeekPay(terms: PayTerms, week: Workweek): WeekPay {
     listWeeklyEntries('overtimeCredit', week, -Math.min(creditableCents, timePay.premiumCents)),
     listAllowanceEntries(terms, week, segments),
     listSplitShiftEntries(terms, week),
-    listMealDeductionEntries(terms, week),
+    listMealDeductionEntries(week),
   );
   return { startDay: week.startDay, endDay: week.endDay, segments, entries, regularRateCents };
 }

@@ -1,9 +1,7 @@
-import type { Job } from '@/features/jobs/domain/job.types';
 import { fromEpochDay } from '@/utils/calendarDate';
 import { roundCents } from '@/utils/money';
 
 import type { MinimumStatus, WeekSubtotal } from '../pay.types';
-import { calculateSupplementCents } from './gross';
 import type { WeekPay } from './weekPay';
 
 /** The totals of one week, with `grossCents` and `shortfallCents` not yet rounded. */
@@ -22,7 +20,7 @@ export function getLessCertainStatus(first: MinimumStatus, second: MinimumStatus
   return STATUS_CERTAINTY[first] < STATUS_CERTAINTY[second] ? first : second;
 }
 
-export function calculateWeekTotals(job: Job, week: WeekPay): ExactWeekTotals {
+export function calculateWeekTotals(week: WeekPay): ExactWeekTotals {
   const totals: ExactWeekTotals = {
     range: { start: fromEpochDay(week.startDay), end: fromEpochDay(week.endDay) },
     workedMinutes: 0,
@@ -41,13 +39,10 @@ export function calculateWeekTotals(job: Job, week: WeekPay): ExactWeekTotals {
     }
   });
 
-  let deductionsCents = 0;
-  week.entries.forEach(({ kind, exactCents }) => {
-    totals.grossCents += exactCents;
-    if (kind === 'mealDeduction') deductionsCents -= exactCents;
+  week.entries.forEach(({ kind, exactCents, supplementPercent }) => {
+    totals.grossCents += exactCents + (exactCents * supplementPercent) / 100;
     if (kind === 'minimumTopUp') totals.shortfallCents += exactCents;
   });
-  totals.grossCents += calculateSupplementCents(job, totals.grossCents + deductionsCents);
   return totals;
 }
 

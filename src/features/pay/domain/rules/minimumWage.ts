@@ -1,3 +1,4 @@
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import type { Job, Rate } from '@/features/jobs/domain/job.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
@@ -31,10 +32,11 @@ function findFigure(
  */
 export function getMinimum(
   ruleSet: RuleSet,
-  { tipped }: Pick<Job, 'tipped'>,
+  job: Pick<Job, 'tipped' | 'earlierSettings'>,
   date: CalendarDate,
   override?: MinimumOverride,
 ): Minimum | undefined {
+  const { tipped } = getPaySettings(job, date);
   const figure = findFigure(ruleSet, tipped, date);
   let minWageCents = figure?.minWageCents;
   if (override?.minWageCents !== undefined) {

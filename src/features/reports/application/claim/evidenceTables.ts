@@ -1,3 +1,4 @@
+import { hasRounding } from '@/features/jobs/domain/paySettings';
 import { getRoundedTimes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
@@ -42,7 +43,7 @@ function describeShift(context: ReportContext, shift: Shift): string {
   return joinParts([facts, notes && t('documents.claim.note', { notes })], '\n');
 }
 
-export function renderDailyLog(context: ReportContext, { job, shifts }: Claim): Html {
+export function renderDailyLog(context: ReportContext, { job, range, shifts }: Claim): Html {
   const { t, formatter } = context;
   const columns: (Column<Shift> | false)[] = [
     {
@@ -55,7 +56,7 @@ export function renderDailyLog(context: ReportContext, { job, shifts }: Claim): 
       kind: 'label',
       formatCell: (shift) => formatShiftTimes(context, shift),
     },
-    job.roundingMinutes > 0 && {
+    hasRounding(job, range) && {
       header: t('documents.claim.roundedTimes'),
       kind: 'label',
       formatCell: ({ time }) =>

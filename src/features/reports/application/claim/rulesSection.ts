@@ -1,3 +1,6 @@
+import { listPaySettings } from '@/features/jobs/domain/paySettings';
+import { SETTING_NAMES } from '@/features/jobs/domain/settingChanges';
+import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
 import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { type CalendarDate, isDateInRange } from '@/utils/calendarDate';
@@ -9,13 +12,14 @@ import { renderTable } from '../documents/table';
 import type { ReportContext } from '../report.types';
 import type { Claim } from './claimQueries';
 
-const DIFFERENTIALS = ['nightDifferential', 'weekendDifferential', 'holidayDifferential'] as const;
+/** The tables of periods and rates already show the other two settings. */
+const LISTED_SETTINGS = SETTING_NAMES.filter((name) => name !== 'paySchedule' && name !== 'tipped');
 
 /** A term with no value does not apply to the job. */
 type Term = readonly [label: string, value: string | false | undefined];
 
 function listTimeTerms({ t, formatter }: ReportContext, job: Job): Term[] {
-  const { workdayStartMinute, roundingMinutes, autoMealBreak } = job;
+  const { workdayStartMinute } = job;
   return [
     [t('documents.terms.workweekStart'), formatter.formatWeekday(job.workweekStartDay, 'long')],
     [
@@ -24,48 +28,27 @@ function listTimeTerms({ t, formatter }: ReportContext, job: Job): Term[] {
         ? t('documents.terms.startDayWorkday')
         : t('documents.terms.fixedWorkday', { time: formatter.formatTime(workdayStartMinute) }),
     ],
-    [
-      t('documents.terms.rounding'),
-      roundingMinutes === 0
-        ? t('documents.terms.noRounding')
-        : t(`documents.terms.roundingModes.${job.roundingMode}`, { minutes: roundingMinutes }),
-    ],
-    [
-      t('documents.terms.autoMealBreak'),
-      autoMealBreak &&
-        t('documents.terms.autoMealBreakValue', {
-          length: formatter.formatDuration(autoMealBreak.minutes),
-          threshold: formatter.formatDuration(autoMealBreak.afterMinutes),
-        }),
-    ],
   ];
 }
 
-function listMoneyTerms({ t, formatter }: ReportContext, job: Job): Term[] {
-  const { currency, mealDeductionCents, wageSupplementPercent } = job;
-  const differentialTerms = DIFFERENTIALS.map((name): Term => {
-    const differential = job[name];
-    if (!differential) return [name, undefined];
-    const { startMinute, endMinute } = differential;
-    const amount =
-      differential.kind === 'flat'
-        ? formatter.formatHourlyRate(differential.amountCents, currency)
-        : formatter.formatPercent(differential.percent);
-    const window = startMinute !== endMinute && formatter.formatTimeRange(startMinute, endMinute);
-    return [t(`pay.lines.${name}`), joinParts([`+${amount}`, window])];
+/** A setting that changed inside the claim's range has one line for each of its values. */
+function listSettingTerms({ t, formatter }: ReportContext, { job, range }: Claim): Term[] {
+  const textContext = { t, formatter, currency: job.currency, date: range.end };
+  const rows = listPaySettings(job, range);
+  return LISTED_SETTINGS.map((name) => {
+    const values = rows.map((row) => describeSetting(name, row, textContext));
+    const earlierLines = rows.slice(0, -1).flatMap((row, index) => {
+      if (!('endDate' in row) || values[index] === values[index + 1]) return [];
+      const date = formatter.formatDate(row.endDate, 'monthDayYear');
+      return t('documents.terms.until', { date, value: values[index] ?? t('jobs.no') });
+    });
+    const lastValue = values.at(-1);
+    const lastLine = t('documents.terms.afterward', { value: lastValue ?? t('jobs.no') });
+    return [
+      getSettingLabel(name, t),
+      earlierLines.length > 0 ? [...earlierLines, lastLine].join('\n') : lastValue,
+    ];
   });
-  const mealDeduction = formatter.formatMoney(mealDeductionCents, currency);
-  return [
-    ...differentialTerms,
-    [
-      t('pay.lines.mealDeduction'),
-      mealDeductionCents > 0 && t('documents.terms.perShift', { amount: mealDeduction }),
-    ],
-    [
-      t('pay.lines.wageSupplement'),
-      wageSupplementPercent !== undefined && formatter.formatPercent(wageSupplementPercent),
-    ],
-  ];
 }
 
 function listHolidayTerms({ t, formatter }: ReportContext, { job, range }: Claim): Term[] {
@@ -86,7 +69,7 @@ function renderTermTable(context: ReportContext, claim: Claim): Html {
   const { job } = claim;
   const terms = [
     ...listTimeTerms(context, job),
-    ...listMoneyTerms(context, job),
+    ...listSettingTerms(context, claim),
     ...listHolidayTerms(context, claim),
     ...job.options.map((option): Term => [t(`jobs.options.${option}.title`), t('history.yes')]),
   ].flatMap(([label, value]) => (value ? { label, value } : []));

@@ -1,0 +1,89 @@
+import type { TFunction } from 'i18next';
+
+import type { PayTextContext } from '@/features/pay/application/payLineText';
+import type { CalendarDate } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
+
+import type { Differential, PaySettings } from '../domain/job.types';
+import { getPayday, getPayPeriod } from '../domain/payPeriod';
+import type { SettingName } from '../domain/settingChanges';
+
+export interface SettingTextContext extends PayTextContext {
+  /** A pay schedule is described by its period that contains this date. */
+  date: CalendarDate;
+}
+
+export function getSettingLabel(name: SettingName, t: TFunction): string {
+  switch (name) {
+    case 'tipped':
+      return t('jobs.tipped');
+    case 'paySchedule':
+      return t('jobs.sections.payPeriod.title');
+    case 'rounding':
+    case 'autoMealBreak':
+      return t(`documents.terms.${name}`);
+    default:
+      return t(`pay.lines.${name}`);
+  }
+}
+
+function describeSchedule(
+  { payPeriod, periodAnchor, paydayOffsetDays }: PaySettings,
+  { t, formatter, date }: SettingTextContext,
+): string {
+  const period = getPayPeriod({ payPeriod, periodAnchor }, date);
+  const payday = getPayday({ paydayOffsetDays }, period);
+  return joinParts([
+    t(`jobs.payPeriod.kinds.${payPeriod}`),
+    formatter.formatDateRange(period, date),
+    t('pay.summary.payday', { date: formatter.formatDate(payday, 'monthDay') }),
+  ]);
+}
+
+function describeDifferential(
+  differential: Differential,
+  { formatter, currency }: SettingTextContext,
+): string {
+  const { startMinute, endMinute } = differential;
+  const amount =
+    differential.kind === 'flat'
+      ? formatter.formatHourlyRate(differential.amountCents, currency)
+      : formatter.formatPercent(differential.percent);
+  const window = startMinute !== endMinute && formatter.formatTimeRange(startMinute, endMinute);
+  return joinParts([`+${amount}`, window]);
+}
+
+/** Returns the value of one setting in the user's language, or undefined when it is off. */
+export function describeSetting(
+  name: SettingName,
+  settings: PaySettings,
+  context: SettingTextContext,
+): string | undefined {
+  const { t, formatter, currency } = context;
+  const { roundingMinutes, autoMealBreak, mealDeductionCents, wageSupplementPercent } = settings;
+  switch (name) {
+    case 'tipped':
+      return t(settings.tipped ? 'jobs.yes' : 'jobs.no');
+    case 'paySchedule':
+      return describeSchedule(settings, context);
+    case 'rounding':
+      return roundingMinutes === 0
+        ? t('documents.terms.noRounding')
+        : t(`documents.terms.roundingModes.${settings.roundingMode}`, { minutes: roundingMinutes });
+    case 'autoMealBreak':
+      if (!autoMealBreak) return undefined;
+      return t('documents.terms.autoMealBreakValue', {
+        length: formatter.formatDuration(autoMealBreak.minutes),
+        threshold: formatter.formatDuration(autoMealBreak.afterMinutes),
+      });
+    case 'mealDeduction':
+      if (mealDeductionCents === 0) return undefined;
+      return t('documents.terms.perShift', {
+        amount: formatter.formatMoney(mealDeductionCents, currency),
+      });
+    case 'wageSupplement':
+      return wageSupplementPercent ? formatter.formatPercent(wageSupplementPercent) : undefined;
+    default:
+      return settings[name] && describeDifferential(settings[name], context);
+  }
+}
