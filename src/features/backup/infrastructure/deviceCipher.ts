@@ -17,6 +17,9 @@ export const deviceCipher: Cipher = {
   },
   async decrypt(sealed, key, additionalData) {
     const encryptionKey = await AESEncryptionKey.import(key);
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), encryptionKey, { additionalData });
+    const sealedData = AESSealedData.fromCombined(sealed);
+    const output = await aesDecryptAsync(sealedData, encryptionKey, { additionalData });
+    // Android 9 and earlier pad the output with as many zero bytes as the tag has.
+    return output.subarray(0, sealed.length - sealedData.ivSize - sealedData.tagSize);
   },
 };
