@@ -14,6 +14,8 @@ export const devicePdfPrinter: PdfPrinter = {
       width: widthPoints,
       height: heightPoints,
       margins: { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints },
+      // By default Android scales the document's text by the phone's font size setting.
+      textZoom: 100,
     });
     return uri;
   },
