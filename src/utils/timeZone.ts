@@ -19,10 +19,11 @@ const getZoneFormatter = memoizeByKey(
 );
 
 function queryUtcOffsetMinutes(instantMs: number, timeZone: string): number {
-  const fields = getZoneFormatter(timeZone).format(instantMs).split(/\D+/).map(Number);
-  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = fields;
-  // With hour12 off, some engines print midnight as hour 24.
-  return countMinutesBetween(instantMs, Date.UTC(year, month - 1, day, hour % 24, minute));
+  const text = getZoneFormatter(timeZone).format(instantMs);
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = text.split(/\D+/).map(Number);
+  // iOS can apply the phone's 12-hour setting despite hour12, and some engines print midnight as 24.
+  const hourOfDay = (hour % (/[AP]M/i.test(text) ? 12 : 24)) + (/PM/i.test(text) ? 12 : 0);
+  return countMinutesBetween(instantMs, Date.UTC(year, month - 1, day, hourOfDay, minute));
 }
 
 const getWeekOffsetReader = memoizeByKey((timeZone: string) =>

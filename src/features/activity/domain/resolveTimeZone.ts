@@ -2,7 +2,7 @@ import { getUtcOffsetMinutes } from '@/utils/timeZone';
 
 import type { PendingAction } from './shiftAction.types';
 
-/** Hermes on iOS rejects some valid zone names once the phone has left that zone. */
+/** Replaces a `timeZone` that Intl rejects, which would otherwise block every later action. */
 export function resolveTimeZone(pending: PendingAction, currentTimeZone: string): PendingAction {
   const { action } = pending;
   if (!action) return pending;
