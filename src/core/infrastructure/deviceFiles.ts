@@ -3,6 +3,9 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files } from '../files.types';
 
+const NAME_LOOKUP_DIRECTORY = 'picked-file';
+const MAX_NAME_LOOKUP_BYTES = 32 * 1024 * 1024;
+
 function createEmptyFile(uri: string): File {
   const file = new File(uri);
   file.create({ intermediates: true, overwrite: true });
@@ -13,6 +16,18 @@ function prepareDestination(uri: string): File {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+/** An Android document's URI ends in an id such as `msf:42`. Only a copy of it gets its real name. */
+async function readDisplayName(file: File): Promise<string> {
+  if (!file.uri.startsWith('content:') || file.size > MAX_NAME_LOOKUP_BYTES) return file.name;
+  const directory = new Directory(Paths.cache, NAME_LOOKUP_DIRECTORY);
+  if (directory.exists) directory.delete();
+  directory.create();
+  await file.copy(directory);
+  const [copy = file] = directory.list();
+  directory.delete();
+  return copy.name;
 }
 
 export const deviceFiles: Files = {
@@ -52,7 +67,7 @@ export const deviceFiles: Files = {
   },
   async pickFile() {
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
-    return file && { uri: file.uri, name: file.name, sizeBytes: file.size };
+    return file && { uri: file.uri, name: await readDisplayName(file), sizeBytes: file.size };
   },
   async saveToPickedDirectory(uri) {
     // The picker rejects when the user cancels.
