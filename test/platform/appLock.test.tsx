@@ -131,7 +131,7 @@ if (Platform.OS === 'ios') {
 }
 
 if (Platform.OS === 'android') {
-  it('dismisses an open time picker dialog when the app locks', async () => {
+  async function leaveAppWithPickerOpen() {
     const { services, wrapper } = await createProviders();
     render(
       <LockProvider>
@@ -140,8 +140,20 @@ if (Platform.OS === 'android') {
       { wrapper },
     );
     await waitForLaunchPrompt();
-
     await act(async () => services.lifecycle.setStatus('background'));
+    return services;
+  }
+
+  it('does not dismiss a time picker dialog in the background', async () => {
+    await leaveAppWithPickerOpen();
+
+    expect(DateTimePickerAndroid.dismiss).not.toHaveBeenCalled();
+  });
+
+  it('dismisses a time picker dialog when the app returns locked', async () => {
+    const services = await leaveAppWithPickerOpen();
+
+    await act(async () => services.lifecycle.setStatus('active'));
 
     expect(DateTimePickerAndroid.dismiss.mock.calls).toEqual([['time']]);
   });

@@ -1,5 +1,12 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactElement, useContext, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -11,6 +18,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { type LocalTime, MINUTES_PER_DAY, toInstantMs, toLocalTime } from '@/utils/localTime';
 
 import type { DateTimePickerProps } from '../services.types';
+import { useServices } from '../ServicesContext';
 
 // The native picker runs in UTC, so that the phone's zone cannot alter a wall-clock value.
 function toPickerDate(localTime: LocalTime): Date {
@@ -44,7 +52,12 @@ function getSharedOptions({ mode, minimumDate, maximumDate }: DateTimePickerProp
 
 function AndroidPickerDialog(props: DateTimePickerProps): null {
   const { deviceLocale } = useLocale();
+  const { lifecycle } = useServices();
   const isCovered = useContext(CoverContext) !== null;
+  const appStatus = useSyncExternalStore(lifecycle.subscribe, lifecycle.getStatus);
+  // The dialog has its own window, which the app lock cannot cover. A dismissal in the background
+  // fails to remove the dialog's fragment, and no later picker would open.
+  const shouldDismiss = isCovered && appStatus === 'active';
   const { mode } = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -53,14 +66,14 @@ function AndroidPickerDialog(props: DateTimePickerProps): null {
       is24Hour: deviceLocale.uses24HourClock,
       onValueChange: (_event, date) => props.onConfirm(fromPickerDate(date, props)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
   useEffect(() => {
-    // The dialog has its own window, which the app lock cannot cover.
-    if (isCovered) return undefined;
+    if (shouldDismiss) return undefined;
     openDialog();
     return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [isCovered, mode]);
+  }, [shouldDismiss, mode]);
   return null;
 }
 
