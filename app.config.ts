@@ -61,6 +61,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one has to be listed before expo-notifications.
     './plugins/withoutPushEntitlement',
+    './plugins/withAndroidAccentColor',
     './plugins/withAndroidBackupRules',
     './plugins/withAsyncStorageSize',
     './plugins/withSharedSwiftSources',

@@ -28,6 +28,7 @@ export async function checkAndroidResources(): Promise<void> {
   ];
   const undefinedNames = [
     ...listResourceNames(xmlPaths, /"@(\w+)\/(\w+)"/g),
+    ...listResourceNames(listFiles('plugins', '.ts'), /'@(color)\/(\w+)'/g),
     ...listResourceNames(listFiles(ANDROID_DIRECTORY, '.kt'), /(?<![\w.])R\.(\w+)\.(\w+)/g),
   ].filter((name) => !definitions.includes(name));
   assert.deepEqual(undefinedNames, [], `Undefined Android resources: ${undefinedNames.join(', ')}`);
