@@ -86,6 +86,22 @@ it('counts the hours before the range toward overtime', async () => {
   expect(row.Wages).toBe('300.00');
 });
 
+it("gives a pay period's rounding difference to its last shift", async () => {
+  const shifts = [15, 16, 17, 18].map((day) => buildHoursShift(`2027-03-${day}`, { hours: 5.5 }));
+
+  const rows = await exportRows(shifts, { jobs: [buildJob({ rateCents: 1733 })] });
+
+  expect(rows.map((row) => row.Wages)).toEqual(['95.32', '95.32', '95.32', '95.30']);
+});
+
+it('keeps the whole wages of a shift that a fixed workday splits between periods', async () => {
+  const shift = buildShift({ start: '2027-03-20 20:00', end: '2027-03-21 02:00' });
+
+  const [row] = await exportRows([shift], { jobs: [buildJob({ workdayStartMinute: 0 })] });
+
+  expect(row.Wages).toBe('120.00');
+});
+
 it('rejects once the signal is aborted', async () => {
   const controller = new AbortController();
   controller.abort();

@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getShiftEarnings } from '@/features/pay/application/payQueries';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
 import type { Locale } from '@/i18n/locale';
@@ -11,12 +10,13 @@ import type { DateRange } from '@/utils/calendarDate';
 import { type ExportRow, OPTIONAL_COLUMNS, STANDARD_COLUMNS } from '../domain/exportColumns';
 import { type CellFormat, formatExportRow } from '../domain/exportRow';
 import { formatJobName } from '../domain/jobNames';
+import { getRowEarnings } from './rowEarnings';
 
 const LINE_ENDING = '\r\n';
 
 interface CsvExportRequest extends BatchOptions {
   jobs: readonly Job[];
-  /** Must hold each job's `getRequiredRange` for `range`, or overtime would be missed. */
+  /** The whole history, because wages depend on shifts outside `range`. */
   shiftsByMonth: ShiftsByMonth;
   range: DateRange;
   locale: Locale;
@@ -34,7 +34,7 @@ async function formatRows(request: CsvExportRequest): Promise<ExportRow[]> {
   function formatShift(shift: Shift): ExportRow[] {
     const job = jobs.find(({ id }) => id === shift.jobId);
     if (!job) return [];
-    return [formatExportRow(job, shift, getShiftEarnings(job, shiftsByMonth, shift), format)];
+    return [formatExportRow(job, shift, getRowEarnings(job, shiftsByMonth, shift), format)];
   }
 
   const shifts = listShiftsInRange(shiftsByMonth, range);

@@ -27,6 +27,12 @@ describe('createShiftLogPdf', () => {
     expect(text).toContain('Shifts 1 Hours 6 h Expected gross wages $120.00 Net tips $50.00');
   });
 
+  it('explains the hours of a job with a fixed workday', async () => {
+    const { text } = await printLog({ jobs: [buildJob({ workdayStartMinute: 240 })] });
+
+    expect(text).toContain('workday, which starts at 4:00 AM, so the two totals can differ');
+  });
+
   it('prints markup in a note as text', async () => {
     const notes = '<img src=x> & "more"';
     const { text } = await printLog({ shifts: [buildShift({ notes })] });

@@ -31,8 +31,12 @@ export function useReportSharing(): ReportSharing {
   }, [t]);
 
   const shareFile = useCallback(
-    ({ uri, mimeType }: ReportFile) =>
-      services.systemUi.track(() => services.files.shareFile(uri, mimeType)).catch(showFailure),
+    async ({ uri, mimeType }: ReportFile) => {
+      const { files, systemUi } = services;
+      // Android rejects a second share while its sheet is open.
+      if (systemUi.isOpen()) return;
+      await systemUi.track(() => files.shareFile(uri, mimeType)).catch(showFailure);
+    },
     [services, showFailure],
   );
 

@@ -61,7 +61,7 @@ describe('the pay tables of a claim pack', () => {
       ['Feb 28 – Mar 6, 2027', '8 h', '$160.00', '$150.00', '$10.00'],
       ['Mar 7 – Mar 13, 2027', '8 h', '$160.00', '$165.00', '$0.00'],
       ['Mar 14 – Mar 20, 2027', '8 h', '$160.00', 'No stub', 'Not counted'],
-      ['Total', '24 h', '$480.00', '$315.00', '$10.00'],
+      ['Total with a stub', '16 h', '$320.00', '$315.00', '$10.00'],
     ]);
   });
 
@@ -71,6 +71,13 @@ describe('the pay tables of a claim pack', () => {
     expect(text).toMatch(
       /Ana Ruiz .* Harbor Grill LLC Dates Feb 28 – Apr 3, 2027 .* unpaid \$10\.00 .* Contents/,
     );
+  });
+
+  it('states no unpaid or paid total when no period has a stub', async () => {
+    const { text } = await printClaim({ shifts });
+
+    expect(text).toContain('this record does not say how much is unpaid');
+    expect(text).not.toMatch(/Total (that looks unpaid|with a stub)/);
   });
 
   it('names the likely cause of a short stub', async () => {

@@ -33,11 +33,13 @@ export function renderCoverPage(
     [t('documents.overtime'), formatter.formatDuration(overtimeMinutes)],
     [t('documents.claim.periodsWithStub'), `${comparedPeriods.length} / ${periods.length}`],
   );
+  const unpaidTotal = html`${t('documents.claim.unpaidTotal')}
+    <strong>${formatter.formatMoney(unpaidCents, job.currency)}</strong>
+    <small>${t('documents.claim.unpaidMethod')}</small>`;
+
   return html`${identityFields}
     <div class="highlight">
-      ${t('documents.claim.unpaidTotal')}
-      <strong>${formatter.formatMoney(unpaidCents, job.currency)}</strong>
-      <small>${t('documents.claim.unpaidMethod')}</small>
+      ${comparedPeriods.length > 0 ? unpaidTotal : t('documents.claim.noUnpaidTotal')}
     </div>
     ${totalFields}
     <h3>${t('documents.claim.contents')}</h3>

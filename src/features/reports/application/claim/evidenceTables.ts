@@ -14,6 +14,7 @@ import {
   formatTimestamp,
 } from '../documents/shiftCells';
 import { type Column, createSumColumn, renderTable } from '../documents/table';
+import { renderWorkdayNote } from '../documents/workdayNote';
 import type { ReportContext } from '../report.types';
 import type { Claim } from './claimQueries';
 
@@ -78,10 +79,11 @@ export function renderDailyLog(context: ReportContext, { job, range, shifts }: C
       formatter.formatMoney(cents, job.currency),
     ),
   ];
-  return renderTable(shifts, columns, {
+  const table = renderTable(shifts, columns, {
     totalLabel: t('documents.total'),
     formatDetail: (shift) => describeShift(context, shift),
   });
+  return html`${table} ${renderWorkdayNote(context, job)}`;
 }
 
 export function renderEditHistory(context: ReportContext, { job, shifts }: Claim): Html {

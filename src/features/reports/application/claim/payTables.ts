@@ -71,8 +71,11 @@ export function renderPeriodTable(
       emptyText: t('documents.claim.notCounted'),
     },
   ];
+  // Earnings with no stub would read as unpaid beside the total paid.
+  const totalRows = periods.filter(({ compared }) => compared);
   return renderTable(periods, columns, {
-    totalLabel: t('documents.total'),
+    totalLabel: totalRows.length > 0 ? t('documents.claim.stubTotal') : undefined,
+    totalRows,
     formatDetail: (period) => describePeriod(context, claim, period),
   });
 }

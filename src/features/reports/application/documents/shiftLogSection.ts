@@ -13,6 +13,7 @@ import type { ReportContext } from '../report.types';
 import { renderFields } from './fields';
 import { formatShiftTimes } from './shiftCells';
 import { type Column, createSumColumn, renderTable } from './table';
+import { renderWorkdayNote } from './workdayNote';
 
 const MAX_LINES_PER_TITLE = 4;
 
@@ -67,7 +68,7 @@ export function renderJobSummary(context: ReportContext, job: Job, range: DateRa
   );
   return html`<h2>${job.name}</h2>
     <p>${joinParts([job.employer, job.employerAddress])}</p>
-    ${totals} ${wageTable}`;
+    ${totals} ${wageTable} ${renderWorkdayNote(context, job)}`;
 }
 
 export function renderShiftMonth(

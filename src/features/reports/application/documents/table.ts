@@ -15,6 +15,8 @@ export interface Column<Row> {
 interface TableOptions<Row> {
   /** Adds a last row with this label and each column's total. */
   totalLabel?: string;
+  /** The rows that the totals cover. The default is every row. */
+  totalRows?: readonly Row[];
   /** Returns text to print under a row, across all columns. */
   formatDetail?: (row: Row) => string;
 }
@@ -40,7 +42,7 @@ export function createSumColumn<Row>(
 export function renderTable<Row>(
   rows: readonly Row[],
   optionalColumns: readonly (Column<Row> | false)[],
-  { totalLabel, formatDetail }: TableOptions<Row> = {},
+  { totalLabel, totalRows = rows, formatDetail }: TableOptions<Row> = {},
 ): Html {
   const columns = optionalColumns.filter((column) => column !== false);
 
@@ -69,7 +71,7 @@ export function renderTable<Row>(
 
   function renderTotalRow(label: string): Html {
     return html`<tbody class="total">
-      ${renderCells((column, index) => (index === 0 ? label : column.formatTotal?.(rows)))}
+      ${renderCells((column, index) => (index === 0 ? label : column.formatTotal?.(totalRows)))}
     </tbody>`;
   }
 

@@ -1,0 +1,28 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getEarnings, getShiftEarnings } from '@/features/pay/application/payQueries';
+import type { Earnings } from '@/features/pay/domain/pay.types';
+import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { isWithinRounding } from '@/features/stubs/domain/compareStub';
+import { sumBy } from '@/utils/collections';
+
+/**
+ * Returns the earnings of `shift`. The last shift of a pay period also takes the period's rounding
+ * difference, so that the period's rows add up to its gross.
+ */
+export function getRowEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: Shift): Earnings {
+  const earnings = getShiftEarnings(job, shiftsByMonth, shift);
+  const period = getPayPeriod(job, shift.date);
+  const periodShifts = listShiftsInRange(shiftsByMonth, period).filter(
+    ({ jobId }) => jobId === job.id,
+  );
+  if (shift !== periodShifts.at(-1)) return earnings;
+
+  const differenceCents =
+    getEarnings([job], shiftsByMonth, period).wagesCents -
+    sumBy(periodShifts, (other) => getShiftEarnings(job, shiftsByMonth, other).wagesCents);
+  // A larger difference is the part of a shift that a fixed workday moves to another period.
+  if (!isWithinRounding(differenceCents)) return earnings;
+  return { ...earnings, wagesCents: earnings.wagesCents + differenceCents };
+}
