@@ -117,7 +117,7 @@ describe('restoring a backup', () => {
     expect(screen.getByText(/^This file isn’t a Shiftjar backup/)).toBeOnTheScreen();
     services.files.setNextPickedFile('truncated.shiftjar', plainBytes.slice(0, 200));
     await pressControl('Choose another file');
-    await waitForText(/^This backup is damaged or cut off/);
+    await waitForText(/^This backup is damaged or incomplete/);
   });
 });
 
