@@ -5,6 +5,7 @@ import { buildGoal, buildJob, buildShift } from '@test/builders';
 import { buildHoursShift } from '@test/hoursShift';
 import { launchApp, renderApp } from '@test/renderApp';
 import { renderDamagedApp } from '@test/renderDamagedApp';
+import { addShift } from '@test/shiftActions';
 import { createTestServices, readStoredRecords } from '@test/testServices';
 import { enterText, flushUpdates, pressControl } from '@test/userActions';
 
@@ -113,6 +114,17 @@ describe('Stats', () => {
     await pressControl('Stats');
     expect(getStats).toHaveBeenCalledTimes(1);
     expect(screen.getByText('$500.00 before tax')).toBeOnTheScreen();
+  });
+
+  it('calculates nothing when the editor closes onto another tab', async () => {
+    await openScreen('Stats');
+    await pressControl('Shifts');
+    const getStats = jest.spyOn(statsQueries, 'getStats').mockClear();
+
+    await addShift({ hours: '4' });
+
+    expect(screen.getByText('Shift saved')).toBeOnTheScreen();
+    expect(getStats).not.toHaveBeenCalled();
   });
 });
 

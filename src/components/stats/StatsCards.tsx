@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GoalsOverview } from '@/components/goals/GoalsOverview';
@@ -26,7 +26,8 @@ interface StatsCardsProps {
   onChangeDate: (date: CalendarDate) => void;
 }
 
-export function StatsCards({
+/** Memoized, so that leaving the tab does not draw the charts again. */
+export const StatsCards = memo(function StatsCards({
   stats,
   selection,
   firstWeekday,
@@ -67,4 +68,4 @@ export function StatsCards({
       </FadeIn>
     </>
   );
-}
+});

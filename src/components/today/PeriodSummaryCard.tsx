@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useRecords } from '@/core/storage/useRecords';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayday, getPayPeriod } from '@/features/jobs/domain/payPeriod';
@@ -35,7 +35,7 @@ function Figure({ icon, text, isHighlighted = false }: FigureProps): ReactElemen
 export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatDuration, formatHourlyRate } = useFormatter();
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const period = getPayPeriod(job, useToday());
   const earnings = getEarnings([job], shiftsByMonth, period);
   const hourlyCents = calculateRealHourlyCents(earnings);

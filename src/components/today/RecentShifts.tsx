@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ShiftRow } from '@/components/shifts/ShiftRow';
 import { AppText } from '@/components/ui/AppText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
+import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
+import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 
@@ -12,7 +13,7 @@ const RECENT_SHIFT_COUNT = 3;
 
 export function RecentShifts({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
+  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const isHistoryLoaded = useIsHistoryLoaded();
   const shifts = listLatestShifts(
     shiftsByMonth,
