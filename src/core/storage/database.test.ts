@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { buildJob, buildShift } from '@test/builders';
 import { createFakeClock } from '@test/clock.fake';
 import { createFakeStorage } from '@test/storage.fake';
@@ -211,4 +213,24 @@ describe('a damaged document', () => {
       settings: { lockEnabled: true },
     });
   });
+});
+
+test('loads 6 months per timer turn for two concurrent loadHistory calls', async () => {
+  const dates = Array.from({ length: 18 }, (_, index) => `${2000 + index}-01-15`);
+  await commitAfterLaunch({
+    jobs: [buildJob()],
+    savedShifts: dates.map((date) => buildShiftOn(date)),
+  });
+  const database = await launchDatabase();
+  const monthCount = database.store.getState().unloadedMonths.length;
+  jest.useFakeTimers();
+
+  void database.loadHistory();
+  void database.loadHistory();
+  await setImmediate();
+  jest.runOnlyPendingTimers();
+  await setImmediate();
+  jest.useRealTimers();
+
+  expect(database.store.getState().unloadedMonths).toHaveLength(monthCount - 6);
 });

@@ -43,6 +43,8 @@ function pickChangedDocuments(changes: Changes): Partial<Documents> {
 export function createDatabase(storage: KeyValueStorage, clock: Clock): Database {
   const store = createStore<Records>(() => INITIAL_RECORDS);
   const enqueue = createTaskQueue();
+  /** Concurrent `loadHistory` calls take turns, so that a save waits for one batch at most. */
+  const enqueueBatch = createTaskQueue();
   let repository: RecordRepository | undefined;
   /** True after a rejected write of the pointer, which may have been stored all the same. */
   let needsPointerRollback = false;
@@ -92,13 +94,15 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     needsPointerRollback = false;
   }
 
+  async function loadHistoryBatch(): Promise<void> {
+    await yieldToEventLoop();
+    await enqueue(() =>
+      loadMonths(store.getState().unloadedMonths.slice(0, HISTORY_BATCH_MONTH_COUNT)),
+    );
+  }
+
   async function loadHistory(): Promise<void> {
-    while (store.getState().unloadedMonths.length > 0) {
-      await yieldToEventLoop();
-      await enqueue(() =>
-        loadMonths(store.getState().unloadedMonths.slice(0, HISTORY_BATCH_MONTH_COUNT)),
-      );
-    }
+    while (store.getState().unloadedMonths.length > 0) await enqueueBatch(loadHistoryBatch);
   }
 
   async function writeChanges(changes: Changes): Promise<void> {

@@ -16,7 +16,8 @@ export const documentsSchema = z.object({
   jobs: z.array(jobSchema),
   settings: settingsSchema,
   runningShift: runningShiftSchema.nullable(),
-  stubs: z.array(stubSchema),
+  // Compiled, because launch waits for this document and it grows with every pay period.
+  stubs: z.compile(z.array(stubSchema)),
   goals: z.array(goalSchema),
   lastImport: lastImportSchema.nullable(),
   activityLog: activityLogSchema,

@@ -23,7 +23,8 @@ const MONTH_KEY_PATTERN = /^shifts\/(\d{4}-\d{2})$/;
 /** No shift can be shown without its job, so the jobs are stored twice. */
 const JOBS_COPY_KEY = 'jobs/copy';
 
-export const monthShiftsSchema = z.array(shiftSchema);
+/** Compiled, because every launch validates the whole history with it. */
+export const monthShiftsSchema = z.compile(z.array(shiftSchema));
 
 /** Reads and writes the records of one generation. A stored value must be read before a write. */
 export interface RecordRepository {
