@@ -1,5 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { listRequiredShifts } from '@/features/pay/application/payQueries';
+import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
@@ -35,7 +35,8 @@ export function getStubHistory(
   const countedStubs = new Set(listCountedStubs(jobStubs));
   const periods = jobStubs.map((stub) => {
     const range = getStubRange(stub);
-    const comparison = compareStub(job, listRequiredShifts(job, shiftsByMonth, range), stub);
+    const shifts = listRequiredShifts(job, shiftsByMonth, range);
+    const comparison = compareStub(job, shifts, stub, getPayBreakdown(job, shiftsByMonth, range));
     return { stub, range, comparison, isCounted: countedStubs.has(stub) };
   });
   const countedPeriods = periods.filter((period) => period.isCounted);

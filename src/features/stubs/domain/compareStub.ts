@@ -69,9 +69,12 @@ function getOutcome(differenceCents: number): StubComparison['outcome'] {
 }
 
 /** Compares each figure that `stub` has. `shifts` must cover the period's required range. */
-export function compareStub(job: Job, shifts: readonly Shift[], stub: StubFigures): StubComparison {
-  const range = getStubRange(stub);
-  const pay = calculatePay(job, shifts, range);
+export function compareStub(
+  job: Job,
+  shifts: readonly Shift[],
+  stub: StubFigures,
+  pay = calculatePay(job, shifts, getStubRange(stub)),
+): StubComparison {
   const grossCents = compareFigures(getStubWagesCents(stub), pay.grossCents);
   const outcome = getOutcome(grossCents.difference);
   const unpaidCents = outcome === 'short' ? -grossCents.difference : 0;
@@ -84,7 +87,7 @@ export function compareStub(job: Job, shifts: readonly Shift[], stub: StubFigure
     comparison.overtimeMinutes = compareFigures(stub.overtimeMinutes, pay.overtimeMinutes);
   }
   if (stub.includedTipsCents) {
-    const periodShifts = listPeriodShifts(job, shifts, range);
+    const periodShifts = listPeriodShifts(job, shifts, getStubRange(stub));
     const { basis, tipsCents } = findClosestLoggedTips(periodShifts, stub.includedTipsCents);
     comparison.tipsCents = { ...compareFigures(stub.includedTipsCents, tipsCents), basis };
   }
