@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { type FieldErrors, FormProvider } from 'react-hook-form';
+import { type FieldErrors, FormProvider, FormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -69,7 +69,10 @@ export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactEleme
       ) : (
         lowerMinimumModal
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} isFinished={isSaved} />
+      <FormState
+        control={form.control}
+        render={({ isDirty }) => <UnsavedChangesGuard hasChanges={isDirty} isFinished={isSaved} />}
+      />
     </FormProvider>
   );
 }
