@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 const { defineConfig } = require('eslint/config');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/rendered/**', 'bench/*.bench.tsx'];
 
 const NO_TOOLING = {
   group: ['**/dev/**', '**/test/**', '@test/**', '**/bench/**'],
