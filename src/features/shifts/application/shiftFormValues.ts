@@ -14,6 +14,9 @@ import type { ExistingShifts } from '../domain/shiftValidation';
 import { suggestTipOut } from './parseShiftForm';
 import type { ShiftFormValues } from './shiftFormSchema';
 
+/** How many of a job's latest shifts can supply the times of a new one. */
+const TEMPLATE_SHIFT_COUNT = 10;
+
 export interface ShiftFormEnvironment {
   clock: Clock;
   formatter: Formatter;
@@ -97,9 +100,13 @@ export function proposeShiftFormValues(
   const { shiftsByMonth, runningShift } = existingShifts;
   const nowMs = environment.clock.getNowMs();
   const timeZone = environment.clock.getTimeZone();
-  const lastTime = listLatestShifts(shiftsByMonth, 1, ({ jobId }) => jobId === job.id)[0]?.time;
+  const recentTimes = listLatestShifts(
+    shiftsByMonth,
+    TEMPLATE_SHIFT_COUNT,
+    ({ jobId }) => jobId === job.id,
+  ).map(({ time }) => time);
   const clockTime = proposeClockTime(
-    { shiftsByMonth, runningShift, jobId: job.id, lastTime, nowMs, timeZone },
+    { shiftsByMonth, runningShift, jobId: job.id, recentTimes, nowMs, timeZone },
     date,
   );
   const shift = createShift({
@@ -107,7 +114,7 @@ export function proposeShiftFormValues(
     jobId: job.id,
     role: getDefaultRole(job, shiftsByMonth),
     date: getStartDate(clockTime),
-    time: lastTime?.kind === 'duration' ? lastTime : clockTime,
+    time: recentTimes[0]?.kind === 'duration' ? recentTimes[0] : clockTime,
     createdAtMs: nowMs,
   });
   return toShiftFormValues(shift, job, environment);

@@ -5,13 +5,14 @@ import { getStartDate } from './clockTimeEdits';
 import { proposeClockTime } from './proposedTimes';
 
 const WEDNESDAY = buildShift({ start: '2027-03-17 15:00', end: '2027-03-17 23:00' });
+const FRIDAY_LUNCH = buildShift({ start: '2027-03-19 10:30', end: '2027-03-19 14:30' });
 
 function buildContext({ now, shifts = [WEDNESDAY], runningShift = null }) {
   return {
     shiftsByMonth: groupShiftsByMonth(shifts),
     runningShift,
     jobId: 'job-1',
-    lastTime: shifts.at(-1)?.time,
+    recentTimes: shifts.map(({ time }) => time).reverse(),
     nowMs: parseInstant(now),
     timeZone: TEST_TIME_ZONE,
   };
@@ -41,6 +42,28 @@ it.each([
     now: '2027-03-18 10:00',
     start: '2027-03-16 15:00',
     end: '2027-03-16 23:00',
+  },
+  {
+    title: "the last dinner times today after today's lunch",
+    now: '2027-03-19 23:30',
+    shifts: [WEDNESDAY, FRIDAY_LUNCH],
+    start: '2027-03-19 15:00',
+    end: '2027-03-19 23:00',
+  },
+  {
+    title: "the last dinner times after yesterday's lunch at 00:30",
+    now: '2027-03-20 00:30',
+    shifts: [WEDNESDAY, FRIDAY_LUNCH],
+    start: '2027-03-19 15:00',
+    end: '2027-03-19 23:00',
+  },
+  {
+    title: 'the last dinner times on a requested date that has a lunch',
+    now: '2027-03-25 10:00',
+    date: '2027-03-19',
+    shifts: [WEDNESDAY, FRIDAY_LUNCH],
+    start: '2027-03-19 15:00',
+    end: '2027-03-19 23:00',
   },
   {
     title: 'yesterday while a shift is running',

@@ -4,7 +4,7 @@ import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 import { getZonedInstant, getZonedTime } from '@/utils/timeZone';
 
 import { createClockTime } from './clockTime';
-import { copyToDate, getStartDate } from './clockTimeEdits';
+import { copyToDate, getMinuteOfDay, getStartDate } from './clockTimeEdits';
 import type { Break, ClockTime, ShiftTime } from './shift.types';
 import { listShiftsInRange } from './shiftQueries';
 import { type ExistingShifts, findTimeError } from './shiftValidation';
@@ -19,8 +19,8 @@ const BREAK_ALIGNMENT_MS = 15 * MS_PER_MINUTE;
 
 interface ProposalContext extends ExistingShifts {
   jobId: string;
-  /** The time of the job's latest shift. */
-  lastTime: ShiftTime | undefined;
+  /** The times of the job's latest shifts, newest first. */
+  recentTimes: readonly ShiftTime[];
   nowMs: number;
   timeZone: string;
 }
@@ -35,17 +35,14 @@ export function createDefaultClockTime(
   return createClockTime({ startMs, endMs, timeZone, breaks: [] });
 }
 
-/** Repeats the last times on `date`. A shift that is more than half over ends at `nowMs`. */
-function repeatLastTime(
-  { lastTime, nowMs, timeZone }: ProposalContext,
+/** Repeats `template` on `date`. A shift that is more than half over ends at `nowMs`. */
+function repeatTime(
+  { nowMs, timeZone }: ProposalContext,
+  template: ClockTime,
   date: CalendarDate,
 ): ClockTime {
-  const time =
-    lastTime?.kind === 'clock' && countMinutesBetween(lastTime.startMs, lastTime.endMs) > 0
-      ? copyToDate(lastTime, date, timeZone)
-      : createDefaultClockTime(date, timeZone);
+  const time = copyToDate(template, date, timeZone);
   if (nowMs >= time.endMs || nowMs <= (time.startMs + time.endMs) / 2) return time;
-
   const endMs = nowMs - (nowMs % MS_PER_MINUTE);
   const breaks = time.breaks.filter((shiftBreak) => shiftBreak.endMs <= endMs);
   return createClockTime({ ...time, endMs, breaks });
@@ -53,46 +50,76 @@ function repeatLastTime(
 
 function isAvailable(context: ProposalContext, time: ClockTime): boolean {
   // An hours-only shift uses only the date of the proposal.
-  if (context.lastTime?.kind === 'duration') return true;
+  if (context.recentTimes[0]?.kind === 'duration') return true;
   const shift = { id: '', jobId: context.jobId, date: getStartDate(time), time };
   return time.endMs <= context.nowMs && !findTimeError(context, shift);
 }
 
-function listTimesOnUnworkedDays(context: ProposalContext, today: CalendarDate): ClockTime[] {
+/** Tries each of `templates` on each of `dates`, in order. */
+function findAvailableTime(
+  context: ProposalContext,
+  templates: readonly ClockTime[],
+  dates: readonly CalendarDate[],
+): ClockTime | undefined {
+  for (const date of dates) {
+    for (const template of templates) {
+      const time = repeatTime(context, template, date);
+      if (isAvailable(context, time)) return time;
+    }
+  }
+  return undefined;
+}
+
+/** Lists the recent days on which the job has no shift, newest first. */
+function listUnworkedDates(context: ProposalContext, today: CalendarDate): CalendarDate[] {
   const range = { start: addDays(today, -SEARCHED_DAY_COUNT), end: today };
   const workedDates = listShiftsInRange(context.shiftsByMonth, range)
     .filter(({ jobId }) => jobId === context.jobId)
     .map(({ date }) => date);
-  return Array.from({ length: SEARCHED_DAY_COUNT }, (_, dayCount) => addDays(today, -dayCount))
-    .filter((date) => !workedDates.includes(date))
-    .map((date) => repeatLastTime(context, date));
+  const dates = Array.from({ length: SEARCHED_DAY_COUNT }, (_, index) => addDays(today, -index));
+  return dates.filter((date) => !workedDates.includes(date));
 }
 
-function listShortTimes(date: CalendarDate, timeZone: string): ClockTime[] {
+function findShortTime(context: ProposalContext, date: CalendarDate): ClockTime | undefined {
   return Array.from({ length: LATEST_SHORT_SHIFT_HOUR + 1 }, (_, hourCount) =>
-    createDefaultClockTime(date, timeZone, {
+    createDefaultClockTime(date, context.timeZone, {
       startHour: LATEST_SHORT_SHIFT_HOUR - hourCount,
       lengthMinutes: SHORT_SHIFT_MINUTES,
     }),
-  );
+  ).find((time) => isAvailable(context, time));
+}
+
+function isRepeatable(time: ShiftTime): time is ClockTime {
+  return time.kind === 'clock' && countMinutesBetween(time.startMs, time.endMs) > 0;
+}
+
+function getStartMinute(time: ClockTime): number {
+  return getMinuteOfDay(time, time.startMs);
 }
 
 /**
- * Proposes past times that overlap nothing: the last shift's, on `requestedDate` or else on the
- * latest day without a shift. Where those are taken, it proposes the latest free four hours.
+ * Proposes past times that overlap nothing. On `requestedDate` they are a recent shift's. Otherwise
+ * it tries the last shift's on a later day, the second half of a double, and the last shift's on an
+ * earlier day. Where all are taken, it proposes the latest free four hours.
  */
 export function proposeClockTime(
   context: ProposalContext,
   requestedDate?: CalendarDate,
 ): ClockTime {
   const date = requestedDate ?? getZonedTime(context.nowMs, context.timeZone).date;
-  const repeatedTime = repeatLastTime(context, date);
-  const candidates = requestedDate ? [repeatedTime] : listTimesOnUnworkedDays(context, date);
-  return (
-    candidates.find((time) => isAvailable(context, time)) ??
-    listShortTimes(date, context.timeZone).find((time) => isAvailable(context, time)) ??
-    repeatedTime
-  );
+  const [lastTime = createDefaultClockTime(date, context.timeZone), ...olderTimes] =
+    context.recentTimes.filter(isRepeatable);
+
+  function findRepeatedTime(): ClockTime | undefined {
+    if (requestedDate) return findAvailableTime(context, [lastTime, ...olderTimes], [date]);
+    const unworkedDates = listUnworkedDates(context, date);
+    const repeatedTime = findAvailableTime(context, [lastTime], unworkedDates);
+    if (repeatedTime && repeatedTime.startMs >= lastTime.startMs) return repeatedTime;
+    const laterTimes = olderTimes.filter((time) => getStartMinute(time) > getStartMinute(lastTime));
+    return findAvailableTime(context, laterTimes, [getStartDate(lastTime)]) ?? repeatedTime;
+  }
+
+  return findRepeatedTime() ?? findShortTime(context, date) ?? repeatTime(context, lastTime, date);
 }
 
 /** Proposes a break halfway between the last break, or the start, and the end of the shift. */
