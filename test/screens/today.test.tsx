@@ -43,6 +43,15 @@ it('starts in the chosen role', async () => {
   expect((await readStoredRecords(services)).runningShift.role).toBe('Bar');
 });
 
+it('counts a break that has run for 12 minutes', async () => {
+  const { clock } = await renderApp({ now: '2027-03-19 20:00', runningShift: buildRunningShift() });
+
+  await pressControl('Start break');
+  await flushUpdates(() => clock.setNow('2027-03-19 20:12'));
+
+  expect(screen.getByText('1 break (12 min)')).toBeOnTheScreen();
+});
+
 it('ends the break when End is tapped during it', async () => {
   const services = await renderApp({ now: '2027-03-19 22:00', runningShift: buildRunningShift() });
   await pressControl('Start break');

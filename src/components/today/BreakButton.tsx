@@ -12,7 +12,7 @@ export function BreakButton({ isOnBreak }: { isOnBreak: boolean }): ReactElement
   const { runSave } = useSave();
   return (
     <Button
-      variant="secondary"
+      variant={isOnBreak ? 'primary' : 'secondary'}
       icon="cafe-outline"
       label={t(isOnBreak ? 'today.endBreak' : 'today.startBreak')}
       onPress={() => void runSave(() => setOnBreak(services, !isOnBreak))}

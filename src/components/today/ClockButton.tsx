@@ -11,16 +11,24 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 interface ClockButtonProps extends ButtonAction {
   kind: 'start' | 'end';
+  /** Removes the accent, for when another button is the likely next step. */
+  isMuted?: boolean;
 }
 
-export function ClockButton({ kind, label, onPress }: ClockButtonProps): ReactElement {
+export function ClockButton({
+  kind,
+  label,
+  isMuted = false,
+  onPress,
+}: ClockButtonProps): ReactElement {
   const { colors } = useTheme();
   const Fill = kind === 'start' ? AccentGradient : View;
+  const color = isMuted ? 'textPrimary' : 'onAccent';
   return (
     <Touchable label={label} onPress={() => onPress()}>
-      <Fill style={[styles.fill, { backgroundColor: colors.accent }]}>
-        <Icon name={kind === 'start' ? 'play' : 'stop'} size={22} color="onAccent" />
-        <AppText variant="heading" color="onAccent" align="center">
+      <Fill style={[styles.fill, { backgroundColor: isMuted ? colors.inputFill : colors.accent }]}>
+        <Icon name={kind === 'start' ? 'play' : 'stop'} size={22} color={color} />
+        <AppText variant="heading" color={color} align="center">
           {label}
         </AppText>
       </Fill>

@@ -25,6 +25,7 @@ export function RunningShiftCard({ shift }: { shift: RunningShift }): ReactEleme
   const { runEnd, refusalMessage, errorMessage } = useEndShift(shift.id);
   const status = useClockValue((clock) => getClockStatus(shift, clock.getNowMs()));
   const [openModal, setOpenModal] = useState<'startTime' | 'endTime' | 'discard'>();
+  const isOnBreak = shift.breakStartMs !== undefined;
   const needsConfirmation = status !== 'current';
 
   function handleEnd(endMs?: number): void {
@@ -51,8 +52,13 @@ export function RunningShiftCard({ shift }: { shift: RunningShift }): ReactEleme
       )}
       {status !== 'expired' && (
         <>
-          <ClockButton kind="end" label={t('today.endShift')} onPress={handleEnd} />
-          <BreakButton isOnBreak={shift.breakStartMs !== undefined} />
+          <ClockButton
+            kind="end"
+            label={t('today.endShift')}
+            isMuted={isOnBreak}
+            onPress={handleEnd}
+          />
+          <BreakButton isOnBreak={isOnBreak} />
         </>
       )}
       {openModal === 'startTime' && (

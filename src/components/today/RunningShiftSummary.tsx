@@ -11,10 +11,9 @@ import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { MIN_TARGET_SIZE, RADII } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
-import { sumBy } from '@/utils/collections';
-import { countMinutesBetween } from '@/utils/localTime';
 import { getZonedTime } from '@/utils/timeZone';
 
+import { BreakSummary } from './BreakSummary';
 import { ShiftTimer } from './ShiftTimer';
 
 interface RunningShiftSummaryProps {
@@ -25,7 +24,7 @@ interface RunningShiftSummaryProps {
 export function RunningShiftSummary({ shift, onEdit }: RunningShiftSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatTime, formatDateTime, formatDuration } = useFormatter();
+  const { formatTime, formatDateTime } = useFormatter();
   const today = useToday();
 
   const isOnBreak = shift.breakStartMs !== undefined;
@@ -33,16 +32,6 @@ export function RunningShiftSummary({ shift, onEdit }: RunningShiftSummaryProps)
   const time =
     since.date === today ? formatTime(since.minuteOfDay) : formatDateTime(since, 'monthDay');
   const status = t(isOnBreak ? 'today.onBreakSince' : 'today.onClockSince', { time });
-  const breakMinutes = sumBy(shift.breaks, ({ startMs, endMs }) =>
-    countMinutesBetween(startMs, endMs),
-  );
-  const breakSummary =
-    shift.breaks.length === 0
-      ? t('today.noBreaks')
-      : t('today.breakCount', {
-          count: shift.breaks.length,
-          duration: formatDuration(breakMinutes),
-        });
 
   return (
     <>
@@ -64,9 +53,7 @@ export function RunningShiftSummary({ shift, onEdit }: RunningShiftSummaryProps)
         </Row>
       </Touchable>
       <ShiftTimer startMs={shift.startMs} />
-      <AppText variant="detail" color="textMuted" align="center">
-        {shift.role ? `${shift.role} · ${breakSummary}` : breakSummary}
-      </AppText>
+      <BreakSummary shift={shift} />
     </>
   );
 }
