@@ -91,6 +91,18 @@ describe('tip-out', () => {
     expect(await saveAndReadShift(services)).toMatchObject({ tipOutCents: 1200, tipOutItems: [] });
   });
 
+  it('applies a rule that is set up from the editor', async () => {
+    await openNewShift();
+    await enterText('Sales', '500');
+
+    await pressControl('Set up tip-out rules');
+    await pressControl(/^Add a tip-out/);
+    await enterText('Percentage', '3');
+    await pressControl('Save job');
+
+    expect(screen.getByLabelText('Tip-out')).toHaveDisplayValue('15.00');
+  });
+
   it('applies the rules to the typed sales once the trial starts', async () => {
     await openNewShift({ jobs, tier: 'free' });
     await enterText('Sales', '500');

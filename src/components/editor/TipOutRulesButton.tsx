@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
@@ -18,23 +18,32 @@ export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {
   const { isAllowed, runWithAccess } = useFeatureAccess('tipOutRules');
   const { getValues, updateValues } = useShiftForm();
   const shiftRules = useShiftFormValue(({ tipOutRules }) => tipOutRules);
+  const [hasOpenedJobForm, setHasOpenedJobForm] = useState(false);
   const hasJobRules = job.tipOutRules.length > 0;
   const label = t(hasJobRules ? 'editor.tipOut.useJobRules' : 'editor.tipOut.setUpRules');
   const isOffered = hasJobRules
     ? !areTipOutRulesEqual(shiftRules, job.tipOutRules)
     : job.tipped && shiftRules.length === 0;
 
+  function copyJobRules(): void {
+    updateValues(createTipOutRuleValues(job.tipOutRules, getValues('categorySales')));
+  }
+
   function applyJobRules(): void {
-    updateValues({
-      ...createTipOutRuleValues(job.tipOutRules, getValues('categorySales')),
-      isTipOutTyped: false,
-      tipOut: '',
-    });
+    copyJobRules();
+    updateValues({ isTipOutTyped: false, tipOut: '' });
   }
 
   function openJobRules(): void {
+    setHasOpenedJobForm(true);
     navigation.navigate('JobForm', { jobId: job.id, openSection: 'tipOuts' });
   }
+
+  const handleRulesCreated = useEffectEvent(copyJobRules);
+
+  useEffect(() => {
+    if (hasOpenedJobForm && hasJobRules) handleRulesCreated();
+  }, [hasOpenedJobForm, hasJobRules]);
 
   if (!isOffered) return null;
   return (

@@ -68,7 +68,7 @@ export function TipsSection({ job, autoFocus }: TipsSectionProps): ReactElement 
         <TipOutField currency={job.currency} />
       </Columns>
       <TipOutSuggestion currency={job.currency} />
-      <TipOutRulesButton job={job} />
+      <TipOutRulesButton key={job.id} job={job} />
     </>
   );
 }
