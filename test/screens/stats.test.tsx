@@ -215,5 +215,5 @@ it('shows 45 h, 113.98 in wages and 961.00 in net tips for one week on all four 
   await pressControl('Week');
   expect(screen.getByLabelText(/^Mar 14 – 19, 5 shifts · 45 h,/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Wages, $113.98')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Net tips, $961.00')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText('Net tips, $961.00')).toHaveLength(2);
 });

@@ -14,6 +14,7 @@ import { BestSectionCard } from './BestSectionCard';
 import { ComparisonCard } from './ComparisonCard';
 import { DistanceCard } from './DistanceCard';
 import { EarningsCard } from './EarningsCard';
+import { NetTipsCard } from './NetTipsCard';
 import { PeriodStepper } from './PeriodStepper';
 import { SummaryTiles } from './SummaryTiles';
 import { TipsCard } from './TipsCard';
@@ -60,6 +61,7 @@ export const StatsCards = memo(function StatsCards({
         {hasShifts && <EarningsCard stats={stats} currency={currency} />}
         <ComparisonCard stats={stats} currency={currency} />
         <TipsCard stats={stats} currency={currency} />
+        <NetTipsCard stats={stats} currency={currency} />
         <BestSectionCard stats={stats} currency={currency} showsJob={jobs.length > 1} />
         <DistanceCard stats={stats} />
         <AppText variant="detail" color="textMuted" align="center">

@@ -185,6 +185,30 @@ describe('tip totals', () => {
     expect(queryStats(shifts).tips.salesPercent).toBe(20);
   });
 
+  it('totals tip-outs of 15.00', () => {
+    expect(queryStats(shifts).tips.tipOutCents).toBe(1500);
+  });
+
+  it.each([
+    [-8000, true],
+    [22000, false],
+  ])(
+    'gives a pool change of %i cents for 300.00 in tips and a share of 220.00 when includesOwnTips is %s',
+    (expectedCents, includesOwnTips) => {
+      const pool = {
+        totalCents: 88000,
+        method: 'hours',
+        ownUnits: 8,
+        teamUnits: 32,
+        shareCents: 22000,
+        includesOwnTips,
+      };
+      const shift = buildHoursShift('2027-03-01', { cardTipsCents: 30000, pool });
+
+      expect(queryStats([shift]).tips.poolChangeCents).toBe(expectedCents);
+    },
+  );
+
   it('totals cash and card tips over all shifts', () => {
     expect(queryStats(shifts).tips).toMatchObject({ cashTipsCents: 9000, cardTipsCents: 11000 });
   });

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import { calculateNetTipsCents, calculatePooledTipsCents } from '@/features/tips/domain/netTips';
 import { getWeekday } from '@/utils/calendarDate';
 import { normalizeText } from '@/utils/searchText';
 
@@ -26,6 +26,8 @@ export interface ShiftTotals {
   bySection: Map<string, SectionTotals>;
   cashTipsCents: number;
   cardTipsCents: number;
+  tipOutCents: number;
+  poolChangeCents: number;
   salesCents: number;
   /** The cash and card tips of the shifts that have sales. */
   tipsOnSalesCents: number;
@@ -38,6 +40,8 @@ function createEmptyTotals(): ShiftTotals {
     bySection: new Map(),
     cashTipsCents: 0,
     cardTipsCents: 0,
+    tipOutCents: 0,
+    poolChangeCents: 0,
     salesCents: 0,
     tipsOnSalesCents: 0,
     distance: { mi: 0, km: 0 },
@@ -62,6 +66,8 @@ function addToGroup<Key, Totals extends GroupTotals>(
 function addShift(totals: ShiftTotals, job: Job, shift: Shift): void {
   totals.cashTipsCents += shift.cashTipsCents;
   totals.cardTipsCents += shift.cardTipsCents;
+  totals.tipOutCents += shift.tipOutCents;
+  if (shift.pool) totals.poolChangeCents += shift.pool.shareCents - calculatePooledTipsCents(shift);
   if (shift.salesCents) {
     totals.salesCents += shift.salesCents;
     totals.tipsOnSalesCents += shift.cashTipsCents + shift.cardTipsCents;
@@ -94,6 +100,8 @@ export function mergeShiftTotals(parts: readonly ShiftTotals[]): ShiftTotals {
     part.bySection.forEach((group, key) => addToGroup(totals.bySection, key, group));
     totals.cashTipsCents += part.cashTipsCents;
     totals.cardTipsCents += part.cardTipsCents;
+    totals.tipOutCents += part.tipOutCents;
+    totals.poolChangeCents += part.poolChangeCents;
     totals.salesCents += part.salesCents;
     totals.tipsOnSalesCents += part.tipsOnSalesCents;
     totals.distance.mi += part.distance.mi;

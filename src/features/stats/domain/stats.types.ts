@@ -54,6 +54,9 @@ export interface TipStats {
   bestSection: SectionTipRate | undefined;
   cashTipsCents: number;
   cardTipsCents: number;
+  tipOutCents: number;
+  /** Pool shares less the user's own pooled tips. It can be negative. */
+  poolChangeCents: number;
   salesCents: number;
   /** The cash and card tips of the shifts that have sales, as a percentage of `salesCents`. */
   salesPercent: number | undefined;

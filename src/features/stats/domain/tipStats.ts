@@ -28,6 +28,8 @@ export function calculateTipStats(totals: ShiftTotals): TipStats {
     bestSection: sections.find(isPositiveRate),
     cashTipsCents,
     cardTipsCents,
+    tipOutCents: totals.tipOutCents,
+    poolChangeCents: totals.poolChangeCents,
     salesCents,
     salesPercent: salesCents > 0 ? (tipsOnSalesCents * 100) / salesCents : undefined,
   };
