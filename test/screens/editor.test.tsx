@@ -14,11 +14,8 @@ import { readStoredRecords } from '@test/testServices';
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
 
 describe('clocking out', () => {
-  async function endShift() {
-    const services = await renderApp({
-      now: '2027-03-19 23:00',
-      runningShift: buildRunningShift(),
-    });
+  async function endShift(now = '2027-03-19 23:00') {
+    const services = await renderApp({ now, runningShift: buildRunningShift() });
     await pressControl('End shift');
     return services;
   }
@@ -30,6 +27,12 @@ describe('clocking out', () => {
     await enterText('Cash tips', '42');
 
     expect((await saveAndReadShift(services)).cashTipsCents).toBe(4200);
+  });
+
+  it('keeps the keyboard from covering the warning after 17 hours', async () => {
+    await endShift('2027-03-20 10:00');
+
+    expect(screen.getByLabelText('Cash tips')).toHaveProp('autoFocus', false);
   });
 
   it('leads to the Shifts list after Save', async () => {
@@ -144,7 +147,7 @@ describe('times', () => {
     await fillShiftForm({ date: '2027-03-15', start: '10:30', end: '01:15' });
 
     expect(screen.getByText('End · Mar 16')).toBeOnTheScreen();
-    expect(screen.getByText('Harbor Grill · 14 h 45 min')).toBeOnTheScreen();
+    expect(screen.getByText('Harbor Grill · 10:30 AM – 1:15 AM · 14 h 45 min')).toBeOnTheScreen();
   });
 
   it('records only the end, at 5.5 hours, for a start at 01:30 on the night clocks go back', async () => {

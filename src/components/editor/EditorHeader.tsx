@@ -12,12 +12,14 @@ import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
+import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import { getStartDate } from '@/features/shifts/domain/clockTimeEdits';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 import { getYear } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
 
 import { HistoryModal } from './HistoryModal';
 import { useModalState } from './useModalState';
@@ -35,11 +37,14 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
-  const { formatDate, formatDuration } = useFormatter();
+  const formatter = useFormatter();
   const historyModal = useModalState();
   const date = useShiftFormValue(({ clockTime }) => getStartDate(clockTime));
-  const role = useShiftFormValue((values) => values.role);
-  const workedMinutes = getWorkedMinutes(job, useShiftFormValue(parseShiftTime));
+  const role = useShiftFormValue((values) => values.role ?? '');
+  const time = useShiftFormValue(parseShiftTime);
+  const duration = formatter.formatDuration(getWorkedMinutes(job, time));
+  // The keyboard covers a new shift's proposed times, so the header repeats them.
+  const clockTimes = savedShift ? undefined : formatClockTimes(time, formatter);
   const isCurrentYear = getYear(useToday()) === getYear(date);
   const HistoryButton = width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? IconButton : Chip;
 
@@ -53,10 +58,10 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
       />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
-          {formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'monthDayYear')}
+          {formatter.formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'monthDayYear')}
         </AppText>
         <AppText variant="detail" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {[job.name, role, formatDuration(workedMinutes)].filter(Boolean).join(' · ')}
+          {joinParts([job.name, role, clockTimes, duration])}
         </AppText>
       </View>
       {savedShift && (

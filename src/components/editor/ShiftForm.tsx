@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { StackScreen } from '@/components/layout/StackScreen';
@@ -12,13 +12,14 @@ import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { useJob } from '@/features/jobs/application/useJobs';
-import { parseShiftValues } from '@/features/shifts/application/parseShiftForm';
+import { parseShiftTime, parseShiftValues } from '@/features/shifts/application/parseShiftForm';
 import { saveShift } from '@/features/shifts/application/shiftActions';
 import {
   shiftFormSchema,
   type ShiftFormValues,
 } from '@/features/shifts/application/shiftFormSchema';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
+import { findTimeWarning } from '@/features/shifts/domain/shiftValidation';
 import { SPACING } from '@/theme/metrics';
 
 import { DeleteShiftButton } from './DeleteShiftButton';
@@ -31,30 +32,50 @@ import { TipPoolRow } from './TipPoolRow';
 import { TipsSection } from './TipsSection';
 import { UnsavedShiftGuard } from './UnsavedShiftGuard';
 
+/** Tips come first, unless the keyboard would cover a warning about the times. */
+function getInitialSection(
+  { params, initialValues }: EditorTarget,
+  nowMs: number,
+): 'tips' | 'time' | undefined {
+  const needsTips = params.mode === 'edit' ? params.focusTips : params.mode === 'add';
+  if (!needsTips) return undefined;
+  return findTimeWarning(parseShiftTime(initialValues), nowMs) ? 'time' : 'tips';
+}
+
 /** Each section subscribes to its own values, so that a keystroke does not render the whole form. */
 export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
-  const { params, shiftId, savedShift } = target;
+  const { shiftId, savedShift } = target;
   const { t } = useTranslation();
   const services = useServices();
   const { runSave, isSaving } = useSave();
   const [isFinished, setIsFinished] = useState(false);
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
+  const [initialSection] = useState(() => getInitialSection(target, services.clock.getNowMs()));
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const timeSectionOffsetRef = useRef(0);
+  const timeSectionOffsetRef = useRef<number>(undefined);
   const form = useForm<ShiftFormValues>({
     defaultValues: target.initialValues,
     resolver: zodResolver(shiftFormSchema, undefined, { raw: true }),
     mode: 'onTouched',
   });
   const job = useJob(useWatch({ control: form.control, name: 'jobId' })) ?? target.initialJob;
-  const focusesTips = params.mode === 'edit' ? params.focusTips === true : params.mode === 'add';
+
+  function scrollToTimeSection(): void {
+    scrollRef.current?.scrollTo({ y: timeSectionOffsetRef.current });
+  }
+
+  function handleTimeSectionLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const isFirstLayout = timeSectionOffsetRef.current === undefined;
+    timeSectionOffsetRef.current = nativeEvent.layout.y;
+    if (isFirstLayout && initialSection === 'time') scrollToTimeSection();
+  }
 
   async function saveValues(values: ShiftFormValues): Promise<void> {
     const error = await saveShift(services, target, parseShiftValues(values));
     Keyboard.dismiss();
     if (error) {
       showToast('error', t(`editor.errors.${error}`));
-      scrollRef.current?.scrollTo({ y: timeSectionOffsetRef.current });
+      scrollToTimeSection();
       return;
     }
     services.playSuccessHaptic();
@@ -79,14 +100,9 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
           />
         }
       >
-        <TipsSection job={job} autoFocus={focusesTips && job.tipped} />
+        <TipsSection job={job} autoFocus={initialSection === 'tips' && job.tipped} />
         <JobSection job={job} target={target} />
-        <View
-          style={styles.section}
-          onLayout={({ nativeEvent }) => {
-            timeSectionOffsetRef.current = nativeEvent.layout.y;
-          }}
-        >
+        <View style={styles.section} onLayout={handleTimeSectionLayout}>
           <TimeSection job={job} shiftId={shiftId} />
         </View>
         <SectionLabel title={t('editor.sections.more')} />

@@ -12,6 +12,7 @@ import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/u
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
+import { joinParts } from '@/utils/text';
 
 /** Explains the suggested tip-out, or offers it again after the user typed another amount. */
 export function TipOutSuggestion({ currency }: { currency: string }): ReactElement | null {
@@ -64,9 +65,7 @@ export function TipOutSuggestion({ currency }: { currency: string }): ReactEleme
       {hasSeveralRules &&
         rules.map((rule, index) => (
           <Row key={rule.id} wrap justify="space-between">
-            <AppText variant="detail">
-              {[rule.name, describeRule(rule)].filter(Boolean).join(' · ')}
-            </AppText>
+            <AppText variant="detail">{joinParts([rule.name, describeRule(rule)])}</AppText>
             <AppText variant="detailStrong">
               {formatMoney(items[index]?.amountCents ?? 0, currency)}
             </AppText>

@@ -64,6 +64,16 @@ it.each([
     'an end after now',
     buildShift({ start: '2027-03-19 12:00', end: '2027-03-19 18:01' }),
   ],
+  [
+    'endOnBreak',
+    'an unpaid break up to the end',
+    buildShift({ breaks: [{ start: '2027-03-15 12:00', end: '2027-03-15 17:00', paid: false }] }),
+  ],
+  [
+    undefined,
+    'a paid break up to the end',
+    buildShift({ breaks: [{ start: '2027-03-15 16:50', end: '2027-03-15 17:00', paid: true }] }),
+  ],
 ])('gives the warning %s for %s', (expectedWarning, _title, { time }) => {
   expect(findTimeWarning(time, parseInstant('2027-03-19 18:00'))).toBe(expectedWarning);
 });

@@ -14,7 +14,7 @@ import { areIntervalsOverlapping, findOverlappingShift } from './shiftQueries';
 type IntervalError = 'endBeforeStart' | 'tooLong' | 'overlap' | 'runningOverlap';
 type BreakError = 'breakOutsideShift' | 'breakOverlap';
 export type ShiftTimeError = IntervalError | BreakError;
-type ShiftTimeWarning = 'longShift' | 'endInFuture';
+type ShiftTimeWarning = 'longShift' | 'endInFuture' | 'endOnBreak';
 
 export interface ExistingShifts {
   shiftsByMonth: ShiftsByMonth;
@@ -75,6 +75,10 @@ export function findTimeWarning(time: ShiftTime, nowMs: number): ShiftTimeWarnin
   const lengthMinutes =
     time.kind === 'clock' ? countMinutesBetween(time.startMs, time.endMs) : time.workedMinutes;
   if (lengthMinutes > LONG_SHIFT_MINUTES) return 'longShift';
-  if (time.kind === 'clock' && countMinutesBetween(nowMs, time.endMs) > 0) return 'endInFuture';
-  return undefined;
+  if (time.kind !== 'clock') return undefined;
+  if (countMinutesBetween(nowMs, time.endMs) > 0) return 'endInFuture';
+  const endsOnUnpaidBreak = time.breaks.some(
+    ({ paid, endMs }) => !paid && countMinutesBetween(endMs, time.endMs) === 0,
+  );
+  return endsOnUnpaidBreak ? 'endOnBreak' : undefined;
 }
