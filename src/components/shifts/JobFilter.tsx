@@ -3,10 +3,9 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Chip } from '@/components/ui/Chip';
 import type { ChoiceOption } from '@/components/ui/choice.types';
-import { RadioRow } from '@/components/ui/RadioRow';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { useRecords } from '@/core/storage/useRecords';
 
 interface JobFilterProps {
@@ -22,7 +21,7 @@ export function JobFilter({ groupOptions, value, onChange }: JobFilterProps): Re
   const { t } = useTranslation();
   const jobs = useRecords((records) => records.jobs);
   const [isOpen, setIsOpen] = useState(false);
-  const options: (ChoiceOption<string> & { detail?: string })[] = [
+  const options = [
     ...groupOptions,
     ...jobs.map((job) => ({
       value: job.id,
@@ -40,11 +39,6 @@ export function JobFilter({ groupOptions, value, onChange }: JobFilterProps): Re
     setIsOpen(true);
   }
 
-  function selectValue(nextValue: string): void {
-    setIsOpen(false);
-    onChange(nextValue);
-  }
-
   return (
     <>
       <Chip
@@ -56,17 +50,13 @@ export function JobFilter({ groupOptions, value, onChange }: JobFilterProps): Re
         onPress={openSheet}
       />
       {isOpen && (
-        <BottomSheet title={t('common.job')} onClose={() => setIsOpen(false)}>
-          {options.map((option) => (
-            <RadioRow
-              key={option.value}
-              title={option.label}
-              detail={option.detail}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
-        </BottomSheet>
+        <ChoiceSheet
+          label={t('common.job')}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -23,6 +23,7 @@ export function ChoiceSheet<Value>({
         <RadioRow
           key={String(option.value)}
           title={option.label}
+          detail={option.detail}
           isSelected={option.value === value}
           onPress={() => selectValue(option.value)}
         />

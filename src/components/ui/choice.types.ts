@@ -1,6 +1,8 @@
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
+  /** A second line. Only a `ChoiceSheet` shows it. */
+  detail?: string;
 }
 
 /** The props of every control that selects one of several options. */
