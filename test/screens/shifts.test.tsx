@@ -25,6 +25,17 @@ describe('list', () => {
     expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
   });
 
+  it('marks only the shift that has no tips', async () => {
+    await openShifts({
+      shifts: [
+        buildHoursShift('2027-03-15'),
+        buildHoursShift('2027-03-16', { cashTipsCents: 4000 }),
+      ],
+    });
+
+    expect(screen.getAllByText('No tips')).toHaveLength(1);
+  });
+
   it('updates the period total as soon as a shift is saved', async () => {
     const { database } = await openShifts({ shifts: [buildHoursShift('2027-03-15')] });
     const addedShift = buildHoursShift('2027-03-16', { cashTipsCents: 4000 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +12,7 @@ import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/do
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { joinParts } from '@/utils/text';
 
 /** Below this window width at the default text size, the text needs the icon's space. */
 const MIN_WIDTH_FOR_ICON = 350;
@@ -29,19 +31,19 @@ export const ShiftRow = memo(function ShiftRow({
   showsJob = false,
   excerpt,
 }: ShiftRowProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const earnings = getShiftEarnings(job, shiftsByMonth, shift);
   const hourlyCents = calculateRealHourlyCents(earnings);
+  const lacksTips = job.tipped && earnings.netTipsCents === 0;
 
   const title = formatter.formatDate(shift.date, 'weekdayMonthDay');
   const total = formatter.formatMoney(calculateTotalCents(earnings), job.currency);
   const clockTimes = formatClockTimes(shift.time, formatter);
-  const timeText = [clockTimes, formatter.formatDuration(earnings.workedMinutes)]
-    .filter(Boolean)
-    .join(' · ');
+  const timeText = joinParts([clockTimes, formatter.formatDuration(earnings.workedMinutes)]);
   const detailLines = [showsJob && job.name, timeText, excerpt].filter(Boolean);
 
   return (
@@ -56,7 +58,12 @@ export const ShiftRow = memo(function ShiftRow({
           <AppText variant="figure" align="right">
             {total}
           </AppText>
-          {hourlyCents !== undefined && (
+          {lacksTips && (
+            <AppText variant="detail" color="accentText" align="right">
+              {t('shifts.noTips')}
+            </AppText>
+          )}
+          {!lacksTips && hourlyCents !== undefined && (
             <AppText variant="detail" color="textMuted" align="right">
               {formatter.formatHourlyRate(hourlyCents, job.currency)}
             </AppText>

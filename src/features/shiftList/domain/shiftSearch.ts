@@ -1,5 +1,6 @@
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { normalizeText, splitWords } from '@/utils/searchText';
+import { joinParts } from '@/utils/text';
 
 const EXCERPT_WORD_COUNT = 10;
 const EXCERPT_LEADING_WORD_COUNT = 3;
@@ -31,5 +32,5 @@ export function getSearchExcerpt(shift: Shift, terms: readonly string[]): string
   const prefix = startIndex > 0 ? '…' : '';
   const suffix = startIndex < lastStartIndex ? '…' : '';
   const notes = words.slice(startIndex, startIndex + EXCERPT_WORD_COUNT).join(' ');
-  return [shift.section, prefix + notes + suffix].filter(Boolean).join(' · ');
+  return joinParts([shift.section, prefix + notes + suffix]);
 }
