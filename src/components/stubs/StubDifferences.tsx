@@ -12,14 +12,20 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 
 interface StubDifferencesProps {
   comparison: StubComparison;
+  hasOtherPay: boolean;
   currency: string;
 }
 
 /** One row for each figure of a stub, with its signed difference from the expected figure. */
-export function StubDifferences({ comparison, currency }: StubDifferencesProps): ReactElement {
+export function StubDifferences({
+  comparison,
+  hasOtherPay,
+  currency,
+}: StubDifferencesProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatSignedMoney, formatDuration, formatSignedDuration } = useFormatter();
   const { grossCents, workedMinutes, overtimeMinutes, tipsCents } = comparison;
+  const grossKey = tipsCents ? 'stubs.table.grossLessTips' : 'stubs.table.gross';
 
   function renderHours(
     title: string,
@@ -41,7 +47,7 @@ export function StubDifferences({ comparison, currency }: StubDifferencesProps):
   return (
     <>
       <AmountRow
-        title={t(tipsCents ? 'stubs.table.grossLessTips' : 'stubs.table.gross')}
+        title={t(hasOtherPay ? 'stubs.table.grossForWork' : grossKey)}
         detail={t('stubs.table.figures', {
           stub: formatMoney(grossCents.stub, currency),
           expected: formatMoney(grossCents.expected, currency),

@@ -78,6 +78,13 @@ export function StubFormModal({
         currency={job.currency}
         label={t('stubs.form.tips')}
       />
+      <FormMoneyField
+        control={control}
+        name="otherPayCents"
+        currency={job.currency}
+        label={t('stubs.form.otherPay')}
+        hint={t('stubs.form.otherPayHint')}
+      />
       <Columns>
         <FormTextField
           control={control}

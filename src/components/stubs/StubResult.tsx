@@ -42,7 +42,11 @@ export function StubResult({ job, stub, shiftsByMonth }: StubResultProps): React
       <Notice {...getStubVerdict(job, comparison, likelyCause, locale)} />
       <Card>
         <SectionLabel title={t('stubs.table.title')} detail={t('stubs.table.difference')} />
-        <StubDifferences comparison={comparison} currency={job.currency} />
+        <StubDifferences
+          comparison={comparison}
+          hasOtherPay={Boolean(stub.otherPayCents)}
+          currency={job.currency}
+        />
         {isEditable ? (
           <StubButton job={job} period={getStubRange(stub)} stub={stub} />
         ) : (

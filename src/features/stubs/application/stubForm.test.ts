@@ -4,6 +4,7 @@ function parseForm(values) {
   return createStubFormSchema({ start: '2027-03-14', end: '2027-03-20' }).safeParse({
     grossCents: '500',
     includedTipsCents: '',
+    otherPayCents: '',
     workedMinutes: '',
     overtimeMinutes: '',
     ...values,
@@ -27,6 +28,11 @@ test.each([
   [{ grossCents: '', includedTipsCents: '600' }, 'grossCents', 'common.required'],
   [{ grossCents: '12,5,0' }, 'grossCents', 'common.moneyErrors.invalid'],
   [{ includedTipsCents: '500.01' }, 'includedTipsCents', 'stubs.errors.tipsOverGross'],
+  [
+    { includedTipsCents: '400', otherPayCents: '101' },
+    'otherPayCents',
+    'stubs.errors.otherPayOverGross',
+  ],
   [{ workedMinutes: '38:75' }, 'workedMinutes', 'common.invalidHours'],
   [{ workedMinutes: '385' }, 'workedMinutes', 'stubs.errors.hoursOverPeriod'],
   [

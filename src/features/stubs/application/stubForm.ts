@@ -19,6 +19,7 @@ export function getStubFormValues(stub: Stub | undefined, formatter: Formatter):
   return {
     grossCents: formatter.formatMoneyInput(stub?.grossCents),
     includedTipsCents: formatter.formatMoneyInput(stub?.includedTipsCents),
+    otherPayCents: formatter.formatMoneyInput(stub?.otherPayCents),
     workedMinutes: formatter.formatHoursInput(stub?.workedMinutes),
     overtimeMinutes: formatter.formatHoursInput(stub?.overtimeMinutes),
   };
@@ -34,13 +35,23 @@ export function createStubFormSchema(period: DateRange): z.ZodType<StubAmounts, 
     .object({
       grossCents: moneyInput,
       includedTipsCents: optionalMoneyInput,
+      otherPayCents: optionalMoneyInput,
       workedMinutes: periodHoursInput,
       overtimeMinutes: periodHoursInput,
     })
     .refine(({ grossCents, includedTipsCents = 0 }) => includedTipsCents <= grossCents, {
       path: ['includedTipsCents'],
       message: toErrorMessage('stubs.errors.tipsOverGross'),
+      abort: true,
     })
+    .refine(
+      ({ grossCents, includedTipsCents = 0, otherPayCents = 0 }) =>
+        includedTipsCents + otherPayCents <= grossCents,
+      {
+        path: ['otherPayCents'],
+        message: toErrorMessage('stubs.errors.otherPayOverGross'),
+      },
+    )
     .refine(
       ({ workedMinutes = Infinity, overtimeMinutes = 0 }) => overtimeMinutes <= workedMinutes,
       {

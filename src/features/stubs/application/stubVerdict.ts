@@ -33,7 +33,14 @@ export function describePayrollError(
         duration: formatDuration(error.unpaidOvertimeMinutes),
       });
     case 'differentialsUnpaid':
-      return t('stubs.causes.differentialsUnpaid');
+    case 'splitShiftUnpaid':
+      return t(`stubs.causes.${error.kind}`);
+    case 'premiumUnpaid':
+      return t('stubs.causes.premiumUnpaid', { premium: t(`stubs.premiums.${error.reason}`) });
+    case 'oldSettings':
+      return t('stubs.causes.oldSettings', {
+        date: formatDate(error.effectiveFrom, 'monthDayYear'),
+      });
     case 'oldRate':
       return t('stubs.causes.oldRate', {
         oldRate: formatMoney(error.oldRateCents),
@@ -74,8 +81,7 @@ export function getStubVerdict(
     return { tone: 'negative', title: t('stubs.outcomes.short', { amount }), message };
   }
   if (outcome === 'over') {
-    const mayIncludeTips = job.tipped && !tipsCents;
-    const message = causeText ?? t(mayIncludeTips ? 'stubs.noCauseMaybeTips' : 'stubs.noCause');
+    const message = causeText ?? t('stubs.noCauseOver');
     return { tone: 'accent', title: t('stubs.outcomes.over', { amount }), message };
   }
   if (tipsCents && !isWithinRounding(tipsCents.difference)) {

@@ -26,7 +26,7 @@ export interface StubComparison {
   outcome: 'match' | 'rounding' | 'short' | 'over';
   /** The amount that looks unpaid: 0 unless `outcome` is `short`. */
   unpaidCents: number;
-  /** Wages only: the stub's gross less the tips that it includes. */
+  /** Wages only: the stub's gross less the tips and other pay that it includes. */
   grossCents: FigureComparison;
   workedMinutes?: FigureComparison;
   overtimeMinutes?: FigureComparison;
@@ -38,7 +38,7 @@ export function getStubRange(stub: Pick<Stub, 'periodStart' | 'periodEnd'>): Dat
 }
 
 export function getStubWagesCents(stub: StubFigures): number {
-  return stub.grossCents - (stub.includedTipsCents ?? 0);
+  return stub.grossCents - (stub.includedTipsCents ?? 0) - (stub.otherPayCents ?? 0);
 }
 
 export function isWithinRounding(differenceCents: number): boolean {

@@ -207,3 +207,42 @@ test.each([
     findLikelyCause(buildJob(), buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]), buildStub(grossCents)),
   ).toBeUndefined();
 });
+
+describe('unpaid premiums', () => {
+  test.each([
+    ['br', 'night', '17:00-00:00', 900, 6300],
+    ['mx', 'sunday', '08:00-16:00', 4000, 32000],
+  ])('names the %s %s premium', (ruleSetId, reason, times, rateCents, grossCents) => {
+    const job = buildRegionJob(ruleSetId, { rateCents });
+    const shifts = [buildTimedShift('2027-01-10', times)];
+
+    expect(findLikelyCause(job, shifts, buildStub(grossCents))).toEqual({
+      kind: 'premiumUnpaid',
+      reason,
+    });
+  });
+
+  test('names the split-shift premium for 8 hours at 18.00 paid as 144.00', () => {
+    const job = buildRegionJob('us-ca', { rateCents: 1800 });
+    const shifts = ['11:00-14:00', '17:00-22:00'].map((times) => buildTimedShift(MONDAY, times));
+
+    expect(findLikelyCause(job, shifts, buildStub(14400))).toEqual({ kind: 'splitShiftUnpaid' });
+  });
+});
+
+test('names the earlier settings when a 6% supplement is still paid at 4%', () => {
+  const earlierSettings = [{ ...buildJob({ wageSupplementPercent: 4 }), endDate: '2026-12-31' }];
+  const job = buildJob({ wageSupplementPercent: 6, earlierSettings });
+
+  expect(findLikelyCause(job, buildDailyShifts(MONDAY, [8]), buildStub(16640))).toEqual({
+    kind: 'oldSettings',
+    effectiveFrom: '2027-01-01',
+  });
+});
+
+test('names unpaid overtime on a stub that a paid day off puts above the estimate', () => {
+  const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
+  const stub = buildStub(90000 + 16000, { otherPayCents: 16000 });
+
+  expect(findLikelyCause(buildJob(), shifts, stub).kind).toBe('noOvertimePremium');
+});

@@ -1,3 +1,4 @@
+import { listPremiumScenarios } from './premiumScenarios';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
@@ -17,7 +18,7 @@ import { findClosestLoggedTips } from './loggedTips';
 import { listMinimumWageScenarios } from './minimumWageScenarios';
 import { listOvertimeScenarios } from './overtimeScenarios';
 import type { PayInputs, PayrollError, Scenario, ScenarioContext } from './payrollError.types';
-import { listDifferentialScenarios, listOldRateScenarios } from './rateScenarios';
+import { listOldRateScenarios, listOldSettingsScenarios } from './rateScenarios';
 import { listMealBreakScenarios, listMissingShiftScenarios } from './timeScenarios';
 
 function createContext(inputs: PayInputs): ScenarioContext {
@@ -33,7 +34,7 @@ function listTipsInGrossScenarios(
   stub: StubFigures,
 ): Scenario[] {
   if (stub.includedTipsCents) return [];
-  const excessCents = stub.grossCents - expected.grossCents;
+  const excessCents = getStubWagesCents(stub) - expected.grossCents;
   const tips = findClosestLoggedTips(listPeriodShifts(job, shifts, range), excessCents);
   if (tips.tipsCents <= 0) return [];
   const grossCents = expected.grossCents + tips.tipsCents;
@@ -87,8 +88,9 @@ export function findLikelyCause(
   const matches = [
     ...listMinimumWageScenarios(context),
     ...listOvertimeScenarios(context),
-    ...listDifferentialScenarios(context),
+    ...listPremiumScenarios(context),
     ...listOldRateScenarios(context),
+    ...listOldSettingsScenarios(context),
     ...listMissingShiftScenarios(context),
     ...listMealBreakScenarios(context),
     ...listTipsInGrossScenarios(context, stub),

@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { PayBreakdown, PayTotals } from '@/features/pay/domain/pay.types';
-import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
+import type { PremiumReason, RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { CalendarDate, DateRange } from '@/utils/calendarDate';
 
@@ -14,7 +14,9 @@ export type PayrollError =
       kind: 'noOvertimePremium' | 'twoWeeksAveraged' | 'dailyOvertimeIgnored';
       unpaidOvertimeMinutes: number;
     }
-  | { kind: 'differentialsUnpaid' }
+  | { kind: 'differentialsUnpaid' | 'splitShiftUnpaid' }
+  | { kind: 'premiumUnpaid'; reason: PremiumReason }
+  | { kind: 'oldSettings'; effectiveFrom: CalendarDate }
   | { kind: 'oldRate'; oldRateCents: number; newRateCents: number; effectiveFrom: CalendarDate }
   /** Any one of `shifts` fits. There are several when they earned the same. */
   | { kind: 'shiftMissing'; shifts: Shift[] }

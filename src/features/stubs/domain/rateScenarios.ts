@@ -1,25 +1,9 @@
-import { overridePaySettings } from '@/features/jobs/domain/paySettings';
-import type { Job, Rate } from '@/features/jobs/domain/job.types';
+import type { Rate } from '@/features/jobs/domain/job.types';
 import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
 import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
 import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
-
-const DIFFERENTIAL_REMOVALS: Partial<Job>[] = [
-  { nightDifferential: undefined, weekendDifferential: undefined, holidayDifferential: undefined },
-  { nightDifferential: undefined },
-  { weekendDifferential: undefined },
-  { holidayDifferential: undefined },
-];
-
-/** Leaves out all of the job's differentials, and then each one alone. */
-export function listDifferentialScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
-  return DIFFERENTIAL_REMOVALS.map((removal) => ({
-    error: { kind: 'differentialsUnpaid' },
-    pay: recalculate({ job: overridePaySettings(job, removal) }),
-  }));
-}
 
 function removeMinimumsFrom(ruleSet: RuleSet, date: CalendarDate): RuleSet {
   const isEarlier = ({ effectiveFrom }: Pick<Rate, 'effectiveFrom'>): boolean =>
@@ -65,4 +49,13 @@ export function listOldRateScenarios(context: ScenarioContext): Scenario[] {
         isDateInRange(rate.effectiveFrom, range) || rate === getRate(job, rate.role, range.start),
     )
     .flatMap((rate) => listMissedRaiseScenarios(context, rate));
+}
+
+/** Reverts the last change of settings that took effect by the end of the period. */
+export function listOldSettingsScenarios({ job, range, recalculate }: ScenarioContext): Scenario[] {
+  const earlierSettings = job.earlierSettings?.filter(({ endDate }) => endDate < range.end);
+  const oldSettings = earlierSettings?.at(-1);
+  if (!oldSettings) return [];
+  const pay = recalculate({ job: { ...job, ...oldSettings, earlierSettings } });
+  return [{ error: { kind: 'oldSettings', effectiveFrom: addDays(oldSettings.endDate, 1) }, pay }];
 }

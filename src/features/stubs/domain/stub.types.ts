@@ -14,6 +14,8 @@ export const stubSchema = z.object({
   grossCents: centsSchema,
   /** Tips that `grossCents` includes. */
   includedTipsCents: centsSchema.optional(),
+  /** Pay in `grossCents` that is not for worked time, such as paid days off or a bonus. */
+  otherPayCents: centsSchema.optional(),
   workedMinutes: z.int().min(0).optional(),
   overtimeMinutes: z.int().min(0).optional(),
   createdAtMs: instantSchema,
@@ -23,5 +25,5 @@ export type Stub = z.infer<typeof stubSchema>;
 /** What the user copies from the stub. */
 export type StubAmounts = Pick<
   Stub,
-  'grossCents' | 'includedTipsCents' | 'workedMinutes' | 'overtimeMinutes'
+  'grossCents' | 'includedTipsCents' | 'otherPayCents' | 'workedMinutes' | 'overtimeMinutes'
 >;

@@ -189,3 +189,12 @@ describe('the photos of a claim pack', () => {
     await expect(openPack(context)).rejects.toThrow('ENOSPC');
   });
 });
+
+it('lists both values of a meal deduction that changed inside the range', async () => {
+  const earlierSettings = [{ ...buildJob({ mealDeductionCents: 100 }), endDate: '2027-03-09' }];
+  const jobs = [buildJob({ mealDeductionCents: 200, earlierSettings })];
+
+  const { text } = await printClaim({ jobs, shifts: [buildShift()] });
+
+  expect(text).toMatch(/Until Mar 9, 2027: \$1\.00 a shift\sThen: \$2\.00 a shift/);
+});

@@ -14,12 +14,14 @@ import { listWeekPay, type PeriodPay } from './claimPay';
 import type { Claim } from './claimQueries';
 
 function describeStub({ t, formatter }: ReportContext, stub: Stub, currency: string): string {
-  const { grossCents, includedTipsCents, workedMinutes, overtimeMinutes } = stub;
+  const { grossCents, includedTipsCents, otherPayCents, workedMinutes, overtimeMinutes } = stub;
   const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
   return joinParts([
     t('documents.claim.stubGross', { amount: formatCents(grossCents) }),
     includedTipsCents !== undefined &&
       t('documents.claim.stubTips', { amount: formatCents(includedTipsCents) }),
+    otherPayCents !== undefined &&
+      t('documents.claim.stubOtherPay', { amount: formatCents(otherPayCents) }),
     workedMinutes !== undefined && formatter.formatDuration(workedMinutes),
     overtimeMinutes !== undefined &&
       t('documents.claim.stubOvertime', { hours: formatter.formatDuration(overtimeMinutes) }),
