@@ -84,3 +84,12 @@ it('starts a shift at the job that was in use when the paid tier lapsed', async 
 
   expect((await readStoredRecords(services)).runningShift.jobId).toBe('job-2');
 });
+
+it('deletes a job that has no shifts', async () => {
+  const services = await openJobs({ jobs: [buildJob(), SECOND_JOB] });
+
+  await pressControl('Delete, Corner Café');
+  await pressControl('Delete job');
+
+  expect((await readStoredRecords(services)).jobs.map((job) => job.id)).toEqual(['job-1']);
+});

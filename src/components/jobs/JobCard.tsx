@@ -1,3 +1,6 @@
+import { useRecords } from '@/core/storage/useRecords';
+import { mayHaveShifts } from '@/features/jobs/application/jobActions';
+import { DeleteJobChip } from './DeleteJobChip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +33,7 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
   const navigation = useNavigation();
   const { formatHourlyRate } = useFormatter();
   const today = useToday();
+  const isDeletable = useRecords((records) => !mayHaveShifts(records, job.id));
   const rateTexts = listRoles(job).map((role) => {
     const rateText = formatHourlyRate(getPaidRateCents(getRate(job, role, today)), job.currency);
     return role ? `${role} ${rateText}` : rateText;
@@ -68,6 +72,7 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
           onPress={openForm}
         />
         {children}
+        {isDeletable && <DeleteJobChip job={job} />}
       </Row>
     </Card>
   );

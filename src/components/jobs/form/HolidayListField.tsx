@@ -1,3 +1,4 @@
+import { AppText } from '@/components/ui/AppText';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -46,6 +47,11 @@ export function HolidayListField({ name }: { name: 'holidays' | 'specialHolidays
   return (
     <View>
       <SectionLabel title={t(`jobs.${name}.title`)} />
+      {name === 'holidays' && (
+        <AppText variant="detail" color="textMuted">
+          {t('jobs.holidays.hint')}
+        </AppText>
+      )}
       <Row wrap style={styles.dates}>
         {dates.map(renderDate)}
         <Chip icon="add" label={addLabel} onPress={openPicker} />

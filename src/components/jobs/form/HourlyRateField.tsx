@@ -1,8 +1,17 @@
-import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { SalaryModal } from './SalaryModal';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/core/useClockValue';
-import { useJobValue, useRuleSetUsage } from '@/features/jobs/application/useJobForm';
+import {
+  useJobFormContext,
+  useJobValue,
+  useRuleSetUsage,
+} from '@/features/jobs/application/useJobForm';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { JobMoneyField } from './JobFields';
@@ -10,12 +19,26 @@ import { JobMoneyField } from './JobFields';
 /** The rate in force for one role. */
 export function HourlyRateField({ roleIndex }: { roleIndex: number }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatMoneyInput } = useFormatter();
   const today = useToday();
   const isTipped = useJobValue('tipped');
   const hasCashWage = useJobValue(`roles.${roleIndex}.currentRate.cashWageCents`) !== '';
   const otherRates = useJobValue(`roles.${roleIndex}.otherRates`);
   const hasCasualLoading = useRuleSetUsage().options.includes('casual');
+  const { setValue } = useJobFormContext();
+  const { salary } = getRuleSet(useJobValue('ruleSetId'));
+  const [isConverting, setIsConverting] = useState(false);
+  const name = `roles.${roleIndex}.currentRate.baseRateCents` as const;
+
+  function openConverter(): void {
+    Keyboard.dismiss();
+    setIsConverting(true);
+  }
+
+  function setRate(rateCents: number): void {
+    setValue(name, formatMoneyInput(rateCents), { shouldDirty: true, shouldValidate: true });
+    setIsConverting(false);
+  }
 
   function getHint(): string | undefined {
     const [nextDate] = otherRates
@@ -28,10 +51,24 @@ export function HourlyRateField({ roleIndex }: { roleIndex: number }): ReactElem
   }
 
   return (
-    <JobMoneyField
-      name={`roles.${roleIndex}.currentRate.baseRateCents`}
-      label={t(isTipped ? 'jobs.rate.beforeTips' : 'jobs.rate.hourly')}
-      hint={getHint()}
-    />
+    <>
+      <JobMoneyField
+        name={name}
+        label={t(isTipped ? 'jobs.rate.beforeTips' : 'jobs.rate.hourly')}
+        hint={getHint()}
+      />
+      {salary && (
+        <Row>
+          <Chip icon="calculator-outline" label={t('jobs.salary.open')} onPress={openConverter} />
+        </Row>
+      )}
+      {salary && isConverting && (
+        <SalaryModal
+          convention={salary}
+          onConfirm={setRate}
+          onClose={() => setIsConverting(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { proposePaydayOffsetDays } from '@/features/jobs/domain/jobDefaults';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Columns } from '@/components/ui/Columns';
 import { useToday } from '@/core/useClockValue';
 import { getAnchorFieldName } from '@/features/jobs/application/jobFormSchema';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
 import { type PayPeriodKind, payPeriodKindSchema } from '@/features/jobs/domain/job.types';
 import { getPayday, getPaydayRange, getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -19,14 +20,15 @@ export function PayPeriodFields(): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
+  const ruleSetId = useJobValue('ruleSetId');
   const payPeriod = useJobField('payPeriod');
   const anchor = useJobField(getAnchorFieldName(payPeriod.value));
   const paydayOffset = useJobField('paydayOffsetDays');
   const [pickedStart, setPickedStart] = useState<CalendarDate>();
+  const periods = { ruleSetId, payPeriod: payPeriod.value, periodAnchor: anchor.value };
   const schedule = {
-    payPeriod: payPeriod.value,
-    periodAnchor: anchor.value,
-    paydayOffsetDays: paydayOffset.value,
+    ...periods,
+    paydayOffsetDays: paydayOffset.value ?? proposePaydayOffsetDays(periods),
   };
   const period = getPayPeriod(schedule, pickedStart ?? today);
   const paydayRange = getPaydayRange(payPeriod.value, period);
@@ -35,7 +37,7 @@ export function PayPeriodFields(): ReactElement {
     if (kind === payPeriod.value) return;
     payPeriod.onChange(kind);
     // A payday inside the period belongs to the previous kind, whose period may be longer.
-    paydayOffset.onChange(Math.max(0, paydayOffset.value));
+    if (schedule.paydayOffsetDays < 0) paydayOffset.onChange(null);
   }
 
   function selectStart(date: CalendarDate): void {

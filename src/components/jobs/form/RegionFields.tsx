@@ -1,3 +1,4 @@
+import { proposePeriodAnchor, proposeSchedule } from '@/features/jobs/domain/jobDefaults';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import {
   useJobField,
   useJobFormContext,
   useJobValue,
+  useSavedJob,
 } from '@/features/jobs/application/useJobForm';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -22,6 +24,7 @@ export function RegionFields(): ReactElement {
   const locale = useLocale();
   const today = useToday();
   const { getValues, setValue } = useJobFormContext();
+  const isNewJob = useSavedJob() === undefined;
   const ruleSetId = useJobField('ruleSetId');
   const currency = useJobField('currency');
   const options = useJobValue('options');
@@ -32,7 +35,15 @@ export function RegionFields(): ReactElement {
     setOpenModal(undefined);
   }
 
+  function resetSchedule(id: string): void {
+    setValue('payPeriod', proposeSchedule(id, today).payPeriod);
+    setValue('weekAnchor', proposePeriodAnchor('weekly', getRuleSet(id).workweekStartDay, today));
+    setValue('paydayOffsetDays', null);
+  }
+
   function selectRegion(id: string): void {
+    const isOtherCountry = getRuleSet(id).countryCode !== getRuleSet(ruleSetId.value).countryCode;
+    if (isNewJob && isOtherCountry) resetSchedule(id);
     if (id !== ruleSetId.value)
       setValue('roles', getValues('roles').map(clearMinimumOverrides), { shouldDirty: true });
     ruleSetId.onChange(id);

@@ -2,11 +2,13 @@ import { getRate } from '@/features/pay/domain/rates';
 import { buildJob, buildRunningShift, buildShift } from '@test/builders';
 import { createTestServices, openDatabase, readStoredRecords } from '@test/testServices';
 
-import { saveJob, setJobArchived } from './jobActions';
+import { deleteJob, saveJob, setJobArchived } from './jobActions';
 
 const SERVER_RATE = { role: 'Server', effectiveFrom: '2020-01-01', baseRateCents: 1000 };
 const BAR_RATE = { role: 'Bar', effectiveFrom: '2020-01-01', baseRateCents: 1500 };
 const JOB = buildJob({ rates: [SERVER_RATE, BAR_RATE] });
+/** Launch does not load the first of these. */
+const MONTHS = ['2021-01', '2026-11', '2026-12', '2027-01', '2027-02', '2027-03'];
 
 async function saveRates(options, rates, renames) {
   const services = await createTestServices({ jobs: [JOB], ...options });
@@ -19,7 +21,7 @@ describe('renaming Bar to Lounge', () => {
   const rates = [SERVER_RATE, { ...BAR_RATE, role: 'Lounge' }];
 
   it('keeps 15.00 for a shift in a month that is not loaded', async () => {
-    const shifts = ['2021-01', '2026-11', '2026-12', '2027-01', '2027-02', '2027-03'].map((month) =>
+    const shifts = MONTHS.map((month) =>
       buildShift({ role: 'Bar', start: `${month}-05 09:00`, end: `${month}-05 17:00` }),
     );
 
@@ -58,4 +60,26 @@ it('rejects archiving the job of the running shift', async () => {
   const services = await createTestServices({ runningShift: buildRunningShift() });
   const database = await openDatabase(services);
   await expect(setJobArchived(database, 'job-1', true)).rejects.toThrow('no running shift');
+});
+
+it.each([
+  ['a saved shift', { shifts: [buildShift()] }],
+  ['a running shift', { runningShift: buildRunningShift() }],
+])('rejects deleting a job with %s', async (_title, records) => {
+  const database = await openDatabase(await createTestServices(records));
+  await expect(deleteJob(database, 'job-1')).rejects.toThrow('no shifts');
+});
+
+it('rejects deleting a job whose only shift is in a month that is not loaded', async () => {
+  const shifts = MONTHS.map((month, index) =>
+    buildShift({
+      jobId: index === 0 ? 'job-1' : 'job-2',
+      start: `${month}-05 09:00`,
+      end: `${month}-05 17:00`,
+    }),
+  );
+  const { database } = await createTestServices({ jobs: [JOB, { ...JOB, id: 'job-2' }], shifts });
+  await database.open();
+
+  await expect(deleteJob(database, 'job-1')).rejects.toThrow('no shifts');
 });

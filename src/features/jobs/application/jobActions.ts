@@ -77,3 +77,15 @@ export function setJobArchived(
     return { jobs: jobs.map((job) => (job.id === jobId ? { ...job, archived } : job)) };
   });
 }
+
+/** Deletes a job that has no shifts, with its stubs. Rejects any other job. */
+export function deleteJob(database: Database, jobId: string): Promise<void> {
+  return database.commit((records) => {
+    if (mayHaveShifts(records, jobId))
+      throw new Error(`jobId must have no shifts, received "${jobId}"`);
+    return {
+      jobs: records.jobs.filter((job) => job.id !== jobId),
+      stubs: records.stubs.filter((stub) => stub.jobId !== jobId),
+    };
+  });
+}

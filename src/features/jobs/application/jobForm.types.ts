@@ -57,7 +57,6 @@ type UnconvertedField =
   | 'ruleSetId'
   | 'options'
   | 'payPeriod'
-  | 'paydayOffsetDays'
   | 'roundingMinutes'
   | 'roundingMode'
   | 'earlierSettings'
@@ -74,6 +73,8 @@ export interface JobFormValues extends Pick<Job, UnconvertedField> {
   monthAnchor: CalendarDate;
   /** `periodAnchor` for every other kind of pay period. */
   weekAnchor: CalendarDate;
+  /** `null` follows `proposePaydayOffsetDays`. */
+  paydayOffsetDays: number | null;
   /** `null` follows `proposeWorkweekStartDay`. */
   workweekStartDay: number | null;
   /** Undefined for a new job. */

@@ -121,3 +121,8 @@ it.each([
     { effectiveFrom: TODAY, baseRateCents: 2100, minWageCents: expected },
   ]);
 });
+
+it('keeps a Monday workweek when biweekly pay becomes semimonthly', () => {
+  const job = buildJob({ payPeriod: 'biweekly', periodAnchor: '2027-03-01', workweekStartDay: 1 });
+  expect(parseForm(job, { payPeriod: 'semimonthly' }).data.workweekStartDay).toBe(1);
+});

@@ -12,7 +12,7 @@ import {
   type PayPeriodKind,
   poolMethodSchema,
 } from '../domain/job.types';
-import { proposeWorkweekStartDay } from '../domain/jobDefaults';
+import { proposePaydayOffsetDays, proposeWorkweekStartDay } from '../domain/jobDefaults';
 import type { JobDraft } from '../domain/jobDraft';
 import type { JobFormValues } from './jobForm.types';
 import {
@@ -32,6 +32,7 @@ const fieldsInput = jobSchema.omit({ rates: true, periodAnchor: true }).extend({
   roles: rolesInput,
   monthAnchor: calendarDateSchema,
   weekAnchor: calendarDateSchema,
+  paydayOffsetDays: jobSchema.shape.paydayOffsetDays.nullable(),
   workweekStartDay: jobSchema.shape.workweekStartDay.nullable(),
   savedWorkweekStartDay: jobSchema.shape.workweekStartDay.optional(),
   fixedWorkday: z.object({ isEnabled: z.boolean(), startMinute: minuteOfDaySchema }),
@@ -68,6 +69,8 @@ function toJobDraft(fields: z.output<typeof fieldsInput>): JobDraft {
   return {
     ...fields,
     periodAnchor,
+    paydayOffsetDays:
+      fields.paydayOffsetDays ?? proposePaydayOffsetDays({ ...fields, periodAnchor }),
     workweekStartDay:
       fields.workweekStartDay ??
       proposeWorkweekStartDay({ ...fields, periodAnchor }, fields.savedWorkweekStartDay),

@@ -45,6 +45,7 @@ export function useJobForm(savedJob?: Job): JobForm {
     return {
       ...toJobFormValues(job, today, locale),
       roles: [createRoleValues(today)],
+      paydayOffsetDays: null,
       savedWorkweekStartDay: undefined,
     };
   });

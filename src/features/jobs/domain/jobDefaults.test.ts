@@ -1,4 +1,4 @@
-import { proposeJob, proposeRegion } from './jobDefaults';
+import { proposeJob, proposePaydayOffsetDays, proposeRegion } from './jobDefaults';
 import { getPayday, getPayPeriod } from './payPeriod';
 
 it.each([
@@ -24,3 +24,16 @@ it.each(['us', 'gb'])('proposes the Friday after the week as the payday under %s
   const job = proposeJob('job-1', { ruleSetId, currency: 'USD' }, '2027-03-17');
   expect(getPayday(job, getPayPeriod(job, '2027-03-17'))).toBe('2027-03-26');
 });
+
+it.each([
+  ['mx', 'semimonthly', 0],
+  ['br', 'monthly', 5],
+  ['us-ca', 'biweekly', 5],
+])(
+  'proposes that %s %s periods from Monday, March 1 are paid %i days after their end',
+  (ruleSetId, payPeriod, expected) => {
+    expect(proposePaydayOffsetDays({ ruleSetId, payPeriod, periodAnchor: '2027-03-01' })).toBe(
+      expected,
+    );
+  },
+);

@@ -41,6 +41,16 @@ const USUAL_PAY_PERIODS: Partial<Record<string, PayPeriodKind>> = {
   PE: 'monthly',
 };
 
+/** The countries where a month, or half of one, is usually paid on its last day. */
+const PERIOD_END_PAYDAY_COUNTRIES = ['CL', 'CO', 'DO', 'MX', 'PE', 'PH'];
+const MONTH_PAYDAY_OFFSET_DAYS = 5;
+
+type JobSchedule = Pick<Job, 'ruleSetId' | 'payPeriod' | 'periodAnchor'>;
+
+function isPaidByWeeks({ payPeriod }: JobSchedule): boolean {
+  return payPeriod === 'weekly' || payPeriod === 'biweekly';
+}
+
 function proposeRuleSet({ regionCode, languageCodes, timeZone }: DeviceRegion): RuleSet {
   const zoneRuleSetId = TIME_ZONE_RULE_SETS[timeZone];
   if (zoneRuleSetId?.startsWith(`${regionCode?.toLowerCase()}-`)) return getRuleSet(zoneRuleSetId);
@@ -71,13 +81,31 @@ export function proposePeriodAnchor(
 }
 
 /** Returns the first weekday of a weekly or biweekly period, else `savedDay`, else the region's day. */
-export function proposeWorkweekStartDay(
-  job: Pick<Job, 'ruleSetId' | 'payPeriod' | 'periodAnchor'>,
-  savedDay?: number,
-): number {
-  return job.payPeriod === 'weekly' || job.payPeriod === 'biweekly'
+export function proposeWorkweekStartDay(job: JobSchedule, savedDay?: number): number {
+  return isPaidByWeeks(job)
     ? getWeekday(job.periodAnchor)
     : (savedDay ?? getRuleSet(job.ruleSetId).workweekStartDay);
+}
+
+/** Proposes the first Friday from the end of a weekly or biweekly period, or else the region's day. */
+export function proposePaydayOffsetDays(job: JobSchedule): number {
+  if (isPaidByWeeks(job)) {
+    const lastWeekday = (getWeekday(job.periodAnchor) + 6) % 7;
+    return (FRIDAY - lastWeekday + 7) % 7;
+  }
+  const { countryCode = '' } = getRuleSet(job.ruleSetId);
+  return PERIOD_END_PAYDAY_COUNTRIES.includes(countryCode) ? 0 : MONTH_PAYDAY_OFFSET_DAYS;
+}
+
+/** Returns the usual pay period of a region. */
+export function proposeSchedule(ruleSetId: string, today: CalendarDate): JobSchedule {
+  const { countryCode = '', workweekStartDay } = getRuleSet(ruleSetId);
+  const payPeriod = USUAL_PAY_PERIODS[countryCode] ?? 'weekly';
+  return {
+    ruleSetId,
+    payPeriod,
+    periodAnchor: proposePeriodAnchor(payPeriod, workweekStartDay, today),
+  };
 }
 
 /** Returns the defaults of a new job. The user still has to give its name and its rate. */
@@ -86,17 +114,13 @@ export function proposeJob(
   { ruleSetId, currency }: JobRegion,
   today: CalendarDate,
 ): Job {
-  const { countryCode = '', workweekStartDay } = getRuleSet(ruleSetId);
-  const payPeriod = USUAL_PAY_PERIODS[countryCode] ?? 'weekly';
-  const lastWeekday = (workweekStartDay + 6) % 7;
+  const schedule = proposeSchedule(ruleSetId, today);
   return createJob({
+    ...schedule,
     id,
     name: '',
-    ruleSetId,
     currency,
     rates: [{ effectiveFrom: today, baseRateCents: 0 }],
-    payPeriod,
-    periodAnchor: proposePeriodAnchor(payPeriod, workweekStartDay, today),
-    paydayOffsetDays: (FRIDAY - lastWeekday + 7) % 7,
+    paydayOffsetDays: proposePaydayOffsetDays(schedule),
   });
 }

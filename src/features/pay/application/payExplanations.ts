@@ -1,3 +1,4 @@
+import { getRuleSet } from '../domain/rules/ruleSets';
 import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -74,6 +75,8 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
     if (line.formula === 'hourly' && line.multiplier === 1)
       rules.push(t('pay.rules.separatePremium'));
   }
+  if (line.reasons.includes('night') && getRuleSet(job.ruleSetId).hasShortNightHour)
+    rules.push(t('pay.rules.shortNightHour'));
   return {
     title,
     amount: locale.formatter.formatMoney(line.amountCents, job.currency),

@@ -10,6 +10,7 @@ export const ASIA_AFRICA_RULE_SETS: RuleSet[] = [
     countryCode: 'PH',
     currency: 'PHP',
     statute: 'Labor Code of the Philippines, Book III',
+    salary: { unit: 'day', monthlyHours: 208 },
     overtime: { daily: [{ hours: 8 }] },
     premiums: [
       { operation: 'multiply', value: 1.25, tiers: [1], isPremiumDay: false },
@@ -47,6 +48,7 @@ export const ASIA_AFRICA_RULE_SETS: RuleSet[] = [
     countryCode: 'AE',
     currency: 'AED',
     statute: 'Federal Decree-Law No. 33 of 2021',
+    salary: { unit: 'month', monthlyHours: 240 },
     overtime: { daily: [{ hours: 8 }], weekly: [{ hours: 48 }] },
     premiums: [
       createOvertimePremium(1, 1.25),

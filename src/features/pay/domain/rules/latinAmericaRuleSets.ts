@@ -32,6 +32,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'MXN',
     statute: 'Ley Federal del Trabajo',
     minimums: INTERNATIONAL_MINIMUM_WAGES.mx,
+    salary: { unit: 'day', monthlyHours: 240 },
     overtime: {
       daily: createDailyThreshold(null),
       nightWorkday: {
@@ -66,6 +67,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
       createDayPremium('holiday', 3),
       { reason: 'sunday', operation: 'add', value: 0.25, weekdays: [SUNDAY], tiers: [0] },
     ],
+    notCounted: ['paidRestDays'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -74,6 +76,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'BRL',
     statute: 'Consolidação das Leis do Trabalho',
     minimums: INTERNATIONAL_MINIMUM_WAGES.br,
+    salary: { unit: 'month', monthlyHours: 220 },
     overtime: {
       daily: createDailyThreshold(10),
       weekly: [
@@ -94,7 +97,8 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
         window: createTimeWindow(22, 5),
       },
     ],
-    notCounted: ['nightDailyLimit'],
+    hasShortNightHour: true,
+    notCounted: ['paidRestDays', 'nightDailyLimit'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -103,6 +107,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'ARS',
     statute: 'Ley de Contrato de Trabajo 20.744; Ley 11.544',
     minimums: INTERNATIONAL_MINIMUM_WAGES.ar,
+    salary: { unit: 'month', monthlyHours: 200 },
     overtime: { daily: createDailyThreshold(9), weekly: [{ hours: 48 }] },
     premiums: [
       createOvertimePremium(1, 1.5),
@@ -120,6 +125,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'CLP',
     statute: 'Código del Trabajo; Ley 21.561',
     minimums: INTERNATIONAL_MINIMUM_WAGES.cl,
+    salary: { unit: 'month', monthlyHours: 180 },
     overtime: {
       weekly: [
         { hours: 45 },
@@ -138,6 +144,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
         options: ['commerceOrServices'],
       },
     ],
+    notCounted: ['paidRestDays'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -146,6 +153,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'COP',
     statute: 'Código Sustantivo del Trabajo; Ley 2101 de 2021; Ley 2466 de 2025',
     minimums: INTERNATIONAL_MINIMUM_WAGES.co,
+    salary: { unit: 'month', monthlyHours: 210 },
     overtime: {
       daily: createDailyThreshold(9),
       weekly: [
@@ -167,6 +175,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
       ...createColombianDayPremiums(1.9, { effectiveFrom: '2026-07-01' }),
       ...createColombianDayPremiums(2, { effectiveFrom: '2027-07-01' }),
     ],
+    notCounted: ['paidRestDays'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -175,6 +184,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'PEN',
     statute: 'Decreto Supremo 007-2002-TR; Decreto Legislativo 713',
     minimums: INTERNATIONAL_MINIMUM_WAGES.pe,
+    salary: { unit: 'month', monthlyHours: 240 },
     overtime: {
       daily: createDailyThreshold(null),
       weekly: [{ hours: 48 }],
@@ -186,7 +196,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
       createDayPremium('restDay', 2),
       createDayPremium('holiday', 3),
     ],
-    notCounted: ['nightWageFloor'],
+    notCounted: ['paidRestDays', 'nightWageFloor'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -195,6 +205,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'DOP',
     statute: 'Código de Trabajo, Ley 16-92',
     minimums: INTERNATIONAL_MINIMUM_WAGES.do,
+    salary: { unit: 'month', monthlyHours: 190.64 },
     overtime: {
       daily: createDailyThreshold(null),
       weekly: [{ hours: 44 }],

@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useServices } from '@/core/ServicesContext';
+import { useSave } from '@/core/useSave';
+import { deleteJob } from '@/features/jobs/application/jobActions';
+import type { Job } from '@/features/jobs/domain/job.types';
+
+import { JobActionChip } from './JobActionChip';
+
+export function DeleteJobChip({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { runSave, isSaving, saveError } = useSave();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <JobActionChip
+        job={job}
+        icon="trash-outline"
+        label={t('jobs.delete.button')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-outline"
+          title={t('jobs.delete.title', { name: job.name })}
+          message={t('jobs.delete.message')}
+          confirmLabel={t('jobs.delete.confirm')}
+          isLoading={isSaving}
+          error={saveError}
+          onConfirm={() => void runSave(() => deleteJob(database, job.id))}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+
+import { salaryFormSchema } from './salaryForm';
+
+it.each([
+  ['315.04', '8', 3938],
+  ['66,00', '7:20', 900],
+])('converts %s a day of %s hours to %i cents an hour', (amountCents, minutes, expected) => {
+  expect(salaryFormSchema.parse({ unit: 'day', amountCents, minutes })).toBe(expected);
+});
+
+it.each([
+  ['br', '1.621,00'],
+  ['mx', '9,451.20'],
+  ['co', '1750905'],
+  ['pe', '1230'],
+  ['do', '17701.25'],
+])(
+  'converts the monthly minimum of %s to no less than its hourly one',
+  (ruleSetId, amountCents) => {
+    const { salary, minimums } = getRuleSet(ruleSetId);
+    const values = { unit: 'month', amountCents, minutes: String(salary.monthlyHours) };
+
+    expect(salaryFormSchema.parse(values)).toBeGreaterThanOrEqual(minimums[0].minWageCents);
+  },
+);
+
+it.each([
+  ['day', '0'],
+  ['day', '220'],
+  ['month', '2200'],
+])('rejects a %s of %s hours', (unit, minutes) => {
+  const { error } = salaryFormSchema.safeParse({ unit, amountCents: '100', minutes });
+
+  expect(error.issues).toMatchObject([{ message: `jobs.salary.${unit}.hoursRange` }]);
+});
