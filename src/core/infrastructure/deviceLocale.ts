@@ -2,6 +2,10 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '../services.types';
 
+function is24HourLocale(languageTag: string): boolean {
+  return !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 export function getDeviceLocale(): DeviceLocale {
   const locales = getLocales();
   const [locale] = locales;
@@ -12,7 +16,7 @@ export function getDeviceLocale(): DeviceLocale {
     regionCode: locale.regionCode,
     currencyCode: locale.currencyCode,
     decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
-    uses24HourClock: calendar.uses24hourClock ?? false,
+    uses24HourClock: calendar.uses24hourClock ?? is24HourLocale(locale.languageTag),
     // expo-localization counts weekdays from 1.
     firstWeekday: (calendar.firstWeekday ?? 1) - 1,
   };
