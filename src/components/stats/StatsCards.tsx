@@ -8,7 +8,8 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { useToday } from '@/core/useClockValue';
 import type { JobSelection } from '@/features/stats/domain/jobSelection';
 import type { Stats } from '@/features/stats/domain/stats.types';
-import { type CalendarDate, getMonth } from '@/utils/calendarDate';
+import { getGoalMonth } from '@/features/stats/domain/statsPeriods';
+import type { CalendarDate } from '@/utils/calendarDate';
 
 import { BestSectionCard } from './BestSectionCard';
 import { ComparisonCard } from './ComparisonCard';
@@ -39,7 +40,7 @@ export const StatsCards = memo(function StatsCards({
   const { period, historyRange } = stats;
   const { jobs, currency, isSubset } = selection;
   const hasShifts = stats.earnings.shiftCount > 0;
-  const goalMonth = getMonth(period.kind === 'month' ? period.range.start : today);
+  const goalMonth = getGoalMonth(period, today);
 
   return (
     <>
@@ -57,7 +58,9 @@ export const StatsCards = memo(function StatsCards({
         />
       )}
       <FadeIn index={1}>
-        <GoalsOverview month={goalMonth} currency={currency} isJobFiltered={isSubset} />
+        {goalMonth && (
+          <GoalsOverview month={goalMonth} currency={currency} isJobFiltered={isSubset} />
+        )}
         {hasShifts && <EarningsCard stats={stats} currency={currency} />}
         <ComparisonCard stats={stats} currency={currency} />
         <TipsCard stats={stats} currency={currency} />

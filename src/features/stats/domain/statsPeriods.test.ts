@@ -1,6 +1,6 @@
 import { buildJob } from '@test/builders';
 
-import { getComparisonRanges, getFirstWeekday, getPeriodRange } from './statsPeriods';
+import { getComparisonRanges, getFirstWeekday, getPeriodRange, getGoalMonth } from './statsPeriods';
 
 it.each([
   ['week', '2027-03-19', '2027-03-08', '2027-03-12'],
@@ -31,3 +31,15 @@ it.each([
 
   expect(getFirstWeekday(jobs, 1)).toBe(expected);
 });
+
+it.each([
+  ['2027-02', 'month', '2027-02-01', '2027-02-28'],
+  ['2027-03', 'year', '2027-01-01', '2027-12-31'],
+  ['2027-03', 'all', '2026-03-01', '2027-02-10'],
+  [undefined, 'year', '2026-01-01', '2026-12-31'],
+])(
+  'gives the goal month %s on 2027-03-19 for the %s period from %s to %s',
+  (expectedMonth, kind, start, end) => {
+    expect(getGoalMonth({ kind, range: { start, end } }, '2027-03-19')).toBe(expectedMonth);
+  },
+);

@@ -3,6 +3,7 @@ import {
   addDays,
   addMonths,
   type CalendarDate,
+  type CalendarMonth,
   type DateRange,
   getClampedDate,
   getDayOfMonth,
@@ -15,7 +16,7 @@ import {
   isDateInRange,
 } from '@/utils/calendarDate';
 
-import type { CalendarPeriodKind } from './stats.types';
+import type { CalendarPeriodKind, StatsPeriod } from './stats.types';
 
 interface ComparisonRanges {
   current: DateRange;
@@ -70,4 +71,13 @@ export function getComparisonRanges(
     previous: { start: previousTotal.start, end: subtractPeriod(kind, today) },
     previousTotal,
   };
+}
+
+/** Returns the month whose goals belong beside `period`. A past week or year has none. */
+export function getGoalMonth(
+  { kind, range }: StatsPeriod,
+  today: CalendarDate,
+): CalendarMonth | undefined {
+  if (kind === 'month') return getMonth(range.start);
+  return kind === 'all' || isDateInRange(today, range) ? getMonth(today) : undefined;
 }
