@@ -32,6 +32,9 @@ import { TipPoolRow } from './TipPoolRow';
 import { TipsSection } from './TipsSection';
 import { UnsavedShiftGuard } from './UnsavedShiftGuard';
 
+/** Keeps the end of the previous section in view, to show that the form continues above. */
+const SCROLL_MARGIN = 130;
+
 /** Tips come first, unless the keyboard would cover a warning about the times. */
 function getInitialSection(
   { params, initialValues }: EditorTarget,
@@ -61,7 +64,8 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
   const job = useJob(useWatch({ control: form.control, name: 'jobId' })) ?? target.initialJob;
 
   function scrollToTimeSection(): void {
-    scrollRef.current?.scrollTo({ y: timeSectionOffsetRef.current });
+    const offset = timeSectionOffsetRef.current;
+    if (offset !== undefined) scrollRef.current?.scrollTo({ y: offset - SCROLL_MARGIN });
   }
 
   function handleTimeSectionLayout({ nativeEvent }: LayoutChangeEvent): void {
