@@ -97,6 +97,23 @@ it.each([
   expect(proposeClockTime(buildContext(options), date)).toEqual(buildShift({ start, end }).time);
 });
 
+it.each([
+  ['lasted 1 minute', { end: '2027-03-18 12:01' }],
+  [
+    'ended on an unpaid break',
+    {
+      end: '2027-03-18 18:00',
+      breaks: [{ start: '2027-03-18 13:00', end: '2027-03-18 18:00', paid: false }],
+    },
+  ],
+])('skips a last shift that %s', (_title, fields) => {
+  const shifts = [WEDNESDAY, buildShift({ start: '2027-03-18 12:00', ...fields })];
+
+  expect(proposeClockTime(buildContext({ now: '2027-03-19 23:30', shifts }))).toEqual(
+    buildShift({ start: '2027-03-19 15:00', end: '2027-03-19 23:00' }).time,
+  );
+});
+
 it('proposes today after an hours-only shift', () => {
   const context = buildContext({
     now: '2027-03-19 12:00',

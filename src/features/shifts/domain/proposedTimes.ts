@@ -7,12 +7,13 @@ import { createClockTime } from './clockTime';
 import { copyToDate, getMinuteOfDay, getStartDate } from './clockTimeEdits';
 import type { Break, ClockTime, ShiftTime } from './shift.types';
 import { listShiftsInRange } from './shiftQueries';
-import { type ExistingShifts, findTimeError } from './shiftValidation';
+import { endsOnUnpaidBreak, type ExistingShifts, findTimeError } from './shiftValidation';
 
 const DEFAULT_START_HOUR = 9;
 const DEFAULT_SHIFT_MINUTES = 8 * 60;
 const SHORT_SHIFT_MINUTES = 4 * 60;
 const LATEST_SHORT_SHIFT_HOUR = 20;
+const MIN_TEMPLATE_MINUTES = 15;
 const SEARCHED_DAY_COUNT = 45;
 const BREAK_MINUTES = 30;
 const BREAK_ALIGNMENT_MS = 15 * MS_PER_MINUTE;
@@ -89,8 +90,13 @@ function findShortTime(context: ProposalContext, date: CalendarDate): ClockTime 
   ).find((time) => isAvailable(context, time));
 }
 
+/** Excludes a mere test of the clock, and a shift whose break was never ended. */
 function isRepeatable(time: ShiftTime): time is ClockTime {
-  return time.kind === 'clock' && countMinutesBetween(time.startMs, time.endMs) > 0;
+  return (
+    time.kind === 'clock' &&
+    countMinutesBetween(time.startMs, time.endMs) >= MIN_TEMPLATE_MINUTES &&
+    !endsOnUnpaidBreak(time)
+  );
 }
 
 function getStartMinute(time: ClockTime): number {

@@ -70,6 +70,12 @@ export function findTimeError(
   );
 }
 
+export function endsOnUnpaidBreak(time: ClockTime): boolean {
+  return time.breaks.some(
+    ({ paid, endMs }) => !paid && countMinutesBetween(endMs, time.endMs) === 0,
+  );
+}
+
 /** Returns a likely mistake that does not prevent saving. */
 export function findTimeWarning(time: ShiftTime, nowMs: number): ShiftTimeWarning | undefined {
   const lengthMinutes =
@@ -77,8 +83,5 @@ export function findTimeWarning(time: ShiftTime, nowMs: number): ShiftTimeWarnin
   if (lengthMinutes > LONG_SHIFT_MINUTES) return 'longShift';
   if (time.kind !== 'clock') return undefined;
   if (countMinutesBetween(nowMs, time.endMs) > 0) return 'endInFuture';
-  const endsOnUnpaidBreak = time.breaks.some(
-    ({ paid, endMs }) => !paid && countMinutesBetween(endMs, time.endMs) === 0,
-  );
-  return endsOnUnpaidBreak ? 'endOnBreak' : undefined;
+  return endsOnUnpaidBreak(time) ? 'endOnBreak' : undefined;
 }
