@@ -39,6 +39,7 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+const NO_BREAK_SPACE = '\u00a0';
 const REFERENCE_SUNDAY = '2023-01-01';
 
 export interface DateFormatter {
@@ -73,7 +74,7 @@ export function createDateFormatter(
     timeZone: 'UTC',
   });
   const formatTime = memoizeByKey((minuteOfDay: number) =>
-    timeFormat.format(minuteOfDay * MS_PER_MINUTE),
+    timeFormat.format(minuteOfDay * MS_PER_MINUTE).replaceAll(' ', NO_BREAK_SPACE),
   );
 
   function formatDate(date: CalendarDate, style: DateStyle): string {

@@ -32,6 +32,11 @@ it.each([
   expect(actual.replace(/\s/g, ' ')).toBe(expected);
 });
 
+it('formats a time with no-break spaces', () => {
+  const deviceLocale = buildDeviceLocale({ regionCode: 'CA', uses24HourClock: true });
+  expect(createLocale('fr', deviceLocale).formatter.formatTime(1082)).toBe('18\u00a0h\u00a002');
+});
+
 it('finds the currency symbol and its side', () => {
   expect(french.getCurrencySymbol('EUR')).toEqual({ symbol: '€', isPrefix: false });
 });
