@@ -1,7 +1,18 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Coverable, CoverContext } from './Coverable';
@@ -12,16 +23,37 @@ interface AppModalProps {
   children: ReactNode;
 }
 
-/**
- * The base of every sheet and dialog. It is open while mounted. iOS presents one modal per parent,
- * so a modal that opens above another must be rendered inside it.
- */
-export function AppModal({ onClose, children }: AppModalProps): ReactElement {
+type LayersById = ReadonlyMap<string, AppModalProps>;
+type SetLayers = Dispatch<SetStateAction<LayersById>>;
+
+/** Updates the nested layers of the enclosing `NativeModal`. It is null outside a modal. */
+const SetLayersContext = createContext<SetLayers | null>(null);
+
+function ModalLayer({
+  isTopmost,
+  onClose,
+  children,
+}: AppModalProps & { isTopmost: boolean }): ReactElement {
   const { colors } = useTheme();
+  return (
+    <View aria-hidden={!isTopmost} collapsable={false} style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        onPress={() => onClose()}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </View>
+  );
+}
+
+function NativeModal(baseLayer: AppModalProps): ReactElement {
   const isCovered = useContext(CoverContext) !== null;
+  const [nestedLayers, setNestedLayers] = useState<LayersById>(new Map());
+  const topmostLayer = [...nestedLayers.values()].at(-1) ?? baseLayer;
 
   function closeUnlessCovered(): void {
-    if (!isCovered) onClose();
+    if (!isCovered) topmostLayer.onClose();
   }
 
   return (
@@ -32,15 +64,45 @@ export function AppModal({ onClose, children }: AppModalProps): ReactElement {
       onRequestClose={closeUnlessCovered}
     >
       <GestureHandlerRootView>
-        <Coverable>
-          <Pressable
-            aria-hidden
-            onPress={() => onClose()}
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-          />
-          {children}
-        </Coverable>
+        <SetLayersContext value={setNestedLayers}>
+          <Coverable>
+            <ModalLayer {...baseLayer} isTopmost={baseLayer === topmostLayer} />
+            {[...nestedLayers].map(([id, layer]) => (
+              <ModalLayer key={id} {...layer} isTopmost={layer === topmostLayer} />
+            ))}
+          </Coverable>
+        </SetLayersContext>
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+function NestedModalPortal({
+  setLayers,
+  onClose,
+  children,
+}: AppModalProps & { setLayers: SetLayers }): null {
+  const id = useId();
+
+  useLayoutEffect(() => {
+    setLayers((layers) => new Map(layers).set(id, { onClose, children }));
+  }, [setLayers, id, onClose, children]);
+
+  useLayoutEffect(() => {
+    return () => setLayers((layers) => new Map([...layers].filter(([layerId]) => layerId !== id)));
+  }, [setLayers, id]);
+
+  return null;
+}
+
+/**
+ * The base of every sheet and dialog. It is open while mounted. A modal that opens above another
+ * must be rendered inside it, and reads only the contexts provided above the outer one. Both share
+ * one native `Modal`, because iOS can leave an empty modal that blocks all touches when two
+ * stacked ones close in the same frame.
+ */
+export function AppModal(props: AppModalProps): ReactElement {
+  const setLayers = useContext(SetLayersContext);
+  if (!setLayers) return <NativeModal {...props} />;
+  return <NestedModalPortal {...props} setLayers={setLayers} />;
 }
