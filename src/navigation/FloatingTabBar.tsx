@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,14 @@ export function FloatingTabBar({
 
   if (isKeyboardVisible) return null;
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, TAB_BAR.bottomMargin) }]}>
+    <View
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, TAB_BAR.bottomMargin) }]}
+    >
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.45]}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}
@@ -69,12 +77,15 @@ export function FloatingTabBar({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: TAB_BAR.sideMargin,
-    right: TAB_BAR.sideMargin,
+    left: 0,
+    right: 0,
+    bottom: 0,
     paddingTop: TAB_BAR.addButtonRise,
     pointerEvents: 'box-none',
   },
+  scrim: { pointerEvents: 'none' },
   bar: {
+    marginHorizontal: TAB_BAR.sideMargin,
     height: TAB_BAR.height,
     flexDirection: 'row',
     paddingHorizontal: 4,

@@ -1,3 +1,4 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
@@ -23,6 +24,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const hasJob = useRecords(({ jobs }) => jobs.length > 0);
   const generation = useRecords((records) => records.generation.current);
   const navigationTheme = useMemo(() => {
@@ -46,7 +48,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
             {/* A modal presentation would draw these above the app lock. */}
-            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+            <Stack.Group
+              screenOptions={{
+                animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+                animationDuration: 250,
+              }}
+            >
               <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
             </Stack.Group>

@@ -1,3 +1,4 @@
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +50,7 @@ export function TabButton({ name, isActive, isLocked, onPress }: TabButtonProps)
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
       >
         {label}
       </AppText>

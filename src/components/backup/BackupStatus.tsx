@@ -1,3 +1,4 @@
+import { useIsLargeText } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { SPACING } from '@/theme/metrics';
 
 export function BackupStatus(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const lastBackupText = useLastBackupText();
   const isHistoryLoaded = useIsHistoryLoaded();
   const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
@@ -22,11 +24,13 @@ export function BackupStatus(): ReactElement {
 
   return (
     <Row gap={SPACING.gap}>
-      <IconBadge
-        size={48}
-        name={isUpToDate ? 'shield-checkmark-outline' : 'archive-outline'}
-        tone={isUpToDate ? 'positive' : 'accent'}
-      />
+      {!isLargeText && (
+        <IconBadge
+          size={48}
+          name={isUpToDate ? 'shield-checkmark-outline' : 'archive-outline'}
+          tone={isUpToDate ? 'positive' : 'accent'}
+        />
+      )}
       <View style={styles.text}>
         <AppText variant="value">{lastBackupText}</AppText>
         {isUpToDate && (

@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { ButtonAction } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -25,11 +24,5 @@ export function BillingNotice({ problem, actions }: BillingNoticeProps): ReactEl
   const { t } = useTranslation();
   const { storefront } = useServices().billing;
   const message = t(`billing.problems.${problem}`, { store: storefront.name });
-
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  return <Notice tone={PROBLEM_TONES[problem]} message={message} actions={actions} />;
+  return <Notice isAlert tone={PROBLEM_TONES[problem]} message={message} actions={actions} />;
 }

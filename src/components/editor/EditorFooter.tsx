@@ -26,14 +26,10 @@ export function EditorFooter({ currency, isBusy, onSave }: EditorFooterProps): R
   return (
     <Row wrap>
       <View accessible aria-label={`${t('editor.netTips')}, ${netTips}`} style={styles.column}>
-        <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <AppText variant="detail" color="textMuted">
           {t('editor.netTips')}
         </AppText>
-        <AppText
-          variant="heading"
-          color={netTipsCents < 0 ? 'negative' : 'textPrimary'}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="heading" color={netTipsCents < 0 ? 'negative' : 'textPrimary'}>
           {netTips}
         </AppText>
       </View>

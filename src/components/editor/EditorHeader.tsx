@@ -1,7 +1,8 @@
+import { useIsNarrowerThan } from '@/theme/fontScale';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -36,7 +37,6 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
   const formatter = useFormatter();
   const historyModal = useModalState();
   const date = useShiftFormValue(({ clockTime }) => getStartDate(clockTime));
@@ -46,7 +46,7 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
   // The keyboard covers a new shift's proposed times, so the header repeats them.
   const clockTimes = savedShift ? undefined : formatClockTimes(time, formatter);
   const isCurrentYear = getYear(useToday()) === getYear(date);
-  const HistoryButton = width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? IconButton : Chip;
+  const HistoryButton = useIsNarrowerThan(MIN_LABELLED_BUTTON_WIDTH) ? IconButton : Chip;
 
   return (
     <Row gap={SPACING.gap} style={[styles.header, { paddingTop: insets.top + SPACING.gap }]}>
@@ -57,10 +57,10 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
         onPress={navigation.goBack}
       />
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="heading">
           {formatter.formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'monthDayYear')}
         </AppText>
-        <AppText variant="detail" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <AppText variant="detail" color="textMuted" numberOfLines={2}>
           {joinParts([job.name, role, clockTimes, duration])}
         </AppText>
       </View>

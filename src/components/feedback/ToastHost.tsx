@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -11,12 +11,15 @@ import type { ToastKind } from '@/core/toast';
 import { FLOATING_SHADOW, SPACING } from '@/theme/metrics';
 import type { Tone } from '@/theme/tones';
 
+/** The card covers the header's controls, so a tap dismisses it. `showToast` announces its text. */
 function ToastCard({ tone, message }: { tone: Tone; message?: string }): ReactElement {
   return (
-    <Card style={styles.card}>
-      <IconBadge name={TONE_ICONS[tone]} size={38} tone={tone} />
-      <AppText variant="rowTitle">{message}</AppText>
-    </Card>
+    <Pressable accessible={false} onPress={() => Toast.hide()} style={styles.target}>
+      <Card style={styles.card}>
+        <IconBadge name={TONE_ICONS[tone]} size={38} tone={tone} />
+        <AppText variant="rowTitle">{message}</AppText>
+      </Card>
+    </Pressable>
   );
 }
 
@@ -32,8 +35,8 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  target: { alignSelf: 'stretch' },
   card: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,6 +29,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(error);
   const stateStyle = isFocused
     ? { backgroundColor: colors.surface, borderColor: colors.accent }
     : { backgroundColor: colors.inputFill, borderColor: colors.border };
@@ -45,7 +47,7 @@ export function FieldFrame({
         {children}
       </View>
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="detail" color="negative">
+        <AppText role="alert" variant="detail" color="negative">
           {error}
         </AppText>
       ) : null}

@@ -1,3 +1,4 @@
+import { MAX_FONT_SCALE } from '@/theme/fontScale';
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -30,7 +31,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const affixColor = inputProps.value ? 'textPrimary' : 'textMuted';
+  const isEmpty = !inputProps.value;
 
   function focusInput(): void {
     inputRef.current?.focus();
@@ -41,22 +42,33 @@ export function TextField({
     onBlur?.();
   }
 
+  function renderAffix(text: string | undefined): ReactElement | null {
+    if (!text) return null;
+    return (
+      <AppText
+        aria-hidden
+        variant="value"
+        color={isEmpty ? 'textMuted' : 'textPrimary'}
+        style={isEmpty && styles.placeholder}
+      >
+        {text}
+      </AppText>
+    );
+  }
+
   useImperativeHandle(ref, () => ({ focus: focusInput }), []);
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={focusInput}>
       <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused}>
-        <Row gap={2}>
-          {prefix ? (
-            <AppText aria-hidden variant="value" color={affixColor}>
-              {prefix}
-            </AppText>
-          ) : null}
+        <Row gap={1}>
+          {renderAffix(prefix)}
           <TextInput
             ref={inputRef}
             aria-label={accessibilityLabel}
+            accessibilityHint={error ?? hint}
             keyboardAppearance={scheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.accent}
             onFocus={() => setIsFocused(true)}
@@ -64,15 +76,12 @@ export function TextField({
             style={[
               styles.input,
               inputProps.multiline && styles.multiline,
+              isEmpty && styles.placeholder,
               { color: colors.textPrimary },
             ]}
             {...inputProps}
           />
-          {suffix ? (
-            <AppText aria-hidden variant="value" color={affixColor}>
-              {suffix}
-            </AppText>
-          ) : null}
+          {renderAffix(suffix)}
         </Row>
       </FieldFrame>
     </Pressable>
@@ -89,5 +98,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  placeholder: { fontFamily: TEXT_STYLES.body.fontFamily },
   multiline: { ...TEXT_STYLES.body, minHeight: 64, textAlignVertical: 'top' },
 });

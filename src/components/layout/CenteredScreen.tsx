@@ -15,7 +15,7 @@ export function CenteredScreen({ children }: PropsWithChildren): ReactElement {
       style={{ backgroundColor: colors.background }}
       contentContainerStyle={[
         styles.content,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
+        { paddingTop: insets.top + SPACING.screen, paddingBottom: insets.bottom + SPACING.screen },
       ]}
     >
       {children}

@@ -1,3 +1,4 @@
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -9,6 +10,8 @@ import { AccentGradient } from '@/components/ui/AccentGradient';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADII, SPACING } from '@/theme/metrics';
+
+const TITLE_MAX_FONT_SCALE = 1.15;
 
 interface GradientHeaderProps {
   title: string;
@@ -46,11 +49,17 @@ export function GradientHeader({
         onPress={navigation.goBack}
       />
       <View style={!isStacked && styles.text}>
-        <AppText role="heading" variant="title" color="onAccent" numberOfLines={3}>
+        <AppText
+          role="heading"
+          variant="title"
+          color="onAccent"
+          numberOfLines={3}
+          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="detail" color="onAccent" maxFontSizeMultiplier={1.4}>
+          <AppText variant="detail" color="onAccent" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
             {subtitle}
           </AppText>
         ) : null}

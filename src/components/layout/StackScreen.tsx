@@ -1,3 +1,4 @@
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -7,11 +8,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/theme/metrics';
+import { FOCUSED_FIELD_MARGIN, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
-
-/** Room below the caret for the rest of the focused field and its error. */
-const FOCUSED_FIELD_MARGIN = 48;
 
 interface StackScreenProps {
   /** Usually a `GradientHeader`. It must pad for the top safe area. */
@@ -34,10 +32,11 @@ export function StackScreen({
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      {header}
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>{header}</MaxFontScaleContext>
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -55,7 +54,7 @@ export function StackScreen({
             style={[styles.footer, { borderColor: colors.border }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       ) : null}

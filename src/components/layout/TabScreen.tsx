@@ -1,3 +1,4 @@
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,12 +21,14 @@ export function TabScreen({ title, headerAccessory, children }: TabScreenProps):
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <Row wrap justify="space-between" style={styles.header}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {title}
-        </AppText>
-        {headerAccessory}
-      </Row>
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        <Row wrap justify="space-between" style={styles.header}>
+          <AppText role="heading" variant="title" style={styles.title}>
+            {title}
+          </AppText>
+          {headerAccessory}
+        </Row>
+      </MaxFontScaleContext>
       {children}
     </View>
   );

@@ -1,5 +1,6 @@
+import { useFontScale } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -31,7 +32,7 @@ export function AmountRow({
   isTotal = false,
   onPress,
 }: AmountRowProps): ReactElement {
-  const minWidth = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = MIN_TEXT_WIDTH * useFontScale();
   const label = joinParts([title, detail, amountDetail, amount], ', ');
   const content = (
     <Row wrap style={styles.content}>

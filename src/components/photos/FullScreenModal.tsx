@@ -1,3 +1,4 @@
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +41,12 @@ export function FullScreenModal({
       >
         <Row justify="space-between" style={styles.bar}>
           <IconButton icon="close" fill="inputFill" label={t('common.close')} onPress={onClose} />
-          <AppText role="heading" variant="bodyStrong" align="center" maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            align="center"
+            maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
           {headerButton}

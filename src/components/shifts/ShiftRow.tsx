@@ -1,9 +1,8 @@
+import { useIsNarrowerThan } from '@/theme/fontScale';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -34,7 +33,7 @@ export const ShiftRow = memo(function ShiftRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_ICON);
   const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const earnings = getShiftEarnings(job, shiftsByMonth, shift);
   const hourlyCents = calculateRealHourlyCents(earnings);
@@ -42,34 +41,22 @@ export const ShiftRow = memo(function ShiftRow({
 
   const title = formatter.formatDate(shift.date, 'weekdayMonthDay');
   const total = formatter.formatMoney(calculateTotalCents(earnings), job.currency);
+  const hourlyRate =
+    hourlyCents === undefined ? undefined : formatter.formatHourlyRate(hourlyCents, job.currency);
   const clockTimes = formatClockTimes(shift.time, formatter);
   const timeText = joinParts([clockTimes, formatter.formatDuration(earnings.workedMinutes)]);
   const detailLines = [showsJob && job.name, timeText, excerpt].filter(Boolean);
 
   return (
     <ListRow
-      icon={width >= MIN_WIDTH_FOR_ICON * fontScale ? 'time-outline' : undefined}
+      icon={isNarrow ? undefined : 'time-outline'}
       title={title}
       detail={detailLines.join('\n')}
       accessibilityLabel={[title, ...detailLines, total].join(', ')}
       onPress={() => navigation.navigate('ShiftEditor', { mode: 'edit', shiftId: shift.id })}
-      trailing={
-        <View>
-          <AppText variant="figure" align="right">
-            {total}
-          </AppText>
-          {lacksTips && (
-            <AppText variant="detail" color="accentText" align="right">
-              {t('shifts.noTips')}
-            </AppText>
-          )}
-          {!lacksTips && hourlyCents !== undefined && (
-            <AppText variant="detail" color="textMuted" align="right">
-              {formatter.formatHourlyRate(hourlyCents, job.currency)}
-            </AppText>
-          )}
-        </View>
-      }
+      amount={total}
+      amountDetail={lacksTips ? t('shifts.noTips') : hourlyRate}
+      amountDetailColor={lacksTips ? 'accentText' : undefined}
     />
   );
 });

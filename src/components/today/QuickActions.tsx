@@ -21,19 +21,20 @@ const TILES = [
 export function QuickActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const areReportsAllowed = useIsFeatureAllowed('reports');
+  const lockedScreen = useIsFeatureAllowed('reports') ? undefined : 'Reports';
   return (
     <View style={styles.row}>
       {TILES.map(({ screen, icon }) => (
         <Touchable
           key={screen}
           label={t(`today.quickActions.${screen}`)}
+          accessibilityHint={screen === lockedScreen ? t('common.proFeature') : undefined}
           onPress={() => navigation.navigate(screen)}
           style={styles.action}
         >
           <Card style={styles.tile}>
             <Icon name={icon} size={24} color="accentText" />
-            {screen === 'Reports' && !areReportsAllowed && <LockBadge style={styles.lockBadge} />}
+            {screen === lockedScreen && <LockBadge style={styles.lockBadge} />}
           </Card>
           <AppText variant="detailStrong" align="center">
             {t(`today.quickActions.${screen}`)}

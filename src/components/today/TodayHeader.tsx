@@ -1,6 +1,12 @@
+import {
+  MaxFontScaleContext,
+  PINNED_MAX_FONT_SCALE,
+  useIsLargeText,
+  useIsNarrowerThan,
+} from '@/theme/fontScale';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,8 +36,8 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_LONG_DATE_WIDTH;
+  const isNarrow = useIsNarrowerThan(MIN_LONG_DATE_WIDTH);
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const dayPeriod = useClockValue(getDayPeriod);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -42,28 +48,30 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
 
   return (
     <Card style={[styles.card, { paddingTop: insets.top + SPACING.gap }]}>
-      <Row wrap>
-        <Logo size={38} />
-        <View style={styles.greeting}>
-          <AppText role="heading" variant="value" maxFontSizeMultiplier={1.3}>
-            {t(`today.greeting.${dayPeriod}`)}
-          </AppText>
-          <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={1.3}>
-            {formatDate(today, isNarrow ? 'weekdayMonthDay' : 'longWeekdayMonthDay')}
-          </AppText>
-        </View>
-        {job && (
-          <View style={styles.job}>
-            <Chip
-              label={job.name}
-              accessibilityLabel={t('today.chooseJob', { name: job.name })}
-              numberOfLines={1}
-              trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
-              onPress={toggleExpanded}
-            />
+      <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+        <Row>
+          {!isLargeText && <Logo size={38} />}
+          <View style={styles.greeting}>
+            <AppText role="heading" variant="value">
+              {t(`today.greeting.${dayPeriod}`)}
+            </AppText>
+            <AppText variant="detail" color="textMuted">
+              {formatDate(today, isNarrow ? 'weekdayMonthDay' : 'longWeekdayMonthDay')}
+            </AppText>
           </View>
-        )}
-      </Row>
+          {job && (
+            <View style={styles.job}>
+              <Chip
+                label={job.name}
+                accessibilityLabel={t('today.chooseJob', { name: job.name })}
+                numberOfLines={1}
+                trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+                onPress={toggleExpanded}
+              />
+            </View>
+          )}
+        </Row>
+      </MaxFontScaleContext>
       {isExpanded && <JobPicker selectedJobId={job?.id} onClose={() => setIsExpanded(false)} />}
       <Pressable
         aria-hidden
@@ -87,7 +95,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
-  greeting: { flex: 1 },
-  job: { maxWidth: '42%' },
+  greeting: { maxWidth: '55%' },
+  job: { flex: 1, alignItems: 'flex-end' },
   grabber: { paddingVertical: 10 },
 });

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -28,9 +29,10 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE, maxFontScale)}
       style={[styles.text, TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

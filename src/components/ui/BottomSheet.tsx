@@ -1,6 +1,8 @@
+import { SheetScrollView } from './SheetScrollView';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
@@ -58,7 +60,11 @@ export function BottomSheet({
 
   return (
     <AppModal onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
@@ -71,27 +77,31 @@ export function BottomSheet({
           <GestureDetector gesture={swipeDown}>
             <View collapsable={false} style={styles.header}>
               <Grabber />
-              <Row justify="space-between">
-                <AppText role="heading" variant="heading">
-                  {title}
-                </AppText>
-                <IconButton
-                  icon="close"
-                  fill="inputFill"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
+              <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+                <Row justify="space-between">
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                  <IconButton
+                    icon="close"
+                    fill="inputFill"
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                </Row>
+              </MaxFontScaleContext>
             </View>
           </GestureDetector>
           {isFullHeight ? (
             <View style={[styles.fill, styles.content]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView style={styles.content}>{children}</SheetScrollView>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.content}>
+              <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </AppModal>

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 4,
   },
   pill: {
     minHeight: 36,

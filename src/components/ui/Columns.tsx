@@ -1,5 +1,6 @@
+import { useFontScale } from '@/theme/fontScale';
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
@@ -7,8 +8,7 @@ const MIN_COLUMN_WIDTH = 116;
 
 /** Lays children out in two equal columns, or in one when large text needs the width. */
 export function Columns({ children }: PropsWithChildren): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const minWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, 2);
+  const minWidth = MIN_COLUMN_WIDTH * useFontScale();
   return (
     <View style={styles.columns}>
       {Children.map(children, (child) =>

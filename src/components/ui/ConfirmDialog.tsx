@@ -1,3 +1,4 @@
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -54,17 +55,19 @@ export function ConfirmDialog({
             {children}
             {error ? <Notice tone="negative" message={error} /> : null}
           </ScrollView>
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={onCancel}
-          />
+          <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+            />
+          </MaxFontScaleContext>
         </Card>
       </View>
     </AppModal>

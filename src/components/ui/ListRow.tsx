@@ -1,3 +1,5 @@
+import type { ColorName } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Role, StyleSheet, View } from 'react-native';
@@ -17,6 +19,10 @@ export interface ListRowProps {
   detail?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Replaces the chevron. With large text it moves below `detail`. */
+  amount?: string;
+  amountDetail?: string;
+  amountDetailColor?: ColorName;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   /** `plain` has no border, for rows grouped in a card. */
@@ -35,6 +41,9 @@ export function ListRow({
   detail,
   icon,
   tone,
+  amount,
+  amountDetail,
+  amountDetailColor = 'textMuted',
   trailing,
   variant = 'bordered',
   isLocked,
@@ -46,6 +55,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const style = [
     styles.row,
     variant === 'bordered' && [
@@ -53,9 +63,20 @@ export function ListRow({
       { backgroundColor: colors.surface, borderColor: colors.border },
     ],
   ];
+  const amounts = amount !== undefined && (
+    <View style={!isLargeText && styles.trailingAmounts}>
+      <AppText variant="figure">{amount}</AppText>
+      {amountDetail ? (
+        <AppText variant="detail" color={amountDetailColor}>
+          {amountDetail}
+        </AppText>
+      ) : null}
+    </View>
+  );
+  const hasChevron = onPress !== undefined && amount === undefined;
   const content = (
     <>
-      {icon && <IconBadge name={icon} tone={tone} />}
+      {icon && !isLargeText && <IconBadge name={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {detail ? (
@@ -63,9 +84,11 @@ export function ListRow({
             {detail}
           </AppText>
         ) : null}
+        {isLargeText && amounts}
       </View>
+      {!isLargeText && amounts}
       {isLocked && <LockBadge />}
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {trailing ?? (hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>
   );
 
@@ -95,4 +118,5 @@ const styles = StyleSheet.create({
   },
   bordered: { borderWidth: 1, borderRadius: RADII.field, paddingHorizontal: SPACING.gap },
   text: { flex: 1 },
+  trailingAmounts: { alignItems: 'flex-end' },
 });

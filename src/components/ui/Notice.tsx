@@ -1,3 +1,4 @@
+import { useAnnouncement } from './useAnnouncement';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,17 +23,26 @@ interface NoticeProps {
   title?: string;
   message?: string;
   actions?: readonly ButtonAction[];
+  /** Makes a screen reader speak the notice when it appears. True by default for an error. */
+  isAlert?: boolean;
 }
 
 /** A tinted message inside a screen or a sheet. */
-export function Notice({ tone, title, message, actions = [] }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  title,
+  message,
+  actions = [],
+  isAlert = tone === 'negative',
+}: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(isAlert ? (title ?? message) : undefined);
   const messageText = message ? <AppText variant="detail">{message}</AppText> : null;
   return (
     <View
-      role={tone === 'negative' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Row>

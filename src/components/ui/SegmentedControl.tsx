@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     borderRadius: 8,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 4,
   },
 });
