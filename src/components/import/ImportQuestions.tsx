@@ -7,6 +7,9 @@ import type { ChoiceProps } from '@/components/ui/choice.types';
 import { Notice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { truncateCell } from '@/features/import/domain/cellText';
+import type { AmbiguousTips } from '@/features/import/domain/columnChecks';
+import { assignColumn } from '@/features/import/domain/columnMapping';
+import { parseHoursAndMinutesCell, parseHoursCell } from '@/features/import/domain/numberCells';
 import type { ImportChoices, ImportPreview } from '@/features/import/domain/previewImport';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -53,10 +56,16 @@ export function ImportQuestions({
   onChange,
 }: ImportQuestionsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatter();
-  const { question, ambiguousDate, ambiguousAmount, assignments } = preview;
+  const { formatDate, formatDuration, formatMoney } = useFormatter();
+  const { question, ambiguousDate, ambiguousAmount, ambiguousHours, ambiguousTips, assignments } =
+    preview;
   const unknownNames = assignments.filter(({ isUnknown }) => isUnknown).map(({ name }) => name);
   const { currency } = assignments[0]?.job ?? defaultJob;
+
+  function answerTipTotal({ columnIndex, separateField }: AmbiguousTips, isTotal?: boolean): void {
+    if (isTotal) onChange({ isTipTotalConfirmed: true });
+    else onChange({ mapping: assignColumn(choices.mapping, columnIndex, separateField) });
+  }
 
   if (question === 'dateColumn' || question === 'timeColumn') {
     return (
@@ -94,6 +103,36 @@ export function ImportQuestions({
           ]}
           value={choices.separatorRole}
           onChange={(separatorRole) => onChange({ separatorRole })}
+        />
+      )}
+      {ambiguousHours !== undefined && (
+        <QuestionCard<ImportChoices['hoursFraction']>
+          label={t('importer.questions.hoursFraction', { text: ambiguousHours })}
+          detail={t('importer.questions.wholeFile')}
+          options={[
+            {
+              value: 'minutes',
+              label: formatDuration(parseHoursAndMinutesCell(ambiguousHours) ?? 0),
+            },
+            { value: 'decimal', label: formatDuration(parseHoursCell(ambiguousHours) ?? 0) },
+          ]}
+          value={choices.hoursFraction}
+          onChange={(hoursFraction) => onChange({ hoursFraction })}
+        />
+      )}
+      {ambiguousTips && (
+        <QuestionCard<ImportChoices['isTipTotalConfirmed']>
+          label={t('importer.questions.tipTotal', {
+            total: truncateCell(ambiguousTips.header),
+            part: truncateCell(ambiguousTips.partHeader),
+          })}
+          detail={t('importer.questions.wholeFile')}
+          options={[
+            { value: true, label: t('importer.questions.tipsIncluded') },
+            { value: false, label: t('importer.questions.tipsSeparate') },
+          ]}
+          value={choices.isTipTotalConfirmed}
+          onChange={(isTotal) => answerTipTotal(ambiguousTips, isTotal)}
         />
       )}
       {unknownNames.length > 0 && (

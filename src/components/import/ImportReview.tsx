@@ -11,6 +11,7 @@ import { useSave } from '@/core/useSave';
 import { commitImport } from '@/features/import/application/importActions';
 import type { ImportFile } from '@/features/import/application/readImportFile';
 import { useImportPreview } from '@/features/import/application/useImportPreview';
+import { truncateCell } from '@/features/import/domain/cellText';
 import { hasAnyField } from '@/features/import/domain/columnMapping';
 import { TIP_FIELDS } from '@/features/import/domain/importFields';
 import type { ImportChoices } from '@/features/import/domain/previewImport';
@@ -91,6 +92,14 @@ export function ImportReview({
       {plan && <ImportSummaryCard plan={plan} />}
       {!hasAnyField(choices.mapping, TIP_FIELDS) && newRows.some(({ job }) => job.tipped) && (
         <Notice tone="caution" message={t('importer.summary.noTips')} />
+      )}
+      {plan && plan.ignoredHeaders.length > 0 && (
+        <Notice
+          tone="caution"
+          message={t('importer.summary.ignoredColumns', {
+            headers: truncateCell(plan.ignoredHeaders.join(', ')),
+          })}
+        />
       )}
       {plan && plan.unreadableRows.length > 0 && <UnreadableRowsCard rows={plan.unreadableRows} />}
       <ColumnList table={file.table} mapping={choices.mapping} onChange={updateChoices} />

@@ -17,6 +17,7 @@ it.each([
   ['empty rows', CLEAN.replaceAll('\n', '\n\n , ,\n')],
   ['a title with commas', `Tips, hours, and more\n\n${CLEAN}`],
   ['an export date above the header', `Date,2026-04-01\n${CLEAN}`],
+  ['a period above the header', `From,3/1/2026,To,3/31/2026\nSent,4/1/2026\n${CLEAN}`],
   ['group names above the header', `,Hours,Tips\n${CLEAN}`],
   ['a space before each quote', `${HEADER}\n2026-03-13, "6,5", 142.50\n2026-03-14, 7, "1,200.00"`],
 ])('reads the same shifts from a file with %s', async (_, text) => {

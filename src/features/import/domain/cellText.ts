@@ -13,6 +13,10 @@ export function isBlankCell(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(text);
 }
 
+export function hasNonZeroDigit(text: string): boolean {
+  return /[1-9]/.test(text);
+}
+
 /** Shortens `text` to one line for display. */
 export function truncateCell(text: string): string {
   const excerpt = text.slice(0, MAX_EXCERPT_LENGTH).replace(/\n/g, ' ');

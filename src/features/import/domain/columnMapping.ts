@@ -1,12 +1,14 @@
 import { normalizeCell } from './cellText';
 import { containsDate } from './dateCells';
-import { AMOUNT_HEADERS, DAY_HEADERS, HEADER_ALIASES } from './headerAliases';
+import { AMOUNT_HEADERS, DAY_HEADERS, HEADER_ALIASES, PAID_HOURS_HEADERS } from './headerAliases';
 import type { ColumnMapping, CsvTable } from './import.types';
 import { ADDITIVE_FIELDS, IMPORT_FIELDS, type ImportField, TIP_FIELDS } from './importFields';
 
 /** A currency, an hour unit or a date format in brackets, as in "Tips (USD)". */
 const UNIT_PATTERN =
   /[([](usd|cad|eur|gbp|aud|mxn|brl|r\$|hrs?|hours|decimal|[dmyajh]{1,4}([/:.-][dmyajh]{1,4})*)[)\]]/;
+/** A column such as "Tip-out (3%)" holds amounts, unlike "Tip-out %". */
+const STATED_RATE_PATTERN = /\d ?%/;
 const STOP_WORD_PATTERN = /\b(d|de|del|des|du|do|da|la|en|em|no|con|com|par)\b/g;
 /** One recipient's tip-out, as in "Bar tip-out". A percentage or a net amount is not one. */
 const PARTIAL_TIP_OUT_PATTERN = /^(?!.*(%|percent|pct|rate|after|before|net|to$)).*tipout/;
@@ -17,6 +19,7 @@ export type HeaderIndex = ReadonlyMap<string, { field: ImportField; priority: nu
 export function toHeaderKey(header: string): string {
   return normalizeCell(header.replace(/_/g, ' '))
     .replace(UNIT_PATTERN, '')
+    .replace(STATED_RATE_PATTERN, '')
     .replace(STOP_WORD_PATTERN, '')
     .replace(/[^a-z%]/g, '');
 }
@@ -75,6 +78,8 @@ export function detectColumnMapping(table: CsvTable, headerIndex: HeaderIndex): 
     const punchFields = ['start', 'breakStart', 'breakEnd', 'end'] as const;
     punches.forEach(({ index }, punchIndex) => (mapping[index] = punchFields[punchIndex]));
   }
+  const paidHoursIndex = findColumn(PAID_HOURS_HEADERS);
+  if (paidHoursIndex >= 0) mapping[paidHoursIndex] = 'hours';
   matches.sort((first, second) => first.priority - second.priority);
   for (const { field, index } of matches) {
     if (!mapping.includes(field)) mapping[index] = field;

@@ -47,8 +47,10 @@ function detectDelimiter(text: string, headerIndex: HeaderIndex): string {
 
 /** Finds the header among the titles, export details and group names above the first shift. */
 function findHeaderRow(rows: readonly CsvRow[], headerIndex: HeaderIndex): CsvRow | undefined {
+  // In "From, 3/1/2026, To, 3/31/2026", each known header is only the label of a date.
   const firstHeaderIndex = rows.findIndex(
-    ({ cells }) => countKnownHeaders(cells, headerIndex) >= MIN_HEADER_COUNT,
+    ({ cells }) =>
+      countKnownHeaders(cells, headerIndex) - cells.filter(containsDate).length >= MIN_HEADER_COUNT,
   );
   const firstShiftIndex = rows.findIndex(
     ({ cells }, index) => index > firstHeaderIndex && cells.some(containsDate),

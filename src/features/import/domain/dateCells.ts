@@ -77,7 +77,7 @@ export function listDateCandidates(cell: string): DateCandidate[] {
   const numericMatch = NUMERIC_PATTERN.exec(text);
   if (!numericMatch) return listNamedMonthDate(text, words);
   const [, first, , second, third] = numericMatch;
-  const canStartWithYear = /^\d\d-\d\d-\d\d$/.test(text);
+  const canStartWithYear = /^\d\d[-/]\d\d[-/]\d\d$/.test(text);
   return [
     ...listValidDate(third, first, second, 'monthFirst'),
     ...listValidDate(third, second, first, 'dayFirst'),

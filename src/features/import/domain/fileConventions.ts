@@ -1,13 +1,15 @@
 import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { getYear } from '@/utils/calendarDate';
 
 import { listColumnIndexes } from './columnMapping';
 import { type DateCandidate, listDateCandidates } from './dateCells';
 import type { ColumnMapping, CsvTable, DateOrder } from './import.types';
 import { type ImportField, TIP_FIELDS } from './importFields';
-import { parseAmountCell } from './numberCells';
-import { parseTimeCell } from './timeCells';
+import { getHundredths, parseAmountCell, parseDecimalCell } from './numberCells';
+import { parseTimeCell, type TimeCell } from './timeCells';
 
 const DATE_ORDERS: readonly DateOrder[] = ['monthFirst', 'dayFirst', 'yearFirst'];
+const QUARTER_HOUR_FRACTIONS = [0, 25, 50];
 const AMOUNT_FIELDS: readonly ImportField[] = [
   ...TIP_FIELDS,
   'tipOut',
@@ -40,6 +42,17 @@ export function listDistinctCells(
   return [...texts];
 }
 
+/** Read year first, `13/03/26` and `14/03/26` would be a year apart, so that order is removed. */
+function removeImplausibleYearFirst(cells: readonly AmbiguousDate[]): readonly AmbiguousDate[] {
+  const isYearLast = ({ order }: DateCandidate): boolean => order !== 'yearFirst';
+  const countYears = (dates: readonly DateCandidate[]): number =>
+    new Set(dates.map(({ date }) => getYear(date))).size;
+  const candidates = cells.flatMap((cell) => cell.candidates);
+  const yearFirstCount = countYears(candidates.filter((candidate) => !isYearLast(candidate)));
+  if (yearFirstCount <= countYears(candidates.filter(isYearLast))) return cells;
+  return cells.map((cell) => ({ ...cell, candidates: cell.candidates.filter(isYearLast) }));
+}
+
 /** Returns the only order that fits every date or, with none, a date that the user must decide. */
 export async function detectDateOrder(
   table: CsvTable,
@@ -51,7 +64,9 @@ export async function detectDateOrder(
     (texts) => texts.map((text) => ({ text, candidates: listDateCandidates(text) })),
     options,
   );
-  const cells = batches.flat().filter(({ candidates }) => candidates[0]?.order);
+  const cells = removeImplausibleYearFirst(batches.flat()).filter(
+    ({ candidates }) => candidates[0]?.order,
+  );
   const fittingOrders = DATE_ORDERS.filter((dateOrder) =>
     cells.every(({ candidates }) => candidates.some(({ order }) => order === dateOrder)),
   );
@@ -82,11 +97,31 @@ export function findAmbiguousAmount(
   return undefined;
 }
 
+/** Finds hours such as `7.30`, if every fraction in the column could be a clock's 5-minute mark. */
+export function findAmbiguousHours(table: CsvTable, mapping: ColumnMapping): string | undefined {
+  const texts = listDistinctCells(table, mapping, ['hours']);
+  const getFraction = (text: string): number => getHundredths(parseDecimalCell(text) ?? 0);
+  const canBeMinutes = texts.map(getFraction).every((value) => value < 60 && value % 5 === 0);
+  const isOwnExport = mapping.includes('currency');
+  if (!canBeMinutes || isOwnExport) return undefined;
+  return texts.find((text) => !QUARTER_HOUR_FRACTIONS.includes(getFraction(text)));
+}
+
+function hasEndBeforeStart({ rows }: CsvTable, mapping: ColumnMapping): boolean {
+  return rows.some(({ cells }) => {
+    const start = parseTimeCell(cells[mapping.indexOf('start')] ?? '');
+    const end = parseTimeCell(cells[mapping.indexOf('end')] ?? '');
+    return start && end && end.minuteOfDay < start.minuteOfDay;
+  });
+}
+
+/** Leading zeros alone do not decide for a file with `11:00` to `03:00`, which can be 4 hours. */
 export function detect24HourClock(table: CsvTable, mapping: ColumnMapping): boolean {
-  return (
-    mapping.includes('utcOffset') ||
-    listDistinctCells(table, mapping, ['start', 'end']).some(
-      (text) => !/m\.?$/i.test(text) && parseTimeCell(text)?.clock === '24Hour',
-    )
+  if (mapping.includes('utcOffset')) return true;
+  const texts = listDistinctCells(table, mapping, ['start', 'end']).filter(
+    (text) => !/m\.?$/i.test(text),
   );
+  const hasClock = (clock: TimeCell['clock']): boolean =>
+    texts.some((text) => parseTimeCell(text)?.clock === clock);
+  return hasClock('24Hour') || (hasClock('zeroPadded') && !hasEndBeforeStart(table, mapping));
 }

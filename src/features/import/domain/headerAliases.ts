@@ -12,19 +12,19 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'data do turno, data de início, data de entrada',
   ],
   start: [
-    'start time, clocked in, clock in, clock in time, time in, in time, shift start, started, in, from',
+    'start time, clocked in, clock in, clock in time, time in, in time, in date, shift start, started, in, from',
     'hora de entrada, inicio, hora de inicio, desde',
     'heure de début, arrivée, heure d’arrivée, entrée',
     'horário de entrada, horário de início',
   ],
   end: [
-    'end time, clocked out, clock out, clock out time, time out, out time, shift end, ended, finish, finish time, stop, out, to',
+    'end time, clocked out, clock out, clock out time, time out, out time, out date, shift end, ended, finish, finish time, stop, out, to',
     'hora de salida, hora de fin, final, hasta',
     'heure de fin, départ, heure de départ, sortie',
     'hora de saída, horário de saída, fim, término, hora de término',
   ],
   hours: [
-    'paid hours, total hours, hours worked, worked hours, total hours worked, work hours, shift hours, hrs, total hrs, hrs worked, duration, time worked, total time, shift length',
+    'total hours, hours worked, worked hours, total hours worked, work hours, shift hours, hrs, total hrs, hrs worked, duration, time worked, total time, shift length, number of hours, # of hours',
     'horas trabajadas, total de horas, horas totales, duración',
     'heures travaillées, total des heures, nombre d’heures, nb d’heures, durée',
     'horas trabalhadas, duração',
@@ -42,21 +42,31 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'intervalo, intervalos',
   ],
   breakMinutes: [
-    'break min, break mins, breaks min, unpaid break min, unpaid break minutes',
+    'break min, break mins, breaks min, unpaid break min, unpaid break minutes, lunch min, lunch mins, lunch minutes',
     'descanso min, pausa min',
     'pause min',
     'intervalo min',
   ],
-  breakStart: ['lunch start, meal start'],
-  breakEnd: ['lunch end, meal end'],
+  breakStart: [
+    'lunch start, meal start, lunch out, meal out, break out',
+    'salida a comer, inicio de comida',
+    'début du repas',
+    'saída almoço, saída para almoço, início do almoço',
+  ],
+  breakEnd: [
+    'lunch end, meal end, lunch in, meal in, break in',
+    'regreso de comer, fin de comida',
+    'fin du repas',
+    'volta do almoço, retorno do almoço, fim do almoço',
+  ],
   tips: [
-    'tips total, tip total, gross tips, tips, tip, tip amount, tips earned, tips made, gratuity, gratuities',
+    'tips total, tip total, gross tips, tips, tip, tip amount, tips earned, tips made, tips in, gratuity, gratuities',
     'propinas totales, propinas, propina',
     'pourboires totaux, pourboires, pourboire',
-    'gorjetas, gorjeta',
+    'gorjetas, gorjeta, caixinha',
   ],
   cashTips: [
-    'cash tip, tips cash, tips in cash, declared cash tips, cash',
+    'cash tip, tips cash, tips in cash, declared cash tips, cash tips declared, cash',
     'propina en efectivo, efectivo',
     'pourboires en espèces, pourboires en argent, pourboires cash, comptant, espèces',
     'gorjeta em dinheiro, dinheiro',
@@ -97,6 +107,16 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
   miles: ['mileage, total mileage, miles driven'],
   kilometers: ['km, kms'],
 };
+
+/** These leave out unpaid breaks, so they win over every other header for hours. */
+export const PAID_HOURS_HEADERS = [
+  'paid hours',
+  'net hours',
+  'payable hours',
+  'horas pagadas',
+  'heures payées',
+  'horas pagas',
+];
 
 /** These name the date only when the column holds dates, because it often holds weekdays. */
 export const DAY_HEADERS = ['day', 'día', 'jour'];

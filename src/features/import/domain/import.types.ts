@@ -24,10 +24,14 @@ export type DateOrder = 'monthFirst' | 'dayFirst' | 'yearFirst';
 /** The meaning of the separator in an amount such as `1.500`. */
 export type SeparatorRole = 'thousands' | 'decimal';
 
+/** The meaning of the digits after the separator in hours such as `7.30`. */
+export type HoursFraction = 'decimal' | 'minutes';
+
 /** What a single cell cannot tell, decided once for the whole file. */
 export interface FileConventions {
   dateOrder: DateOrder | undefined;
   separatorRole: SeparatorRole;
+  hoursFraction: HoursFraction;
   uses24HourClock: boolean;
 }
 
@@ -36,6 +40,7 @@ export type RowErrorReason =
   | 'missingDate'
   | 'invalidDate'
   | 'futureDate'
+  | 'dateMismatch'
   | 'missingTime'
   | 'invalidTime'
   | 'invalidHours'

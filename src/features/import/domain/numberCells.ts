@@ -46,10 +46,23 @@ export function parseMinutesCell(cell: string): number | undefined {
 export function parseHoursCell(cell: string): number | undefined {
   const text = normalizeCell(cell).replace(HOUR_UNIT_PATTERN, 'h');
   const [, hours, minutes, seconds = 0] =
-    /^(\d+):([0-5]\d):([0-5]\d)$/.exec(text) ?? /^(\d+) ?h ?([0-5]?\d) ?m[a-z]*$/.exec(text) ?? [];
+    /^(\d+):([0-5]\d):([0-5]\d)(?:\.\d+)?$/.exec(text) ??
+    /^(\d+) ?h ?([0-5]?\d) ?m[a-z]*$/.exec(text) ??
+    [];
   if (hours) return Number(hours) * 60 + Number(minutes) + Math.round(Number(seconds) / 60);
   if (MINUTE_UNIT_PATTERN.test(text)) return parseMinutesCell(text);
   return parseHoursInput(String(parseDecimalCell(text) ?? text)) ?? undefined;
+}
+
+/** Parses hours in which `7.30` and `7.3` are 7 hours and 30 minutes. */
+export function parseHoursAndMinutesCell(cell: string): number | undefined {
+  const hours = parseDecimalCell(cell);
+  if (hours === undefined) return parseHoursCell(cell);
+  return Math.floor(hours) * 60 + getHundredths(hours);
+}
+
+export function getHundredths(value: number): number {
+  return Math.round(value * 100) % 100;
 }
 
 /** Parses the length of a break, such as `30`, `0.5` or `0:30`, to minutes. */

@@ -2,6 +2,8 @@ import { buildJob, buildShift } from '@test/builders';
 import { buildHoursShift } from '@test/hoursShift';
 import { listImportedValues, previewCsv } from '@test/importCsv';
 
+import { applyShiftEdit } from '@/features/shifts/domain/editHistory';
+
 function buildDatesCsv(dates) {
   return ['Date,Hours', ...dates.map((date) => `${date},6`)].join('\n');
 }
@@ -14,6 +16,7 @@ describe('date order', () => {
   it.each([
     [['03/04/2026', '13/04/2026'], '2026-04-03'],
     [['03/04/2026', '03/14/2026'], '2026-03-04'],
+    [['13/04/26', '14/04/26'], '2026-04-13'],
     [['04/04/2026', '05/05/2026'], '2026-04-04'],
   ])('reads the first of %j as %s without asking', async (dates, expected) => {
     const [values] = await listImportedValues(buildDatesCsv(dates));
@@ -25,6 +28,7 @@ describe('date order', () => {
     ['the rows disagree', ['03/04/2026', '13/04/2026', '04/14/2026']],
     ['only an ISO date is unambiguous', ['03/04/2026', '2026-04-14']],
     ['the year could be first', ['26-03-13', '26-03-14']],
+    ['the year could be before a slash', ['26/03/13', '26/03/14']],
   ])('asks when %s', async (_, dates) => {
     expect((await previewCsv(buildDatesCsv(dates))).question).toBe('dateOrder');
   });
@@ -50,6 +54,29 @@ describe('an amount with three digits after its separator', () => {
     const [values] = await listImportedValues(PESOS, { separatorRole });
 
     expect(values.cardTipsCents).toBe(expected);
+  });
+});
+
+describe('hours such as 7.30', () => {
+  const TEXT = 'Date,Hours\n2026-03-13,7.30\n2026-03-14,6.45';
+
+  it('asks whether the fraction is minutes', async () => {
+    expect((await previewCsv(TEXT)).question).toBe('hoursFraction');
+  });
+
+  it('reads decimals when another row has 6.75', async () => {
+    const [{ time }] = await listImportedValues(TEXT.replace('6.45', '6.75'));
+
+    expect(time.workedMinutes).toBe(438);
+  });
+
+  it.each([
+    ['minutes', 450],
+    ['decimal', 438],
+  ])('follows the answer %s to %d minutes', async (hoursFraction, expected) => {
+    const [{ time }] = await listImportedValues(TEXT, { hoursFraction });
+
+    expect(time.workedMinutes).toBe(expected);
   });
 });
 
@@ -101,6 +128,26 @@ describe('stored shifts', () => {
     const shifts = [buildHoursShift('2026-03-13', { cardTipsCents: 5500, history })];
 
     expect(await listImportedValues('Date,Hours,Tips\n2026-03-13,5,50', { shifts })).toEqual([]);
+  });
+
+  it.each([
+    { date: '2026-04-02' },
+    { jobId: 'job-2' },
+    { cardTipsCents: 5500, time: { kind: 'duration', workedMinutes: 330 } },
+  ])('recognizes an imported shift that was edited to %j', async (changes) => {
+    const text = 'Date,Hours,Tips\n2026-03-13,5,50';
+    const [values] = await listImportedValues(text);
+    const shifts = [applyShiftEdit(buildShift(values), { ...values, ...changes }, 1)];
+
+    expect(await listImportedValues(text, { shifts })).toEqual([]);
+  });
+
+  it('recognizes a clocked shift by its tips in a row with rounded hours', async () => {
+    const shifts = [buildShift({ end: '2027-03-15 16:56', cardTipsCents: 14_250 })];
+
+    expect(await listImportedValues('Date,Hours,Tips\n2027-03-15,8,142.50', { shifts })).toEqual(
+      [],
+    );
   });
 
   it('recognizes a shift that was imported in another time zone', async () => {

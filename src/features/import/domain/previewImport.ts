@@ -4,6 +4,7 @@ import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
+import { type AmbiguousTips, findAmbiguousTips, listIgnoredHeaders } from './columnChecks';
 import { hasAnyField, hasDates } from './columnMapping';
 import {
   type AmbiguousAmount,
@@ -11,24 +12,29 @@ import {
   detect24HourClock,
   detectDateOrder,
   findAmbiguousAmount,
+  findAmbiguousHours,
 } from './fileConventions';
 import type {
   ColumnMapping,
   CsvTable,
   DateOrder,
+  HoursFraction,
   SeparatorRole,
   ShiftRow,
   UnreadableRow,
 } from './import.types';
 import { assignJobs, type JobAssignment, type JobChoices, toJobKey } from './jobAssignments';
-import { readShiftRows, removeSummaryRows } from './readShiftRows';
+import { readShiftRows } from './readShiftRows';
 import { selectNewRows } from './selectNewRows';
+import { removeSummaryRows } from './summaryRows';
 
 /** The detected columns, with the user's corrections and answers. */
 export interface ImportChoices extends JobChoices {
   mapping: ColumnMapping;
   dateOrder?: DateOrder;
   separatorRole?: SeparatorRole;
+  hoursFraction?: HoursFraction;
+  isTipTotalConfirmed?: boolean;
 }
 
 export interface PreviewRequest {
@@ -48,15 +54,25 @@ export interface ImportPlan {
   unreadableRows: UnreadableRow[];
   duplicateCount: number;
   dayOffCount: number;
+  ignoredHeaders: string[];
 }
 
 /** Has either the first unanswered `question` or the `plan`. */
 export interface ImportPreview {
-  question?: 'dateColumn' | 'timeColumn' | 'dateOrder' | 'separatorRole' | 'unknownJobs';
+  question?:
+    | 'dateColumn'
+    | 'timeColumn'
+    | 'dateOrder'
+    | 'separatorRole'
+    | 'hoursFraction'
+    | 'tipTotal'
+    | 'unknownJobs';
   plan?: ImportPlan;
   assignments: JobAssignment[];
   ambiguousDate?: AmbiguousDate;
   ambiguousAmount?: AmbiguousAmount;
+  ambiguousHours?: string;
+  ambiguousTips?: AmbiguousTips;
 }
 
 function findColumnQuestion(table: CsvTable, mapping: ColumnMapping): ImportPreview['question'] {
@@ -87,10 +103,14 @@ export async function previewImport(
   const dates = await detectDateOrder(table, mapping, scaleProgress(options, 0, 0.2));
   const { ambiguousDate } = dates;
   const ambiguousAmount = findAmbiguousAmount(table, mapping);
+  const ambiguousHours = findAmbiguousHours(table, mapping);
+  const ambiguousTips = findAmbiguousTips(table, mapping);
   const assignments = assignJobs(table, mapping, request, choices);
-  const preview = { assignments, ambiguousDate, ambiguousAmount };
+  const preview = { assignments, ambiguousDate, ambiguousAmount, ambiguousHours, ambiguousTips };
   if (ambiguousDate && !choices.dateOrder) return { ...preview, question: 'dateOrder' };
   if (ambiguousAmount && !choices.separatorRole) return { ...preview, question: 'separatorRole' };
+  if (ambiguousHours && !choices.hoursFraction) return { ...preview, question: 'hoursFraction' };
+  if (ambiguousTips && !choices.isTipTotalConfirmed) return { ...preview, question: 'tipTotal' };
   const hasUnassignedJob = assignments.some(
     ({ key, isUnknown }) => isUnknown && !choices.jobIds?.has(key),
   );
@@ -104,6 +124,7 @@ export async function previewImport(
       conventions: {
         dateOrder: dates.dateOrder ?? choices.dateOrder,
         separatorRole: choices.separatorRole ?? 'thousands',
+        hoursFraction: (ambiguousHours && choices.hoursFraction) || 'decimal',
         uses24HourClock: detect24HourClock(table, mapping),
       },
       findJob: (jobName) => jobsByKey.get(toJobKey(jobName)),
@@ -123,5 +144,9 @@ export async function previewImport(
   }
   unreadableRows.sort((first, second) => first.lineNumber - second.lineNumber);
   const duplicateCount = shiftRows.length - newRows.length - overlappingRows.length;
-  return { ...preview, plan: { newRows, unreadableRows, duplicateCount, dayOffCount } };
+  const ignoredHeaders = listIgnoredHeaders(table, mapping);
+  return {
+    ...preview,
+    plan: { newRows, unreadableRows, duplicateCount, dayOffCount, ignoredHeaders },
+  };
 }

@@ -19,6 +19,7 @@ describe('time', () => {
   it.each([
     { Start: '5:00 PM', End: '1:00 AM' },
     { Start: '17:00', End: '1:00', Hours: '8' },
+    { Start: '17:00', End: '1:00', Hours: '0.333333333' },
     { Start: '2026-03-13T21:00:00Z', End: '2026-03-14T01:00:00-04:00' },
   ])('keeps the clock times of %j', async (cells) => {
     expect((await readRow(cells)).time).toEqual(buildShift(EVENING).time);
@@ -40,6 +41,7 @@ describe('time', () => {
     [450, { Start: '17:00', End: '01:00', Break: 'yes', Hours: '7.5' }],
     [480, { Start: '5:00', End: '1:00' }],
     [480, { Start: '09:00', End: '05:00', Hours: '8' }],
+    [240, { Start: '11:00', End: '03:00' }],
     [360, { Start: '5', End: '11 PM' }],
     [420, { Start: '5 PM', End: 'close', Hours: '7' }],
   ])('stores %d minutes, with the times in the notes, for %j', async (workedMinutes, cells) => {
@@ -49,12 +51,20 @@ describe('time', () => {
     });
   });
 
-  it.each([{ Minutes: '450' }, { Hours: '7', Minutes: '30' }, { Hours: '7.5', Minutes: '450' }])(
-    'reads %j as 450 minutes',
-    async (cells) => {
-      expect((await readRow(cells)).time.workedMinutes).toBe(450);
-    },
-  );
+  it.each([
+    { Minutes: '450' },
+    { Hours: '7', Minutes: '30' },
+    { Hours: '7.5', Minutes: '450' },
+    { Hours: '7:30:00.000' },
+  ])('reads %j as 450 minutes', async (cells) => {
+    expect((await readRow(cells)).time.workedMinutes).toBe(450);
+  });
+
+  it('reads 06:00 to 11:00 as a morning', async () => {
+    const { time } = await readRow({ Start: '06:00', End: '11:00' });
+
+    expect(time).toEqual(buildShift({ start: '2026-03-13 06:00', end: '2026-03-13 11:00' }).time);
+  });
 
   it('ignores equal start and end times beside hours', async () => {
     expect(await readRow({ Start: '12:00 AM', End: '12:00 AM', Hours: '6' })).toMatchObject({
@@ -106,6 +116,7 @@ describe('rows that are left out', () => {
     ['missingDate', { Date: '', Hours: '6' }],
     ['invalidDate', { Date: '2026-02-30', Hours: '6' }],
     ['futureDate', { Date: '2062-03-13', Hours: '6' }],
+    ['dateMismatch', { Start: '4/20/26 5:00 PM', End: '4/20/26 11:00 PM' }],
     ['missingTime', { Hours: 'n/a', Tips: '80' }],
     ['missingTime', { Start: '17:00', End: '' }],
     ['invalidTime', { Start: '17:00', End: 'close' }],
@@ -132,17 +143,31 @@ describe('rows that are left out', () => {
     expect(plan.unreadableRows).toEqual([{ lineNumber: 2, reason: 'extraCells' }]);
   });
 
-  it.each(['Total,6,80', 'Weekly average,6,80', ',Total,80', 'Date,Hours,Tips'])(
-    'ignores the row %s',
-    async (row) => {
-      const { plan } = await previewCsv(`Date,Hours,Tips\n2026-03-13,6,80\n${row}`);
+  it.each([
+    'Total,6,80',
+    'Weekly average,6,80',
+    ',Total,80',
+    'Date,Hours,Tips',
+    'APRIL',
+    ',0:00,$0.00',
+  ])('ignores the row %s', async (row) => {
+    const { plan } = await previewCsv(`Date,Hours,Tips\n2026-03-13,6,80\n${row}`);
 
-      expect(plan).toMatchObject({ newRows: [{ lineNumber: 2 }], unreadableRows: [] });
-    },
-  );
+    expect(plan).toMatchObject({ newRows: [{ lineNumber: 2 }], unreadableRows: [] });
+  });
 
-  it("ignores a day's total beside its date", async () => {
-    const text = 'Date,Shift,Hours\n2026-03-13,Lunch,4\n2026-03-13,Dinner,6\n2026-03-13,Total,10';
+  it('ignores a dated row whose note is "Weekly total"', async () => {
+    expect(await readRow({ Hours: '18', Notes: 'Weekly total' })).toBeUndefined();
+  });
+
+  it('keeps a shift that shares its row with a total beside the table', async () => {
+    const text = 'Date,Hours,Tips,,,\n2026-03-13,6,80,,Total:,170\n2026-03-14,6,90,,,';
+
+    expect(await listImportedValues(text)).toHaveLength(2);
+  });
+
+  it.each(['Total', 'Week total', 'Total do mês'])('ignores "%s" beside a date', async (label) => {
+    const text = `Date,Shift,Hours\n2026-03-13,Lunch,4\n2026-03-13,Dinner,6\n2026-03-13,${label},10`;
 
     expect(await listImportedValues(text)).toHaveLength(2);
   });

@@ -4,10 +4,11 @@ import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
 import type { ShiftValues } from '@/features/shifts/domain/shift.types';
 import { MAX_NOTES_LENGTH, MAX_SECTION_LENGTH } from '@/features/shifts/domain/shiftLimits';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
-import type { CalendarDate } from '@/utils/calendarDate';
+import { type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { isBlankCell, normalizeCell } from './cellText';
+import { parseDateCell } from './dateCells';
 import type {
   ColumnMapping,
   CsvRow,
@@ -23,10 +24,6 @@ import { readShiftTime } from './readShiftTime';
 import { readTipAmounts, readTipOutDetails } from './readTips';
 import { createRowReader, indexColumns, type RowReader } from './rowReader';
 
-const TOTAL_LABEL_PATTERN = /^(sub|daily )?totals?:?$/i;
-const SUMMARY_PATTERN =
-  /\b((sub)?tota(l|ls|les|is|ux)|sum|suma|somme|soma|average|avg|promedio|moyenne|media)\b/;
-
 interface RowContext {
   mapping: ColumnMapping;
   conventions: FileConventions;
@@ -36,19 +33,14 @@ interface RowContext {
   latestDate: CalendarDate;
 }
 
-/** Removes repeated headers, and rows of totals or averages. */
-export function removeSummaryRows({ headers, rows }: CsvTable, mapping: ColumnMapping): CsvTable {
-  const dateIndex = mapping.indexOf(mapping.includes('date') ? 'date' : 'start');
-
-  function isSummaryRow({ cells }: CsvRow): boolean {
-    if (cells.every((cell, index) => cell === headers[index])) return true;
-    if (cells.some((cell, index) => !mapping[index] && TOTAL_LABEL_PATTERN.test(cell))) return true;
-    const dateText = cells[dateIndex] ?? '';
-    if (/^\d/.test(dateText)) return false;
-    return SUMMARY_PATTERN.test(normalizeCell(dateText || (cells.find(Boolean) ?? '')));
-  }
-
-  return { headers, rows: rows.filter((row) => !isSummaryRow(row)) };
+function readShiftDate(row: RowReader): CalendarDate {
+  const date = readDate(row, 'start', 'date');
+  if (!date) throw new ImportRowError('missingDate');
+  // A business day can differ from the start's date, but only by one day.
+  const columnDate = parseDateCell(row.getText('date'), row.conventions.dateOrder) ?? date;
+  if (Math.abs(countDaysBetween(columnDate, date)) > 1)
+    throw row.createError('dateMismatch', 'start');
+  return date;
 }
 
 function readRole(row: RowReader, job: Job): string | undefined {
@@ -70,8 +62,7 @@ function readShift(
   job: Job,
   context: RowContext,
 ): Pick<ShiftRow, 'values' | 'hasTimesInNotes'> | undefined {
-  const date = readDate(row, 'start', 'date');
-  if (!date) throw new ImportRowError('missingDate');
+  const date = readShiftDate(row);
   const time = readShiftTime(row, job, date, context.timeZone);
   const tips = readTipAmounts(row);
   const timeTexts = [row.getText('start'), row.getText('end')].filter((text) => !isBlankCell(text));

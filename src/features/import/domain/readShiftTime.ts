@@ -8,18 +8,26 @@ import { MINUTES_PER_DAY } from '@/utils/localTime';
 
 import { isBlankCell } from './cellText';
 import { catchRowError, ImportRowError } from './importErrors';
-import { parseBreakLengthCell, parseHoursCell, parseMinutesCell } from './numberCells';
+import {
+  parseBreakLengthCell,
+  parseHoursAndMinutesCell,
+  parseHoursCell,
+  parseMinutesCell,
+} from './numberCells';
 import { readClockTime, readDate, readUnpaidIntervals } from './readClockTime';
 import type { RowReader } from './rowReader';
-import { parseTimeCell, type TimeCellInterval } from './timeCells';
+import { parseTimeCell, type TimeCell, type TimeCellInterval } from './timeCells';
 
 /** Hours written with one decimal differ from the clock times by up to this much. */
 const TOLERANCE_MINUTES = 3;
+const HOURS_PER_DAY = 24;
 const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
 const NO_ROUNDING = { roundingMinutes: 0, roundingMode: 'nearest' } as const;
 
 function readStatedMinutes(row: RowReader): number | undefined {
-  const hoursAsMinutes = row.readValue('hours', parseHoursCell, 'invalidHours');
+  const parseHours =
+    row.conventions.hoursFraction === 'minutes' ? parseHoursAndMinutesCell : parseHoursCell;
+  const hoursAsMinutes = row.readValue('hours', parseHours, 'invalidHours');
   const minutes = row.readValue('minutes', parseMinutesCell, 'invalidValue');
   // Beside whole hours, minutes under 60 are the remainder. Otherwise they repeat the hours.
   const isRemainder = (hoursAsMinutes ?? 0) % 60 === 0 && minutes !== undefined && minutes < 60;
@@ -46,6 +54,10 @@ function countHalfDayMinutes({ start, end }: TimeCellInterval): number {
   return minutes || MINUTES_PER_HALF_DAY;
 }
 
+function lacksDayPeriod({ clock }: TimeCell): boolean {
+  return clock === 'unknown' || clock === 'zeroPadded';
+}
+
 function subtractBreaks(minutes: number, breakMinutes: number): ShiftTime {
   if (breakMinutes >= minutes) throw new ImportRowError('invalidBreak');
   return { kind: 'duration', workedMinutes: minutes - breakMinutes };
@@ -64,7 +76,7 @@ function readStartAndEnd(
   if (!start || !end) return undefined;
 
   const breakMinutes = readBreakMinutes(row);
-  if (!row.conventions.uses24HourClock && [start, end].some(({ clock }) => clock === 'unknown')) {
+  if (!row.conventions.uses24HourClock && [start, end].some(lacksDayPeriod)) {
     const intervalMinutes = sumBy(readUnpaidIntervals(row), countHalfDayMinutes);
     return subtractBreaks(countHalfDayMinutes({ start, end }), breakMinutes + intervalMinutes);
   }
@@ -88,7 +100,12 @@ export function readShiftTime(
 
   const duration: ShiftTime = { kind: 'duration', workedMinutes };
   const time = catchRowError(() => readStartAndEnd(row, date, timeZone));
-  if (time instanceof ImportRowError || time?.kind !== 'clock') return duration;
+  if (time instanceof ImportRowError || !time) return duration;
+  // A spreadsheet's unformatted end less start is in days: 0.25 is 6 hours.
+  const isInDays =
+    Math.abs(getWorkedMinutes(NO_ROUNDING, time) / HOURS_PER_DAY - workedMinutes) < 1;
+  if (isInDays && workedMinutes > 0) return time;
+  if (time.kind !== 'clock') return duration;
   // Shiftjar's export has exact times, and hours that the job's settings derive from them.
   if (row.getText('utcOffset')) return time;
   const isConsistent = [NO_ROUNDING, job].some(

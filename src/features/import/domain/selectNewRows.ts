@@ -1,6 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import { getOriginalValue, hasOriginalValues } from '@/features/shifts/domain/editHistory';
 import type { ClockTime, Shift, ShiftValues } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftQueries';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
@@ -10,10 +11,23 @@ import { groupBy } from '@/utils/collections';
 
 import type { ShiftRow } from './import.types';
 
+const SIMILAR_LENGTH_MINUTES = 60;
+const IDENTIFYING_FIELDS = [
+  'start',
+  'end',
+  'workedMinutes',
+  'cashTipsCents',
+  'cardTipsCents',
+] as const;
+
 type Matcher = (stored: Shift, values: ShiftValues, job: Job) => boolean;
 
+function countMinutesApart(stored: Shift, values: ShiftValues, job: Job): number {
+  return Math.abs(getWorkedMinutes(job, stored.time) - getWorkedMinutes(job, values.time));
+}
+
 function hasSameHours(stored: Shift, values: ShiftValues, job: Job): boolean {
-  return getWorkedMinutes(job, stored.time) === getWorkedMinutes(job, values.time);
+  return countMinutesApart(stored, values, job) === 0;
 }
 
 function hasSameTips(stored: Shift, values: ShiftValues): boolean {
@@ -34,15 +48,31 @@ function isSameShift(stored: Shift, values: ShiftValues, job: Job): boolean {
   return getWallClockKey(stored.time) === getWallClockKey(values.time);
 }
 
-/** Recognizes a shift whose hours or tips the user has corrected since the file was written. */
-function isEditedShift(stored: Shift, values: ShiftValues, job: Job): boolean {
-  if (stored.history.length === 0) return false;
+/** Recognizes a shift whose hours the file rounds, or whose hours or tips were corrected since. */
+function isSimilarShift(stored: Shift, values: ShiftValues, job: Job): boolean {
   if (stored.time.kind === 'clock' && values.time.kind === 'clock') return false;
-  return hasSameTips(stored, values) || hasSameHours(stored, values, job);
+  if (stored.history.length > 0)
+    return hasSameTips(stored, values) || hasSameHours(stored, values, job);
+  return (
+    hasSameTips(stored, values) &&
+    calculateNetTipsCents(values) !== 0 &&
+    countMinutesApart(stored, values, job) < SIMILAR_LENGTH_MINUTES
+  );
 }
 
-function getDayKey({ jobId, date }: ShiftValues): string {
+function isEditedFromRow(stored: Shift, values: ShiftValues): boolean {
+  return hasOriginalValues(stored, values, IDENTIFYING_FIELDS);
+}
+
+function getDayKey({ jobId, date }: Pick<ShiftValues, 'jobId' | 'date'>): string {
   return `${jobId}/${date}`;
+}
+
+function getOriginalDayKey(shift: Shift): string {
+  return getDayKey({
+    jobId: getOriginalValue(shift, 'jobId'),
+    date: getOriginalValue(shift, 'date'),
+  });
 }
 
 /** Lists a key for each UTC day that `time` touches, so overlapping times share at least one. */
@@ -80,21 +110,31 @@ export async function selectNewRows(
   storedShifts: readonly Shift[],
   options: BatchOptions,
 ): Promise<{ newRows: ShiftRow[]; overlappingRows: ShiftRow[] }> {
-  const unmatchedShifts = groupBy(storedShifts, getDayKey);
+  const shiftsByDay = groupBy(storedShifts, getDayKey);
+  const editedShifts = storedShifts.filter(({ history }) => history.length > 0);
+  const shiftsByOriginalDay = groupBy(editedShifts, getOriginalDayKey);
+  const matchedShifts = new Set<Shift>();
   const intervals = createIntervalIndex();
   storedShifts.forEach(intervals.add);
   const newRows: ShiftRow[] = [];
   const overlappingRows: ShiftRow[] = [];
 
-  function consumeMatch({ values, job }: ShiftRow, isMatch: Matcher): boolean {
-    const shifts = unmatchedShifts.get(getDayKey(values)) ?? [];
-    const index = shifts.findIndex((stored) => isMatch(stored, values, job));
-    if (index >= 0) shifts.splice(index, 1);
-    return index >= 0;
+  function consumeMatch({ values, job }: ShiftRow, isMatch: Matcher, index = shiftsByDay): boolean {
+    const match = index
+      .get(getDayKey(values))
+      ?.find((stored) => !matchedShifts.has(stored) && isMatch(stored, values, job));
+    if (match) matchedShifts.add(match);
+    return match !== undefined;
+  }
+
+  function consumeExactMatch(row: ShiftRow): boolean {
+    return (
+      consumeMatch(row, isEditedFromRow, shiftsByOriginalDay) || consumeMatch(row, isSameShift)
+    );
   }
 
   function classifyRow(row: ShiftRow): void {
-    if (consumeMatch(row, isEditedShift)) return;
+    if (consumeMatch(row, isSimilarShift)) return;
     if (intervals.hasOverlap(row.values)) {
       overlappingRows.push(row);
     } else {
@@ -106,7 +146,7 @@ export async function selectNewRows(
   // Exact matches go first, so that a similar row cannot consume the shift of an identical one.
   const unmatchedBatches = await mapBatches(
     rows,
-    (batch) => batch.filter((row) => !consumeMatch(row, isSameShift)),
+    (batch) => batch.filter((row) => !consumeExactMatch(row)),
     { signal: options.signal },
   );
   await mapBatches(unmatchedBatches.flat(), (batch) => batch.forEach(classifyRow), options);

@@ -10,8 +10,8 @@ const INTERVAL_SEPARATOR_PATTERN = /–|—| to | a | as |(?<!utc)-/;
 
 export interface TimeCell {
   minuteOfDay: number;
-  /** `unknown` is a time such as 5:30, which could be in the morning or in the evening. */
-  clock: '12Hour' | '24Hour' | 'unknown';
+  /** 5:30 is `unknown` and 05:30 is `zeroPadded`. Both could be in the evening. */
+  clock: '12Hour' | '24Hour' | 'zeroPadded' | 'unknown';
   offsetMinutes: number | undefined;
 }
 
@@ -45,9 +45,10 @@ export function parseTimeCell(cell: string): TimeCell | undefined {
     const minuteOfDay = ((hour % 12) + (dayPeriod === 'p' ? 12 : 0)) * 60 + Number(minuteText);
     return { minuteOfDay, clock: '12Hour', offsetMinutes };
   }
-  const is24Hour = hour > 12 || hourText.startsWith('0') || separator === 'h' || Boolean(dateTime);
+  const is24Hour = hour > 12 || hour === 0 || separator === 'h' || Boolean(dateTime);
   const minuteOfDay = (hour * 60 + Number(minuteText)) % MINUTES_PER_DAY;
-  return { minuteOfDay, clock: is24Hour ? '24Hour' : 'unknown', offsetMinutes };
+  if (is24Hour) return { minuteOfDay, clock: '24Hour', offsetMinutes };
+  return { minuteOfDay, clock: hourText.startsWith('0') ? 'zeroPadded' : 'unknown', offsetMinutes };
 }
 
 function parseInterval(text: string): TimeCellInterval | undefined {

@@ -58,6 +58,23 @@ export function isEditField(field: string): field is EditField {
   return Object.keys(FIELD_SERIALIZERS).includes(field);
 }
 
+/** Returns the value that `field` had before any edit, as an `EditEntry` stores it. */
+export function getOriginalValue(shift: Shift, field: EditField): string {
+  const firstEntry = shift.history.find((entry) => entry.field === field);
+  return firstEntry?.oldValue ?? FIELD_SERIALIZERS[field](shift);
+}
+
+/** Returns whether each of `fields` was as in `values` before any edit of `shift`. */
+export function hasOriginalValues(
+  shift: Shift,
+  values: ShiftValues,
+  fields: readonly EditField[],
+): boolean {
+  return fields.every(
+    (field) => getOriginalValue(shift, field) === FIELD_SERIALIZERS[field](values),
+  );
+}
+
 /** Returns `shift` with `values`, and one more history entry for each field that differs. */
 export function applyShiftEdit(shift: Shift, values: ShiftValues, editedAtMs: number): Shift {
   const editedShift = { ...shift, ...values };
