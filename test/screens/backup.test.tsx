@@ -121,6 +121,13 @@ describe('restoring a backup', () => {
   });
 });
 
+it('counts the shifts that no backup has before all data is erased', async () => {
+  await renderApp({ shifts: [buildDatedShift('2027-03-15')] });
+  await pressControl('Settings');
+  await pressControl('Erase all data');
+  expect(screen.getByText(/1 shift isn’t backed up/)).toBeOnTheScreen();
+});
+
 it('returns to onboarding after all data is erased', async () => {
   const services = await renderApp({ shifts: SHIFTS });
   await pressControl('Settings');

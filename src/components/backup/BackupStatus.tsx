@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
-import { countShifts } from '@/features/backup/domain/recordSummary';
+import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
 import { SPACING } from '@/theme/metrics';
 
 export function BackupStatus(): ReactElement {
@@ -17,9 +17,7 @@ export function BackupStatus(): ReactElement {
   const lastBackupText = useLastBackupText();
   const isHistoryLoaded = useIsHistoryLoaded();
   const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
-  const changedCount = useRecords(({ shiftsByMonth }) =>
-    countShifts(shiftsByMonth, (shift) => shift.updatedAtMs > (lastBackupAtMs ?? 0)),
-  );
+  const changedCount = useChangedShiftCount(lastBackupAtMs);
   const isUpToDate = isHistoryLoaded && lastBackupAtMs !== undefined && changedCount === 0;
 
   return (

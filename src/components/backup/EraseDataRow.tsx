@@ -7,14 +7,30 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/core/ServicesContext';
+import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
+import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import { joinParts } from '@/utils/text';
+
+function LastBackupNotice({ onBackUp }: { onBackUp: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const lastBackupText = useLastBackupText();
+  const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
+  const count = useChangedShiftCount(lastBackupAtMs);
+  return (
+    <Notice
+      tone={count > 0 ? 'caution' : 'accent'}
+      message={joinParts([lastBackupText, count > 0 && t('backup.changedShifts', { count })], '\n')}
+      actions={[{ label: t('backup.erase.backUpFirst'), onPress: onBackUp }]}
+    />
+  );
+}
 
 export function EraseDataRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const lastBackupText = useLastBackupText();
   const { runSave, isSaving, saveError } = useSave('backup.erase.failed');
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -44,11 +60,7 @@ export function EraseDataRow(): ReactElement {
           onConfirm={() => void runSave(() => eraseAllData(services))}
           onCancel={() => setIsConfirming(false)}
         >
-          <Notice
-            tone="accent"
-            message={lastBackupText}
-            actions={[{ label: t('backup.erase.backUpFirst'), onPress: openBackupScreen }]}
-          />
+          <LastBackupNotice onBackUp={openBackupScreen} />
         </ConfirmDialog>
       )}
     </>

@@ -9,7 +9,7 @@ import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { undoRestore } from '@/features/backup/application/restoreBackup';
-import { countShifts } from '@/features/backup/domain/recordSummary';
+import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
 import { joinParts } from '@/utils/text';
 
 import { useBackupText } from './useBackupText';
@@ -22,9 +22,7 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
   const [isConfirming, setIsConfirming] = useState(false);
   const isHistoryLoaded = useIsHistoryLoaded();
   const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);
-  const changedCount = useRecords(({ shiftsByMonth }) =>
-    countShifts(shiftsByMonth, (shift) => shift.updatedAtMs > replacedAtMs),
-  );
+  const changedCount = useChangedShiftCount(replacedAtMs);
   const warning = joinParts(
     [
       changedCount > 0 && t('backup.undo.lostShifts', { count: changedCount }),
