@@ -23,10 +23,14 @@ export function PaySummaryCard({ job, period, earnings }: PaySummaryCardProps): 
   const { formatDate, formatDuration, formatMoney } = useFormatter();
   const { wagesCents, workedMinutes, netTipsCents } = earnings;
   const tipsKey = netTipsCents > 0 ? 'pay.summary.tips' : 'pay.summary.negativeTips';
+  const paydayText = t('pay.summary.payday', {
+    date: formatDate(getPayday(job, period), 'monthDay'),
+  });
   const details = [
     formatDuration(workedMinutes),
     netTipsCents !== 0 && t(tipsKey, { amount: formatMoney(netTipsCents, job.currency) }),
-    t('pay.summary.payday', { date: formatDate(getPayday(job, period), 'monthDay') }),
+    // No-break spaces keep the payday on one line.
+    paydayText.replaceAll(' ', '\u00a0'),
   ];
 
   return (

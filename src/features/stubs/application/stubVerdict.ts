@@ -34,6 +34,7 @@ export function describePayrollError(
       });
     case 'differentialsUnpaid':
     case 'splitShiftUnpaid':
+    case 'midnightWorkday':
       return t(`stubs.causes.${error.kind}`);
     case 'premiumUnpaid':
       return t('stubs.causes.premiumUnpaid', { premium: t(`stubs.premiums.${error.reason}`) });

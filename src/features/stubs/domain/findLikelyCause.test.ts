@@ -246,3 +246,9 @@ test('names unpaid overtime on a stub that a paid day off puts above the estimat
 
   expect(findLikelyCause(buildJob(), shifts, stub).kind).toBe('noOvertimePremium');
 });
+
+test('names a midnight workday when the stub stops at midnight on the period’s last day', () => {
+  const shifts = [buildTimedShift('2027-01-16', '23:00-07:00')];
+
+  expect(findLikelyCause(buildJob(), shifts, buildStub(2000))).toEqual({ kind: 'midnightWorkday' });
+});

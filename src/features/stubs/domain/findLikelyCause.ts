@@ -19,7 +19,11 @@ import { listMinimumWageScenarios } from './minimumWageScenarios';
 import { listOvertimeScenarios } from './overtimeScenarios';
 import type { PayInputs, PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 import { listOldRateScenarios, listOldSettingsScenarios } from './rateScenarios';
-import { listMealBreakScenarios, listMissingShiftScenarios } from './timeScenarios';
+import {
+  listMealBreakScenarios,
+  listMidnightWorkdayScenarios,
+  listMissingShiftScenarios,
+} from './timeScenarios';
 
 function createContext(inputs: PayInputs): ScenarioContext {
   function recalculate(changes: Partial<PayInputs>): PayBreakdown {
@@ -94,6 +98,7 @@ export function findLikelyCause(
     ...listMissingShiftScenarios(context),
     ...listMealBreakScenarios(context),
     ...listTipsInGrossScenarios(context, stub),
+    ...listMidnightWorkdayScenarios(context),
   ].filter(({ pay }) => isPayrollRounding(getDistanceCents(pay), pay) && hasStubHours(stub, pay));
   const overtimeMatches = matches.filter(({ pay }) =>
     areMinutesEqual(stub.overtimeMinutes, pay.overtimeMinutes),

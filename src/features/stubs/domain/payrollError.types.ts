@@ -14,7 +14,7 @@ export type PayrollError =
       kind: 'noOvertimePremium' | 'twoWeeksAveraged' | 'dailyOvertimeIgnored';
       unpaidOvertimeMinutes: number;
     }
-  | { kind: 'differentialsUnpaid' | 'splitShiftUnpaid' }
+  | { kind: 'differentialsUnpaid' | 'splitShiftUnpaid' | 'midnightWorkday' }
   | { kind: 'premiumUnpaid'; reason: PremiumReason }
   | { kind: 'oldSettings'; effectiveFrom: CalendarDate }
   | { kind: 'oldRate'; oldRateCents: number; newRateCents: number; effectiveFrom: CalendarDate }

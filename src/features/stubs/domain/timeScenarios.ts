@@ -62,3 +62,10 @@ export function listMealBreakScenarios({ job, shifts, recalculate }: ScenarioCon
     })),
   );
 }
+
+/** Counts workdays from midnight. That is lawful, and the job's settings should then say so. */
+export function listMidnightWorkdayScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
+  if (job.workdayStartMinute !== undefined) return [];
+  const pay = recalculate({ job: { ...job, workdayStartMinute: 0 } });
+  return [{ error: { kind: 'midnightWorkday' }, pay }];
+}
