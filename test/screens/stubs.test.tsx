@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { buildJob } from '@test/builders';
 import { enterStub, openPayTab, submitStubForm } from '@test/payActions';
@@ -93,14 +94,34 @@ describe('form', () => {
     expect(screen.getByLabelText('Gross pay, before tax')).toHaveDisplayValue('17.04');
   });
 
-  it('asks before it closes with changes', async () => {
+  it('shows 17,5 as 17.50 after the field loses focus', async () => {
+    await openServerWeek([8]);
+    await pressControl('Compare stub');
+    await enterText('Gross pay, before tax', '17,5');
+
+    fireEvent(screen.getByLabelText('Gross pay, before tax'), 'blur');
+
+    expect(screen.getByLabelText('Gross pay, before tax')).toHaveDisplayValue('17.50');
+  });
+});
+
+describe('closing a changed form', () => {
+  beforeEach(async () => {
     await openServerWeek([8]);
     await pressControl('Compare stub');
     await enterText('Gross pay, before tax', '17');
-
     await pressControl('Close');
+  });
 
+  it('asks for confirmation in the native modal of the sheet', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  it('returns to the typed amount on the Android back button', () => {
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.getByLabelText('Gross pay, before tax')).toHaveDisplayValue('17');
   });
 });
 
