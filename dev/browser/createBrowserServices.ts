@@ -1,3 +1,5 @@
+import './switchThumb.css';
+
 import type { ExpoServices } from '@/core/services.types';
 
 import { createFakeCipher } from '../cipher.fake';

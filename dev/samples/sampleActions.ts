@@ -13,6 +13,7 @@ const DINNER_SCHEDULE: SampleSchedule = {
   startHour: 15,
   hourCount: 8,
   yearCount: 1,
+  seed: 23,
 };
 const BRUNCH_SCHEDULE: SampleSchedule = {
   job: BARTENDER_JOB,
@@ -20,6 +21,7 @@ const BRUNCH_SCHEDULE: SampleSchedule = {
   startHour: 10,
   hourCount: 9,
   yearCount: 1,
+  seed: 10,
 };
 
 function loadSampleData(

@@ -22,6 +22,7 @@ export interface SampleSchedule {
   startHour: number;
   hourCount: number;
   yearCount: number;
+  seed: number;
 }
 
 function pickItem<Item>(random: Random, items: readonly [Item, ...Item[]]): Item {
@@ -86,7 +87,7 @@ export function createSampleShifts(
   today: CalendarDate,
   timeZone: string,
 ): Shift[] {
-  const random = createRandom(schedule.startHour);
+  const random = createRandom(schedule.seed);
   return Array.from({ length: 365 * schedule.yearCount }, (_, index) => addDays(today, -1 - index))
     .filter((date) => schedule.weekdays.includes(getWeekday(date)) && random.nextInteger(1, 16) > 1)
     .map((date) => createSampleShift(schedule, date, timeZone, random));

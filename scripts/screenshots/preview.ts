@@ -38,7 +38,7 @@ export async function openPreview(browser: Browser, options: ScreenshotOptions):
   return page;
 }
 
-/** A browser has no system text size. This approximates 200%, at which large text grows less. */
+/** Enlarges fonts to about 200%. Layouts that read `fontScale` do not change, because it stays 1. */
 export async function enlargeText(page: Page): Promise<void> {
   await page.evaluate(() => {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')].filter(

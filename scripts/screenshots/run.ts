@@ -11,6 +11,7 @@ import { parseOptions, type ScreenshotOptions } from './options';
 import { buildPreview, enlargeText, openPreview } from './preview';
 
 const SETTLE_TIMEOUT_MS = 400;
+const CONCURRENT_PAGE_COUNT = 3;
 
 type SceneEntry = [name: string, runSteps: Scenes[string]];
 
@@ -51,7 +52,11 @@ async function captureScreenshots(options: ScreenshotOptions): Promise<void> {
   if (!options['skip-build']) buildPreview();
 
   const browser = await launchChromium();
-  for (const scene of scenes) await captureScene(browser, scene, options);
+  const sceneQueue = scenes.values();
+  async function drainQueue(): Promise<void> {
+    for (const scene of sceneQueue) await captureScene(browser, scene, options);
+  }
+  await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, drainQueue));
   await browser.close();
 }
 

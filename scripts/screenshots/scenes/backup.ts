@@ -53,31 +53,8 @@ async function corruptValue({ page }: Driver, key: string): Promise<void> {
 
 export const scenes: Scenes = {
   backup: openWithShifts,
-  'backup-ready': async (driver) => {
-    await openWithShifts(driver);
-    await driver.pressControl(driver.t('backup.create.action'));
-  },
   'backup-password': enterNewPassword,
-  'backup-wrong-password': async (driver) => {
-    const { enterText, page, pressControl, t } = driver;
-    await enterNewPassword(driver);
-    await pressControl(t('backup.password.confirm'));
-    const buffer = await downloadBackup(driver);
-    // The browser's secret store is in memory, so a reload forgets the key.
-    await page.reload();
-    await openBackupScreen(driver);
-    await pickBackup(driver, buffer);
-    await enterText(t('backup.password.label'), 'opening shift');
-    await pressControl(t('backup.restore.unlock'));
-    await page.getByText(t('backup.errors.wrongPassword')).waitFor();
-  },
   'backup-restore': previewRestore,
-  'backup-undo': async (driver) => {
-    await previewRestore(driver);
-    await driver.pressControl(driver.t('backup.restore.replace'));
-    await openBackupScreen(driver);
-    await driver.pressControl(driver.t('backup.undo.action'));
-  },
   'storage-erase': async ({ pressControl, runDevAction, t }) => {
     await runDevAction('Load one shift');
     await pressControl(t('settings.title'));
@@ -87,13 +64,6 @@ export const scenes: Scenes = {
     await driver.runDevAction('Load a year of shifts');
     await corruptValue(driver, 'shifts/2027-02');
     await driver.page.getByText(driver.t('storage.damaged.title')).waitFor();
-  },
-  'storage-recovery': async (driver) => {
-    await openWithShifts(driver);
-    const buffer = await downloadBackup(driver);
-    await corruptValue(driver, 'shifts/2027-02');
-    await openBackupScreen(driver);
-    await pickBackup(driver, buffer);
   },
   'storage-failure': async (driver) => {
     await corruptValue(driver, 'schemaVersion');

@@ -27,12 +27,6 @@ export const scenes: Scenes = {
     await enterText(t('editor.cashTips'), '12,5,0');
     await pressControl(t('editor.save'));
   },
-  'editor-add-two-jobs': async ({ t, runDevAction, pressControl }) => {
-    await runDevAction('Load one shift');
-    await runDevAction('Load a second job');
-    await runDevAction('Grant Pro');
-    await pressControl(t('common.addShift'));
-  },
   'editor-pool': async (driver) => {
     const { t, pressControl, enterText } = driver;
     await endShiftWithTips(driver);
@@ -51,10 +45,7 @@ export const scenes: Scenes = {
     const { t, page, pressControl } = driver;
     await endShiftWithTips(driver);
     await pressControl(t('editor.save'));
-    await page
-      .getByLabel(`· ${t('common.hours', { hours: 7 })},`)
-      .first()
-      .click();
+    await page.getByRole('button', { name: `· ${t('common.hours', { hours: 7 })},` }).click();
     await pressControl(t('history.title'));
   },
 };

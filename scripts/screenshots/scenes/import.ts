@@ -35,10 +35,4 @@ export const scenes: Scenes = {
   'import-preview': (driver) => pickFile(driver, SPREADSHEET),
   'import-questions': (driver) =>
     pickFile(driver, 'Date,Job,Hours,Tips\n03/04/2026,Pizza,6,100\n05/04/2026,Catering,7,120'),
-  'import-no-date': (driver) => pickFile(driver, 'When,Hours,Tips\n2026-03-04,6,100'),
-  'import-not-text': (driver) => pickFile(driver, Uint8Array.of(0x50, 0x4b, 3, 4, 0xff)),
-  'import-done': async (driver) => {
-    await pickFile(driver, SPREADSHEET);
-    await driver.pressControl(driver.t('importer.confirm', { count: SHIFT_COUNT }));
-  },
 };

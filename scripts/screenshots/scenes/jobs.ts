@@ -27,20 +27,7 @@ export const scenes: Scenes = {
     await driver.enterText(driver.t('jobs.rate.beforeTips'), '3.50');
     await driver.pressControl(driver.t('jobs.form.save'));
   },
-  'job-form-roles': async (driver) => {
-    await openJobForm(driver, 'rates');
-    await driver.pressControl(driver.t('jobs.history.add'));
-    await driver.pressControl(driver.t('jobs.roles.add'));
-    await driver.pressControl(driver.t('jobs.form.save'));
-  },
   'job-form-tip-outs': (driver) => openJobForm(driver, 'tipOuts'),
-  'job-form-differentials': async (driver) => {
-    const { pressControl, t } = driver;
-    await openJobForm(driver, 'differentials');
-    await pressControl(t('jobs.differentials.nightDifferential'));
-    await pressControl(t('jobs.differentials.holidayDifferential'));
-    await driver.pickDateOrTime(t('jobs.holidays.add'), '2027-07-04');
-  },
   'job-form-time-clock': async (driver) => {
     const { pressControl, t } = driver;
     await openJobForm(driver, 'extras');

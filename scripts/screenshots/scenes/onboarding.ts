@@ -21,12 +21,4 @@ export const scenes: Scenes = {
     await enterFirstJob(driver);
     await driver.pressControl(driver.t('common.continue'));
   },
-  'onboarding-lower-minimum': async (driver) => {
-    await previewAlaska(driver);
-    const name = driver.t('regions.names.us-ak');
-    await driver.pressControl(driver.t('jobs.region.confirm', { name }));
-    await driver.pressControl(driver.t('common.continue'));
-    await driver.pressControl(driver.t('onboarding.finish'));
-    await driver.pressControl(driver.t('jobs.yes'));
-  },
 };

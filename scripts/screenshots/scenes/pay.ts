@@ -16,7 +16,6 @@ export const scenes: Scenes = {
     await runDevAction('Load one shift');
     await pressControl(t('common.tabs.Pay'));
   },
-  'pay-empty': (driver) => openPay(driver, 'Load a job with no shifts'),
   pay: async (driver) => {
     await openPay(driver, 'Load a second job');
     await driver.pressControl(driver.t('pay.period.previous'));

@@ -1,13 +1,9 @@
-import type { Driver, Scenes } from '../driver';
-
-async function openReports(driver: Driver, ...devActions: string[]): Promise<void> {
-  for (const devAction of devActions) await driver.runDevAction(devAction);
-  await driver.pressControl(driver.t('today.quickActions.Reports'));
-}
+import type { Scenes } from '../driver';
 
 export const scenes: Scenes = {
-  reports: (driver) =>
-    openReports(driver, 'Load a second job', 'Load a year of shifts', 'Grant Pro'),
-  'reports-empty': (driver) => openReports(driver, 'Load a job with no shifts', 'Grant Pro'),
-  'reports-locked': (driver) => openReports(driver, 'Load one shift'),
+  reports: async ({ runDevAction, pressControl, t }) => {
+    await runDevAction('Load shifts and pay stubs');
+    await runDevAction('Grant Pro');
+    await pressControl(t('today.quickActions.Reports'));
+  },
 };

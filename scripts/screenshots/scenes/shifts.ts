@@ -13,16 +13,5 @@ async function openCalendar(driver: Driver): Promise<void> {
 export const scenes: Scenes = {
   'shifts-empty': (driver) => openShifts(driver, 'Load a job with no shifts'),
   shifts: openShifts,
-  'shifts-search': async (driver) => {
-    await driver.runDevAction('Load a second job');
-    await openShifts(driver);
-    await driver.enterText(driver.t('shifts.search.label'), 'patio');
-  },
   'shifts-calendar': openCalendar,
-  'shifts-calendar-day': async (driver) => {
-    await driver.runDevAction('Load a second job');
-    await openCalendar(driver);
-    const workedDays = driver.page.getByLabel(driver.t('common.shiftCount', { count: 1 }));
-    await workedDays.nth(3).click();
-  },
 };

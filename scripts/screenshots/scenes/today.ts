@@ -2,17 +2,13 @@ import type { Driver, Scenes } from '../driver';
 
 async function startShift({ runDevAction, pressControl, t }: Driver): Promise<void> {
   await runDevAction('Load a year of shifts');
+  await runDevAction('Grant Pro');
   await pressControl(t('today.startShift'));
 }
 
 export const scenes: Scenes = {
   'today-empty': ({ runDevAction }) => runDevAction('Load a job with no shifts'),
   today: ({ runDevAction }) => runDevAction('Load a year of shifts'),
-  'today-job-picker': async ({ runDevAction, pressControl, t }) => {
-    await runDevAction('Load a second job');
-    await runDevAction('Load a year of shifts');
-    await pressControl(t('today.chooseJob', { name: 'Harbor Grill' }));
-  },
   'today-running': async (driver) => {
     await startShift(driver);
     await driver.advanceClock(150);
@@ -25,23 +21,9 @@ export const scenes: Scenes = {
     await startShift(driver);
     await driver.advanceClock(15 * 60);
   },
-  'today-start-time': async (driver) => {
-    await startShift(driver);
-    await driver.pressControl(driver.t('today.startTime.title'));
-  },
   'today-lock-screen-end': async (driver) => {
     await startShift(driver);
     await driver.advanceClock(6 * 60);
     await driver.runDevAction('Tap End on the lock screen');
-  },
-  'today-late-lock-screen-end': async (driver) => {
-    await startShift(driver);
-    await driver.advanceClock(30 * 60);
-    await driver.runDevAction('Tap End on the lock screen');
-  },
-  'today-end-time': async (driver) => {
-    await startShift(driver);
-    await driver.advanceClock(40 * 60);
-    await driver.pressControl(driver.t('today.endedAt'));
   },
 };
