@@ -141,7 +141,7 @@ describe('a period with no shifts', () => {
     await pressControl('Pay');
 
     expect(screen.getByText(/Shifts saved for March 2027 can’t be read/)).toBeOnTheScreen();
-    expect(screen.queryByText('No shifts in this pay period.')).toBeNull();
+    expect(screen.queryByText('No shifts in this pay period')).toBeNull();
   });
 });
 

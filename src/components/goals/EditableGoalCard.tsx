@@ -25,7 +25,7 @@ export function EditableGoalCard({ goalKey }: { goalKey: GoalKey }): ReactElemen
 
   const editButton = (
     <Button
-      variant={goal || previousGoal ? 'secondary' : 'primary'}
+      variant={goal || previousGoal ? 'secondary' : 'tinted'}
       label={t(`goals.${goal ? 'change' : 'set'}.${goalKey.kind}`)}
       onPress={() => setIsEditing(true)}
     />

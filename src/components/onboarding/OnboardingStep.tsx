@@ -71,5 +71,5 @@ export function OnboardingStep({
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.screen },
   progress: { flex: 1 },
-  titles: { gap: 2 },
+  titles: { gap: 2, paddingBottom: 4 },
 });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { JobFilter } from '@/components/shifts/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -62,12 +61,9 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
 
   return (
     <ReportCard kind="claim">
-      {jobs.length > 1 && (
-        <Row>
-          <JobFilter groupOptions={[]} value={job.id} onChange={setJobId} />
-        </Row>
-      )}
-      <RangePicker choice={rangeChoice} />
+      <RangePicker choice={rangeChoice}>
+        {jobs.length > 1 && <JobFilter groupOptions={[]} value={job.id} onChange={setJobId} />}
+      </RangePicker>
       <ReportContent range={claim.range} isEmpty={claim.shifts.length === 0}>
         <RangeSummary range={claim.range} shiftCount={claim.shifts.length} />
         {claim.comparedPeriods.length > 0 ? (

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
-import { Notice } from '@/components/ui/Notice';
+import { AppText } from '@/components/ui/AppText';
 import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
 import type { DateRange } from '@/utils/calendarDate';
 
@@ -19,7 +19,7 @@ export function ReportContent({ range, isEmpty, children }: ReportContentProps):
   return (
     <>
       <MissingShiftsNotice months={damagedMonths} />
-      {isEmpty ? <Notice tone="accent" message={t('reports.emptyRange')} /> : children}
+      {isEmpty ? <AppText color="textMuted">{t('reports.emptyRange')}</AppText> : children}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { JobFilter } from '@/components/shifts/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { Row } from '@/components/ui/Row';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
 import { createShiftLogCsv, createShiftLogPdf } from '@/features/reports/application/shiftLog';
@@ -37,25 +36,25 @@ export function ShiftLogCard({ onShare }: ShareProps): ReactElement {
 
   return (
     <ReportCard kind="shiftLog">
-      {allJobs.length > 1 && (
-        <Row>
+      <RangePicker choice={rangeChoice}>
+        {allJobs.length > 1 && (
           <JobFilter
             groupOptions={[{ value: ALL_JOBS, label: t('common.allJobs') }]}
             value={jobChoice}
             onChange={setJobChoice}
           />
-        </Row>
-      )}
-      <RangePicker choice={rangeChoice} />
+        )}
+      </RangePicker>
       <ReportContent range={range} isEmpty={shiftCount === 0}>
         <RangeSummary range={range} shiftCount={shiftCount} />
         <Columns>
           <Button
+            variant="tinted"
             label={t('reports.shiftLog.sharePdf')}
             onPress={() => onShare((context) => createShiftLogPdf(context, scope))}
           />
           <Button
-            variant="secondary"
+            variant="tinted"
             label={t('reports.shiftLog.shareCsv')}
             onPress={() => onShare((context) => createShiftLogCsv(context, scope))}
           />

@@ -39,7 +39,7 @@ export function TipReportCard({ onShare }: ShareProps): ReactElement {
           disabled: month >= getMonth(today),
         }}
       />
-      <AppText variant="detailStrong" color="accentText">
+      <AppText variant="detail" color="textMuted" align="center">
         {t('reports.tipReport.due', {
           date: formatDate(getTipReportDueDate(month), 'monthDayYear'),
         })}
@@ -52,6 +52,7 @@ export function TipReportCard({ onShare }: ShareProps): ReactElement {
               value={formatMoney(employer.netTipsCents, employer.currency)}
             />
             <Button
+              variant="tinted"
               label={t('reports.tipReport.share', { employer: employer.name })}
               onPress={() => onShare((context) => createTipReport(context, employer, month))}
             />

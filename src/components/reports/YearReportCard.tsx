@@ -60,6 +60,7 @@ export function YearReportCard({ onShare }: ShareProps): ReactElement {
           </AppText>
         )}
         <Button
+          variant="tinted"
           label={t('reports.year.share', { year })}
           onPress={() => onShare((context) => createYearReport(context, employers, year))}
         />

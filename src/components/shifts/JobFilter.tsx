@@ -1,11 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { SelectChip } from '@/components/ui/SelectChip';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import type { ChoiceOption } from '@/components/ui/choice.types';
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { useRecords } from '@/core/storage/useRecords';
 
 interface JobFilterProps {
@@ -20,7 +17,6 @@ interface JobFilterProps {
 export function JobFilter({ groupOptions, value, onChange }: JobFilterProps): ReactElement {
   const { t } = useTranslation();
   const jobs = useRecords((records) => records.jobs);
-  const [isOpen, setIsOpen] = useState(false);
   const options = [
     ...groupOptions,
     ...jobs.map((job) => ({
@@ -29,35 +25,13 @@ export function JobFilter({ groupOptions, value, onChange }: JobFilterProps): Re
       detail: job.archived ? t('shifts.archived') : job.employer,
     })),
   ];
-  const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
-
-  // A native modal would stay above the next tab.
-  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
-    <>
-      <Chip
-        icon="briefcase-outline"
-        trailingIcon="chevron-down"
-        numberOfLines={1}
-        label={selectedLabel}
-        accessibilityLabel={`${t('common.job')}, ${selectedLabel}`}
-        onPress={openSheet}
-      />
-      {isOpen && (
-        <ChoiceSheet
-          label={t('common.job')}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <SelectChip
+      icon="briefcase-outline"
+      label={t('common.job')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +39,7 @@ export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
   const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const period = getPayPeriod(job, useToday());
   const earnings = getEarnings([job], shiftsByMonth, period);
+  const hasTips = job.tipped || earnings.netTipsCents !== 0;
   const hourlyCents = calculateRealHourlyCents(earnings);
 
   return (
@@ -46,10 +48,19 @@ export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
         title={t('today.thisPayPeriod')}
         detail={t('today.payday', { date: formatDate(getPayday(job, period), 'monthDay') })}
       />
-      <AppText variant="amount">{formatMoney(calculateTotalCents(earnings), job.currency)}</AppText>
+      <Row wrap style={styles.total}>
+        <AppText variant="amount">
+          {formatMoney(calculateTotalCents(earnings), job.currency)}
+        </AppText>
+        {hasTips && (
+          <AppText variant="detail" color="textMuted">
+            {t('today.wagesAndTips')}
+          </AppText>
+        )}
+      </Row>
       <Row wrap justify="space-between">
         <Figure icon="time-outline" text={formatDuration(earnings.workedMinutes)} />
-        {(job.tipped || earnings.netTipsCents !== 0) && (
+        {hasTips && (
           <Figure
             icon="cash-outline"
             text={t('today.tips', { amount: formatMoney(earnings.netTipsCents, job.currency) })}
@@ -66,3 +77,5 @@ export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ total: { alignItems: 'baseline', rowGap: 0 } });

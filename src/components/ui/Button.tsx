@@ -9,13 +9,14 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
+type ButtonVariant = 'primary' | 'tinted' | 'secondary' | 'danger' | 'text' | 'dangerText';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
   { text: ColorName; fill?: ColorName; border?: ColorName }
 > = {
   primary: { text: 'onAccent', fill: 'accent' },
+  tinted: { text: 'accentText', fill: 'accentTint' },
   secondary: { text: 'textPrimary', fill: 'surface', border: 'border' },
   danger: { text: 'background', fill: 'negative' },
   text: { text: 'accentText' },

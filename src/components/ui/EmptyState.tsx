@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.gap,
     paddingHorizontal: SPACING.card,
-    paddingVertical: 32,
+    paddingVertical: 40,
   },
   action: { minWidth: 180, marginTop: 4 },
 });
