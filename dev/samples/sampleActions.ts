@@ -13,7 +13,7 @@ const DINNER_SCHEDULE: SampleSchedule = {
   startHour: 15,
   hourCount: 8,
   yearCount: 1,
-  seed: 23,
+  seed: 17,
 };
 const BRUNCH_SCHEDULE: SampleSchedule = {
   job: BARTENDER_JOB,

@@ -15,6 +15,11 @@ it.each(['es', 'fr', 'pt'])('has the English keys and placeholders in %s', (lang
   expect(mapToPlaceholders(TRANSLATIONS[language])).toEqual(mapToPlaceholders(TRANSLATIONS.en));
 });
 
+it('has a no-break space before each French question mark, semicolon and colon', () => {
+  const violations = JSON.stringify(TRANSLATIONS.fr).match(/[^"]*[^\u00a0"](?:[?;]|: )/g);
+  expect(violations).toBeNull();
+});
+
 it('treats 0 as singular in French without a native Intl.PluralRules', () => {
   expect(createTranslator('fr').t('common.shiftCount', { count: 0 })).toBe('0 quart');
 });
