@@ -15,6 +15,7 @@ interface PayBreakdownCardProps {
   breakdown: PayBreakdown;
   /** Undefined when the period has no time-clock rounding. */
   roundingEffectCents: number | undefined;
+  cardTipsCents: number;
   onPressLine: (line: PayLine) => void;
   onPressGross: () => void;
   onPressRounding: () => void;
@@ -24,6 +25,7 @@ export function PayBreakdownCard({
   currency,
   breakdown,
   roundingEffectCents,
+  cardTipsCents,
   onPressLine,
   onPressGross,
   onPressRounding,
@@ -60,6 +62,14 @@ export function PayBreakdownCard({
           amount={formatter.formatSignedMoney(roundingEffectCents, currency)}
           amountColor="textMuted"
           onPress={onPressRounding}
+        />
+      )}
+      {cardTipsCents > 0 && (
+        <AmountRow
+          title={t('editor.cardTips')}
+          detail={t('pay.cardTipsDetail')}
+          amount={formatter.formatMoney(cardTipsCents, currency)}
+          amountColor="textMuted"
         />
       )}
     </Card>

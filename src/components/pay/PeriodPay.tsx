@@ -41,7 +41,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
     stubs.find((item) => isStubForPeriod(item, job.id, period)),
   );
   const [explanation, setExplanation] = useState<PayExplanation>();
-  const { earnings, breakdown, insights } = useMemo(
+  const { earnings, breakdown, insights, cardTipsCents } = useMemo(
     () => getPeriodPay(job, shiftsByMonth, period),
     [job, shiftsByMonth, period],
   );
@@ -67,6 +67,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
           currency={job.currency}
           breakdown={breakdown}
           roundingEffectCents={hasRounding(job, period) ? roundingEffectCents : undefined}
+          cardTipsCents={cardTipsCents}
           onPressLine={(line) => setExplanation(explainPayLine(line, context))}
           onPressGross={() => setExplanation(explainGross(grossCents, context))}
           onPressRounding={() =>

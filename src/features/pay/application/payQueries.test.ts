@@ -7,6 +7,7 @@ import { calculatePay } from '../domain/calculatePay';
 import {
   getEarnings,
   getPayBreakdown,
+  getPeriodPay,
   getQualifiedOvertime,
   getShiftEarnings,
   listRequiredShifts,
@@ -141,4 +142,13 @@ describe('getQualifiedOvertime', () => {
         ?.premiumCents,
     ).toBe(premiumCents);
   });
+});
+
+test('totals the card tips of the period and not of the rest of its workweek', () => {
+  const shifts = ['2027-03-15', '2027-03-16'].map((date) =>
+    buildTimedShift(date, '09:00-17:00', { cashTipsCents: 1000, cardTipsCents: 5000 }),
+  );
+  const period = { start: '2027-03-01', end: '2027-03-15' };
+
+  expect(getPeriodPay(buildJob(), { '2027-03': shifts }, period).cardTipsCents).toBe(5000);
 });

@@ -3,7 +3,7 @@ import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
-import { addDays, type DateRange } from '@/utils/calendarDate';
+import { addDays, type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
 import { summarizeWeeks } from '../domain/calculatePay';
@@ -124,10 +124,13 @@ export function getPeriodPay(
   job: Job,
   shiftsByMonth: ShiftsByMonth,
   period: DateRange,
-): { earnings: Earnings; breakdown: PayBreakdown; insights: PayInsights } {
+): { earnings: Earnings; breakdown: PayBreakdown; insights: PayInsights; cardTipsCents: number } {
+  const shifts = listRequiredShifts(job, shiftsByMonth, period);
+  const periodShifts = shifts.filter((shift) => isDateInRange(shift.date, period));
   return {
     earnings: getEarnings([job], shiftsByMonth, period),
     breakdown: getPayBreakdown(job, shiftsByMonth, period),
-    insights: calculatePayInsights(job, listRequiredShifts(job, shiftsByMonth, period), period),
+    insights: calculatePayInsights(job, shifts, period),
+    cardTipsCents: sumBy(periodShifts, (shift) => shift.cardTipsCents),
   };
 }
