@@ -17,10 +17,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 /** New York's clocks skip this time. */
 const value = { date: '2027-03-14', minuteOfDay: 150 };
 
-async function openPicker(props) {
+async function openPicker(props, timeZone = 'America/New_York') {
   const onConfirm = jest.fn();
   await renderAsync(
-    <ServicesContext value={await createTestServices()}>
+    <ServicesContext value={await createTestServices({ timeZone })}>
       <LocaleProvider>
         <ThemeProvider>
           <DeviceDateTimePicker title="Start" value={value} onConfirm={onConfirm} {...props} />
@@ -51,13 +51,32 @@ it('shows a wall-clock time in UTC, where no clock change can move it', async ()
   });
 });
 
-it('allows the whole of minimumDate and maximumDate', async () => {
-  await openPicker({ mode: 'date', minimumDate: '2027-03-01', maximumDate: '2027-03-19' });
+it.each([
+  ['America/Phoenix', '-07:00'],
+  ['Asia/Tokyo', '+09:00'],
+])(
+  'allows exactly the days from minimumDate to maximumDate in %s',
+  async (timeZone, phoneOffset) => {
+    const calendarOffset = Platform.OS === 'android' ? phoneOffset : 'Z';
 
-  expect(getNativeOptions()).toMatchObject({
-    minimumDate: new Date('2027-03-01T00:00Z'),
-    maximumDate: new Date('2027-03-19T23:59Z'),
-  });
+    await openPicker(
+      { mode: 'date', minimumDate: '2027-03-01', maximumDate: '2027-03-19' },
+      timeZone,
+    );
+
+    expect(getNativeOptions()).toMatchObject({
+      minimumDate: new Date(`2027-03-01T00:00${calendarOffset}`),
+      maximumDate: new Date(`2027-03-19T23:59${calendarOffset}`),
+    });
+  },
+);
+
+it('keeps an unchanged date on a phone whose date differs from the date in UTC', async () => {
+  const onConfirm = await openPicker({ mode: 'date' }, 'Asia/Tokyo');
+
+  pickInstant(getNativeOptions().value.toISOString());
+
+  expect(onConfirm.mock.calls).toEqual([[value]]);
 });
 
 it.each([

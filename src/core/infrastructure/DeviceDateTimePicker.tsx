@@ -15,18 +15,25 @@ import { Button } from '@/components/ui/Button';
 import { CoverContext } from '@/components/ui/Coverable';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
-import { type LocalTime, MINUTES_PER_DAY, toInstantMs, toLocalTime } from '@/utils/localTime';
+import { type LocalTime, MINUTES_PER_DAY } from '@/utils/localTime';
+import { getZonedInstant, getZonedTime } from '@/utils/timeZone';
 
 import type { DateTimePickerProps } from '../services.types';
 import { useServices } from '../ServicesContext';
 
-// The native picker runs in UTC, so that the phone's zone cannot alter a wall-clock value.
-function toPickerDate(localTime: LocalTime): Date {
-  return new Date(toInstantMs(localTime, 0));
+/** UTC has no clock changes, so the native picker cannot alter a wall-clock value in it. */
+const WALL_CLOCK_ZONE = 'UTC';
+
+function toPickerDate(localTime: LocalTime, timeZone: string): Date {
+  return new Date(getZonedInstant(localTime, timeZone));
 }
 
-function fromPickerDate(date: Date, { mode, value }: DateTimePickerProps): LocalTime {
-  const picked = toLocalTime(date.getTime(), 0);
+function fromPickerDate(
+  date: Date,
+  timeZone: string,
+  { mode, value }: DateTimePickerProps,
+): LocalTime {
+  const picked = getZonedTime(date.getTime(), timeZone);
   return mode === 'date'
     ? { ...value, date: picked.date }
     : { ...value, minuteOfDay: picked.minuteOfDay };
@@ -39,36 +46,43 @@ interface SharedOptions {
   maximumDate?: Date;
 }
 
-function getSharedOptions({ mode, minimumDate, maximumDate }: DateTimePickerProps): SharedOptions {
+function getSharedOptions(
+  { mode, minimumDate, maximumDate }: DateTimePickerProps,
+  timeZone: string,
+): SharedOptions {
   return {
     mode,
-    timeZoneName: 'UTC',
-    minimumDate: minimumDate ? toPickerDate({ date: minimumDate, minuteOfDay: 0 }) : undefined,
+    timeZoneName: timeZone,
+    minimumDate: minimumDate
+      ? toPickerDate({ date: minimumDate, minuteOfDay: 0 }, timeZone)
+      : undefined,
     maximumDate: maximumDate
-      ? toPickerDate({ date: maximumDate, minuteOfDay: MINUTES_PER_DAY - 1 })
+      ? toPickerDate({ date: maximumDate, minuteOfDay: MINUTES_PER_DAY - 1 }, timeZone)
       : undefined,
   };
 }
 
 function AndroidPickerDialog(props: DateTimePickerProps): null {
   const { deviceLocale } = useLocale();
-  const { lifecycle } = useServices();
+  const { clock, lifecycle } = useServices();
   const isCovered = useContext(CoverContext) !== null;
   const appStatus = useSyncExternalStore(lifecycle.subscribe, lifecycle.getStatus);
   // The dialog has its own window, which the app lock cannot cover. A dismissal in the background
   // fails to remove the dialog's fragment, and no later picker would open.
   const shouldDismiss = isCovered && appStatus === 'active';
   const { mode } = props;
-  const openDialog = useEffectEvent(() =>
+  const openDialog = useEffectEvent(() => {
+    // Android's calendar reads minimumDate and maximumDate in the phone's zone, not in timeZoneName.
+    const timeZone = mode === 'date' ? clock.getTimeZone() : WALL_CLOCK_ZONE;
     DateTimePickerAndroid.open({
-      ...getSharedOptions(props),
-      value: toPickerDate(props.value),
+      ...getSharedOptions(props, timeZone),
+      value: toPickerDate(props.value, timeZone),
       is24Hour: deviceLocale.uses24HourClock,
-      onValueChange: (_event, date) => props.onConfirm(fromPickerDate(date, props)),
+      onValueChange: (_event, date) => props.onConfirm(fromPickerDate(date, timeZone, props)),
       onDismiss: props.onCancel,
       onError: props.onCancel,
-    }),
-  );
+    });
+  });
   useEffect(() => {
     if (shouldDismiss) return undefined;
     openDialog();
@@ -80,7 +94,7 @@ function AndroidPickerDialog(props: DateTimePickerProps): null {
 function IosPickerSheet(props: DateTimePickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const [date, setDate] = useState(() => toPickerDate(props.value));
+  const [date, setDate] = useState(() => toPickerDate(props.value, WALL_CLOCK_ZONE));
   return (
     <BottomSheet
       title={props.title}
@@ -88,12 +102,12 @@ function IosPickerSheet(props: DateTimePickerProps): ReactElement {
       footer={
         <Button
           label={t('common.done')}
-          onPress={() => props.onConfirm(fromPickerDate(date, props))}
+          onPress={() => props.onConfirm(fromPickerDate(date, WALL_CLOCK_ZONE, props))}
         />
       }
     >
       <NativePicker
-        {...getSharedOptions(props)}
+        {...getSharedOptions(props, WALL_CLOCK_ZONE)}
         value={date}
         display={props.mode === 'date' ? 'inline' : 'spinner'}
         themeVariant={scheme}
