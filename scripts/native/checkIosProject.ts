@@ -69,6 +69,16 @@ function checkDeploymentTarget(podfilePropertiesPath: string): void {
   }
 }
 
+/** The app draws in sRGB. The same components in Display P3 look more saturated. */
+function checkWidgetColors(widgetDirectory: string): void {
+  const palette = readText(widgetDirectory, 'Palette.swift');
+  for (const colorName of listCaptures(palette, /Color\("(.+)"\)/g)) {
+    const filePath = `Assets.xcassets/${colorName}.colorset/Contents.json`;
+    const colorSet = readText(widgetDirectory, filePath);
+    assertSameItems(listCaptures(colorSet, /"color-space" ?: "(.+?)"/g), ['srgb'], filePath);
+  }
+}
+
 export function checkIosProject(projectDirectory: string): void {
   const directory = path.join(projectDirectory, 'ios');
   checkEntitlements(path.join(directory, 'Shiftjar/Shiftjar.entitlements'));
@@ -77,4 +87,5 @@ export function checkIosProject(projectDirectory: string): void {
   checkPermissionTexts(path.join(directory, 'Shiftjar/Supporting'));
   checkAppTargetSources(path.join(directory, 'Shiftjar.xcodeproj/project.pbxproj'));
   checkDeploymentTarget(path.join(directory, 'Podfile.properties.json'));
+  checkWidgetColors(path.join(projectDirectory, 'targets/widget'));
 }
