@@ -1,4 +1,4 @@
-import { MAX_FONT_SCALE } from '@/theme/fontScale';
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
         keyboardAppearance={scheme}
         cursorColor={colors.accent}
         placeholderTextColor={colors.textMuted}

@@ -42,27 +42,22 @@ export function TextField({
     onBlur?.();
   }
 
-  function renderAffix(text: string | undefined): ReactElement | null {
-    if (!text) return null;
-    return (
-      <AppText
-        aria-hidden
-        variant="value"
-        color={isEmpty ? 'textMuted' : 'textPrimary'}
-        style={isEmpty && styles.placeholder}
-      >
-        {text}
-      </AppText>
-    );
-  }
-
   useImperativeHandle(ref, () => ({ focus: focusInput }), []);
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={focusInput}>
       <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused}>
-        <Row gap={1}>
-          {renderAffix(prefix)}
+        <Row gap={prefix?.length === 1 ? 1 : 3}>
+          {prefix ? (
+            <AppText
+              aria-hidden
+              variant="value"
+              color={isEmpty ? 'textMuted' : 'textPrimary'}
+              style={isEmpty && styles.placeholder}
+            >
+              {prefix}
+            </AppText>
+          ) : null}
           <TextInput
             ref={inputRef}
             aria-label={accessibilityLabel}
@@ -81,7 +76,11 @@ export function TextField({
             ]}
             {...inputProps}
           />
-          {renderAffix(suffix)}
+          {suffix ? (
+            <AppText aria-hidden variant="detailStrong" color="textMuted">
+              {suffix}
+            </AppText>
+          ) : null}
         </Row>
       </FieldFrame>
     </Pressable>

@@ -1,3 +1,4 @@
+import { useIsLargeText } from '@/theme/fontScale';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ const TILES = [
 export function QuickActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const lockedScreen = useIsFeatureAllowed('reports') ? undefined : 'Reports';
   return (
     <View style={styles.row}>
@@ -30,7 +32,7 @@ export function QuickActions(): ReactElement {
           label={t(`today.quickActions.${screen}`)}
           accessibilityHint={screen === lockedScreen ? t('common.proFeature') : undefined}
           onPress={() => navigation.navigate(screen)}
-          style={styles.action}
+          style={[styles.action, isLargeText && styles.halfWidth]}
         >
           <Card style={styles.tile}>
             <Icon name={icon} size={24} color="accentText" />
@@ -48,6 +50,7 @@ export function QuickActions(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.gap, columnGap: 4 },
   action: { flexGrow: 1, alignItems: 'center', gap: 6 },
+  halfWidth: { flexBasis: '45%' },
   tile: {
     width: 56,
     height: 56,

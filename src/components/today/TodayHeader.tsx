@@ -1,9 +1,4 @@
-import {
-  MaxFontScaleContext,
-  PINNED_MAX_FONT_SCALE,
-  useIsLargeText,
-  useIsNarrowerThan,
-} from '@/theme/fontScale';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE, useIsNarrowerThan } from '@/theme/fontScale';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -23,7 +18,8 @@ import { RADII, SPACING } from '@/theme/metrics';
 
 import { JobPicker } from './JobPicker';
 
-const MIN_LONG_DATE_WIDTH = 360;
+/** Below this window width, divided by the font scale, the logo is hidden and the date is short. */
+const MIN_FULL_HEADER_WIDTH = 360;
 
 function getDayPeriod(clock: Clock): 'morning' | 'afternoon' | 'evening' {
   const hour = getLocalNow(clock).minuteOfDay / 60;
@@ -36,8 +32,7 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrowerThan(MIN_LONG_DATE_WIDTH);
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowerThan(MIN_FULL_HEADER_WIDTH);
   const today = useToday();
   const dayPeriod = useClockValue(getDayPeriod);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -50,7 +45,7 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
     <Card style={[styles.card, { paddingTop: insets.top + SPACING.gap }]}>
       <MaxFontScaleContext value={PINNED_MAX_FONT_SCALE}>
         <Row>
-          {!isLargeText && <Logo size={38} />}
+          {!isNarrow && <Logo size={38} />}
           <View style={styles.greeting}>
             <AppText role="heading" variant="value">
               {t(`today.greeting.${dayPeriod}`)}
@@ -95,7 +90,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
-  greeting: { maxWidth: '55%' },
-  job: { flex: 1, alignItems: 'flex-end' },
+  greeting: { flexShrink: 1 },
+  job: { flex: 1, minWidth: '38%', alignItems: 'flex-end' },
   grabber: { paddingVertical: 10 },
 });

@@ -12,7 +12,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.2,
   amount: 1.3,
   title: 1.4,
-  heading: 1.7,
+  heading: 1.6,
 };
 
 interface AppTextProps extends TextProps {
