@@ -5,7 +5,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import type { DateTimePickerProps } from '@/core/services.types';
 import { useTheme } from '@/theme/ThemeProvider';
-import { type LocalTime, MS_PER_MINUTE } from '@/utils/localTime';
+import { formatIsoTime, MS_PER_MINUTE, type LocalTime } from '@/utils/localTime';
 
 export function BrowserDateTimePicker({
   mode,
@@ -19,7 +19,6 @@ export function BrowserDateTimePicker({
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const [pickedValue, setPickedValue] = useState<LocalTime | undefined>(value);
-  const timeText = new Date(value.minuteOfDay * MS_PER_MINUTE).toISOString().slice(11, 16);
 
   function readInput(input: HTMLInputElement): LocalTime | undefined {
     if (!input.validity.valid) return undefined;
@@ -47,7 +46,7 @@ export function BrowserDateTimePicker({
         type={mode}
         min={minimumDate}
         max={maximumDate}
-        defaultValue={mode === 'date' ? value.date : timeText}
+        defaultValue={mode === 'date' ? value.date : formatIsoTime(value.minuteOfDay)}
         onChange={(event) => setPickedValue(readInput(event.target))}
         style={{ colorScheme: scheme, fontSize: 22, padding: 12 }}
       />

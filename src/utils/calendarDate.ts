@@ -44,6 +44,11 @@ export function getWeekday(date: CalendarDate): number {
   return getEpochDayWeekday(toEpochDay(date));
 }
 
+/** Lists the seven weekdays from `firstWeekday`. 0 is Sunday. */
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
+}
+
 export function getWeekRange(date: CalendarDate, firstWeekday: number): DateRange {
   const start = addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
   return { start, end: addDays(start, 6) };
@@ -80,6 +85,12 @@ export function getClampedDate(month: CalendarMonth, dayOfMonth: number): Calend
   return `${month}-${String(Math.min(dayOfMonth, lastDayOfMonth)).padStart(2, '0')}`;
 }
 
+/** Lists every date of `range`, oldest first. */
+export function listDates({ start, end }: DateRange): CalendarDate[] {
+  const length = countDaysBetween(start, end) + 1;
+  return Array.from({ length }, (_, index) => addDays(start, index));
+}
+
 /** Lists every month that `range` touches, oldest first. */
 export function listMonths(range: DateRange): CalendarMonth[] {
   const months: CalendarMonth[] = [];
@@ -92,4 +103,14 @@ export function listMonths(range: DateRange): CalendarMonth[] {
 
 export function isDateInRange(date: CalendarDate, range: DateRange): boolean {
   return date >= range.start && date <= range.end;
+}
+
+/** Returns those of `months` that overlap `range`. */
+export function filterMonthsInRange(
+  months: readonly CalendarMonth[],
+  range: DateRange,
+): CalendarMonth[] {
+  const firstMonth = getMonth(range.start);
+  const lastMonth = getMonth(range.end);
+  return months.filter((month) => month >= firstMonth && month <= lastMonth);
 }

@@ -33,3 +33,10 @@ export function toInstantMs({ date, minuteOfDay }: LocalTime, offsetMinutes: num
 export function countMinutesBetween(startMs: number, endMs: number): number {
   return Math.floor(endMs / MS_PER_MINUTE) - Math.floor(startMs / MS_PER_MINUTE);
 }
+
+/** Returns `minuteOfDay` as `HH:mm`, whatever the locale. */
+export function formatIsoTime(minuteOfDay: number): string {
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
+}

@@ -18,6 +18,15 @@ const getZoneFormatter = memoizeByKey(
     }),
 );
 
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getZoneFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function queryUtcOffsetMinutes(instantMs: number, timeZone: string): number {
   const text = getZoneFormatter(timeZone).format(instantMs);
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = text.split(/\D+/).map(Number);

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useRecords } from '@/core/storage/useRecords';
+import { useDamagedMonths, useRecords } from '@/core/storage/useRecords';
 import { GOAL_KINDS } from '@/features/goals/domain/goal.types';
 import { listEarlierGoals } from '@/features/goals/domain/goalLookup';
-import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
 import { type CalendarMonth, getMonthRange } from '@/utils/calendarDate';
 
 import { EditableGoalCard } from './EditableGoalCard';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useDamagedMonths } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPreviousPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getEarnings } from '@/features/pay/application/payQueries';
-import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { DateRange } from '@/utils/calendarDate';

@@ -9,11 +9,10 @@ import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { AppText } from '@/components/ui/AppText';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
-import { useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
+import { useDamagedMonths, useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
-import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { PeriodPay } from './PeriodPay';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
 import { AppText } from '@/components/ui/AppText';
-import { useDamagedMonths } from '@/features/shiftList/application/useDamagedMonths';
+import { useDamagedMonths } from '@/core/storage/useRecords';
 import type { DateRange } from '@/utils/calendarDate';
 
 interface ReportContentProps {

@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
-import {
-  listCalendarWeeks,
-  listWeekdays,
-  sumNetTipsByCurrency,
-} from '@/features/shiftList/domain/calendarGrid';
+import { listCalendarWeeks, sumNetTipsByCurrency } from '@/features/shiftList/domain/calendarGrid';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
-import { type CalendarDate, type CalendarMonth, getMonth } from '@/utils/calendarDate';
+import {
+  getMonth,
+  listWeekdays,
+  type CalendarDate,
+  type CalendarMonth,
+} from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 
 import { CALENDAR_MAX_FONT_SCALE, CalendarDay } from './CalendarDay';

@@ -6,13 +6,12 @@ import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { useToday } from '@/core/useClockValue';
-import { filterMonthsInRange } from '@/features/shiftList/domain/monthFilter';
 import { getStats } from '@/features/stats/application/statsQueries';
 import type { JobSelection } from '@/features/stats/domain/jobSelection';
 import type { PeriodKind, Stats } from '@/features/stats/domain/stats.types';
 import { getFirstWeekday, getPreviousRange } from '@/features/stats/domain/statsPeriods';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { CalendarDate, CalendarMonth } from '@/utils/calendarDate';
+import { filterMonthsInRange, type CalendarDate, type CalendarMonth } from '@/utils/calendarDate';
 
 import { StatsCards } from './StatsCards';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { type DateRange, getMonth } from '@/utils/calendarDate';
+import { filterMonthsInRange, type CalendarMonth, type DateRange } from '@/utils/calendarDate';
 
 import { useServices } from '../ServicesContext';
 import type { Records } from './database.types';
@@ -15,14 +15,19 @@ export function useIsHistoryLoaded(): boolean {
   return useRecords((records) => records.unloadedMonths.length === 0);
 }
 
-/** Loads the months of `range` ahead of the rest of the history, and reports when they are in. */
+/** Loads the months of `range` before the other months, and returns whether they are loaded. */
 export function useIsRangeLoaded({ start, end }: DateRange): boolean {
   const { database } = useServices();
-  const isLoaded = useRecords((records) =>
-    records.unloadedMonths.every((month) => month < getMonth(start) || month > getMonth(end)),
+  const isLoaded = useRecords(
+    (records) => filterMonthsInRange(records.unloadedMonths, { start, end }).length === 0,
   );
   useEffect(() => {
     if (!isLoaded) void database.loadRange({ start, end });
   }, [database, isLoaded, start, end]);
   return isLoaded;
+}
+
+export function useDamagedMonths(range: DateRange): CalendarMonth[] {
+  const damagedMonths = useRecords((records) => records.damagedMonths);
+  return filterMonthsInRange(damagedMonths, range);
 }

@@ -10,6 +10,7 @@ import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm
 import { proposeWorkweekStartDay } from '@/features/jobs/domain/jobDefaults';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { listWeekdays } from '@/utils/calendarDate';
 
 /** A 7-day workweek starts on a weekday. A 14-day one starts on the pay period's anchor. */
 export function WorkweekStartField(): ReactElement {
@@ -30,10 +31,10 @@ export function WorkweekStartField(): ReactElement {
     { ruleSetId, payPeriod, periodAnchor: anchor.value },
     savedDay,
   );
-  const options = Array.from({ length: 7 }, (_, index) => {
-    const weekday = (deviceLocale.firstWeekday + index) % 7;
-    return { value: weekday, label: formatter.formatWeekday(weekday, 'short') };
-  });
+  const options = listWeekdays(deviceLocale.firstWeekday).map((weekday) => ({
+    value: weekday,
+    label: formatter.formatWeekday(weekday, 'short'),
+  }));
   return (
     <View>
       <SectionLabel title={t('jobs.workweek.startDay')} />

@@ -10,7 +10,7 @@ import { reconcileShiftActions } from '@/features/activity/application/reconcile
 import { getPhotoPath } from '@/features/photos/domain/photoPaths';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
-import type { LocalTime } from '@/utils/localTime';
+import { formatIsoTime, type LocalTime } from '@/utils/localTime';
 
 import type { EntryKey, EntrySource, Manifest } from '../domain/backupEntries';
 import type { BackupKey } from '../domain/backupKey';
@@ -27,10 +27,7 @@ export interface CreatedBackup {
 
 /** The name has the time, so that saving it does not replace an earlier backup of the same day. */
 function getBackupFileName({ date, minuteOfDay }: LocalTime): string {
-  const time = [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map((value) => String(value).padStart(2, '0'))
-    .join('');
-  return `Shiftjar-${date}-${time}.shiftjar`;
+  return `Shiftjar-${date}-${formatIsoTime(minuteOfDay).replace(':', '')}.shiftjar`;
 }
 
 function createJsonSource(key: EntryKey, value: unknown): EntrySource {

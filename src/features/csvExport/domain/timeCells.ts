@@ -1,21 +1,17 @@
 import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
 import type { ClockTime } from '@/features/shifts/domain/shift.types';
+import { formatIsoTime } from '@/utils/localTime';
 
 type TimeColumn =
   'start' | 'end' | 'endDate' | 'unpaidBreaks' | 'paidBreaks' | 'timeZone' | 'utcOffset';
 
-function formatMinutes(minutes: number): string {
-  const hourText = String(Math.floor(minutes / 60)).padStart(2, '0');
-  return `${hourText}:${String(minutes % 60).padStart(2, '0')}`;
-}
-
 function formatUtcOffset(offsetMinutes: number): string {
-  return `UTC${offsetMinutes < 0 ? '-' : '+'}${formatMinutes(Math.abs(offsetMinutes))}`;
+  return `UTC${offsetMinutes < 0 ? '-' : '+'}${formatIsoTime(Math.abs(offsetMinutes))}`;
 }
 
 /** A time after a clock change carries its own offset, because the row has only the start's. */
 function formatTime(time: ClockTime, instantMs: number): string {
-  const text = formatMinutes(getShiftLocalTime(time, instantMs).minuteOfDay);
+  const text = formatIsoTime(getShiftLocalTime(time, instantMs).minuteOfDay);
   const isAfterChange = instantMs >= (time.offsetChangeMs ?? Infinity);
   return isAfterChange ? `${text} ${formatUtcOffset(time.endOffsetMinutes)}` : text;
 }

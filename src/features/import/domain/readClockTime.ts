@@ -3,7 +3,7 @@ import type { Break, ClockTime } from '@/features/shifts/domain/shift.types';
 import { LONG_SHIFT_MINUTES, MAX_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 import { countMinutesBetween, toInstantMs } from '@/utils/localTime';
-import { getUtcOffsetMinutes, getZonedInstant } from '@/utils/timeZone';
+import { getZonedInstant, isSupportedTimeZone } from '@/utils/timeZone';
 
 import { isBlankCell } from './cellText';
 import { containsDate, parseDateCell } from './dateCells';
@@ -40,12 +40,7 @@ export function readUnpaidIntervals(row: RowReader): TimeCellInterval[] {
 }
 
 function parseTimeZone(text: string): string | undefined {
-  try {
-    getUtcOffsetMinutes(0, text);
-    return text;
-  } catch {
-    return undefined;
-  }
+  return isSupportedTimeZone(text) ? text : undefined;
 }
 
 /** Places `interval` on `date`, in the row's own time zone or else in `defaultTimeZone`. */

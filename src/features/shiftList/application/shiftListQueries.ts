@@ -3,9 +3,8 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listLatestShifts } from '@/features/shifts/domain/shiftQueries';
-import type { CalendarMonth } from '@/utils/calendarDate';
+import { filterMonthsInRange, type CalendarMonth } from '@/utils/calendarDate';
 
-import { filterMonthsInRange } from '../domain/monthFilter';
 import { belongsToJobs, listPeriodGroups, type PeriodGroup } from '../domain/periodGroups';
 import { matchesSearchTerms } from '../domain/shiftSearch';
 

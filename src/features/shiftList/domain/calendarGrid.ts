@@ -3,10 +3,11 @@ import type { Shift } from '@/features/shifts/domain/shift.types';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import {
   addDays,
-  type CalendarDate,
-  type CalendarMonth,
   getMonthRange,
   getWeekRange,
+  listDates,
+  type CalendarDate,
+  type CalendarMonth,
 } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
 
@@ -17,17 +18,12 @@ export interface CurrencyAmount {
   cents: number;
 }
 
-/** Lists the seven weekdays from `firstWeekday`. 0 is Sunday. */
-export function listWeekdays(firstWeekday: number): number[] {
-  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
-}
-
 /** Lists the whole weeks that overlap `month`, each as seven dates. */
 export function listCalendarWeeks(month: CalendarMonth, firstWeekday: number): CalendarDate[][] {
   const { start, end } = getMonthRange(month);
   const weeks: CalendarDate[][] = [];
   for (let date = getWeekRange(start, firstWeekday).start; date <= end; date = addDays(date, 7)) {
-    weeks.push(Array.from({ length: 7 }, (_, index) => addDays(date, index)));
+    weeks.push(listDates(getWeekRange(date, firstWeekday)));
   }
   return weeks;
 }

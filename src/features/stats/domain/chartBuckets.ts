@@ -1,14 +1,15 @@
 import {
   addDays,
   addMonths,
-  type CalendarDate,
-  type DateRange,
   getMonth,
   getMonthRange,
   getWeekRange,
   getYear,
   getYearRange,
+  listDates,
   listMonths,
+  type CalendarDate,
+  type DateRange,
 } from '@/utils/calendarDate';
 
 import type { BucketUnit, StatsPeriod } from './stats.types';
@@ -25,8 +26,7 @@ interface BucketRanges {
 }
 
 function splitWeek(week: DateRange): BucketRanges {
-  const dates = Array.from({ length: 7 }, (_, index) => addDays(week.start, index));
-  return { unit: 'day', ranges: dates.map((date) => ({ start: date, end: date })) };
+  return { unit: 'day', ranges: listDates(week).map((date) => ({ start: date, end: date })) };
 }
 
 function splitMonth(month: DateRange, firstWeekday: number): BucketRanges {
