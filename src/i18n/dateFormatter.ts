@@ -11,7 +11,7 @@ import {
   toEpochDay,
 } from '@/utils/calendarDate';
 import { type LocalTime, MS_PER_MINUTE } from '@/utils/localTime';
-import { memoizeByKey } from '@/utils/memoizeByKey';
+import { memoizeByKey } from '@/utils/memoize';
 
 const DATE_STYLES = {
   /** 19 */

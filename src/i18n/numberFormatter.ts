@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { DeviceLocale } from '@/core/services.types';
-import { memoizeByKey } from '@/utils/memoizeByKey';
+import { memoizeByKey } from '@/utils/memoize';
 import { roundCents } from '@/utils/money';
 
 const MINUS_SIGN = '\u2212';

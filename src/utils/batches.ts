@@ -14,6 +14,18 @@ export function reportProgress({ signal, onProgress }: BatchOptions, fraction: n
   onProgress?.(fraction);
 }
 
+/** Returns `options` for a step whose progress is the part of the whole from `start` to `end`. */
+export function scaleProgress<Options extends BatchOptions>(
+  options: Options,
+  start: number,
+  end: number,
+): Options {
+  return {
+    ...options,
+    onProgress: (fraction: number) => options.onProgress?.(start + (end - start) * fraction),
+  };
+}
+
 /** Lets input and rendering run, then calls `reportProgress`. */
 export async function completeStep(options: BatchOptions, fraction: number): Promise<void> {
   await yieldToEventLoop();

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from './calendarDate';
 import { countMinutesBetween, type LocalTime, toInstantMs, toLocalTime } from './localTime';
-import { memoizeByKey } from './memoizeByKey';
+import { memoizeByKey } from './memoize';
 
 const MS_PER_WEEK = 7 * MS_PER_DAY;
 

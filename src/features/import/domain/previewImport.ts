@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
-import type { BatchOptions } from '@/utils/batches';
+import { scaleProgress, type BatchOptions } from '@/utils/batches';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
 import { type AmbiguousTips, findAmbiguousTips, listIgnoredHeaders } from './columnChecks';
@@ -79,14 +79,6 @@ function findColumnQuestion(table: CsvTable, mapping: ColumnMapping): ImportPrev
   if (!mapping.includes('date') && !hasDates(table, mapping.indexOf('start'))) return 'dateColumn';
   const hasClockTimes = mapping.includes('start') && mapping.includes('end');
   return hasClockTimes || hasAnyField(mapping, ['hours', 'minutes']) ? undefined : 'timeColumn';
-}
-
-/** Reports a step's progress as the part of the whole from `start` to `end`. */
-function scaleProgress(options: BatchOptions, start: number, end: number): BatchOptions {
-  return {
-    signal: options.signal,
-    onProgress: (fraction) => options.onProgress?.(start + (end - start) * fraction),
-  };
 }
 
 /** Works out what an import would add. Rejects once `options.signal` is aborted. */

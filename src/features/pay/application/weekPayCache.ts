@@ -10,6 +10,7 @@ import {
 } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
+import { memoizeByIdentity } from '@/utils/memoize';
 import { type LineAmount, sumLineAmounts } from '../domain/engine/ledger';
 import { createPayTerms, type PayTerms } from '../domain/engine/payTerms';
 import { sumMinutes } from '../domain/engine/segments';
@@ -35,16 +36,10 @@ interface JobCache {
   entriesByMonth: Map<CalendarMonth, MonthEntry>;
 }
 
-const cachesByJob = new WeakMap<Job, JobCache>();
-
-function getJobCache(job: Job): JobCache {
-  let cache = cachesByJob.get(job);
-  if (!cache) {
-    cache = { terms: createPayTerms(job, getRuleSet(job.ruleSetId)), entriesByMonth: new Map() };
-    cachesByJob.set(job, cache);
-  }
-  return cache;
-}
+const getJobCache = memoizeByIdentity((job: Job): JobCache => ({
+  terms: createPayTerms(job, getRuleSet(job.ruleSetId)),
+  entriesByMonth: new Map(),
+}));
 
 function calculateMonthEntry(
   terms: PayTerms,

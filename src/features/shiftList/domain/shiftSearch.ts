@@ -1,20 +1,14 @@
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { memoizeByIdentity } from '@/utils/memoize';
 import { normalizeText, splitWords } from '@/utils/searchText';
 import { joinParts } from '@/utils/text';
 
 const EXCERPT_WORD_COUNT = 10;
 const EXCERPT_LEADING_WORD_COUNT = 3;
 
-const searchTextsByShift = new WeakMap<Shift, string>();
-
-function getSearchText(shift: Shift): string {
-  let text = searchTextsByShift.get(shift);
-  if (text === undefined) {
-    text = normalizeText(`${shift.section} ${shift.notes}`);
-    searchTextsByShift.set(shift, text);
-  }
-  return text;
-}
+const getSearchText = memoizeByIdentity((shift: Shift) =>
+  normalizeText(`${shift.section} ${shift.notes}`),
+);
 
 /** Returns whether each of `terms` occurs in the shift's section or notes. */
 export function matchesSearchTerms(shift: Shift, terms: readonly string[]): boolean {

@@ -1,6 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { type DateRange, isDateInRange, listMonths } from '@/utils/calendarDate';
 
+import { memoizeByIdentity } from '@/utils/memoize';
 import type { Shift, ShiftsByMonth } from './shift.types';
 
 type RangeQuery<Result> = (
@@ -17,30 +18,21 @@ type RangeQuery<Result> = (
 export function memoizeByMonth<Result extends object>(
   calculate: (shifts: readonly Shift[], job: Job) => Result,
 ): RangeQuery<Result> {
-  const cachesByMonth = new WeakMap<readonly Shift[], WeakMap<Job, Result>>();
-
   function calculateForJob(shifts: readonly Shift[], job: Job): Result {
     const jobShifts = shifts.filter((shift) => shift.jobId === job.id);
     return calculate(jobShifts, job);
   }
 
-  function getCachedResult(monthShifts: readonly Shift[], job: Job): Result {
-    const cache = cachesByMonth.get(monthShifts) ?? new WeakMap<Job, Result>();
-    let result = cache.get(job);
-    if (!result) {
-      result = calculateForJob(monthShifts, job);
-      cache.set(job, result);
-      cachesByMonth.set(monthShifts, cache);
-    }
-    return result;
-  }
+  const getMonthCalculator = memoizeByIdentity((monthShifts: readonly Shift[]) =>
+    memoizeByIdentity((job: Job) => calculateForJob(monthShifts, job)),
+  );
 
   return (jobs, shiftsByMonth, range) =>
     listMonths(range).flatMap((month, index, months) => {
       const monthShifts = shiftsByMonth[month];
       if (!monthShifts) return [];
       const isInteriorMonth = index > 0 && index < months.length - 1;
-      if (isInteriorMonth) return jobs.map((job) => getCachedResult(monthShifts, job));
+      if (isInteriorMonth) return jobs.map(getMonthCalculator(monthShifts));
       const shifts = monthShifts.filter((shift) => isDateInRange(shift.date, range));
       return jobs.map((job) => calculateForJob(shifts, job));
     });

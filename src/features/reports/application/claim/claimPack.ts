@@ -2,6 +2,7 @@ import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import { getPhotoPath } from '@/features/photos/domain/photoPaths';
 import type { Photo } from '@/features/shifts/domain/shift.types';
 
+import { scaleProgress } from '@/utils/batches';
 import { type ClaimPhoto, countZips, listClaimPhotos } from '../../domain/claimPhotos';
 import { getEmployerName } from '../../domain/employers';
 import { createFileName } from '../../domain/fileName';
@@ -63,9 +64,8 @@ export async function createClaimPack(context: ReportContext, claim: Claim): Pro
 
   /** Stage 0 is the PDF, and each zip is one more stage of the progress bar. */
   function createStageContext(stageIndex: number): ReportContext {
-    const onProgress = (fraction: number): void =>
-      context.onProgress?.((stageIndex + fraction) / (zipCount + 1));
-    return { ...context, onProgress };
+    const stageCount = zipCount + 1;
+    return scaleProgress(context, stageIndex / stageCount, (stageIndex + 1) / stageCount);
   }
 
   const pdf = await printClaim(createStageContext(0), claim, photos);
