@@ -1,6 +1,5 @@
-import { createBreak } from '@/features/clock/domain/runningShift';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { createClockTime } from '@/features/shifts/domain/clockTime';
+import { createBreak, createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
 import { addDays, type CalendarDate, getWeekday } from '@/utils/calendarDate';

@@ -9,7 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
-import { getMinuteOfDay, setBreaks } from '@/features/shifts/domain/clockTimeEdits';
+import { formatInterval } from '@/features/shifts/application/shiftText';
+import { setBreaks } from '@/features/shifts/domain/clockTimeEdits';
 import type { Break } from '@/features/shifts/domain/shift.types';
 import { findBreakError } from '@/features/shifts/domain/shiftValidation';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -27,13 +28,10 @@ export function BreakRow({
 }: ClockTimeProps & { shiftBreak: Break }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatTimeRange } = useFormatter();
+  const formatter = useFormatter();
   const modal = useModalState();
   const error = findBreakError(time, shiftBreak);
-  const times = formatTimeRange(
-    getMinuteOfDay(time, shiftBreak.startMs),
-    getMinuteOfDay(time, shiftBreak.endMs),
-  );
+  const times = formatInterval(time, shiftBreak, formatter);
 
   function setPaid(paid: boolean): void {
     const breaks = time.breaks.map((other) => (other === shiftBreak ? { ...other, paid } : other));

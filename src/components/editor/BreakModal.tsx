@@ -7,12 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
-import {
-  getMinuteOfDay,
-  setBreakEnd,
-  setBreaks,
-  setBreakStart,
-} from '@/features/shifts/domain/clockTimeEdits';
+import { getMinuteOfDay } from '@/features/shifts/domain/clockTime';
+import { setBreakEnd, setBreaks, setBreakStart } from '@/features/shifts/domain/clockTimeEdits';
 import { proposeBreak } from '@/features/shifts/domain/proposedTimes';
 import type { Break } from '@/features/shifts/domain/shift.types';
 import { findBreakError } from '@/features/shifts/domain/shiftValidation';

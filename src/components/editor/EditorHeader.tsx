@@ -1,3 +1,4 @@
+import { getStartDate } from '@/features/shifts/domain/clockTime';
 import { useIsNarrowerThan } from '@/theme/fontScale';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -15,7 +16,6 @@ import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { getStartDate } from '@/features/shifts/domain/clockTimeEdits';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';

@@ -8,10 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
-import {
-  describeEditEntry,
-  getHistoryLocalTime,
-} from '@/features/shifts/application/editHistoryText';
+import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
+import { getHistoryLocalTime } from '@/features/shifts/domain/editHistory';
 import type { EditEntry, Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { groupBy } from '@/utils/collections';

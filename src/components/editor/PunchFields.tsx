@@ -6,15 +6,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/core/ServicesContext';
-import { createClockTime, getShiftLocalTime } from '@/features/shifts/domain/clockTime';
 import {
+  createClockTime,
   getMinuteOfDay,
+  getShiftLocalTime,
+} from '@/features/shifts/domain/clockTime';
+import {
   listPunchInstants,
-  type PunchKey,
   setEndTime,
   setStartTime,
 } from '@/features/shifts/domain/clockTimeEdits';
-import type { ClockTime } from '@/features/shifts/domain/shift.types';
+import type { ClockTime, PunchKey } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
 

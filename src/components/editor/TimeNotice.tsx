@@ -5,8 +5,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
 import { useClockValue } from '@/core/useClockValue';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
+import { formatInterval } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { getMinuteOfDay } from '@/features/shifts/domain/clockTimeEdits';
 import { findOverlappingShift, getOverlapRange } from '@/features/shifts/domain/shiftQueries';
 import { findIntervalError, findTimeWarning } from '@/features/shifts/domain/shiftValidation';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -21,7 +21,7 @@ interface TimeNoticeProps {
 /** Shows an error or a warning about the shift's start and end as soon as they change. */
 export function TimeNotice({ shiftId, jobId, date }: TimeNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate, formatTimeRange } = useFormatter();
+  const formatter = useFormatter();
   const shift = { id: shiftId, jobId, date, time: useShiftFormValue(parseShiftTime) };
   const isLoaded = useIsRangeLoaded(getOverlapRange(date));
   const error = useRecords((records) => findIntervalError(records, shift));
@@ -32,8 +32,8 @@ export function TimeNotice({ shiftId, jobId, date }: TimeNoticeProps): ReactElem
   if (error === 'overlap' && otherShift?.time.kind === 'clock') {
     const { time } = otherShift;
     const message = t('editor.overlapDetail', {
-      date: formatDate(otherShift.date, 'weekdayMonthDay'),
-      times: formatTimeRange(getMinuteOfDay(time, time.startMs), getMinuteOfDay(time, time.endMs)),
+      date: formatter.formatDate(otherShift.date, 'weekdayMonthDay'),
+      times: formatInterval(time, time, formatter),
     });
     return <Notice tone="negative" message={message} />;
   }

@@ -14,7 +14,8 @@ import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { getRuleSetUsage } from '@/features/pay/domain/rules/ruleSetUsage';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { getStartDate, setStartDate } from '@/features/shifts/domain/clockTimeEdits';
+import { getStartDate } from '@/features/shifts/domain/clockTime';
+import { setStartDate } from '@/features/shifts/domain/clockTimeEdits';
 import type { ClockTime } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 

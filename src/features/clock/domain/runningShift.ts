@@ -1,11 +1,7 @@
-import { createClockTime } from '@/features/shifts/domain/clockTime';
+import { createBreak, createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
-import type { Break, RunningShift, Shift } from '@/features/shifts/domain/shift.types';
-import {
-  MAX_SHIFT_MINUTES,
-  SHORT_BREAK_MINUTES,
-  STALE_SHIFT_MINUTES,
-} from '@/features/shifts/domain/shiftLimits';
+import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
+import { MAX_SHIFT_MINUTES, STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { countMinutesBetween, type LocalTime, MS_PER_HOUR, toLocalTime } from '@/utils/localTime';
 import { getLatestOccurrence } from '@/utils/timeOccurrences';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
@@ -42,11 +38,6 @@ export function getClockStatus(shift: RunningShift, nowMs: number): ClockStatus 
   const elapsedMinutes = countMinutesBetween(shift.startMs, nowMs);
   if (elapsedMinutes > MAX_SHIFT_MINUTES) return 'expired';
   return elapsedMinutes >= STALE_SHIFT_MINUTES ? 'stale' : 'current';
-}
-
-/** Creates a break that is paid if it is short. */
-export function createBreak(startMs: number, endMs: number): Break {
-  return { startMs, endMs, paid: countMinutesBetween(startMs, endMs) <= SHORT_BREAK_MINUTES };
 }
 
 export function beginBreak(shift: RunningShift, startMs: number): RunningShift {

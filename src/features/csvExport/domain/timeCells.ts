@@ -1,4 +1,4 @@
-import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import { getMinuteOfDay, getShiftLocalTime } from '@/features/shifts/domain/clockTime';
 import type { ClockTime } from '@/features/shifts/domain/shift.types';
 import { formatIsoTime } from '@/utils/localTime';
 
@@ -11,7 +11,7 @@ function formatUtcOffset(offsetMinutes: number): string {
 
 /** A time after a clock change carries its own offset, because the row has only the start's. */
 function formatTime(time: ClockTime, instantMs: number): string {
-  const text = formatIsoTime(getShiftLocalTime(time, instantMs).minuteOfDay);
+  const text = formatIsoTime(getMinuteOfDay(time, instantMs));
   const isAfterChange = instantMs >= (time.offsetChangeMs ?? Infinity);
   return isAfterChange ? `${text} ${formatUtcOffset(time.endOffsetMinutes)}` : text;
 }

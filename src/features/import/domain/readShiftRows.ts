@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
-import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import { getStartDate } from '@/features/shifts/domain/clockTime';
 import type { ShiftValues } from '@/features/shifts/domain/shift.types';
 import { MAX_NOTES_LENGTH, MAX_SECTION_LENGTH } from '@/features/shifts/domain/shiftLimits';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
@@ -87,7 +87,7 @@ function readShift(
     ...readTipOutDetails(row, job, tips.tipOutCents),
     jobId: job.id,
     role: readRole(row, job),
-    date: time.kind === 'clock' ? getShiftLocalTime(time, time.startMs).date : date,
+    date: time.kind === 'clock' ? getStartDate(time) : date,
     time,
     isRestDay: row.readBoolean('restDay'),
     salesCents: row.readCents('sales'),

@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
-import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import { getMinuteOfDay } from '@/features/shifts/domain/clockTime';
 import { getOriginalValue, hasOriginalValues } from '@/features/shifts/domain/editHistory';
 import type { ClockTime, Shift, ShiftValues } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftQueries';
@@ -36,9 +36,7 @@ function hasSameTips(stored: Shift, values: ShiftValues): boolean {
 
 /** A file's times become other instants when the phone is in another time zone. */
 function getWallClockKey(time: ClockTime): string {
-  return [time.startMs, time.endMs]
-    .map((instantMs) => getShiftLocalTime(time, instantMs).minuteOfDay)
-    .join();
+  return [time.startMs, time.endMs].map((instantMs) => getMinuteOfDay(time, instantMs)).join();
 }
 
 function isSameShift(stored: Shift, values: ShiftValues, job: Job): boolean {

@@ -1,7 +1,7 @@
 import { getPaySettings } from '@/features/jobs/domain/paySettings';
-import { getStartDate } from '@/features/shifts/domain/clockTimeEdits';
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { ClockTime, ShiftTime } from '@/features/shifts/domain/shift.types';
+import { getStartDate } from '@/features/shifts/domain/clockTime';
+import type { ClockTime, ShiftTime, TimeInterval } from '@/features/shifts/domain/shift.types';
 import { sumBy } from '@/utils/collections';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
@@ -41,10 +41,7 @@ function getRoundedInterval(job: RoundingSettings, time: ClockTime): MinuteInter
 }
 
 /** Returns the start and end that the employer's time clock records. */
-export function getRoundedTimes(
-  job: RoundingSettings,
-  time: ClockTime,
-): Pick<ClockTime, 'startMs' | 'endMs'> {
+export function getRoundedTimes(job: RoundingSettings, time: ClockTime): TimeInterval {
   const { start, end } = getRoundedInterval(getShiftSettings(job, time), time);
   return { startMs: start * MS_PER_MINUTE, endMs: end * MS_PER_MINUTE };
 }

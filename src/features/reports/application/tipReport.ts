@@ -1,4 +1,4 @@
-import { getHistoryLocalTime } from '@/features/shifts/application/editHistoryText';
+import { getHistoryLocalTime } from '@/features/shifts/domain/editHistory';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { calculatePooledTipsCents } from '@/features/tips/domain/netTips';
 import { type CalendarMonth, getMonthRange } from '@/utils/calendarDate';

@@ -5,18 +5,11 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import type { Formatter } from '@/i18n/locale';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
-import { type LocalTime, minuteOfDaySchema } from '@/utils/localTime';
+import { minuteOfDaySchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
-import { getZonedTime } from '@/utils/timeZone';
 
 import { type EditField, isEditField } from '../domain/editHistory';
-import {
-  type EditEntry,
-  type Shift,
-  shiftSchema,
-  type TipPool,
-  tipPoolSchema,
-} from '../domain/shift.types';
+import { shiftSchema, tipPoolSchema, type EditEntry, type TipPool } from '../domain/shift.types';
 
 interface EditTextContext {
   t: TFunction;
@@ -143,13 +136,4 @@ export function describeEditEntry(
     oldText: formatStoredValue(field, oldValue, context),
     newText: formatStoredValue(field, newValue, context),
   };
-}
-
-/** Returns a creation or edit time in the shift's zone. An hours-only shift uses `deviceTimeZone`. */
-export function getHistoryLocalTime(
-  { time }: Pick<Shift, 'time'>,
-  instantMs: number,
-  deviceTimeZone: string,
-): LocalTime {
-  return getZonedTime(instantMs, time.kind === 'clock' ? time.timeZone : deviceTimeZone);
 }

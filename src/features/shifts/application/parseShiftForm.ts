@@ -2,7 +2,7 @@ import { optionalDecimalInput, optionalMoneyInput } from '@/core/inputSchemas';
 import type { TipAmounts } from '@/features/tips/domain/netTips';
 import { calculateTipOut, type TipOutBasis } from '@/features/tips/domain/tipOut';
 
-import { getStartDate } from '../domain/clockTimeEdits';
+import { getStartDate } from '../domain/clockTime';
 import type { ShiftTime, ShiftValues } from '../domain/shift.types';
 import { type ShiftFormValues, workedHoursInput } from './shiftFormSchema';
 

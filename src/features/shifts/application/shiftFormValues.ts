@@ -5,7 +5,7 @@ import { listCategorySales, listSalesCategories } from '@/features/tips/domain/t
 import type { Formatter } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import { getStartDate } from '../domain/clockTimeEdits';
+import { getStartDate } from '../domain/clockTime';
 import { createShift } from '../domain/createShift';
 import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTimes';
 import type { ShiftValues } from '../domain/shift.types';

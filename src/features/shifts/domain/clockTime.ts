@@ -1,7 +1,9 @@
-import { type LocalTime, MS_PER_MINUTE, toLocalTime } from '@/utils/localTime';
+import type { CalendarDate } from '@/utils/calendarDate';
+import { countMinutesBetween, MS_PER_MINUTE, toLocalTime, type LocalTime } from '@/utils/localTime';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
 
-import type { ClockTime } from './shift.types';
+import type { Break, ClockTime } from './shift.types';
+import { SHORT_BREAK_MINUTES } from './shiftLimits';
 
 type ClockInterval = Pick<ClockTime, 'startMs' | 'endMs' | 'timeZone' | 'breaks'>;
 
@@ -40,4 +42,17 @@ export function createClockTime(interval: ClockInterval): ClockTime {
 export function getShiftLocalTime(time: ClockTime, instantMs: number): LocalTime {
   const isAfterChange = time.offsetChangeMs !== undefined && instantMs >= time.offsetChangeMs;
   return toLocalTime(instantMs, isAfterChange ? time.endOffsetMinutes : time.startOffsetMinutes);
+}
+
+export function getMinuteOfDay(time: ClockTime, instantMs: number): number {
+  return getShiftLocalTime(time, instantMs).minuteOfDay;
+}
+
+export function getStartDate(time: ClockTime): CalendarDate {
+  return getShiftLocalTime(time, time.startMs).date;
+}
+
+/** Creates a break that is paid if it is short. */
+export function createBreak(startMs: number, endMs: number): Break {
+  return { startMs, endMs, paid: countMinutesBetween(startMs, endMs) <= SHORT_BREAK_MINUTES };
 }

@@ -1,8 +1,7 @@
 import { buildShift, parseInstant, parseMinuteOfDay } from '@test/builders';
 
-import { createClockTime } from './clockTime';
+import { createClockTime, getStartDate } from './clockTime';
 import {
-  getStartDate,
   setBreakEnd,
   setBreakStart,
   setEndTime,

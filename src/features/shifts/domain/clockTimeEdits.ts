@@ -1,24 +1,19 @@
-import { createBreak } from '@/features/clock/domain/runningShift';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { countMinutesBetween, MINUTES_PER_DAY, MS_PER_MINUTE } from '@/utils/localTime';
 import { getLatestOccurrence, getNextOccurrence } from '@/utils/timeOccurrences';
 import { getZonedInstant, listZonedInstants } from '@/utils/timeZone';
 
-import { createClockTime, getShiftLocalTime } from './clockTime';
-import type { Break, ClockTime } from './shift.types';
+import {
+  createBreak,
+  createClockTime,
+  getMinuteOfDay,
+  getShiftLocalTime,
+  getStartDate,
+} from './clockTime';
+import type { Break, ClockTime, PunchKey } from './shift.types';
 
 /** A start that moves by at most this much may cross midnight. A larger move keeps the date. */
 const MAX_CORRECTION_MINUTES = 120;
-
-export type PunchKey = 'startMs' | 'endMs';
-
-export function getMinuteOfDay(time: ClockTime, instantMs: number): number {
-  return getShiftLocalTime(time, instantMs).minuteOfDay;
-}
-
-export function getStartDate(time: ClockTime): CalendarDate {
-  return getShiftLocalTime(time, time.startMs).date;
-}
 
 /** Returns the first occurrence of `minuteOfDay` in or after the minute of `startMs`. */
 function getOccurrenceFrom(minuteOfDay: number, startMs: number, timeZone: string): number {

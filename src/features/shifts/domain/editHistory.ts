@@ -1,15 +1,17 @@
 import { listCategorySales } from '@/features/tips/domain/tipOut';
 import { stringifyFlatRecord } from '@/utils/json';
 
-import { getShiftLocalTime } from './clockTime';
-import type { EditEntry, Shift, ShiftTime, ShiftValues } from './shift.types';
+import type { LocalTime } from '@/utils/localTime';
+import { getZonedTime } from '@/utils/timeZone';
+import { getMinuteOfDay, getShiftLocalTime } from './clockTime';
+import type { EditEntry, PunchKey, Shift, ShiftTime, ShiftValues } from './shift.types';
 
 function serializeValue(value: unknown): string {
   const isUnset = value === undefined || (Array.isArray(value) && value.length === 0);
   return isUnset ? '' : JSON.stringify(value);
 }
 
-function serializePunch(time: ShiftTime, key: 'startMs' | 'endMs'): string {
+function serializePunch(time: ShiftTime, key: PunchKey): string {
   if (time.kind !== 'clock') return '';
   return serializeValue({ ...getShiftLocalTime(time, time[key]), instantMs: time[key] });
 }
@@ -18,8 +20,8 @@ function serializeBreaks(time: ShiftTime): string {
   if (time.kind !== 'clock') return '';
   return serializeValue(
     time.breaks.map(({ startMs, endMs, paid }) => ({
-      startMinute: getShiftLocalTime(time, startMs).minuteOfDay,
-      endMinute: getShiftLocalTime(time, endMs).minuteOfDay,
+      startMinute: getMinuteOfDay(time, startMs),
+      endMinute: getMinuteOfDay(time, endMs),
       paid,
     })),
   );
@@ -91,4 +93,13 @@ export function applyShiftEdit(shift: Shift, values: ShiftValues, editedAtMs: nu
     updatedAtMs: entries.length > 0 ? editedAtMs : shift.updatedAtMs,
     history: [...shift.history, ...entries],
   };
+}
+
+/** Returns a creation or edit time in the shift's zone. An hours-only shift uses `deviceTimeZone`. */
+export function getHistoryLocalTime(
+  { time }: Pick<Shift, 'time'>,
+  instantMs: number,
+  deviceTimeZone: string,
+): LocalTime {
+  return getZonedTime(instantMs, time.kind === 'clock' ? time.timeZone : deviceTimeZone);
 }

@@ -1,7 +1,7 @@
 import { buildRunningShift, buildShift, parseInstant, TEST_TIME_ZONE } from '@test/builders';
 import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
 
-import { getStartDate } from './clockTimeEdits';
+import { getStartDate } from './clockTime';
 import { proposeClockTime } from './proposedTimes';
 
 const WEDNESDAY = buildShift({ start: '2027-03-17 15:00', end: '2027-03-17 23:00' });

@@ -1,10 +1,9 @@
-import { createBreak } from '@/features/clock/domain/runningShift';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 import { getZonedInstant, getZonedTime } from '@/utils/timeZone';
 
-import { createClockTime } from './clockTime';
-import { copyToDate, getMinuteOfDay, getStartDate } from './clockTimeEdits';
+import { createBreak, createClockTime, getMinuteOfDay, getStartDate } from './clockTime';
+import { copyToDate } from './clockTimeEdits';
 import type { Break, ClockTime, ShiftTime } from './shift.types';
 import { listShiftsInRange } from './shiftQueries';
 import { endsOnUnpaidBreak, type ExistingShifts, findTimeError } from './shiftValidation';

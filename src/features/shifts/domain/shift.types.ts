@@ -26,6 +26,9 @@ export const clockTimeSchema = z.object({
   breaks: z.array(breakSchema),
 });
 export type ClockTime = z.infer<typeof clockTimeSchema>;
+export type PunchKey = 'startMs' | 'endMs';
+/** The start and end of a shift or a break. */
+export type TimeInterval = Pick<ClockTime, PunchKey>;
 
 /** The user gave only the hours, so the shift has no clock times to show or export. */
 const durationTimeSchema = z.object({

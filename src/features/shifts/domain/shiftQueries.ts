@@ -1,9 +1,7 @@
 import { addDays, type DateRange, isDateInRange, listMonths } from '@/utils/calendarDate';
 import { countMinutesBetween } from '@/utils/localTime';
 
-import type { ClockTime, Shift, ShiftsByMonth } from './shift.types';
-
-type Interval = Pick<ClockTime, 'startMs' | 'endMs'>;
+import type { Shift, ShiftsByMonth, TimeInterval } from './shift.types';
 
 function getSortInstant(shift: Shift): number {
   return shift.time.kind === 'clock' ? shift.time.startMs : shift.createdAtMs;
@@ -49,7 +47,7 @@ export function findShift(shiftsByMonth: ShiftsByMonth, shiftId: string): Shift 
 }
 
 /** Compares whole minutes, so one interval may start in the minute in which the other ends. */
-export function areIntervalsOverlapping(first: Interval, second: Interval): boolean {
+export function areIntervalsOverlapping(first: TimeInterval, second: TimeInterval): boolean {
   return (
     countMinutesBetween(first.startMs, second.endMs) > 0 &&
     countMinutesBetween(second.startMs, first.endMs) > 0

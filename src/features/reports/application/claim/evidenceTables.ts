@@ -1,18 +1,14 @@
 import { hasRounding } from '@/features/jobs/domain/paySettings';
 import { getRoundedTimes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
+import { formatInterval } from '@/features/shifts/application/shiftText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { joinParts } from '@/utils/text';
 
 import { type ClaimPhoto, countZips } from '../../domain/claimPhotos';
 import { html, type Html } from '../../domain/html';
-import {
-  formatInterval,
-  formatShiftLabel,
-  formatShiftTimes,
-  formatTimestamp,
-} from '../documents/shiftCells';
+import { formatShiftLabel, formatShiftTimes, formatTimestamp } from '../documents/shiftCells';
 import { type Column, createSumColumn, renderTable } from '../documents/table';
 import { renderWorkdayNote } from '../documents/workdayNote';
 import type { ReportContext } from '../report.types';
@@ -22,7 +18,7 @@ function describeBreaks({ t, formatter }: ReportContext, { time }: Shift): strin
   if (time.kind !== 'clock') return [];
   return time.breaks.map((shiftBreak) =>
     t(shiftBreak.paid ? 'documents.claim.paidBreak' : 'documents.claim.unpaidBreak', {
-      times: formatInterval(formatter, time, shiftBreak),
+      times: formatInterval(time, shiftBreak, formatter),
     }),
   );
 }
@@ -62,7 +58,7 @@ export function renderDailyLog(context: ReportContext, { job, range, shifts }: C
       kind: 'label',
       formatCell: ({ time }) =>
         time.kind === 'clock'
-          ? formatInterval(formatter, time, getRoundedTimes(job, time))
+          ? formatInterval(time, getRoundedTimes(job, time), formatter)
           : undefined,
     },
     {

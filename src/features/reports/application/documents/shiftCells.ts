@@ -1,25 +1,12 @@
-import { getHistoryLocalTime } from '@/features/shifts/application/editHistoryText';
-import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
-import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
-import type { Formatter } from '@/i18n/locale';
+import { formatClockTimes } from '@/features/shifts/application/shiftText';
+import { getHistoryLocalTime } from '@/features/shifts/domain/editHistory';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { joinParts } from '@/utils/text';
 
 import type { ReportContext } from '../report.types';
 
-/** Formats `interval` as the workplace's clock showed it during the shift `time`. */
-export function formatInterval(
-  formatter: Formatter,
-  time: ClockTime,
-  interval: Pick<ClockTime, 'startMs' | 'endMs'>,
-): string {
-  return formatter.formatTimeRange(
-    getShiftLocalTime(time, interval.startMs).minuteOfDay,
-    getShiftLocalTime(time, interval.endMs).minuteOfDay,
-  );
-}
-
 export function formatShiftTimes({ t, formatter }: ReportContext, { time }: Shift): string {
-  return time.kind === 'clock' ? formatInterval(formatter, time, time) : t('documents.hoursOnly');
+  return formatClockTimes(time, formatter) ?? t('documents.hoursOnly');
 }
 
 /** Identifies a shift on two lines, also among several of one day. */
