@@ -7,7 +7,7 @@ import { useClockValue } from '@/core/useClockValue';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { formatInterval } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { findOverlappingShift, getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+import { findOverlappingShift, getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import { findIntervalError, findTimeWarning } from '@/features/shifts/domain/shiftValidation';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { CalendarDate } from '@/utils/calendarDate';

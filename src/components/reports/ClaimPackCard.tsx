@@ -16,7 +16,7 @@ import {
 } from '@/features/reports/application/claim/claimQueries';
 import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { RangePicker } from './RangePicker';
@@ -44,10 +44,7 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
     () => listCountedPeriods(job, { shiftsByMonth, stubs }),
     [job, shiftsByMonth, stubs],
   );
-  const shiftDates = listAllShifts(shiftsByMonth)
-    .filter((shift) => shift.jobId === job.id)
-    .map((shift) => shift.date);
-  const presets = listRangePresets(today, shiftDates);
+  const presets = listRangePresets(today, findHistoryRange([job], shiftsByMonth));
   const shortRange = getShortRange(countedPeriods);
   const rangeChoice = useRangeChoice(
     shortRange ? [{ name: 'shortStubs', range: shortRange }, ...presets] : presets,

@@ -9,9 +9,9 @@ import { useToday } from '@/core/useClockValue';
 import { createShiftLogCsv, createShiftLogPdf } from '@/features/reports/application/shiftLog';
 import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
-import { isDateInRange } from '@/utils/calendarDate';
 
+import { findHistoryRange, listJobShifts } from '@/features/shifts/domain/shiftQueries';
+import { sumBy } from '@/utils/collections';
 import { RangePicker } from './RangePicker';
 import { RangeSummary } from './RangeSummary';
 import { ReportCard, type ShareProps } from './ReportCard';
@@ -25,14 +25,13 @@ export function ShiftLogCard({ onShare }: ShareProps): ReactElement {
   const allJobs = useRecords((records) => records.jobs);
   const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
   const [jobChoice, setJobChoice] = useState(ALL_JOBS);
-  const isChosen = (jobId: string): boolean => jobChoice === ALL_JOBS || jobChoice === jobId;
-  const shiftDates = listAllShifts(shiftsByMonth)
-    .filter((shift) => isChosen(shift.jobId))
-    .map((shift) => shift.date);
-  const rangeChoice = useRangeChoice(listRangePresets(today, shiftDates));
+  const jobs = allJobs.filter(({ id }) => jobChoice === ALL_JOBS || jobChoice === id);
+  const rangeChoice = useRangeChoice(
+    listRangePresets(today, findHistoryRange(jobs, shiftsByMonth)),
+  );
   const { range } = rangeChoice;
-  const shiftCount = shiftDates.filter((date) => isDateInRange(date, range)).length;
-  const scope = { jobs: allJobs.filter((job) => isChosen(job.id)), range };
+  const shiftCount = sumBy(jobs, ({ id }) => listJobShifts(id, shiftsByMonth, range).length);
+  const scope = { jobs, range };
 
   return (
     <ReportCard kind="shiftLog">

@@ -13,7 +13,7 @@ import { useToday } from '@/core/useClockValue';
 import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listMonthGroups } from '@/features/shiftList/application/shiftListQueries';
-import { belongsToJobs } from '@/features/shiftList/domain/periodGroups';
+import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 import { addMonths, type CalendarDate, getMonth, getMonthRange } from '@/utils/calendarDate';

@@ -1,5 +1,5 @@
 import type { Services } from '@/core/services.types';
-import { getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import { getZonedTime } from '@/utils/timeZone';
 
 import { applyPendingActions } from '../domain/applyPendingActions';

@@ -1,8 +1,8 @@
 import type { Records } from '@/core/storage/database.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { areIntervalsOverlapping, getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import {
-  areIntervalsOverlapping,
-  getOverlapRange,
+  belongsToJobs,
   listAllShifts,
   listShiftsInRange,
 } from '@/features/shifts/domain/shiftQueries';
@@ -27,7 +27,7 @@ export function listRecoverableShifts(records: Records, backup: ValidatedBackup)
   const storedIds = new Set(listAllShifts(shiftsByMonth).map(({ id }) => id));
   return damagedMonths
     .flatMap((month) => backup.shiftsByMonth[month] ?? [])
-    .filter((shift) => !storedIds.has(shift.id) && jobs.some(({ id }) => id === shift.jobId))
+    .filter((shift) => !storedIds.has(shift.id) && belongsToJobs(shift, jobs))
     .filter((shift) => {
       const nearbyShifts = listShiftsInRange(shiftsByMonth, getOverlapRange(shift.date));
       return !nearbyShifts.some((storedShift) => isSameWork(storedShift, shift));

@@ -1,6 +1,5 @@
 import { useRecords } from '@/core/storage/useRecords';
-
-import { countShifts } from '../domain/recordSummary';
+import { countShifts } from '@/features/shifts/domain/shiftQueries';
 
 /** Counts the loaded shifts that were created or edited after `sinceMs`, or all of them. */
 export function useChangedShiftCount(sinceMs = 0): number {

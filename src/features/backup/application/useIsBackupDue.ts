@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/core/ServicesContext';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
-
-import { countShifts } from '../domain/recordSummary';
+import { countShifts } from '@/features/shifts/domain/shiftQueries';
 
 const REMINDER_SHIFT_COUNT = 30;
 

@@ -1,7 +1,6 @@
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { countShifts, listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { CalendarDate } from '@/utils/calendarDate';
-import { sumBy } from '@/utils/collections';
 
 interface CountedRecords {
   jobs: readonly unknown[];
@@ -30,13 +29,6 @@ export function summarizeRecords(records: CountedRecords, omittedPhotoCount = 0)
 
 export function listPhotoIds(shifts: readonly Shift[]): string[] {
   return [...new Set(shifts.flatMap(({ photos }) => photos.map(({ id }) => id)))];
-}
-
-export function countShifts(
-  shiftsByMonth: ShiftsByMonth,
-  isMatch: (shift: Shift) => boolean,
-): number {
-  return sumBy(Object.values(shiftsByMonth), (shifts) => shifts.filter(isMatch).length);
 }
 
 /** Counts the shifts of `current` that `replacement` lacks or has in an older version. */

@@ -1,7 +1,7 @@
 import type { Services } from '@/core/services.types';
 import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
-import { getOverlapRange } from '@/features/shifts/domain/shiftQueries';
+import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import { countMinutesBetween } from '@/utils/localTime';
 
 import { type ClockError, findEndError, findStartError } from '../domain/clockValidation';

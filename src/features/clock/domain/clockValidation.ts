@@ -1,5 +1,5 @@
 import type { RunningShift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import { findOverlappingShift } from '@/features/shifts/domain/shiftQueries';
+import { findOverlappingShift } from '@/features/shifts/domain/shiftOverlap';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
 import { completeShift, getClockStatus } from './runningShift';

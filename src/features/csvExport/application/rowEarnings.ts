@@ -3,7 +3,7 @@ import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getEarnings, getShiftEarnings } from '@/features/pay/application/payQueries';
 import type { Earnings } from '@/features/pay/domain/pay.types';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { isWithinRounding } from '@/features/stubs/domain/compareStub';
 import { sumBy } from '@/utils/collections';
 
@@ -14,9 +14,7 @@ import { sumBy } from '@/utils/collections';
 export function getRowEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: Shift): Earnings {
   const earnings = getShiftEarnings(job, shiftsByMonth, shift);
   const period = getPayPeriod(job, shift.date);
-  const periodShifts = listShiftsInRange(shiftsByMonth, period).filter(
-    ({ jobId }) => jobId === job.id,
-  );
+  const periodShifts = listJobShifts(job.id, shiftsByMonth, period);
   if (shift !== periodShifts.at(-1)) return earnings;
 
   const differenceCents =

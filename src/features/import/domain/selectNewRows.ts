@@ -3,7 +3,7 @@ import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { getMinuteOfDay } from '@/features/shifts/domain/clockTime';
 import { getOriginalValue, hasOriginalValues } from '@/features/shifts/domain/editHistory';
 import type { ClockTime, Shift, ShiftValues } from '@/features/shifts/domain/shift.types';
-import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftQueries';
+import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftOverlap';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { MS_PER_DAY } from '@/utils/calendarDate';

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { addDays, type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
@@ -33,9 +33,7 @@ export function listRequiredShifts(
   shiftsByMonth: ShiftsByMonth,
   range: DateRange,
 ): Shift[] {
-  return listShiftsInRange(shiftsByMonth, getRequiredRange(job, range)).filter(
-    (shift) => shift.jobId === job.id,
-  );
+  return listJobShifts(job.id, shiftsByMonth, getRequiredRange(job, range));
 }
 
 export function getPayBreakdown(

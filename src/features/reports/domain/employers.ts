@@ -1,5 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { groupBy, sumBy } from '@/utils/collections';
 
@@ -26,7 +27,7 @@ function getEmployerKey(job: Job): string {
 export function listEmployers(allJobs: readonly Job[], allShifts: readonly Shift[]): Employer[] {
   return [...groupBy(allJobs, getEmployerKey)].flatMap(([key, jobs]) => {
     const [firstJob] = jobs;
-    const shifts = allShifts.filter((shift) => jobs.some((job) => job.id === shift.jobId));
+    const shifts = allShifts.filter((shift) => belongsToJobs(shift, jobs));
     if (!firstJob || shifts.length === 0) return [];
     return {
       key,

@@ -13,16 +13,16 @@ export interface RangePreset {
   range: DateRange;
 }
 
-/** `shiftDates` are the days of all shifts that the report could cover, oldest first. */
+/** `historyRange` spans all shifts that the report could cover. */
 export function listRangePresets(
   today: CalendarDate,
-  shiftDates: readonly CalendarDate[],
+  historyRange: DateRange = { start: today, end: today },
 ): [RangePreset, ...RangePreset[]] {
   return [
     { name: 'thisMonth', range: getMonthRange(getMonth(today)) },
     { name: 'lastMonth', range: getMonthRange(addMonths(getMonth(today), -1)) },
     { name: 'thisYear', range: { start: getYearRange(getYear(today)).start, end: today } },
     { name: 'lastYear', range: getYearRange(getYear(today) - 1) },
-    { name: 'allTime', range: { start: shiftDates[0] ?? today, end: shiftDates.at(-1) ?? today } },
+    { name: 'allTime', range: historyRange },
   ];
 }

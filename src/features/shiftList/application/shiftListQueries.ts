@@ -2,10 +2,10 @@ import type { Records } from '@/core/storage/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { listLatestShifts } from '@/features/shifts/domain/shiftQueries';
+import { belongsToJobs, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 import { filterMonthsInRange, type CalendarMonth } from '@/utils/calendarDate';
 
-import { belongsToJobs, listPeriodGroups, type PeriodGroup } from '../domain/periodGroups';
+import { listPeriodGroups, type PeriodGroup } from '../domain/periodGroups';
 import { matchesSearchTerms } from '../domain/shiftSearch';
 
 type ShiftRecords = Pick<Records, 'shiftsByMonth' | 'unloadedMonths'>;

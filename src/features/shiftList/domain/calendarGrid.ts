@@ -1,5 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import {
   addDays,
@@ -10,8 +11,6 @@ import {
   type CalendarMonth,
 } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
-
-import { belongsToJobs } from './periodGroups';
 
 export interface CurrencyAmount {
   currency: string;

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import type { DateRange } from '@/utils/calendarDate';
 
 /** One pay period of one job. */
@@ -10,10 +10,6 @@ export interface PeriodGroup {
   period: DateRange;
   /** Newest first. */
   shifts: Shift[];
-}
-
-export function belongsToJobs(shift: Shift, jobs: readonly Job[]): boolean {
-  return jobs.some((job) => job.id === shift.jobId);
 }
 
 /**
@@ -32,9 +28,7 @@ export function listPeriodGroups(
     const job = jobs.find(({ id }) => id === seedShift.jobId);
     if (!job || groupedShifts.has(seedShift)) continue;
     const period = getPayPeriod(job, seedShift.date);
-    const shifts = listShiftsInRange(shiftsByMonth, period)
-      .filter((shift) => shift.jobId === job.id && isMatch(shift))
-      .reverse();
+    const shifts = listJobShifts(job.id, shiftsByMonth, period).filter(isMatch).reverse();
     for (const shift of shifts) groupedShifts.add(shift);
     groups.push({ job, period, shifts });
   }

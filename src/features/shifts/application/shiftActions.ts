@@ -5,7 +5,8 @@ import { getDefaultRole } from '@/features/jobs/domain/roles';
 import { createShift } from '../domain/createShift';
 import { applyShiftEdit } from '../domain/editHistory';
 import type { Shift, ShiftValues } from '../domain/shift.types';
-import { findShift, getOverlapRange } from '../domain/shiftQueries';
+import { getOverlapRange } from '../domain/shiftOverlap';
+import { findShift } from '../domain/shiftQueries';
 import { findTimeError, type ShiftTimeError } from '../domain/shiftValidation';
 
 export interface ShiftReference {

@@ -6,6 +6,7 @@ import { calendarDateSchema } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
 import { recordIdSchema } from '@/utils/recordId';
 
+import { belongsToJobs } from '../domain/shiftQueries';
 import type { ShiftReference } from './shiftActions';
 import { type ShiftFormValues, shiftFormValuesSchema } from './shiftFormSchema';
 
@@ -49,5 +50,5 @@ export async function listDrafts(services: Services): Promise<ShiftDraft[]> {
   const { jobs } = database.store.getState();
   return texts
     .flatMap((text) => parseJson(text, shiftDraftSchema) ?? [])
-    .filter(({ values }) => jobs.some(({ id }) => id === values.jobId));
+    .filter(({ values }) => belongsToJobs(values, jobs));
 }

@@ -1,11 +1,11 @@
-import { addDays, type CalendarDate } from '@/utils/calendarDate';
+import { addDays, listDates, type CalendarDate } from '@/utils/calendarDate';
 import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 import { getZonedInstant, getZonedTime } from '@/utils/timeZone';
 
 import { createBreak, createClockTime, getMinuteOfDay, getStartDate } from './clockTime';
 import { copyToDate } from './clockTimeEdits';
 import type { Break, ClockTime, ShiftTime } from './shift.types';
-import { listShiftsInRange } from './shiftQueries';
+import { listJobShifts } from './shiftQueries';
 import { endsOnUnpaidBreak, type ExistingShifts, findTimeError } from './shiftValidation';
 
 const DEFAULT_START_HOUR = 9;
@@ -72,12 +72,13 @@ function findAvailableTime(
 
 /** Lists the recent days on which the job has no shift, newest first. */
 function listUnworkedDates(context: ProposalContext, today: CalendarDate): CalendarDate[] {
-  const range = { start: addDays(today, -SEARCHED_DAY_COUNT), end: today };
-  const workedDates = listShiftsInRange(context.shiftsByMonth, range)
-    .filter(({ jobId }) => jobId === context.jobId)
-    .map(({ date }) => date);
-  const dates = Array.from({ length: SEARCHED_DAY_COUNT }, (_, index) => addDays(today, -index));
-  return dates.filter((date) => !workedDates.includes(date));
+  const range = { start: addDays(today, 1 - SEARCHED_DAY_COUNT), end: today };
+  const workedDates = listJobShifts(context.jobId, context.shiftsByMonth, range).map(
+    ({ date }) => date,
+  );
+  return listDates(range)
+    .filter((date) => !workedDates.includes(date))
+    .reverse();
 }
 
 function findShortTime(context: ProposalContext, date: CalendarDate): ClockTime | undefined {

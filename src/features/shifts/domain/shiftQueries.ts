@@ -1,7 +1,8 @@
-import { addDays, type DateRange, isDateInRange, listMonths } from '@/utils/calendarDate';
-import { countMinutesBetween } from '@/utils/localTime';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { isDateInRange, listMonths, type DateRange } from '@/utils/calendarDate';
 
-import type { Shift, ShiftsByMonth, TimeInterval } from './shift.types';
+import { sumBy } from '@/utils/collections';
+import type { Shift, ShiftsByMonth } from './shift.types';
 
 function getSortInstant(shift: Shift): number {
   return shift.time.kind === 'clock' ? shift.time.startMs : shift.createdAtMs;
@@ -13,11 +14,24 @@ export function compareShifts(first: Shift, second: Shift): number {
   return getSortInstant(first) - getSortInstant(second) || (first.id < second.id ? -1 : 1);
 }
 
+export function belongsToJobs({ jobId }: Pick<Shift, 'jobId'>, jobs: readonly Job[]): boolean {
+  return jobs.some((job) => job.id === jobId);
+}
+
 /** Lists the shifts that started in `range`, oldest first. */
 export function listShiftsInRange(shiftsByMonth: ShiftsByMonth, range: DateRange): Shift[] {
   return listMonths(range)
     .flatMap((month) => shiftsByMonth[month] ?? [])
     .filter((shift) => isDateInRange(shift.date, range));
+}
+
+/** Lists the shifts of one job that started in `range`, oldest first. */
+export function listJobShifts(
+  jobId: string,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): Shift[] {
+  return listShiftsInRange(shiftsByMonth, range).filter((shift) => shift.jobId === jobId);
 }
 
 /** Lists every loaded shift, oldest first. */
@@ -46,31 +60,31 @@ export function findShift(shiftsByMonth: ShiftsByMonth, shiftId: string): Shift 
   return listLatestShifts(shiftsByMonth, 1, ({ id }) => id === shiftId)[0];
 }
 
-/** Compares whole minutes, so one interval may start in the minute in which the other ends. */
-export function areIntervalsOverlapping(first: TimeInterval, second: TimeInterval): boolean {
-  return (
-    countMinutesBetween(first.startMs, second.endMs) > 0 &&
-    countMinutesBetween(second.startMs, first.endMs) > 0
-  );
-}
-
-/** Returns the start days of all shifts that could overlap one that starts on `date`, in any zone. */
-export function getOverlapRange(date: Shift['date']): DateRange {
-  return { start: addDays(date, -2), end: addDays(date, 2) };
-}
-
-/** Finds another shift of the same job whose clock times overlap those of `candidate`. */
-export function findOverlappingShift(
+function findEarliestShift(
   shiftsByMonth: ShiftsByMonth,
-  candidate: Pick<Shift, 'id' | 'jobId' | 'date' | 'time'>,
+  isMatch: (shift: Shift) => boolean,
 ): Shift | undefined {
-  const { time } = candidate;
-  if (time.kind !== 'clock') return undefined;
-  return listShiftsInRange(shiftsByMonth, getOverlapRange(candidate.date)).find(
-    (shift) =>
-      shift.id !== candidate.id &&
-      shift.jobId === candidate.jobId &&
-      shift.time.kind === 'clock' &&
-      areIntervalsOverlapping(shift.time, time),
-  );
+  for (const month of Object.keys(shiftsByMonth).sort()) {
+    const shift = shiftsByMonth[month]?.find(isMatch);
+    if (shift) return shift;
+  }
+  return undefined;
+}
+
+/** Returns the dates of the first and last shift of `jobs`, or undefined when they have none. */
+export function findHistoryRange(
+  jobs: readonly Job[],
+  shiftsByMonth: ShiftsByMonth,
+): DateRange | undefined {
+  const isMatch = (shift: Shift): boolean => belongsToJobs(shift, jobs);
+  const firstShift = findEarliestShift(shiftsByMonth, isMatch);
+  const [lastShift] = listLatestShifts(shiftsByMonth, 1, isMatch);
+  return firstShift && lastShift && { start: firstShift.date, end: lastShift.date };
+}
+
+export function countShifts(
+  shiftsByMonth: ShiftsByMonth,
+  isMatch: (shift: Shift) => boolean,
+): number {
+  return sumBy(Object.values(shiftsByMonth), (shifts) => shifts.filter(isMatch).length);
 }

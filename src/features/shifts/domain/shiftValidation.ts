@@ -1,15 +1,8 @@
 import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 
-import type {
-  Break,
-  ClockTime,
-  RunningShift,
-  Shift,
-  ShiftsByMonth,
-  ShiftTime,
-} from './shift.types';
+import type { Break, ClockTime, RunningShift, ShiftsByMonth, ShiftTime } from './shift.types';
 import { LONG_SHIFT_MINUTES, MAX_SHIFT_MINUTES } from './shiftLimits';
-import { areIntervalsOverlapping, findOverlappingShift } from './shiftQueries';
+import { areIntervalsOverlapping, findOverlappingShift, type CandidateShift } from './shiftOverlap';
 
 type IntervalError = 'endBeforeStart' | 'tooLong' | 'overlap' | 'runningOverlap';
 type BreakError = 'breakOutsideShift' | 'breakOverlap';
@@ -20,8 +13,6 @@ export interface ExistingShifts {
   shiftsByMonth: ShiftsByMonth;
   runningShift: RunningShift | null;
 }
-
-type CandidateShift = Pick<Shift, 'id' | 'jobId' | 'date' | 'time'>;
 
 /** A running shift has no end yet, so it reserves the longest time that a shift can last. */
 function isOverlappingRunningShift({ startMs }: RunningShift, time: ClockTime): boolean {

@@ -3,6 +3,7 @@ import { getEarnings } from '@/features/pay/application/payQueries';
 import { MAX_WORKDAY_DISTANCE_DAYS } from '@/features/pay/domain/engine/workweeks';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
 import {
   addDays,
   type CalendarDate,
@@ -12,7 +13,6 @@ import {
 } from '@/utils/calendarDate';
 
 import { splitPeriod } from '../domain/chartBuckets';
-import { findHistoryRange } from '../domain/historyRange';
 import { calculateShiftTotals, mergeShiftTotals, type ShiftTotals } from '../domain/shiftTotals';
 import type {
   PeriodComparison,

@@ -1,7 +1,7 @@
 import type { Records } from '@/core/storage/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { type ComparedPeriod, getStubHistory } from '@/features/stubs/application/stubQueries';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
@@ -50,7 +50,7 @@ export function getClaim(
   return {
     job,
     range,
-    shifts: listShiftsInRange(shiftsByMonth, range).filter((shift) => shift.jobId === job.id),
+    shifts: listJobShifts(job.id, shiftsByMonth, range),
     comparedPeriods,
     unpaidCents: sumBy(comparedPeriods, (period) => period.comparison.unpaidCents),
   };

@@ -1,6 +1,6 @@
 import { describePayLine } from '@/features/pay/application/payLineText';
 import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
-import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { describePayrollError } from '@/features/stubs/application/stubVerdict';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
@@ -92,11 +92,7 @@ export function renderWeekTable(
   const formatCents = (cents: number): string => formatter.formatMoney(cents, job.currency);
 
   function sumNetTipsCents({ range }: WeekSubtotal): number {
-    const shifts = listShiftsInRange(records.shiftsByMonth, range);
-    return sumBy(
-      shifts.filter((shift) => shift.jobId === job.id),
-      calculateNetTipsCents,
-    );
+    return sumBy(listJobShifts(job.id, records.shiftsByMonth, range), calculateNetTipsCents);
   }
 
   const columns: Column<WeekSubtotal>[] = [
