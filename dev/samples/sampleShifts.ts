@@ -2,8 +2,8 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { createBreak, createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
+import { calculateTipOut } from '@/features/tips/domain/tipOut';
 import { addDays, type CalendarDate, getWeekday } from '@/utils/calendarDate';
-import { sumBy } from '@/utils/collections';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/localTime';
 import { roundCents } from '@/utils/money';
 import { getZonedInstant } from '@/utils/timeZone';
@@ -57,22 +57,23 @@ function createSampleShift(
   const time = createSampleTime(schedule, date, timeZone, random);
   const averageSalesCents = (HOURLY_SALES_CENTS[getWeekday(date)] ?? 0) * hourCount;
   const salesCents = roundCents((averageSalesCents * random.nextInteger(7_000, 13_000)) / 10_000);
-  const tipOutItems = job.tipOutRules.flatMap((rule) =>
-    rule.kind === 'pctSales'
-      ? { rule, amountCents: roundCents((salesCents * rule.percent) / 100) }
-      : [],
-  );
-  return createShift({
-    id: `${job.id}-${date}`,
-    jobId: job.id,
-    role: pickItem(random, job.rates).role,
-    date,
-    time,
+  const { role } = pickItem(random, job.rates);
+  const amounts = {
     salesCents,
     cashTipsCents: random.nextInteger(8, 55) * 100,
     cardTipsCents: roundCents((salesCents * random.nextInteger(130, 180)) / 1000),
-    tipOutItems,
-    tipOutCents: sumBy(tipOutItems, (item) => item.amountCents),
+  };
+  const tipOut = calculateTipOut(job.tipOutRules, { ...amounts, categorySales: [] });
+
+  return createShift({
+    ...amounts,
+    id: `${job.id}-${date}`,
+    jobId: job.id,
+    role,
+    date,
+    time,
+    tipOutItems: tipOut.items,
+    tipOutCents: tipOut.totalCents,
     section: pickItem(random, SECTIONS),
     notes: random.nextInteger(1, 8) === 1 ? pickItem(random, NOTES) : '',
     createdAtMs: time.startMs,

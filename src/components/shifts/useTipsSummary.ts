@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { CurrencyAmount } from '@/features/shiftList/domain/calendarGrid';
+import type { CurrencyAmount } from '@/features/tips/domain/netTips';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 /** Returns text such as "2 shifts · $204.00 net tips", with one amount for each currency. */

@@ -1,5 +1,5 @@
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import { calculateNetTipsCents, type CurrencyAmount } from '@/features/tips/domain/netTips';
 import type { DateRange } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
 
@@ -9,7 +9,7 @@ interface ImportTotals {
   /** Absent when there are no rows. */
   range: DateRange | undefined;
   workedMinutes: number;
-  netTips: { currency: string; cents: number }[];
+  netTips: CurrencyAmount[];
 }
 
 export function calculateImportTotals(rows: readonly ShiftRow[]): ImportTotals {

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents, calculatePooledTipsCents } from '@/features/tips/domain/netTips';
+import { calculateNetTipsCents, calculatePoolChangeCents } from '@/features/tips/domain/netTips';
 import { getWeekday } from '@/utils/calendarDate';
 import { normalizeText } from '@/utils/searchText';
 
@@ -67,7 +67,7 @@ function addShift(totals: ShiftTotals, job: Job, shift: Shift): void {
   totals.cashTipsCents += shift.cashTipsCents;
   totals.cardTipsCents += shift.cardTipsCents;
   totals.tipOutCents += shift.tipOutCents;
-  if (shift.pool) totals.poolChangeCents += shift.pool.shareCents - calculatePooledTipsCents(shift);
+  totals.poolChangeCents += calculatePoolChangeCents(shift) ?? 0;
   if (shift.salesCents) {
     totals.salesCents += shift.salesCents;
     totals.tipsOnSalesCents += shift.cashTipsCents + shift.cardTipsCents;

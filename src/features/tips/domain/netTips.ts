@@ -1,4 +1,7 @@
+import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
+import { groupBy, sumBy } from '@/utils/collections';
 
 export type TipAmounts = Pick<Shift, 'cashTipsCents' | 'cardTipsCents' | 'tipOutCents' | 'pool'>;
 
@@ -7,8 +10,30 @@ export function calculatePooledTipsCents(tips: TipAmounts): number {
   return tips.pool?.includesOwnTips ? tips.cashTipsCents + tips.cardTipsCents : 0;
 }
 
+/** Returns the pool share less the pooled tips. It is undefined with no pool, and can be negative. */
+export function calculatePoolChangeCents(tips: TipAmounts): number | undefined {
+  return tips.pool && tips.pool.shareCents - calculatePooledTipsCents(tips);
+}
+
 /** Returns the tips that the user keeps. It is negative when the tip-out exceeds the tips. */
 export function calculateNetTipsCents(tips: TipAmounts): number {
   const receivedCents = tips.cashTipsCents + tips.cardTipsCents + (tips.pool?.shareCents ?? 0);
   return receivedCents - tips.tipOutCents - calculatePooledTipsCents(tips);
+}
+
+export interface CurrencyAmount {
+  currency: string;
+  cents: number;
+}
+
+/** Returns one total for each currency in which `shifts` were worked. */
+export function sumNetTipsByCurrency(
+  jobs: readonly Job[],
+  shifts: readonly Shift[],
+): CurrencyAmount[] {
+  return [...groupBy(jobs, (job) => job.currency)].flatMap(([currency, currencyJobs]) => {
+    const currencyShifts = shifts.filter((shift) => belongsToJobs(shift, currencyJobs));
+    if (currencyShifts.length === 0) return [];
+    return { currency, cents: sumBy(currencyShifts, calculateNetTipsCents) };
+  });
 }

@@ -3,7 +3,7 @@ import { describePayLine } from '@/features/pay/application/payLineText';
 import { getEarnings, getPayBreakdown } from '@/features/pay/application/payQueries';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents, calculatePooledTipsCents } from '@/features/tips/domain/netTips';
+import { calculateNetTipsCents, calculatePoolChangeCents } from '@/features/tips/domain/netTips';
 import type { CalendarMonth, DateRange } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
@@ -21,11 +21,6 @@ interface WageRow {
   title: string;
   arithmetic?: string;
   amountCents: number;
-}
-
-/** Returns what the pool added to the shift's tips, which is negative when it took more away. */
-function getPoolBalanceCents(shift: Shift): number | undefined {
-  return shift.pool && shift.pool.shareCents - calculatePooledTipsCents(shift);
 }
 
 /** Lines with one title are merged when there are many, as a year has one premium line a week. */
@@ -109,7 +104,7 @@ export function renderShiftMonth(
     createMoneyColumn(t('documents.tipLines.cash'), (shift) => shift.cashTipsCents),
     createMoneyColumn(t('documents.tipLines.card'), (shift) => shift.cardTipsCents),
     createMoneyColumn(t('history.fields.tipOutCents'), (shift) => shift.tipOutCents),
-    createMoneyColumn(t('history.fields.pool'), getPoolBalanceCents),
+    createMoneyColumn(t('history.fields.pool'), calculatePoolChangeCents),
     createMoneyColumn(t('documents.netTips'), calculateNetTipsCents),
   ];
   const table = renderTable(shifts, columns, {
