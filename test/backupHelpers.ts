@@ -5,9 +5,9 @@ import { createBackup } from '@/features/backup/application/createBackup';
 import { restoreBackup } from '@/features/backup/application/restoreBackup';
 import { openBackup, validateBackup } from '@/features/backup/application/validateBackup';
 import { recoverBackupKey } from '@/features/backup/domain/backupKey';
-import { listPhotoIds } from '@/features/backup/domain/recordSummary';
-import { getPhotoPath } from '@/features/photos/domain/photoPaths';
 
+import { getPhotoUri } from '@/features/photos/application/photoUris';
+import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import { buildShift } from './builders';
 import { createTestServices, readStoredRecords } from './testServices';
 
@@ -32,7 +32,7 @@ export async function createOpenServices({ photoBytes = 100, ...options } = {}) 
   const services = await createTestServices(options);
   const { database, files } = services;
   for (const id of listPhotoIds(options.shifts ?? [])) {
-    files.writeBytes(files.getDocumentUri(getPhotoPath(1, id)), buildPhotoBytes(id, photoBytes));
+    files.writeBytes(getPhotoUri(files, 1, id), buildPhotoBytes(id, photoBytes));
   }
   await database.open();
   return services;
@@ -60,7 +60,7 @@ export async function readUserData(services) {
   const { files } = services;
   const photoHashes = {};
   for (const id of listPhotoIds(records.shifts)) {
-    const uri = files.getDocumentUri(getPhotoPath(records.generation.current, id));
+    const uri = getPhotoUri(files, records.generation.current, id);
     photoHashes[id] = createHash('sha256')
       .update(await files.readBytes(uri))
       .digest('hex');

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/core/ServicesContext';
-import { getPhotoUri } from '@/features/photos/application/photoFiles';
+import { getCurrentPhotoUri } from '@/features/photos/application/photoUris';
 
 interface PhotoImageProps {
   photoId: string;
@@ -20,7 +20,7 @@ export function PhotoImage({ photoId, resizeMode, fallback }: PhotoImageProps): 
   return (
     <Image
       accessibilityIgnoresInvertColors
-      source={services.photoCapture.getImageSource(getPhotoUri(services, photoId))}
+      source={services.photoCapture.getImageSource(getCurrentPhotoUri(services, photoId))}
       resizeMode={resizeMode}
       // By default Android decodes a local file at the view's size, which would blur it when zoomed.
       resizeMethod={resizeMode === 'contain' ? 'scale' : 'resize'}

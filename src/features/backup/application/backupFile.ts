@@ -1,7 +1,8 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
 import type { Files } from '@/core/files.types';
-import { getPhotoPath } from '@/features/photos/domain/photoPaths';
+import { getPhotoUri } from '@/features/photos/application/photoUris';
+import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { type BatchOptions, completeStep } from '@/utils/batches';
 
@@ -23,7 +24,6 @@ import {
 import { assertIntact } from '../domain/backupErrors';
 import type { BackupKey } from '../domain/backupKey';
 import { assertWithinLimit, BACKUP_LIMITS } from '../domain/backupLimits';
-import { listPhotoIds } from '../domain/recordSummary';
 import { packPart, unpackPart } from '../domain/zipPart';
 import type { BackupServices } from './backupServices.types';
 
@@ -114,7 +114,7 @@ export function extractPhotos(
   const photoIds = new Set(listPhotoIds(shifts));
   function writePhoto({ kind, id, bytes }: BackupEntry): void {
     if (kind !== 'photos' || !photoIds.has(id)) return;
-    files.writeBytes(files.getDocumentUri(getPhotoPath(generation, id)), bytes);
+    files.writeBytes(getPhotoUri(files, generation, id), bytes);
   }
   return readBackupEntries(services, file, writePhoto, options);
 }

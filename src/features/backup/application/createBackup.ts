@@ -7,14 +7,15 @@ import { DOCUMENT_NAMES } from '@/core/storage/documents';
 import { SCHEMA_VERSION } from '@/core/storage/migrations';
 import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
 import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
-import { getPhotoPath } from '@/features/photos/domain/photoPaths';
+import { getPhotoUri } from '@/features/photos/application/photoUris';
+import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
 import { formatIsoTime, type LocalTime } from '@/utils/localTime';
 
 import type { EntryKey, EntrySource, Manifest } from '../domain/backupEntries';
 import type { BackupKey } from '../domain/backupKey';
-import { listPhotoIds, type RecordSummary, summarizeRecords } from '../domain/recordSummary';
+import { summarizeRecords, type RecordSummary } from '../domain/recordSummary';
 import { type BackupFile, writeBackupFile } from './backupFile';
 import type { BackupServices } from './backupServices.types';
 
@@ -46,7 +47,7 @@ function listRecordSources(records: Records): EntrySource[] {
 
 /** Returns undefined when the photo's file does not exist. */
 function findPhotoSource(files: Files, generation: number, id: string): EntrySource | undefined {
-  const uri = files.getDocumentUri(getPhotoPath(generation, id));
+  const uri = getPhotoUri(files, generation, id);
   const sizeBytes = files.getSizeBytes(uri);
   if (sizeBytes === null) return undefined;
   return { kind: 'photos', id, sizeBytes, readBytes: () => files.readBytes(uri) };

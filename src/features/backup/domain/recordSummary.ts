@@ -1,4 +1,5 @@
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { listPhotoIds } from '@/features/photos/domain/photoIds';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { countShifts, listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { CalendarDate } from '@/utils/calendarDate';
 
@@ -25,10 +26,6 @@ export function summarizeRecords(records: CountedRecords, omittedPhotoCount = 0)
     stubCount: records.stubs.length,
     lastShiftDate: shifts.at(-1)?.date,
   };
-}
-
-export function listPhotoIds(shifts: readonly Shift[]): string[] {
-  return [...new Set(shifts.flatMap(({ photos }) => photos.map(({ id }) => id)))];
 }
 
 /** Counts the shifts of `current` that `replacement` lacks or has in an older version. */

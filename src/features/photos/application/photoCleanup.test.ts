@@ -1,13 +1,13 @@
 import { buildShift } from '@test/builders';
 import { createTestServices } from '@test/testServices';
 
-import { getPhotoPath } from '../domain/photoPaths';
 import { deleteOrphanPhotos } from './photoCleanup';
+import { getPhotoUri } from './photoUris';
 
 let services;
 
 function writePhotoFile(photoId, generation = 1) {
-  const uri = services.files.getDocumentUri(getPhotoPath(generation, photoId));
+  const uri = getPhotoUri(services.files, generation, photoId);
   services.files.writeBytes(uri, new Uint8Array(1));
   return uri;
 }

@@ -1,12 +1,12 @@
 import type { Services } from '@/core/services.types';
 import { listDrafts } from '@/features/shifts/application/shiftDrafts';
 import { findShift, listAllShifts } from '@/features/shifts/domain/shiftQueries';
-
-import { getPhotoDirectoryPath, getPhotoPath } from '../domain/photoPaths';
+import { listPhotoIds } from '../domain/photoIds';
+import { getPhotoDirectoryUri, getPhotoUri } from './photoUris';
 
 async function listDraftPhotoIds(services: Services): Promise<string[]> {
   const drafts = await listDrafts(services);
-  return drafts.flatMap(({ values }) => values.photos.map(({ id }) => id));
+  return listPhotoIds(drafts.map(({ values }) => values));
 }
 
 interface EditedPhotos {
@@ -29,7 +29,7 @@ export async function deleteUnusedPhotos(
 
   for (const { id } of findShift(records.shiftsByMonth, shiftId)?.photos ?? []) usedIds.add(id);
   for (const id of photoIds) {
-    if (!usedIds.has(id)) files.deleteFile(files.getDocumentUri(getPhotoPath(generation, id)));
+    if (!usedIds.has(id)) files.deleteFile(getPhotoUri(files, generation, id));
   }
 }
 
@@ -41,23 +41,19 @@ export async function deleteOrphanPhotos(services: Services): Promise<void> {
   const { database, files } = services;
   const generation = database.store.getState().generation.current;
   const draftPhotoIds = await listDraftPhotoIds(services);
-  const directoryPath = getPhotoDirectoryPath(generation);
+  const directoryUri = getPhotoDirectoryUri(files, generation);
   // Listing first excludes any photo that the user adds while the history loads.
-  const fileNames = files.listDirectory(files.getDocumentUri(directoryPath));
+  const fileNames = files.listDirectory(directoryUri);
   if (fileNames.length === 0) return;
 
   await database.loadHistory();
   const records = database.store.getState();
   if (records.generation.current !== generation || records.damagedMonths.length > 0) return;
 
-  const shiftPhotoIds = listAllShifts(records.shiftsByMonth).flatMap(({ photos }) =>
-    photos.map(({ id }) => id),
-  );
-  const usedPaths = new Set(
-    [...shiftPhotoIds, ...draftPhotoIds].map((id) => getPhotoPath(generation, id)),
-  );
+  const usedIds = [...listPhotoIds(listAllShifts(records.shiftsByMonth)), ...draftPhotoIds];
+  const usedUris = new Set(usedIds.map((id) => getPhotoUri(files, generation, id)));
   for (const fileName of fileNames) {
-    const path = `${directoryPath}/${fileName}`;
-    if (!usedPaths.has(path)) files.deleteFile(files.getDocumentUri(path));
+    const uri = `${directoryUri}/${fileName}`;
+    if (!usedUris.has(uri)) files.deleteFile(uri);
   }
 }

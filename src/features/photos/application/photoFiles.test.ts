@@ -1,7 +1,8 @@
 import { parseInstant } from '@test/builders';
 import { createTestServices } from '@test/testServices';
 
-import { getPhotoUri, storePhoto } from './photoFiles';
+import { storePhoto } from './photoFiles';
+import { getCurrentPhotoUri } from './photoUris';
 
 it('keeps only the re-encoded image, which has no location', async () => {
   const services = await createTestServices();
@@ -9,7 +10,7 @@ it('keeps only the re-encoded image, which has no location', async () => {
   const { id } = await storePhoto(services, services.photoCapture.createSourceImage());
 
   expect([...services.files.contents]).toEqual([
-    [getPhotoUri(services, id), new TextEncoder().encode('pixels')],
+    [getCurrentPhotoUri(services, id), new TextEncoder().encode('pixels')],
   ]);
 });
 

@@ -2,8 +2,8 @@ import type { Services } from '@/core/services.types';
 import type { Photo } from '@/features/shifts/domain/shift.types';
 
 import { parseExifDateTime } from '../domain/exifDateTime';
-import { getPhotoPath } from '../domain/photoPaths';
 import type { JpegOptions, SourceImage } from './photoCapture.types';
+import { getCurrentPhotoUri } from './photoUris';
 
 const MAX_PHOTO_BYTES = 240_000;
 
@@ -13,10 +13,6 @@ const PREFERRED_ENCODINGS: readonly JpegOptions[] = [
 ];
 /** Below this, a slip's small print is no longer legible, so its result is kept at any size. */
 const SMALLEST_ENCODING: JpegOptions = { maxPixelCount: 1_100_000, quality: 0.35 };
-
-export function getPhotoUri({ files, database }: Services, photoId: string): string {
-  return files.getDocumentUri(getPhotoPath(database.store.getState().generation.current, photoId));
-}
 
 async function compressImage(
   { photoCapture, files }: Services,
@@ -35,7 +31,10 @@ export async function storePhoto(services: Services, image: SourceImage): Promis
   const { files, clock, createId } = services;
   const id = createId();
   try {
-    await files.moveFile(await compressImage(services, image.uri), getPhotoUri(services, id));
+    await files.moveFile(
+      await compressImage(services, image.uri),
+      getCurrentPhotoUri(services, id),
+    );
   } finally {
     files.deleteFile(image.uri);
   }

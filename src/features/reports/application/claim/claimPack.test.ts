@@ -2,8 +2,7 @@ import { buildJob, buildShift, parseInstant } from '@test/builders';
 import { createReportContext, parseDocument } from '@test/reportDocuments';
 import JSZip from 'jszip';
 
-import { getPhotoPath } from '@/features/photos/domain/photoPaths';
-
+import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { createClaimPack } from './claimPack';
 import { getClaim, listCountedPeriods } from './claimQueries';
 
@@ -23,7 +22,7 @@ async function createPhotoContext(photoIds, storedIds = photoIds) {
   const photos = photoIds.map((id) => ({ id, takenAtMs: parseInstant('2027-03-15 17:05') }));
   const context = await createReportContext({ shifts: [buildShift({ photos })] });
   for (const id of storedIds) {
-    context.files.writeBytes(context.files.getDocumentUri(getPhotoPath(1, id)), PHOTO_BYTES);
+    context.files.writeBytes(getPhotoUri(context.files, 1, id), PHOTO_BYTES);
   }
   return context;
 }

@@ -1,5 +1,5 @@
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
-import { getPhotoPath } from '@/features/photos/domain/photoPaths';
+import { getPhotoUri } from '@/features/photos/application/photoUris';
 import type { Photo } from '@/features/shifts/domain/shift.types';
 
 import { scaleProgress } from '@/utils/batches';
@@ -57,9 +57,8 @@ async function printClaim(
 /** Creates one zip with the PDF and the photos, or several numbered zips with the PDF in the first. */
 export async function createClaimPack(context: ReportContext, claim: Claim): Promise<ReportFile[]> {
   const { t, files, records } = context;
-  const getPhotoUri = (photo: Photo): string =>
-    files.getDocumentUri(getPhotoPath(records.generation.current, photo.id));
-  const photos = listClaimPhotos(claim.shifts, (photo) => files.getSizeBytes(getPhotoUri(photo)));
+  const getUri = ({ id }: Photo): string => getPhotoUri(files, records.generation.current, id);
+  const photos = listClaimPhotos(claim.shifts, (photo) => files.getSizeBytes(getUri(photo)));
   const zipCount = countZips(photos);
 
   /** Stage 0 is the PDF, and each zip is one more stage of the progress bar. */
@@ -73,7 +72,7 @@ export async function createClaimPack(context: ReportContext, claim: Claim): Pro
   for (let zipNumber = 1; zipNumber <= zipCount; zipNumber += 1) {
     const entries = photos
       .filter((photo) => photo.zipNumber === zipNumber)
-      .map(({ photo, fileName }) => ({ path: `photos/${fileName}`, uri: getPhotoUri(photo) }));
+      .map(({ photo, fileName }) => ({ path: `photos/${fileName}`, uri: getUri(photo) }));
     if (zipNumber === 1) entries.unshift({ path: pdf.name, uri: pdf.uri });
     const part = zipCount > 1 ? t('reports.parts.part', { zipNumber, zipCount }) : '';
     const name = createFileName([...listFileNameParts(context, claim), part], 'zip');
