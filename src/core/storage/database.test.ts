@@ -215,22 +215,50 @@ describe('a damaged document', () => {
   });
 });
 
-test('loads 6 months per timer turn for two concurrent loadHistory calls', async () => {
+describe('loading 18 older months', () => {
   const dates = Array.from({ length: 18 }, (_, index) => `${2000 + index}-01-15`);
-  await commitAfterLaunch({
-    jobs: [buildJob()],
-    savedShifts: dates.map((date) => buildShiftOn(date)),
+  let database;
+
+  async function runOneTimerTurn() {
+    await setImmediate();
+    jest.runOnlyPendingTimers();
+    await setImmediate();
+  }
+
+  beforeEach(async () => {
+    await commitAfterLaunch({ savedShifts: dates.map((date) => buildShiftOn(date)) });
+    database = await launchDatabase();
+    jest.useFakeTimers();
   });
-  const database = await launchDatabase();
-  const monthCount = database.store.getState().unloadedMonths.length;
-  jest.useFakeTimers();
 
-  void database.loadHistory();
-  void database.loadHistory();
-  await setImmediate();
-  jest.runOnlyPendingTimers();
-  await setImmediate();
-  jest.useRealTimers();
+  afterEach(() => jest.useRealTimers());
 
-  expect(database.store.getState().unloadedMonths).toHaveLength(monthCount - 6);
+  it('reads 6 months per timer turn for two concurrent calls', async () => {
+    const getItem = jest.spyOn(storage, 'getItem');
+
+    void database.loadHistory();
+    void database.loadHistory();
+    await runOneTimerTurn();
+
+    expect(getItem).toHaveBeenCalledTimes(6);
+  });
+
+  it('updates the store once', async () => {
+    const listener = jest.fn();
+    database.store.subscribe(listener);
+
+    await Promise.all([database.loadHistory(), jest.runAllTimersAsync()]);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps a save to a month that was read but is not in the store yet', async () => {
+    const historyLoad = database.loadHistory();
+    await runOneTimerTurn();
+
+    await database.commit(() => ({ savedShifts: [buildShiftOn('2017-01-20')] }));
+    await Promise.all([historyLoad, jest.runAllTimersAsync()]);
+
+    expect(listShiftIds(database)).toEqual(expect.arrayContaining([...dates, '2017-01-20']));
+  });
 });

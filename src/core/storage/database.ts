@@ -44,7 +44,7 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
   const store = createStore<Records>(() => INITIAL_RECORDS);
   const enqueue = createTaskQueue();
   /** Concurrent `loadHistory` calls take turns, so that a save waits for one batch at most. */
-  const enqueueBatch = createTaskQueue();
+  const enqueueHistoryLoad = createTaskQueue();
   let repository: RecordRepository | undefined;
   /** True after a rejected write of the pointer, which may have been stored all the same. */
   let needsPointerRollback = false;
@@ -94,15 +94,22 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     needsPointerRollback = false;
   }
 
-  async function loadHistoryBatch(): Promise<void> {
-    await yieldToEventLoop();
-    await enqueue(() =>
-      loadMonths(store.getState().unloadedMonths.slice(0, HISTORY_BATCH_MONTH_COUNT)),
-    );
+  async function prefetchMonths(startIndex: number): Promise<void> {
+    const { unloadedMonths } = store.getState();
+    for (const month of unloadedMonths.slice(startIndex, startIndex + HISTORY_BATCH_MONTH_COUNT)) {
+      await getRepository().readMonth(month);
+    }
   }
 
-  async function loadHistory(): Promise<void> {
-    while (store.getState().unloadedMonths.length > 0) await enqueueBatch(loadHistoryBatch);
+  /** Reads in batches but updates the store once, so that the screens render once. */
+  async function loadRemainingMonths(): Promise<void> {
+    const monthCount = store.getState().unloadedMonths.length;
+    if (monthCount === 0) return;
+    for (let startIndex = 0; startIndex < monthCount; startIndex += HISTORY_BATCH_MONTH_COUNT) {
+      await yieldToEventLoop();
+      await enqueue(() => prefetchMonths(startIndex));
+    }
+    await enqueue(() => loadMonths(store.getState().unloadedMonths));
   }
 
   async function writeChanges(changes: Changes): Promise<void> {
@@ -138,7 +145,7 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     store,
     open: () => enqueue(open),
     loadRange: (range) => enqueue(() => loadMonths(listMonths(range))),
-    loadHistory,
+    loadHistory: () => enqueueHistoryLoad(loadRemainingMonths),
     commit: (getChanges) => enqueue(() => writeChanges(getChanges(store.getState()))),
     switchGeneration: (prepareGeneration) =>
       enqueue(async () => switchGeneration(await prepareGeneration(store.getState()))),

@@ -4,6 +4,7 @@ import { type Shift, type ShiftsByMonth, shiftSchema } from '@/features/shifts/d
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import type { CalendarMonth } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
+import { memoizeByKey } from '@/utils/memoizeByKey';
 
 import {
   DOCUMENT_NAMES,
@@ -33,6 +34,7 @@ export interface RecordRepository {
   /** Returns the month in which the shift was last read or written. */
   findShiftMonth(shiftId: string): CalendarMonth | undefined;
   readDocuments(): Promise<{ documents: Documents; damagedDocuments: DocumentName[] }>;
+  /** Reads `month` once. Later calls return the same result, also after a write. */
   readMonth(month: CalendarMonth): Promise<{ shifts: Shift[]; isDamaged: boolean }>;
   /** Replaces the given documents and months in one transaction. */
   write(documents: Partial<Documents>, months: ShiftsByMonth): Promise<void>;
@@ -99,7 +101,7 @@ export async function openRecordRepository(
       return { documents, damagedDocuments };
     },
 
-    async readMonth(month) {
+    readMonth: memoizeByKey(async (month) => {
       const { readable, isDamaged, writableKey } = await readStoredValue(
         monthStorage,
         getMonthKey(month),
@@ -113,7 +115,7 @@ export async function openRecordRepository(
       const shifts = removeDuplicateShifts(readable.flatMap(({ value }) => value));
       indexShifts(month, shifts);
       return { shifts: shifts.sort(compareShifts), isDamaged };
-    },
+    }),
 
     async write(documents, months) {
       const values = new Map<string, string>();
