@@ -4,7 +4,7 @@ import { type Shift, type ShiftsByMonth, shiftSchema } from '@/features/shifts/d
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import type { CalendarMonth } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
-import { memoizeByKey } from '@/utils/memoizeByKey';
+import { memoizeByKey } from '@/utils/memoize';
 
 import {
   DOCUMENT_NAMES,
