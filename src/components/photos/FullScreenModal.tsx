@@ -39,7 +39,7 @@ export function FullScreenModal({
           { backgroundColor: colors.background, paddingTop: top, paddingBottom: bottom },
         ]}
       >
-        <Row justify="space-between" style={styles.bar}>
+        <Row gap={SPACING.gap} justify="space-between" style={styles.bar}>
           <IconButton icon="close" fill="inputFill" label={t('common.close')} onPress={onClose} />
           <AppText
             role="heading"

@@ -19,7 +19,12 @@ export function Row({
 }: RowProps): ReactElement {
   return (
     <View
-      style={[styles.row, wrap && styles.wrap, { gap, justifyContent: justify }, style]}
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        { columnGap: gap, rowGap: gap, justifyContent: justify },
+        style,
+      ]}
       {...props}
     />
   );
