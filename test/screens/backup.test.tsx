@@ -112,6 +112,12 @@ describe('restoring a backup', () => {
     expect(screen.getByText('Up to Feb 10, 2027')).toBeOnTheScreen();
   });
 
+  it('reports a picked file that the phone cannot read', async () => {
+    jest.spyOn(services.files, 'pickFile').mockRejectedValue(new Error('ENOSPC'));
+    await pressControl(/^Restore a backup/);
+    expect(screen.getByText(/^Your phone couldn’t read or store the backup/)).toBeOnTheScreen();
+  });
+
   it('offers another pick after a file that is not a backup', async () => {
     await pickBackupFile(services, Buffer.from('Date,Hours'));
     expect(screen.getByText(/^This file isn’t a Shiftjar backup/)).toBeOnTheScreen();

@@ -18,6 +18,8 @@ export interface BackupTask {
     name: BackupTaskName,
     task: (options: BatchOptions) => Promise<Result>,
   ): Promise<Result | undefined>;
+  /** Sets `failure` from an error outside a task. */
+  reportFailure(error: unknown): void;
   /** Aborts the running task, and clears `failure`. */
   cancelTask(): void;
 }
@@ -27,17 +29,22 @@ export function useBackupTask(): BackupTask {
   const [latestName, setLatestName] = useState<BackupTaskName>();
   const [failure, setFailure] = useState<BackupTask['failure']>();
 
+  function reportFailure(error: unknown): void {
+    setFailure(error instanceof BackupError ? error.reason : 'storage');
+  }
+
   return {
     runningName: progress === undefined ? undefined : latestName,
     fraction: progress ?? 0,
     failure,
+    reportFailure,
     async runTask(name, task) {
       setLatestName(name);
       setFailure(undefined);
       try {
         return await runTask(task);
       } catch (error) {
-        setFailure(error instanceof BackupError ? error.reason : 'storage');
+        reportFailure(error);
         return undefined;
       }
     },

@@ -58,7 +58,7 @@ export function useRestoreFlow(): RestoreFlow {
 
   async function pickBackup(): Promise<void> {
     if (systemUi.isOpen()) return;
-    const pickedFile = await systemUi.track(() => files.pickFile());
+    const pickedFile = await systemUi.track(() => files.pickFile()).catch(task.reportFailure);
     if (!pickedFile) return;
     resetFlow();
     const file = await task.runTask('validating', () => openBackup(services, pickedFile));
