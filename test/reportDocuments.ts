@@ -7,7 +7,7 @@ export async function createReportContext(options) {
   const services = await createTestServices(options);
   const records = (await openDatabase(services)).store.getState();
   const locale = createLocale(records.settings.language, services.getDeviceLocale());
-  return { ...services, ...locale, t: locale.translator.t, records };
+  return { ...services, ...locale, records };
 }
 
 function extractText(markup) {

@@ -1,4 +1,4 @@
-import type { i18n } from 'i18next';
+import type { i18n, TFunction } from 'i18next';
 
 import type { DeviceLocale } from '@/core/services.types';
 import type { Language } from '@/features/settings/domain/settings.types';
@@ -13,7 +13,13 @@ export interface Locale {
   language: Language;
   deviceLocale: DeviceLocale;
   translator: i18n;
+  t: TFunction;
   formatter: Formatter;
+}
+
+/** The inputs of a function that describes amounts of one currency. */
+export interface MoneyTextContext extends Pick<Locale, 't' | 'formatter'> {
+  currency: string;
 }
 
 /** An undefined `chosenLanguage` follows the phone. */
@@ -27,5 +33,5 @@ export function createLocale(
     ...createDateFormatter(language, deviceLocale),
     ...createNumberFormatter(deviceLocale, translator.t),
   };
-  return { language, deviceLocale, translator, formatter };
+  return { language, deviceLocale, translator, t: translator.t, formatter };
 }

@@ -4,7 +4,7 @@ import type { DeviceLocale } from '@/core/services.types';
 import { memoizeByKey } from '@/utils/memoize';
 import { roundCents } from '@/utils/money';
 
-const MINUS_SIGN = '\u2212';
+export const MINUS_SIGN = '\u2212';
 const MAX_RATE_DIGIT_COUNT = 8;
 
 export interface NumberFormatter {

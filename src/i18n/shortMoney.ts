@@ -1,13 +1,14 @@
 import type { Locale } from './locale';
+import { MINUS_SIGN } from './numberFormatter';
 
 /** The largest amount that still rounds to three digits of thousands. */
 const MAX_THOUSANDS = 999_499;
 
-function formatShortNumber({ formatter, translator }: Locale, units: number): string {
+function formatShortNumber({ t, formatter }: Locale, units: number): string {
   if (units < 1000) return formatter.formatNumber(units);
   const scale = units > MAX_THOUSANDS ? 'millions' : 'thousands';
   const value = units / (scale === 'millions' ? 1_000_000 : 1000);
-  return translator.t(`stats.shortAmount.${scale}`, {
+  return t(`stats.shortAmount.${scale}`, {
     value: formatter.formatNumber(value, value < 10 ? 1 : 0),
   });
 }
@@ -18,7 +19,7 @@ function formatShortNumber({ formatter, translator }: Locale, units: number): st
  */
 export function formatShortMoney(locale: Locale, cents: number, currency: string): string {
   const units = Math.round(Math.abs(cents) / 100);
-  const sign = cents < 0 && units > 0 ? '−' : '';
+  const sign = cents < 0 && units > 0 ? MINUS_SIGN : '';
   const digits = formatShortNumber(locale, units);
   const { symbol, isPrefix } = locale.formatter.getCurrencySymbol(currency);
   if (symbol.length > 1) return sign + digits;

@@ -1,10 +1,10 @@
+export function removeAccents(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
+
 /** Removes letter case, accents and the difference between apostrophes. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/’/g, "'")
-    .toLowerCase();
+  return removeAccents(text).replace(/’/g, "'").toLowerCase();
 }
 
 export function splitWords(text: string): string[] {

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import type { CreatedBackup } from '@/features/backup/application/createBackup';
 
+import { joinParts } from '@/utils/text';
 import { OmissionsNotice } from './OmissionsNotice';
 import { useBackupText } from './useBackupText';
 
@@ -17,7 +18,7 @@ export function CreatedBackupDetails({ backup }: { backup: CreatedBackup }): Rea
       <OmissionsNotice omissions={backup.manifest.omissions} />
       <ListRow
         icon={backup.file.key ? 'lock-closed-outline' : 'document-outline'}
-        title={listCounts(backup.summary).join(' · ')}
+        title={joinParts(listCounts(backup.summary))}
         detail={backup.fileName}
       />
       <AppText color="textMuted">

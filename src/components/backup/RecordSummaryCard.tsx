@@ -8,6 +8,7 @@ import type { RecordSummary } from '@/features/backup/domain/recordSummary';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 
+import { joinParts } from '@/utils/text';
 import { useBackupText } from './useBackupText';
 
 interface RecordSummaryCardProps {
@@ -25,7 +26,7 @@ export function RecordSummaryCard({ title, summary }: RecordSummaryCardProps): R
         {title}
       </AppText>
       <AppText variant="heading">{shiftCountText}</AppText>
-      <AppText variant="detail">{otherCountTexts.join(' · ')}</AppText>
+      <AppText variant="detail">{joinParts(otherCountTexts)}</AppText>
       {summary.lastShiftDate && (
         <AppText variant="detail" color="textMuted">
           {t('backup.restore.lastShift', {

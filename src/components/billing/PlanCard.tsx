@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Product } from '@/features/billing/domain/billing.types';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
+import { joinParts } from '@/utils/text';
 
 interface PlanCardProps {
   product: Product;
@@ -30,7 +31,7 @@ export function PlanCard({ product, isSelected, disabled, onPress }: PlanCardPro
   return (
     <Touchable
       role="radio"
-      label={[name, price, trial].filter(Boolean).join(', ')}
+      label={joinParts([name, price, trial], ', ')}
       aria-checked={isSelected}
       disabled={disabled}
       onPress={onPress}

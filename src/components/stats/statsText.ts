@@ -14,6 +14,7 @@ import {
   getYear,
   isDateInRange,
 } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
 
 /** The text of a figure that has no data. */
 export const NO_VALUE_TEXT = '–';
@@ -74,21 +75,17 @@ export function formatBucketLabel(
 }
 
 /** Returns text such as "$27.10/h in net tips over 3 shifts". */
-export function formatTipRate(
-  { formatter, translator }: Locale,
-  rate: TipRate,
-  currency: string,
-): string {
-  return translator.t('stats.tipRate', {
+export function formatTipRate({ t, formatter }: Locale, rate: TipRate, currency: string): string {
+  return t('stats.tipRate', {
     rate: formatter.formatHourlyRate(rate.hourlyCents, currency),
     count: rate.shiftCount,
   });
 }
 
 /** Returns text such as "3 shifts · 23 h 30 min". */
-export function formatWorkedTime({ formatter, translator }: Locale, earnings: Earnings): string {
-  return [
-    translator.t('common.shiftCount', { count: earnings.shiftCount }),
+export function formatWorkedTime({ t, formatter }: Locale, earnings: Earnings): string {
+  return joinParts([
+    t('common.shiftCount', { count: earnings.shiftCount }),
     formatter.formatDuration(earnings.workedMinutes),
-  ].join(' · ');
+  ]);
 }

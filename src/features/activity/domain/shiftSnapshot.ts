@@ -3,16 +3,13 @@ import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
+import { joinParts } from '@/utils/text';
 import type { SnapshotJob, SnapshotShift } from './shiftSnapshot.types';
 
 export const STALE_AFTER_MS = STALE_SHIFT_MINUTES * MS_PER_MINUTE;
 
-function formatTitle(job: Job | undefined, role: string | undefined): string {
-  return [job?.name, role].filter(Boolean).join(' · ');
-}
-
 export function toSnapshotJob(job: Job, role: string | undefined): SnapshotJob {
-  return { jobId: job.id, role, title: formatTitle(job, role) };
+  return { jobId: job.id, role, title: joinParts([job.name, role]) };
 }
 
 export function toSnapshotShift(
@@ -24,7 +21,7 @@ export function toSnapshotShift(
   return {
     shiftId: shift.id,
     jobId: shift.jobId,
-    title: formatTitle(job, shift.role),
+    title: joinParts([job?.name, shift.role]),
     startMs: shift.startMs,
     isOnBreak: shift.breakStartMs !== undefined,
   };

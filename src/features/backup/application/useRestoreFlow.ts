@@ -83,9 +83,9 @@ export function useRestoreFlow(): RestoreFlow {
       await RESTORE_OPERATIONS[mode](services, backup, options);
       resetFlow();
       const { language } = database.store.getState().settings;
-      const { translator } = createLocale(language, services.getDeviceLocale());
+      const { t } = createLocale(language, services.getDeviceLocale());
       services.playSuccessHaptic();
-      showToast('success', translator.t(`backup.${mode}.done`));
+      showToast('success', t(`backup.${mode}.done`));
     });
   }
 

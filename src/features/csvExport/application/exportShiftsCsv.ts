@@ -28,7 +28,7 @@ async function formatRows(request: CsvExportRequest): Promise<ExportRow[]> {
     formatCents: locale.formatter.formatMoneyInput,
     formatDecimal: locale.formatter.formatDecimalInput,
     formatJobName: (job) => formatJobName(job, jobs),
-    trueText: locale.translator.t('importer.yes'),
+    trueText: locale.t('importer.yes'),
   };
 
   function formatShift(shift: Shift): ExportRow[] {
@@ -56,7 +56,7 @@ export async function exportShiftsCsv(request: CsvExportRequest): Promise<Uint8A
     return Papa.unparse(cells, { delimiter, newline: LINE_ENDING }) + LINE_ENDING;
   }
 
-  const headers = columns.map((column) => locale.translator.t(`importer.fields.${column}`));
+  const headers = columns.map((column) => locale.t(`importer.fields.${column}`));
   const chunks = await mapBatches(
     rows,
     (batch) => serializeRows(batch.map((row) => columns.map((column) => row[column] ?? ''))),

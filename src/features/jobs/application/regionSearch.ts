@@ -16,7 +16,7 @@ interface Region {
 }
 
 /** Lists `currentId`, the rest of its country, the other regions and `custom`, each by name. */
-export function listRegions(currentId: string, { language, translator: { t } }: Locale): Region[] {
+export function listRegions(currentId: string, { language, t }: Locale): Region[] {
   const currentCountryCode = getRuleSet(currentId).countryCode;
   const collator = new Intl.Collator(language);
 

@@ -28,7 +28,7 @@ export function getRuleSetName(ruleSetId: string, t: TFunction): string {
 
 /** Lists the limits past which overtime starts, such as "8 hours a day". */
 function listLimitTexts(ruleSet: RuleSet, thresholds: Thresholds, locale: Locale): string[] {
-  const { t } = locale.translator;
+  const { t } = locale;
   const { rollingWorkday, seventhDay } = ruleSet.overtime;
   const limits = [
     [rollingWorkday ? 'rollingDay' : 'day', thresholds.dailyMinutes],
@@ -53,7 +53,7 @@ function listLimitTexts(ruleSet: RuleSet, thresholds: Thresholds, locale: Locale
 }
 
 function describeOvertime(job: JobRules, date: CalendarDate, locale: Locale): string {
-  const { t } = locale.translator;
+  const { t } = locale;
   const { formatNumber } = locale.formatter;
   const ruleSet = getRuleSet(job.ruleSetId);
   const thresholds = getThresholds(ruleSet, job, date);
@@ -80,7 +80,7 @@ function describeOvertime(job: JobRules, date: CalendarDate, locale: Locale): st
 
 /** Describes the job's rule set in the user's language, with the thresholds in force on `date`. */
 export function describeRuleSet(job: JobRules, date: CalendarDate, locale: Locale): RuleSetText {
-  const { t } = locale.translator;
+  const { t } = locale;
   const { statute, rulesDate, notCounted } = getRuleSet(job.ruleSetId);
   const rulesDateText = locale.formatter.formatDate(rulesDate, 'monthDayYear');
   const items = [...notCounted, ...NOT_COUNTED_EVERYWHERE]

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { PayTextContext } from '@/features/pay/application/payLineText';
+import type { MoneyTextContext } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
@@ -8,7 +8,7 @@ import type { Differential, PaySettings } from '../domain/job.types';
 import { getPayday, getPayPeriod } from '../domain/payPeriod';
 import type { SettingName } from '../domain/settingChanges';
 
-export interface SettingTextContext extends PayTextContext {
+export interface SettingTextContext extends MoneyTextContext {
   /** A pay schedule is described by its period that contains this date. */
   date: CalendarDate;
 }

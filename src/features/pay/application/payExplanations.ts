@@ -64,7 +64,7 @@ function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContex
 
 export function explainPayLine(line: PayLine, context: ExplanationContext): PayExplanation {
   const { job, shiftsByMonth, period, locale } = context;
-  const { t } = locale.translator;
+  const { t } = locale;
   const textContext = { t, formatter: locale.formatter, currency: job.currency };
   const { title, arithmetic } = describePayLine(line, textContext);
   const ruleSetText = describeRuleSet(job, period.start, locale);
@@ -93,7 +93,7 @@ export function explainGross(
   grossCents: number,
   { job, period, locale }: ExplanationContext,
 ): PayExplanation {
-  const { t } = locale.translator;
+  const { t } = locale;
   const { name, rule, notCounted, source } = describeRuleSet(job, period.start, locale);
   return {
     title: t('pay.gross'),
@@ -109,7 +109,7 @@ export function explainRounding(
   roundingEffectCents: number,
   { job, shiftsByMonth, period, locale }: ExplanationContext,
 ): PayExplanation {
-  const { t } = locale.translator;
+  const { t } = locale;
   const { formatMoney, formatSignedMoney, formatSignedDuration } = locale.formatter;
   const unroundedCents = grossCents - roundingEffectCents;
   const unroundedJob = overridePaySettings(job, { roundingMinutes: 0 });
@@ -135,7 +135,7 @@ export function explainShortBreaks(
   { valueCents, shifts }: ShortUnpaidBreaks,
   { job, locale }: ExplanationContext,
 ): PayExplanation {
-  const { t } = locale.translator;
+  const { t } = locale;
   const { formatMoney, formatDuration } = locale.formatter;
   return {
     title: t('pay.shortBreaks.title'),

@@ -1,15 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { Formatter } from '@/i18n/locale';
-
+import type { MoneyTextContext } from '@/i18n/locale';
+import { joinParts } from '@/utils/text';
 import { getDisplayFactors } from '../domain/displayFactors';
 import type { HourlyPayLine, PayLine } from '../domain/pay.types';
-
-export interface PayTextContext {
-  t: TFunction;
-  formatter: Formatter;
-  currency: string;
-}
 
 interface PayLineText {
   /** "Daily overtime · Holiday · Bartender" */
@@ -22,16 +16,16 @@ interface PayLineText {
 
 function formatTitle({ kind, reasons, role }: PayLine, t: TFunction): string {
   const reasonTexts = reasons.map((reason) => t(`pay.reasons.${reason}`));
-  return [t(`pay.lines.${kind}`), ...reasonTexts, role].filter(Boolean).join(' · ');
+  return joinParts([t(`pay.lines.${kind}`), ...reasonTexts, role]);
 }
 
-function formatFactors(line: HourlyPayLine, { formatter, currency }: PayTextContext): string {
+function formatFactors(line: HourlyPayLine, { formatter, currency }: MoneyTextContext): string {
   const { rateCents, multiplier } = getDisplayFactors(line);
   const rate = formatter.formatPreciseMoney(rateCents, currency);
   return multiplier === 1 ? rate : `${rate} × ${formatter.formatNumber(multiplier, 8)}`;
 }
 
-function formatArithmetic(line: PayLine, context: PayTextContext): string | undefined {
+function formatArithmetic(line: PayLine, context: MoneyTextContext): string | undefined {
   const { formatter, currency } = context;
   const formatMoney = (cents: number): string => formatter.formatMoney(cents, currency);
   switch (line.formula) {
@@ -48,7 +42,7 @@ function formatArithmetic(line: PayLine, context: PayTextContext): string | unde
   }
 }
 
-export function describePayLine(line: PayLine, context: PayTextContext): PayLineText {
+export function describePayLine(line: PayLine, context: MoneyTextContext): PayLineText {
   const { t, formatter, currency } = context;
   const hasMultiplier = line.formula === 'hourly' && line.multiplier !== 1;
   return {
@@ -64,7 +58,10 @@ export function describePayLine(line: PayLine, context: PayTextContext): PayLine
  * Returns "320 min × $7.25 × 1.5 ÷ 60", the form that a calculator accepts, for an hourly line
  * that is not in whole hours. Returns undefined for any other line.
  */
-export function formatMinuteArithmetic(line: PayLine, context: PayTextContext): string | undefined {
+export function formatMinuteArithmetic(
+  line: PayLine,
+  context: MoneyTextContext,
+): string | undefined {
   if (line.formula !== 'hourly' || line.minutes % 60 === 0) return undefined;
   const minutes = context.formatter.formatNumber(line.minutes);
   return `${context.t('common.minutes', { minutes })} × ${formatFactors(line, context)} ÷ 60`;

@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 import type { Services } from '@/core/services.types';
 import type { Records } from '@/core/storage/database.types';
 import type { Locale } from '@/i18n/locale';
@@ -8,7 +6,6 @@ import type { BatchOptions } from '@/utils/batches';
 /** Everything that a report is made from. `records` must hold the whole history. */
 export interface ReportContext
   extends Locale, BatchOptions, Pick<Services, 'clock' | 'files' | 'pdfPrinter'> {
-  t: TFunction;
   records: Records;
 }
 

@@ -21,7 +21,7 @@ interface ReportSharing {
 export function useReportSharing(): ReportSharing {
   const services = useServices();
   const locale = useLocale();
-  const { t } = locale.translator;
+  const { t } = locale;
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [parts, setParts] = useState<ReportFile[]>([]);
 
@@ -45,13 +45,13 @@ export function useReportSharing(): ReportSharing {
       const { clock, database, files, pdfPrinter } = services;
       const records = database.store.getState();
       const reportFiles = await runTask((options) =>
-        generateReport({ ...locale, ...options, t, records, clock, files, pdfPrinter }),
+        generateReport({ ...locale, ...options, records, clock, files, pdfPrinter }),
       ).catch(showFailure);
       if (!reportFiles?.[0]) return;
       if (reportFiles.length > 1) setParts(reportFiles);
       else await shareFile(reportFiles[0]);
     },
-    [services, locale, t, runTask, shareFile, showFailure],
+    [services, locale, runTask, shareFile, showFailure],
   );
 
   return {

@@ -4,9 +4,9 @@ import { buildDeviceLocale, buildJob, buildShift } from '@test/builders';
 import { applyShiftEdit } from '../domain/editHistory';
 import { describeEditEntry } from './editHistoryText';
 
-const { translator, formatter } = createLocale('en', buildDeviceLocale());
+const { t, formatter } = createLocale('en', buildDeviceLocale());
 const jobs = [buildJob(), buildJob({ id: 'job-2', name: 'Lantern' })];
-const context = { t: translator.t, formatter, currency: 'USD', jobs };
+const context = { t, formatter, currency: 'USD', jobs };
 
 function formatEntry(entry) {
   const { label, oldText, newText } = describeEditEntry(entry, context);
@@ -15,20 +15,36 @@ function formatEntry(entry) {
 
 const unpaidBreak = { start: '2027-03-15 12:00', end: '2027-03-15 12:30', paid: false };
 const drinksRule = { id: 'bar', name: '', kind: 'pctSales', percent: 5, salesCategory: 'Drinks' };
-const pool = { totalCents: 88000, method: 'hours', ownUnits: 8, teamUnits: 32, shareCents: 22000, includesOwnTips: true };
+const pool = {
+  totalCents: 88000,
+  method: 'hours',
+  ownUnits: 8,
+  teamUnits: 32,
+  shareCents: 22000,
+  includesOwnTips: true,
+};
 
 it.each([
   ['Cash tips: $0.00 → $55.00', { cashTipsCents: 5500 }],
   ['Sales: (empty) → $500.00', { salesCents: 50000 }],
   ['Job: Harbor Grill → Lantern', { jobId: 'job-2' }],
   ['Role: Main role → Bar', { role: 'Bar' }],
-  ['End: Mar 15, 5:00 PM → Mar 16, 1:15 AM', { time: buildShift({ end: '2027-03-16 01:15' }).time }],
-  ['Breaks: (empty) → 12:00 – 12:30 PM (unpaid)', { time: buildShift({ breaks: [unpaidBreak] }).time }],
+  [
+    'End: Mar 15, 5:00 PM → Mar 16, 1:15 AM',
+    { time: buildShift({ end: '2027-03-16 01:15' }).time },
+  ],
+  [
+    'Breaks: (empty) → 12:00 – 12:30 PM (unpaid)',
+    { time: buildShift({ breaks: [unpaidBreak] }).time },
+  ],
   ['Rest day: No → Yes', { isRestDay: true }],
   ['Distance: (empty) → 42.5 km', { distance: { value: 42.5, unit: 'km' } }],
   ['Photos: (empty) → 1 photo', { photos: [{ id: 'photo-1', takenAtMs: 0 }] }],
   ['Tip pool: (empty) → $220.00 of $880.00 (8 of 32 h, own tips pooled)', { pool }],
-  ['Sales by category: (empty) → Drinks $400.00', { tipOutItems: [{ rule: drinksRule, categorySalesCents: 40000, amountCents: 2000 }] }],
+  [
+    'Sales by category: (empty) → Drinks $400.00',
+    { tipOutItems: [{ rule: drinksRule, categorySalesCents: 40000, amountCents: 2000 }] },
+  ],
 ])('describes an edit as "%s"', (expectedText, changes) => {
   const shift = buildShift();
 
@@ -41,5 +57,7 @@ it.each([
   ['start', 'Start: (empty) → (unreadable)'],
   ['constructor', 'Other change: (empty) → (unreadable)'],
 ])('shows no internal value for a malformed "%s" entry', (field, expectedText) => {
-  expect(formatEntry({ editedAtMs: 1, field, oldValue: '', newValue: '{"a":1}' })).toBe(expectedText);
+  expect(formatEntry({ editedAtMs: 1, field, oldValue: '', newValue: '{"a":1}' })).toBe(
+    expectedText,
+  );
 });

@@ -1,21 +1,17 @@
-import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { Formatter } from '@/i18n/locale';
+import type { MoneyTextContext } from '@/i18n/locale';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
 import { minuteOfDaySchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
 
+import { joinParts } from '@/utils/text';
 import { type EditField, isEditField } from '../domain/editHistory';
 import { shiftSchema, tipPoolSchema, type EditEntry, type TipPool } from '../domain/shift.types';
 
-interface EditTextContext {
-  t: TFunction;
-  formatter: Formatter;
-  /** The currency of the shift's job. */
-  currency: string;
+interface EditTextContext extends MoneyTextContext {
   jobs: readonly Pick<Job, 'id' | 'name'>[];
 }
 
@@ -66,16 +62,16 @@ const formatBreaks = createJsonFormatter(
 const formatCategorySales = createJsonFormatter(
   z.array(z.object({ category: z.string(), salesCents: centsSchema })),
   (sales, { formatter, currency }) =>
-    sales
-      .map(
+    joinParts(
+      sales.map(
         ({ category, salesCents }) => `${category} ${formatter.formatMoney(salesCents, currency)}`,
-      )
-      .join(' · '),
+      ),
+    ),
 );
 
 export function describeTipPool(
   pool: TipPool,
-  { t, formatter, currency }: Omit<EditTextContext, 'jobs'>,
+  { t, formatter, currency }: MoneyTextContext,
 ): string {
   return t(`history.pool.${pool.method}`, {
     share: formatter.formatMoney(pool.shareCents, currency),

@@ -16,7 +16,7 @@ export function describePayrollError(
   currency: string,
   locale: Locale,
 ): string {
-  const { t } = locale.translator;
+  const { t } = locale;
   const { formatDate, formatDuration } = locale.formatter;
   const formatMoney = (cents: number): string => locale.formatter.formatMoney(cents, currency);
   switch (error.kind) {
@@ -71,7 +71,7 @@ export function getStubVerdict(
   likelyCause: PayrollError | undefined,
   locale: Locale,
 ): StubVerdict {
-  const { t } = locale.translator;
+  const { t } = locale;
   const formatMagnitude = (cents: number): string =>
     locale.formatter.formatMoney(Math.abs(cents), job.currency);
   const amount = formatMagnitude(grossCents.difference);
