@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { Files, PickedFile } from '@/core/files.types';
 
-export interface FakeFiles extends Files {
+interface FakeFiles extends Files {
   /** File contents by URI. */
   readonly contents: Map<string, Uint8Array>;
   readonly sharedFiles: { uri: string; mimeType: string }[];

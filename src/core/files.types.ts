@@ -4,13 +4,13 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
-export interface FileReadHandle {
+interface FileReadHandle {
   /** Returns the next `byteCount` bytes, or fewer at the end of the file. */
   read(byteCount: number): Uint8Array;
   close(): void;
 }
 
-export interface FileWriteHandle {
+interface FileWriteHandle {
   write(bytes: Uint8Array): void;
   close(): void;
 }

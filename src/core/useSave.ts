@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ValueTooLargeError } from './storage/storageErrors';
 import { showToast } from './toast';
 
-export interface SaveControls {
+interface SaveControls {
   /**
    * Runs `write`, unless an earlier one is still running, so a double tap saves once. Resolves to
    * true after a successful write. A failure shows a toast and sets `saveError`.

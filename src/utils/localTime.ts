@@ -19,8 +19,12 @@ export interface LocalTime {
   minuteOfDay: number;
 }
 
+export function toEpochMinute(instantMs: number): number {
+  return Math.floor(instantMs / MS_PER_MINUTE);
+}
+
 export function toLocalTime(instantMs: number, offsetMinutes: number): LocalTime {
-  const localMinute = Math.floor(instantMs / MS_PER_MINUTE) + offsetMinutes;
+  const localMinute = toEpochMinute(instantMs) + offsetMinutes;
   const epochDay = Math.floor(localMinute / MINUTES_PER_DAY);
   return { date: fromEpochDay(epochDay), minuteOfDay: localMinute - epochDay * MINUTES_PER_DAY };
 }
@@ -31,7 +35,7 @@ export function toInstantMs({ date, minuteOfDay }: LocalTime, offsetMinutes: num
 
 /** Counts minutes as a time clock does: the seconds of both instants are dropped first. */
 export function countMinutesBetween(startMs: number, endMs: number): number {
-  return Math.floor(endMs / MS_PER_MINUTE) - Math.floor(startMs / MS_PER_MINUTE);
+  return toEpochMinute(endMs) - toEpochMinute(startMs);
 }
 
 /** Returns `minuteOfDay` as `HH:mm`, whatever the locale. */

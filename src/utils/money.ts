@@ -6,8 +6,8 @@ export const MAX_CENTS = 99_999_999_999;
 /** Integer hundredths of the job's currency. */
 export const centsSchema = z.int().min(0).max(MAX_CENTS);
 
-export type MoneyInputError = 'invalid' | 'ambiguous' | 'negative' | 'tooLarge';
-export type MoneyInputResult = { ok: true; cents: number } | { ok: false; error: MoneyInputError };
+type MoneyInputError = 'invalid' | 'ambiguous' | 'negative' | 'tooLarge';
+type MoneyInputResult = { ok: true; cents: number } | { ok: false; error: MoneyInputError };
 
 const AMOUNT_PATTERNS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/,

@@ -8,7 +8,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
-import { listCurrencies } from '@/features/stats/domain/jobSelection';
+import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { RootScreenProps } from '@/navigation/navigation.types';
 import { getMonth } from '@/utils/calendarDate';

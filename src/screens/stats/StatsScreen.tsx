@@ -9,7 +9,8 @@ import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { useIsHistoryLoaded } from '@/core/storage/useRecords';
-import { getCurrencyKey, listCurrencies, selectJobs } from '@/features/stats/domain/jobSelection';
+import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
+import { getCurrencyKey, selectJobs } from '@/features/stats/domain/jobSelection';
 import { PERIOD_KINDS, type PeriodKind } from '@/features/stats/domain/stats.types';
 
 export function StatsScreen(): ReactElement {

@@ -1,4 +1,4 @@
-export interface Reminder {
+interface Reminder {
   fireAtMs: number;
   title: string;
   body: string;

@@ -7,12 +7,10 @@ import {
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
 
+import { BILLING_KEY_PREFIX } from '@/features/billing/application/billingCaches';
 import { deleteCachedKey } from './backupKeyCache';
 import type { BackupServices } from './backupServices.types';
 import { deleteDiscardedData } from './generationCleanup';
-
-/** A purchase belongs to the store account, and must still work offline afterwards. */
-const BILLING_KEY_PREFIX = 'shiftjar/billing/';
 
 /** The records go last, so a failure leaves the user in Settings, able to try again. */
 export async function eraseAllData(services: BackupServices): Promise<void> {
@@ -20,6 +18,7 @@ export async function eraseAllData(services: BackupServices): Promise<void> {
   // An action left in the widget's queue would create a shift after the erase.
   await reconcileShiftActions(services);
   deleteTemporaryFiles(files);
+  // A purchase belongs to the store account, and must still work offline after the erase.
   for (const key of await storage.getAllKeys()) {
     if (!isGenerationKey(key) && !key.startsWith(BILLING_KEY_PREFIX)) await storage.removeItem(key);
   }

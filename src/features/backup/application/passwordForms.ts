@@ -11,7 +11,7 @@ export const newPasswordSchema = z
   })
   .refine(({ password, confirmation }) => password === confirmation, {
     path: ['confirmation'],
-    message: toErrorMessage('backup.password.mismatch'),
+    error: toErrorMessage('backup.password.mismatch'),
   });
 
 export const existingPasswordSchema = z.object({

@@ -6,18 +6,21 @@ import { parseJson } from '@/utils/json';
 import { entitlementSchema } from '../domain/billing.types';
 import { trialRecordSchema } from '../domain/resolveEntitlement';
 
+export const BILLING_KEY_PREFIX = 'shiftjar/billing/';
+
 /** The store is the source of truth, so a storage failure is a cache miss and never rejects. */
-interface Cache<Value> {
+interface BillingCache<Value> {
   read(storage: KeyValueStorage): Promise<Value | undefined>;
   write(storage: KeyValueStorage, value: Value): Promise<void>;
 }
 
-function createCache<Value>(key: string, schema: z.ZodType<Value>): Cache<Value> {
+function createCache<Value>(name: string, schema: z.ZodType<Value>): BillingCache<Value> {
+  const key = BILLING_KEY_PREFIX + name;
   return {
     read: async (storage) => parseJson(await storage.getItem(key).catch(() => null), schema),
     write: (storage, value) => storage.setItem(key, JSON.stringify(value)).catch(() => undefined),
   };
 }
 
-export const entitlementCache = createCache('shiftjar/billing/entitlement', entitlementSchema);
-export const trialRecordCache = createCache('shiftjar/billing/trial', trialRecordSchema);
+export const entitlementCache = createCache('entitlement', entitlementSchema);
+export const trialRecordCache = createCache('trial', trialRecordSchema);

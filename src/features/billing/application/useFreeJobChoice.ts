@@ -3,8 +3,7 @@ import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
-
-import { selectFreeTierJob } from './selectFreeTierJob';
+import { updateSettings } from '@/features/settings/application/updateSettings';
 
 interface FreeJobChoice {
   /** The one job that takes new shifts. */
@@ -27,6 +26,7 @@ export function useFreeJobChoice(): FreeJobChoice | undefined {
   return {
     job,
     isConfirmed: freeTierJobId === job.id && activeJobId === job.id,
-    selectJob: (jobId) => void runSave(() => selectFreeTierJob(database, jobId)),
+    selectJob: (jobId) =>
+      void runSave(() => updateSettings(database, { freeTierJobId: jobId, activeJobId: jobId })),
   };
 }

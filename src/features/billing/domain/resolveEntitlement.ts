@@ -7,7 +7,7 @@ import type { ProductIds, StorePurchase } from './store.types';
 
 /** Google Play does not report that a purchase began with a trial, so the app records it. */
 export const trialRecordSchema = z.object({ purchaseToken: z.string(), endsAtMs: instantSchema });
-export type TrialRecord = z.infer<typeof trialRecordSchema>;
+type TrialRecord = z.infer<typeof trialRecordSchema>;
 
 interface EntitlementInputs {
   purchases: readonly StorePurchase[];

@@ -9,7 +9,7 @@ import { getUtcOffsetMinutes } from '@/utils/timeZone';
 type ShiftStart = Omit<RunningShift, 'startOffsetMinutes' | 'breaks' | 'breakStartMs'>;
 
 /** A `stale` clock may have been forgotten. An `expired` one is too long to be one shift. */
-export type ClockStatus = 'current' | 'stale' | 'expired';
+type ClockStatus = 'current' | 'stale' | 'expired';
 
 export function createRunningShift(start: ShiftStart): RunningShift {
   return {

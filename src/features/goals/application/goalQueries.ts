@@ -1,7 +1,7 @@
 import type { Records } from '@/core/storage/database.types';
+import { filterJobsByCurrency } from '@/features/jobs/domain/jobCurrencies';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import type { Earnings } from '@/features/pay/domain/pay.types';
-import { filterJobsByCurrency } from '@/features/stats/domain/jobSelection';
 import { addMonths, type DateRange, getMonthRange } from '@/utils/calendarDate';
 
 import type { Goal, GoalKey } from '../domain/goal.types';

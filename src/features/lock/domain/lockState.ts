@@ -3,7 +3,7 @@ import type { AuthenticationResult } from './authenticator.types';
 /** How long a system sheet may keep the app in the background before the app locks. */
 export const SYSTEM_UI_TIMEOUT_MS = 60_000;
 
-export interface LockState {
+interface LockState {
   /** Every phase but `unlocked` is locked. Only `promptDue` opens the prompt without a tap. */
   phase: 'unlocked' | 'promptDue' | 'authenticating' | 'cancelled' | 'failed';
   appStatus: 'active' | 'inactive' | 'background';

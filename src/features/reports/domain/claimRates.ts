@@ -5,7 +5,7 @@ import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 
-export interface AppliedRate {
+interface AppliedRate {
   /** The first and last shift at this rate. */
   range: DateRange;
   role: string | undefined;

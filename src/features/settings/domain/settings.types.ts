@@ -7,7 +7,6 @@ export const LANGUAGES = ['en', 'es', 'fr', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
-export type ThemeMode = (typeof THEME_MODES)[number];
 
 export const settingsSchema = z.object({
   /** Absent: follow the phone's language. */

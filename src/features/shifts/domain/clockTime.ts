@@ -1,5 +1,11 @@
 import type { CalendarDate } from '@/utils/calendarDate';
-import { countMinutesBetween, MS_PER_MINUTE, toLocalTime, type LocalTime } from '@/utils/localTime';
+import {
+  countMinutesBetween,
+  MS_PER_MINUTE,
+  toEpochMinute,
+  toLocalTime,
+  type LocalTime,
+} from '@/utils/localTime';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
 
 import type { Break, ClockTime } from './shift.types';
@@ -9,8 +15,8 @@ type ClockInterval = Pick<ClockTime, 'startMs' | 'endMs' | 'timeZone' | 'breaks'
 
 /** Finds, by bisection, the first minute of `interval` that has `endOffsetMinutes`. */
 function findOffsetChangeMs(interval: ClockInterval, endOffsetMinutes: number): number {
-  let minuteBefore = Math.floor(interval.startMs / MS_PER_MINUTE);
-  let minuteAfter = Math.floor(interval.endMs / MS_PER_MINUTE);
+  let minuteBefore = toEpochMinute(interval.startMs);
+  let minuteAfter = toEpochMinute(interval.endMs);
   while (minuteAfter - minuteBefore > 1) {
     const middleMinute = Math.floor((minuteBefore + minuteAfter) / 2);
     const offsetMinutes = getUtcOffsetMinutes(middleMinute * MS_PER_MINUTE, interval.timeZone);

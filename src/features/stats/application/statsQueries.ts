@@ -24,7 +24,7 @@ import type {
 import { getComparisonRanges, getPeriodRange } from '../domain/statsPeriods';
 import { calculateTipStats } from '../domain/tipStats';
 
-export interface StatsQuery {
+interface StatsQuery {
   /** They must share a currency. */
   jobs: readonly Job[];
   /** The whole history. */

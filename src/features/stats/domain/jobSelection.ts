@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { filterJobsByCurrency, listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 
 /** One job, or all jobs of one currency. */
 export interface JobSelection {
@@ -8,17 +9,6 @@ export interface JobSelection {
   currency: string;
   /** True when `currency` has jobs that are not in `jobs`. */
   isSubset: boolean;
-}
-
-/** Lists each currency of `jobs` once: the active job's first, and those of archived jobs last. */
-export function listCurrencies(jobs: readonly Job[], activeJobId: string | undefined): string[] {
-  const currentJobs = jobs.filter((job) => !job.archived);
-  const activeJobs = currentJobs.filter((job) => job.id === activeJobId);
-  return [...new Set([...activeJobs, ...currentJobs, ...jobs].map((job) => job.currency))];
-}
-
-export function filterJobsByCurrency(jobs: readonly Job[], currency: string): Job[] {
-  return jobs.filter((job) => job.currency === currency);
 }
 
 /** Returns the key that selects all jobs of `currency`. It never equals a job's id. */

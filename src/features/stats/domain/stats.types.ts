@@ -36,12 +36,12 @@ export interface TipRate {
   hourlyCents: number;
 }
 
-export interface WeekdayTipRate extends TipRate {
+interface WeekdayTipRate extends TipRate {
   /** 0 is Sunday. */
   weekday: number;
 }
 
-export interface SectionTipRate extends TipRate {
+interface SectionTipRate extends TipRate {
   jobName: string;
   section: string;
 }
@@ -64,7 +64,7 @@ export interface TipStats {
 
 export type DistanceByUnit = Record<DistanceUnit, number>;
 
-export interface DistanceStats {
+interface DistanceStats {
   periodTotal: DistanceByUnit;
   /** The year in which the period ends, or the current year if that is earlier. */
   year: number;

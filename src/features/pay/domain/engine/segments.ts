@@ -2,10 +2,10 @@ import type { PaySettings } from '@/features/jobs/domain/job.types';
 import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
 import { toEpochDay } from '@/utils/calendarDate';
-import { MINUTES_PER_DAY } from '@/utils/localTime';
+import { MINUTES_PER_DAY, toEpochMinute } from '@/utils/localTime';
 
 import type { OvertimeTier } from '../rules/ruleSet.types';
-import { listWorkedIntervals, toEpochMinute } from '../workedTime';
+import { listWorkedIntervals } from '../workedTime';
 import type { PayTerms } from './payTerms';
 import type { Wage } from './wages';
 

@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import type { Files } from '@/core/files.types';
 import { type BatchOptions, completeStep } from '@/utils/batches';
 
-export interface ZipEntry {
+interface ZipEntry {
   path: string;
   uri: string;
 }
