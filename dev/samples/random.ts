@@ -1,4 +1,4 @@
-export interface Random {
+export interface RandomGenerator {
   /** Returns an integer from `min` to `max`, both inclusive. */
   nextInteger: (min: number, max: number) => number;
   /** Returns true with `probability`, from 0 to 1. */
@@ -8,7 +8,7 @@ export interface Random {
 }
 
 /** Creates a linear congruential generator: the same `seed` gives the same sequence. */
-export function createRandom(seed: number): Random {
+export function createRandom(seed: number): RandomGenerator {
   let state = seed >>> 0;
   function nextFraction(): number {
     state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;

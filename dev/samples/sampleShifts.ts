@@ -8,7 +8,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/localTime';
 import { roundCents } from '@/utils/money';
 import { getZonedInstant } from '@/utils/timeZone';
 
-import { createRandom, type Random } from './random';
+import { createRandom, type RandomGenerator } from './random';
 
 const SECTIONS = ['Patio', 'Main room', 'Main room', 'Bar tops'] as const;
 const NOTES = ['Party of 12', 'Rain, slow night', 'Covered for Dana', 'Game day'] as const;
@@ -24,7 +24,7 @@ export interface SampleSchedule {
   seed: number;
 }
 
-function pickItem<Item>(random: Random, items: readonly [Item, ...Item[]]): Item {
+function pickItem<Item>(random: RandomGenerator, items: readonly [Item, ...Item[]]): Item {
   return items[random.nextInteger(0, items.length - 1)] ?? items[0];
 }
 
@@ -32,7 +32,7 @@ function createSampleTime(
   schedule: SampleSchedule,
   date: CalendarDate,
   timeZone: string,
-  random: Random,
+  random: RandomGenerator,
 ): ClockTime {
   const minuteOfDay = schedule.startHour * 60 + random.nextInteger(-8, 8);
   const startMs = getZonedInstant({ date, minuteOfDay }, timeZone);
@@ -51,7 +51,7 @@ function createSampleShift(
   schedule: SampleSchedule,
   date: CalendarDate,
   timeZone: string,
-  random: Random,
+  random: RandomGenerator,
 ): Shift {
   const { job, hourCount } = schedule;
   const time = createSampleTime(schedule, date, timeZone, random);

@@ -1,7 +1,7 @@
 /**
  * Android reports the app as in the background while a picker, a share sheet, a permission prompt
- * or a purchase sheet covers it. Calls that open one are tracked, so that the app lock can tell
- * them from the user leaving.
+ * or a purchase sheet covers it. Calls that open one are tracked, so that the app lock can
+ * distinguish them from an app switch.
  */
 export interface SystemUiTracker {
   track<Result>(openSystemUi: () => Promise<Result>): Promise<Result>;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/core/ServicesContext';
-import type { BillingProblem } from '@/features/billing/application/useBillingActions';
+import type { BillingFailure } from '@/features/billing/application/useBillingActions';
 import type { Tone } from '@/theme/tones';
 
-const PROBLEM_TONES: Record<BillingProblem, Tone> = {
+const FAILURE_TONES: Record<BillingFailure, Tone> = {
   pending: 'caution',
   refused: 'negative',
   unreachable: 'negative',
@@ -16,13 +16,13 @@ const PROBLEM_TONES: Record<BillingProblem, Tone> = {
 };
 
 interface BillingNoticeProps {
-  problem: BillingProblem;
+  failure: BillingFailure;
   actions?: readonly ButtonAction[];
 }
 
-export function BillingNotice({ problem, actions }: BillingNoticeProps): ReactElement {
+export function BillingNotice({ failure, actions }: BillingNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { storefront } = useServices().billing;
-  const message = t(`billing.problems.${problem}`, { store: storefront.name });
-  return <Notice isAlert tone={PROBLEM_TONES[problem]} message={message} actions={actions} />;
+  const message = t(`billing.problems.${failure}`, { store: storefront.name });
+  return <Notice isAlert tone={FAILURE_TONES[failure]} message={message} actions={actions} />;
 }

@@ -19,12 +19,12 @@ export function PaywallOffer({ hasSubscription }: { hasSubscription: boolean }):
   const { t } = useTranslation();
   const { storefront } = useServices().billing;
   const { products, reloadProducts } = useProducts();
-  const { purchaseProduct, restorePurchases, activeRequest, problem } = useBillingActions();
+  const { purchaseProduct, restorePurchases, activeRequest, failure } = useBillingActions();
   const [selectedPlan, setSelectedPlan] = useState<Plan>();
   const offeredProducts = products?.filter(({ plan }) => plan === 'lifetime' || !hasSubscription);
   const product =
     offeredProducts?.find(({ plan }) => plan === selectedPlan) ?? offeredProducts?.[0];
-  const isProblemInPlanList = problem === 'unreachable' && offeredProducts?.length === 0;
+  const isFailureInPlanList = failure === 'unreachable' && offeredProducts?.length === 0;
 
   return (
     <>
@@ -39,7 +39,7 @@ export function PaywallOffer({ hasSubscription }: { hasSubscription: boolean }):
         <Notice tone="caution" message={t('billing.cancelMonthly', { store: storefront.name })} />
       )}
       <View style={styles.footer}>
-        {problem && !isProblemInPlanList && <BillingNotice problem={problem} />}
+        {failure && !isFailureInPlanList && <BillingNotice failure={failure} />}
         {product && (
           <PurchaseButton
             product={product}

@@ -30,7 +30,7 @@ export function PlanList({
   if (products.length === 0) {
     return (
       <BillingNotice
-        problem="unreachable"
+        failure="unreachable"
         actions={[{ label: t('common.retry'), onPress: onRetry }]}
       />
     );

@@ -10,7 +10,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
 import type { ShiftFormValues } from '@/features/shifts/application/shiftFormSchema';
 import {
-  createTipOutRuleValues,
+  createTipOutFields,
   proposeShiftFormValues,
 } from '@/features/shifts/application/shiftFormValues';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
@@ -69,7 +69,7 @@ export function JobSection({ job, target }: JobSectionProps): ReactElement {
             environment,
           );
     updateValues({
-      ...createTipOutRuleValues(proposal.tipOutRules, [
+      ...createTipOutFields(proposal.tipOutRules, [
         ...values.categorySales,
         ...proposal.categorySales,
       ]),

@@ -7,7 +7,7 @@ import { LockBadge } from '@/components/ui/LockBadge';
 import { Row } from '@/components/ui/Row';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { createTipOutRuleValues } from '@/features/shifts/application/shiftFormValues';
+import { createTipOutFields } from '@/features/shifts/application/shiftFormValues';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import { areTipOutRulesEqual } from '@/features/tips/domain/tipOut';
 
@@ -26,7 +26,7 @@ export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {
     : job.tipped && shiftRules.length === 0;
 
   function copyJobRules(): void {
-    updateValues(createTipOutRuleValues(job.tipOutRules, getValues('categorySales')));
+    updateValues(createTipOutFields(job.tipOutRules, getValues('categorySales')));
   }
 
   function applyJobRules(): void {

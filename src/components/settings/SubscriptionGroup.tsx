@@ -21,7 +21,7 @@ export function SubscriptionGroup(): ReactElement {
   const navigation = useNavigation();
   const { billing, openUrl } = useServices();
   const { source, hasSubscription } = useEntitlement();
-  const { restorePurchases, activeRequest, problem } = useBillingActions();
+  const { restorePurchases, activeRequest, failure } = useBillingActions();
   const { name: store, manageUrl } = billing.storefront;
 
   function openSubscriptions(): void {
@@ -58,7 +58,7 @@ export function SubscriptionGroup(): ReactElement {
           onPress={restorePurchases}
         />
       </SettingsGroup>
-      {problem && <BillingNotice problem={problem} />}
+      {failure && <BillingNotice failure={failure} />}
       {source === 'lifetime' && hasSubscription && (
         <Notice tone="caution" message={t('billing.cancelMonthly', { store })} />
       )}

@@ -43,10 +43,10 @@ function pickChangedDocuments(changes: Changes): Partial<Documents> {
 export function createDatabase(storage: KeyValueStorage, clock: Clock): Database {
   const store = createStore<Records>(() => INITIAL_RECORDS);
   const enqueue = createTaskQueue();
-  /** Concurrent `loadHistory` calls take turns, so that a save waits for one batch at most. */
+  /** Serializes `loadHistory` calls, so that a save waits for one batch at most. */
   const enqueueHistoryLoad = createTaskQueue();
   let repository: RecordRepository | undefined;
-  /** True after a rejected write of the pointer, which may have been stored all the same. */
+  /** True after a rejected write of the pointer, which may still have been stored. */
   let needsPointerRollback = false;
 
   function getRepository(): RecordRepository {

@@ -44,7 +44,7 @@ export type ActivityNotice = z.infer<typeof activityNoticeSchema>;
 export const activityLogSchema = z.object({
   /** Saved actions that may still be in the native queue. They are never applied twice. */
   appliedActionIds: z.array(z.string()),
-  /** What Today still has to ask or tell the user, oldest first. */
+  /** The unresolved notices that Today shows, oldest first. */
   notices: z.array(activityNoticeSchema),
 });
 export type ActivityLog = z.infer<typeof activityLogSchema>;

@@ -33,7 +33,7 @@ export const snapshotLabelsSchema = z.object({
 });
 export type SnapshotLabels = z.infer<typeof snapshotLabelsSchema>;
 
-/** What native views show. They apply the pending actions to it, so they work with the app closed. */
+/** The state of the native views. They apply the pending actions to it while the app is closed. */
 export const shiftSnapshotSchema = z.object({
   runningShift: snapshotShiftSchema.optional(),
   /** The job and role that Start uses. Absent when no job can take a shift. */

@@ -21,7 +21,7 @@ import {
   type EntrySource,
   groupIntoParts,
 } from '../domain/backupEntries';
-import { assertIntact } from '../domain/backupErrors';
+import { assertIntegrity } from '../domain/backupErrors';
 import type { BackupKey } from '../domain/backupKey';
 import { assertWithinLimit, BACKUP_LIMITS } from '../domain/backupLimits';
 import { packPart, unpackPart } from '../domain/zipPart';
@@ -94,7 +94,7 @@ export async function readBackupEntries(
             .decrypt(content, hexToBytes(key.keyHex), getAdditionalData(header, partIndex))
             .catch(() => undefined)
         : content;
-      assertIntact(part, `Part ${partIndex} fails authentication`);
+      assertIntegrity(part, `Part ${partIndex} fails authentication`);
       for (const entry of await unpackPart(part)) onEntry(entry);
       await completeStep(options, (partIndex + 1) / header.partCount);
     }

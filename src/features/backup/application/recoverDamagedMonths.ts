@@ -13,8 +13,8 @@ import { extractPhotos } from './backupFile';
 import type { BackupServices } from './backupServices.types';
 import type { ValidatedBackup } from './validateBackup';
 
-/** Detects a shift that the user typed in again, which has a new id. */
-function isSameWork(first: Shift, second: Shift): boolean {
+/** Detects a re-entered shift, which has a new id. */
+function isDuplicateShift(first: Shift, second: Shift): boolean {
   if (first.jobId !== second.jobId) return false;
   return first.time.kind === 'clock' && second.time.kind === 'clock'
     ? areIntervalsOverlapping(first.time, second.time)
@@ -30,7 +30,7 @@ export function listRecoverableShifts(records: Records, backup: ValidatedBackup)
     .filter((shift) => !storedIds.has(shift.id) && belongsToJobs(shift, jobs))
     .filter((shift) => {
       const nearbyShifts = listShiftsInRange(shiftsByMonth, getOverlapRange(shift.date));
-      return !nearbyShifts.some((storedShift) => isSameWork(storedShift, shift));
+      return !nearbyShifts.some((storedShift) => isDuplicateShift(storedShift, shift));
     });
 }
 

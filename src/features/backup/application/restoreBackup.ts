@@ -31,7 +31,7 @@ function getRestoredSettings(
 }
 
 /** Writes `backup` as a generation that the pointer does not name yet, and returns its number. */
-async function stageBackup(
+async function writeBackupGeneration(
   services: BackupServices,
   backup: ValidatedBackup,
   records: Records,
@@ -51,18 +51,29 @@ async function stageBackup(
   return generation;
 }
 
-/** Marks what can no longer be brought back, and returns the generation that can. */
-async function retireCurrentGeneration(
-  { clock, storage }: BackupServices,
-  { status, generation, jobs }: Records,
-): Promise<GenerationPointer['previous']> {
-  const isOpen = status === 'ready';
-  const pointer = isOpen ? generation : await readGenerationPointer(storage).catch(() => undefined);
-  if (!pointer) return undefined;
-  if (pointer.previous) await markDiscardable(storage, pointer.previous.generation);
+/** A store that failed to open has no loaded pointer, and its stored one may be unreadable. */
+async function findReplacedPointer(
+  { storage }: BackupServices,
+  { status, generation }: Records,
+): Promise<GenerationPointer | undefined> {
+  return status === 'ready' ? generation : readGenerationPointer(storage).catch(() => undefined);
+}
 
-  const isNewInstall = isOpen && jobs.length === 0;
-  return isNewInstall ? undefined : { generation: pointer.current, replacedAtMs: clock.getNowMs() };
+/** Writes `backup` and returns its pointer. Only the generation that it replaces is kept for undo. */
+async function prepareRestore(
+  services: BackupServices,
+  backup: ValidatedBackup,
+  records: Records,
+  options: BatchOptions,
+): Promise<GenerationPointer> {
+  const { clock, storage } = services;
+  const current = await writeBackupGeneration(services, backup, records, options);
+  const replaced = await findReplacedPointer(services, records);
+  if (replaced?.previous) await markDiscardable(storage, replaced.previous.generation);
+
+  const isNewInstall = records.status === 'ready' && records.jobs.length === 0;
+  if (!replaced || isNewInstall) return { current };
+  return { current, previous: { generation: replaced.current, replacedAtMs: clock.getNowMs() } };
 }
 
 /** Replaces every record and photo in one step. It rejects only with nothing changed. */
@@ -73,10 +84,9 @@ export async function restoreBackup(
 ): Promise<void> {
   await reconcileShiftActions(services);
   try {
-    await services.database.switchGeneration(async (records) => ({
-      current: await stageBackup(services, backup, records, options),
-      previous: await retireCurrentGeneration(services, records),
-    }));
+    await services.database.switchGeneration((records) =>
+      prepareRestore(services, backup, records, options),
+    );
   } finally {
     await deleteDiscardedData(services);
   }
@@ -88,7 +98,7 @@ export async function restoreBackup(
   }
 }
 
-/** Brings back the data that the last restore replaced, and deletes the current data. */
+/** Switches to the generation that the last restore replaced, and deletes the current one. */
 export async function undoRestore(services: BackupServices): Promise<void> {
   const { database, storage } = services;
   await reconcileShiftActions(services);

@@ -18,14 +18,14 @@ export interface BackupDelivery {
   resetDelivery(): void;
 }
 
-/** Gets a backup out of the app. Its date is recorded only once a copy is known to exist. */
+/** Saves or shares a backup. `lastBackupAtMs` is set only once a copy is known to exist. */
 export function useBackupDelivery(onDelivered: () => void): BackupDelivery {
   const { t } = useTranslation();
   const { database, files, playSuccessHaptic, systemUi } = useServices();
   const [status, setStatus] = useState<BackupDelivery['status']>('idle');
 
   async function confirmDelivery({ manifest }: CreatedBackup): Promise<void> {
-    // The copy exists even if its date cannot be stored; the reminder then comes early.
+    // The copy exists even if its date cannot be stored, so delivery still succeeds.
     await updateSettings(database, { lastBackupAtMs: manifest.createdAtMs }).catch(() => undefined);
     setStatus('idle');
     onDelivered();

@@ -15,7 +15,7 @@ import {
   type Manifest,
   manifestSchema,
 } from '../domain/backupEntries';
-import { assertIntact, assertSupportedVersion, BackupError } from '../domain/backupErrors';
+import { assertIntegrity, assertSupportedVersion, BackupError } from '../domain/backupErrors';
 import type { Encryption } from '../domain/backupKey';
 import { assertWithinLimit } from '../domain/backupLimits';
 import { type BackupFile, readBackupEntries, readBackupHeader } from './backupFile';
@@ -73,7 +73,7 @@ function decodeEntry(entry: BackupEntry, schemaVersion = SCHEMA_VERSION): unknow
 }
 
 function parseManifest(entry: BackupEntry): Manifest {
-  assertIntact(entry.kind === 'backup', `Expected the manifest, found "${getEntryName(entry)}"`);
+  assertIntegrity(entry.kind === 'backup', `Expected the manifest, found "${getEntryName(entry)}"`);
   const manifest = parseValue(decodeEntry(entry), manifestSchema);
   assertSupportedVersion('schemaVersion', manifest.schemaVersion, SCHEMA_VERSION);
   assertWithinLimit('entryCount', manifest.entryCount);
@@ -82,7 +82,7 @@ function parseManifest(entry: BackupEntry): Manifest {
 
 function parseShifts(entry: BackupEntry, schemaVersion: number): Shift[] {
   const shifts = parseValue(decodeEntry(entry, schemaVersion), monthShiftsSchema);
-  assertIntact(
+  assertIntegrity(
     shifts.every(({ date }) => getMonth(date) === entry.id),
     `Entry "${getEntryName(entry)}" has a shift of another month`,
   );
@@ -107,7 +107,7 @@ export async function validateBackup(
     }
     const { entryCount, schemaVersion } = manifest;
     const name = getEntryName(entry);
-    assertIntact(
+    assertIntegrity(
       !entryNames.has(name) && entryNames.size < entryCount,
       `Unexpected entry "${name}"`,
     );
@@ -117,11 +117,11 @@ export async function validateBackup(
   }
 
   await readBackupEntries(services, file, collectEntry, options);
-  assertIntact(
+  assertIntegrity(
     manifest?.entryCount === entryNames.size,
     `Expected ${manifest?.entryCount} entries, found ${entryNames.size}`,
   );
   const documents = parseValue(documentValues, documentsSchema);
-  assertIntact(documents.jobs.length > 0, 'The backup has no job');
+  assertIntegrity(documents.jobs.length > 0, 'documents.jobs must not be empty');
   return { file, manifest, documents, shiftsByMonth };
 }

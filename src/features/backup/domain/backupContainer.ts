@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { parseJson } from '@/utils/json';
 
-import { assertIntact, assertSupportedVersion, BackupError } from './backupErrors';
+import { assertIntegrity, assertSupportedVersion, BackupError } from './backupErrors';
 import { encryptionSchema } from './backupKey';
 import { assertWithinLimit, BACKUP_LIMITS } from './backupLimits';
 
@@ -35,13 +35,16 @@ export function encodeLengthPrefix(content: Uint8Array): Uint8Array {
 
 function readExactBytes(source: ByteSource, byteCount: number): Uint8Array {
   const bytes = source.read(byteCount);
-  assertIntact(bytes.length === byteCount, `Expected ${byteCount} bytes, read ${bytes.length}`);
+  assertIntegrity(bytes.length === byteCount, `Expected ${byteCount} bytes, read ${bytes.length}`);
   return bytes;
 }
 
 export function readFrame(source: ByteSource, maxBytes: number): Uint8Array {
   const length = createView(readExactBytes(source, LENGTH_PREFIX_BYTES)).getUint32(0);
-  assertIntact(length <= maxBytes, `Frame length must be at most ${maxBytes}, received ${length}`);
+  assertIntegrity(
+    length <= maxBytes,
+    `Frame length must be at most ${maxBytes}, received ${length}`,
+  );
   return readExactBytes(source, length);
 }
 
@@ -59,15 +62,18 @@ export function readHeader(source: ByteSource): BackupHeader {
   }
   const content = readFrame(source, BACKUP_LIMITS.headerBytes);
   const digest = readExactBytes(source, sha256.outputLen);
-  assertIntact(bytesToHex(digest) === bytesToHex(sha256(content)), 'The header fails its SHA-256');
+  assertIntegrity(
+    bytesToHex(digest) === bytesToHex(sha256(content)),
+    'The header fails its SHA-256',
+  );
 
   const text = decoder.decode(content);
   const versioned = parseJson(text, versionedSchema);
-  assertIntact(versioned, 'The header has no formatVersion');
+  assertIntegrity(versioned, 'The header has no formatVersion');
   assertSupportedVersion('formatVersion', versioned.formatVersion, FORMAT_VERSION);
 
   const header = parseJson(text, headerSchema);
-  assertIntact(header, 'The header does not match its schema');
+  assertIntegrity(header, 'The header does not match its schema');
   if (header.encryption) assertWithinLimit('scryptCost', header.encryption.scrypt.N);
   return header;
 }

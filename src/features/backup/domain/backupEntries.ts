@@ -4,7 +4,7 @@ import { calendarMonthSchema } from '@/utils/calendarDate';
 import { instantSchema } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 
-import { assertIntact } from './backupErrors';
+import { assertIntegrity } from './backupErrors';
 import { assertWithinLimit } from './backupLimits';
 
 const TARGET_PART_BYTES = 2_000_000;
@@ -26,7 +26,7 @@ export type BackupEntry = EntryKey & { bytes: Uint8Array };
 /** An entry whose bytes are read only when its part is written. */
 export type EntrySource = EntryKey & { sizeBytes: number; readBytes(): Promise<Uint8Array> };
 
-/** What the phone could not read when it made the backup. */
+/** The records and photos that were unreadable when the backup was created. */
 const omissionsSchema = z.object({
   months: z.array(calendarMonthSchema),
   documents: z.array(z.string()),
@@ -50,7 +50,7 @@ export function getEntryName({ kind, id }: EntryKey): string {
 export function parseEntryName(name: string): EntryKey {
   const [, kind, id] = ENTRY_NAME_PATTERN.exec(name) ?? [];
   const key = entryKeySchema.safeParse({ kind, id }).data;
-  assertIntact(key && getEntryName(key) === name, `Entry name "${name}" is not allowed`);
+  assertIntegrity(key && getEntryName(key) === name, `Entry name "${name}" is not allowed`);
   return key;
 }
 

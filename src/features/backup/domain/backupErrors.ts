@@ -11,7 +11,7 @@ export class BackupError extends Error {
   }
 }
 
-export function assertIntact(condition: unknown, message: string): asserts condition {
+export function assertIntegrity(condition: unknown, message: string): asserts condition {
   if (!condition) throw new BackupError('damaged', message);
 }
 

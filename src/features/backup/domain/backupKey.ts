@@ -19,12 +19,14 @@ export const encryptionSchema = z.object({
     N: z
       .int()
       .min(SCRYPT_PARAMETERS.N)
-      .refine((cost) => (cost & (cost - 1)) === 0, 'N must be a power of 2'),
+      .refine((cost) => (cost & (cost - 1)) === 0, {
+        error: ({ input }) => `N must be a power of 2, received ${input}`,
+      }),
     r: z.literal(SCRYPT_PARAMETERS.r),
     p: z.literal(SCRYPT_PARAMETERS.p),
   }),
   saltHex: z.hex().length(SALT_BYTES * 2),
-  /** The key's SHA-256, which tells a wrong password from a damaged part. */
+  /** The key's SHA-256, which distinguishes a wrong password from a damaged part. */
   keyHashHex: z.hash('sha256'),
 });
 export type Encryption = z.infer<typeof encryptionSchema>;

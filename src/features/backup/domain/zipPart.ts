@@ -11,7 +11,7 @@ import {
   getEntryName,
   parseEntryName,
 } from './backupEntries';
-import { assertIntact, BackupError } from './backupErrors';
+import { assertIntegrity, BackupError } from './backupErrors';
 
 /** The fixed lengths and field offsets of a zip's end record and central directory records. */
 const END_RECORD = { length: 22, directorySize: 12 };
@@ -42,12 +42,12 @@ function listEntryKeys(part: Uint8Array): EntryKey[] {
     offset = nameOffset + view.getUint16(offset + DIRECTORY_RECORD.nameLength, true);
 
     const key = parseEntryName(new TextDecoder().decode(part.subarray(nameOffset, offset)));
-    assertIntact(method === STORE_METHOD, `Compression method must be 0, received ${method}`);
+    assertIntegrity(method === STORE_METHOD, `Compression method must be 0, received ${method}`);
     assertEntrySize(key, sizeBytes);
     entries.push({ key, sizeBytes });
   }
   const totalBytes = sumBy(entries, ({ sizeBytes }) => sizeBytes);
-  assertIntact(totalBytes <= part.length, `A part of ${part.length} bytes lists ${totalBytes}`);
+  assertIntegrity(totalBytes <= part.length, `A part of ${part.length} bytes lists ${totalBytes}`);
   return entries.map(({ key }) => key);
 }
 
@@ -57,7 +57,7 @@ async function extractEntries(part: Uint8Array): Promise<BackupEntry[]> {
   const entries: BackupEntry[] = [];
   for (const key of keys) {
     const file = zip.file(getEntryName(key));
-    assertIntact(file, `Entry "${getEntryName(key)}" is listed but absent`);
+    assertIntegrity(file, `Entry "${getEntryName(key)}" is listed but absent`);
     entries.push({ ...key, bytes: await file.async('uint8array') });
   }
   return entries;

@@ -9,7 +9,7 @@ import { useEntitlement, useEntitlementState } from './EntitlementProvider';
 
 type RequestKind = 'purchase' | 'restore';
 
-export type BillingProblem =
+export type BillingFailure =
   'pending' | 'refused' | 'unreachable' | 'restoreFailed' | 'nothingToRestore';
 
 interface BillingActions {
@@ -17,16 +17,16 @@ interface BillingActions {
   restorePurchases: () => void;
   activeRequest: RequestKind | undefined;
   /** Why the last request unlocked nothing. A request that the user cancelled has none. */
-  problem: BillingProblem | undefined;
+  failure: BillingFailure | undefined;
 }
 
 interface RequestOutcome {
-  problem: BillingProblem | undefined;
-  /** The entitlement's source after the request. `problem` is outdated once it changes. */
+  failure: BillingFailure | undefined;
+  /** The entitlement's source after the request. `failure` is outdated once it changes. */
   source: Entitlement['source'];
 }
 
-function findProblem(kind: RequestKind, result: BillingResult): BillingProblem | undefined {
+function findFailure(kind: RequestKind, result: BillingResult): BillingFailure | undefined {
   switch (result.status) {
     case 'completed':
       return result.entitlement.tier === 'free' ? 'nothingToRestore' : undefined;
@@ -61,10 +61,10 @@ export function useBillingActions(): BillingActions {
     const result = await systemUi.track(sendRequest);
     isRunningRef.current = false;
     setActiveRequest(undefined);
-    const problem = findProblem(kind, result);
-    if (result.status !== 'completed') return setOutcome({ problem, source });
+    const failure = findFailure(kind, result);
+    if (result.status !== 'completed') return setOutcome({ failure, source });
 
-    setOutcome({ problem, source: result.entitlement.source });
+    setOutcome({ failure, source: result.entitlement.source });
     applyEntitlement(result.entitlement);
     if (result.entitlement.tier !== 'free') {
       playSuccessHaptic();
@@ -76,6 +76,6 @@ export function useBillingActions(): BillingActions {
     purchaseProduct: (productId) => void runRequest('purchase', () => billing.purchase(productId)),
     restorePurchases: () => void runRequest('restore', () => billing.restore()),
     activeRequest,
-    problem: outcome?.source === source ? outcome.problem : undefined,
+    failure: outcome?.source === source ? outcome.failure : undefined,
   };
 }

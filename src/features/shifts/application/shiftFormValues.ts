@@ -23,13 +23,13 @@ export interface ShiftFormEnvironment {
   allowsTipOutRules: boolean;
 }
 
-type TipOutRuleValues = Pick<ShiftFormValues, 'tipOutRules' | 'categorySales'>;
+type TipOutFields = Pick<ShiftFormValues, 'tipOutRules' | 'categorySales'>;
 
 /** Returns `tipOutRules` with one field for each part of sales, filled from `typedSales`. */
-export function createTipOutRuleValues(
+export function createTipOutFields(
   tipOutRules: TipOutRule[],
   typedSales: ShiftFormValues['categorySales'],
-): TipOutRuleValues {
+): TipOutFields {
   const categorySales = listSalesCategories(tipOutRules).map(
     (category) =>
       typedSales.find((typed) => typed.category === category) ?? { category, sales: '' },
@@ -57,7 +57,7 @@ export function toShiftFormValues(
   }
 
   const values: ShiftFormValues = {
-    ...createTipOutRuleValues(
+    ...createTipOutFields(
       selectTipOutRules(shift, allowsTipOutRules ? job.tipOutRules : []),
       listCategorySales(shift.tipOutItems).map(({ category, salesCents }) => ({
         category,

@@ -48,7 +48,7 @@ function repeatTime(
   return createClockTime({ ...time, endMs, breaks });
 }
 
-function isAvailable(context: ProposalContext, time: ClockTime): boolean {
+function isTimeAvailable(context: ProposalContext, time: ClockTime): boolean {
   // An hours-only shift uses only the date of the proposal.
   if (context.recentTimes[0]?.kind === 'duration') return true;
   const shift = { id: '', jobId: context.jobId, date: getStartDate(time), time };
@@ -64,7 +64,7 @@ function findAvailableTime(
   for (const date of dates) {
     for (const template of templates) {
       const time = repeatTime(context, template, date);
-      if (isAvailable(context, time)) return time;
+      if (isTimeAvailable(context, time)) return time;
     }
   }
   return undefined;
@@ -87,11 +87,11 @@ function findShortTime(context: ProposalContext, date: CalendarDate): ClockTime 
       startHour: LATEST_SHORT_SHIFT_HOUR - hourCount,
       lengthMinutes: SHORT_SHIFT_MINUTES,
     }),
-  ).find((time) => isAvailable(context, time));
+  ).find((time) => isTimeAvailable(context, time));
 }
 
-/** Excludes a mere test of the clock, and a shift whose break was never ended. */
-function isRepeatable(time: ShiftTime): time is ClockTime {
+/** Excludes a shift under `MIN_TEMPLATE_MINUTES`, and one whose break was never ended. */
+function isUsableTemplate(time: ShiftTime): time is ClockTime {
   return (
     time.kind === 'clock' &&
     countMinutesBetween(time.startMs, time.endMs) >= MIN_TEMPLATE_MINUTES &&
@@ -104,9 +104,9 @@ function getStartMinute(time: ClockTime): number {
 }
 
 /**
- * Proposes past times that overlap nothing. On `requestedDate` they are a recent shift's. Otherwise
- * it tries the last shift's on a later day, the second half of a double, and the last shift's on an
- * earlier day. Where all are taken, it proposes the latest free four hours.
+ * Proposes past times that overlap no shift. With `requestedDate`, it copies a recent shift to that
+ * date. Otherwise it tries the last shift's times on a later date, a second shift on the last shift's
+ * date, and an earlier date. The fallback is the latest available `SHORT_SHIFT_MINUTES`.
  */
 export function proposeClockTime(
   context: ProposalContext,
@@ -114,7 +114,7 @@ export function proposeClockTime(
 ): ClockTime {
   const date = requestedDate ?? getZonedTime(context.nowMs, context.timeZone).date;
   const [lastTime = createDefaultClockTime(date, context.timeZone), ...olderTimes] =
-    context.recentTimes.filter(isRepeatable);
+    context.recentTimes.filter(isUsableTemplate);
 
   function findRepeatedTime(): ClockTime | undefined {
     if (requestedDate) return findAvailableTime(context, [lastTime, ...olderTimes], [date]);

@@ -7,7 +7,7 @@ import type { Formatter } from '@/i18n/locale';
 
 import { calculatePoolShareCents } from '../domain/tipPool';
 
-/** Decimal hours are not rounded to a minute, so that the share matches the team's own sheet. */
+/** Decimal hours are not rounded to a minute, so that the share matches the team's calculation. */
 const exactHoursInput = z.union(
   [decimalInput, hoursInput.transform((minutes) => minutes / 60)],
   toErrorMessage('common.invalidHours'),

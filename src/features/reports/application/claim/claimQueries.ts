@@ -8,7 +8,7 @@ import { sumBy } from '@/utils/collections';
 
 import { getClaimRange } from '../../domain/claimPeriods';
 
-/** What a claim pack covers. */
+/** The scope and total of a claim pack. */
 export interface Claim {
   job: Job;
   /** Whole pay periods. */
