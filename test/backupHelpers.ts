@@ -5,9 +5,9 @@ import { createBackup } from '@/features/backup/application/createBackup';
 import { restoreBackup } from '@/features/backup/application/restoreBackup';
 import { openBackup, validateBackup } from '@/features/backup/application/validateBackup';
 import { recoverBackupKey } from '@/features/backup/domain/backupKey';
-
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
+
 import { buildShift } from './builders';
 import { createTestServices, readStoredRecords } from './testServices';
 

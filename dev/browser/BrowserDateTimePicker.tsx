@@ -5,7 +5,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import type { DateTimePickerProps } from '@/core/services.types';
 import { useTheme } from '@/theme/ThemeProvider';
-import { formatIsoTime, MS_PER_MINUTE, type LocalTime } from '@/utils/localTime';
+import { formatIsoTime, type LocalTime, MS_PER_MINUTE } from '@/utils/localTime';
 
 export function BrowserDateTimePicker({
   mode,

@@ -7,8 +7,8 @@ import type {
   PhotoCapture,
 } from '@/features/photos/application/photoCapture.types';
 import { fitImageSize } from '@/features/photos/domain/imageSize';
-
 import { memoizeByKey } from '@/utils/memoize';
+
 import { chooseBrowserFile } from './browserFiles';
 
 const SLIP_LINES = [

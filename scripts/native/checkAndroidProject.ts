@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-
 import { getPhotoDirectoryPath } from '@/features/photos/application/photoUris';
+
 import { assertFileIncludes, assertSameItems } from './assertions';
 import { listAndroidProjects } from './localModules';
 

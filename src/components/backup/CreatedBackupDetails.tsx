@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import type { CreatedBackup } from '@/features/backup/application/createBackup';
-
 import { joinParts } from '@/utils/text';
+
 import { OmissionsNotice } from './OmissionsNotice';
 import { useBackupText } from './useBackupText';
 

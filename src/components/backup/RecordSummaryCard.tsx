@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import type { RecordSummary } from '@/features/backup/domain/recordSummary';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
-
 import { joinParts } from '@/utils/text';
+
 import { useBackupText } from './useBackupText';
 
 interface RecordSummaryCardProps {

@@ -1,5 +1,6 @@
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import { useIsNarrowerThan } from '@/theme/fontScale';
+
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -9,9 +9,9 @@ import { useToday } from '@/core/useClockValue';
 import { createShiftLogCsv, createShiftLogPdf } from '@/features/reports/application/shiftLog';
 import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
-
 import { findHistoryRange, listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { sumBy } from '@/utils/collections';
+
 import { RangePicker } from './RangePicker';
 import { RangeSummary } from './RangeSummary';
 import { ReportCard, type ShareProps } from './ReportCard';

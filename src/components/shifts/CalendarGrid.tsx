@@ -10,10 +10,10 @@ import { sumNetTipsByCurrency } from '@/features/tips/domain/netTips';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 import {
-  getMonth,
-  listWeekdays,
   type CalendarDate,
   type CalendarMonth,
+  getMonth,
+  listWeekdays,
 } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 

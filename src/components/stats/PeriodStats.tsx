@@ -11,7 +11,7 @@ import type { JobSelection } from '@/features/stats/domain/jobSelection';
 import type { PeriodKind, Stats } from '@/features/stats/domain/stats.types';
 import { getFirstWeekday, getPreviousRange } from '@/features/stats/domain/statsPeriods';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { filterMonthsInRange, type CalendarDate, type CalendarMonth } from '@/utils/calendarDate';
+import { type CalendarDate, type CalendarMonth, filterMonthsInRange } from '@/utils/calendarDate';
 
 import { StatsCards } from './StatsCards';
 

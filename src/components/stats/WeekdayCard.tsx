@@ -6,8 +6,8 @@ import type { ChartBar } from '@/components/charts/chart.types';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { formatShortMoney } from '@/i18n/shortMoney';
-
 import { listWeekdays } from '@/utils/calendarDate';
+
 import { CardSummary } from './CardSummary';
 import type { StatsCardProps } from './statsCard.types';
 import { formatTipRate, NO_VALUE_TEXT } from './statsText';

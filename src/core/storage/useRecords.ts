@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { filterMonthsInRange, type CalendarMonth, type DateRange } from '@/utils/calendarDate';
+import { type CalendarMonth, type DateRange, filterMonthsInRange } from '@/utils/calendarDate';
 
 import { useServices } from '../ServicesContext';
 import type { Records } from './database.types';

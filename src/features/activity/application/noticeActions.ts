@@ -1,8 +1,8 @@
 import type { Services } from '@/core/services.types';
 import { type ClockError, findEndError } from '@/features/clock/domain/clockValidation';
 import { completeShift, getLocalStart } from '@/features/clock/domain/runningShift';
-
 import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
+
 import type { ActivityNotice, EndUnconfirmedNotice } from '../domain/activityLog.types';
 import { removeNotice } from '../domain/activityNotices';
 

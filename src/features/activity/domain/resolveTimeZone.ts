@@ -1,4 +1,5 @@
 import { isSupportedTimeZone } from '@/utils/timeZone';
+
 import type { PendingAction } from './shiftAction.types';
 
 /** Replaces a `timeZone` that Intl rejects, which would otherwise block every later action. */

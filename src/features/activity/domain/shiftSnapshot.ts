@@ -2,8 +2,8 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { MS_PER_MINUTE } from '@/utils/localTime';
-
 import { joinParts } from '@/utils/text';
+
 import type { SnapshotJob, SnapshotShift } from './shiftSnapshot.types';
 
 export const STALE_AFTER_MS = STALE_SHIFT_MINUTES * MS_PER_MINUTE;

@@ -15,7 +15,7 @@ import { formatIsoTime, type LocalTime } from '@/utils/localTime';
 
 import type { EntryKey, EntrySource, Manifest } from '../domain/backupEntries';
 import type { BackupKey } from '../domain/backupKey';
-import { summarizeRecords, type RecordSummary } from '../domain/recordSummary';
+import { type RecordSummary, summarizeRecords } from '../domain/recordSummary';
 import { type BackupFile, writeBackupFile } from './backupFile';
 import type { BackupServices } from './backupServices.types';
 

@@ -6,8 +6,8 @@ import {
 } from '@/core/storage/generations';
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
-
 import { BILLING_KEY_PREFIX } from '@/features/billing/application/billingCaches';
+
 import { deleteCachedKey } from './backupKeyCache';
 import type { BackupServices } from './backupServices.types';
 import { deleteDiscardedData } from './generationCleanup';

@@ -1,4 +1,5 @@
 import { getPhotoDirectoryUri } from '@/features/photos/application/photoUris';
+
 import type { BackupServices } from './backupServices.types';
 
 /** Deletes the records and photos that a restore or an erase discarded. It never rejects. */

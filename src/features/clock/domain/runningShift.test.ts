@@ -1,6 +1,7 @@
 import { buildRunningShift, parseInstant } from '@test/builders';
 
 import { createBreak } from '@/features/shifts/domain/clockTime';
+
 import { completeShift, getClockStatus, getNearestStartMs } from './runningShift';
 
 it.each([

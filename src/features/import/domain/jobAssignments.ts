@@ -2,8 +2,8 @@ import { unescapeFormula } from '@/features/csvExport/domain/formulaEscape';
 import { formatQualifiedJobName } from '@/features/csvExport/domain/jobNames';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { groupBy } from '@/utils/collections';
-
 import { memoizeByKey } from '@/utils/memoize';
+
 import { normalizeCell } from './cellText';
 import type { ColumnMapping, CsvTable } from './import.types';
 

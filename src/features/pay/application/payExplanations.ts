@@ -1,4 +1,5 @@
 import { getRuleSet } from '../domain/rules/ruleSets';
+
 import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { MoneyTextContext } from '@/i18n/locale';
 import { joinParts } from '@/utils/text';
+
 import { getDisplayFactors } from '../domain/displayFactors';
 import type { HourlyPayLine, PayLine } from '../domain/pay.types';
 

@@ -8,6 +8,7 @@ import type { Photo } from '@/features/shifts/domain/shift.types';
 import { MAX_PHOTO_COUNT } from '@/features/shifts/domain/shiftLimits';
 import { createTaskQueue } from '@/utils/scheduling';
 
+import { listPhotoIds } from '../domain/photoIds';
 import type { SourceImage } from './photoCapture.types';
 import { deleteUnusedPhotos } from './photoCleanup';
 import { storePhoto } from './photoFiles';
@@ -35,7 +36,7 @@ export function useShiftPhotos(
   const isPickingRef = useRef(false);
   const [enqueue] = useState(createTaskQueue);
   const [trackedPhotoIds] = useState(
-    () => new Set([...initialValues.photos, ...(savedShift?.photos ?? [])].map(({ id }) => id)),
+    () => new Set(listPhotoIds(savedShift ? [initialValues, savedShift] : [initialValues])),
   );
 
   async function addImage(image: SourceImage): Promise<void> {

@@ -18,7 +18,11 @@ interface ShiftLogScope {
   range: DateRange;
 }
 
-function getFileName({ t }: ReportContext, scope: ShiftLogScope, extension: string): string {
+function createShiftLogFileName(
+  { t }: ReportContext,
+  scope: ShiftLogScope,
+  extension: string,
+): string {
   const { jobs, range } = scope;
   const jobNames = jobs.length === 1 ? jobs.map((job) => job.name) : [];
   return createFileName(
@@ -33,7 +37,7 @@ export async function createShiftLogCsv(
 ): Promise<ReportFile[]> {
   const { files, records, signal, onProgress } = context;
   const { shiftsByMonth } = records;
-  const name = getFileName(context, scope, 'csv');
+  const name = createShiftLogFileName(context, scope, 'csv');
   const uri = getTemporaryFileUri(files, name);
   const request = { ...scope, shiftsByMonth, locale: context, signal, onProgress };
   files.writeBytes(uri, await exportShiftsCsv(request));
@@ -63,7 +67,7 @@ export async function createShiftLogPdf(
   const { t, formatter, records } = context;
   const file = await printDocument(context, {
     ...scope,
-    fileName: getFileName(context, scope, 'pdf'),
+    fileName: createShiftLogFileName(context, scope, 'pdf'),
     title: t('reports.shiftLog.title'),
     subtitle: joinParts([records.settings.workerName, formatter.formatDateRange(scope.range)]),
     body: await renderSections(context, scope),

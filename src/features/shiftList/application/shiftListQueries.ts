@@ -3,7 +3,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { belongsToJobs, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
-import { filterMonthsInRange, type CalendarMonth } from '@/utils/calendarDate';
+import { type CalendarMonth, filterMonthsInRange } from '@/utils/calendarDate';
 
 import { listPeriodGroups, type PeriodGroup } from '../domain/periodGroups';
 import { matchesSearchTerms } from '../domain/shiftSearch';

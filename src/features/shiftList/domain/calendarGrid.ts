@@ -1,10 +1,10 @@
 import {
   addDays,
+  type CalendarDate,
+  type CalendarMonth,
   getMonthRange,
   getWeekRange,
   listDates,
-  type CalendarDate,
-  type CalendarMonth,
 } from '@/utils/calendarDate';
 
 /** Lists the whole weeks that overlap `month`, each as seven dates. */

@@ -6,10 +6,10 @@ import { calendarDateSchema } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
 import { minuteOfDaySchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
-
 import { joinParts } from '@/utils/text';
+
 import { type EditField, isEditField } from '../domain/editHistory';
-import { shiftSchema, tipPoolSchema, type EditEntry, type TipPool } from '../domain/shift.types';
+import { type EditEntry, shiftSchema, type TipPool, tipPoolSchema } from '../domain/shift.types';
 
 interface EditTextContext extends MoneyTextContext {
   jobs: readonly Pick<Job, 'id' | 'name'>[];

@@ -8,18 +8,18 @@ import { type ShiftFormValues, workedHoursInput } from './shiftFormSchema';
 
 // Invalid text counts as empty in this module, so that totals can follow a form while it is typed.
 
-function parseCents(text: string): number | undefined {
+function parseOptionalCents(text: string): number | undefined {
   return optionalMoneyInput.safeParse(text).data;
 }
 
 function parseTipOutBasis(values: ShiftFormValues): TipOutBasis {
   return {
-    cashTipsCents: parseCents(values.cashTips) ?? 0,
-    cardTipsCents: parseCents(values.cardTips) ?? 0,
-    salesCents: parseCents(values.sales),
+    cashTipsCents: parseOptionalCents(values.cashTips) ?? 0,
+    cardTipsCents: parseOptionalCents(values.cardTips) ?? 0,
+    salesCents: parseOptionalCents(values.sales),
     categorySales: values.categorySales.map(({ category, sales }) => ({
       category,
-      salesCents: parseCents(sales),
+      salesCents: parseOptionalCents(sales),
     })),
   };
 }
@@ -40,7 +40,7 @@ export function suggestTipOut(values: ShiftFormValues): ReturnType<typeof calcul
 export function parseTipAmounts(values: ShiftFormValues): TipAmounts {
   const { cashTipsCents, cardTipsCents } = parseTipOutBasis(values);
   const tipOutCents = values.isTipOutTyped
-    ? (parseCents(values.tipOut) ?? 0)
+    ? (parseOptionalCents(values.tipOut) ?? 0)
     : suggestTipOut(values).totalCents;
   return { cashTipsCents, cardTipsCents, tipOutCents, pool: values.pool ?? undefined };
 }
@@ -63,10 +63,10 @@ export function parseShiftValues(values: ShiftFormValues): ShiftValues {
     date: getStartDate(values.clockTime),
     time: parseShiftTime(values),
     isRestDay: values.isRestDay,
-    salesCents: parseCents(values.sales),
+    salesCents: parseOptionalCents(values.sales),
     tipOutOverridden: values.isTipOutTyped && values.tipOutRules.length > 0,
     tipOutItems: suggestTipOut(values).items,
-    serviceChargeCents: parseCents(values.serviceCharge) ?? 0,
+    serviceChargeCents: parseOptionalCents(values.serviceCharge) ?? 0,
     distance: parseDistance(values),
     section: values.section.trim(),
     notes: values.notes.trim(),

@@ -16,7 +16,7 @@ export interface ShiftReference {
 }
 
 /** Replaces a role that the job form renamed or deleted while the editor was open beneath it. */
-function resolveRole(
+function replaceOutdatedRole(
   { jobs, shiftsByMonth }: Records,
   { jobId, role }: ShiftValues,
   storedShift: Shift | undefined,
@@ -35,7 +35,7 @@ export async function saveShift(
   await database.loadRange(getOverlapRange(formValues.date));
   const records = database.store.getState();
   const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
-  const values = { ...formValues, role: resolveRole(records, formValues, storedShift) };
+  const values = { ...formValues, role: replaceOutdatedRole(records, formValues, storedShift) };
   const shift = storedShift
     ? applyShiftEdit(storedShift, values, clock.getNowMs())
     : createShift({ ...values, id: shiftId, createdAtMs: clock.getNowMs() });

@@ -1,10 +1,10 @@
 import type { CalendarDate } from '@/utils/calendarDate';
 import {
   countMinutesBetween,
+  type LocalTime,
   MS_PER_MINUTE,
   toEpochMinute,
   toLocalTime,
-  type LocalTime,
 } from '@/utils/localTime';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
 

@@ -1,8 +1,8 @@
 import { listCategorySales } from '@/features/tips/domain/tipOut';
 import { stringifyFlatRecord } from '@/utils/json';
-
 import type { LocalTime } from '@/utils/localTime';
 import { getZonedTime } from '@/utils/timeZone';
+
 import { getMinuteOfDay, getShiftLocalTime } from './clockTime';
 import type { EditEntry, PunchKey, Shift, ShiftTime, ShiftValues } from './shift.types';
 

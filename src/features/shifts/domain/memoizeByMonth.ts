@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { type DateRange, isDateInRange, listMonths } from '@/utils/calendarDate';
-
 import { memoizeByIdentity } from '@/utils/memoize';
+
 import type { Shift, ShiftsByMonth } from './shift.types';
 
 type RangeQuery<Result> = (

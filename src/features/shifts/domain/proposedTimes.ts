@@ -1,4 +1,4 @@
-import { addDays, listDates, type CalendarDate } from '@/utils/calendarDate';
+import { addDays, type CalendarDate, listDates } from '@/utils/calendarDate';
 import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 import { getZonedInstant, getZonedTime } from '@/utils/timeZone';
 

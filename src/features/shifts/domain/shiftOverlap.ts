@@ -1,5 +1,6 @@
 import { addDays, type CalendarDate, type DateRange } from '@/utils/calendarDate';
 import { countMinutesBetween } from '@/utils/localTime';
+
 import type { Shift, ShiftsByMonth, TimeInterval } from './shift.types';
 import { listShiftsInRange } from './shiftQueries';
 

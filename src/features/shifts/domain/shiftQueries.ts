@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { isDateInRange, listMonths, type DateRange } from '@/utils/calendarDate';
-
+import { type DateRange, isDateInRange, listMonths } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
+
 import type { Shift, ShiftsByMonth } from './shift.types';
 
 function getSortInstant(shift: Shift): number {
@@ -45,7 +45,7 @@ export function listAllShifts(shiftsByMonth: ShiftsByMonth): Shift[] {
 export function listLatestShifts(
   shiftsByMonth: ShiftsByMonth,
   limit: number,
-  isMatch: (shift: Shift) => boolean = () => true,
+  isMatch: (shift: Shift) => boolean,
 ): Shift[] {
   const shifts: Shift[] = [];
   for (const month of Object.keys(shiftsByMonth).sort().reverse()) {

@@ -2,7 +2,7 @@ import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 
 import type { Break, ClockTime, RunningShift, ShiftsByMonth, ShiftTime } from './shift.types';
 import { LONG_SHIFT_MINUTES, MAX_SHIFT_MINUTES } from './shiftLimits';
-import { areIntervalsOverlapping, findOverlappingShift, type CandidateShift } from './shiftOverlap';
+import { areIntervalsOverlapping, type CandidateShift, findOverlappingShift } from './shiftOverlap';
 
 type IntervalError = 'endBeforeStart' | 'tooLong' | 'overlap' | 'runningOverlap';
 type BreakError = 'breakOutsideShift' | 'breakOverlap';

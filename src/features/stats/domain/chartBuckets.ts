@@ -1,6 +1,8 @@
 import {
   addDays,
   addMonths,
+  type CalendarDate,
+  type DateRange,
   getMonth,
   getMonthRange,
   getWeekRange,
@@ -8,8 +10,6 @@ import {
   getYearRange,
   listDates,
   listMonths,
-  type CalendarDate,
-  type DateRange,
 } from '@/utils/calendarDate';
 
 import type { BucketUnit, StatsPeriod } from './stats.types';

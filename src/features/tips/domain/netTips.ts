@@ -10,7 +10,7 @@ export function calculatePooledTipsCents(tips: TipAmounts): number {
   return tips.pool?.includesOwnTips ? tips.cashTipsCents + tips.cardTipsCents : 0;
 }
 
-/** Returns the pool share less the pooled tips. It is undefined with no pool, and can be negative. */
+/** Returns the pool share less the pooled tips, which can be negative. Undefined with no pool. */
 export function calculatePoolChangeCents(tips: TipAmounts): number | undefined {
   return tips.pool && tips.pool.shareCents - calculatePooledTipsCents(tips);
 }

@@ -1,8 +1,10 @@
 import { buildJob, buildShift, parseInstant } from '@test/builders';
 import { createReportContext, parseDocument } from '@test/reportDocuments';
+
 import JSZip from 'jszip';
 
 import { getPhotoUri } from '@/features/photos/application/photoUris';
+
 import { createClaimPack } from './claimPack';
 import { getClaim, listCountedPeriods } from './claimQueries';
 

@@ -1,8 +1,8 @@
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import type { Photo } from '@/features/shifts/domain/shift.types';
-
 import { scaleProgress } from '@/utils/batches';
+
 import { type ClaimPhoto, countZips, listClaimPhotos } from '../../domain/claimPhotos';
 import { getEmployerName } from '../../domain/employers';
 import { createFileName } from '../../domain/fileName';

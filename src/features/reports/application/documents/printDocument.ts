@@ -2,7 +2,7 @@ import { getLocalNow } from '@/core/clock';
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
-import { filterMonthsInRange, type DateRange } from '@/utils/calendarDate';
+import { type DateRange, filterMonthsInRange } from '@/utils/calendarDate';
 
 import { html, type Html, type HtmlContent } from '../../domain/html';
 import { getPageLayout, type PageLayout } from '../../domain/pageLayout';
