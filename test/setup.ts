@@ -14,6 +14,9 @@ jest.mock(
 // React's development build captures a stack for each element, and Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
 
+// The preset's mock would record each of React's calls, several for every rendered component.
+performance.now = Date.now;
+
 // Hermes lacks these APIs, so code that calls one must fail here too.
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
