@@ -1,45 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import type { ChoiceProps } from '@/components/ui/choice.types';
 import { Notice } from '@/components/ui/Notice';
-import { RadioRow } from '@/components/ui/RadioRow';
+import { useToday } from '@/core/useClockValue';
 import { truncateCell } from '@/features/import/domain/cellText';
-import type { AmbiguousTips } from '@/features/import/domain/columnChecks';
+import type { AmbiguousTotal } from '@/features/import/domain/columnChecks';
 import { assignColumn } from '@/features/import/domain/columnMapping';
 import { parseHoursAndMinutesCell, parseHoursCell } from '@/features/import/domain/numberCells';
 import type { ImportChoices, ImportPreview } from '@/features/import/domain/previewImport';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { getYear } from '@/utils/calendarDate';
 
-function QuestionCard<Value>({
-  label,
-  detail,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value> & { detail: string }): ReactElement {
-  return (
-    <Card role="radiogroup" aria-label={label}>
-      <AppText role="heading" variant="value">
-        {label}
-      </AppText>
-      <AppText variant="detail" color="textMuted">
-        {detail}
-      </AppText>
-      {options.map((option) => (
-        <RadioRow
-          key={String(option.value)}
-          title={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Card>
-  );
-}
+import { QuestionCard } from './QuestionCard';
+
+const YEAR_OPTION_COUNT = 6;
 
 interface ImportQuestionsProps {
   preview: ImportPreview;
@@ -57,14 +32,34 @@ export function ImportQuestions({
 }: ImportQuestionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatMoney } = useFormatter();
-  const { question, ambiguousDate, ambiguousAmount, ambiguousHours, ambiguousTips, assignments } =
+  const currentYear = getYear(useToday());
+  const years = Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => currentYear - index);
+  const { question, yearlessDate, ambiguousDate, ambiguousAmount, ambiguousHours, assignments } =
     preview;
   const unknownNames = assignments.filter(({ isUnknown }) => isUnknown).map(({ name }) => name);
   const { currency } = assignments[0]?.job ?? defaultJob;
 
-  function answerTipTotal({ columnIndex, separateField }: AmbiguousTips, isTotal?: boolean): void {
-    if (isTotal) onChange({ isTipTotalConfirmed: true });
-    else onChange({ mapping: assignColumn(choices.mapping, columnIndex, separateField) });
+  function renderTotalQuestion(
+    { header, partHeader, columnIndex, separateField }: AmbiguousTotal,
+    choiceKey: 'isTipTotalConfirmed' | 'isHoursTotalConfirmed',
+  ): ReactElement {
+    const separateMapping = assignColumn(choices.mapping, columnIndex, separateField);
+    return (
+      <QuestionCard<boolean | undefined>
+        label={t('importer.questions.total', {
+          total: truncateCell(header),
+          part: truncateCell(partHeader),
+        })}
+        options={[
+          { value: true, label: t('importer.questions.partIncluded') },
+          { value: false, label: t('importer.questions.partSeparate') },
+        ]}
+        value={choices[choiceKey]}
+        onChange={(isTotal) =>
+          onChange(isTotal ? { [choiceKey]: true } : { mapping: separateMapping })
+        }
+      />
+    );
   }
 
   if (question === 'dateColumn' || question === 'timeColumn') {
@@ -78,10 +73,18 @@ export function ImportQuestions({
   }
   return (
     <>
+      {yearlessDate !== undefined && (
+        <QuestionCard<ImportChoices['firstYear']>
+          label={t('importer.questions.firstYear', { text: truncateCell(yearlessDate) })}
+          detail={t('importer.questions.firstYearDetail')}
+          options={years.map((year) => ({ value: year, label: String(year) }))}
+          value={choices.firstYear}
+          onChange={(firstYear) => onChange({ firstYear })}
+        />
+      )}
       {ambiguousDate && (
         <QuestionCard
           label={t('importer.questions.dateOrder', { text: truncateCell(ambiguousDate.text) })}
-          detail={t('importer.questions.wholeFile')}
           options={ambiguousDate.candidates.map(({ date, order }) => ({
             value: order,
             label: formatDate(date, 'weekdayMonthDayYear'),
@@ -93,7 +96,6 @@ export function ImportQuestions({
       {ambiguousAmount && (
         <QuestionCard<ImportChoices['separatorRole']>
           label={t('importer.questions.separatorRole', { text: ambiguousAmount.text })}
-          detail={t('importer.questions.wholeFile')}
           options={[
             { value: 'thousands', label: formatMoney(ambiguousAmount.thousandsCents, currency) },
             {
@@ -108,7 +110,6 @@ export function ImportQuestions({
       {ambiguousHours !== undefined && (
         <QuestionCard<ImportChoices['hoursFraction']>
           label={t('importer.questions.hoursFraction', { text: ambiguousHours })}
-          detail={t('importer.questions.wholeFile')}
           options={[
             {
               value: 'minutes',
@@ -120,21 +121,9 @@ export function ImportQuestions({
           onChange={(hoursFraction) => onChange({ hoursFraction })}
         />
       )}
-      {ambiguousTips && (
-        <QuestionCard<ImportChoices['isTipTotalConfirmed']>
-          label={t('importer.questions.tipTotal', {
-            total: truncateCell(ambiguousTips.header),
-            part: truncateCell(ambiguousTips.partHeader),
-          })}
-          detail={t('importer.questions.wholeFile')}
-          options={[
-            { value: true, label: t('importer.questions.tipsIncluded') },
-            { value: false, label: t('importer.questions.tipsSeparate') },
-          ]}
-          value={choices.isTipTotalConfirmed}
-          onChange={(isTotal) => answerTipTotal(ambiguousTips, isTotal)}
-        />
-      )}
+      {preview.ambiguousTips && renderTotalQuestion(preview.ambiguousTips, 'isTipTotalConfirmed')}
+      {preview.ambiguousOvertime &&
+        renderTotalQuestion(preview.ambiguousOvertime, 'isHoursTotalConfirmed')}
       {unknownNames.length > 0 && (
         <QuestionCard<ImportChoices['unknownJobAction']>
           label={t('importer.questions.unknownJobs')}

@@ -97,7 +97,7 @@ export function ImportReview({
         <Notice
           tone="caution"
           message={t('importer.summary.ignoredColumns', {
-            headers: truncateCell(plan.ignoredHeaders.join(', ')),
+            headers: plan.ignoredHeaders.map(truncateCell).join(', '),
           })}
         />
       )}

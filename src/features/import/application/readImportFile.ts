@@ -2,8 +2,9 @@ import type { Files, PickedFile } from '@/core/files.types';
 import { TRANSLATIONS } from '@/i18n/translator';
 import type { BatchOptions } from '@/utils/batches';
 
-import { createHeaderIndex, detectColumnMapping } from '../domain/columnMapping';
+import { createHeaderIndex } from '../domain/columnMapping';
 import { parseCsvTable } from '../domain/csvTable';
+import { detectColumnMapping } from '../domain/detectColumns';
 import type { ColumnMapping, CsvTable } from '../domain/import.types';
 import { ImportFileError } from '../domain/importErrors';
 import { MAX_FILE_BYTES } from '../domain/importLimits';

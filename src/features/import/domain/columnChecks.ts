@@ -1,53 +1,75 @@
 import { hasNonZeroDigit } from './cellText';
-import { toHeaderKey } from './columnMapping';
+import { listColumnIndexes, toHeaderKey } from './columnMapping';
 import type { ColumnMapping, CsvTable } from './import.types';
+import type { ImportField } from './importFields';
 
-/** Parts of a header key that name tips, a tip-out, a break or more hours. */
-const RELEVANT_HEADER_PATTERNS = [
-  /tip(?![ol])|grat|propina|pourboire|gorjeta|caixinha|debit|venmo|zelle|cashapp|^pix/,
-  /^bar$|^bartender|^barback|^busser|^host|^runner|^kitchen|takehome/,
-  /break|lunch|meal|comida|almuerzo|descanso|paus[ae]|repas|almoco|intervalo/,
-  /overtime|^ot$|hours|hrs|horas|heures/,
+/** Header keys whose figures cannot change a shift's hours or tips: ratios, wages and labels. */
+const IRRELEVANT_HEADER_PATTERNS = [
+  /%|per(h|cent)|avg|average|running|ytd|(tips|propinas|pourboires|gorjetas)(por)?h(rs?|our|ora|eure)?$/,
+  /hourly|wage|salai?r|sueldo|rate$|^(daily|total)?(earnings|income)$|^adjustments$|timeadjustment/,
+  /^(day|week|month|year|dia|semana|mes|ano|jour|semaine|mois|annee|id|type|tipo|tags|covers)$/,
 ];
-/** A ratio, or a figure that the imported columns already give. */
-const DERIVED_HEADER_PATTERN =
-  /%|per(h|cent)|avg|average|running|ytd|hourly|wage|salai?r|tipout|(tips|propinas|pourboires|gorjetas)(por)?h(rs?|our|ora|eure)?$/;
-const TOTAL_HEADER_PATTERN = /tota|gross/;
+const TOTAL_HEADER_PATTERN = /tota|gross|paid|payable/;
 
-/** A column such as "Tips" beside "Cash tips", which may or may not include the cash. */
-export interface AmbiguousTips {
+/** A column that may or may not include another, as "Tips" beside "Cash tips". */
+export interface AmbiguousTotal {
   columnIndex: number;
   header: string;
   partHeader: string;
   /** The column's field if it does not include the part. */
-  separateField: 'cashTips' | 'cardTips';
+  separateField: ImportField;
+}
+
+function hasFigures({ rows }: CsvTable, columnIndex: number): boolean {
+  return rows.some(({ cells }) => hasNonZeroDigit(cells[columnIndex] ?? ''));
+}
+
+function findAmbiguousTotal(
+  table: CsvTable,
+  mapping: ColumnMapping,
+  fields: Record<'total' | 'part' | 'otherPart', ImportField>,
+): AmbiguousTotal | undefined {
+  const columnIndex = mapping.indexOf(fields.total);
+  const header = table.headers[columnIndex];
+  if (!header || TOTAL_HEADER_PATTERN.test(toHeaderKey(header))) return undefined;
+  const partIndex = listColumnIndexes(mapping, fields.part).find((index) =>
+    hasFigures(table, index),
+  );
+  if (partIndex === undefined || mapping.includes(fields.otherPart)) return undefined;
+  const partHeader = table.headers[partIndex] ?? '';
+  return { columnIndex, header, partHeader, separateField: fields.otherPart };
 }
 
 export function findAmbiguousTips(
-  { headers }: CsvTable,
+  table: CsvTable,
   mapping: ColumnMapping,
-): AmbiguousTips | undefined {
-  const columnIndex = mapping.indexOf('tips');
-  const header = headers[columnIndex];
-  const hasCash = mapping.includes('cashTips');
-  const hasOnePart = hasCash !== mapping.includes('cardTips');
-  if (!header || !hasOnePart || TOTAL_HEADER_PATTERN.test(toHeaderKey(header))) return undefined;
-  return {
-    columnIndex,
-    header,
-    partHeader: headers[mapping.indexOf(hasCash ? 'cashTips' : 'cardTips')] ?? '',
-    separateField: hasCash ? 'cardTips' : 'cashTips',
-  };
+): AmbiguousTotal | undefined {
+  return (
+    findAmbiguousTotal(table, mapping, {
+      total: 'tips',
+      part: 'cashTips',
+      otherPart: 'cardTips',
+    }) ??
+    findAmbiguousTotal(table, mapping, { total: 'tips', part: 'cardTips', otherPart: 'cashTips' })
+  );
 }
 
-/** Lists the headers of the columns that have no field, but whose figures could change the totals. */
-export function listIgnoredHeaders({ headers, rows }: CsvTable, mapping: ColumnMapping): string[] {
-  const mappedKeys = headers.filter((_, index) => mapping[index]).map(toHeaderKey);
-  return headers.filter((header, index) => {
+export function findAmbiguousOvertime(
+  table: CsvTable,
+  mapping: ColumnMapping,
+): AmbiguousTotal | undefined {
+  return findAmbiguousTotal(table, mapping, {
+    total: 'hours',
+    part: 'overtimeHours',
+    otherPart: 'regularHours',
+  });
+}
+
+/** Lists the headers of the columns that have figures but no field. */
+export function listIgnoredHeaders(table: CsvTable, mapping: ColumnMapping): string[] {
+  return table.headers.filter((header, index) => {
     const key = toHeaderKey(header);
-    if (mapping[index] || !key || DERIVED_HEADER_PATTERN.test(key)) return false;
-    const isRelevant =
-      mappedKeys.includes(key) || RELEVANT_HEADER_PATTERNS.some((pattern) => pattern.test(key));
-    return isRelevant && rows.some(({ cells }) => hasNonZeroDigit(cells[index] ?? ''));
+    const isIrrelevant = IRRELEVANT_HEADER_PATTERNS.some((pattern) => pattern.test(key));
+    return header !== '' && !mapping[index] && !isIrrelevant && hasFigures(table, index);
   });
 }

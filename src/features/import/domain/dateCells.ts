@@ -27,6 +27,8 @@ const NUMERIC_PATTERN = /^\D*(\d{1,2})([-/. ])(\d{1,2})\2(\d{4}|\d{2})\D*$/;
 /** A spreadsheet saves an unformatted date as the days since `SERIAL_EPOCH`. */
 const SERIAL_PATTERN = /^[345]\d{4}$/;
 const SERIAL_EPOCH = '1899-12-30';
+/** Every month and day, February 29 included, is valid in this year. */
+export const LEAP_YEAR = 2024;
 
 /** One date that a cell can mean. It has no `order` when the spelling allows only one. */
 export interface DateCandidate {
@@ -87,6 +89,15 @@ export function listDateCandidates(cell: string): DateCandidate[] {
 
 export function containsDate(cell: string): boolean {
   return listDateCandidates(cell).length > 0;
+}
+
+/** Appends `year` to a cell such as `9/23` or `Sep 23`, with the cell's own separator. */
+export function appendYear(cell: string, year: number): string {
+  return `${cell}${/\d([-/.])\d/.exec(cell)?.[1] ?? ' '}${year}`;
+}
+
+export function isYearlessDate(cell: string): boolean {
+  return !containsDate(cell) && containsDate(appendYear(cell, LEAP_YEAR));
 }
 
 /** `dateOrder` may be undefined only for a file in which no cell can mean two dates. */

@@ -1,15 +1,20 @@
+import { STANDARD_COLUMNS } from '@/features/csvExport/domain/exportColumns';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { getYear } from '@/utils/calendarDate';
 
 import { listColumnIndexes } from './columnMapping';
 import { type DateCandidate, listDateCandidates } from './dateCells';
 import type { ColumnMapping, CsvTable, DateOrder } from './import.types';
-import { type ImportField, TIP_FIELDS } from './importFields';
+import { CLOCK_TIME_FIELDS, IMPORT_FIELDS, type ImportField, TIP_FIELDS } from './importFields';
 import { getHundredths, parseAmountCell, parseDecimalCell } from './numberCells';
-import { parseTimeCell, type TimeCell } from './timeCells';
+import { parseIntervalsCell, parseTimeCell, type TimeCell } from './timeCells';
 
 const DATE_ORDERS: readonly DateOrder[] = ['monthFirst', 'dayFirst', 'yearFirst'];
 const QUARTER_HOUR_FRACTIONS = [0, 25, 50];
+const OWN_EXPORT_FIELDS = IMPORT_FIELDS.filter((field) =>
+  STANDARD_COLUMNS.some((column) => column === field),
+);
+const HOURS_FIELDS: readonly ImportField[] = ['hours', 'regularHours', 'overtimeHours'];
 const AMOUNT_FIELDS: readonly ImportField[] = [
   ...TIP_FIELDS,
   'tipOut',
@@ -30,7 +35,7 @@ export interface AmbiguousAmount {
 }
 
 /** Lists each text that the columns of `fields` hold, once. */
-export function listDistinctCells(
+function listDistinctCells(
   { rows }: CsvTable,
   mapping: ColumnMapping,
   fields: readonly ImportField[],
@@ -84,7 +89,7 @@ export function findAmbiguousAmount(
   mapping: ColumnMapping,
 ): AmbiguousAmount | undefined {
   const amounts = listDistinctCells(table, mapping, AMOUNT_FIELDS);
-  const numbers = [...amounts, ...listDistinctCells(table, mapping, ['hours'])];
+  const numbers = [...amounts, ...listDistinctCells(table, mapping, HOURS_FIELDS)];
   const decimalSeparators = new Set(
     numbers.flatMap((text) => /([.,])\d{1,2}\D*$/.exec(text)?.[1] ?? []),
   );
@@ -99,18 +104,24 @@ export function findAmbiguousAmount(
 
 /** Finds hours such as `7.30`, if every fraction in the column could be a clock's 5-minute mark. */
 export function findAmbiguousHours(table: CsvTable, mapping: ColumnMapping): string | undefined {
-  const texts = listDistinctCells(table, mapping, ['hours']);
+  const texts = listDistinctCells(table, mapping, HOURS_FIELDS);
   const getFraction = (text: string): number => getHundredths(parseDecimalCell(text) ?? 0);
   const canBeMinutes = texts.map(getFraction).every((value) => value < 60 && value % 5 === 0);
-  const isOwnExport = mapping.includes('currency');
+  const isOwnExport = OWN_EXPORT_FIELDS.every((field) => mapping.includes(field));
   if (!canBeMinutes || isOwnExport) return undefined;
   return texts.find((text) => !QUARTER_HOUR_FRACTIONS.includes(getFraction(text)));
 }
 
+function listTimes(text: string): TimeCell[] {
+  const time = parseTimeCell(text);
+  return time ? [time] : (parseIntervalsCell(text) ?? []).flatMap(({ start, end }) => [start, end]);
+}
+
 function hasEndBeforeStart({ rows }: CsvTable, mapping: ColumnMapping): boolean {
+  const columnIndexes = CLOCK_TIME_FIELDS.flatMap((field) => listColumnIndexes(mapping, field));
   return rows.some(({ cells }) => {
-    const start = parseTimeCell(cells[mapping.indexOf('start')] ?? '');
-    const end = parseTimeCell(cells[mapping.indexOf('end')] ?? '');
+    const times = columnIndexes.flatMap((index) => listTimes(cells[index] ?? ''));
+    const [start, end] = [times[0], times.at(-1)];
     return start && end && end.minuteOfDay < start.minuteOfDay;
   });
 }
@@ -118,10 +129,10 @@ function hasEndBeforeStart({ rows }: CsvTable, mapping: ColumnMapping): boolean 
 /** Leading zeros alone do not decide for a file with `11:00` to `03:00`, which can be 4 hours. */
 export function detect24HourClock(table: CsvTable, mapping: ColumnMapping): boolean {
   if (mapping.includes('utcOffset')) return true;
-  const texts = listDistinctCells(table, mapping, ['start', 'end']).filter(
+  const texts = listDistinctCells(table, mapping, CLOCK_TIME_FIELDS).filter(
     (text) => !/m\.?$/i.test(text),
   );
   const hasClock = (clock: TimeCell['clock']): boolean =>
-    texts.some((text) => parseTimeCell(text)?.clock === clock);
+    texts.some((text) => listTimes(text).some((time) => time.clock === clock));
   return hasClock('24Hour') || (hasClock('zeroPadded') && !hasEndBeforeStart(table, mapping));
 }

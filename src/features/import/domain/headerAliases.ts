@@ -2,11 +2,12 @@ import type { ImportField } from './importFields';
 
 /**
  * Comma-separated headers that other apps and spreadsheets use, one string for each language. When
- * a file has two headers of one field, the earlier one here is imported.
+ * a file has two headers of one field, the earlier one here is imported. A field's own label goes
+ * first, unless it is listed.
  */
 export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
   date: [
-    'shift date, work date, date worked, business date, start date, dates',
+    'shift date, date of shift, work date, date worked, business date, start date, clock in date, dates',
     'fecha del turno, fecha de inicio, fecha de entrada',
     'date du quart, date de début',
     'data do turno, data de início, data de entrada',
@@ -23,11 +24,24 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'heure de fin, départ, heure de départ, sortie',
     'hora de saída, horário de saída, fim, término, hora de término',
   ],
+  endDate: ['clock out date'],
+  // Paid hours go first, because they leave out unpaid breaks.
   hours: [
-    'total hours, hours worked, worked hours, total hours worked, work hours, shift hours, hrs, total hrs, hrs worked, duration, time worked, total time, shift length, number of hours, # of hours',
-    'horas trabajadas, total de horas, horas totales, duración',
-    'heures travaillées, total des heures, nombre d’heures, nb d’heures, durée',
+    'paid hours, total paid hours, net hours, payable hours, total hours excluding unpaid breaks, hours, total hours, hours worked, worked hours, total hours worked, work hours, shift hours, hrs, total hrs, hrs worked, duration, time worked, total time, shift length, number of hours, hour',
+    'horas pagadas, horas pagas, horas, horas trabajadas, total de horas, horas totales, duración',
+    'heures payées, heures, heures travaillées, total des heures, nombre d’heures, nb d’heures, durée',
     'horas trabalhadas, duração',
+  ],
+  regularHours: [
+    'regular hrs, reg hours, reg hrs',
+    'horas regulares, horas ordinarias',
+    'heures régulières',
+  ],
+  overtimeHours: [
+    'overtime hrs, ot hours, ot hrs, overtime, ot',
+    'horas extraordinarias',
+    'heures sup, heures supp',
+    'hora extra',
   ],
   minutes: [
     'minutes, total minutes, duration min, duration minutes',
@@ -36,7 +50,7 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'duração min',
   ],
   unpaidBreaks: [
-    'unpaid break, breaks, break, break time, break length, meal break, lunch break',
+    'unpaid break, unpaid break time, unpaid breaks hours, breaks, break, break time, break length, break duration, meal break, lunch break',
     'descanso, descansos, pausa',
     'pause, pauses, pause repas',
     'intervalo, intervalos',
@@ -60,9 +74,9 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'volta do almoço, retorno do almoço, fim do almoço',
   ],
   tips: [
-    'tips total, tip total, gross tips, tips, tip, tip amount, tips earned, tips made, tips in, gratuity, gratuities',
-    'propinas totales, propinas, propina',
-    'pourboires totaux, pourboires, pourboire',
+    'tips total, tip total, gross tips, tips, tip, tip amount, tips earned, tips made, tips in, gratuity, gratuities, tronc',
+    'propinas totales, propinas, propina, bote',
+    'pourboires totaux, pourboires reçus, pourboires, pourboire',
     'gorjetas, gorjeta, caixinha',
   ],
   cashTips: [
@@ -80,12 +94,12 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
   tipOut: [
     'total tip-out, tip-out total, tip-outs, tips out, tipped out, tip-out amount, tips paid out',
     'reparto de propinas',
-    'pourboires reversés',
+    'pourboires reversés, pourboires remis',
     'repasse de gorjetas',
   ],
-  netTips: ['tips net, take-home tips, tips after tip-out'],
+  netTips: ['tips net, take-home tips, tips after tip-out, walked with'],
   sales: [
-    'total sales, net sales, gross sales',
+    'total sales, sales total, net sales, net sale, gross sales',
     'total de ventas, ventas totales, venta',
     'total des ventes, ventes totales, chiffre d’affaires',
     'total de vendas, venda',
@@ -107,19 +121,3 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
   miles: ['mileage, total mileage, miles driven'],
   kilometers: ['km, kms'],
 };
-
-/** These leave out unpaid breaks, so they win over every other header for hours. */
-export const PAID_HOURS_HEADERS = [
-  'paid hours',
-  'net hours',
-  'payable hours',
-  'horas pagadas',
-  'heures payées',
-  'horas pagas',
-];
-
-/** These name the date only when the column holds dates, because it often holds weekdays. */
-export const DAY_HEADERS = ['day', 'día', 'jour'];
-
-/** ServerLife's and HoursTracker's tips. In a file with another tips column they are not tips. */
-export const AMOUNT_HEADERS = ['amount', 'total earnings adjustment', 'monto', 'montant', 'valor'];

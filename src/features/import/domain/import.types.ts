@@ -45,6 +45,7 @@ export type RowErrorReason =
   | 'invalidTime'
   | 'invalidHours'
   | 'invalidLength'
+  | 'missingDayPeriod'
   | 'invalidBreak'
   | 'invalidAmount'
   | 'negativeAmount'

@@ -14,6 +14,9 @@ export const SELECTABLE_FIELDS = [
   'section',
   'job',
   'role',
+  'timeRange',
+  'regularHours',
+  'overtimeHours',
   'minutes',
   'unpaidBreaks',
   'breakMinutes',
@@ -47,6 +50,11 @@ export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 /** Several columns can have one of these fields. Their amounts are added. */
 export const ADDITIVE_FIELDS: readonly ImportField[] = ['cashTips', 'cardTips', 'tipOut', 'sales'];
+
+/** In the order of a day. */
+export const PUNCH_FIELDS: readonly ImportField[] = ['start', 'breakStart', 'breakEnd', 'end'];
+
+export const CLOCK_TIME_FIELDS: readonly ImportField[] = ['timeRange', ...PUNCH_FIELDS];
 
 export const TIP_FIELDS: readonly ImportField[] = [
   'tips',

@@ -34,6 +34,46 @@ describe('date order', () => {
   });
 });
 
+describe('dates with no year', () => {
+  it('asks for the year of the first one', async () => {
+    expect(await previewCsv(buildDatesCsv(['14-Oct', '15-Oct']))).toMatchObject({
+      question: 'firstYear',
+      yearlessDate: '14-Oct',
+    });
+  });
+
+  it('asks for the order of 3/4 once the year is known', async () => {
+    const { question } = await previewCsv(buildDatesCsv(['3/4']), { firstYear: 2023 });
+
+    expect(question).toBe('dateOrder');
+  });
+
+  it.each([
+    ['oldest first', ['Sat 12/30', 'Tue 1/2', '2/29'], '2023-12-30,2024-01-02,2024-02-29'],
+    ['newest first', ['3-Jan', '2-Jan', '30-Dec'], '2023-01-03,2023-01-02,2022-12-30'],
+    ['day first', ['12/3', '13/3', '1/4'], '2023-03-12,2023-03-13,2023-04-01'],
+    [
+      'with a late entry',
+      ['5/30', '6/2', '5/31', '6/3'],
+      '2023-05-30,2023-06-02,2023-05-31,2023-06-03',
+    ],
+    [
+      'with a late entry at New Year',
+      ['12/30', '1/2', '12/31', '1/3'],
+      '2023-12-30,2024-01-02,2023-12-31,2024-01-03',
+    ],
+    [
+      'of two summers',
+      ['6/20', '8/30', '6/15', '7/1'],
+      '2023-06-20,2023-08-30,2024-06-15,2024-07-01',
+    ],
+  ])('dates the rows %s from 2023', async (_, dates, expected) => {
+    const values = await listImportedValues(buildDatesCsv(dates), { firstYear: 2023 });
+
+    expect(values.map(({ date }) => date).join()).toBe(expected);
+  });
+});
+
 describe('an amount with three digits after its separator', () => {
   const PESOS = 'Fecha;Horas;Propinas\n2026-03-13;6;15.000';
 
@@ -62,6 +102,12 @@ describe('hours such as 7.30', () => {
 
   it('asks whether the fraction is minutes', async () => {
     expect((await previewCsv(TEXT)).question).toBe('hoursFraction');
+  });
+
+  it('asks also in a spreadsheet with a Currency column', async () => {
+    const { question } = await previewCsv('Date,Hours,Currency\n2026-03-13,7.30,USD');
+
+    expect(question).toBe('hoursFraction');
   });
 
   it('reads decimals when another row has 6.75', async () => {

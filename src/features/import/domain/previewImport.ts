@@ -4,8 +4,14 @@ import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import { scaleProgress, type BatchOptions } from '@/utils/batches';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
-import { type AmbiguousTips, findAmbiguousTips, listIgnoredHeaders } from './columnChecks';
-import { hasAnyField, hasDates } from './columnMapping';
+import {
+  type AmbiguousTotal,
+  findAmbiguousOvertime,
+  findAmbiguousTips,
+  listIgnoredHeaders,
+} from './columnChecks';
+import { hasAnyField, isColumnOf } from './columnMapping';
+import { containsDate } from './dateCells';
 import {
   type AmbiguousAmount,
   type AmbiguousDate,
@@ -27,14 +33,18 @@ import { assignJobs, type JobAssignment, type JobChoices, toJobKey } from './job
 import { readShiftRows } from './readShiftRows';
 import { selectNewRows } from './selectNewRows';
 import { removeSummaryRows } from './summaryRows';
+import { appendYears, findYearlessDate } from './yearlessDates';
 
 /** The detected columns, with the user's corrections and answers. */
 export interface ImportChoices extends JobChoices {
   mapping: ColumnMapping;
+  /** The year of the first row, in a file whose dates have none. */
+  firstYear?: number;
   dateOrder?: DateOrder;
   separatorRole?: SeparatorRole;
   hoursFraction?: HoursFraction;
   isTipTotalConfirmed?: boolean;
+  isHoursTotalConfirmed?: boolean;
 }
 
 export interface PreviewRequest {
@@ -62,23 +72,46 @@ export interface ImportPreview {
   question?:
     | 'dateColumn'
     | 'timeColumn'
+    | 'firstYear'
     | 'dateOrder'
     | 'separatorRole'
     | 'hoursFraction'
     | 'tipTotal'
+    | 'hoursTotal'
     | 'unknownJobs';
   plan?: ImportPlan;
   assignments: JobAssignment[];
+  yearlessDate?: string;
   ambiguousDate?: AmbiguousDate;
   ambiguousAmount?: AmbiguousAmount;
   ambiguousHours?: string;
-  ambiguousTips?: AmbiguousTips;
+  ambiguousTips?: AmbiguousTotal;
+  ambiguousOvertime?: AmbiguousTotal;
 }
 
 function findColumnQuestion(table: CsvTable, mapping: ColumnMapping): ImportPreview['question'] {
-  if (!mapping.includes('date') && !hasDates(table, mapping.indexOf('start'))) return 'dateColumn';
+  const hasDates =
+    mapping.includes('date') || isColumnOf(table, mapping.indexOf('start'), containsDate);
+  if (!hasDates) return 'dateColumn';
   const hasClockTimes = mapping.includes('start') && mapping.includes('end');
-  return hasClockTimes || hasAnyField(mapping, ['hours', 'minutes']) ? undefined : 'timeColumn';
+  const hasLength = hasAnyField(mapping, ['timeRange', 'hours', 'regularHours', 'minutes']);
+  return hasClockTimes || hasLength ? undefined : 'timeColumn';
+}
+
+function findOpenQuestion(
+  preview: ImportPreview,
+  choices: ImportChoices,
+): ImportPreview['question'] {
+  if (preview.yearlessDate && !choices.firstYear) return 'firstYear';
+  if (preview.ambiguousDate && !choices.dateOrder) return 'dateOrder';
+  if (preview.ambiguousAmount && !choices.separatorRole) return 'separatorRole';
+  if (preview.ambiguousHours && !choices.hoursFraction) return 'hoursFraction';
+  if (preview.ambiguousTips && !choices.isTipTotalConfirmed) return 'tipTotal';
+  if (preview.ambiguousOvertime && !choices.isHoursTotalConfirmed) return 'hoursTotal';
+  const hasUnassignedJob = preview.assignments.some(
+    ({ key, isUnknown }) => isUnknown && !choices.jobIds?.has(key),
+  );
+  return hasUnassignedJob && !choices.unknownJobAction ? 'unknownJobs' : undefined;
 }
 
 /** Works out what an import would add. Rejects once `options.signal` is aborted. */
@@ -87,36 +120,41 @@ export async function previewImport(
   options: BatchOptions = {},
 ): Promise<ImportPreview> {
   const { choices } = request;
-  const { mapping } = choices;
+  const { mapping, firstYear } = choices;
   const columnQuestion = findColumnQuestion(request.table, mapping);
   if (columnQuestion) return { question: columnQuestion, assignments: [] };
 
   const table = removeSummaryRows(request.table, mapping);
-  const dates = await detectDateOrder(table, mapping, scaleProgress(options, 0, 0.2));
-  const { ambiguousDate } = dates;
-  const ambiguousAmount = findAmbiguousAmount(table, mapping);
-  const ambiguousHours = findAmbiguousHours(table, mapping);
-  const ambiguousTips = findAmbiguousTips(table, mapping);
-  const assignments = assignJobs(table, mapping, request, choices);
-  const preview = { assignments, ambiguousDate, ambiguousAmount, ambiguousHours, ambiguousTips };
-  if (ambiguousDate && !choices.dateOrder) return { ...preview, question: 'dateOrder' };
-  if (ambiguousAmount && !choices.separatorRole) return { ...preview, question: 'separatorRole' };
-  if (ambiguousHours && !choices.hoursFraction) return { ...preview, question: 'hoursFraction' };
-  if (ambiguousTips && !choices.isTipTotalConfirmed) return { ...preview, question: 'tipTotal' };
-  const hasUnassignedJob = assignments.some(
-    ({ key, isUnknown }) => isUnknown && !choices.jobIds?.has(key),
-  );
-  if (hasUnassignedJob && !choices.unknownJobAction) return { ...preview, question: 'unknownJobs' };
+  const yearlessDate = findYearlessDate(table, mapping);
 
-  const jobsByKey = new Map(assignments.map(({ key, job }) => [key, job]));
+  /** Detecting the date order needs years, and finding where the year changes needs the order. */
+  function getDatedTable(dateOrder?: DateOrder): CsvTable {
+    return yearlessDate && firstYear ? appendYears(table, mapping, firstYear, dateOrder) : table;
+  }
+
+  const dates = await detectDateOrder(getDatedTable(), mapping, scaleProgress(options, 0, 0.2));
+  const preview: ImportPreview = {
+    assignments: assignJobs(table, mapping, request, choices),
+    yearlessDate,
+    ambiguousDate: dates.ambiguousDate,
+    ambiguousAmount: findAmbiguousAmount(table, mapping),
+    ambiguousHours: findAmbiguousHours(table, mapping),
+    ambiguousTips: findAmbiguousTips(table, mapping),
+    ambiguousOvertime: findAmbiguousOvertime(table, mapping),
+  };
+  const question = findOpenQuestion(preview, choices);
+  if (question) return { ...preview, question };
+
+  const dateOrder = dates.dateOrder ?? choices.dateOrder;
+  const jobsByKey = new Map(preview.assignments.map(({ key, job }) => [key, job]));
   const { shiftRows, unreadableRows, dayOffCount } = await readShiftRows(
-    table,
+    getDatedTable(dateOrder),
     {
       mapping,
       conventions: {
-        dateOrder: dates.dateOrder ?? choices.dateOrder,
+        dateOrder,
         separatorRole: choices.separatorRole ?? 'thousands',
-        hoursFraction: (ambiguousHours && choices.hoursFraction) || 'decimal',
+        hoursFraction: (preview.ambiguousHours && choices.hoursFraction) || 'decimal',
         uses24HourClock: detect24HourClock(table, mapping),
       },
       findJob: (jobName) => jobsByKey.get(toJobKey(jobName)),

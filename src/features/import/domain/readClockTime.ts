@@ -5,15 +5,14 @@ import { addDays, type CalendarDate } from '@/utils/calendarDate';
 import { countMinutesBetween, toInstantMs } from '@/utils/localTime';
 import { getZonedInstant, isSupportedTimeZone } from '@/utils/timeZone';
 
-import { isBlankCell } from './cellText';
 import { containsDate, parseDateCell } from './dateCells';
 import { ImportRowError } from './importErrors';
 import type { ImportField } from './importFields';
+import type { Punches } from './readPunches';
 import type { RowReader } from './rowReader';
 import {
   parseIntervalsCell,
   parseOffsetCell,
-  parseTimeCell,
   type TimeCell,
   type TimeCellInterval,
 } from './timeCells';
@@ -29,25 +28,15 @@ export function readDate(
   return row.readValue(field, (text) => parseDateCell(text, dateOrder), 'invalidDate');
 }
 
-/** Lists the unpaid breaks that have clock times. */
-export function readUnpaidIntervals(row: RowReader): TimeCellInterval[] {
-  const intervals = parseIntervalsCell(row.getText('unpaidBreaks')) ?? [];
-  const start = row.readValue('breakStart', parseTimeCell, 'invalidTime');
-  const end = row.readValue('breakEnd', parseTimeCell, 'invalidTime');
-  if (start && end) return [...intervals, { start, end }];
-  if ((start || end) && !isBlankCell(row.getText('end'))) throw new ImportRowError('invalidBreak');
-  return intervals;
-}
-
 function parseTimeZone(text: string): string | undefined {
   return isSupportedTimeZone(text) ? text : undefined;
 }
 
-/** Places `interval` on `date`, in the row's own time zone or else in `defaultTimeZone`. */
+/** Places `punches` on `date`, in the row's own time zone or else in `defaultTimeZone`. */
 export function readClockTime(
   row: RowReader,
   date: CalendarDate,
-  interval: TimeCellInterval,
+  punches: Punches,
   defaultTimeZone: string,
 ): ClockTime {
   const timeZone = row.readValue('timeZone', parseTimeZone, 'invalidValue') ?? defaultTimeZone;
@@ -61,7 +50,7 @@ export function readClockTime(
       : toInstantMs(localTime, offsetMinutes);
   }
 
-  const startMs = getInstant(interval.start, date);
+  const startMs = getInstant(punches.start, date);
 
   function getInstantFromStart(cell: TimeCell): number {
     const instantMs = getInstant(cell, date);
@@ -77,16 +66,16 @@ export function readClockTime(
   }
 
   const endDate = readDate(row, 'end', 'endDate');
-  const endMs = endDate ? getInstant(interval.end, endDate) : getInstantFromStart(interval.end);
+  const endMs = endDate ? getInstant(punches.end, endDate) : getInstantFromStart(punches.end);
   // A very long shift that only an assumed midnight explains is more likely a mistyped time.
-  const isAssumedOvernight = !endDate && interval.end.minuteOfDay < interval.start.minuteOfDay;
+  const isAssumedOvernight = !endDate && punches.end.minuteOfDay < punches.start.minuteOfDay;
   const maxMinutes = isAssumedOvernight ? LONG_SHIFT_MINUTES : MAX_SHIFT_MINUTES;
   if (endMs < startMs || countMinutesBetween(startMs, endMs) > maxMinutes) {
     throw new ImportRowError('invalidLength');
   }
 
   const breaks = [
-    ...createBreaks(readUnpaidIntervals(row), false),
+    ...createBreaks(punches.unpaidBreaks, false),
     ...createBreaks(parseIntervalsCell(row.getText('paidBreaks')) ?? [], true),
   ].sort((first, second) => first.startMs - second.startMs);
   const areBreaksValid = breaks.every(

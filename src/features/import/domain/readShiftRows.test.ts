@@ -18,6 +18,11 @@ describe('time', () => {
 
   it.each([
     { Start: '5:00 PM', End: '1:00 AM' },
+    { Start: '17:00', End: '1:00', Break: 'no' },
+    { Shift: '5pm-1am' },
+    { Hours: '5:00 PM - 1:00 AM' },
+    { Horario: 'de 17:00 a 1:00' },
+    { 'AM in': '', 'AM out': '', 'PM in': '17:00', 'PM out': '1:00' },
     { Start: '17:00', End: '1:00', Hours: '8' },
     { Start: '17:00', End: '1:00', Hours: '0.333333333' },
     { Start: '2026-03-13T21:00:00Z', End: '2026-03-14T01:00:00-04:00' },
@@ -27,6 +32,7 @@ describe('time', () => {
 
   it.each([
     { Breaks: '19:00-19:30' },
+    { Breaks: '0:30 (7:00 PM to 7:30 PM)', Duration: '7:30' },
     { Breaks: '0,5h (7:00 PM to 7:30 PM)', Duration: '7,5' },
     { 'Break start': '19:00', 'Break end': '19:30', Break: '30' },
   ])('keeps the break times of %j', async (cells) => {
@@ -53,11 +59,30 @@ describe('time', () => {
 
   it.each([
     { Minutes: '450' },
+    { 'Regular hours': '6', 'OT hours': '1.5' },
+    { 'Regular hours': '6', 'OT hours': '1', 'Total hours': '7.5' },
+    { Shift: '3:30-11' },
     { Hours: '7', Minutes: '30' },
     { Hours: '7.5', Minutes: '450' },
     { Hours: '7:30:00.000' },
   ])('reads %j as 450 minutes', async (cells) => {
     expect((await readRow(cells)).time.workedMinutes).toBe(450);
+  });
+
+  it('reads the gap between two ranges in one cell as an unpaid break', async () => {
+    const { time } = await readRow({ Horaire: '17h-19h et 19h30-1h' });
+
+    expect(time).toEqual(buildShift({ ...EVENING, breaks: [BREAK] }).time);
+  });
+
+  it("keeps both breaks of HoursTracker's semicolon-separated list", async () => {
+    const { time } = await readRow({
+      Start: '17:00',
+      End: '01:00',
+      Breaks: '0:10 (6:20 PM to 6:30 PM);0:20 (9:00 PM to 9:20 PM)',
+    });
+
+    expect(time.breaks).toHaveLength(2);
   });
 
   it('reads 06:00 to 11:00 as a morning', async () => {
@@ -119,6 +144,8 @@ describe('rows that are left out', () => {
     ['dateMismatch', { Start: '4/20/26 5:00 PM', End: '4/20/26 11:00 PM' }],
     ['missingTime', { Hours: 'n/a', Tips: '80' }],
     ['missingTime', { Start: '17:00', End: '' }],
+    ['missingTime', { 'Regular hours': '', 'OT hours': '5' }],
+    ['missingDayPeriod', { Start: '10:00', End: '11:00' }],
     ['invalidTime', { Start: '17:00', End: 'close' }],
     ['invalidHours', { Hours: '25' }],
     ['invalidHours', { Hours: '-6' }],
@@ -172,12 +199,15 @@ describe('rows that are left out', () => {
     expect(await listImportedValues(text)).toHaveLength(2);
   });
 
-  it.each([{ Hours: '' }, { Hours: 'OFF' }, { Hours: '0', Tips: '$0.00' }])(
-    'counts %j as a day off',
-    async (cells) => {
-      const { plan } = await previewCsv(buildCsv(cells));
+  it.each([
+    { Hours: '' },
+    { Hours: 'OFF' },
+    { Hours: 'Folga' },
+    { Hours: 'congé' },
+    { Hours: '0', Tips: '$0.00' },
+  ])('counts %j as a day off', async (cells) => {
+    const { plan } = await previewCsv(buildCsv(cells));
 
-      expect(plan).toMatchObject({ newRows: [], unreadableRows: [], dayOffCount: 1 });
-    },
-  );
+    expect(plan).toMatchObject({ newRows: [], unreadableRows: [], dayOffCount: 1 });
+  });
 });

@@ -7,7 +7,7 @@ import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
-import { isBlankCell, normalizeCell } from './cellText';
+import { hasNonZeroDigit, isBlankCell, normalizeCell } from './cellText';
 import { parseDateCell } from './dateCells';
 import type {
   ColumnMapping,
@@ -18,6 +18,7 @@ import type {
   UnreadableRow,
 } from './import.types';
 import { catchRowError, ImportRowError } from './importErrors';
+import { CLOCK_TIME_FIELDS } from './importFields';
 import { parseDecimalCell } from './numberCells';
 import { readDate } from './readClockTime';
 import { readShiftTime } from './readShiftTime';
@@ -65,9 +66,12 @@ function readShift(
   const date = readShiftDate(row);
   const time = readShiftTime(row, job, date, context.timeZone);
   const tips = readTipAmounts(row);
-  const timeTexts = [row.getText('start'), row.getText('end')].filter((text) => !isBlankCell(text));
-  const hasTimes = timeTexts[0] !== timeTexts[1];
-  const hasHours = time?.kind === 'clock' || Boolean(time?.workedMinutes);
+  const timeTexts = CLOCK_TIME_FIELDS.map(row.getText).filter((text) => !isBlankCell(text));
+  // Several equal times, as in 0:00 to 0:00, are placeholders.
+  const hasTimes = timeTexts.length === 1 || new Set(timeTexts).size > 1;
+  const hasHours = time
+    ? time.kind === 'clock' || time.workedMinutes > 0
+    : hasNonZeroDigit(row.getText('overtimeHours'));
   if (!hasHours && !hasTimes && !Object.values(tips).some(Boolean)) return undefined;
   if (!time) throw new ImportRowError('missingTime');
   if (date > context.latestDate) throw new ImportRowError('futureDate');

@@ -6,7 +6,6 @@ import type { CalendarDate } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 
-import { isBlankCell } from './cellText';
 import { catchRowError, ImportRowError } from './importErrors';
 import {
   parseBreakLengthCell,
@@ -14,20 +13,32 @@ import {
   parseHoursCell,
   parseMinutesCell,
 } from './numberCells';
-import { readClockTime, readDate, readUnpaidIntervals } from './readClockTime';
+import { readClockTime, readDate } from './readClockTime';
+import { type Punches, readPunches } from './readPunches';
 import type { RowReader } from './rowReader';
-import { parseTimeCell, type TimeCell, type TimeCellInterval } from './timeCells';
+import type { TimeCell, TimeCellInterval } from './timeCells';
 
 /** Hours written with one decimal differ from the clock times by up to this much. */
 const TOLERANCE_MINUTES = 3;
 const HOURS_PER_DAY = 24;
 const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
+/** Without AM and PM, a shorter shift could also be a double that is 12 hours longer. */
+const MIN_UNAMBIGUOUS_MINUTES = 3 * 60;
 const NO_ROUNDING = { roundingMinutes: 0, roundingMode: 'nearest' } as const;
 
-function readStatedMinutes(row: RowReader): number | undefined {
+/** Reads the hours or else the sum of their parts, in minutes. */
+function readHours(row: RowReader): number | undefined {
   const parseHours =
     row.conventions.hoursFraction === 'minutes' ? parseHoursAndMinutesCell : parseHoursCell;
-  const hoursAsMinutes = row.readValue('hours', parseHours, 'invalidHours');
+  const totalMinutes = row.readValue('hours', parseHours, 'invalidHours');
+  if (totalMinutes !== undefined) return totalMinutes;
+  const regularMinutes = row.readValue('regularHours', parseHours, 'invalidHours');
+  if (regularMinutes === undefined) return undefined;
+  return regularMinutes + (row.readValue('overtimeHours', parseHours, 'invalidHours') ?? 0);
+}
+
+function readStatedMinutes(row: RowReader): number | undefined {
+  const hoursAsMinutes = readHours(row);
   const minutes = row.readValue('minutes', parseMinutesCell, 'invalidValue');
   // Beside whole hours, minutes under 60 are the remainder. Otherwise they repeat the hours.
   const isRemainder = (hoursAsMinutes ?? 0) % 60 === 0 && minutes !== undefined && minutes < 60;
@@ -40,7 +51,6 @@ function readStatedMinutes(row: RowReader): number | undefined {
 
 /** Returns the length of the unpaid breaks that have no clock times. */
 function readBreakMinutes(row: RowReader): number {
-  if (readUnpaidIntervals(row).length > 0) return 0;
   return (
     row.readValue('breakMinutes', parseMinutesCell, 'invalidValue') ??
     row.readValue('unpaidBreaks', parseBreakLengthCell, 'invalidValue') ??
@@ -63,26 +73,29 @@ function subtractBreaks(minutes: number, breakMinutes: number): ShiftTime {
   return { kind: 'duration', workedMinutes: minutes - breakMinutes };
 }
 
+function calculateHalfDayDuration(punches: Punches, breakMinutes: number): ShiftTime {
+  const minutes = countHalfDayMinutes(punches);
+  if (minutes < MIN_UNAMBIGUOUS_MINUTES) throw new ImportRowError('missingDayPeriod');
+  return subtractBreaks(minutes, breakMinutes + sumBy(punches.unpaidBreaks, countHalfDayMinutes));
+}
+
 /** Gives hours alone where clock times would need a guess: AM or PM, or when a break was taken. */
 function readStartAndEnd(
   row: RowReader,
   date: CalendarDate,
   timeZone: string,
 ): ShiftTime | undefined {
-  const start = row.readValue('start', parseTimeCell, 'invalidTime');
-  // With the columns In, Out, In, Out, a day without a break ends at the first Out.
-  const hasOnePair = isBlankCell(row.getText('end')) && isBlankCell(row.getText('breakEnd'));
-  const end = row.readValue(hasOnePair ? 'breakStart' : 'end', parseTimeCell, 'invalidTime');
-  if (!start || !end) return undefined;
+  const punches = readPunches(row);
+  if (!punches) return undefined;
 
-  const breakMinutes = readBreakMinutes(row);
+  const { start, end, unpaidBreaks } = punches;
+  const breakMinutes = unpaidBreaks.length > 0 ? 0 : readBreakMinutes(row);
   if (!row.conventions.uses24HourClock && [start, end].some(lacksDayPeriod)) {
-    const intervalMinutes = sumBy(readUnpaidIntervals(row), countHalfDayMinutes);
-    return subtractBreaks(countHalfDayMinutes({ start, end }), breakMinutes + intervalMinutes);
+    return calculateHalfDayDuration(punches, breakMinutes);
   }
   const isPlaceholder = start.minuteOfDay === end.minuteOfDay && !readDate(row, 'end', 'endDate');
   if (isPlaceholder) return undefined;
-  const time = readClockTime(row, date, { start, end }, timeZone);
+  const time = readClockTime(row, date, punches, timeZone);
   return breakMinutes > 0
     ? subtractBreaks(getWorkedMinutes(NO_ROUNDING, time), breakMinutes)
     : time;

@@ -6,6 +6,10 @@ import { splitDateTime } from './dateCells';
 const OFFSET_PATTERN = /(?:z|(?:utc|gmt)?([+-])(0\d|1[0-4]):?([0-5]\d))$/;
 const TIME_PATTERN =
   /^(\d{1,2}) ?([:h])? ?([0-5]\d)?(?::[0-5]\d(?:\.\d+)?)? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs?)?$/;
+const NOON_PATTERN = /^(noon|mediodia|midi|meio.dia)$/;
+const MIDNIGHT_PATTERN = /^(midnight|medianoche|minuit|meia.noite)$/;
+const INTERVAL_PREFIX_PATTERN = /^(from|de|das) /;
+const LIST_SEPARATOR_PATTERN = /[|;/\n]|, | (?:and|y|et|e) /i;
 const INTERVAL_SEPARATOR_PATTERN = /–|—| to | a | as |(?<!utc)-/;
 
 export interface TimeCell {
@@ -30,7 +34,9 @@ export function parseOffsetCell(cell: string): number | undefined {
 
 /** Parses `17:30`, `17h30`, `1730`, `5:30 PM` or `5p`, also after a date. */
 export function parseTimeCell(cell: string): TimeCell | undefined {
-  const normalizedText = normalizeCell(cell);
+  const normalizedText = normalizeCell(cell)
+    .replace(NOON_PATTERN, '12 pm')
+    .replace(MIDNIGHT_PATTERN, '12 am');
   const dateTime = splitDateTime(normalizedText);
   const text = dateTime?.timeText ?? normalizedText;
   // Without a date or "UTC", the end of `09:00-13:00` is a second time.
@@ -52,13 +58,15 @@ export function parseTimeCell(cell: string): TimeCell | undefined {
 }
 
 function parseInterval(text: string): TimeCellInterval | undefined {
-  const intervalText = /\((.*)\)/.exec(text)?.[1] ?? text;
+  const intervalText = /\((.*)\)/.exec(text)?.[1] ?? text.replace(INTERVAL_PREFIX_PATTERN, '');
   const [start, end, ...others] = intervalText.split(INTERVAL_SEPARATOR_PATTERN).map(parseTimeCell);
   return start && end && others.length === 0 ? { start, end } : undefined;
 }
 
-/** Parses `19:00–19:30 | 21:00–21:10`, or HoursTracker's `0.5h (7:00 PM to 7:30 PM)`. */
+/** Parses `19:00–19:30 | 21:00–21:10`, or HoursTracker's `0:30 (7:00 PM to 7:30 PM);…`. */
 export function parseIntervalsCell(cell: string): TimeCellInterval[] | undefined {
-  const intervals = cell.split(/[|;\n]|, /).map((text) => parseInterval(normalizeCell(text)));
+  const intervals = cell
+    .split(LIST_SEPARATOR_PATTERN)
+    .map((text) => parseInterval(normalizeCell(text)));
   return intervals.every((interval) => interval !== undefined) ? intervals : undefined;
 }
