@@ -67,7 +67,7 @@ export function describePayrollError(
 
 export function getStubVerdict(
   job: Job,
-  { outcome, grossCents, tipsCents }: StubComparison,
+  { outcome, grossCents, workedMinutes, tipsCents }: StubComparison,
   likelyCause: PayrollError | undefined,
   locale: Locale,
 ): StubVerdict {
@@ -78,7 +78,7 @@ export function getStubVerdict(
   const causeText = likelyCause && describePayrollError(likelyCause, job.currency, locale);
 
   if (outcome === 'short') {
-    const message = causeText ?? t('stubs.noCause');
+    const message = causeText ?? t(workedMinutes ? 'stubs.noCause' : 'stubs.noCauseWithoutHours');
     return { tone: 'negative', title: t('stubs.outcomes.short', { amount }), message };
   }
   if (outcome === 'over') {

@@ -8,7 +8,7 @@ import type { Stub } from './stub.types';
 
 const ROUNDING_LIMIT_CENTS = 50;
 /** A stub that shows tenths of an hour is off by up to 3 minutes. */
-export const HOURS_TOLERANCE_MINUTES = 3;
+const HOURS_TOLERANCE_MINUTES = 3;
 
 /** A saved stub, or the form's values before they are saved. */
 export type StubFigures = Omit<Stub, 'id' | 'jobId' | 'createdAtMs'>;

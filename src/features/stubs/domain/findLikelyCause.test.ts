@@ -181,9 +181,22 @@ describe('30 hours at 2.13, which pay 58.58 without five 30-minute meal breaks',
     expect(findLikelyCause(SERVER_JOB, shifts, buildStub(5860)).kind).toBe('mealBreakRemoved');
   });
 
-  test('names no cause for a stub of 58.90, which is 9 minutes of pay away', () => {
-    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(5890))).toBeUndefined();
+  test('names no cause for a stub of 58.65 with no hours, which is 2 minutes of pay away', () => {
+    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(5865))).toBeUndefined();
   });
+
+  test('names no cause for a stub of 27:32 hours', () => {
+    const stub = buildStub(5865, { workedMinutes: 27 * 60 + 32 });
+
+    expect(findLikelyCause(SERVER_JOB, shifts, stub)).toBeUndefined();
+  });
+});
+
+test('names a meal break on a stub that rounds 7:32 to 7.5 hours', () => {
+  const shifts = [buildTimedShift(MONDAY, '09:00-17:02', { cardTipsCents: 20000 })];
+  const stub = buildStub(1598, { workedMinutes: 450 });
+
+  expect(findLikelyCause(SERVER_JOB, shifts, stub).kind).toBe('mealBreakRemoved');
 });
 
 test('names tips counted in the gross', () => {

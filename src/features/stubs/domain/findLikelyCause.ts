@@ -9,7 +9,6 @@ import {
   areMinutesEqual,
   getStubRange,
   getStubWagesCents,
-  HOURS_TOLERANCE_MINUTES,
   isWithinRounding,
   listPeriodShifts,
   type StubFigures,
@@ -24,6 +23,10 @@ import {
   listMidnightWorkdayScenarios,
   listMissingShiftScenarios,
 } from './timeScenarios';
+
+const TENTH_HOUR_MINUTES = 6;
+const HUNDREDTH_HOUR_MINUTES = 0.6;
+const MAX_RATE_ERROR_CENTS = 0.5;
 
 function createContext(inputs: PayInputs): ScenarioContext {
   function recalculate(changes: Partial<PayInputs>): PayBreakdown {
@@ -45,27 +48,35 @@ function listTipsInGrossScenarios(
   return [{ error: { kind: 'tipsInGross', ...tips }, pay: { ...expected, grossCents } }];
 }
 
+function getDistanceCents(stub: StubFigures, pay: Scenario['pay']): number {
+  return Math.abs(pay.grossCents - getStubWagesCents(stub));
+}
+
 /**
- * Tests whether a payroll that rounds its hours, its overtime rate and its total could be
- * `distanceCents` from `pay`. `isWithinRounding` alone allows 14 minutes of pay at a 2.13 cash
- * wage, so an unrelated error would often match by chance.
+ * Returns how far a payroll's rounding may have moved the hours of `stub`. A gross alone has
+ * nothing to confirm it, so it gets the least: each added minute lets more errors match by chance.
  */
-function isPayrollRounding(distanceCents: number, pay: Scenario['pay']): boolean {
+function getToleranceMinutes({ workedMinutes }: StubFigures): number {
+  if (workedMinutes === undefined) return HUNDREDTH_HOUR_MINUTES;
+  return workedMinutes % TENTH_HOUR_MINUTES === 0 ? TENTH_HOUR_MINUTES / 2 : 1;
+}
+
+/** Allows for a payroll that rounds its hours, its overtime rate and its total. */
+function hasStubGross(stub: StubFigures, pay: Scenario['pay']): boolean {
   const centsPerMinute = pay.workedMinutes > 0 ? pay.grossCents / pay.workedMinutes : 0;
-  const hoursErrorCents = HOURS_TOLERANCE_MINUTES * centsPerMinute;
-  const rateErrorCents = pay.overtimeMinutes / 60;
+  const hoursErrorCents = getToleranceMinutes(stub) * centsPerMinute;
+  const rateErrorCents = (pay.overtimeMinutes / 60) * MAX_RATE_ERROR_CENTS;
   const limitCents = Math.ceil(hoursErrorCents + rateErrorCents);
+  const distanceCents = getDistanceCents(stub, pay);
   return isWithinRounding(distanceCents) && distanceCents <= limitCents;
 }
 
 /** A stub's hours are either the total or only those outside overtime. */
-function hasStubHours(
-  stub: StubFigures,
-  { workedMinutes, overtimeMinutes }: Scenario['pay'],
-): boolean {
-  return (
-    areMinutesEqual(stub.workedMinutes, workedMinutes) ||
-    areMinutesEqual(stub.workedMinutes, workedMinutes - overtimeMinutes)
+function hasStubHours(stub: StubFigures, pay: Scenario['pay']): boolean {
+  const { workedMinutes } = stub;
+  if (workedMinutes === undefined) return true;
+  return [pay.workedMinutes, pay.workedMinutes - pay.overtimeMinutes].some(
+    (minutes) => Math.abs(workedMinutes - minutes) <= getToleranceMinutes(stub),
   );
 }
 
@@ -85,9 +96,7 @@ export function findLikelyCause(
     range: getStubRange(stub),
     ruleSet: getRuleSet(job.ruleSetId),
   });
-  const getDistanceCents = (pay: Scenario['pay']): number =>
-    Math.abs(pay.grossCents - getStubWagesCents(stub));
-  if (isWithinRounding(getDistanceCents(context.expected))) return undefined;
+  if (isWithinRounding(getDistanceCents(stub, context.expected))) return undefined;
 
   const matches = [
     ...listMinimumWageScenarios(context),
@@ -99,11 +108,11 @@ export function findLikelyCause(
     ...listMealBreakScenarios(context),
     ...listTipsInGrossScenarios(context, stub),
     ...listMidnightWorkdayScenarios(context),
-  ].filter(({ pay }) => isPayrollRounding(getDistanceCents(pay), pay) && hasStubHours(stub, pay));
+  ].filter(({ pay }) => hasStubGross(stub, pay) && hasStubHours(stub, pay));
   const overtimeMatches = matches.filter(({ pay }) =>
     areMinutesEqual(stub.overtimeMinutes, pay.overtimeMinutes),
   );
   const candidates = overtimeMatches.length > 0 ? overtimeMatches : matches;
-  const minDistanceCents = Math.min(...candidates.map(({ pay }) => getDistanceCents(pay)));
-  return candidates.find(({ pay }) => getDistanceCents(pay) === minDistanceCents)?.error;
+  const minDistanceCents = Math.min(...candidates.map(({ pay }) => getDistanceCents(stub, pay)));
+  return candidates.find(({ pay }) => getDistanceCents(stub, pay) === minDistanceCents)?.error;
 }
