@@ -14,6 +14,7 @@ import { Row } from '@/components/ui/Row';
 import { useToday } from '@/core/useClockValue';
 import { getRuleSetName } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import { listRoles } from '@/features/jobs/domain/roles';
 import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -38,10 +39,11 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
     const rateText = formatHourlyRate(getPaidRateCents(getRate(job, role, today)), job.currency);
     return role ? `${role} ${rateText}` : rateText;
   });
+  const { payPeriod } = getPaySettings(job, today);
   const terms: { icon: IconName; text: string }[] = [
     { icon: 'cash-outline', text: rateTexts.join('\n') },
     { icon: 'location-outline', text: getRuleSetName(job.ruleSetId, t) },
-    { icon: 'calendar-outline', text: t(`jobs.payPeriod.kinds.${job.payPeriod}`) },
+    { icon: 'calendar-outline', text: t(`jobs.payPeriod.kinds.${payPeriod}`) },
   ];
 
   function openForm(): void {

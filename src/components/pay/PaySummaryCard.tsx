@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GradientCard } from '@/components/ui/Card';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getPayday } from '@/features/jobs/domain/payPeriod';
+import { getPayday } from '@/features/jobs/domain/payday';
 import type { Earnings } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';

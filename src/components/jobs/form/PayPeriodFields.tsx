@@ -10,9 +10,10 @@ import { useToday } from '@/core/useClockValue';
 import { getAnchorFieldName } from '@/features/jobs/application/jobFormSchema';
 import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
 import { type PayPeriodKind, payPeriodKindSchema } from '@/features/jobs/domain/job.types';
-import { getPayday, getPaydayRange, getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getPayday, getPaydayOffsetDays, getPaydayRange } from '@/features/jobs/domain/payday';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
+import type { CalendarDate } from '@/utils/calendarDate';
 
 import { PeriodPreview } from './PeriodPreview';
 
@@ -72,7 +73,9 @@ export function PayPeriodFields(): ReactElement {
         value={getPayday(schedule, period)}
         minimumDate={paydayRange.start}
         maximumDate={paydayRange.end}
-        onChange={(date) => paydayOffset.onChange(countDaysBetween(period.end, date))}
+        onChange={(date) =>
+          paydayOffset.onChange(getPaydayOffsetDays(payPeriod.value, period, date))
+        }
       />
       <PeriodPreview schedule={schedule} />
     </>

@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { useToday } from '@/core/useClockValue';
+import { useSavedJob } from '@/features/jobs/application/useJobForm';
 import type { Job } from '@/features/jobs/domain/job.types';
-import {
-  getNextPayPeriod,
-  getPayday,
-  getPayPeriod,
-  type PaySchedule,
-} from '@/features/jobs/domain/payPeriod';
+import { getPayday } from '@/features/jobs/domain/payday';
+import { getNextPayPeriod, getPayPeriod, type PaySchedule } from '@/features/jobs/domain/payPeriod';
+import { listChangedSettings } from '@/features/jobs/domain/settingChanges';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -21,11 +19,16 @@ interface PeriodPreviewProps {
 }
 
 /** Lists the current pay period and the next two, each with its payday. */
-export function PeriodPreview({ schedule }: PeriodPreviewProps): ReactElement {
+export function PeriodPreview({ schedule: formSchedule }: PeriodPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate, formatDateRange } = useFormatter();
   const today = useToday();
+  const savedJob = useSavedJob();
+  const isUnchanged =
+    savedJob && listChangedSettings(savedJob, { ...savedJob, ...formSchedule }).length === 0;
+  // Only the saved job has the date from which its schedule applies.
+  const schedule = isUnchanged ? savedJob : formSchedule;
   const currentPeriod = getPayPeriod(schedule, today);
   const nextPeriod = getNextPayPeriod(schedule, currentPeriod);
   const periods = [currentPeriod, nextPeriod, getNextPayPeriod(schedule, nextPeriod)];

@@ -53,12 +53,12 @@ export function WorkweekSection(): ReactElement {
     .filter((option) => option !== 'awardLevel3OrHigher' || isCasual);
   return (
     <>
+      <WorkweekStartField />
       {savedJob && (
         <AppText variant="detail" color="textMuted">
           {t('jobs.workweek.appliesToPast')}
         </AppText>
       )}
-      <WorkweekStartField />
       {usage.usesContractOvertime && <ContractOvertimeFields />}
       {options.map((option) => (
         <OptionSwitch key={option} variant="plain" option={option} />

@@ -5,7 +5,8 @@ import type { CalendarDate } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import type { Differential, PaySettings } from '../domain/job.types';
-import { getPayday, getPayPeriod } from '../domain/payPeriod';
+import { getPayday } from '../domain/payday';
+import { getPayPeriod } from '../domain/payPeriod';
 import type { SettingName } from '../domain/settingChanges';
 
 export interface SettingTextContext extends MoneyTextContext {
@@ -19,6 +20,8 @@ export function getSettingLabel(name: SettingName, t: TFunction): string {
       return t('jobs.tipped');
     case 'paySchedule':
       return t('jobs.sections.payPeriod.title');
+    case 'workweek':
+      return t('documents.terms.workweekStart');
     case 'rounding':
     case 'autoMealBreak':
       return t(`documents.terms.${name}`);
@@ -32,7 +35,7 @@ function describeSchedule(
   { t, formatter, date }: SettingTextContext,
 ): string {
   const period = getPayPeriod({ payPeriod, periodAnchor }, date);
-  const payday = getPayday({ paydayOffsetDays }, period);
+  const payday = getPayday({ payPeriod, paydayOffsetDays }, period);
   return joinParts([
     t(`jobs.payPeriod.kinds.${payPeriod}`),
     formatter.formatDateRange(period, date),
@@ -66,6 +69,8 @@ export function describeSetting(
       return t(settings.tipped ? 'jobs.yes' : 'jobs.no');
     case 'paySchedule':
       return describeSchedule(settings, context);
+    case 'workweek':
+      return formatter.formatWeekday(settings.workweekStartDay, 'long');
     case 'rounding':
       return roundingMinutes === 0
         ? t('documents.terms.noRounding')

@@ -82,8 +82,10 @@ export const paySettingsSchema = z.object({
   payPeriod: payPeriodKindSchema,
   /** The first day of any one pay period. */
   periodAnchor: calendarDateSchema,
-  /** Days from a period's last day to its payday. */
+  /** Days from a period's last day to its payday, as `getPayday` counts them. */
   paydayOffsetDays: z.int(),
+  /** 0 is Sunday. */
+  workweekStartDay: z.int().min(0).max(6),
   roundingMinutes: z.literal([0, 5, 6, 15]),
   roundingMode: z.enum(['nearest', 'down', 'up']),
   /** Deducted once per shift. */
@@ -114,8 +116,6 @@ export const jobSchema = z.object({
   ...paySettingsSchema.shape,
   /** Oldest first. */
   earlierSettings: z.array(earlierSettingsSchema).optional(),
-  /** 0 is Sunday. */
-  workweekStartDay: z.int().min(0).max(6),
   /** Start of the employer's fixed 24-hour workday. Absent: a shift belongs to its start day. */
   workdayStartMinute: minuteOfDaySchema.optional(),
   contractOvertime: z

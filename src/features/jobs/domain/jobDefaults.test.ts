@@ -1,5 +1,6 @@
 import { proposeJob, proposePaydayOffsetDays, proposeRegion } from './jobDefaults';
-import { getPayday, getPayPeriod } from './payPeriod';
+import { getPayday } from './payday';
+import { getPayPeriod } from './payPeriod';
 
 it.each([
   ['US', 'America/New_York', 'en', 'us', 'USD'],

@@ -16,8 +16,6 @@ import type { Job } from './job.types';
 
 export type PaySchedule = Pick<Job, 'payPeriod' | 'periodAnchor' | 'earlierSettings'>;
 
-const MAX_PAYDAY_OFFSET_DAYS = 60;
-
 function getFixedLengthPeriod(
   anchor: CalendarDate,
   dayCount: number,
@@ -82,20 +80,4 @@ export function getNextPayPeriod(schedule: PaySchedule, period: DateRange): Date
 
 export function getPreviousPayPeriod(schedule: PaySchedule, period: DateRange): DateRange {
   return getPayPeriod(schedule, addDays(period.start, -1));
-}
-
-export function getPayday(
-  job: Pick<Job, 'paydayOffsetDays' | 'earlierSettings'>,
-  period: DateRange,
-): CalendarDate {
-  return addDays(period.end, getPaySettings(job, period.end).paydayOffsetDays);
-}
-
-/** Returns the dates on which `period` can be paid. A month or half of one may be paid early. */
-export function getPaydayRange(payPeriod: Job['payPeriod'], period: DateRange): DateRange {
-  const canBePaidEarly = payPeriod === 'monthly' || payPeriod === 'semimonthly';
-  return {
-    start: canBePaidEarly ? period.start : period.end,
-    end: addDays(period.end, MAX_PAYDAY_OFFSET_DAYS),
-  };
 }

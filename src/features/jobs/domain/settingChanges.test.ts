@@ -1,8 +1,10 @@
 import { calculatePay } from '@/features/pay/domain/calculatePay';
+import { addDays } from '@/utils/calendarDate';
 import { buildJob } from '@test/builders';
-import { buildTimedShift, calculateAllPay } from '@test/payBuilders';
+import { buildDailyShifts, buildTimedShift, calculateAllPay } from '@test/payBuilders';
 
-import { getPayday, getPayPeriod } from './payPeriod';
+import { getPayday } from './payday';
+import { getPayPeriod } from './payPeriod';
 import { getPaySettings } from './paySettings';
 import { applySettingChanges, listChangedSettings } from './settingChanges';
 
@@ -44,6 +46,13 @@ describe('a change on March 14 to a job at 6.00, with shifts from 19:48 to midni
       { percent: 4, baseCents: 2520, amountCents: 101, shiftIds: [shifts[0].id] },
       { percent: 6, baseCents: 2520, amountCents: 151, shiftIds: [shifts[1].id] },
     ]);
+  });
+
+  it('totals the 5.25 top-ups under both supplements as a shortfall of 10.50', () => {
+    const savedJob = buildJob({ rateCents: 600, tipped: false, wageSupplementPercent: 4 });
+    const job = changeJob(savedJob, { wageSupplementPercent: 6 }, '2027-03-14');
+
+    expect(calculateAllPay(job, shifts).shortfallCents).toBe(1050);
   });
 });
 
@@ -102,6 +111,70 @@ describe('weekly pay that became semimonthly on March 17', () => {
     const period = getPayPeriod(job, end);
 
     expect([period, getPayday(job, period)]).toEqual([{ start, end }, payday]);
+  });
+});
+
+it.each([
+  ['weekly', 'weekly'],
+  ['weekly', 'biweekly'],
+  ['biweekly', 'semimonthly'],
+  ['semimonthly', 'monthly'],
+  ['monthly', 'weekly'],
+])('leaves no gap or overlap when %s pay becomes %s for nine days', (payPeriod, newPayPeriod) => {
+  const schedule = { payPeriod, periodAnchor: '2027-01-03' };
+  const newSchedule = { payPeriod: newPayPeriod, periodAnchor: '2027-03-01' };
+  const changedJob = changeJob(buildJob(schedule), newSchedule, '2027-03-10');
+  const job = changeJob(changedJob, schedule, '2027-03-19');
+
+  for (let date = '2027-02-01'; date < '2027-05-01'; date = addDays(date, 1)) {
+    const previousPeriod = getPayPeriod(job, addDays(date, -1));
+    const expected = date > previousPeriod.end ? { start: date } : previousPeriod;
+    expect(getPayPeriod(job, date)).toMatchObject(expected);
+  }
+});
+
+it.each([
+  ['as a correction', undefined],
+  ['from the same date', '2027-03-17'],
+  ['before it starts', '2027-03-01'],
+])('undoes a change of schedule that is set back %s', (_title, effectiveFrom) => {
+  const schedule = { payPeriod: 'weekly', periodAnchor: '2027-01-03', workweekStartDay: 0 };
+  const newSchedule = { payPeriod: 'biweekly', periodAnchor: '2027-03-17', workweekStartDay: 3 };
+  const changedJob = changeJob(buildJob(schedule), newSchedule, '2027-03-17');
+
+  expect(changeJob(changedJob, schedule, effectiveFrom)).toEqual(buildJob(schedule));
+});
+
+describe('a workweek that moves from Sunday to Wednesday on Monday, March 15', () => {
+  function buildChangedJob(ruleSetId) {
+    const changes = { workweekStartDay: 3, periodAnchor: '2027-03-17' };
+    return changeJob(buildJob({ ruleSetId }), changes, '2027-03-15');
+  }
+
+  it.each([
+    ['us', 6, '2027-03-07'],
+    ['us', 6, '2027-03-17'],
+    ['us-8-80', 11, '2027-02-28'],
+    ['us-8-80', 11, '2027-03-17'],
+  ])('counts 8 overtime hours under %s in %i 8-hour days from %s', (ruleSetId, dayCount, date) => {
+    const shifts = buildDailyShifts(date, Array(dayCount).fill(8));
+
+    expect(calculateAllPay(buildChangedJob(ruleSetId), shifts).overtimeMinutes).toBe(480);
+  });
+
+  it('ends the last Sunday workweek on Tuesday, March 16', () => {
+    const shifts = buildDailyShifts('2027-03-14', [8, 8, 8, 8, 8]);
+
+    expect(calculateAllPay(buildChangedJob('us'), shifts).weeks).toMatchObject([
+      { range: { start: '2027-03-14', end: '2027-03-16' }, workedMinutes: 1440 },
+      { range: { start: '2027-03-17', end: '2027-03-23' }, workedMinutes: 960 },
+    ]);
+  });
+
+  it('has no seventh day in the three days before the first new workweek', () => {
+    const shifts = buildDailyShifts('2027-03-14', [8, 8, 8]);
+
+    expect(calculateAllPay(buildChangedJob('us-ca'), shifts).overtimeMinutes).toBe(0);
   });
 });
 

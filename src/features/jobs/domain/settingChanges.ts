@@ -8,6 +8,7 @@ import { getPaySettings } from './paySettings';
 const SETTING_FIELDS = {
   tipped: ['tipped'],
   paySchedule: ['payPeriod', 'periodAnchor', 'paydayOffsetDays'],
+  workweek: ['workweekStartDay'],
   rounding: ['roundingMinutes', 'roundingMode'],
   autoMealBreak: ['autoMealBreak'],
   nightDifferential: ['nightDifferential'],

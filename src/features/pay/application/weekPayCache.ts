@@ -15,7 +15,7 @@ import { type LineAmount, sumLineAmounts } from '../domain/engine/ledger';
 import { createPayTerms, type PayTerms } from '../domain/engine/payTerms';
 import { sumMinutes } from '../domain/engine/segments';
 import { calculateWeeks, clipWeeks, type WeekPay } from '../domain/engine/weekPay';
-import { getInputRange, getWorkweekStartDay } from '../domain/engine/workweeks';
+import { getInputRange, getWorkweekEndDay, getWorkweekStartDay } from '../domain/engine/workweeks';
 import { getRuleSet } from '../domain/rules/ruleSets';
 
 interface WeeksSummary {
@@ -47,8 +47,7 @@ function calculateMonthEntry(
   month: CalendarMonth,
 ): MonthEntry {
   const { start, end } = getMonthRange(month);
-  const firstStartDay =
-    getWorkweekStartDay(terms, toEpochDay(start) - 1) + terms.ruleSet.workweekDays;
+  const firstStartDay = getWorkweekEndDay(terms, toEpochDay(start) - 1) + 1;
   const range = { start: fromEpochDay(firstStartDay), end };
   const inputs = listMonths(getInputRange(terms, range)).map((inputMonth) => ({
     month: inputMonth,

@@ -28,13 +28,14 @@ export function summarizeWeeks(weeks: Iterable<WeekPay>): PayBreakdown {
 
   const lines = listPayLines(listLineTotals(ledger));
   const grossCents = sumBy(lines, (line) => line.amountCents);
+  const topUpLines = lines.filter((line) => line.kind === 'minimumTopUp');
   const overtimeMinutes = sumBy(weekTotals, (week) => week.overtimeMinutes);
   const tier2OvertimeMinutes = sumBy(weekTotals, (week) => week.tier2OvertimeMinutes);
   return {
     lines,
     weeks: listWeekSubtotals(weekTotals, grossCents),
     grossCents,
-    shortfallCents: lines.find((line) => line.kind === 'minimumTopUp')?.amountCents ?? 0,
+    shortfallCents: sumBy(topUpLines, (line) => line.amountCents),
     workedMinutes: sumBy(weekTotals, (week) => week.workedMinutes),
     overtimeMinutes,
     tier1OvertimeMinutes: overtimeMinutes - tier2OvertimeMinutes,

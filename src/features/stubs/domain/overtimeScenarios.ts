@@ -1,3 +1,4 @@
+import { getPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 import type { OvertimeRules } from '@/features/pay/domain/rules/ruleSet.types';
 import { getThresholds } from '@/features/pay/domain/rules/thresholds';
@@ -24,7 +25,8 @@ function listAveragedScenarios({
   expected,
   recalculate,
 }: ScenarioContext): Scenario[] {
-  const weekStart = getWeekRange(range.start, job.workweekStartDay).start;
+  const { workweekStartDay } = getPaySettings(job, range.start);
+  const weekStart = getWeekRange(range.start, workweekStartDay).start;
   const { weeklyMinutes } = getThresholds(ruleSet, job, weekStart);
   if (!weeklyMinutes || ruleSet.workweekDays === 14 || expected.weeks.length < 2) return [];
 
@@ -41,7 +43,7 @@ function listAveragedScenarios({
   const anchors = isBiweekly ? [range.start] : [weekStart, addDays(weekStart, -7)];
   return anchors.map((periodAnchor) => {
     const pay = recalculate({
-      job: { ...job, periodAnchor, contractOvertime },
+      job: { ...overridePaySettings(job, { periodAnchor }), contractOvertime },
       ruleSet: { ...ruleSet, workweekDays: 14, overtime },
     });
     return createScenario('twoWeeksAveraged', expected, pay);
@@ -81,14 +83,12 @@ export function listOvertimeScenarios(context: ScenarioContext): Scenario[] {
   if (expected.overtimeMinutes === 0) return [];
   const kinds = expected.lines.map((line) => line.kind);
   const straightTimePay = recalculate({ ruleSet: { ...ruleSet, overtime: {} } });
+  const straightTime = createScenario('noOvertimePremium', expected, straightTimePay);
   return [
     ...(kinds.includes('dailyOvertime') ? listWeeklyOnlyScenarios(context) : []),
     ...(kinds.includes('weeklyOvertime') ? listAveragedScenarios(context) : []),
-    createScenario('noOvertimePremium', expected, straightTimePay),
+    straightTime,
     // The stub lists the overtime hours and pays them at straight time.
-    {
-      ...createScenario('noOvertimePremium', expected, straightTimePay),
-      pay: { ...straightTimePay, overtimeMinutes: expected.overtimeMinutes },
-    },
+    { ...straightTime, pay: { ...straightTimePay, overtimeMinutes: expected.overtimeMinutes } },
   ];
 }

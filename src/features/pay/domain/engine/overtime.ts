@@ -12,14 +12,13 @@ const TIER_2: OvertimeMark = { tier: 2, kind: 'extendedOvertime' };
 const SEVENTH_DAY: OvertimeMark = { tier: 1, kind: 'seventhDay' };
 const SEVENTH_DAY_TIER_2: OvertimeMark = { tier: 2, kind: 'seventhDay' };
 
-function isEveryDayWorked({ segments, startDay, endDay }: Workweek): boolean {
-  const workdays = new Set(segments.map((segment) => segment.workday));
-  return workdays.size === endDay - startDay + 1;
+function countWorkedDays({ segments }: Workweek): number {
+  return new Set(segments.map((segment) => segment.workday)).size;
 }
 
 function markSeventhDay(terms: PayTerms, week: Workweek, segments: Segment[]): Segment[] {
   const { seventhDay } = terms.ruleSet.overtime;
-  if (!seventhDay || !isEveryDayWorked(week)) return segments;
+  if (!seventhDay || countWorkedDays(week) < 7) return segments;
 
   const { tier2AfterHours, onlyOverWeeklyHours = 0 } = seventhDay;
   if (sumMinutes(segments) <= onlyOverWeeklyHours * 60) return segments;

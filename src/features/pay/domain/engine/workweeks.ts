@@ -1,3 +1,4 @@
+import type { PaySettings } from '@/features/jobs/domain/job.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { type DateRange, fromEpochDay, getEpochDayWeekday, toEpochDay } from '@/utils/calendarDate';
 
@@ -24,11 +25,27 @@ export interface Workweek {
   previousSegments: Segment[];
 }
 
+/** A changed workweek takes effect on its first start day after the earlier settings end. */
 export function getWorkweekStartDay({ job, ruleSet }: WorkweekSettings, workday: number): number {
   const dayCount = ruleSet.workweekDays;
-  const anchorDay =
-    dayCount === 7 ? job.workweekStartDay - getEpochDayWeekday(0) : toEpochDay(job.periodAnchor);
-  return anchorDay + Math.floor((workday - anchorDay) / dayCount) * dayCount;
+  const getStartDay = ({ workweekStartDay, periodAnchor }: PaySettings): number => {
+    const anchorDay =
+      dayCount === 7 ? workweekStartDay - getEpochDayWeekday(0) : toEpochDay(periodAnchor);
+    return anchorDay + Math.floor((workday - anchorDay) / dayCount) * dayCount;
+  };
+  return (job.earlierSettings ?? []).reduceRight(
+    (startDay, settings) =>
+      startDay <= toEpochDay(settings.endDate) ? getStartDay(settings) : startDay,
+    getStartDay(job),
+  );
+}
+
+/** The last workweek before a change ends early, on the day before the next one starts. */
+export function getWorkweekEndDay(settings: WorkweekSettings, workday: number): number {
+  const startDay = getWorkweekStartDay(settings, workday);
+  let endDay = startDay + settings.ruleSet.workweekDays - 1;
+  while (getWorkweekStartDay(settings, endDay) > startDay) endDay -= 1;
+  return endDay;
 }
 
 /** Returns the start days of all shifts that can change the pay of the workdays in `range`. */
@@ -36,7 +53,7 @@ export function getInputRange(settings: WorkweekSettings, range: DateRange): Dat
   const { overtime, workweekDays } = settings.ruleSet;
   const lookbackDays = overtime.rollingWorkday || overtime.consecutive ? workweekDays : 0;
   const firstDay = getWorkweekStartDay(settings, toEpochDay(range.start)) - lookbackDays;
-  const lastDay = getWorkweekStartDay(settings, toEpochDay(range.end)) + workweekDays - 1;
+  const lastDay = getWorkweekEndDay(settings, toEpochDay(range.end));
   return {
     start: fromEpochDay(firstDay - MAX_WORKDAY_DISTANCE_DAYS),
     end: fromEpochDay(lastDay + MAX_WORKDAY_DISTANCE_DAYS),
@@ -45,11 +62,10 @@ export function getInputRange(settings: WorkweekSettings, range: DateRange): Dat
 
 function createWorkweek(
   terms: PayTerms,
-  startDay: number,
+  { startDay, endDay }: Pick<Workweek, 'startDay' | 'endDay'>,
   nearbyShifts: WorkedShift[],
   previousSegments: Segment[],
 ): Workweek {
-  const endDay = startDay + terms.ruleSet.workweekDays - 1;
   const nearbySegments: Segment[] = [];
   nearbyShifts.forEach(({ segments }) => nearbySegments.push(...segments));
 
@@ -73,7 +89,6 @@ function createWorkweek(
  * as they are reached, so a long history is never in memory all at once.
  */
 export function* generateWorkweeks(terms: PayTerms, shifts: readonly Shift[]): Generator<Workweek> {
-  const dayCount = terms.ruleSet.workweekDays;
   const marginDays = terms.job.workdayStartMinute === undefined ? 0 : MAX_WORKDAY_DISTANCE_DAYS;
   let nearbyShifts: WorkedShift[] = [];
   let previousSegments: Segment[] = [];
@@ -86,14 +101,15 @@ export function* generateWorkweeks(terms: PayTerms, shifts: readonly Shift[]): G
   let nextShift = readShift();
   let startDay = getWorkweekStartDay(terms, (nextShift?.startDay ?? 0) - marginDays);
   while (nextShift || nearbyShifts.length > 0) {
-    while (nextShift && nextShift.startDay < startDay + dayCount + marginDays) {
+    const endDay = getWorkweekEndDay(terms, startDay);
+    while (nextShift && nextShift.startDay <= endDay + marginDays) {
       nearbyShifts.push(nextShift);
       nextShift = readShift();
     }
-    const week = createWorkweek(terms, startDay, nearbyShifts, previousSegments);
+    const week = createWorkweek(terms, { startDay, endDay }, nearbyShifts, previousSegments);
     if (week.shifts.length > 0 || week.segments.length > 0) yield week;
     previousSegments = week.segments;
-    startDay += dayCount;
+    startDay = endDay + 1;
     nearbyShifts = nearbyShifts.filter((shift) => shift.startDay >= startDay - marginDays);
   }
 }

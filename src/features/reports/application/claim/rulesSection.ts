@@ -18,16 +18,12 @@ const LISTED_SETTINGS = SETTING_NAMES.filter((name) => name !== 'paySchedule' &&
 /** A term with no value does not apply to the job. */
 type Term = readonly [label: string, value: string | false | undefined];
 
-function listTimeTerms({ t, formatter }: ReportContext, job: Job): Term[] {
-  const { workdayStartMinute } = job;
+function getWorkdayTerm({ t, formatter }: ReportContext, { workdayStartMinute }: Job): Term {
   return [
-    [t('documents.terms.workweekStart'), formatter.formatWeekday(job.workweekStartDay, 'long')],
-    [
-      t('documents.terms.workday'),
-      workdayStartMinute === undefined
-        ? t('documents.terms.startDayWorkday')
-        : t('documents.terms.fixedWorkday', { time: formatter.formatTime(workdayStartMinute) }),
-    ],
+    t('documents.terms.workday'),
+    workdayStartMinute === undefined
+      ? t('documents.terms.startDayWorkday')
+      : t('documents.terms.fixedWorkday', { time: formatter.formatTime(workdayStartMinute) }),
   ];
 }
 
@@ -68,7 +64,7 @@ function renderTermTable(context: ReportContext, claim: Claim): Html {
   const { t } = context;
   const { job } = claim;
   const terms = [
-    ...listTimeTerms(context, job),
+    getWorkdayTerm(context, job),
     ...listSettingTerms(context, claim),
     ...listHolidayTerms(context, claim),
     ...job.options.map((option): Term => [t(`jobs.options.${option}.title`), t('history.yes')]),
