@@ -6,7 +6,7 @@ import { joinParts } from '@/utils/text';
 
 import type { ExportRow } from './exportColumns';
 import { escapeFormula } from './formulaEscape';
-import { formatTimeCells } from './timeCells';
+import { formatTimeCells } from './formatTimeCells';
 
 /** Numbers have no digit grouping, and undefined gives an empty cell. */
 export interface CellFormat {

@@ -17,7 +17,7 @@ const SAMPLE_LENGTH = 16 * 1024;
 const MIN_HEADER_COUNT = 2;
 const KNOWN_HEADER_SCORE = 1000;
 
-function findBest<Item>(
+function findMaxBy<Item>(
   items: readonly Item[],
   getScore: (item: Item) => number,
 ): Item | undefined {
@@ -37,7 +37,7 @@ function getHeaderScore(cells: readonly string[], headerIndex: HeaderIndex): num
 /** Papa Parse's own detection counts cells, so a title or decimal commas mislead it. */
 function detectDelimiter(text: string, headerIndex: HeaderIndex): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const bestDelimiter = findBest(DELIMITERS, (delimiter) => {
+  const bestDelimiter = findMaxBy(DELIMITERS, (delimiter) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, preview: SAMPLE_ROW_COUNT });
     const splitRows = data.filter((cells) => cells.length > 1);
     return Math.max(0, ...splitRows.map((cells) => getHeaderScore(cells, headerIndex)));
@@ -58,7 +58,7 @@ function findHeaderRow(rows: readonly CsvRow[], headerIndex: HeaderIndex): CsvRo
   const candidates = rows
     .slice(0, firstShiftIndex < 0 ? undefined : firstShiftIndex)
     .filter(({ cells }) => cells.filter(Boolean).length >= MIN_HEADER_COUNT);
-  return findBest(candidates, ({ cells }) => getHeaderScore(cells, headerIndex));
+  return findMaxBy(candidates, ({ cells }) => getHeaderScore(cells, headerIndex));
 }
 
 /** Rejects with an `ImportFileError` when `fileText` is empty, too large or wrongly quoted. */

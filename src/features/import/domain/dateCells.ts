@@ -42,7 +42,7 @@ export function splitDateTime(text: string): { dateText: string; timeText: strin
   return dateText && timeText ? { dateText, timeText } : undefined;
 }
 
-function listValidDate(year = '', month = '', day = '', order?: DateOrder): DateCandidate[] {
+function listValidCandidates(year = '', month = '', day = '', order?: DateOrder): DateCandidate[] {
   const fullYear = year.length === 2 ? `20${year}` : year;
   const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   const isValid = /^(19|20)/.test(date) && calendarDateSchema.safeParse(date).success;
@@ -54,14 +54,14 @@ function getMonthNumber(word: string): number {
   return MONTH_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1;
 }
 
-function listNamedMonthDate(text: string, words: readonly string[]): DateCandidate[] {
+function listNamedMonthCandidates(text: string, words: readonly string[]): DateCandidate[] {
   // "mar" is also Tuesday in Spanish and French, and a weekday comes before the month.
   const month = words.map(getMonthNumber).findLast((monthNumber) => monthNumber > 0);
   const [first, second, ...others] = text.match(/\d+/g) ?? [];
   if (!month || !first || others.length > 0) return [];
   return first.length === 4
-    ? listValidDate(first, String(month), second)
-    : listValidDate(second, String(month), first);
+    ? listValidCandidates(first, String(month), second)
+    : listValidCandidates(second, String(month), first);
 }
 
 /** Lists the valid dates that `cell` can mean. A weekday or a time in it is ignored. */
@@ -73,17 +73,18 @@ export function listDateCandidates(cell: string): DateCandidate[] {
   if (words.some((word) => !getMonthNumber(word) && !WEEKDAY_PATTERN.test(word))) return [];
 
   const yearFirstMatch = YEAR_FIRST_PATTERN.exec(text) ?? COMPACT_PATTERN.exec(text);
-  if (yearFirstMatch) return listValidDate(yearFirstMatch[1], yearFirstMatch[2], yearFirstMatch[3]);
+  if (yearFirstMatch)
+    return listValidCandidates(yearFirstMatch[1], yearFirstMatch[2], yearFirstMatch[3]);
   if (SERIAL_PATTERN.test(text)) return [{ date: addDays(SERIAL_EPOCH, Number(text)) }];
 
   const numericMatch = NUMERIC_PATTERN.exec(text);
-  if (!numericMatch) return listNamedMonthDate(text, words);
+  if (!numericMatch) return listNamedMonthCandidates(text, words);
   const [, first, , second, third] = numericMatch;
   const canStartWithYear = /^\d\d[-/]\d\d[-/]\d\d$/.test(text);
   return [
-    ...listValidDate(third, first, second, 'monthFirst'),
-    ...listValidDate(third, second, first, 'dayFirst'),
-    ...(canStartWithYear ? listValidDate(first, second, third, 'yearFirst') : []),
+    ...listValidCandidates(third, first, second, 'monthFirst'),
+    ...listValidCandidates(third, second, first, 'dayFirst'),
+    ...(canStartWithYear ? listValidCandidates(first, second, third, 'yearFirst') : []),
   ];
 }
 

@@ -9,4 +9,3 @@ export const lastImportSchema = z.object({
   fileName: z.string(),
   importedAtMs: instantSchema,
 });
-export type LastImport = z.infer<typeof lastImportSchema>;

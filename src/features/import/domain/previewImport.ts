@@ -24,6 +24,7 @@ import type {
   ColumnMapping,
   CsvTable,
   DateOrder,
+  FileConventions,
   HoursFraction,
   SeparatorRole,
   ShiftRow,
@@ -114,7 +115,42 @@ function findOpenQuestion(
   return hasUnassignedJob && !choices.unknownJobAction ? 'unknownJobs' : undefined;
 }
 
-/** Works out what an import would add. Rejects once `options.signal` is aborted. */
+async function createPlan(
+  request: PreviewRequest,
+  assignments: readonly JobAssignment[],
+  conventions: FileConventions,
+  options: BatchOptions,
+): Promise<ImportPlan> {
+  const { table } = request;
+  const { mapping } = request.choices;
+  const jobsByKey = new Map(assignments.map(({ key, job }) => [key, job]));
+  const { shiftRows, unreadableRows, dayOffCount } = await readShiftRows(
+    table,
+    {
+      mapping,
+      conventions,
+      findJob: (jobName) => jobsByKey.get(toJobKey(jobName)),
+      timeZone: request.timeZone,
+      // A shift from a time zone further east can be dated tomorrow.
+      latestDate: addDays(request.today, 1),
+    },
+    scaleProgress(options, 0.2, 0.85),
+  );
+  const { newRows, overlappingRows } = await selectNewRows(
+    shiftRows,
+    listAllShifts(request.shiftsByMonth),
+    scaleProgress(options, 0.85, 1),
+  );
+  for (const { lineNumber } of overlappingRows) {
+    unreadableRows.push({ lineNumber, reason: 'overlap' });
+  }
+  unreadableRows.sort((first, second) => first.lineNumber - second.lineNumber);
+  const duplicateCount = shiftRows.length - newRows.length - overlappingRows.length;
+  const ignoredHeaders = listIgnoredHeaders(table, mapping);
+  return { newRows, unreadableRows, duplicateCount, dayOffCount, ignoredHeaders };
+}
+
+/** Calculates the result of an import without storing it. Rejects once `options.signal` is aborted. */
 export async function previewImport(
   request: PreviewRequest,
   options: BatchOptions = {},
@@ -146,37 +182,13 @@ export async function previewImport(
   if (question) return { ...preview, question };
 
   const dateOrder = dates.dateOrder ?? choices.dateOrder;
-  const jobsByKey = new Map(preview.assignments.map(({ key, job }) => [key, job]));
-  const { shiftRows, unreadableRows, dayOffCount } = await readShiftRows(
-    getDatedTable(dateOrder),
-    {
-      mapping,
-      conventions: {
-        dateOrder,
-        separatorRole: choices.separatorRole ?? 'thousands',
-        hoursFraction: (preview.ambiguousHours && choices.hoursFraction) || 'decimal',
-        uses24HourClock: detect24HourClock(table, mapping),
-      },
-      findJob: (jobName) => jobsByKey.get(toJobKey(jobName)),
-      timeZone: request.timeZone,
-      // A shift from a time zone further east can be dated tomorrow.
-      latestDate: addDays(request.today, 1),
-    },
-    scaleProgress(options, 0.2, 0.85),
-  );
-  const { newRows, overlappingRows } = await selectNewRows(
-    shiftRows,
-    listAllShifts(request.shiftsByMonth),
-    scaleProgress(options, 0.85, 1),
-  );
-  for (const { lineNumber } of overlappingRows) {
-    unreadableRows.push({ lineNumber, reason: 'overlap' });
-  }
-  unreadableRows.sort((first, second) => first.lineNumber - second.lineNumber);
-  const duplicateCount = shiftRows.length - newRows.length - overlappingRows.length;
-  const ignoredHeaders = listIgnoredHeaders(table, mapping);
-  return {
-    ...preview,
-    plan: { newRows, unreadableRows, duplicateCount, dayOffCount, ignoredHeaders },
+  const conventions: FileConventions = {
+    dateOrder,
+    separatorRole: choices.separatorRole ?? 'thousands',
+    hoursFraction: (preview.ambiguousHours && choices.hoursFraction) || 'decimal',
+    uses24HourClock: detect24HourClock(table, mapping),
   };
+  const datedRequest = { ...request, table: getDatedTable(dateOrder) };
+  const plan = await createPlan(datedRequest, preview.assignments, conventions, options);
+  return { ...preview, plan };
 }

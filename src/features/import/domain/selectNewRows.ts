@@ -100,7 +100,7 @@ function createIntervalIndex(): {
 }
 
 /**
- * Drops the rows that are already stored, and sets apart those that overlap a stored shift or an
+ * Drops the rows that are already stored, and separates those that overlap a stored shift or an
  * earlier row. A stored shift matches one row at most, so two equal shifts on one day both import.
  */
 export async function selectNewRows(
