@@ -67,8 +67,9 @@ export function getDayOfMonth(date: CalendarDate): number {
 }
 
 export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
-  const monthIndex = Number(month.slice(5)) - 1 + monthCount;
-  return new Date(Date.UTC(getYear(month), monthIndex)).toISOString().slice(0, 7);
+  const monthIndex = getYear(month) * 12 + Number(month.slice(5)) - 1 + monthCount;
+  const year = String(Math.floor(monthIndex / 12)).padStart(4, '0');
+  return `${year}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 
 export function getMonthRange(month: CalendarMonth): DateRange {

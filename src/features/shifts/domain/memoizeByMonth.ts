@@ -12,8 +12,8 @@ type RangeQuery<Result> = (
 
 /**
  * Returns a query that runs `calculate` on each job's shifts in each month of a range, oldest first.
- * Results are cached by the identity of the month's array and of the job, except for the first and
- * last month, which the range may cover only in part.
+ * Results are cached by the identity of the month's array and of the job, except for a month that
+ * the range covers only in part.
  */
 export function memoizeByMonth<Result extends object>(
   calculate: (shifts: readonly Shift[], job: Job) => Result,
@@ -28,12 +28,13 @@ export function memoizeByMonth<Result extends object>(
   );
 
   return (jobs, shiftsByMonth, range) =>
-    listMonths(range).flatMap((month, index, months) => {
+    listMonths(range).flatMap((month) => {
       const monthShifts = shiftsByMonth[month];
       if (!monthShifts) return [];
-      const isInteriorMonth = index > 0 && index < months.length - 1;
-      if (isInteriorMonth) return jobs.map(getMonthCalculator(monthShifts));
-      const shifts = monthShifts.filter((shift) => isDateInRange(shift.date, range));
+      const isInRange = (shift?: Shift): boolean => !shift || isDateInRange(shift.date, range);
+      const isCovered = isInRange(monthShifts[0]) && isInRange(monthShifts.at(-1));
+      if (isCovered) return jobs.map(getMonthCalculator(monthShifts));
+      const shifts = monthShifts.filter(isInRange);
       return jobs.map((job) => calculateForJob(shifts, job));
     });
 }
