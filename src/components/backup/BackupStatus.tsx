@@ -1,15 +1,16 @@
-import { useIsLargeText } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLastBackupText } from '@/components/settings/useLastBackupText';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import { useIsLargeText } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
+
+import { useLastBackupText } from './useLastBackupText';
 
 export function BackupStatus(): ReactElement {
   const { t } = useTranslation();

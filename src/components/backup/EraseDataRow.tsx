@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLastBackupText } from '@/components/settings/useLastBackupText';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -12,6 +11,8 @@ import { useSave } from '@/core/useSave';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
 import { joinParts } from '@/utils/text';
+
+import { useLastBackupText } from './useLastBackupText';
 
 function LastBackupNotice({ onBackUp }: { onBackUp: () => void }): ReactElement {
   const { t } = useTranslation();

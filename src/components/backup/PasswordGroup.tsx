@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/core/ServicesContext';
@@ -38,7 +38,7 @@ export function PasswordGroup({ hasPassword, onKeyChange }: PasswordGroupProps):
 
   return (
     <>
-      <SettingsGroup title={t('backup.password.group')}>
+      <ListGroup title={t('backup.password.group')}>
         <SwitchRow
           variant="plain"
           icon="lock-closed-outline"
@@ -55,7 +55,7 @@ export function PasswordGroup({ hasPassword, onKeyChange }: PasswordGroupProps):
             onPress={() => setOpenModal('set')}
           />
         )}
-      </SettingsGroup>
+      </ListGroup>
       {openModal === 'set' && (
         <NewPasswordModal onSaved={applyNewKey} onClose={() => setOpenModal(undefined)} />
       )}

@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
+import { useModalState } from '@/components/ui/useModalState';
 import { formatInterval } from '@/features/shifts/application/shiftText';
 import { setBreaks } from '@/features/shifts/domain/clockTimeEdits';
 import type { Break } from '@/features/shifts/domain/shift.types';
@@ -19,7 +20,6 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { BreakModal } from './BreakModal';
 import type { ClockTimeProps } from './PunchFields';
-import { useModalState } from './useModalState';
 
 export function BreakRow({
   time,

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { deleteShift } from '@/features/shifts/application/shiftActions';
-
-import { useModalState } from './useModalState';
 
 interface DeleteShiftButtonProps {
   shiftId: string;

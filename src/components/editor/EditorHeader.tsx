@@ -1,6 +1,3 @@
-import { getStartDate } from '@/features/shifts/domain/clockTime';
-import { useIsNarrowerThan } from '@/theme/fontScale';
-
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,20 +8,22 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { useModalState } from '@/components/ui/useModalState';
 import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
+import { getStartDate } from '@/features/shifts/domain/clockTime';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useIsNarrowerThan } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 import { getYear } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { HistoryModal } from './HistoryModal';
-import { useModalState } from './useModalState';
 
 /** Below this window width, divided by the font scale, the history button shows only its icon. */
 const MIN_LABELLED_BUTTON_WIDTH = 360;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useModalState } from '@/components/ui/useModalState';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
@@ -12,7 +13,6 @@ import type { TipPool } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { TipPoolModal } from './TipPoolModal';
-import { useModalState } from './useModalState';
 
 export function TipPoolRow({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
+import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useDamagedMonths, useRecords } from '@/core/storage/useRecords';

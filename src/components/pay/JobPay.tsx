@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { JobFilter } from '@/components/jobs/JobFilter';
 import { TabScreen, TabScrollView } from '@/components/layout/TabScreen';
-import { JobFilter } from '@/components/shifts/JobFilter';
-import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
+import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { AppText } from '@/components/ui/AppText';
 import { LoadingState } from '@/components/ui/LoadingState';

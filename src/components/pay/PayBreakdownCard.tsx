@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { describePayLine } from '@/features/pay/application/payLineText';
 import type { PayBreakdown, PayLine } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
-
-import { AmountRow } from './AmountRow';
 
 interface PayBreakdownCardProps {
   currency: string;

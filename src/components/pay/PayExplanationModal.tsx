@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AmountRow } from '@/components/ui/AmountRow';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Card } from '@/components/ui/Card';
@@ -10,8 +11,6 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { PayExplanation } from '@/features/pay/application/payExplanations';
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import { useFormatter } from '@/i18n/LocaleProvider';
-
-import { AmountRow } from './AmountRow';
 
 interface PayExplanationModalProps {
   explanation: PayExplanation;

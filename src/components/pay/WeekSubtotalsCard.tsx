@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useToday } from '@/core/useClockValue';
 import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { joinParts } from '@/utils/text';
-
-import { AmountRow } from './AmountRow';
 
 interface WeekSubtotalsCardProps {
   weeks: readonly WeekSubtotal[];

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobFilter } from '@/components/shifts/JobFilter';
+import { JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useRecords } from '@/core/storage/useRecords';

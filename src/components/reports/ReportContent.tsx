@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
+import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { AppText } from '@/components/ui/AppText';
 import { useDamagedMonths } from '@/core/storage/useRecords';
 import type { DateRange } from '@/utils/calendarDate';

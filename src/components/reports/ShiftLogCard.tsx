@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobFilter } from '@/components/shifts/JobFilter';
+import { JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { useRecords } from '@/core/storage/useRecords';

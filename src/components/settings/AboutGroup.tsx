@@ -2,17 +2,17 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 
 import { type Policy, PolicyModal } from './PolicyModal';
-import { SettingsGroup } from './SettingsGroup';
 
 export function AboutGroup(): ReactElement {
   const { t } = useTranslation();
   const [openPolicy, setOpenPolicy] = useState<Policy>();
   return (
     <>
-      <SettingsGroup title={t('settings.groups.about')}>
+      <ListGroup title={t('settings.groups.about')}>
         <ListRow
           variant="plain"
           icon="shield-checkmark-outline"
@@ -33,7 +33,7 @@ export function AboutGroup(): ReactElement {
           title={t('settings.version')}
           detail={Constants.expoConfig?.version}
         />
-      </SettingsGroup>
+      </ListGroup>
       {openPolicy && <PolicyModal policy={openPolicy} onClose={() => setOpenPolicy(undefined)} />}
     </>
   );

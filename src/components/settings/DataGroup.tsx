@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EraseDataRow } from '@/components/backup/EraseDataRow';
+import { useLastBackupText } from '@/components/backup/useLastBackupText';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-
-import { SettingsGroup } from './SettingsGroup';
-import { useLastBackupText } from './useLastBackupText';
 
 export function DataGroup(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lastBackupText = useLastBackupText();
   return (
-    <SettingsGroup title={t('settings.groups.data')}>
+    <ListGroup title={t('settings.groups.data')}>
       <ListRow
         variant="plain"
         icon="archive-outline"
@@ -29,6 +28,6 @@ export function DataGroup(): ReactElement {
         onPress={() => navigation.navigate('Import')}
       />
       <EraseDataRow />
-    </SettingsGroup>
+    </ListGroup>
   );
 }

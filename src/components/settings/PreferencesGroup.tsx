@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockSwitchRow } from '@/components/lock/LockSwitchRow';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
@@ -10,7 +11,6 @@ import { LANGUAGES, type Settings, THEME_MODES } from '@/features/settings/domai
 import { LANGUAGE_NAMES } from '@/i18n/translator';
 
 import { ChoiceRow } from './ChoiceRow';
-import { SettingsGroup } from './SettingsGroup';
 
 export function PreferencesGroup(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function PreferencesGroup(): ReactElement {
   }
 
   return (
-    <SettingsGroup title={t('settings.groups.preferences')}>
+    <ListGroup title={t('settings.groups.preferences')}>
       <ChoiceRow
         icon="language-outline"
         label={t('settings.language')}
@@ -42,6 +42,6 @@ export function PreferencesGroup(): ReactElement {
         onChange={(themeMode) => saveSettings({ themeMode })}
       />
       <LockSwitchRow />
-    </SettingsGroup>
+    </ListGroup>
   );
 }

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { BillingNotice } from '@/components/billing/BillingNotice';
 import { PlanStatusRow } from '@/components/billing/PlanStatusRow';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/core/ServicesContext';
@@ -12,8 +13,6 @@ import { showToast } from '@/core/toast';
 import { useEntitlement } from '@/features/billing/application/EntitlementProvider';
 import { useBillingActions } from '@/features/billing/application/useBillingActions';
 import { useTheme } from '@/theme/ThemeProvider';
-
-import { SettingsGroup } from './SettingsGroup';
 
 export function SubscriptionGroup(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +31,7 @@ export function SubscriptionGroup(): ReactElement {
 
   return (
     <>
-      <SettingsGroup title={t('settings.groups.plan')}>
+      <ListGroup title={t('settings.groups.plan')}>
         <PlanStatusRow />
         {source !== 'lifetime' && (
           <ListRow
@@ -57,7 +56,7 @@ export function SubscriptionGroup(): ReactElement {
           trailing={activeRequest && <ActivityIndicator color={colors.accent} />}
           onPress={restorePurchases}
         />
-      </SettingsGroup>
+      </ListGroup>
       {failure && <BillingNotice failure={failure} />}
       {source === 'lifetime' && hasSubscription && (
         <Notice tone="caution" message={t('billing.cancelMonthly', { store })} />

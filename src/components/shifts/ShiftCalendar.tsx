@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
+import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -20,7 +21,6 @@ import { addMonths, type CalendarDate, getMonth, getMonthRange } from '@/utils/c
 
 import { CalendarGrid } from './CalendarGrid';
 import { DayShifts } from './DayShifts';
-import { MissingShiftsNotice } from './MissingShiftsNotice';
 import { PeriodList, type PeriodListItem } from './PeriodList';
 
 /** Shows a month, above its pay periods or the shifts of its selected day. */

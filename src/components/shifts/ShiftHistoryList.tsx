@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
@@ -12,7 +13,6 @@ import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
 import { sumBy } from '@/utils/collections';
 import { parseSearchTerms } from '@/utils/searchText';
 
-import { MissingShiftsNotice } from './MissingShiftsNotice';
 import { PeriodList } from './PeriodList';
 
 const PAGE_SHIFT_COUNT = 30;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingShiftsNotice } from '@/components/shifts/MissingShiftsNotice';
+import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { useToday } from '@/core/useClockValue';

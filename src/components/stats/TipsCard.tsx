@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { StackedBar } from '@/components/charts/StackedBar';
-import { AmountRow } from '@/components/pay/AmountRow';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AmountRow } from '@/components/pay/AmountRow';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow } from '@/components/pay/AmountRow';
+import { AmountRow } from '@/components/ui/AmountRow';
 import {
   areMinutesEqual,
   type FigureComparison,

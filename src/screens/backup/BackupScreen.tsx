@@ -9,10 +9,10 @@ import { RestoreModal } from '@/components/backup/RestoreModal';
 import { UndoRestoreRow } from '@/components/backup/UndoRestoreRow';
 import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StackScreen } from '@/components/layout/StackScreen';
-import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRecords } from '@/core/storage/useRecords';
 import { useCachedKey } from '@/features/backup/application/useCachedKey';
@@ -40,7 +40,7 @@ export function BackupScreen(): ReactElement {
         <PasswordGroup hasPassword={key !== undefined} onKeyChange={setKey} />
       </FadeIn>
       <FadeIn index={2}>
-        <SettingsGroup title={t('backup.restore.group')}>
+        <ListGroup title={t('backup.restore.group')}>
           <ListRow
             variant="plain"
             icon="folder-open-outline"
@@ -49,7 +49,7 @@ export function BackupScreen(): ReactElement {
             onPress={restoreFlow.pickBackup}
           />
           {replacedAtMs !== undefined && <UndoRestoreRow replacedAtMs={replacedAtMs} />}
-        </SettingsGroup>
+        </ListGroup>
       </FadeIn>
       <RestoreModal flow={restoreFlow} />
     </StackScreen>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/forms/SearchField';
+import { JobFilter } from '@/components/jobs/JobFilter';
 import { TabScreen } from '@/components/layout/TabScreen';
-import { JobFilter } from '@/components/shifts/JobFilter';
 import { ShiftCalendar } from '@/components/shifts/ShiftCalendar';
 import { ShiftHistoryList } from '@/components/shifts/ShiftHistoryList';
 import { Row } from '@/components/ui/Row';

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JobFilter } from '@/components/jobs/JobFilter';
 import { TabScreen, TabScrollView } from '@/components/layout/TabScreen';
-import { JobFilter } from '@/components/shifts/JobFilter';
 import { PeriodStats } from '@/components/stats/PeriodStats';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';

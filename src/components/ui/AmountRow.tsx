@@ -1,14 +1,15 @@
-import { useFontScale } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/theme/colors';
+import { useFontScale } from '@/theme/fontScale';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { joinParts } from '@/utils/text';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
 
 const MIN_TEXT_WIDTH = 100;
 

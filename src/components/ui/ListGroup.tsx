@@ -1,17 +1,17 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { SectionLabel } from './SectionLabel';
 
-interface SettingsGroupProps {
+interface ListGroupProps {
   title: string;
   /** Rows of the `plain` variant. Any but the first may be `false`. */
   children: ReactNode;
 }
 
-export function SettingsGroup({ title, children }: SettingsGroupProps): ReactElement {
+export function ListGroup({ title, children }: ListGroupProps): ReactElement {
   return (
     <>
       <SectionLabel title={title} />
