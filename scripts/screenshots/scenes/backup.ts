@@ -9,7 +9,7 @@ async function openBackupScreen({ pressControl, t }: Driver): Promise<void> {
   await pressControl(t('settings.backup'));
 }
 
-async function openWithShifts(driver: Driver): Promise<void> {
+async function openBackupWithShifts(driver: Driver): Promise<void> {
   await driver.runDevAction('Load a year of shifts');
   await openBackupScreen(driver);
 }
@@ -33,14 +33,14 @@ async function pickBackup({ page, pressControl, t }: Driver, buffer: Buffer): Pr
 
 async function enterNewPassword(driver: Driver): Promise<void> {
   const { enterText, pressControl, t } = driver;
-  await openWithShifts(driver);
+  await openBackupWithShifts(driver);
   await pressControl(t('backup.password.switch'));
   await enterText(t('backup.password.label'), PASSWORD);
   await enterText(t('backup.password.repeat'), PASSWORD);
 }
 
 async function previewRestore(driver: Driver): Promise<void> {
-  await openWithShifts(driver);
+  await openBackupWithShifts(driver);
   const buffer = await downloadBackup(driver);
   await driver.runDevAction('Load a second job');
   await pickBackup(driver, buffer);
@@ -52,7 +52,7 @@ async function corruptValue({ page }: Driver, key: string): Promise<void> {
 }
 
 export const scenes: Scenes = {
-  backup: openWithShifts,
+  backup: openBackupWithShifts,
   'backup-password': enterNewPassword,
   'backup-restore': previewRestore,
   'storage-erase': async ({ pressControl, runDevAction, t }) => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useServices } from '@/core/ServicesContext';
@@ -26,7 +26,7 @@ import { DeleteShiftButton } from './DeleteShiftButton';
 import { DetailFields } from './DetailFields';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
-import { JobSection } from './JobSection';
+import { JobRoleSection } from './JobRoleSection';
 import { TimeSection } from './TimeSection';
 import { TipPoolRow } from './TipPoolRow';
 import { TipsSection } from './TipsSection';
@@ -93,7 +93,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
 
   return (
     <FormProvider {...form}>
-      <StackScreen
+      <StackLayout
         scrollRef={scrollRef}
         header={<EditorHeader job={job} savedShift={savedShift} />}
         footer={
@@ -105,7 +105,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
         }
       >
         <TipsSection job={job} autoFocus={initialSection === 'tips' && job.tipped} />
-        <JobSection job={job} target={target} />
+        <JobRoleSection job={job} target={target} />
         <View style={styles.section} onLayout={handleTimeSectionLayout}>
           <TimeSection job={job} shiftId={shiftId} />
         </View>
@@ -116,7 +116,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
         {savedShift && (
           <DeleteShiftButton shiftId={shiftId} onDeleted={() => setIsFinished(true)} />
         )}
-      </StackScreen>
+      </StackLayout>
       <UnsavedShiftGuard target={target} isFinished={isFinished} />
     </FormProvider>
   );

@@ -19,7 +19,8 @@ import { setStartDate } from '@/features/shifts/domain/clockTimeEdits';
 import type { ClockTime } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
-import { AddBreakButton, BreakRow } from './BreakControls';
+import { AddBreakButton } from './AddBreakButton';
+import { BreakRow } from './BreakRow';
 import { PunchFields } from './PunchFields';
 import { TimeNotice } from './TimeNotice';
 

@@ -1,13 +1,13 @@
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CenteredScreen } from '@/components/layout/CenteredScreen';
+import { CenteredLayout } from '@/components/layout/CenteredLayout';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 function RenderFailure({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <CenteredScreen>
+    <CenteredLayout>
       <EmptyState
         icon="alert-circle-outline"
         tone="negative"
@@ -15,7 +15,7 @@ function RenderFailure({ onRetry }: { onRetry: () => void }): ReactElement {
         message={t('common.crash.message')}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
-    </CenteredScreen>
+    </CenteredLayout>
   );
 }
 

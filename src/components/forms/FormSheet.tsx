@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 
-import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { DiscardChangesModal } from './DiscardChangesModal';
 
 interface FormSheetProps extends ComponentProps<typeof BottomSheet> {
   hasChanges: boolean;
@@ -27,7 +27,7 @@ export function FormSheet({
     <BottomSheet {...sheetProps} onClose={hasChanges ? requestConfirmation : onClose}>
       {children}
       {isConfirming && (
-        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
+        <DiscardChangesModal onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
       )}
     </BottomSheet>
   );

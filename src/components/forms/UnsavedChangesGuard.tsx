@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { DiscardChangesModal } from './DiscardChangesModal';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
@@ -34,7 +34,7 @@ export function UnsavedChangesGuard({
 
   if (!blockedAction) return null;
   return (
-    <DiscardChangesDialog
+    <DiscardChangesModal
       onCancel={() => setBlockedAction(undefined)}
       onDiscard={() => {
         setBlockedAction(undefined);

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TaskProgress } from '@/components/ui/TaskProgress';
@@ -72,7 +72,7 @@ export function ImportReview({
     );
 
   return (
-    <StackScreen header={header} footer={footer}>
+    <StackLayout header={header} footer={footer}>
       {preview && (
         <>
           <ImportQuestions
@@ -103,6 +103,6 @@ export function ImportReview({
       )}
       {plan && plan.unreadableRows.length > 0 && <UnreadableRowsCard rows={plan.unreadableRows} />}
       <ColumnList table={file.table} mapping={choices.mapping} onChange={updateChoices} />
-    </StackScreen>
+    </StackLayout>
   );
 }

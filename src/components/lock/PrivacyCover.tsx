@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CenteredScreen } from '@/components/layout/CenteredScreen';
+import { CenteredLayout } from '@/components/layout/CenteredLayout';
 import { Logo } from '@/components/ui/Logo';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -11,13 +11,13 @@ import { useTheme } from '@/theme/ThemeProvider';
 export function PrivacyCover({ children }: PropsWithChildren): ReactElement {
   const { scheme } = useTheme();
   return (
-    <CenteredScreen>
+    <CenteredLayout>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={styles.content}>
         <Logo size={72} />
         {children}
       </View>
-    </CenteredScreen>
+    </CenteredLayout>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { AppText } from '@/components/ui/AppText';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { IconButton } from '@/components/ui/IconButton';
@@ -53,7 +53,7 @@ export function OnboardingStep({
     </Row>
   );
   return (
-    <StackScreen header={header} footer={footer}>
+    <StackLayout header={header} footer={footer}>
       <FadeIn>
         <Logo size={56} />
         <View style={styles.titles}>
@@ -64,7 +64,7 @@ export function OnboardingStep({
         </View>
       </FadeIn>
       <FadeIn index={1}>{children}</FadeIn>
-    </StackScreen>
+    </StackLayout>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { JobFilter } from '@/components/jobs/JobFilter';
-import { TabScreen, TabScrollView } from '@/components/layout/TabScreen';
+import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { AppText } from '@/components/ui/AppText';
@@ -42,7 +42,7 @@ export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): R
   }, [period.start, stubCount]);
 
   return (
-    <TabScreen
+    <TabLayout
       title={t('common.tabs.Pay')}
       headerAccessory={<PeriodSelector period={period} onChange={onChangeDate} />}
     >
@@ -59,6 +59,6 @@ export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): R
           {t('common.disclaimer')}
         </AppText>
       </TabScrollView>
-    </TabScreen>
+    </TabLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BenefitList } from '@/components/billing/BenefitList';
 import { PaywallOffer } from '@/components/billing/PaywallOffer';
-import { TabScreen, TabScrollView } from '@/components/layout/TabScreen';
+import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { AppText } from '@/components/ui/AppText';
 import { GradientCard } from '@/components/ui/Card';
@@ -14,7 +14,7 @@ export function LockedPay(): ReactElement {
   const { t } = useTranslation();
   const jobs = useRecords((records) => records.jobs);
   return (
-    <TabScreen title={t('common.tabs.Pay')}>
+    <TabLayout title={t('common.tabs.Pay')}>
       <TabScrollView>
         <GradientCard>
           <AppText variant="label" color="onAccent">
@@ -30,6 +30,6 @@ export function LockedPay(): ReactElement {
         ))}
         <BenefitList />
       </TabScrollView>
-    </TabScreen>
+    </TabLayout>
   );
 }

@@ -1,4 +1,3 @@
-import { hasRounding } from '@/features/jobs/domain/paySettings';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { StubButton } from '@/components/stubs/StubButton';
@@ -7,6 +6,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { hasRounding } from '@/features/jobs/domain/paySettings';
 import {
   explainGross,
   explainPayLine,
@@ -20,7 +20,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { EmptyPeriod } from './EmptyPeriod';
-import { MinimumQuestion } from './MinimumQuestion';
+import { MinimumWageNotice } from './MinimumWageNotice';
 import { PayBreakdownCard } from './PayBreakdownCard';
 import { PayExplanationModal } from './PayExplanationModal';
 import { PayHints } from './PayHints';
@@ -58,7 +58,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
         <PaySummaryCard job={job} period={period} earnings={earnings} />
         {breakdown.shortfallCents > 0 && <ShortfallNotice job={job} breakdown={breakdown} />}
         {minimumStatus !== 'known' && (
-          <MinimumQuestion job={job} period={period} status={minimumStatus} />
+          <MinimumWageNotice job={job} period={period} status={minimumStatus} />
         )}
         {stub && <StubResult job={job} stub={stub} shiftsByMonth={shiftsByMonth} />}
       </FadeIn>

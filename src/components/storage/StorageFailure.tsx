@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
-import { CenteredScreen } from '@/components/layout/CenteredScreen';
+import { CenteredLayout } from '@/components/layout/CenteredLayout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -18,17 +18,17 @@ export function StorageFailure(): ReactElement {
 
   if (needsUpdate) {
     return (
-      <CenteredScreen>
+      <CenteredLayout>
         <EmptyState
           icon="arrow-up-circle-outline"
           title={t('storage.update.title')}
           message={t('storage.update.message')}
         />
-      </CenteredScreen>
+      </CenteredLayout>
     );
   }
   return (
-    <CenteredScreen>
+    <CenteredLayout>
       <EmptyState
         icon="alert-circle-outline"
         tone="negative"
@@ -41,6 +41,6 @@ export function StorageFailure(): ReactElement {
         onPress={() => void database.open().then(() => setHasRetried(true))}
       />
       <RestoreBackupButton />
-    </CenteredScreen>
+    </CenteredLayout>
   );
 }

@@ -8,7 +8,7 @@ import { PasswordGroup } from '@/components/backup/PasswordGroup';
 import { RestoreModal } from '@/components/backup/RestoreModal';
 import { UndoRestoreRow } from '@/components/backup/UndoRestoreRow';
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -26,7 +26,7 @@ export function BackupScreen(): ReactElement {
   const replacedAtMs = useRecords(({ generation }) => generation.previous?.replacedAtMs);
 
   return (
-    <StackScreen
+    <StackLayout
       header={<GradientHeader title={t('backup.title')} subtitle={t('backup.subtitle')} />}
     >
       <FadeIn>
@@ -52,7 +52,7 @@ export function BackupScreen(): ReactElement {
         </ListGroup>
       </FadeIn>
       <RestoreModal flow={restoreFlow} />
-    </StackScreen>
+    </StackLayout>
   );
 }
 

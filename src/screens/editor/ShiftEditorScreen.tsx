@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ShiftForm } from '@/components/editor/ShiftForm';
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useEditorTarget } from '@/features/shifts/application/useEditorTarget';
 import type { RootScreenProps } from '@/navigation/navigation.types';
@@ -17,7 +17,7 @@ export function ShiftEditorScreen({
 
   if (target) return <ShiftForm target={target} />;
   return (
-    <StackScreen header={<GradientHeader title={t('editor.title')} dismissKind="close" />}>
+    <StackLayout header={<GradientHeader title={t('editor.title')} dismissKind="close" />}>
       {params.mode === 'add' ? (
         <EmptyState
           icon="briefcase-outline"
@@ -31,6 +31,6 @@ export function ShiftEditorScreen({
           action={{ label: t('common.back'), onPress: navigation.goBack }}
         />
       )}
-    </StackScreen>
+    </StackLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GoalList } from '@/components/goals/GoalList';
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
@@ -24,7 +24,7 @@ export function GoalsScreen({ navigation, route }: RootScreenProps<'Goals'>): Re
   const currency = route.params?.currency ?? currencies[0];
 
   return (
-    <StackScreen header={<GradientHeader title={t('goals.title')} subtitle={formatMonth(month)} />}>
+    <StackLayout header={<GradientHeader title={t('goals.title')} subtitle={formatMonth(month)} />}>
       {currency && currencies.length > 1 && (
         <ChipGroup
           label={t('goals.currency')}
@@ -38,6 +38,6 @@ export function GoalsScreen({ navigation, route }: RootScreenProps<'Goals'>): Re
       ) : (
         <LoadingState />
       )}
-    </StackScreen>
+    </StackLayout>
   );
 }

@@ -6,7 +6,7 @@ import { ImportReview } from '@/components/import/ImportReview';
 import { ImportSourcesCard } from '@/components/import/ImportSourcesCard';
 import { LastImportCard } from '@/components/import/LastImportCard';
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -25,14 +25,14 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
 
   if (!activeJob) {
     return (
-      <StackScreen header={header}>
+      <StackLayout header={header}>
         <EmptyState
           icon="briefcase-outline"
           title={t('importer.noJob.title')}
           message={t('importer.noJob.message')}
           action={{ label: t('importer.noJob.action'), onPress: () => navigation.navigate('Jobs') }}
         />
-      </StackScreen>
+      </StackLayout>
     );
   }
   if (file) {
@@ -46,12 +46,12 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
       <TaskProgress label={t('importer.reading')} fraction={progress} onCancel={cancelReading} />
     );
   return (
-    <StackScreen header={header} footer={footer}>
+    <StackLayout header={header} footer={footer}>
       {error && <FileErrorNotice error={error} />}
       <FadeIn>
         <LastImportCard />
         <ImportSourcesCard />
       </FadeIn>
-    </StackScreen>
+    </StackLayout>
   );
 }

@@ -12,7 +12,7 @@ import { PayChangeModal } from '@/components/jobs/form/PayChangeModal';
 import { RegionChangeNotice } from '@/components/jobs/form/RegionChangeNotice';
 import { useOpenSections } from '@/components/jobs/form/useOpenSections';
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/core/toast';
 import type { JobFormValues } from '@/features/jobs/application/jobForm.types';
@@ -49,7 +49,7 @@ export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactEleme
 
   return (
     <FormProvider {...form}>
-      <StackScreen
+      <StackLayout
         scrollRef={scrollRef}
         header={<GradientHeader title={t(savedJob ? 'jobs.form.edit' : 'jobs.form.new')} />}
         footer={
@@ -63,7 +63,7 @@ export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactEleme
         <BasicFields />
         {savedJob && <RegionChangeNotice savedJob={savedJob} />}
         <JobSections {...sections} />
-      </StackScreen>
+      </StackLayout>
       {payChangePrompt ? (
         <PayChangeModal {...payChangePrompt}>{lowerMinimumModal}</PayChangeModal>
       ) : (

@@ -5,7 +5,7 @@ import { ArchiveJobChip } from '@/components/jobs/ArchiveJobChip';
 import { JobActionChip } from '@/components/jobs/JobActionChip';
 import { JobCard } from '@/components/jobs/JobCard';
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -68,7 +68,7 @@ export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElemen
   }
 
   return (
-    <StackScreen header={<GradientHeader title={t('jobs.list.title')} />}>
+    <StackLayout header={<GradientHeader title={t('jobs.list.title')} />}>
       {freeJobChoice && (
         <Notice
           tone="accent"
@@ -84,6 +84,6 @@ export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElemen
       />
       {archivedJobs.length > 0 && <SectionLabel title={t('jobs.list.archived')} />}
       {archivedJobs.map(renderJob)}
-    </StackScreen>
+    </StackLayout>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '@/components/layout/GradientHeader';
-import { StackScreen } from '@/components/layout/StackScreen';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { REPORT_KINDS, ReportCard } from '@/components/reports/ReportCard';
 import { ReportList } from '@/components/reports/ReportList';
 import { ReportPartsModal } from '@/components/reports/ReportPartsModal';
@@ -21,11 +21,11 @@ export function ReportsScreen({ route }: RootScreenProps<'Reports'>): ReactEleme
   if (!isAllowed) {
     const unlockButton = <Button label={t('reports.unlock')} onPress={runWithAccess} />;
     return (
-      <StackScreen header={header} footer={unlockButton}>
+      <StackLayout header={header} footer={unlockButton}>
         {REPORT_KINDS.map((kind) => (
           <ReportCard key={kind} kind={kind} isLocked />
         ))}
-      </StackScreen>
+      </StackLayout>
     );
   }
 
@@ -33,11 +33,11 @@ export function ReportsScreen({ route }: RootScreenProps<'Reports'>): ReactEleme
     <TaskProgress label={t('reports.preparing')} fraction={progress} onCancel={cancelReport} />
   );
   return (
-    <StackScreen header={header} footer={footer}>
+    <StackLayout header={header} footer={footer}>
       <ReportList claimJobId={route.params?.claimJobId} onShare={shareReport} />
       {parts.length > 0 && (
         <ReportPartsModal files={parts} onShare={shareFile} onClose={clearParts} />
       )}
-    </StackScreen>
+    </StackLayout>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/forms/SearchField';
 import { JobFilter } from '@/components/jobs/JobFilter';
-import { TabScreen } from '@/components/layout/TabScreen';
+import { TabLayout } from '@/components/layout/TabLayout';
 import { ShiftCalendar } from '@/components/shifts/ShiftCalendar';
 import { ShiftHistoryList } from '@/components/shifts/ShiftHistoryList';
 import { Row } from '@/components/ui/Row';
@@ -32,7 +32,7 @@ export function ShiftsScreen(): ReactElement {
   useTodayOnResume();
 
   return (
-    <TabScreen
+    <TabLayout
       title={t('common.tabs.Shifts')}
       headerAccessory={
         <SegmentedControl
@@ -66,7 +66,7 @@ export function ShiftsScreen(): ReactElement {
       ) : (
         <ShiftCalendar jobs={jobs} />
       )}
-    </TabScreen>
+    </TabLayout>
   );
 }
 

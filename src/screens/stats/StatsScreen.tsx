@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobFilter } from '@/components/jobs/JobFilter';
-import { TabScreen, TabScrollView } from '@/components/layout/TabScreen';
+import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { PeriodStats } from '@/components/stats/PeriodStats';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
@@ -31,7 +31,7 @@ export function StatsScreen(): ReactElement {
   }));
 
   return (
-    <TabScreen
+    <TabLayout
       title={t('common.tabs.Stats')}
       headerAccessory={
         <SegmentedControl
@@ -58,6 +58,6 @@ export function StatsScreen(): ReactElement {
           <LoadingState />
         )}
       </TabScrollView>
-    </TabScreen>
+    </TabLayout>
   );
 }

@@ -7,7 +7,7 @@ import { ActivityNotices } from '@/components/activity/ActivityNotices';
 import { BackupReminder } from '@/components/backup/BackupReminder';
 import { FreeJobNotice } from '@/components/billing/FreeJobNotice';
 import { DraftRecoveryNotice } from '@/components/editor/DraftRecoveryNotice';
-import { TabScrollView } from '@/components/layout/TabScreen';
+import { TabScrollView } from '@/components/layout/TabLayout';
 import { DamagedDataNotice } from '@/components/storage/DamagedDataNotice';
 import { PeriodSummaryCard } from '@/components/today/PeriodSummaryCard';
 import { QuickActions } from '@/components/today/QuickActions';

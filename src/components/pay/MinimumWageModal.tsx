@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,18 +19,18 @@ import type { MinimumStatus } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { DateRange } from '@/utils/calendarDate';
 
-interface MinimumQuestionProps {
+export interface MinimumWageProps {
   job: Job;
   period: DateRange;
   status: Exclude<MinimumStatus, 'known'>;
 }
 
-function MinimumFormModal({
+export function MinimumWageModal({
   job,
   period,
   status,
   onClose,
-}: MinimumQuestionProps & { onClose: () => void }): ReactElement {
+}: MinimumWageProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { database } = useServices();
   const { formatDateRange } = useFormatter();
@@ -63,22 +63,5 @@ function MinimumFormModal({
         hint={t(`pay.minimum.hints.${status}`, { dates: formatDateRange(period) })}
       />
     </FormSheet>
-  );
-}
-
-/** Asks for the minimum wage of a period for which the rule set has no figure of its own. */
-export function MinimumQuestion(props: MinimumQuestionProps): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Notice
-        tone="accent"
-        title={t('pay.minimum.title')}
-        message={t(`pay.minimum.${props.status}`)}
-        actions={[{ label: t('pay.minimum.enter'), onPress: () => setIsOpen(true) }]}
-      />
-      {isOpen && <MinimumFormModal {...props} onClose={() => setIsOpen(false)} />}
-    </>
   );
 }

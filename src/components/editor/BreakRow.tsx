@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -74,18 +73,6 @@ export function BreakRow({
           onClose={modal.close}
         />
       )}
-    </>
-  );
-}
-
-export function AddBreakButton(props: ClockTimeProps): ReactElement {
-  const { t } = useTranslation();
-  const modal = useModalState();
-
-  return (
-    <>
-      <Button variant="text" icon="add" label={t('editor.break.add')} onPress={modal.open} />
-      {modal.isOpen && <BreakModal {...props} onClose={modal.close} />}
     </>
   );
 }

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 
-interface DiscardChangesDialogProps {
+interface DiscardChangesModalProps {
   onDiscard: () => void;
   onCancel: () => void;
 }
 
-export function DiscardChangesDialog({
+export function DiscardChangesModal({
   onDiscard,
   onCancel,
-}: DiscardChangesDialogProps): ReactElement {
+}: DiscardChangesModalProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmDialog

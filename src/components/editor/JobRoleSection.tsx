@@ -32,13 +32,13 @@ function areTimesEqual(first: ShiftFormValues, second: ShiftFormValues): boolean
   return JSON.stringify(selectTimeValues(first)) === JSON.stringify(selectTimeValues(second));
 }
 
-interface JobSectionProps {
+interface JobRoleSectionProps {
   job: Job;
   target: EditorTarget;
 }
 
 /** Shows the job and the role only where there is a choice. */
-export function JobSection({ job, target }: JobSectionProps): ReactElement {
+export function JobRoleSection({ job, target }: JobRoleSectionProps): ReactElement {
   const { params, initialJob, initialValues } = target;
   const { t } = useTranslation();
   const { database } = useServices();

@@ -1,4 +1,3 @@
-import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -8,10 +7,11 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { FOCUSED_FIELD_MARGIN, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
-interface StackScreenProps {
+interface StackLayoutProps {
   /** Usually a `GradientHeader`. It must pad for the top safe area. */
   header: ReactNode;
   /** Stays at the bottom, and above the keyboard. */
@@ -21,12 +21,12 @@ interface StackScreenProps {
 }
 
 /** A scrolling screen outside the tabs. The keyboard never covers its focused field or its footer. */
-export function StackScreen({
+export function StackLayout({
   header,
   footer,
   scrollRef,
   children,
-}: StackScreenProps): ReactElement {
+}: StackLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);

@@ -1,15 +1,15 @@
-import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 
 import { useTabContentStyle } from './useTabContentStyle';
 
-interface TabScreenProps {
+interface TabLayoutProps {
   title: string;
   /** Shown beside the title, or below it when it does not fit. */
   headerAccessory?: ReactNode;
@@ -17,7 +17,7 @@ interface TabScreenProps {
   children: ReactNode;
 }
 
-export function TabScreen({ title, headerAccessory, children }: TabScreenProps): ReactElement {
+export function TabLayout({ title, headerAccessory, children }: TabLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

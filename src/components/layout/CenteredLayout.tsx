@@ -6,7 +6,7 @@ import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 /** An opaque screen with centred content. It needs no navigator. */
-export function CenteredScreen({ children }: PropsWithChildren): ReactElement {
+export function CenteredLayout({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
