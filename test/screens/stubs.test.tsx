@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 
 import { buildJob } from '@test/builders';
 import { enterStub, openPayTab, submitStubForm } from '@test/payActions';
@@ -122,6 +122,18 @@ describe('closing a changed form', () => {
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
     expect(screen.getByLabelText('Gross pay, before tax')).toHaveDisplayValue('17');
+  });
+});
+
+describe('the confirmation before removing a stub', () => {
+  it('dismisses the keyboard of the form below it', async () => {
+    await openComparedWeeks();
+    await pressControl('Edit stub');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressControl('Remove stub');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
@@ -33,10 +34,10 @@ export function EraseDataRow(): ReactElement {
   const navigation = useNavigation();
   const services = useServices();
   const { runSave, isSaving, saveError } = useSave('backup.erase.failed');
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmModal = useModalState();
 
   function openBackupScreen(): void {
-    setIsConfirming(false);
+    confirmModal.close();
     navigation.navigate('Backup');
   }
 
@@ -47,9 +48,9 @@ export function EraseDataRow(): ReactElement {
         tone="negative"
         icon="trash-outline"
         title={t('backup.erase.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={confirmModal.open}
       />
-      {isConfirming && (
+      {confirmModal.isOpen && (
         <ConfirmDialog
           isDestructive
           icon="trash-outline"
@@ -59,7 +60,7 @@ export function EraseDataRow(): ReactElement {
           isLoading={isSaving}
           error={saveError}
           onConfirm={() => void runSave(() => eraseAllData(services))}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={confirmModal.close}
         >
           <LastBackupNotice onBackUp={openBackupScreen} />
         </ConfirmDialog>

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
@@ -19,7 +20,7 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
   const services = useServices();
   const time = useBackupText().formatInstant(replacedAtMs);
   const { runSave, isSaving, saveError } = useSave('backup.undo.failed');
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmModal = useModalState();
   const isHistoryLoaded = useIsHistoryLoaded();
   const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);
   const changedCount = useChangedShiftCount(replacedAtMs);
@@ -42,9 +43,9 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
         icon="arrow-undo-outline"
         title={t('backup.undo.action')}
         detail={t('backup.undo.detail', { time })}
-        onPress={() => setIsConfirming(true)}
+        onPress={confirmModal.open}
       />
-      {isConfirming && (
+      {confirmModal.isOpen && (
         <ConfirmDialog
           isDestructive
           icon="arrow-undo-outline"
@@ -54,7 +55,7 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
           isLoading={isSaving || !isHistoryLoaded}
           error={saveError}
           onConfirm={confirmUndo}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={confirmModal.close}
         >
           {warning ? <Notice tone="caution" message={warning} /> : null}
         </ConfirmDialog>

@@ -18,11 +18,11 @@ export function DeleteShiftButton({ shiftId, onDeleted }: DeleteShiftButtonProps
   const { t } = useTranslation();
   const services = useServices();
   const { runSave, saveError } = useSave();
-  const modal = useModalState();
+  const confirmModal = useModalState();
 
   async function confirmDeletion(): Promise<void> {
     await deleteShift(services, shiftId);
-    modal.close();
+    confirmModal.close();
     showToast('success', t('editor.delete.done'));
     onDeleted();
   }
@@ -33,9 +33,9 @@ export function DeleteShiftButton({ shiftId, onDeleted }: DeleteShiftButtonProps
         variant="dangerText"
         icon="trash-outline"
         label={t('editor.delete.button')}
-        onPress={modal.open}
+        onPress={confirmModal.open}
       />
-      {modal.isOpen && (
+      {confirmModal.isOpen && (
         <ConfirmDialog
           isDestructive
           icon="trash-outline"
@@ -44,7 +44,7 @@ export function DeleteShiftButton({ shiftId, onDeleted }: DeleteShiftButtonProps
           confirmLabel={t('editor.delete.confirm')}
           error={saveError}
           onConfirm={() => void runSave(confirmDeletion)}
-          onCancel={modal.close}
+          onCancel={confirmModal.close}
         />
       )}
     </>

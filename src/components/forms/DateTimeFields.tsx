@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { useModalState } from '@/components/ui/useModalState';
 import type { DateTimePickerProps } from '@/core/services.types';
 import { useServices } from '@/core/ServicesContext';
 import { useToday } from '@/core/useClockValue';
@@ -20,10 +21,10 @@ interface PickerFieldProps extends FieldProps {
 
 function PickerField({ picker, ...fieldProps }: PickerFieldProps): ReactElement {
   const { DateTimePicker } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  const pickerModal = useModalState();
 
   function handleConfirm(value: LocalTime): void {
-    setIsOpen(false);
+    pickerModal.close();
     picker.onConfirm(value);
   }
 
@@ -32,14 +33,14 @@ function PickerField({ picker, ...fieldProps }: PickerFieldProps): ReactElement 
       <SelectField
         {...fieldProps}
         icon={picker.mode === 'date' ? 'calendar-outline' : null}
-        onPress={() => setIsOpen(true)}
+        onPress={pickerModal.open}
       />
-      {isOpen && (
+      {pickerModal.isOpen && (
         <DateTimePicker
           {...picker}
           title={fieldProps.label}
           onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
+          onCancel={pickerModal.close}
         />
       )}
     </>

@@ -1,7 +1,7 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { useModalState } from '@/components/ui/useModalState';
 
 import { DiscardChangesModal } from './DiscardChangesModal';
 
@@ -16,18 +16,13 @@ export function FormSheet({
   children,
   ...sheetProps
 }: FormSheetProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function requestConfirmation(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
+  const confirmModal = useModalState();
 
   return (
-    <BottomSheet {...sheetProps} onClose={hasChanges ? requestConfirmation : onClose}>
+    <BottomSheet {...sheetProps} onClose={hasChanges ? confirmModal.open : onClose}>
       {children}
-      {isConfirming && (
-        <DiscardChangesModal onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
+      {confirmModal.isOpen && (
+        <DiscardChangesModal onDiscard={onClose} onCancel={confirmModal.close} />
       )}
     </BottomSheet>
   );

@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useModalState } from '@/components/ui/useModalState';
 import { useRecords } from '@/core/storage/useRecords';
 import type { GoalKey } from '@/features/goals/domain/goal.types';
 import { findGoal, findPreviousGoal } from '@/features/goals/domain/goalLookup';
@@ -19,7 +20,7 @@ export function EditableGoalCard({ goalKey }: { goalKey: GoalKey }): ReactElemen
   const { t } = useTranslation();
   const goals = useRecords((records) => records.goals);
   const title = useGoalTitle(goalKey);
-  const [isEditing, setIsEditing] = useState(false);
+  const modal = useModalState();
   const goal = findGoal(goals, goalKey);
   const previousGoal = findPreviousGoal(goals, goalKey);
 
@@ -27,7 +28,7 @@ export function EditableGoalCard({ goalKey }: { goalKey: GoalKey }): ReactElemen
     <Button
       variant={goal || previousGoal ? 'secondary' : 'tinted'}
       label={t(`goals.${goal ? 'change' : 'set'}.${goalKey.kind}`)}
-      onPress={() => setIsEditing(true)}
+      onPress={modal.open}
     />
   );
 
@@ -45,7 +46,7 @@ export function EditableGoalCard({ goalKey }: { goalKey: GoalKey }): ReactElemen
           {editButton}
         </Card>
       )}
-      {isEditing && <GoalModal goalKey={goalKey} goal={goal} onClose={() => setIsEditing(false)} />}
+      {modal.isOpen && <GoalModal goalKey={goalKey} goal={goal} onClose={modal.close} />}
     </>
   );
 }

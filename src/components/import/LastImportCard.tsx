@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
@@ -21,7 +22,7 @@ export function LastImportCard(): ReactElement | null {
   const { database, clock } = useServices();
   const { formatDateTime } = useFormatter();
   const { runSave, isSaving, saveError } = useSave();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmModal = useModalState();
   const isHistoryLoaded = useIsHistoryLoaded();
   const lastImport = useRecords((records) => records.lastImport);
   const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
@@ -55,12 +56,8 @@ export function LastImportCard(): ReactElement | null {
         label={t('importer.last.viewShifts')}
         onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts' }))}
       />
-      <Button
-        variant="dangerText"
-        label={t('importer.undo.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+      <Button variant="dangerText" label={t('importer.undo.action')} onPress={confirmModal.open} />
+      {confirmModal.isOpen && (
         <ConfirmDialog
           isDestructive
           icon="arrow-undo-outline"
@@ -70,7 +67,7 @@ export function LastImportCard(): ReactElement | null {
           isLoading={isSaving}
           error={saveError}
           onConfirm={undoImport}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={confirmModal.close}
         />
       )}
     </Card>

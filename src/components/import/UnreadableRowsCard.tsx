@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
+import { useModalState } from '@/components/ui/useModalState';
 import { truncateCell } from '@/features/import/domain/cellText';
 import type { UnreadableRow } from '@/features/import/domain/import.types';
 
@@ -33,7 +34,7 @@ function UnreadableRowItem({
 
 export function UnreadableRowsCard({ rows }: { rows: readonly UnreadableRow[] }): ReactElement {
   const { t } = useTranslation();
-  const [isListOpen, setIsListOpen] = useState(false);
+  const listModal = useModalState();
   const title = t('importer.unreadable.title', { count: rows.length });
 
   return (
@@ -58,12 +59,12 @@ export function UnreadableRowsCard({ rows }: { rows: readonly UnreadableRow[] })
           <Button
             variant="text"
             label={t('importer.unreadable.showAll')}
-            onPress={() => setIsListOpen(true)}
+            onPress={listModal.open}
           />
         )}
       </View>
-      {isListOpen && (
-        <BottomSheet isFullHeight title={title} onClose={() => setIsListOpen(false)}>
+      {listModal.isOpen && (
+        <BottomSheet isFullHeight title={title} onClose={listModal.close}>
           <FlatList
             data={rows}
             keyExtractor={({ lineNumber }) => String(lineNumber)}

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
@@ -16,11 +17,11 @@ export function ArchiveJobChip({ job }: { job: Job }): ReactElement {
   const { database } = useServices();
   const { runSave, isSaving, saveError } = useSave();
   const hasRunningShift = useRecords(({ runningShift }) => runningShift?.jobId === job.id);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmModal = useModalState();
 
   function requestArchive(): void {
     if (hasRunningShift) showToast('info', t('jobs.archive.shiftRunning'));
-    else setIsConfirming(true);
+    else confirmModal.open();
   }
 
   return (
@@ -31,7 +32,7 @@ export function ArchiveJobChip({ job }: { job: Job }): ReactElement {
         label={t('jobs.archive.button')}
         onPress={requestArchive}
       />
-      {isConfirming && (
+      {confirmModal.isOpen && (
         <ConfirmDialog
           icon="archive-outline"
           title={t('jobs.archive.title', { name: job.name })}
@@ -40,7 +41,7 @@ export function ArchiveJobChip({ job }: { job: Job }): ReactElement {
           isLoading={isSaving}
           error={saveError}
           onConfirm={() => void runSave(() => setJobArchived(database, job.id, true))}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={confirmModal.close}
         />
       )}
     </>

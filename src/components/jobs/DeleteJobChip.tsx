@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { deleteJob } from '@/features/jobs/application/jobActions';
@@ -13,7 +14,7 @@ export function DeleteJobChip({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { database } = useServices();
   const { runSave, isSaving, saveError } = useSave();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmModal = useModalState();
 
   return (
     <>
@@ -21,9 +22,9 @@ export function DeleteJobChip({ job }: { job: Job }): ReactElement {
         job={job}
         icon="trash-outline"
         label={t('jobs.delete.button')}
-        onPress={() => setIsConfirming(true)}
+        onPress={confirmModal.open}
       />
-      {isConfirming && (
+      {confirmModal.isOpen && (
         <ConfirmDialog
           isDestructive
           icon="trash-outline"
@@ -33,7 +34,7 @@ export function DeleteJobChip({ job }: { job: Job }): ReactElement {
           isLoading={isSaving}
           error={saveError}
           onConfirm={() => void runSave(() => deleteJob(database, job.id))}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={confirmModal.close}
         />
       )}
     </>

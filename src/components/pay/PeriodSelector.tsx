@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Stepper } from '@/components/ui/Stepper';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useToday } from '@/core/useClockValue';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -19,7 +20,7 @@ export function PeriodSelector({ period, onChange }: PeriodSelectorProps): React
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const dates = useFormatter().formatDateRange(period, useToday());
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const pickerModal = useModalState();
   return (
     <>
       <Stepper
@@ -29,16 +30,16 @@ export function PeriodSelector({ period, onChange }: PeriodSelectorProps): React
           onPress: () => onChange(addDays(period.start, -1)),
         }}
         next={{ label: t('pay.period.next'), onPress: () => onChange(addDays(period.end, 1)) }}
-        textAction={{ label: t('pay.period.pickDate'), onPress: () => setIsPickerOpen(true) }}
+        textAction={{ label: t('pay.period.pickDate'), onPress: pickerModal.open }}
       />
-      {isPickerOpen && (
+      {pickerModal.isOpen && (
         <DateTimePicker
           mode="date"
           title={t('pay.period.pickDate')}
           value={{ date: period.start, minuteOfDay: NOON_MINUTE }}
-          onCancel={() => setIsPickerOpen(false)}
+          onCancel={pickerModal.close}
           onConfirm={({ date }) => {
-            setIsPickerOpen(false);
+            pickerModal.close();
             onChange(date);
           }}
         />

@@ -5,6 +5,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stepper } from '@/components/ui/Stepper';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import type { Photo } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -31,7 +32,7 @@ export function PhotoViewerModal({
   const { clock } = useServices();
   const { formatDateTime } = useFormatter();
   const [index, setIndex] = useState(initialIndex);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmModal = useModalState();
   const photo = photos[index];
 
   if (!photo) return null;
@@ -45,7 +46,7 @@ export function PhotoViewerModal({
           color="negative"
           fill="negativeTint"
           label={t('photos.delete.button')}
-          onPress={() => setIsConfirming(true)}
+          onPress={confirmModal.open}
         />
       }
       footer={
@@ -78,7 +79,7 @@ export function PhotoViewerModal({
           }
         />
       </ZoomableView>
-      {isConfirming && (
+      {confirmModal.isOpen && (
         <ConfirmDialog
           isDestructive
           icon="trash-outline"
@@ -86,7 +87,7 @@ export function PhotoViewerModal({
           message={t('photos.delete.message')}
           confirmLabel={t('editor.delete.confirm')}
           onConfirm={() => onDelete(photo.id)}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={confirmModal.close}
         />
       )}
     </FullScreenModal>

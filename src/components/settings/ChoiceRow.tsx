@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ChoiceProps } from '@/components/ui/choice.types';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useModalState } from '@/components/ui/useModalState';
 
 /** A row that shows the selected option, and opens a sheet with all of them. */
 export function ChoiceRow<Value>({
@@ -11,7 +12,7 @@ export function ChoiceRow<Value>({
   ...choiceProps
 }: ChoiceProps<Value> & { icon: IconName }): ReactElement {
   const { label, options, value } = choiceProps;
-  const [isOpen, setIsOpen] = useState(false);
+  const modal = useModalState();
   return (
     <>
       <ListRow
@@ -19,9 +20,9 @@ export function ChoiceRow<Value>({
         icon={icon}
         title={label}
         detail={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
+        onPress={modal.open}
       />
-      {isOpen && <ChoiceSheet {...choiceProps} onClose={() => setIsOpen(false)} />}
+      {modal.isOpen && <ChoiceSheet {...choiceProps} onClose={modal.close} />}
     </>
   );
 }

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
@@ -12,7 +13,7 @@ export function RemoveStubButton({ stubId }: { stubId: string }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { runSave, saveError } = useSave();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmModal = useModalState();
 
   async function removeStub(): Promise<void> {
     const isRemoved = await runSave(() => deleteStub(services, stubId));
@@ -21,12 +22,8 @@ export function RemoveStubButton({ stubId }: { stubId: string }): ReactElement {
 
   return (
     <>
-      <Button
-        variant="dangerText"
-        label={t('stubs.remove.button')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+      <Button variant="dangerText" label={t('stubs.remove.button')} onPress={confirmModal.open} />
+      {confirmModal.isOpen && (
         <ConfirmDialog
           isDestructive
           icon="trash-outline"
@@ -35,7 +32,7 @@ export function RemoveStubButton({ stubId }: { stubId: string }): ReactElement {
           confirmLabel={t('stubs.remove.confirm')}
           error={saveError}
           onConfirm={() => void removeStub()}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={confirmModal.close}
         />
       )}
     </>

@@ -1,23 +1,24 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { useModalState } from '@/components/ui/useModalState';
 
 import { StubFormModal, type StubFormProps } from './StubFormModal';
 
 /** Opens the form for a new stub, or for `stub` when it is given. */
 export function StubButton(formProps: StubFormProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const modal = useModalState();
   return (
     <>
       <Button
         variant={formProps.stub ? 'text' : 'secondary'}
         icon={formProps.stub ? 'create-outline' : 'git-compare-outline'}
         label={t(formProps.stub ? 'stubs.edit' : 'stubs.compare')}
-        onPress={() => setIsOpen(true)}
+        onPress={modal.open}
       />
-      {isOpen && <StubFormModal {...formProps} onClose={() => setIsOpen(false)} />}
+      {modal.isOpen && <StubFormModal {...formProps} onClose={modal.close} />}
     </>
   );
 }

@@ -61,13 +61,7 @@ export function RunningShiftCard({ shift }: { shift: RunningShift }): ReactEleme
           <BreakButton isOnBreak={isOnBreak} />
         </>
       )}
-      {openModal === 'startTime' && (
-        <StartTimeModal
-          shift={shift}
-
-          onClose={closeModal}
-        />
-      )}
+      {openModal === 'startTime' && <StartTimeModal shift={shift} onClose={closeModal} />}
       {openModal === 'endTime' && (
         <EndTimeModal
           shift={shift}

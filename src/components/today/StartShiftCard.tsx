@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
@@ -22,12 +23,12 @@ export function StartShiftCard({ job }: { job: Job }): ReactElement {
   const { runSave } = useSave();
   const defaultRole = useRecords(({ shiftsByMonth }) => getDefaultRole(job, shiftsByMonth));
   const [selection, setSelection] = useState<{ role: string | undefined }>();
-  const [isPickingStart, setIsPickingStart] = useState(false);
+  const pickerModal = useModalState();
   const roles = listRoles(job);
   const role = selection && roles.includes(selection.role) ? selection.role : defaultRole;
 
   function handleStart(startMs?: number): void {
-    setIsPickingStart(false);
+    pickerModal.close();
     void runSave(async () => {
       const error = await startShift(services, { jobId: job.id, role, startMs });
       if (error) showToast('error', t(`today.errors.${error}`));
@@ -49,9 +50,9 @@ export function StartShiftCard({ job }: { job: Job }): ReactElement {
           onChange={(value) => setSelection({ role: value })}
         />
       )}
-      <Button variant="text" label={t('today.startedAt')} onPress={() => setIsPickingStart(true)} />
-      {isPickingStart && (
-        <BackdatedStartPicker onConfirm={handleStart} onCancel={() => setIsPickingStart(false)} />
+      <Button variant="text" label={t('today.startedAt')} onPress={pickerModal.open} />
+      {pickerModal.isOpen && (
+        <BackdatedStartPicker onConfirm={handleStart} onCancel={pickerModal.close} />
       )}
     </Card>
   );

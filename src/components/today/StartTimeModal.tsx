@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TimeField } from '@/components/forms/DateTimeFields';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { correctShiftStart, discardRunningShift } from '@/features/clock/application/clockActions';
@@ -27,7 +28,7 @@ export function StartTimeModal({ shift, onClose }: StartTimeModalProps): ReactEl
   const { runSave, saveError } = useSave();
   const [startMs, setStartMs] = useState(shift.startMs);
   const [clockError, setClockError] = useState<ClockError>();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const discardModal = useModalState();
   const localStart = getZonedTime(startMs, shift.timeZone);
 
   function handleChange(minuteOfDay: number): void {
@@ -53,7 +54,7 @@ export function StartTimeModal({ shift, onClose }: StartTimeModalProps): ReactEl
           <Button
             variant="dangerText"
             label={t('today.startTime.discard')}
-            onPress={() => setIsDiscarding(true)}
+            onPress={discardModal.open}
           />
         </>
       }
@@ -65,10 +66,10 @@ export function StartTimeModal({ shift, onClose }: StartTimeModalProps): ReactEl
         value={localStart.minuteOfDay}
         onChange={handleChange}
       />
-      {isDiscarding && (
+      {discardModal.isOpen && (
         <DiscardShiftModal
           onDiscard={() => discardRunningShift(services, shift)}
-          onClose={() => setIsDiscarding(false)}
+          onClose={discardModal.close}
         />
       )}
     </BottomSheet>

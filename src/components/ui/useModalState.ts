@@ -7,7 +7,7 @@ interface ModalState {
   close: () => void;
 }
 
-/** The state of a modal above a form. Opening it dismisses the keyboard, which would cover it. */
+/** `open` also dismisses the keyboard, which would cover the modal. */
 export function useModalState(): ModalState {
   const [isOpen, setIsOpen] = useState(false);
   return {

@@ -1,11 +1,12 @@
-import { AppText } from '@/components/ui/AppText';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useModalState } from '@/components/ui/useModalState';
 import { getLocalNow } from '@/core/clock';
 import { useServices } from '@/core/ServicesContext';
 import { useJobField } from '@/features/jobs/application/useJobForm';
@@ -17,16 +18,11 @@ export function HolidayListField({ name }: { name: 'holidays' | 'specialHolidays
   const { formatDate } = useFormatter();
   const { DateTimePicker, clock } = useServices();
   const { value: dates, onChange } = useJobField(name);
-  const [isPicking, setIsPicking] = useState(false);
+  const pickerModal = useModalState();
   const addLabel = t(`jobs.${name}.add`);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
   function addDate(date: CalendarDate): void {
-    setIsPicking(false);
+    pickerModal.close();
     onChange([...new Set([...dates, date])].sort());
   }
 
@@ -54,15 +50,15 @@ export function HolidayListField({ name }: { name: 'holidays' | 'specialHolidays
       )}
       <Row wrap style={styles.dates}>
         {dates.map(renderDate)}
-        <Chip icon="add" label={addLabel} onPress={openPicker} />
+        <Chip icon="add" label={addLabel} onPress={pickerModal.open} />
       </Row>
-      {isPicking && (
+      {pickerModal.isOpen && (
         <DateTimePicker
           mode="date"
           title={addLabel}
           value={getLocalNow(clock)}
           onConfirm={({ date }) => addDate(date)}
-          onCancel={() => setIsPicking(false)}
+          onCancel={pickerModal.close}
         />
       )}
     </View>

@@ -1,20 +1,20 @@
-import { Keyboard } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
-import { SalaryModal } from './SalaryModal';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { useModalState } from '@/components/ui/useModalState';
 import { useToday } from '@/core/useClockValue';
 import {
   useJobFormContext,
   useJobValue,
   useRuleSetUsage,
 } from '@/features/jobs/application/useJobForm';
+import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { JobMoneyField } from './JobFields';
+import { SalaryModal } from './SalaryModal';
 
 /** The rate in force for one role. */
 export function HourlyRateField({ roleIndex }: { roleIndex: number }): ReactElement {
@@ -27,17 +27,12 @@ export function HourlyRateField({ roleIndex }: { roleIndex: number }): ReactElem
   const hasCasualLoading = useRuleSetUsage().options.includes('casual');
   const { setValue } = useJobFormContext();
   const { salary } = getRuleSet(useJobValue('ruleSetId'));
-  const [isConverting, setIsConverting] = useState(false);
+  const salaryModal = useModalState();
   const name = `roles.${roleIndex}.currentRate.baseRateCents` as const;
-
-  function openConverter(): void {
-    Keyboard.dismiss();
-    setIsConverting(true);
-  }
 
   function setRate(rateCents: number): void {
     setValue(name, formatMoneyInput(rateCents), { shouldDirty: true, shouldValidate: true });
-    setIsConverting(false);
+    salaryModal.close();
   }
 
   function getHint(): string | undefined {
@@ -59,15 +54,15 @@ export function HourlyRateField({ roleIndex }: { roleIndex: number }): ReactElem
       />
       {salary && (
         <Row>
-          <Chip icon="calculator-outline" label={t('jobs.salary.open')} onPress={openConverter} />
+          <Chip
+            icon="calculator-outline"
+            label={t('jobs.salary.open')}
+            onPress={salaryModal.open}
+          />
         </Row>
       )}
-      {salary && isConverting && (
-        <SalaryModal
-          convention={salary}
-          onConfirm={setRate}
-          onClose={() => setIsConverting(false)}
-        />
+      {salary && salaryModal.isOpen && (
+        <SalaryModal convention={salary} onConfirm={setRate} onClose={salaryModal.close} />
       )}
     </>
   );
