@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Keyboard, Modal } from 'react-native';
 
 import { buildJob } from '@test/builders';
@@ -126,6 +126,12 @@ describe('closing a changed form', () => {
 });
 
 describe('the confirmation before removing a stub', () => {
+  async function confirmStubRemoval() {
+    await pressControl('Edit stub');
+    await pressControl('Remove stub');
+    await pressControl('Remove');
+  }
+
   it('dismisses the keyboard of the form below it', async () => {
     await openComparedWeeks();
     await pressControl('Edit stub');
@@ -134,6 +140,29 @@ describe('the confirmation before removing a stub', () => {
     await pressControl('Remove stub');
 
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores Cancel once the write has started', async () => {
+    const { storage } = await openComparedWeeks();
+    jest.spyOn(storage, 'setItem').mockReturnValue(new Promise(() => {}));
+    await confirmStubRemoval();
+
+    await pressControl('Cancel');
+
+    expect(screen.getByLabelText('Remove')).toBeBusy();
+  });
+
+  it('opens again without the error of an earlier write', async () => {
+    const { storage } = await openComparedWeeks();
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full'));
+    await confirmStubRemoval();
+    const modal = within(screen.UNSAFE_getByType(Modal));
+    expect(modal.getByText(/^Not saved/)).toBeOnTheScreen();
+
+    await pressControl('Cancel');
+    await pressControl('Remove stub');
+
+    expect(modal.queryByText(/^Not saved/)).toBeNull();
   });
 });
 

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
-import { useSave } from '@/core/useSave';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
 import { joinParts } from '@/utils/text';
@@ -33,7 +32,6 @@ export function EraseDataRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const { runSave, isSaving, saveError } = useSave('backup.erase.failed');
   const confirmModal = useModalState();
 
   function openBackupScreen(): void {
@@ -51,19 +49,18 @@ export function EraseDataRow(): ReactElement {
         onPress={confirmModal.open}
       />
       {confirmModal.isOpen && (
-        <ConfirmDialog
+        <ConfirmSaveDialog
           isDestructive
           icon="trash-outline"
           title={t('backup.erase.title')}
           message={t('backup.erase.message')}
           confirmLabel={t('backup.erase.confirm')}
-          isLoading={isSaving}
-          error={saveError}
-          onConfirm={() => void runSave(() => eraseAllData(services))}
+          failureKey="backup.erase.failed"
+          onConfirm={() => eraseAllData(services)}
           onCancel={confirmModal.close}
         >
           <LastBackupNotice onBackUp={openBackupScreen} />
-        </ConfirmDialog>
+        </ConfirmSaveDialog>
       )}
     </>
   );

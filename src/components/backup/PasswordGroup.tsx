@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
-import { useSave } from '@/core/useSave';
 import { deleteCachedKey } from '@/features/backup/application/backupKeyCache';
 import type { BackupKey } from '@/features/backup/domain/backupKey';
 
@@ -21,7 +20,6 @@ interface PasswordGroupProps {
 export function PasswordGroup({ hasPassword, onKeyChange }: PasswordGroupProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { runSave, saveError } = useSave('backup.password.failed');
   const [openModal, setOpenModal] = useState<'set' | 'remove'>();
 
   function applyNewKey(key: BackupKey): void {
@@ -31,7 +29,7 @@ export function PasswordGroup({ hasPassword, onKeyChange }: PasswordGroupProps):
   }
 
   async function removePassword(): Promise<void> {
-    if (!(await runSave(() => deleteCachedKey(services)))) return;
+    await deleteCachedKey(services);
     onKeyChange(undefined);
     setOpenModal(undefined);
   }
@@ -60,12 +58,12 @@ export function PasswordGroup({ hasPassword, onKeyChange }: PasswordGroupProps):
         <NewPasswordModal onSaved={applyNewKey} onClose={() => setOpenModal(undefined)} />
       )}
       {openModal === 'remove' && (
-        <ConfirmDialog
+        <ConfirmSaveDialog
           icon="lock-open-outline"
           title={t('backup.password.removeTitle')}
           message={t('backup.password.removeMessage')}
           confirmLabel={t('backup.password.remove')}
-          error={saveError}
+          failureKey="backup.password.failed"
           onConfirm={removePassword}
           onCancel={() => setOpenModal(undefined)}
         />

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
-import { useSave } from '@/core/useSave';
 import { undoRestore } from '@/features/backup/application/restoreBackup';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
 import { joinParts } from '@/utils/text';
@@ -19,7 +18,6 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
   const { t } = useTranslation();
   const services = useServices();
   const time = useBackupText().formatInstant(replacedAtMs);
-  const { runSave, isSaving, saveError } = useSave('backup.undo.failed');
   const confirmModal = useModalState();
   const isHistoryLoaded = useIsHistoryLoaded();
   const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);
@@ -33,7 +31,8 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
   );
 
   async function confirmUndo(): Promise<void> {
-    if (await runSave(() => undoRestore(services))) showToast('success', t('backup.undo.done'));
+    await undoRestore(services);
+    showToast('success', t('backup.undo.done'));
   }
 
   return (
@@ -46,19 +45,19 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
         onPress={confirmModal.open}
       />
       {confirmModal.isOpen && (
-        <ConfirmDialog
+        <ConfirmSaveDialog
           isDestructive
           icon="arrow-undo-outline"
           title={t('backup.undo.title')}
           message={t('backup.undo.message', { time })}
           confirmLabel={t('backup.undo.confirm')}
-          isLoading={isSaving || !isHistoryLoaded}
-          error={saveError}
+          isLoading={!isHistoryLoaded}
+          failureKey="backup.undo.failed"
           onConfirm={confirmUndo}
           onCancel={confirmModal.close}
         >
           {warning ? <Notice tone="caution" message={warning} /> : null}
-        </ConfirmDialog>
+        </ConfirmSaveDialog>
       )}
     </>
   );

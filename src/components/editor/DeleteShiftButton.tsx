@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
-import { useSave } from '@/core/useSave';
 import { deleteShift } from '@/features/shifts/application/shiftActions';
 
 interface DeleteShiftButtonProps {
@@ -17,7 +16,6 @@ interface DeleteShiftButtonProps {
 export function DeleteShiftButton({ shiftId, onDeleted }: DeleteShiftButtonProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { runSave, saveError } = useSave();
   const confirmModal = useModalState();
 
   async function confirmDeletion(): Promise<void> {
@@ -36,14 +34,13 @@ export function DeleteShiftButton({ shiftId, onDeleted }: DeleteShiftButtonProps
         onPress={confirmModal.open}
       />
       {confirmModal.isOpen && (
-        <ConfirmDialog
+        <ConfirmSaveDialog
           isDestructive
           icon="trash-outline"
           title={t('editor.delete.title')}
           message={t('editor.delete.message')}
           confirmLabel={t('editor.delete.confirm')}
-          error={saveError}
-          onConfirm={() => void runSave(confirmDeletion)}
+          onConfirm={confirmDeletion}
           onCancel={confirmModal.close}
         />
       )}

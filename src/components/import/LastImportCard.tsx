@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
-import { useSave } from '@/core/useSave';
 import { listUndoableShifts, undoLastImport } from '@/features/import/application/importActions';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { getZonedTime } from '@/utils/timeZone';
@@ -21,7 +20,6 @@ export function LastImportCard(): ReactElement | null {
   const navigation = useNavigation();
   const { database, clock } = useServices();
   const { formatDateTime } = useFormatter();
-  const { runSave, isSaving, saveError } = useSave();
   const confirmModal = useModalState();
   const isHistoryLoaded = useIsHistoryLoaded();
   const lastImport = useRecords((records) => records.lastImport);
@@ -33,9 +31,8 @@ export function LastImportCard(): ReactElement | null {
   if (!lastImport || !isHistoryLoaded || shiftCount === 0) return null;
 
   async function undoImport(): Promise<void> {
-    if (await runSave(() => undoLastImport(database))) {
-      showToast('success', t('importer.undo.done'));
-    }
+    await undoLastImport(database);
+    showToast('success', t('importer.undo.done'));
   }
 
   return (
@@ -58,14 +55,12 @@ export function LastImportCard(): ReactElement | null {
       />
       <Button variant="dangerText" label={t('importer.undo.action')} onPress={confirmModal.open} />
       {confirmModal.isOpen && (
-        <ConfirmDialog
+        <ConfirmSaveDialog
           isDestructive
           icon="arrow-undo-outline"
           title={t('importer.undo.title', { count: shiftCount })}
           message={t('importer.undo.message')}
           confirmLabel={t('importer.undo.confirm')}
-          isLoading={isSaving}
-          error={saveError}
           onConfirm={undoImport}
           onCancel={confirmModal.close}
         />

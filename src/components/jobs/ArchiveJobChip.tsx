@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
-import { useSave } from '@/core/useSave';
 import { setJobArchived } from '@/features/jobs/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 
@@ -15,7 +14,6 @@ import { JobActionChip } from './JobActionChip';
 export function ArchiveJobChip({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { database } = useServices();
-  const { runSave, isSaving, saveError } = useSave();
   const hasRunningShift = useRecords(({ runningShift }) => runningShift?.jobId === job.id);
   const confirmModal = useModalState();
 
@@ -33,14 +31,12 @@ export function ArchiveJobChip({ job }: { job: Job }): ReactElement {
         onPress={requestArchive}
       />
       {confirmModal.isOpen && (
-        <ConfirmDialog
+        <ConfirmSaveDialog
           icon="archive-outline"
           title={t('jobs.archive.title', { name: job.name })}
           message={t('jobs.archive.message')}
           confirmLabel={t('jobs.archive.confirm')}
-          isLoading={isSaving}
-          error={saveError}
-          onConfirm={() => void runSave(() => setJobArchived(database, job.id, true))}
+          onConfirm={() => setJobArchived(database, job.id, true)}
           onCancel={confirmModal.close}
         />
       )}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
-import { useSave } from '@/core/useSave';
 import { deleteJob } from '@/features/jobs/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 
@@ -13,7 +12,6 @@ import { JobActionChip } from './JobActionChip';
 export function DeleteJobChip({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { database } = useServices();
-  const { runSave, isSaving, saveError } = useSave();
   const confirmModal = useModalState();
 
   return (
@@ -25,15 +23,13 @@ export function DeleteJobChip({ job }: { job: Job }): ReactElement {
         onPress={confirmModal.open}
       />
       {confirmModal.isOpen && (
-        <ConfirmDialog
+        <ConfirmSaveDialog
           isDestructive
           icon="trash-outline"
           title={t('jobs.delete.title', { name: job.name })}
           message={t('jobs.delete.message')}
           confirmLabel={t('jobs.delete.confirm')}
-          isLoading={isSaving}
-          error={saveError}
-          onConfirm={() => void runSave(() => deleteJob(database, job.id))}
+          onConfirm={() => deleteJob(database, job.id)}
           onCancel={confirmModal.close}
         />
       )}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useSave } from '@/core/useSave';
+import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 
 interface DiscardShiftModalProps {
   onDiscard: () => Promise<void>;
@@ -11,16 +10,14 @@ interface DiscardShiftModalProps {
 
 export function DiscardShiftModal({ onDiscard, onClose }: DiscardShiftModalProps): ReactElement {
   const { t } = useTranslation();
-  const { runSave, saveError } = useSave();
   return (
-    <ConfirmDialog
+    <ConfirmSaveDialog
       isDestructive
       icon="trash-outline"
       title={t('today.discard.title')}
       message={t('today.discard.message')}
       confirmLabel={t('today.discard.confirm')}
-      error={saveError}
-      onConfirm={() => void runSave(onDiscard)}
+      onConfirm={onDiscard}
       onCancel={onClose}
     />
   );

@@ -1,8 +1,8 @@
-import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 
 import { AppModal } from './AppModal';
@@ -13,7 +13,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Notice } from './Notice';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   icon: IconName;
   title: string;
   message: string;
