@@ -17,7 +17,7 @@ import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
 import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
 import { getRuleSet } from '../domain/rules/ruleSets';
 import { getWorkedMinutes } from '../domain/workedTime';
-import { getMonthSummaries, getWeeks } from './weekPayCache';
+import { getRangeTotals, getWeeks } from './weekPayCache';
 
 // The workweeks behind these queries are cached, but each call returns a new object. Call them in
 // render or `useMemo`, never inside a store selector.
@@ -88,10 +88,9 @@ export function getEarnings(
     netTipsCents: sumBy(monthTips, (month) => month.netTipsCents),
   };
   for (const job of jobs) {
-    const summaries = getMonthSummaries(job, shiftsByMonth, range);
-    const lineAmounts = sumLineAmounts(summaries.flatMap((summary) => summary.lineAmounts));
-    earnings.workedMinutes += sumBy(summaries, (summary) => summary.workedMinutes);
-    earnings.wagesCents += calculateGrossParts(lineAmounts).grossCents;
+    const { workedMinutes, grossCents } = getRangeTotals(job, shiftsByMonth, range);
+    earnings.workedMinutes += workedMinutes;
+    earnings.wagesCents += grossCents;
   }
   return earnings;
 }

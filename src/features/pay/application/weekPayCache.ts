@@ -11,11 +11,13 @@ import {
 import { sumBy } from '@/utils/collections';
 
 import { memoizeByIdentity } from '@/utils/memoize';
+import { calculateGrossParts } from '../domain/engine/gross';
 import { type LineAmount, sumLineAmounts } from '../domain/engine/ledger';
 import { createPayTerms, type PayTerms } from '../domain/engine/payTerms';
 import { sumMinutes } from '../domain/engine/segments';
 import { calculateWeeks, clipWeeks, type WeekPay } from '../domain/engine/weekPay';
 import { getInputRange, getWorkweekEndDay, getWorkweekStartDay } from '../domain/engine/workweeks';
+import type { PayTotals } from '../domain/pay.types';
 import { getRuleSet } from '../domain/rules/ruleSets';
 
 interface WeeksSummary {
@@ -31,14 +33,18 @@ interface MonthEntry {
   summary?: WeeksSummary;
 }
 
+type RangeTotals = Pick<PayTotals, 'workedMinutes' | 'grossCents'>;
+
 interface JobCache {
   terms: PayTerms;
   entriesByMonth: Map<CalendarMonth, MonthEntry>;
+  totalsByRange: Map<string, { entries: MonthEntry[]; totals: RangeTotals }>;
 }
 
 const getJobCache = memoizeByIdentity((job: Job): JobCache => ({
   terms: createPayTerms(job, getRuleSet(job.ruleSetId)),
   entriesByMonth: new Map(),
+  totalsByRange: new Map(),
 }));
 
 function calculateMonthEntry(
@@ -86,15 +92,10 @@ export function getWeeks(job: Job, shiftsByMonth: ShiftsByMonth, range: DateRang
     .filter((week) => week.endDay >= firstDay && week.startDay <= lastDay);
 }
 
-/** Returns the pay of the workdays in `range`, merged month by month. */
-export function getMonthSummaries(
-  job: Job,
-  shiftsByMonth: ShiftsByMonth,
-  range: DateRange,
-): WeeksSummary[] {
+function mergeEntries(entries: readonly MonthEntry[], range: DateRange): RangeTotals {
   const firstDay = toEpochDay(range.start);
   const lastDay = toEpochDay(range.end);
-  return listMonthEntries(job, shiftsByMonth, range).map((entry) => {
+  const summaries = entries.map((entry) => {
     const isCovered = entry.weeks.every(
       (week) => week.startDay >= firstDay && week.endDay <= lastDay,
     );
@@ -102,4 +103,25 @@ export function getMonthSummaries(
     entry.summary ??= createSummary(entry.weeks);
     return entry.summary;
   });
+  const lineAmounts = sumLineAmounts(summaries.flatMap((summary) => summary.lineAmounts));
+  return {
+    workedMinutes: sumBy(summaries, (summary) => summary.workedMinutes),
+    grossCents: calculateGrossParts(lineAmounts).grossCents,
+  };
+}
+
+/** Totals the workdays in `range`. The result is cached until one of the range's months changes. */
+export function getRangeTotals(
+  job: Job,
+  shiftsByMonth: ShiftsByMonth,
+  range: DateRange,
+): RangeTotals {
+  const { totalsByRange } = getJobCache(job);
+  const key = `${range.start}/${range.end}`;
+  const entries = listMonthEntries(job, shiftsByMonth, range);
+  const cached = totalsByRange.get(key);
+  if (cached?.entries.every((entry, index) => entry === entries[index])) return cached.totals;
+  const totals = mergeEntries(entries, range);
+  totalsByRange.set(key, { entries, totals });
+  return totals;
 }
