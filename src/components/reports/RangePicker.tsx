@@ -2,14 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/forms/DateTimeFields';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Row } from '@/components/ui/Row';
-import { SelectChip } from '@/components/ui/SelectChip';
-import { StyleSheet } from 'react-native';
 import type { RangeChoice } from '@/features/reports/application/useRangeChoice';
 
 interface RangePickerProps {
   choice: RangeChoice;
-  /** Other filter chips for the same row. */
+  /** A filter chip to show above the ranges. */
   children?: ReactNode;
 }
 
@@ -19,19 +18,13 @@ export function RangePicker({ choice, children }: RangePickerProps): ReactElemen
   const { start, end } = choice.range;
   return (
     <>
-      <Row wrap style={styles.filters}>
-        <SelectChip
-          icon="calendar-outline"
-          label={t('documents.dates')}
-          options={choice.names.map((name) => ({
-            value: name,
-            label: t(`reports.ranges.${name}`),
-          }))}
-          value={choice.name}
-          onChange={choice.selectName}
-        />
-        {children}
-      </Row>
+      {children ? <Row>{children}</Row> : null}
+      <ChipGroup
+        label={t('documents.dates')}
+        options={choice.names.map((name) => ({ value: name, label: t(`reports.ranges.${name}`) }))}
+        value={choice.name}
+        onChange={choice.selectName}
+      />
       {choice.name === 'custom' && (
         <>
           <DateField
@@ -53,5 +46,3 @@ export function RangePicker({ choice, children }: RangePickerProps): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({ filters: { rowGap: 0 } });
