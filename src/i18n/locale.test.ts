@@ -21,7 +21,6 @@ it.each([
   ['1234,50', french.formatMoneyInput(123450)],
   ['38:20', american.formatHoursInput(2300)],
   ['14 h 45 min', american.formatDuration(885)],
-  ['14.75 h', american.formatDecimalHours(885)],
   ['Mar 14 – 20', american.formatDateRange(week, '2027-06-01')],
   ['Mar 14 – Mar 20, 2027', american.formatDateRange(week, '2028-06-01')],
   ['14 – 20 mars', french.formatDateRange(week, '2027-06-01')],

@@ -32,8 +32,6 @@ export interface NumberFormatter {
   formatDuration(minutes: number): string;
   /** "+30 min", "−5 h" or "0 h" */
   formatSignedDuration(minutes: number): string;
-  /** "7.5 h", as pay stubs print it. */
-  formatDecimalHours(minutes: number): string;
 }
 
 export function createNumberFormatter(
@@ -120,6 +118,5 @@ export function createNumberFormatter(
       formatWithMinus(getPercentFormat(maximumFractionDigits), percent / 100),
     formatDuration,
     formatSignedDuration: (minutes) => (minutes > 0 ? '+' : '') + formatDuration(minutes),
-    formatDecimalHours: (minutes) => t('common.hours', { hours: formatNumber(minutes / 60) }),
   };
 }
