@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 
 import { buildJob } from '@test/builders';
 import { enterStub, openPayTab, submitStubForm } from '@test/payActions';
@@ -92,6 +92,17 @@ describe('form', () => {
 
     expect(screen.getAllByText(/^Not saved/)[0]).toBeOnTheScreen();
     expect(screen.getByLabelText('Gross pay, before tax')).toHaveDisplayValue('17.04');
+  });
+
+  it('shows a failed write outside the scrolling fields', async () => {
+    const { storage } = await openServerWeek([8]);
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full'));
+
+    await enterStub({ gross: '17.04' });
+
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(sheet.getByText(/^Not saved/)).toBeOnTheScreen();
+    expect(within(sheet.UNSAFE_getByType(ScrollView)).queryByText(/^Not saved/)).toBeNull();
   });
 
   it('shows 17,5 as 17.50 after the field loses focus', async () => {

@@ -41,6 +41,7 @@ export function NewPasswordModal({ onSaved, onClose }: NewPasswordModalProps): R
     <FormSheet
       title={t('backup.password.title')}
       hasChanges={formState.isDirty}
+      error={task.failure && t('backup.password.failed')}
       onClose={onClose}
       footer={
         isRunning ? (
@@ -50,7 +51,6 @@ export function NewPasswordModal({ onSaved, onClose }: NewPasswordModalProps): R
         )
       }
     >
-      {task.failure && <Notice tone="negative" message={t('backup.password.failed')} />}
       <FormTextField
         {...PASSWORD_INPUT_PROPS}
         autoFocus

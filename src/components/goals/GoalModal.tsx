@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { FormMoneyField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
@@ -54,6 +53,7 @@ export function GoalModal({ goalKey, goal, onClose }: GoalModalProps): ReactElem
     <FormSheet
       title={title}
       hasChanges={formState.isDirty}
+      error={saveError}
       onClose={onClose}
       footer={<Button label={t('goals.save')} isLoading={isSaving} onPress={submitForm} />}
     >
@@ -65,7 +65,6 @@ export function GoalModal({ goalKey, goal, onClose }: GoalModalProps): ReactElem
         label={t(`goals.targets.${goalKey.kind}`)}
         hint={previousMonthCents > 0 ? hint : undefined}
       />
-      {saveError ? <Notice tone="negative" message={saveError} /> : null}
       {goal && (
         <Button
           variant="dangerText"

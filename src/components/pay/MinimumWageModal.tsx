@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { FormMoneyField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
@@ -50,10 +49,10 @@ export function MinimumWageModal({
     <FormSheet
       title={t('pay.minimum.title')}
       hasChanges={formState.isDirty}
+      error={saveError}
       onClose={onClose}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
     >
-      {saveError ? <Notice tone="negative" message={saveError} /> : null}
       <FormMoneyField
         autoFocus
         control={control}

@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { FormTextField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
@@ -38,6 +37,7 @@ export function WorkerDetailsModal({ details, onClose }: WorkerDetailsModalProps
     <FormSheet
       title={t('reports.worker.title')}
       hasChanges={formState.isDirty}
+      error={saveError}
       onClose={onClose}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveDetails} />}
     >
@@ -58,7 +58,6 @@ export function WorkerDetailsModal({ details, onClose }: WorkerDetailsModalProps
         maxLength={MAX_ADDRESS_LENGTH}
         multiline
       />
-      {saveError ? <Notice tone="negative" message={saveError} /> : null}
     </FormSheet>
   );
 }

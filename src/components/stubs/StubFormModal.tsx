@@ -56,6 +56,7 @@ export function StubFormModal({
     <FormSheet
       title={t(stub ? 'stubs.edit' : 'stubs.compare')}
       hasChanges={formState.isDirty}
+      error={saveError}
       onClose={onClose}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
     >
@@ -63,7 +64,6 @@ export function StubFormModal({
         {t('stubs.form.period', { dates: formatter.formatDateRange(period, today) })}
       </AppText>
       {period.end > today && <Notice tone="caution" message={t('stubs.form.openPeriod')} />}
-      {saveError ? <Notice tone="negative" message={saveError} /> : null}
       <FormMoneyField
         control={control}
         name="grossCents"

@@ -12,7 +12,7 @@ interface ConfirmSaveDialogProps extends Omit<ConfirmDialogProps, 'error' | 'onC
   failureKey?: ParseKeys;
 }
 
-/** Confirms a write and runs it. A running write cannot be stopped, so it disables cancelling. */
+/** Confirms a write and runs it. A running write cannot be stopped, so Cancel is then ignored. */
 export function ConfirmSaveDialog({
   onConfirm,
   onCancel,
