@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { RadioIcon } from '@/components/ui/RadioIcon';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Product } from '@/features/billing/domain/billing.types';
@@ -37,11 +37,7 @@ export function PlanCard({ product, isSelected, disabled, onPress }: PlanCardPro
       onPress={onPress}
       style={[styles.card, { backgroundColor: colors.surface, borderColor }]}
     >
-      <Icon
-        name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-        size={22}
-        color={isSelected ? 'accentText' : 'textMuted'}
-      />
+      <RadioIcon isSelected={isSelected} />
       <Row wrap justify="space-between" style={styles.content}>
         <View style={styles.text}>
           <AppText variant="detailStrong" color="textMuted">

@@ -4,32 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { ChoiceProps } from '@/components/ui/choice.types';
-import { RadioRow } from '@/components/ui/RadioRow';
+import { RadioGroup } from '@/components/ui/RadioGroup';
+import { SPACING } from '@/theme/metrics';
 
 export function QuestionCard<Value>({
-  label,
   detail,
-  options,
-  value,
-  onChange,
+  ...choiceProps
 }: ChoiceProps<Value> & { detail?: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card role="radiogroup" aria-label={label}>
+    <Card>
       <AppText role="heading" variant="value">
-        {label}
+        {choiceProps.label}
       </AppText>
       <AppText variant="detail" color="textMuted">
         {detail ?? t('importer.questions.wholeFile')}
       </AppText>
-      {options.map((option) => (
-        <RadioRow
-          key={String(option.value)}
-          title={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <RadioGroup {...choiceProps} gap={SPACING.small} />
     </Card>
   );
 }

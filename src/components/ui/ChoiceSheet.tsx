@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BottomSheet } from './BottomSheet';
 import type { ChoiceProps } from './choice.types';
-import { RadioRow } from './RadioRow';
+import { RadioGroup } from './RadioGroup';
 
 /** A sheet of radio rows that closes when one is selected. */
 export function ChoiceSheet<Value>({
@@ -19,15 +19,7 @@ export function ChoiceSheet<Value>({
 
   return (
     <BottomSheet title={label} onClose={onClose}>
-      {options.map((option) => (
-        <RadioRow
-          key={String(option.value)}
-          title={option.label}
-          detail={option.detail}
-          isSelected={option.value === value}
-          onPress={() => selectValue(option.value)}
-        />
-      ))}
+      <RadioGroup label={label} options={options} value={value} onChange={selectValue} />
     </BottomSheet>
   );
 }

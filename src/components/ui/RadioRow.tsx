@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { RadioIcon } from './RadioIcon';
 
 interface RadioRowProps extends Pick<
   ListRowProps,
@@ -17,13 +17,7 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactEleme
       {...rowProps}
       role="radio"
       isChecked={isSelected}
-      trailing={
-        <Icon
-          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-          size={22}
-          color={isSelected ? 'accentText' : 'textMuted'}
-        />
-      }
+      trailing={<RadioIcon isSelected={isSelected} />}
     />
   );
 }

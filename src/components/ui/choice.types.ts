@@ -1,7 +1,7 @@
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
-  /** A second line. Only a `ChoiceSheet` shows it. */
+  /** A second line. Only radio rows show it. */
   detail?: string;
 }
 

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { FeatureCard } from '@/components/onboarding/FeatureCard';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { Button } from '@/components/ui/Button';
-import { RadioRow } from '@/components/ui/RadioRow';
+import { RadioGroup } from '@/components/ui/RadioGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
@@ -44,18 +43,13 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
     >
       <FeatureCard />
       <SectionLabel title={t('onboarding.language')} />
-      <View role="radiogroup" aria-label={t('onboarding.language')} style={styles.languages}>
-        {LANGUAGES.map((language) => (
-          <RadioRow
-            key={language}
-            title={LANGUAGE_NAMES[language]}
-            isSelected={language === locale.language}
-            onPress={() => selectLanguage(language)}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        label={t('onboarding.language')}
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        value={locale.language}
+        onChange={selectLanguage}
+        gap={SPACING.small}
+      />
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({ languages: { gap: SPACING.small } });

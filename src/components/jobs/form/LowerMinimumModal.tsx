@@ -7,7 +7,7 @@ import { FormMoneyField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { RadioRow } from '@/components/ui/RadioRow';
+import { RadioGroup } from '@/components/ui/RadioGroup';
 import { lowerMinimumInput } from '@/features/jobs/application/roleInputs';
 import { useHasTipCredit, useJobValue } from '@/features/jobs/application/useJobForm';
 import type { LowerMinimumPrompt } from '@/features/jobs/application/useJobSave';
@@ -51,17 +51,18 @@ export function LowerMinimumModal({
           minimum: formatHourlyRate(minimum.minPaidRateCents, currency),
         })}
       </AppText>
-      <RadioRow
-        title={t('jobs.lowerMinimum.no')}
-        detail={t('jobs.lowerMinimum.noDetail')}
-        isSelected={!hasLowerMinimum}
-        onPress={() => setHasLowerMinimum(false)}
-      />
-      <RadioRow
-        title={t('jobs.yes')}
-        detail={t('jobs.lowerMinimum.yesDetail')}
-        isSelected={hasLowerMinimum}
-        onPress={() => setHasLowerMinimum(true)}
+      <RadioGroup
+        label={t('jobs.lowerMinimum.title')}
+        options={[
+          {
+            value: false,
+            label: t('jobs.lowerMinimum.no'),
+            detail: t('jobs.lowerMinimum.noDetail'),
+          },
+          { value: true, label: t('jobs.yes'), detail: t('jobs.lowerMinimum.yesDetail') },
+        ]}
+        value={hasLowerMinimum}
+        onChange={setHasLowerMinimum}
       />
       {hasLowerMinimum && (
         <FormMoneyField

@@ -6,7 +6,7 @@ import { DateField } from '@/components/forms/DateTimeFields';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import { RadioRow } from '@/components/ui/RadioRow';
+import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useToday } from '@/core/useClockValue';
 import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
 import { useJobValue } from '@/features/jobs/application/useJobForm';
@@ -86,17 +86,22 @@ export function PayChangeModal({
       {settingChanges.map((change) => (
         <SettingChangeText key={change.name} {...change} />
       ))}
-      <RadioRow
-        title={t('jobs.payChange.dated')}
-        detail={t('jobs.payChange.datedDetail')}
-        isSelected={answer === 'dated'}
-        onPress={() => setAnswer('dated')}
-      />
-      <RadioRow
-        title={t(`jobs.payChange.corrections.${subject}.title`)}
-        detail={t(`jobs.payChange.corrections.${subject}.detail`)}
-        isSelected={answer === 'correction'}
-        onPress={() => setAnswer('correction')}
+      <RadioGroup<typeof answer>
+        label={t('jobs.payChange.title')}
+        options={[
+          {
+            value: 'dated',
+            label: t('jobs.payChange.dated'),
+            detail: t('jobs.payChange.datedDetail'),
+          },
+          {
+            value: 'correction',
+            label: t(`jobs.payChange.corrections.${subject}.title`),
+            detail: t(`jobs.payChange.corrections.${subject}.detail`),
+          },
+        ]}
+        value={answer}
+        onChange={setAnswer}
       />
       {answer === 'dated' && (
         <DateField
