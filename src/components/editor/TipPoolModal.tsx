@@ -2,15 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FormMoneyField, FormTextField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { type Job, type PoolMethod, poolMethodSchema } from '@/features/jobs/domain/job.types';
 import type { TipPool } from '@/features/shifts/domain/shift.types';
 import {
@@ -69,12 +69,15 @@ export function TipPoolModal({
       onClose={onClose}
       footer={
         <>
-          <Row wrap justify="space-between" aria-live="polite">
-            <AppText color="textMuted">{t('editor.pool.share')}</AppText>
-            <AppText variant="amount">
-              {shareCents === undefined ? '–' : formatter.formatMoney(shareCents, job.currency)}
-            </AppText>
-          </Row>
+          <View aria-live="polite">
+            <ValueRow
+              size="large"
+              label={t('editor.pool.share')}
+              value={
+                shareCents === undefined ? '–' : formatter.formatMoney(shareCents, job.currency)
+              }
+            />
+          </View>
           <Button
             label={t('common.done')}
             onPress={handleSubmit((validPool) => onConfirm(validPool))}

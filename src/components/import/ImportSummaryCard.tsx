@@ -4,20 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { calculateImportTotals } from '@/features/import/domain/importTotals';
 import type { ImportPlan } from '@/features/import/domain/previewImport';
 import { useFormatter } from '@/i18n/LocaleProvider';
-
-function Total({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <Row wrap justify="space-between">
-      <AppText color="textMuted">{label}</AppText>
-      <AppText variant="value">{value}</AppText>
-    </Row>
-  );
-}
 
 export const ImportSummaryCard = memo(function ImportSummaryCard({
   plan,
@@ -42,10 +33,15 @@ export const ImportSummaryCard = memo(function ImportSummaryCard({
           <AppText variant="amount">{t('common.shiftCount', { count: newRows.length })}</AppText>
           <AppText color="textMuted">{formatDateRange(range)}</AppText>
           <Divider />
-          <Total label={t('importer.fields.hours')} value={formatDuration(workedMinutes)} />
+          <ValueRow
+            size="medium"
+            label={t('importer.fields.hours')}
+            value={formatDuration(workedMinutes)}
+          />
           {netTips.map(({ currency, cents }) => (
-            <Total
+            <ValueRow
               key={currency}
+              size="medium"
               label={t('importer.fields.netTips')}
               value={formatMoney(cents, currency)}
             />

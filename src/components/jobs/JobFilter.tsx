@@ -1,9 +1,12 @@
-import { SelectChip } from '@/components/ui/SelectChip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '@/components/ui/choice.types';
+import { SelectChip } from '@/components/ui/SelectChip';
 import { useRecords } from '@/core/storage/useRecords';
+
+/** The value of the group option for every job. It never equals a job's id. */
+export const ALL_JOBS = '*';
 
 interface JobFilterProps {
   /** The options that stand for several jobs. They come before the jobs. */

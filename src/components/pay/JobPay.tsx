@@ -6,7 +6,7 @@ import { JobFilter } from '@/components/jobs/JobFilter';
 import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
-import { AppText } from '@/components/ui/AppText';
+import { Disclaimer } from '@/components/ui/Disclaimer';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import { useDamagedMonths, useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
@@ -55,9 +55,7 @@ export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): R
         <MissingShiftsNotice months={damagedMonths} />
         {isLoaded ? <PeriodPay job={job} period={period} /> : <LoadingState />}
         <StubHistoryRow job={job} />
-        <AppText variant="detail" color="textMuted" align="center">
-          {t('common.disclaimer')}
-        </AppText>
+        <Disclaimer />
       </TabScrollView>
     </TabLayout>
   );

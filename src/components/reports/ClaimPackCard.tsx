@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -23,7 +24,6 @@ import { RangePicker } from './RangePicker';
 import { RangeSummary } from './RangeSummary';
 import { ReportCard, type ShareProps } from './ReportCard';
 import { ReportContent } from './ReportContent';
-import { ReportFigure } from './ReportFigure';
 
 interface ClaimPackCardProps extends ShareProps {
   initialJob: Job;
@@ -64,7 +64,7 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
       <ReportContent range={claim.range} isEmpty={claim.shifts.length === 0}>
         <RangeSummary range={claim.range} shiftCount={claim.shifts.length} />
         {claim.comparedPeriods.length > 0 ? (
-          <ReportFigure
+          <ValueRow
             label={t('documents.claim.unpaidTotal')}
             value={formatMoney(claim.unpaidCents, job.currency)}
           />

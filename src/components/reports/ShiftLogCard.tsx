@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobFilter } from '@/components/jobs/JobFilter';
+import { ALL_JOBS, JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { useRecords } from '@/core/storage/useRecords';
@@ -16,8 +16,6 @@ import { RangePicker } from './RangePicker';
 import { RangeSummary } from './RangeSummary';
 import { ReportCard, type ShareProps } from './ReportCard';
 import { ReportContent } from './ReportContent';
-
-const ALL_JOBS = 'all';
 
 export function ShiftLogCard({ onShare }: ShareProps): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Stepper } from '@/components/ui/Stepper';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
 import { createTipReport } from '@/features/reports/application/tipReport';
@@ -14,7 +15,6 @@ import { addMonths, getMonth, getMonthRange } from '@/utils/calendarDate';
 
 import { ReportCard, type ShareProps } from './ReportCard';
 import { ReportContent } from './ReportContent';
-import { ReportFigure } from './ReportFigure';
 
 export function TipReportCard({ onShare }: ShareProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function TipReportCard({ onShare }: ShareProps): ReactElement {
       <ReportContent range={getMonthRange(month)} isEmpty={employers.length === 0}>
         {employers.map((employer) => (
           <Fragment key={employer.key}>
-            <ReportFigure
+            <ValueRow
               label={t('documents.netTips')}
               value={formatMoney(employer.netTipsCents, employer.currency)}
             />

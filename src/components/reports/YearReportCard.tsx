@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Stepper } from '@/components/ui/Stepper';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
 import { listEmployerYears } from '@/features/reports/application/yearQueries';
@@ -13,7 +14,6 @@ import { getYear, getYearRange } from '@/utils/calendarDate';
 
 import { ReportCard, type ShareProps } from './ReportCard';
 import { ReportContent } from './ReportContent';
-import { ReportFigure } from './ReportFigure';
 
 export function YearReportCard({ onShare }: ShareProps): ReactElement {
   const { t } = useTranslation();
@@ -42,12 +42,9 @@ export function YearReportCard({ onShare }: ShareProps): ReactElement {
         {employers.map(({ key, name, currency, netTipsCents, qualifiedOvertime }) => (
           <Fragment key={key}>
             <AppText variant="rowTitle">{name}</AppText>
-            <ReportFigure
-              label={t('documents.netTips')}
-              value={formatMoney(netTipsCents, currency)}
-            />
+            <ValueRow label={t('documents.netTips')} value={formatMoney(netTipsCents, currency)} />
             {qualifiedOvertime && (
-              <ReportFigure
+              <ValueRow
                 label={t('reports.year.qualifiedOvertime')}
                 value={formatMoney(qualifiedOvertime.premiumCents, currency)}
               />

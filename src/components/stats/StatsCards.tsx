@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GoalsOverview } from '@/components/goals/GoalsOverview';
-import { AppText } from '@/components/ui/AppText';
+import { Disclaimer } from '@/components/ui/Disclaimer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { useToday } from '@/core/useClockValue';
@@ -67,9 +67,7 @@ export const StatsCards = memo(function StatsCards({
         <NetTipsCard stats={stats} currency={currency} />
         <BestSectionCard stats={stats} currency={currency} showsJob={jobs.length > 1} />
         <DistanceCard stats={stats} />
-        <AppText variant="detail" color="textMuted" align="center">
-          {t('common.disclaimer')}
-        </AppText>
+        <Disclaimer />
       </FadeIn>
     </>
   );

@@ -5,9 +5,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
-import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { Disclaimer } from '@/components/ui/Disclaimer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
@@ -72,11 +72,7 @@ export function StubHistoryList({ job }: { job: Job }): ReactElement {
             onPress={() => setSelectedStubId(item.stub.id)}
           />
         )}
-        ListFooterComponent={
-          <AppText variant="detail" color="textMuted" align="center">
-            {t('common.disclaimer')}
-          </AppText>
-        }
+        ListFooterComponent={<Disclaimer />}
       />
       {selectedPeriod && (
         <BottomSheet

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/forms/SearchField';
-import { JobFilter } from '@/components/jobs/JobFilter';
+import { ALL_JOBS, JobFilter } from '@/components/jobs/JobFilter';
 import { TabLayout } from '@/components/layout/TabLayout';
 import { ShiftCalendar } from '@/components/shifts/ShiftCalendar';
 import { ShiftHistoryList } from '@/components/shifts/ShiftHistoryList';
@@ -16,8 +16,6 @@ import { useTodayOnResume } from '@/navigation/useTodayOnResume';
 import { SPACING } from '@/theme/metrics';
 
 const VIEWS = ['list', 'calendar'] as const;
-/** Never equal to a job's id. */
-const ALL_JOBS = '*';
 
 export function ShiftsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from './AppText';
+
+export function Disclaimer(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="detail" color="textMuted" align="center">
+      {t('common.disclaimer')}
+    </AppText>
+  );
+}
