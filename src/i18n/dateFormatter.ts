@@ -37,7 +37,7 @@ const DATE_STYLES = {
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type DateStyle = keyof typeof DATE_STYLES;
+export type DateStyle = keyof typeof DATE_STYLES;
 
 const NO_BREAK_SPACE = '\u00a0';
 const REFERENCE_SUNDAY = '2023-01-01';

@@ -11,8 +11,7 @@ import type {
   TipsMissingNotice,
 } from '@/features/activity/domain/activityLog.types';
 import { useJob } from '@/features/jobs/application/useJobs';
-import { useFormatter } from '@/i18n/LocaleProvider';
-import { getZonedTime } from '@/utils/timeZone';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 
 interface ActionWarningProps {
   notice: Exclude<ActivityNotice, TipsMissingNotice | EndUnconfirmedNotice>;
@@ -20,15 +19,14 @@ interface ActionWarningProps {
 
 export function ActionWarning({ notice }: ActionWarningProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatInstant } = useInstantFormatter();
   const services = useServices();
   const { runSave } = useSave();
   const job = useJob('jobId' in notice ? notice.jobId : undefined);
 
   function getMessage(): string {
     if (notice.kind !== 'actionUnreadable') return t(`activity.${notice.kind}`, { job: job?.name });
-    const localTime = getZonedTime(notice.queuedAtMs, services.clock.getTimeZone());
-    return t('activity.actionUnreadable', { time: formatDateTime(localTime, 'monthDay') });
+    return t('activity.actionUnreadable', { time: formatInstant(notice.queuedAtMs, 'monthDay') });
   }
 
   return (

@@ -7,18 +7,17 @@ import type { CreatedBackup } from '@/features/backup/application/createBackup';
 import { joinParts } from '@/utils/text';
 
 import { OmissionsNotice } from './OmissionsNotice';
-import { useBackupText } from './useBackupText';
+import { formatRecordCounts } from './recordCountText';
 
 export function CreatedBackupDetails({ backup }: { backup: CreatedBackup }): ReactElement {
   const { t } = useTranslation();
-  const { listCounts } = useBackupText();
   const protection = backup.file.key ? 'encrypted' : 'plain';
   return (
     <>
       <OmissionsNotice omissions={backup.manifest.omissions} />
       <ListRow
         icon={backup.file.key ? 'lock-closed-outline' : 'document-outline'}
-        title={joinParts(listCounts(backup.summary))}
+        title={joinParts(formatRecordCounts(backup.summary, t))}
         detail={backup.fileName}
       />
       <AppText color="textMuted">

@@ -9,7 +9,7 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 import { joinParts } from '@/utils/text';
 
-import { useBackupText } from './useBackupText';
+import { formatRecordCounts } from './recordCountText';
 
 interface RecordSummaryCardProps {
   title: string;
@@ -19,7 +19,7 @@ interface RecordSummaryCardProps {
 export function RecordSummaryCard({ title, summary }: RecordSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const [shiftCountText, ...otherCountTexts] = useBackupText().listCounts(summary);
+  const [shiftCountText, ...otherCountTexts] = formatRecordCounts(summary, t);
   return (
     <Card accessible style={styles.card}>
       <AppText variant="label" color="textMuted">

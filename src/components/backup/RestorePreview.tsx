@@ -7,16 +7,16 @@ import { Notice } from '@/components/ui/Notice';
 import { useRecords } from '@/core/storage/useRecords';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
 import { countLostShifts, summarizeRecords } from '@/features/backup/domain/recordSummary';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { joinParts } from '@/utils/text';
 
 import { OmissionsNotice } from './OmissionsNotice';
 import { RecordSummaryCard } from './RecordSummaryCard';
-import { useBackupText } from './useBackupText';
 
 /** Shows what a backup holds beside what it would replace. */
 export function RestorePreview({ backup }: { backup: ValidatedBackup }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant } = useBackupText();
+  const { formatInstant } = useInstantFormatter();
   const records = useRecords((state) => state);
   const { backupSummary, currentSummary, lostShiftCount } = useMemo(() => {
     const { documents, shiftsByMonth, manifest } = backup;

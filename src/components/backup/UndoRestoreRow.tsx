@@ -10,14 +10,13 @@ import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { undoRestore } from '@/features/backup/application/restoreBackup';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { joinParts } from '@/utils/text';
-
-import { useBackupText } from './useBackupText';
 
 export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const time = useBackupText().formatInstant(replacedAtMs);
+  const time = useInstantFormatter().formatInstant(replacedAtMs);
   const confirmModal = useModalState();
   const isHistoryLoaded = useIsHistoryLoaded();
   const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);

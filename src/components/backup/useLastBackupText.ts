@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
-import { useFormatter } from '@/i18n/LocaleProvider';
-import { getZonedTime } from '@/utils/timeZone';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 
 export function useLastBackupText(): string {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const { formatDate } = useFormatter();
+  const { formatInstantDate } = useInstantFormatter();
   const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
   if (lastBackupAtMs === undefined) return t('settings.noBackup');
-  const { date } = getZonedTime(lastBackupAtMs, clock.getTimeZone());
-  return t('settings.lastBackup', { date: formatDate(date, 'monthDayYear') });
+  return t('settings.lastBackup', { date: formatInstantDate(lastBackupAtMs) });
 }

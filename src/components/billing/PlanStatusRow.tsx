@@ -2,22 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useServices } from '@/core/ServicesContext';
 import { useEntitlement } from '@/features/billing/application/EntitlementProvider';
-import { useFormatter } from '@/i18n/LocaleProvider';
-import { getZonedTime } from '@/utils/timeZone';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 
 export function PlanStatusRow(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const { formatDate } = useFormatter();
+  const { formatInstantDate } = useInstantFormatter();
   const { source, expiresAt } = useEntitlement();
   const status = source ?? 'free';
 
   function getDetail(): string {
     if (status === 'free') return t('billing.status.freeDetail');
     if (expiresAt === null) return t('billing.status.proDetail');
-    const date = formatDate(getZonedTime(expiresAt, clock.getTimeZone()).date, 'monthDayYear');
+    const date = formatInstantDate(expiresAt);
     return t(status === 'trial' ? 'billing.status.trialEnd' : 'billing.status.paidUntil', { date });
   }
 

@@ -12,14 +12,13 @@ import { useServices } from '@/core/ServicesContext';
 import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { listUndoableShifts, undoLastImport } from '@/features/import/application/importActions';
-import { useFormatter } from '@/i18n/LocaleProvider';
-import { getZonedTime } from '@/utils/timeZone';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 
 export function LastImportCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { database, clock } = useServices();
-  const { formatDateTime } = useFormatter();
+  const { database } = useServices();
+  const { formatInstant } = useInstantFormatter();
   const confirmModal = useModalState();
   const isHistoryLoaded = useIsHistoryLoaded();
   const lastImport = useRecords((records) => records.lastImport);
@@ -39,7 +38,7 @@ export function LastImportCard(): ReactElement | null {
     <Card>
       <SectionLabel
         title={t('importer.last.title')}
-        detail={formatDateTime(getZonedTime(lastImport.importedAtMs, clock.getTimeZone()))}
+        detail={formatInstant(lastImport.importedAtMs)}
       />
       <ListRow
         variant="plain"

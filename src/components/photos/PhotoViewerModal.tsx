@@ -6,10 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stepper } from '@/components/ui/Stepper';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
 import type { Photo } from '@/features/shifts/domain/shift.types';
-import { useFormatter } from '@/i18n/LocaleProvider';
-import { getZonedTime } from '@/utils/timeZone';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 
 import { FullScreenModal } from './FullScreenModal';
 import { PhotoImage } from './PhotoImage';
@@ -29,8 +27,7 @@ export function PhotoViewerModal({
   onClose,
 }: PhotoViewerModalProps): ReactElement | null {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const { formatDateTime } = useFormatter();
+  const { formatInstant } = useInstantFormatter();
   const [index, setIndex] = useState(initialIndex);
   const confirmModal = useModalState();
   const photo = photos[index];
@@ -38,7 +35,7 @@ export function PhotoViewerModal({
   if (!photo) return null;
   return (
     <FullScreenModal
-      title={formatDateTime(getZonedTime(photo.takenAtMs, clock.getTimeZone()))}
+      title={formatInstant(photo.takenAtMs)}
       onClose={onClose}
       headerButton={
         <IconButton

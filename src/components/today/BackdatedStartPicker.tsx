@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { getLocalNow } from '@/core/clock';
 import { useServices } from '@/core/ServicesContext';
-import { useFormatter } from '@/i18n/LocaleProvider';
+import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import type { LocalTime } from '@/utils/localTime';
 import { getLatestOccurrence } from '@/utils/timeOccurrences';
 import { getZonedTime } from '@/utils/timeZone';
@@ -20,7 +20,7 @@ export function BackdatedStartPicker({
   onCancel,
 }: BackdatedStartPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatInstant } = useInstantFormatter();
   const { clock, DateTimePicker } = useServices();
   const [unconfirmedStartMs, setUnconfirmedStartMs] = useState<number>();
 
@@ -42,13 +42,12 @@ export function BackdatedStartPicker({
       />
     );
   }
-  const localStart = getZonedTime(unconfirmedStartMs, clock.getTimeZone());
   return (
     <ConfirmDialog
       icon="time-outline"
       title={t('today.startedYesterday.title')}
       message={t('today.startedYesterday.message', {
-        time: formatDateTime(localStart, 'longWeekdayMonthDay'),
+        time: formatInstant(unconfirmedStartMs, 'longWeekdayMonthDay'),
       })}
       confirmLabel={t('today.startedYesterday.confirm')}
       onConfirm={() => onConfirm(unconfirmedStartMs)}
