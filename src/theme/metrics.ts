@@ -9,6 +9,7 @@ export const RADII = {
   pill: 999,
 } as const;
 export const MIN_TARGET_SIZE = 44;
+export const MAX_DIALOG_WIDTH = 380;
 /** Room below the caret for the rest of the focused field and its error. */
 export const FOCUSED_FIELD_MARGIN = 48;
 export const CARD_SHADOW = '0 2px 6px rgba(0, 0, 0, 0.06)';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 
 import type { ChartBar } from './chart.types';
@@ -22,7 +23,8 @@ interface BarChartProps {
  * when columns would be too narrow for that text.
  */
 export function BarChart({ title, bars }: BarChartProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const columnWidth = (width - HORIZONTAL_PADDING) / bars.length;
   const Bars = columnWidth >= MIN_COLUMN_WIDTH * fontScale ? VerticalBars : HorizontalBars;
   const summary = [title, ...bars.map((bar) => bar.description)].join('. ');

@@ -39,7 +39,11 @@ export function BreakRow({
 
   return (
     <>
-      <Row wrap style={[styles.row, { borderColor: error ? colors.negative : colors.border }]}>
+      <Row
+        wrap
+        rowGap={0}
+        style={[styles.row, { borderColor: error ? colors.negative : colors.border }]}
+      >
         <Touchable
           label={`${t('editor.break.title')}, ${times}`}
           onPress={modal.open}
@@ -78,7 +82,7 @@ export function BreakRow({
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, padding: 6, borderWidth: 1, borderRadius: RADII.field },
+  row: { padding: 6, borderWidth: 1, borderRadius: RADII.field },
   times: {
     flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,

@@ -1,9 +1,9 @@
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { RADII } from '@/theme/metrics';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export interface FieldProps {
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: 1.5,
     borderRadius: RADII.field,
-    paddingHorizontal: 12,
+    paddingHorizontal: SPACING.gap,
     paddingVertical: 7,
   },
 });

@@ -54,7 +54,7 @@ export function GoalProgressCard({ goal, children }: GoalProgressCardProps): Rea
           {formatPercent(progress.percent)}
         </AppText>
       </Row>
-      <Row wrap gap={6} style={styles.amounts}>
+      <Row wrap gap={6} rowGap={0} style={styles.amounts}>
         <AppText variant="heading">{formatMoney(progress.earnedCents, goal.currency)}</AppText>
         <AppText variant="detail" color="textMuted">
           {t('goals.ofTarget', { amount: formatMoney(goal.targetCents, goal.currency) })}
@@ -71,5 +71,5 @@ export function GoalProgressCard({ goal, children }: GoalProgressCardProps): Rea
 
 const styles = StyleSheet.create({
   percent: { flexShrink: 0 },
-  amounts: { alignItems: 'baseline', rowGap: 0 },
+  amounts: { alignItems: 'baseline' },
 });

@@ -1,6 +1,3 @@
-import { useRecords } from '@/core/storage/useRecords';
-import { mayHaveShifts } from '@/features/jobs/application/jobActions';
-import { DeleteJobChip } from './DeleteJobChip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
+import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
+import { mayHaveShifts } from '@/features/jobs/application/jobActions';
 import { getRuleSetName } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPaySettings } from '@/features/jobs/domain/paySettings';
@@ -20,6 +19,7 @@ import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 
+import { DeleteJobChip } from './DeleteJobChip';
 import { JobActionChip } from './JobActionChip';
 
 interface JobCardProps {
@@ -66,7 +66,7 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
           <AppText variant="detail">{text}</AppText>
         </Row>
       ))}
-      <Row wrap style={styles.actions}>
+      <Row wrap rowGap={0}>
         <JobActionChip
           job={job}
           icon="create-outline"
@@ -82,5 +82,4 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
 
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: SPACING.gap },
-  actions: { rowGap: 0 },
 });

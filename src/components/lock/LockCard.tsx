@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Notice } from '@/components/ui/Notice';
-import { SPACING } from '@/theme/metrics';
+import { MAX_DIALOG_WIDTH, SPACING } from '@/theme/metrics';
 
 interface LockCardProps {
   hasFailed: boolean;
@@ -34,6 +34,6 @@ export function LockCard({ hasFailed, onUnlock }: LockCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { width: '100%', maxWidth: 380, padding: SPACING.screen, gap: SPACING.card },
+  card: { width: '100%', maxWidth: MAX_DIALOG_WIDTH, padding: SPACING.screen, gap: SPACING.card },
   heading: { alignItems: 'center', gap: SPACING.small },
 });

@@ -35,7 +35,7 @@ export function PeriodHeader({
 
   return (
     <View accessible role="heading" style={styles.header}>
-      <Row wrap justify="space-between" style={styles.titleRow}>
+      <Row wrap justify="space-between" rowGap={2}>
         <AppText variant="label" color="textMuted">
           {showsJob ? `${dates} · ${job.name}` : dates}
         </AppText>
@@ -59,5 +59,4 @@ export function PeriodHeader({
 
 const styles = StyleSheet.create({
   header: { gap: 2, paddingTop: SPACING.small },
-  titleRow: { rowGap: 2 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { ColorName } from '@/theme/colors';
+import { useFontScale } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 
 /** The mean width of a character of an amount in the `title` text style. */
@@ -21,7 +22,8 @@ export interface StatTile {
 
 /** Shows two figures side by side, or one above the other when a value needs the width. */
 export function StatTiles({ tiles }: { tiles: readonly [StatTile, StatTile] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const contentWidth = (width - 2 * SPACING.screen - SPACING.gap) / 2 - 2 * SPACING.card;
   const characterCount = Math.max(MIN_CHARACTER_COUNT, ...tiles.map((tile) => tile.value.length));
   const isSideBySide = characterCount * CHARACTER_WIDTH * fontScale <= contentWidth;

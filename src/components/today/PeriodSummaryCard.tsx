@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -49,7 +49,7 @@ export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
         title={t('today.thisPayPeriod')}
         detail={t('today.payday', { date: formatDate(getPayday(job, period), 'monthDay') })}
       />
-      <Row wrap style={styles.total}>
+      <Row wrap rowGap={0} style={styles.total}>
         <AppText variant="amount">
           {formatMoney(calculateTotalCents(earnings), job.currency)}
         </AppText>
@@ -79,4 +79,4 @@ export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ total: { alignItems: 'baseline', rowGap: 0 } });
+const styles = StyleSheet.create({ total: { alignItems: 'baseline' } });

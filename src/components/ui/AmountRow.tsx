@@ -36,7 +36,7 @@ export function AmountRow({
   const minWidth = MIN_TEXT_WIDTH * useFontScale();
   const label = joinParts([title, detail, amountDetail, amount], ', ');
   const content = (
-    <Row wrap style={styles.content}>
+    <Row wrap rowGap={0} style={styles.content}>
       <View style={[styles.text, { minWidth }]}>
         <AppText variant={isTotal ? 'bodyStrong' : 'rowTitle'}>{title}</AppText>
         {detail ? (
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.small,
   },
-  content: { flex: 1, rowGap: 0 },
+  content: { flex: 1 },
   text: { flexGrow: 1, flexBasis: '45%' },
   amount: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
-import { SPACING } from '@/theme/metrics';
+import { MAX_DIALOG_WIDTH, SPACING } from '@/theme/metrics';
 
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     padding: SPACING.screen,
     pointerEvents: 'box-none',
   },
-  dialog: { width: '100%', maxWidth: 380, maxHeight: '88%', padding: SPACING.screen },
+  dialog: { width: '100%', maxWidth: MAX_DIALOG_WIDTH, maxHeight: '88%', padding: SPACING.screen },
   content: { gap: SPACING.small, paddingBottom: SPACING.small },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { RADII } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Icon } from './Icon';
@@ -16,5 +17,11 @@ export function LockBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  badge: { width: 18, height: 18, borderRadius: 9, alignItems: 'center', justifyContent: 'center' },
+  badge: {
+    width: 18,
+    height: 18,
+    borderRadius: RADII.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -5,6 +5,8 @@ import { SPACING } from '@/theme/metrics';
 
 interface RowProps extends ViewProps {
   gap?: number;
+  /** The gap between wrapped lines. Defaults to `gap`. */
+  rowGap?: number;
   justify?: ViewStyle['justifyContent'];
   /** Moves children to the next line when they do not fit, as with large text. */
   wrap?: boolean;
@@ -12,6 +14,7 @@ interface RowProps extends ViewProps {
 
 export function Row({
   gap = SPACING.small,
+  rowGap = gap,
   justify,
   wrap = false,
   style,
@@ -22,7 +25,7 @@ export function Row({
       style={[
         styles.row,
         wrap && styles.wrap,
-        { columnGap: gap, rowGap: gap, justifyContent: justify },
+        { columnGap: gap, rowGap, justifyContent: justify },
         style,
       ]}
       {...props}

@@ -12,7 +12,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ title, detail }: SectionLabelProps): ReactElement {
   return (
-    <Row wrap justify="space-between" style={styles.row}>
+    <Row wrap justify="space-between" rowGap={2} style={styles.row}>
       <AppText role="heading" variant="label" color="textMuted">
         {title}
       </AppText>
@@ -25,4 +25,4 @@ export function SectionLabel({ title, detail }: SectionLabelProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 2, paddingTop: 2 } });
+const styles = StyleSheet.create({ row: { paddingTop: 2 } });

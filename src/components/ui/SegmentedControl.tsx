@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_SHADOW, MIN_TARGET_SIZE } from '@/theme/metrics';
+import { CARD_SHADOW, MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     borderRadius: 8,
-    paddingHorizontal: 8,
+    paddingHorizontal: SPACING.small,
     paddingVertical: 4,
   },
 });

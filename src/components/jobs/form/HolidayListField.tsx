@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -48,7 +48,7 @@ export function HolidayListField({ name }: { name: 'holidays' | 'specialHolidays
           {t('jobs.holidays.hint')}
         </AppText>
       )}
-      <Row wrap style={styles.dates}>
+      <Row wrap rowGap={0}>
         {dates.map(renderDate)}
         <Chip icon="add" label={addLabel} onPress={pickerModal.open} />
       </Row>
@@ -64,5 +64,3 @@ export function HolidayListField({ name }: { name: 'holidays' | 'specialHolidays
     </View>
   );
 }
-
-const styles = StyleSheet.create({ dates: { rowGap: 0 } });

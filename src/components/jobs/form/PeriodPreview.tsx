@@ -38,7 +38,7 @@ export function PeriodPreview({ schedule: formSchedule }: PeriodPreviewProps): R
         {t('jobs.payPeriod.preview')}
       </AppText>
       {periods.map((period) => (
-        <Row key={period.start} accessible wrap justify="space-between" style={styles.period}>
+        <Row key={period.start} accessible wrap justify="space-between" rowGap={0}>
           <AppText variant="bodyStrong">{formatDateRange(period, today)}</AppText>
           <AppText variant="detail">
             {t('jobs.payPeriod.paidOn', {
@@ -53,5 +53,4 @@ export function PeriodPreview({ schedule: formSchedule }: PeriodPreviewProps): R
 
 const styles = StyleSheet.create({
   preview: { borderRadius: RADII.tile, padding: SPACING.card, gap: SPACING.gap },
-  period: { rowGap: 0 },
 });
