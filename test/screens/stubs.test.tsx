@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Keyboard, Modal, ScrollView } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal, ScrollView } from 'react-native';
 
 import { buildJob } from '@test/builders';
 import { enterStub, openPayTab, submitStubForm } from '@test/payActions';
@@ -127,6 +127,12 @@ describe('closing a changed form', () => {
   it('asks for confirmation in the native modal of the sheet', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  it('announces the question to a screen reader', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Leave without saving?',
+    );
   });
 
   it('returns to the typed amount on the Android back button', () => {

@@ -46,7 +46,7 @@ function ConfirmButtons({ backup, onConfirm }: ConfirmButtonsProps): ReactElemen
   );
 }
 
-/** One sheet for every step, because iOS cannot present a modal while another is closing. */
+/** One sheet serves every step, so that it does not close and open again between them. */
 export function RestoreModal({ flow }: { flow: RestoreFlow }): ReactElement | null {
   const { t } = useTranslation();
   const { task, needsPassword, backup } = flow;

@@ -1,4 +1,3 @@
-import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -31,7 +31,7 @@ export function FullScreenModal({
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <AppModal onClose={onClose}>
+    <AppModal title={title} onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[

@@ -16,14 +16,21 @@ import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Coverable, CoverContext } from './Coverable';
+import { useAnnouncement } from './useAnnouncement';
+import { useCanPresentModal } from './useCanPresentModal';
 
-interface AppModalProps {
+interface LayerProps {
   /** Called for a tap on the backdrop and for Android's back button. */
   onClose: () => void;
   children: ReactNode;
 }
 
-type LayersById = ReadonlyMap<string, AppModalProps>;
+interface AppModalProps extends LayerProps {
+  /** Announced for a nested modal, which opens no window that a screen reader would report. */
+  title: string;
+}
+
+type LayersById = ReadonlyMap<string, LayerProps>;
 type SetLayers = Dispatch<SetStateAction<LayersById>>;
 
 /** Updates the nested layers of the enclosing `NativeModal`. It is null outside a modal. */
@@ -33,7 +40,7 @@ function ModalLayer({
   isTopmost,
   onClose,
   children,
-}: AppModalProps & { isTopmost: boolean }): ReactElement {
+}: LayerProps & { isTopmost: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden={!isTopmost} collapsable={false} style={StyleSheet.absoluteFill}>
@@ -47,7 +54,8 @@ function ModalLayer({
   );
 }
 
-function NativeModal(baseLayer: AppModalProps): ReactElement {
+function NativeModal(baseLayer: LayerProps): ReactElement | null {
+  const canPresent = useCanPresentModal();
   const isCovered = useContext(CoverContext) !== null;
   const [nestedLayers, setNestedLayers] = useState<LayersById>(new Map());
   const topmostLayer = [...nestedLayers.values()].at(-1) ?? baseLayer;
@@ -56,6 +64,7 @@ function NativeModal(baseLayer: AppModalProps): ReactElement {
     if (!isCovered) topmostLayer.onClose();
   }
 
+  if (!canPresent) return null;
   return (
     <Modal
       transparent
@@ -79,10 +88,12 @@ function NativeModal(baseLayer: AppModalProps): ReactElement {
 
 function NestedModalPortal({
   setLayers,
+  title,
   onClose,
   children,
 }: AppModalProps & { setLayers: SetLayers }): null {
   const id = useId();
+  useAnnouncement(title);
 
   useLayoutEffect(() => {
     setLayers((layers) => new Map(layers).set(id, { onClose, children }));

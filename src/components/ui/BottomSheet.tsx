@@ -1,5 +1,3 @@
-import { SheetScrollView } from './SheetScrollView';
-import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -16,6 +15,7 @@ import { AppText } from './AppText';
 import { Grabber } from './Grabber';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { SheetScrollView } from './SheetScrollView';
 
 const SLIDE_UP: CSSAnimationProperties = {
   animationName: {
@@ -59,7 +59,7 @@ export function BottomSheet({
   };
 
   return (
-    <AppModal onClose={onClose}>
+    <AppModal title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

@@ -43,7 +43,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <AppModal onClose={onCancel}>
+    <AppModal title={title} onClose={onCancel}>
       <View style={styles.container}>
         <Card role="alertdialog" onAccessibilityEscape={onCancel} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
