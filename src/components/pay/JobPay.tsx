@@ -13,6 +13,7 @@ import { useDamagedMonths, useIsRangeLoaded, useRecords } from '@/core/storage/u
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
+import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { PeriodPay } from './PeriodPay';
@@ -30,7 +31,7 @@ export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): R
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const hasSeveralJobs = useRecords(({ jobs }) => jobs.length > 1);
-  const stubCount = useRecords(({ stubs }) => stubs.filter(({ jobId }) => jobId === job.id).length);
+  const stubCount = useRecords(({ stubs }) => listJobStubs(stubs, job.id).length);
   const period = useMemo(() => getPayPeriod(job, date), [job, date]);
   const requiredRange = getRequiredRange(job, period);
   const isLoaded = useIsRangeLoaded(requiredRange);

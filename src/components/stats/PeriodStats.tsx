@@ -8,28 +8,16 @@ import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { useToday } from '@/core/useClockValue';
 import { getStats } from '@/features/stats/application/statsQueries';
 import type { JobSelection } from '@/features/stats/domain/jobSelection';
-import type { PeriodKind, Stats } from '@/features/stats/domain/stats.types';
-import { getFirstWeekday, getPreviousRange } from '@/features/stats/domain/statsPeriods';
+import type { PeriodKind } from '@/features/stats/domain/stats.types';
+import { filterComparedMonths, getFirstWeekday } from '@/features/stats/domain/statsPeriods';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { type CalendarDate, type CalendarMonth, filterMonthsInRange } from '@/utils/calendarDate';
+import type { CalendarDate } from '@/utils/calendarDate';
 
 import { StatsCards } from './StatsCards';
 
 interface PeriodStatsProps {
   selection: JobSelection;
   periodKind: PeriodKind;
-}
-
-/** Returns those of `months` that are in the period of `stats` or the one it is compared with. */
-function filterRelevantMonths(
-  months: readonly CalendarMonth[],
-  { period: { kind, range } }: Stats,
-): readonly CalendarMonth[] {
-  if (kind === 'all') return months;
-  return filterMonthsInRange(months, {
-    start: getPreviousRange(kind, range).start,
-    end: range.end,
-  });
 }
 
 /** Shows one period, the current one at first. The whole history must be loaded. */
@@ -64,7 +52,7 @@ export function PeriodStats({ selection, periodKind }: PeriodStatsProps): ReactE
   }
   return (
     <>
-      <MissingShiftsNotice months={filterRelevantMonths(damagedMonths, stats)} />
+      <MissingShiftsNotice months={filterComparedMonths(damagedMonths, stats.period)} />
       <StatsCards
         stats={stats}
         selection={selection}

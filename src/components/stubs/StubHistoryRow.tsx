@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
 
 /** Opens the compared stubs of `job`. It renders nothing when there are none. */
 export function StubHistoryRow({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useRecords(({ stubs }) => stubs.filter(({ jobId }) => jobId === job.id).length);
+  const count = useRecords(({ stubs }) => listJobStubs(stubs, job.id).length);
   if (count === 0) return null;
   return (
     <ListRow

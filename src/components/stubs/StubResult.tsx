@@ -6,11 +6,10 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { listRequiredShifts } from '@/features/pay/application/payQueries';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import { analyzeStub } from '@/features/stubs/application/stubQueries';
 import { getStubVerdict } from '@/features/stubs/application/stubVerdict';
-import { compareStub, getStubRange } from '@/features/stubs/domain/compareStub';
-import { findLikelyCause } from '@/features/stubs/domain/findLikelyCause';
+import { getStubRange } from '@/features/stubs/domain/compareStub';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -29,13 +28,10 @@ export function StubResult({ job, stub, shiftsByMonth }: StubResultProps): React
   const { t } = useTranslation();
   const locale = useLocale();
   const isEditable = useIsFeatureAllowed('pay');
-  const { comparison, likelyCause } = useMemo(() => {
-    const shifts = listRequiredShifts(job, shiftsByMonth, getStubRange(stub));
-    return {
-      comparison: compareStub(job, shifts, stub),
-      likelyCause: findLikelyCause(job, shifts, stub),
-    };
-  }, [job, shiftsByMonth, stub]);
+  const { comparison, likelyCause } = useMemo(
+    () => analyzeStub(job, shiftsByMonth, stub),
+    [job, shiftsByMonth, stub],
+  );
 
   return (
     <>

@@ -6,18 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/core/ServicesContext';
-import { getLocalStart } from '@/features/clock/domain/runningShift';
+import { getLocalStart, proposeEndMs } from '@/features/clock/domain/runningShift';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { countMinutesBetween, MS_PER_HOUR } from '@/utils/localTime';
+import { countMinutesBetween } from '@/utils/localTime';
 import { getNextOccurrence } from '@/utils/timeOccurrences';
 import { getZonedTime } from '@/utils/timeZone';
-
-const PROPOSED_SHIFT_MS = 8 * MS_PER_HOUR;
-
-function getProposedEndMs({ startMs }: RunningShift, latestEndMs: number): number {
-  return Math.max(startMs, Math.min(startMs + PROPOSED_SHIFT_MS, latestEndMs));
-}
 
 interface EndTimeModalProps {
   shift: RunningShift;
@@ -39,9 +33,7 @@ export function EndTimeModal({
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDate, formatDateTime, formatDuration } = useFormatter();
-  const [endMs, setEndMs] = useState(() =>
-    getProposedEndMs(shift, stoppedAtMs ?? clock.getNowMs()),
-  );
+  const [endMs, setEndMs] = useState(() => proposeEndMs(shift, stoppedAtMs ?? clock.getNowMs()));
   const localEnd = getZonedTime(endMs, shift.timeZone);
   const duration = formatDuration(countMinutesBetween(shift.startMs, endMs));
 

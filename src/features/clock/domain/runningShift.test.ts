@@ -2,7 +2,7 @@ import { buildRunningShift, parseInstant } from '@test/builders';
 
 import { createBreak } from '@/features/shifts/domain/clockTime';
 
-import { completeShift, getClockStatus, getNearestStartMs } from './runningShift';
+import { completeShift, getClockStatus, getNearestStartMs, proposeEndMs } from './runningShift';
 
 it.each([
   [20, true],
@@ -38,4 +38,13 @@ it('drops a break that began after a backdated end', () => {
   );
 
   expect(time.breaks).toEqual([]);
+});
+
+it.each([
+  ['2027-03-20 01:00', '2027-03-20 09:00'],
+  ['2027-03-19 21:00', '2027-03-19 21:00'],
+  ['2027-03-19 17:00', '2027-03-19 16:00'],
+])('proposes the end %s for a start at 17:00 when the latest end is %s', (expected, latestEnd) => {
+  const shift = buildRunningShift({ start: '2027-03-19 17:00' });
+  expect(proposeEndMs(shift, parseInstant(latestEnd))).toBe(parseInstant(expected));
 });

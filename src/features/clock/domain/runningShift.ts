@@ -2,9 +2,12 @@ import { createBreak, createClockTime } from '@/features/shifts/domain/clockTime
 import { createShift } from '@/features/shifts/domain/createShift';
 import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
 import { MAX_SHIFT_MINUTES, STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
+import { sumBy } from '@/utils/collections';
 import { countMinutesBetween, type LocalTime, MS_PER_HOUR, toLocalTime } from '@/utils/localTime';
 import { getLatestOccurrence } from '@/utils/timeOccurrences';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
+
+const PROPOSED_SHIFT_MS = 8 * MS_PER_HOUR;
 
 type ShiftStart = Omit<RunningShift, 'startOffsetMinutes' | 'breaks' | 'breakStartMs'>;
 
@@ -28,6 +31,11 @@ export function getNearestStartMs(shift: RunningShift, minuteOfDay: number): num
   return getLatestOccurrence(minuteOfDay, shift.startMs + 12 * MS_PER_HOUR, shift.timeZone);
 }
 
+/** Proposes the end of a shift that was not ended on time, no later than `latestEndMs`. */
+export function proposeEndMs({ startMs }: RunningShift, latestEndMs: number): number {
+  return Math.max(startMs, Math.min(startMs + PROPOSED_SHIFT_MS, latestEndMs));
+}
+
 /** A start that the user typed is marked, because it is weaker evidence than a tap. */
 export function moveStart(shift: RunningShift, startMs: number): RunningShift {
   const startOffsetMinutes = getUtcOffsetMinutes(startMs, shift.timeZone);
@@ -48,6 +56,17 @@ export function beginBreak(shift: RunningShift, startMs: number): RunningShift {
 export function finishBreak({ breakStartMs, ...shift }: RunningShift, endMs: number): RunningShift {
   if (breakStartMs === undefined || countMinutesBetween(breakStartMs, endMs) <= 0) return shift;
   return { ...shift, breaks: [...shift.breaks, createBreak(breakStartMs, endMs)] };
+}
+
+/** Includes an open break. */
+export function countBreaks({ breaks, breakStartMs }: RunningShift): number {
+  return breaks.length + (breakStartMs === undefined ? 0 : 1);
+}
+
+/** Includes an open break up to `nowMs`. */
+export function sumBreakMinutes(shift: RunningShift, nowMs: number): number {
+  const { breaks } = finishBreak(shift, nowMs);
+  return sumBy(breaks, ({ startMs, endMs }) => countMinutesBetween(startMs, endMs));
 }
 
 /** Ends the shift and any open break at `endMs`. Break time after `endMs` is cut off. */

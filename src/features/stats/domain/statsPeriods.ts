@@ -5,6 +5,7 @@ import {
   type CalendarDate,
   type CalendarMonth,
   type DateRange,
+  filterMonthsInRange,
   getClampedDate,
   getDayOfMonth,
   getMonth,
@@ -80,4 +81,16 @@ export function getGoalMonth(
 ): CalendarMonth | undefined {
   if (kind === 'month') return getMonth(range.start);
   return kind === 'all' || isDateInRange(today, range) ? getMonth(today) : undefined;
+}
+
+/** Returns those of `months` that are in the period or in the one that it is compared with. */
+export function filterComparedMonths(
+  months: readonly CalendarMonth[],
+  { kind, range }: StatsPeriod,
+): readonly CalendarMonth[] {
+  if (kind === 'all') return months;
+  return filterMonthsInRange(months, {
+    start: getPreviousRange(kind, range).start,
+    end: range.end,
+  });
 }

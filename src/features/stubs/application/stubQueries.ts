@@ -5,8 +5,10 @@ import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
 import { compareStub, getStubRange, type StubComparison } from '../domain/compareStub';
+import { findLikelyCause } from '../domain/findLikelyCause';
+import type { PayrollError } from '../domain/payrollError.types';
 import type { Stub } from '../domain/stub.types';
-import { listCountedStubs } from '../domain/stubPeriods';
+import { listCountedStubs, listJobStubs } from '../domain/stubPeriods';
 
 export interface ComparedPeriod {
   stub: Stub;
@@ -23,15 +25,29 @@ export interface StubHistory {
   unpaidCents: number;
 }
 
+interface StubAnalysis {
+  comparison: StubComparison;
+  likelyCause: PayrollError | undefined;
+}
+
+/** The required range of the stub's period must be loaded. */
+export function analyzeStub(job: Job, shiftsByMonth: ShiftsByMonth, stub: Stub): StubAnalysis {
+  const shifts = listRequiredShifts(job, shiftsByMonth, getStubRange(stub));
+  return {
+    comparison: compareStub(job, shifts, stub),
+    likelyCause: findLikelyCause(job, shifts, stub),
+  };
+}
+
 /** Compares each of `stubs` that belongs to `job`. Their required ranges must be loaded. */
 export function getStubHistory(
   job: Job,
   shiftsByMonth: ShiftsByMonth,
   stubs: readonly Stub[],
 ): StubHistory {
-  const jobStubs = stubs
-    .filter((stub) => stub.jobId === job.id)
-    .sort((first, second) => Date.parse(second.periodStart) - Date.parse(first.periodStart));
+  const jobStubs = listJobStubs(stubs, job.id).sort(
+    (first, second) => Date.parse(second.periodStart) - Date.parse(first.periodStart),
+  );
   const countedStubs = new Set(listCountedStubs(jobStubs));
   const periods = jobStubs.map((stub) => {
     const range = getStubRange(stub);

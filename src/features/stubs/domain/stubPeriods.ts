@@ -2,6 +2,10 @@ import type { DateRange } from '@/utils/calendarDate';
 
 import type { Stub } from './stub.types';
 
+export function listJobStubs(stubs: readonly Stub[], jobId: string): Stub[] {
+  return stubs.filter((stub) => stub.jobId === jobId);
+}
+
 export function isStubForPeriod(stub: Stub, jobId: string, period: DateRange): boolean {
   return stub.jobId === jobId && stub.periodStart === period.start && stub.periodEnd === period.end;
 }
