@@ -1,17 +1,11 @@
-import { proposePeriodAnchor, proposeSchedule } from '@/features/jobs/domain/jobDefaults';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
 import { useToday } from '@/core/useClockValue';
-import { clearMinimumOverrides } from '@/features/jobs/application/jobFormValues';
 import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
-import {
-  useJobField,
-  useJobFormContext,
-  useJobValue,
-  useSavedJob,
-} from '@/features/jobs/application/useJobForm';
+import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
+import { useRegionField } from '@/features/jobs/application/useRegionField';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -23,9 +17,7 @@ export function RegionFields(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const today = useToday();
-  const { getValues, setValue } = useJobFormContext();
-  const isNewJob = useSavedJob() === undefined;
-  const ruleSetId = useJobField('ruleSetId');
+  const ruleSetId = useRegionField();
   const currency = useJobField('currency');
   const options = useJobValue('options');
   const [openModal, setOpenModal] = useState<'region' | 'currency'>();
@@ -35,19 +27,8 @@ export function RegionFields(): ReactElement {
     setOpenModal(undefined);
   }
 
-  function resetSchedule(id: string): void {
-    setValue('payPeriod', proposeSchedule(id, today).payPeriod);
-    setValue('weekAnchor', proposePeriodAnchor('weekly', getRuleSet(id).workweekStartDay, today));
-    setValue('paydayOffsetDays', null);
-  }
-
   function selectRegion(id: string): void {
-    const isOtherCountry = getRuleSet(id).countryCode !== getRuleSet(ruleSetId.value).countryCode;
-    if (isNewJob && isOtherCountry) resetSchedule(id);
-    if (id !== ruleSetId.value)
-      setValue('roles', getValues('roles').map(clearMinimumOverrides), { shouldDirty: true });
     ruleSetId.onChange(id);
-    currency.onChange(getRuleSet(id).currency ?? currency.value);
     closeModal();
   }
 

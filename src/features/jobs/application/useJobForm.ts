@@ -1,4 +1,3 @@
-import { useJob } from './useJobs';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import {
@@ -24,10 +23,11 @@ import type { JobDraft } from '../domain/jobDraft';
 import type { JobFormValues } from './jobForm.types';
 import { jobFormSchema } from './jobFormSchema';
 import { createRoleValues, toJobFormValues } from './jobFormValues';
+import { useJob } from './useJobs';
 
 type JobForm = UseFormReturn<JobFormValues, unknown, JobDraft>;
 
-interface ControlBinding<Value> {
+export interface ControlBinding<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }

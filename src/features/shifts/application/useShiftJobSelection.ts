@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { useServices } from '@/core/ServicesContext';
+import { useUsableJobs } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listRoles } from '@/features/jobs/domain/roles';
+
+import type { ShiftFormValues } from './shiftFormSchema';
+import { createTipOutFields, proposeShiftFormValues } from './shiftFormValues';
+import type { EditorTarget } from './useEditorTarget';
+import { useShiftForm, useShiftFormEnvironment } from './useShiftForm';
+
+interface ShiftJobSelection {
+  jobs: readonly Job[];
+  /** Null is the main role. */
+  roles: (string | null)[];
+  selectJob: (jobId: string) => void;
+}
+
+function selectTimeValues({
+  timeKind,
+  clockTime,
+  hours,
+}: ShiftFormValues): Partial<ShiftFormValues> {
+  return { timeKind, clockTime, hours };
+}
+
+function areTimesEqual(first: ShiftFormValues, second: ShiftFormValues): boolean {
+  return JSON.stringify(selectTimeValues(first)) === JSON.stringify(selectTimeValues(second));
+}
+
+/**
+ * The jobs and roles that the edited shift can have. Selecting a job applies its role and tip-out
+ * rules and, for a new shift whose times the user has not changed, its proposed times.
+ */
+export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSelection {
+  const { params, initialJob, initialValues } = target;
+  const { database } = useServices();
+  const environment = useShiftFormEnvironment();
+  const { getValues, updateValues } = useShiftForm();
+  const [lastProposal, setLastProposal] = useState(initialValues);
+
+  // The shift's own job and role stay available after they were archived, locked or removed.
+  const usableJobs = useUsableJobs();
+  const jobs = usableJobs.some(({ id }) => id === initialJob.id)
+    ? usableJobs
+    : [initialJob, ...usableJobs];
+  const roles = new Set(listRoles(job).map((name) => name ?? null));
+  if (job.id === initialJob.id) roles.add(initialValues.role);
+
+  function selectJob(jobId: string): void {
+    const selectedJob = jobs.find(({ id }) => id === jobId);
+    if (!selectedJob || jobId === job.id) return;
+    const values = getValues();
+    const date = params.mode === 'add' ? params.date : undefined;
+    const proposal =
+      jobId === initialJob.id
+        ? initialValues
+        : proposeShiftFormValues(
+            database.store.getState(),
+            { job: selectedJob, date },
+            environment,
+          );
+    updateValues({
+      ...createTipOutFields(proposal.tipOutRules, [
+        ...values.categorySales,
+        ...proposal.categorySales,
+      ]),
+      jobId,
+      role: proposal.role,
+      distanceUnit: values.distance ? values.distanceUnit : proposal.distanceUnit,
+    });
+    if (params.mode === 'add' && areTimesEqual(values, lastProposal)) {
+      updateValues(selectTimeValues(proposal));
+      setLastProposal(proposal);
+    }
+  }
+
+  return { jobs, roles: [...roles], selectJob };
+}
