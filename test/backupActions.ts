@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, pressControl } from './userActions';
+import { flushUpdates, pressControl } from '@test/userActions';
 
 const TIMEOUT_MS = 30_000;
 

@@ -7,36 +7,7 @@ import { openBackup, validateBackup } from '@/features/backup/application/valida
 import { recoverBackupKey } from '@/features/backup/domain/backupKey';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
-
-import { buildShift } from './builders';
-import { createTestServices, readStoredRecords } from './testServices';
-
-/** Builds an 8-hour shift whose id is `date`, with photo ids `<date>-0` and so on. */
-export function buildDatedShift(date, photoCount = 0) {
-  const photos = Array.from({ length: photoCount }, (_, index) => ({
-    id: `${date}-${index}`,
-    takenAtMs: 0,
-  }));
-  return buildShift({ id: date, start: `${date} 09:00`, end: `${date} 17:00`, photos });
-}
-
-/** Returns pseudorandom bytes that depend only on the arguments. */
-function buildPhotoBytes(photoId, byteCount) {
-  return new Uint8Array(
-    createHash('shake128', { outputLength: byteCount }).update(photoId).digest(),
-  );
-}
-
-/** Like `createTestServices`, with an open database and a file for each shift's photo. */
-export async function createOpenServices({ photoBytes = 100, ...options } = {}) {
-  const services = await createTestServices(options);
-  const { database, files } = services;
-  for (const id of listPhotoIds(options.shifts ?? [])) {
-    files.writeBytes(getPhotoUri(files, 1, id), buildPhotoBytes(id, photoBytes));
-  }
-  await database.open();
-  return services;
-}
+import { readStoredRecords } from '@test/testServices';
 
 export async function createBackupBytes(services, key = undefined) {
   return services.files.readBytes((await createBackup(services, key)).file.uri);

@@ -66,6 +66,34 @@ export function buildShift({
   });
 }
 
+/** Builds a shift from 09:00 to 17:00 whose id is `date`, with photo ids `<date>-0` and so on. */
+export function buildDatedShift(date, { photoCount = 0, ...overrides } = {}) {
+  const photos = Array.from({ length: photoCount }, (_, index) => ({
+    id: `${date}-${index}`,
+    takenAtMs: 0,
+  }));
+  return buildShift({
+    id: date,
+    start: `${date} 09:00`,
+    end: `${date} 17:00`,
+    photos,
+    ...overrides,
+  });
+}
+
+/** Builds a share of 220.00 in a pool of 880.00, for 8 of 32 hours. */
+export function buildTipPool(overrides = {}) {
+  return {
+    totalCents: 88000,
+    method: 'hours',
+    ownUnits: 8,
+    teamUnits: 32,
+    shareCents: 22000,
+    includesOwnTips: true,
+    ...overrides,
+  };
+}
+
 export function buildRunningShift({ start = '2027-03-19 17:00', ...overrides } = {}) {
   const startMs = parseInstant(start);
   return {

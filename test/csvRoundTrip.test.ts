@@ -3,10 +3,15 @@ import { getEarnings } from '@/features/pay/application/payQueries';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createLocale } from '@/i18n/locale';
 import { MS_PER_HOUR } from '@/utils/localTime';
-
-import { buildDeviceLocale, buildJob, buildShift, parseInstant, TEST_TIME_ZONE } from './builders';
-import { buildHoursShift, groupShiftsByMonth } from './hoursShift';
-import { listImportedValues, previewCsv } from './importCsv';
+import {
+  buildDeviceLocale,
+  buildJob,
+  buildShift,
+  parseInstant,
+  TEST_TIME_ZONE,
+} from '@test/builders';
+import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
+import { listImportedValues, previewCsv } from '@test/importCsv';
 
 const RANGE = { start: '2026-01-01', end: '2027-12-31' };
 const CAFE = buildJob({ name: 'Café São João', roundingMinutes: 15 });
@@ -89,7 +94,7 @@ it('restores the hours, wages and tips', async () => {
 it.each([
   ['different names', { name: '@Home Deli', currency: 'CAD' }],
   ['one name and different employers', { name: CAFE.name, employer: 'Other LLC' }],
-])('returns each shift to its job when two jobs have %s', async (_, overrides) => {
+])('returns each shift to its job when two jobs have %s', async (_description, overrides) => {
   const jobs = [CAFE, buildJob({ id: 'job-2', ...overrides })];
   const shifts = [buildShift({ jobId: 'job-2' }), buildShift()];
 
@@ -114,7 +119,7 @@ it.each([
     'that ends in a repeated hour',
     buildClockShift('2026-10-31', FIRST_0130_MS - 5 * MS_PER_HOUR, FIRST_0130_MS + MS_PER_HOUR),
   ],
-])('restores the instants of a shift %s', async (_, shift) => {
+])('restores the instants of a shift %s', async (_description, shift) => {
   expect(await exportAndImport([shift])).toEqual([getValues(shift)]);
 });
 

@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-import { parseMinuteOfDay } from './builders';
+import { parseMinuteOfDay } from '@test/builders';
 
 export const PICKER_LABEL = 'Date and time picker';
 

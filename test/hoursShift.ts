@@ -1,7 +1,6 @@
 import { getMonth } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
-
-import { buildShift } from './builders';
+import { buildShift } from '@test/builders';
 
 /** Builds an hours-only shift on `date`. */
 export function buildHoursShift(date, { hours = 5, ...overrides } = {}) {

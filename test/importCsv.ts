@@ -1,10 +1,10 @@
 import { readImportFile } from '@/features/import/application/readImportFile';
 import { calculateImportTotals } from '@/features/import/domain/importTotals';
 import { previewImport } from '@/features/import/domain/previewImport';
+import { buildJob, TEST_TIME_ZONE } from '@test/builders';
+import { groupShiftsByMonth } from '@test/hoursShift';
 
 import { createFakeFiles } from '../dev/files.fake';
-import { buildJob, TEST_TIME_ZONE } from './builders';
-import { groupShiftsByMonth } from './hoursShift';
 
 /** Reads `content`, which is text or bytes, as a picked file. */
 export async function readCsv(content, options) {

@@ -1,4 +1,4 @@
-import { enterText, pressControl } from './userActions';
+import { enterText, pressControl } from '@test/userActions';
 
 /** Picks a region by its English name, in onboarding or in the job form. */
 export async function selectRegion(name) {

@@ -1,5 +1,5 @@
-import { renderApp } from './renderApp';
-import { enterText, pressControl } from './userActions';
+import { openScreen } from '@test/renderApp';
+import { enterText, pressControl } from '@test/userActions';
 
 const STUB_FIELD_LABELS = {
   gross: 'Gross pay, before tax',
@@ -9,10 +9,8 @@ const STUB_FIELD_LABELS = {
 };
 
 /** Launches the app and opens the Pay tab, by default on the period from 2027-03-14 to 03-20. */
-export async function openPayTab(options) {
-  const services = await renderApp({ now: '2027-03-20 12:00', ...options });
-  await pressControl('Pay');
-  return services;
+export function openPayTab(options) {
+  return openScreen('Pay', { now: '2027-03-20 12:00', ...options });
 }
 
 /** Fills the open stub form with the texts in `values`, and presses Save. */

@@ -1,8 +1,7 @@
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { addDays } from '@/utils/calendarDate';
-
-import { buildJob, buildShift } from './builders';
+import { buildJob, buildShift } from '@test/builders';
 
 const ALL_DATES = { start: '2000-01-01', end: '2039-12-31' };
 

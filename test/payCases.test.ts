@@ -7,8 +7,7 @@ import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import { toLocalTime } from '@/utils/localTime';
-
-import { buildJob, parseMinuteOfDay } from './builders';
+import { buildJob, parseMinuteOfDay } from '@test/builders';
 
 const CASE_DIRECTORY = join(__dirname, 'fixtures', 'pay-cases');
 

@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { createDatabase } from '@/core/storage/database';
+import { createTestServices } from '@test/testServices';
+import { flushUpdates, pressControl } from '@test/userActions';
 
 import { App } from '../App';
-import { createTestServices } from './testServices';
-import { flushUpdates } from './userActions';
 
 /** Timers are fake while the app is rendered, so that no update happens outside `act`. */
 export async function launchApp(services) {
@@ -29,6 +29,13 @@ afterEach(() => jest.useRealTimers());
 /** Launches the whole app. It takes the options of `createTestServices` and returns the services. */
 export async function renderApp(options) {
   return launchApp(await createTestServices(options));
+}
+
+/** Like `renderApp`, then opens the screen that the control `label` on Today leads to. */
+export async function openScreen(label, options) {
+  const services = await renderApp(options);
+  await pressControl(label);
+  return services;
 }
 
 /** Ends the app's process, runs `whileClosed`, and launches the app on the same phone. */

@@ -1,6 +1,5 @@
 import { createLocale } from '@/i18n/locale';
-
-import { createTestServices, openDatabase } from './testServices';
+import { createTestServices, openDatabase } from '@test/testServices';
 
 /** Creates a `ReportContext` from the options of `createTestServices`. */
 export async function createReportContext(options) {

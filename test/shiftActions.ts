@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildShift } from './builders';
-import { renderApp } from './renderApp';
-import { readStoredRecords } from './testServices';
-import { enterText, pickDateOrTime, pressControl } from './userActions';
+import { buildShift } from '@test/builders';
+import { openScreen, renderApp } from '@test/renderApp';
+import { readStoredShifts } from '@test/testServices';
+import { enterText, pickDateOrTime, pressControl } from '@test/userActions';
 
 const AMOUNT_LABELS = {
   cashTips: 'Cash tips',
@@ -42,10 +42,8 @@ export async function addShift(fields = {}) {
 }
 
 /** Launches the app with the options of `renderApp`, and opens the editor on a new shift. */
-export async function openNewShift(options) {
-  const services = await renderApp(options);
-  await pressControl('Add a shift');
-  return services;
+export function openNewShift(options) {
+  return openScreen('Add a shift', options);
 }
 
 /** Launches the app with one shift built from `shiftFields`, and opens it in the editor. */
@@ -58,5 +56,5 @@ export async function openSavedShift(shiftFields, options) {
 /** Presses Save and returns the latest stored shift. */
 export async function saveAndReadShift(services) {
   await pressControl('Save shift');
-  return (await readStoredRecords(services)).shifts.at(-1);
+  return (await readStoredShifts(services)).at(-1);
 }

@@ -5,19 +5,12 @@ import { undoRestore } from '@/features/backup/application/restoreBackup';
 import { endShift } from '@/features/clock/application/clockActions';
 import { commitImport } from '@/features/import/application/importActions';
 import { deleteShift, saveShift } from '@/features/shifts/application/shiftActions';
-
-import {
-  buildDatedShift,
-  createBackupBytes,
-  createOpenServices,
-  readUserData,
-  restoreBackupBytes,
-} from './backupHelpers';
-import { buildJob, buildRunningShift } from './builders';
-import { openDatabase } from './testServices';
+import { createBackupBytes, readUserData, restoreBackupBytes } from '@test/backupHelpers';
+import { buildDatedShift, buildJob, buildRunningShift } from '@test/builders';
+import { createOpenServices, openDatabase } from '@test/testServices';
 
 const FEBRUARY_SHIFT = buildDatedShift('2027-02-10');
-const MARCH_SHIFT = buildDatedShift('2027-03-15', 1);
+const MARCH_SHIFT = buildDatedShift('2027-03-15', { photoCount: 1 });
 const LATER_SHIFT = buildDatedShift('2027-03-01');
 const RUNNING_SHIFT = buildRunningShift();
 const IMPORT_ROWS = ['2025-03-13', '2027-02-14', '2027-03-02'].map((date) => ({
@@ -126,7 +119,7 @@ async function readAfterRestart(services) {
 beforeAll(async () => {
   const source = await createOpenServices({
     jobs: [buildJob({ name: 'Other job' })],
-    shifts: [buildDatedShift('2025-06-10', 2), buildDatedShift('2027-03-16')],
+    shifts: [buildDatedShift('2025-06-10', { photoCount: 2 }), buildDatedShift('2027-03-16')],
   });
   backupBytes = await createBackupBytes(source);
 });

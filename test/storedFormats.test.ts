@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { SCHEMA_VERSION } from '@/core/storage/migrations';
-
-import { createOpenServices, readUserData, restoreBackupBytes } from './backupHelpers';
-import { createFakeStorage } from './storage.fake';
+import { readUserData, restoreBackupBytes } from '@test/backupHelpers';
+import { createFakeStorage } from '@test/storage.fake';
+import { createOpenServices } from '@test/testServices';
 
 // Users hold data in each of these formats. Never regenerate or edit a released version's store or
 // backups; a migration may change only its expected.json.

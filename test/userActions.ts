@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { PICKER_LABEL } from './dateTimePicker.fake';
+import { PICKER_LABEL } from '@test/dateTimePicker.fake';
 
 /** Long enough for navigation, list batches and deferred loading, and shorter than a toast. */
 const FLUSH_DURATION_MS = 200;
@@ -16,6 +16,15 @@ export async function flushUpdates(action = () => {}) {
 export async function pressControl(label) {
   const control = await screen.findByLabelText(label);
   await flushUpdates(() => void fireEvent.press(control));
+}
+
+/** Presses the control twice before the app can render the result of the first press. */
+export async function pressControlTwice(label) {
+  const control = await screen.findByLabelText(label);
+  await flushUpdates(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
 }
 
 export async function enterText(label, text) {

@@ -1,18 +1,24 @@
 import { screen } from '@testing-library/react-native';
+
 import {
   openBackupScreen,
   pickBackupFile,
   pressCreateBackup,
   waitForText,
 } from '@test/backupActions';
-import { buildDatedShift, createOpenServices, readUserData } from '@test/backupHelpers';
+import { readUserData } from '@test/backupHelpers';
+import { buildDatedShift } from '@test/builders';
 import { launchApp, renderApp } from '@test/renderApp';
+import { createOpenServices } from '@test/testServices';
 import { enterText, pressControl } from '@test/userActions';
 
 import { createFakeFiles } from '../../dev/files.fake';
 
 const PASSWORD = 'closing shift 42';
-const SHIFTS = [buildDatedShift('2025-06-10', 2), buildDatedShift('2027-03-15', 1)];
+const SHIFTS = [
+  buildDatedShift('2025-06-10', { photoCount: 2 }),
+  buildDatedShift('2027-03-15', { photoCount: 1 }),
+];
 
 let oldInstall;
 

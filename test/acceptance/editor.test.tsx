@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildJob } from '@test/builders';
 import { renderApp, restartApp } from '@test/renderApp';
 import { addShift } from '@test/shiftActions';
-import { readStoredRecords } from '@test/testServices';
+import { readStoredShifts } from '@test/testServices';
 import { enterText, pressControl } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 it('check 2: sales of 500 at 3% suggest a tip-out of 15.00, and an override of 12 is saved', async () => {
   const tipOutRules = [{ id: 'bar', name: 'Bar', kind: 'pctSales', percent: 3 }];
@@ -15,7 +16,7 @@ it('check 2: sales of 500 at 3% suggest a tip-out of 15.00, and an override of 1
 
   await enterText('Tip-out', '12');
   await pressControl('Save shift');
-  expect((await readStoredRecords(services)).shifts).toMatchObject([
+  expect(await readStoredShifts(services)).toMatchObject([
     { salesCents: 50000, tipOutCents: 1200, tipOutOverridden: true },
   ]);
 });

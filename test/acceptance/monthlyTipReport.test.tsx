@@ -1,7 +1,7 @@
-import { buildShift } from '../builders';
-import { renderApp } from '../renderApp';
-import { readDocument } from '../reportDocuments';
-import { pressControl } from '../userActions';
+import { buildShift } from '@test/builders';
+import { renderApp } from '@test/renderApp';
+import { readDocument } from '@test/reportDocuments';
+import { pressControl } from '@test/userActions';
 
 function buildTippedShift(start, end, cashTipsCents, cardTipsCents, tipOutCents) {
   return buildShift({ start, end, cashTipsCents, cardTipsCents, tipOutCents });

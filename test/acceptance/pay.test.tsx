@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildJob } from '@test/builders';
 import { completeOnboarding } from '@test/onboardingActions';
 import { enterStub, openPayTab } from '@test/payActions';
@@ -5,7 +7,6 @@ import { buildDailyShifts } from '@test/payBuilders';
 import { renderApp, restartApp } from '@test/renderApp';
 import { addShift } from '@test/shiftActions';
 import { pressControl } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime hours at 30', async () => {
   await openPayTab({

@@ -1,19 +1,23 @@
 import { screen } from '@testing-library/react-native';
+
+import { setBackupPassword } from '@/features/backup/application/backupKeyCache';
+import { addDays } from '@/utils/calendarDate';
 import {
   openBackupScreen,
   pickBackupFile,
   pressCreateBackup,
   waitForText,
 } from '@test/backupActions';
-import { buildDatedShift, createBackupBytes, createOpenServices } from '@test/backupHelpers';
-import { parseInstant } from '@test/builders';
+import { createBackupBytes } from '@test/backupHelpers';
+import { buildDatedShift, parseInstant } from '@test/builders';
 import { launchApp, renderApp, restartApp } from '@test/renderApp';
-import { renderDamagedApp } from '@test/renderDamagedApp';
-import { createTestServices, readStoredRecords } from '@test/testServices';
+import {
+  createOpenServices,
+  createTestServices,
+  readStoredRecords,
+  readStoredShifts,
+} from '@test/testServices';
 import { enterText, flushUpdates, pressControl } from '@test/userActions';
-
-import { setBackupPassword } from '@/features/backup/application/backupKeyCache';
-import { addDays } from '@/utils/calendarDate';
 
 const SHIFTS = ['2027-02-10', '2027-03-15', '2027-03-16'].map((date) => buildDatedShift(date));
 
@@ -98,7 +102,7 @@ describe('restoring a backup', () => {
     await openBackupScreen();
     await pressControl(/^Undo the restore/);
     await pressControl('Bring it back');
-    expect((await readStoredRecords(services)).shifts).toEqual(SHIFTS);
+    expect(await readStoredShifts(services)).toEqual(SHIFTS);
   });
 
   it('accepts the right password after a wrong one', async () => {
@@ -172,7 +176,7 @@ describe('a corrupted month', () => {
   let services;
 
   beforeEach(async () => {
-    services = await renderDamagedApp('2027-03', { shifts: SHIFTS });
+    services = await renderApp({ damagedMonth: '2027-03', shifts: SHIFTS });
   });
 
   it('is named on Today beside the shifts of other months', () => {
@@ -199,13 +203,13 @@ describe('a corrupted month', () => {
 });
 
 it('recovers a corrupted month from a backup and keeps the newer shifts', async () => {
-  const services = await renderDamagedApp('2027-02', { shifts: SHIFTS });
+  const services = await renderApp({ damagedMonth: '2027-02', shifts: SHIFTS });
   await pressControl('Restore a backup');
   await pickBackupFile(services, plainBytes);
   await waitForText('Restore this backup?');
   await pressControl('Recover only the unreadable shift');
   await waitForText('Shifts recovered');
-  expect((await readStoredRecords(services)).shifts).toEqual(SHIFTS);
+  expect(await readStoredShifts(services)).toEqual(SHIFTS);
 });
 
 describe('a store that cannot be opened', () => {

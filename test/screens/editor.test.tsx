@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import * as payQueries from '@/features/pay/application/payQueries';
 import { buildJob, buildRunningShift, buildShift, parseInstant } from '@test/builders';
@@ -10,8 +10,14 @@ import {
   openSavedShift,
   saveAndReadShift,
 } from '@test/shiftActions';
-import { readStoredRecords } from '@test/testServices';
-import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
+import { readStoredShifts } from '@test/testServices';
+import {
+  enterText,
+  flushUpdates,
+  pickDateOrTime,
+  pressControl,
+  pressControlTwice,
+} from '@test/userActions';
 
 describe('clocking out', () => {
   async function endShift(now = '2027-03-19 23:00') {
@@ -63,9 +69,7 @@ describe('clocking out', () => {
     await pressControl('Close');
 
     expect(screen.queryByLabelText('Save shift')).toBeNull();
-    expect((await readStoredRecords(services)).shifts[0].time.endMs).toBe(
-      parseInstant('2027-03-19 23:00'),
-    );
+    expect((await readStoredShifts(services))[0].time.endMs).toBe(parseInstant('2027-03-19 23:00'));
   });
 });
 
@@ -93,7 +97,7 @@ describe('adding a shift', () => {
 
     await addShift({ date: '2027-03-15', hours: '7:30' });
 
-    const [{ date, time }] = (await readStoredRecords(services)).shifts;
+    const [{ date, time }] = await readStoredShifts(services);
     expect({ date, time }).toEqual({
       date: '2027-03-15',
       time: { kind: 'duration', workedMinutes: 450 },
@@ -129,14 +133,10 @@ describe('adding a shift', () => {
 
   it('stores one shift when Save is tapped twice quickly', async () => {
     const services = await openNewShift();
-    const saveButton = screen.getByLabelText('Save shift');
 
-    await flushUpdates(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressControlTwice('Save shift');
 
-    expect((await readStoredRecords(services)).shifts).toHaveLength(1);
+    expect(await readStoredShifts(services)).toHaveLength(1);
   });
 });
 
@@ -186,7 +186,7 @@ describe('times', () => {
     expect(
       screen.getByText(/^This overlaps your shift on Mon, Mar 15 \(9:00 AM – 5:00 PM\)/),
     ).toBeOnTheScreen();
-    expect((await readStoredRecords(services)).shifts).toHaveLength(1);
+    expect(await readStoredShifts(services)).toHaveLength(1);
   });
 
   it('warns about 17 hours and still saves them', async () => {
@@ -291,10 +291,10 @@ it('deletes a shift only after confirmation', async () => {
   const services = await openSavedShift();
 
   await pressControl('Delete shift');
-  expect((await readStoredRecords(services)).shifts).toHaveLength(1);
+  expect(await readStoredShifts(services)).toHaveLength(1);
 
   await pressControl('Delete');
-  expect((await readStoredRecords(services)).shifts).toEqual([]);
+  expect(await readStoredShifts(services)).toEqual([]);
 });
 
 it('calculates no pay, and so renders no shift row, on a keystroke', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob } from '@test/builders';
+import { buildJob, buildTipPool } from '@test/builders';
 import { fillShiftForm, openNewShift, openSavedShift, saveAndReadShift } from '@test/shiftActions';
 import { enterText, pressControl } from '@test/userActions';
 
@@ -115,14 +115,7 @@ describe('tip-out', () => {
 });
 
 describe('tip pool', () => {
-  const pool = {
-    totalCents: 88000,
-    method: 'hours',
-    ownUnits: 8,
-    teamUnits: 32,
-    shareCents: 22000,
-    includesOwnTips: true,
-  };
+  const pool = buildTipPool();
 
   async function enterPool(teamHours) {
     await pressControl('Tip pool');

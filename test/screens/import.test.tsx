@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildJob } from '@test/builders';
 import { renderApp, restartApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/testServices';
-import { flushUpdates, pressControl } from '@test/userActions';
+import { readStoredShifts } from '@test/testServices';
+import { flushUpdates, pressControl, pressControlTwice } from '@test/userActions';
 
 const TWO_SHIFTS = 'Date,Hours,Tips\n2026-03-13,6.5,142.50\n2026-04-14,7.25,210';
 
@@ -30,10 +30,6 @@ async function renderPreview(content, options = {}) {
   return services;
 }
 
-async function listStoredShifts(services) {
-  return (await readStoredRecords(services)).shifts;
-}
-
 it('previews the totals and an unreadable row without storing anything', async () => {
   const services = await renderPreview(`${TWO_SHIFTS}\n2026-04-15,6,lots`);
 
@@ -42,19 +38,15 @@ it('previews the totals and an unreadable row without storing anything', async (
   }
   expect(screen.getByText('Line 4 · Total tips')).toBeOnTheScreen();
   expect(screen.getByText('“lots” isn’t an amount like 12.50.')).toBeOnTheScreen();
-  expect(await listStoredShifts(services)).toEqual([]);
+  expect(await readStoredShifts(services)).toEqual([]);
 });
 
 it('stores each shift once when Import is tapped twice quickly', async () => {
   const services = await renderPreview(TWO_SHIFTS);
-  const importButton = screen.getByLabelText('Import 2 shifts');
 
-  await flushUpdates(() => {
-    fireEvent.press(importButton);
-    fireEvent.press(importButton);
-  });
+  await pressControlTwice('Import 2 shifts');
 
-  expect(await listStoredShifts(services)).toHaveLength(2);
+  expect(await readStoredShifts(services)).toHaveLength(2);
 });
 
 it('offers nothing to import when the same file is picked again', async () => {
@@ -76,7 +68,7 @@ it('undoes the last import after a restart', async () => {
   await pressControl('Undo this import');
   await pressControl('Remove');
 
-  expect(await listStoredShifts(services)).toEqual([]);
+  expect(await readStoredShifts(services)).toEqual([]);
 });
 
 it('imports 03/04/2026 as April 3 once the user says so', async () => {
@@ -86,7 +78,7 @@ it('imports 03/04/2026 as April 3 once the user says so', async () => {
   await pressAndAwaitPreview('Fri, Apr 3, 2026');
   await pressControl('Import 1 shift');
 
-  expect(await listStoredShifts(services)).toMatchObject([{ date: '2026-04-03' }]);
+  expect(await readStoredShifts(services)).toMatchObject([{ date: '2026-04-03' }]);
 });
 
 it('reads the date from the column that the user picks', async () => {
@@ -107,7 +99,7 @@ it('imports into the job that the user picks', async () => {
   await pressAndAwaitPreview('Café Luna');
   await pressControl('Import 2 shifts');
 
-  expect(await listStoredShifts(services)).toMatchObject([{ jobId: 'job-2' }, { jobId: 'job-2' }]);
+  expect(await readStoredShifts(services)).toMatchObject([{ jobId: 'job-2' }, { jobId: 'job-2' }]);
 });
 
 it('keeps shifts out of a job that the free tier has locked', async () => {

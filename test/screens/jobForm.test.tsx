@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildJob, buildShift } from '@test/builders';
 import { selectRegion } from '@test/onboardingActions';
 import { renderApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/testServices';
+import { readStoredJob } from '@test/testServices';
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
 
 const RATE_LABEL = 'Hourly rate, before tips';
@@ -17,10 +17,6 @@ async function openJobForm(jobFields = {}, options = {}) {
   await pressControl('Jobs');
   await pressControl('Edit, Harbor Grill');
   return services;
-}
-
-async function readStoredJob(services) {
-  return (await readStoredRecords(services)).jobs[0];
 }
 
 async function saveJob(services) {

@@ -1,36 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildJob, buildRunningShift } from '@test/builders';
-import { renderApp } from '@test/renderApp';
+import { openScreen, renderApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/testServices';
-import { enterText, flushUpdates, pressControl } from '@test/userActions';
+import { enterText, pressControl, pressControlTwice } from '@test/userActions';
 
 const SECOND_JOB = buildJob({ id: 'job-2', name: 'Corner Café' });
 
-async function openJobs(options) {
-  const services = await renderApp(options);
-  await pressControl('Jobs');
-  return services;
-}
-
 it('adds one job when Save is tapped twice quickly', async () => {
-  const services = await openJobs();
+  const services = await openScreen('Jobs');
   await pressControl('Add a job');
   await enterText('Job name', 'Corner Café');
   await enterText('Hourly rate, before tips', '15');
-  const saveButton = screen.getByLabelText('Save job');
 
-  await flushUpdates(() => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await pressControlTwice('Save job');
 
   const { jobs } = await readStoredRecords(services);
   expect(jobs.map((job) => job.name)).toEqual(['Harbor Grill', 'Corner Café']);
 });
 
 it('proposes the region of the latest job for a new one', async () => {
-  await openJobs({ jobs: [buildJob({ ruleSetId: 'us-ca' })] });
+  await openScreen('Jobs', { jobs: [buildJob({ ruleSetId: 'us-ca' })] });
 
   await pressControl('Add a job');
 
@@ -38,7 +28,7 @@ it('proposes the region of the latest job for a new one', async () => {
 });
 
 it('opens the job form after the trial starts on the paywall', async () => {
-  await openJobs({ tier: 'free' });
+  await openScreen('Jobs', { tier: 'free' });
 
   await pressControl('Add a job');
   await pressControl('Start free trial');
@@ -47,7 +37,7 @@ it('opens the job form after the trial starts on the paywall', async () => {
 });
 
 it('lets the free tier add a job after archiving its only one', async () => {
-  await openJobs({ tier: 'free' });
+  await openScreen('Jobs', { tier: 'free' });
 
   await pressControl('Archive, Harbor Grill');
   await pressControl('Archive job');
@@ -57,7 +47,7 @@ it('lets the free tier add a job after archiving its only one', async () => {
 });
 
 it('refuses to archive the job of the running shift', async () => {
-  await openJobs({ runningShift: buildRunningShift() });
+  await openScreen('Jobs', { runningShift: buildRunningShift() });
 
   await pressControl('Archive, Harbor Grill');
 
@@ -69,7 +59,10 @@ it.each([
   ['pro', false],
   ['free', true],
 ])('on the %s tier, Restore leaves a second job with archived %s', async (tier, expected) => {
-  const services = await openJobs({ tier, jobs: [buildJob(), { ...SECOND_JOB, archived: true }] });
+  const services = await openScreen('Jobs', {
+    tier,
+    jobs: [buildJob(), { ...SECOND_JOB, archived: true }],
+  });
 
   await pressControl('Restore, Corner Café');
 
@@ -86,7 +79,7 @@ it('starts a shift at the job that was in use when the paid tier lapsed', async 
 });
 
 it('deletes a job that has no shifts', async () => {
-  const services = await openJobs({ jobs: [buildJob(), SECOND_JOB] });
+  const services = await openScreen('Jobs', { jobs: [buildJob(), SECOND_JOB] });
 
   await pressControl('Delete, Corner Café');
   await pressControl('Delete job');

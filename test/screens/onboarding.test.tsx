@@ -3,14 +3,10 @@ import { BackHandler } from 'react-native';
 
 import { completeOnboarding, enterFirstJob } from '@test/onboardingActions';
 import { renderApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/testServices';
+import { readStoredJob } from '@test/testServices';
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
 
 const renderNewInstall = () => renderApp({ jobs: [], tier: 'free', now: '2027-03-19 18:00' });
-
-async function readStoredJob(services) {
-  return (await readStoredRecords(services)).jobs[0];
-}
 
 it('stores the first job with the region and currency of the phone', async () => {
   const services = await renderNewInstall();

@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildJob } from '@test/builders';
 import { openPayTab } from '@test/payActions';
 import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
-import { launchApp } from '@test/renderApp';
-import { renderDamagedApp } from '@test/renderDamagedApp';
+import { launchApp, renderApp } from '@test/renderApp';
 import { fillShiftForm } from '@test/shiftActions';
 import { createTestServices } from '@test/testServices';
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
@@ -136,7 +135,7 @@ describe('a period with no shifts', () => {
   });
 
   it('shows a warning instead of the empty state when its month is damaged', async () => {
-    await renderDamagedApp('2027-03', { shifts: buildDailyShifts(MONDAY, [8]) });
+    await renderApp({ damagedMonth: '2027-03', shifts: buildDailyShifts(MONDAY, [8]) });
 
     await pressControl('Pay');
 

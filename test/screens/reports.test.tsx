@@ -1,14 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { buildJob, buildShift } from '../builders';
-import { renderApp, restartApp } from '../renderApp';
-import { readDocument } from '../reportDocuments';
-import { enterText, flushUpdates, pressControl } from '../userActions';
+import { buildJob, buildShift } from '@test/builders';
+import { openScreen, restartApp } from '@test/renderApp';
+import { readDocument } from '@test/reportDocuments';
+import { enterText, flushUpdates, pressControl } from '@test/userActions';
 
-async function openReports(options) {
-  const services = await renderApp({ shifts: [buildShift({ cashTipsCents: 4000 })], ...options });
-  await pressControl('Reports');
-  return services;
+function openReports(options) {
+  return openScreen('Reports', { shifts: [buildShift({ cashTipsCents: 4000 })], ...options });
 }
 
 function getCard(title) {

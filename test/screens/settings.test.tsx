@@ -2,17 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { DARK_COLORS } from '@/theme/colors';
 import { parseInstant } from '@test/builders';
-import { renderApp, restartApp } from '@test/renderApp';
+import { openScreen, restartApp } from '@test/renderApp';
 import { pressControl } from '@test/userActions';
 
-async function openSettings(options) {
-  const services = await renderApp(options);
-  await pressControl('Settings');
-  return services;
-}
-
 it('keeps the chosen language across a restart', async () => {
-  const services = await openSettings();
+  const services = await openScreen('Settings');
   await pressControl(/^Language/);
   await pressControl('Español');
 
@@ -22,7 +16,10 @@ it('keeps the chosen language across a restart', async () => {
 });
 
 it('returns to the phone’s language', async () => {
-  await openSettings({ settings: { language: 'en' }, deviceLocale: { languageCodes: ['fr'] } });
+  await openScreen('Settings', {
+    settings: { language: 'en' },
+    deviceLocale: { languageCodes: ['fr'] },
+  });
 
   await pressControl('Language, English');
   await pressControl('Phone’s language');
@@ -31,7 +28,7 @@ it('returns to the phone’s language', async () => {
 });
 
 it('applies the dark theme', async () => {
-  await openSettings();
+  await openScreen('Settings');
 
   await pressControl(/^Theme/);
   await pressControl('Dark');
@@ -40,19 +37,19 @@ it('applies the dark theme', async () => {
 });
 
 it('shows the date of the last backup in the phone’s time zone', async () => {
-  await openSettings({ settings: { lastBackupAtMs: parseInstant('2027-03-10 23:30') } });
+  await openScreen('Settings', { settings: { lastBackupAtMs: parseInstant('2027-03-10 23:30') } });
 
   expect(screen.getByText('Last backup: Mar 10, 2027')).toBeOnTheScreen();
 });
 
 it('shows when the trial ends', async () => {
-  await openSettings({ tier: 'trial', now: '2027-03-19 18:00' });
+  await openScreen('Settings', { tier: 'trial', now: '2027-03-19 18:00' });
 
   expect(screen.getByText(/^Ends Mar 26, 2027, then renews/)).toBeOnTheScreen();
 });
 
 it('opens the store’s subscription page', async () => {
-  const { billing, openUrl } = await openSettings({ tier: 'trial' });
+  const { billing, openUrl } = await openScreen('Settings', { tier: 'trial' });
 
   await pressControl('Manage or cancel subscription');
 
@@ -60,7 +57,7 @@ it('opens the store’s subscription page', async () => {
 });
 
 it('says so when there is no purchase to restore', async () => {
-  await openSettings({ tier: 'free' });
+  await openScreen('Settings', { tier: 'free' });
 
   await pressControl('Restore purchases');
 
@@ -68,7 +65,7 @@ it('says so when there is no purchase to restore', async () => {
 });
 
 it('removes the restore message after a purchase', async () => {
-  await openSettings({ tier: 'free' });
+  await openScreen('Settings', { tier: 'free' });
   await pressControl('Restore purchases');
 
   await pressControl('Get Shiftjar Pro');
@@ -79,7 +76,7 @@ it('removes the restore message after a purchase', async () => {
 });
 
 it('reminds a subscriber who buys lifetime to cancel the subscription', async () => {
-  await openSettings({ tier: 'trial' });
+  await openScreen('Settings', { tier: 'trial' });
 
   await pressControl('Switch to lifetime');
   await pressControl('Buy lifetime');
@@ -89,7 +86,7 @@ it('reminds a subscriber who buys lifetime to cancel the subscription', async ()
 });
 
 it('shows the privacy statement inside the app', async () => {
-  await openSettings();
+  await openScreen('Settings');
 
   await pressControl(/^Your privacy/);
 

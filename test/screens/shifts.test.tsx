@@ -4,29 +4,22 @@ import * as shiftListQueries from '@/features/shiftList/application/shiftListQue
 import { addDays } from '@/utils/calendarDate';
 import { buildJob } from '@test/builders';
 import { buildHoursShift } from '@test/hoursShift';
-import { launchApp, renderApp } from '@test/renderApp';
-import { renderDamagedApp } from '@test/renderDamagedApp';
+import { launchApp, openScreen, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
 import { enterText, flushUpdates, pressControl } from '@test/userActions';
 
 const EMPTY_TEXT = 'No shifts yet — start one on Today.';
 const SEARCH_LABEL = 'Search notes and sections';
 
-async function openShifts(options) {
-  const services = await renderApp({ now: '2027-03-19 17:00', ...options });
-  await pressControl('Shifts');
-  return services;
-}
-
 describe('list', () => {
   it('shows the empty state with no shifts', async () => {
-    await openShifts();
+    await openScreen('Shifts');
 
     expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
   });
 
   it('marks only the shift that has no tips', async () => {
-    await openShifts({
+    await openScreen('Shifts', {
       shifts: [
         buildHoursShift('2027-03-15'),
         buildHoursShift('2027-03-16', { cashTipsCents: 4000 }),
@@ -37,7 +30,7 @@ describe('list', () => {
   });
 
   it('updates the period total as soon as a shift is saved', async () => {
-    const { database } = await openShifts({ shifts: [buildHoursShift('2027-03-15')] });
+    const { database } = await openScreen('Shifts', { shifts: [buildHoursShift('2027-03-15')] });
     const addedShift = buildHoursShift('2027-03-16', { cashTipsCents: 4000 });
 
     await flushUpdates(() => database.commit(() => ({ savedShifts: [addedShift] })));
@@ -46,7 +39,7 @@ describe('list', () => {
   });
 
   it('defers regrouping after a save until the tab is visible again', async () => {
-    const { database } = await openShifts({ shifts: [buildHoursShift('2027-03-15')] });
+    const { database } = await openScreen('Shifts', { shifts: [buildHoursShift('2027-03-15')] });
     await pressControl('Today');
     const listLatestGroups = jest.spyOn(shiftListQueries, 'listLatestGroups');
 
@@ -64,7 +57,7 @@ describe('list', () => {
       buildHoursShift(addDays('2027-01-03', index), { id: `day-${index}` }),
     );
     const listItemKeys = () => screen.getByTestId('shift-history').props.data.map(({ key }) => key);
-    await openShifts({ shifts });
+    await openScreen('Shifts', { shifts });
     expect(listItemKeys()).not.toContain('day-0');
 
     await flushUpdates(() => void fireEvent(screen.getByTestId('shift-history'), 'endReached'));
@@ -73,7 +66,7 @@ describe('list', () => {
   });
 
   it('filters by an archived job', async () => {
-    await openShifts({
+    await openScreen('Shifts', {
       jobs: [buildJob(), buildJob({ id: 'job-2', name: 'Old Diner', archived: true })],
       shifts: [buildHoursShift('2027-03-15'), buildHoursShift('2027-03-16', { jobId: 'job-2' })],
     });
@@ -86,7 +79,7 @@ describe('list', () => {
   });
 
   it('names a damaged month instead of showing the empty state', async () => {
-    await renderDamagedApp('2027-03', { shifts: [buildHoursShift('2027-03-15')] });
+    await renderApp({ damagedMonth: '2027-03', shifts: [buildHoursShift('2027-03-15')] });
 
     await pressControl('Shifts');
 
@@ -102,7 +95,7 @@ describe('search', () => {
   ];
 
   it('lists only the matching shifts, with their text', async () => {
-    await openShifts({ shifts });
+    await openScreen('Shifts', { shifts });
 
     await enterText(SEARCH_LABEL, 'FETE');
 
@@ -125,7 +118,7 @@ describe('search', () => {
 
 describe('calendar', () => {
   it('shows only the shifts of a tapped day', async () => {
-    await openShifts({
+    await openScreen('Shifts', {
       shifts: [
         buildHoursShift('2027-03-15', { cardTipsCents: 12000, tipOutCents: 1800 }),
         buildHoursShift('2027-03-16'),
@@ -140,7 +133,7 @@ describe('calendar', () => {
   });
 
   it('adds a shift on a tapped empty day', async () => {
-    await openShifts({ shifts: [buildHoursShift('2027-03-15')] });
+    await openScreen('Shifts', { shifts: [buildHoursShift('2027-03-15')] });
     await pressControl('Calendar');
 
     await pressControl('Wednesday, March 10, Add a shift');
@@ -153,7 +146,7 @@ describe('calendar', () => {
   });
 
   it('does not step into a future month, where no shift can be added', async () => {
-    await openShifts();
+    await openScreen('Shifts');
 
     await pressControl('Calendar');
 
@@ -161,7 +154,7 @@ describe('calendar', () => {
   });
 
   it('does not call a damaged month empty', async () => {
-    await renderDamagedApp('2027-02', { shifts: [buildHoursShift('2027-02-15')] });
+    await renderApp({ damagedMonth: '2027-02', shifts: [buildHoursShift('2027-02-15')] });
     await pressControl('Shifts');
     await pressControl('Calendar');
 

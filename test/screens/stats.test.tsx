@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import * as statsQueries from '@/features/stats/application/statsQueries';
 import { buildGoal, buildJob, buildShift } from '@test/builders';
 import { buildHoursShift } from '@test/hoursShift';
-import { launchApp, renderApp } from '@test/renderApp';
-import { renderDamagedApp } from '@test/renderDamagedApp';
+import { launchApp, openScreen, renderApp } from '@test/renderApp';
 import { addShift } from '@test/shiftActions';
 import { createTestServices, readStoredRecords } from '@test/testServices';
 import { enterText, flushUpdates, pressControl } from '@test/userActions';
@@ -16,12 +15,6 @@ const SHIFTS = [
   buildHoursShift('2027-03-13', { cardTipsCents: 15000, distance: { value: 25, unit: 'mi' } }),
   buildHoursShift('2027-03-15', { cashTipsCents: 5000 }),
 ];
-
-async function openScreen(label, options = {}) {
-  const services = await renderApp({ now: '2027-03-19 18:00', shifts: SHIFTS, ...options });
-  await pressControl(label);
-  return services;
-}
 
 function saveShift({ database }, shift) {
   return flushUpdates(() => database.commit(() => ({ savedShifts: [shift] })));
@@ -45,7 +38,7 @@ describe('Stats', () => {
   });
 
   it('shows the figures of this month on the free tier', async () => {
-    await openScreen('Stats', { tier: 'free' });
+    await openScreen('Stats', { shifts: SHIFTS, tier: 'free' });
 
     expect(screen.getByLabelText('Real hourly, $40.00, wages + net tips')).toBeOnTheScreen();
     expect(screen.getByLabelText('This month, $400, +100% vs Feb 1 – 19')).toBeOnTheScreen();
@@ -57,7 +50,7 @@ describe('Stats', () => {
   });
 
   it('describes each bar of the earnings chart to a screen reader', async () => {
-    await openScreen('Stats');
+    await openScreen('Stats', { shifts: SHIFTS });
 
     expect(
       screen.getByLabelText(
@@ -67,7 +60,7 @@ describe('Stats', () => {
   });
 
   it('steps back no further than the month of the first shift', async () => {
-    await openScreen('Stats');
+    await openScreen('Stats', { shifts: SHIFTS });
 
     await pressControl('Earlier');
 
@@ -96,7 +89,7 @@ describe('Stats', () => {
   });
 
   it('names a damaged month that the comparison depends on', async () => {
-    await renderDamagedApp('2027-02', { shifts: SHIFTS });
+    await renderApp({ damagedMonth: '2027-02', shifts: SHIFTS });
 
     await pressControl('Stats');
 
@@ -104,7 +97,7 @@ describe('Stats', () => {
   });
 
   it('defers recalculation after a save until the tab is visible again', async () => {
-    const services = await openScreen('Stats');
+    const services = await openScreen('Stats', { shifts: SHIFTS });
     const getStats = jest.spyOn(statsQueries, 'getStats');
     await pressControl('Today');
 
@@ -117,7 +110,7 @@ describe('Stats', () => {
   });
 
   it('calculates nothing when the editor closes onto another tab', async () => {
-    await openScreen('Stats');
+    await openScreen('Stats', { shifts: SHIFTS });
     await pressControl('Shifts');
     const getStats = jest.spyOn(statsQueries, 'getStats').mockClear();
 
@@ -136,7 +129,7 @@ describe('Goals', () => {
   }
 
   it('shows the progress of a new goal on Stats', async () => {
-    await openScreen('Stats');
+    await openScreen('Stats', { shifts: SHIFTS });
     await pressControl('Set a goal for March');
 
     await submitTipsGoal('Set a tips goal', '1000');
@@ -147,7 +140,7 @@ describe('Goals', () => {
   });
 
   it('replaces the target of an existing goal', async () => {
-    const services = await openScreen('Goals', { goals: [buildGoal()] });
+    const services = await openScreen('Goals', { shifts: SHIFTS, goals: [buildGoal()] });
 
     await submitTipsGoal('Change tips goal', '1.500,50');
 
@@ -155,7 +148,7 @@ describe('Goals', () => {
   });
 
   it('rejects a target of 0', async () => {
-    await openScreen('Goals');
+    await openScreen('Goals', { shifts: SHIFTS });
 
     await submitTipsGoal('Set a tips goal', '0');
 
@@ -163,7 +156,10 @@ describe('Goals', () => {
   });
 
   it('repeats the last goal in a new month with one press', async () => {
-    const services = await openScreen('Goals', { goals: [buildGoal({ month: '2027-02' })] });
+    const services = await openScreen('Goals', {
+      shifts: SHIFTS,
+      goals: [buildGoal({ month: '2027-02' })],
+    });
 
     await pressControl('Use $1,000.00 again');
 
@@ -174,7 +170,7 @@ describe('Goals', () => {
   });
 
   it('removes a goal', async () => {
-    const services = await openScreen('Goals', { goals: [buildGoal()] });
+    const services = await openScreen('Goals', { shifts: SHIFTS, goals: [buildGoal()] });
     await pressControl('Change tips goal');
 
     await pressControl('Remove goal');

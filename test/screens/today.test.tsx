@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildJob, buildRunningShift, buildShift, parseInstant } from '@test/builders';
 import { renderApp, restartApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/testServices';
-import { flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
+import { flushUpdates, pickDateOrTime, pressControl, pressControlTwice } from '@test/userActions';
 
 it('keeps a running shift across a restart', async () => {
   const services = await renderApp({ now: '2027-03-19 17:00' });
@@ -17,11 +17,8 @@ it('keeps a running shift across a restart', async () => {
 it('starts one shift when Start is tapped twice quickly', async () => {
   const createId = jest.fn().mockReturnValueOnce('first').mockReturnValue('second');
   const services = await renderApp({ overrides: { createId } });
-  const startButton = screen.getByLabelText('Start shift');
 
-  fireEvent.press(startButton);
-  fireEvent.press(startButton);
-  await flushUpdates();
+  await pressControlTwice('Start shift');
 
   expect(await readStoredRecords(services)).toMatchObject({
     runningShift: { id: 'first' },

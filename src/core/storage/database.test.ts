@@ -1,18 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { buildJob, buildShift } from '@test/builders';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { buildDatedShift, buildJob } from '@test/builders';
 import { createFakeClock } from '@test/clock.fake';
 import { createFakeStorage } from '@test/storage.fake';
-
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 
 import { createDatabase } from './database';
 
 const MARCH_KEY = 'shiftjar/1/shifts/2027-03';
-
-function buildShiftOn(date, id = date) {
-  return buildShift({ id, start: `${date} 09:00`, end: `${date} 17:00` });
-}
 
 let storage;
 
@@ -42,7 +37,7 @@ beforeEach(async () => {
   storage = createFakeStorage();
   await commitAfterLaunch({
     jobs: [buildJob()],
-    savedShifts: ['2025-06-10', '2027-01-30', '2027-03-15'].map((date) => buildShiftOn(date)),
+    savedShifts: ['2025-06-10', '2027-01-30', '2027-03-15'].map((date) => buildDatedShift(date)),
   });
 });
 
@@ -63,7 +58,7 @@ describe('loading', () => {
     const database = await launchDatabase();
     await Promise.all([
       database.loadHistory(),
-      database.commit(() => ({ savedShifts: [buildShiftOn('2027-03-16')] })),
+      database.commit(() => ({ savedShifts: [buildDatedShift('2027-03-16')] })),
     ]);
     expect(listShiftIds(database)).toEqual([
       '2025-06-10',
@@ -91,21 +86,23 @@ describe('loading', () => {
 
 describe('commit', () => {
   it('keeps the shifts of an unloaded month that it adds to', async () => {
-    await commitAfterLaunch({ savedShifts: [buildShiftOn('2025-06-11')] });
+    await commitAfterLaunch({ savedShifts: [buildDatedShift('2025-06-11')] });
     expect((await readAfterRestart()).shiftsByMonth['2025-06']).toHaveLength(2);
   });
 
   it('follows a shift through two changes of month', async () => {
     const database = await commitAfterLaunch({
-      savedShifts: [buildShiftOn('2027-02-01', '2027-03-15')],
+      savedShifts: [buildDatedShift('2027-02-01', { id: '2027-03-15' })],
     });
-    await database.commit(() => ({ savedShifts: [buildShiftOn('2024-01-01', '2027-03-15')] }));
+    await database.commit(() => ({
+      savedShifts: [buildDatedShift('2024-01-01', { id: '2027-03-15' })],
+    }));
     expect((await readAfterRestart()).shiftIds).toEqual(['2027-03-15', '2025-06-10', '2027-01-30']);
   });
 
   it('saves a shift with one write', async () => {
     const setItem = jest.spyOn(storage, 'setItem');
-    await commitAfterLaunch({ savedShifts: [buildShiftOn('2027-03-16')] });
+    await commitAfterLaunch({ savedShifts: [buildDatedShift('2027-03-16')] });
     expect(setItem.mock.calls.map(([key]) => key)).toEqual([MARCH_KEY]);
   });
 
@@ -124,7 +121,10 @@ describe('commit', () => {
 
   it('stores one shift for an id that is given twice', async () => {
     await commitAfterLaunch({
-      savedShifts: [buildShiftOn('2027-02-01', 'repeated'), buildShiftOn('2027-03-01', 'repeated')],
+      savedShifts: [
+        buildDatedShift('2027-02-01', { id: 'repeated' }),
+        buildDatedShift('2027-03-01', { id: 'repeated' }),
+      ],
     });
     expect((await readAfterRestart()).shiftIds.filter((id) => id === 'repeated')).toHaveLength(1);
   });
@@ -134,7 +134,7 @@ describe('commit', () => {
     ['makes its month too large to read', { notes: 'x'.repeat(2_000_000) }],
   ])('refuses a shift that %s', async (_description, overrides) => {
     const database = await launchDatabase();
-    const shift = { ...buildShiftOn('2027-03-16'), ...overrides };
+    const shift = { ...buildDatedShift('2027-03-16'), ...overrides };
     await expect(database.commit(() => ({ savedShifts: [shift] }))).rejects.toThrow();
     expect(listShiftIds(database)).toEqual(['2027-01-30', '2027-03-15']);
     expect((await readAfterRestart()).shiftIds).toHaveLength(3);
@@ -156,8 +156,8 @@ describe.each([
   });
 
   it('takes new shifts without being overwritten', async () => {
-    await commitAfterLaunch({ savedShifts: [buildShiftOn('2027-03-16')] });
-    await commitAfterLaunch({ savedShifts: [buildShiftOn('2027-03-17')] });
+    await commitAfterLaunch({ savedShifts: [buildDatedShift('2027-03-16')] });
+    await commitAfterLaunch({ savedShifts: [buildDatedShift('2027-03-17')] });
     expect(storage.values.get(MARCH_KEY)).toBe(damagedValue);
     expect((await readAfterRestart()).shiftsByMonth['2027-03']).toHaveLength(2);
   });
@@ -172,18 +172,18 @@ describe('a month that becomes readable again', () => {
   }
 
   it('has both its old and its new shifts', async () => {
-    await saveWhileDamaged(buildShiftOn('2027-03-16'));
+    await saveWhileDamaged(buildDatedShift('2027-03-16'));
     expect((await readAfterRestart()).shiftIds.slice(2)).toEqual(['2027-03-15', '2027-03-16']);
   });
 
   it('has the later version of a shift that both values hold', async () => {
-    const laterVersion = buildShiftOn('2027-03-16', '2027-03-15');
+    const laterVersion = buildDatedShift('2027-03-16', { id: '2027-03-15' });
     await saveWhileDamaged(laterVersion);
     expect((await readAfterRestart()).shiftsByMonth['2027-03']).toEqual([laterVersion]);
   });
 
   it('does not bring back a deleted shift', async () => {
-    await saveWhileDamaged(buildShiftOn('2027-03-16'));
+    await saveWhileDamaged(buildDatedShift('2027-03-16'));
     await commitAfterLaunch({ deletedShiftIds: ['2027-03-15'] });
     expect((await readAfterRestart()).shiftIds.slice(2)).toEqual(['2027-03-16']);
   });
@@ -226,7 +226,7 @@ describe('loading 18 older months', () => {
   }
 
   beforeEach(async () => {
-    await commitAfterLaunch({ savedShifts: dates.map((date) => buildShiftOn(date)) });
+    await commitAfterLaunch({ savedShifts: dates.map((date) => buildDatedShift(date)) });
     database = await launchDatabase();
     jest.useFakeTimers();
   });
@@ -256,7 +256,7 @@ describe('loading 18 older months', () => {
     const historyLoad = database.loadHistory();
     await runOneTimerTurn();
 
-    await database.commit(() => ({ savedShifts: [buildShiftOn('2017-01-20')] }));
+    await database.commit(() => ({ savedShifts: [buildDatedShift('2017-01-20')] }));
     await Promise.all([historyLoad, jest.runAllTimersAsync()]);
 
     expect(listShiftIds(database)).toEqual(expect.arrayContaining([...dates, '2017-01-20']));

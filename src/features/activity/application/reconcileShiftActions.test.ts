@@ -1,7 +1,12 @@
 import { endShift, startShift } from '@/features/clock/application/clockActions';
 import { en } from '@/i18n/locales/en';
 import { buildJob, buildRunningShift, buildShift, parseInstant } from '@test/builders';
-import { createTestServices, openDatabase, readStoredRecords } from '@test/testServices';
+import {
+  createOpenServices,
+  openDatabase,
+  readStoredRecords,
+  readStoredShifts,
+} from '@test/testServices';
 
 import { publishSnapshot } from './publishSnapshot';
 import { reconcileShiftActions } from './reconcileShiftActions';
@@ -9,8 +14,7 @@ import { reconcileShiftActions } from './reconcileShiftActions';
 const runningShift = buildRunningShift({ start: '2027-03-19 17:00' });
 
 async function createServices({ widgetJob = { jobId: 'job-1' }, ...options } = {}) {
-  const services = await createTestServices(options);
-  await services.database.open();
+  const services = await createOpenServices(options);
   await publishSnapshot(services, { title: 'Harbor Grill', ...widgetJob }, en.activity.labels);
   return services;
 }
@@ -38,7 +42,7 @@ it('keeps one 6-hour shift after a second End from an outdated view', async () =
 
   await reconcileShiftActions(services);
 
-  expect((await readStoredRecords(services)).shifts).toMatchObject([
+  expect(await readStoredShifts(services)).toMatchObject([
     buildExpectedShift('2027-03-19 17:00', '2027-03-19 23:00'),
   ]);
 });
@@ -136,7 +140,7 @@ it('saves the shift that follows an End 30 hours after its Start', async () => {
 
   await reconcileShiftActions(services);
 
-  expect((await readStoredRecords(services)).shifts).toMatchObject([
+  expect(await readStoredShifts(services)).toMatchObject([
     buildExpectedShift('2027-03-21 11:00', '2027-03-21 14:00'),
   ]);
 });
@@ -248,7 +252,7 @@ it('applies a queued End before an End in the app', async () => {
 
   await endShift(services, runningShift);
 
-  expect((await readStoredRecords(services)).shifts).toMatchObject([
+  expect(await readStoredShifts(services)).toMatchObject([
     buildExpectedShift('2027-03-19 17:00', '2027-03-19 23:00'),
   ]);
 });

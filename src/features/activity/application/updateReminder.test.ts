@@ -1,15 +1,14 @@
 import { en } from '@/i18n/locales/en';
 import { buildRunningShift, parseInstant } from '@test/builders';
 import { createFakeNotifier } from '@test/notifier.fake';
-import { createTestServices } from '@test/testServices';
+import { createOpenServices } from '@test/testServices';
 
 import { updateReminder } from './updateReminder';
 
 const runningShift = buildRunningShift({ start: '2027-03-19 17:00' });
 
 async function getNotifierAfterUpdate({ appStatus = 'active', ...options }) {
-  const services = await createTestServices(options);
-  await services.database.open();
+  const services = await createOpenServices(options);
   services.lifecycle.setStatus(appStatus);
   await updateReminder(services, en.activity.labels);
   return services.notifier;

@@ -1,15 +1,11 @@
-import {
-  buildDatedShift,
-  createBackupBytes,
-  createOpenServices,
-  validateBackupBytes,
-} from '@test/backupHelpers';
-import { buildRunningShift } from '@test/builders';
+import { createBackupBytes, validateBackupBytes } from '@test/backupHelpers';
+import { buildDatedShift, buildRunningShift } from '@test/builders';
+import { createOpenServices, damageMonth } from '@test/testServices';
 
 import { readBackupHeader } from './backupFile';
 import { createBackup } from './createBackup';
 
-const SHIFTS = [buildDatedShift('2025-06-10'), buildDatedShift('2027-03-15', 3)];
+const SHIFTS = [buildDatedShift('2025-06-10'), buildDatedShift('2027-03-15', { photoCount: 3 })];
 
 async function validateOwnBackup(services) {
   return validateBackupBytes(services, await createBackupBytes(services));
@@ -52,7 +48,7 @@ it('leaves out the entitlement', async () => {
 
 it('records a damaged month as an omission', async () => {
   const services = await createOpenServices({ shifts: SHIFTS });
-  await services.storage.setItem('shiftjar/1/shifts/2025-06', '[{"id":');
+  await damageMonth(services, '2025-06');
   expect((await validateOwnBackup(services)).manifest.omissions.months).toEqual(['2025-06']);
 });
 
@@ -64,7 +60,7 @@ it('records a photo with no file as an omission', async () => {
 });
 
 it('refuses a photo that a restore would refuse', async () => {
-  const shifts = [buildDatedShift('2027-03-15', 1)];
+  const shifts = [buildDatedShift('2027-03-15', { photoCount: 1 })];
   const services = await createOpenServices({ shifts, photoBytes: 16_000_001 });
   await expect(createBackup(services)).rejects.toMatchObject({ reason: 'overLimit' });
 });

@@ -1,14 +1,16 @@
+import { createBackupBytes, validateBackupBytes } from '@test/backupHelpers';
+import { buildDatedShift } from '@test/builders';
 import {
-  buildDatedShift,
-  createBackupBytes,
   createOpenServices,
-  validateBackupBytes,
-} from '@test/backupHelpers';
-import { openDatabase, readStoredRecords } from '@test/testServices';
+  damageMonth,
+  openDatabase,
+  readStoredRecords,
+  readStoredShifts,
+} from '@test/testServices';
 
 import { recoverDamagedMonths } from './recoverDamagedMonths';
 
-const JUNE_SHIFT = buildDatedShift('2025-06-10', 1);
+const JUNE_SHIFT = buildDatedShift('2025-06-10', { photoCount: 1 });
 const PHOTO_URI = 'file:///container/documents/photos/1/2025-06-10-0.jpg';
 
 /** Backs up June and July, loses June and its photo, commits `changes`, and then recovers. */
@@ -17,13 +19,13 @@ async function recoverAfterChanges(changes) {
     shifts: [JUNE_SHIFT, buildDatedShift('2025-07-10')],
   });
   const backup = await validateBackupBytes(services, await createBackupBytes(services));
-  await services.storage.setItem('shiftjar/1/shifts/2025-06', '[{');
+  await damageMonth(services, '2025-06');
   services.files.deleteFile(PHOTO_URI);
   const database = await openDatabase(services);
   await database.commit(() => changes);
 
   await recoverDamagedMonths({ ...services, database }, backup);
-  const shiftIds = (await readStoredRecords(services)).shifts.map(({ id }) => id);
+  const shiftIds = (await readStoredShifts(services)).map(({ id }) => id);
   return { services, shiftIds };
 }
 

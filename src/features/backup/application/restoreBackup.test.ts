@@ -1,15 +1,12 @@
+import { listStoredGenerations } from '@/core/storage/generations';
 import {
-  buildDatedShift,
   createBackupBytes,
-  createOpenServices,
   readUserData,
   restoreBackupBytes,
   validateBackupBytes,
 } from '@test/backupHelpers';
-import { buildJob } from '@test/builders';
-import { openDatabase } from '@test/testServices';
-
-import { listStoredGenerations } from '@/core/storage/generations';
+import { buildDatedShift, buildJob } from '@test/builders';
+import { createOpenServices, openDatabase } from '@test/testServices';
 
 import { readCachedKey, setBackupPassword } from './backupKeyCache';
 import { eraseAllData } from './eraseAllData';
@@ -20,9 +17,9 @@ let source, target, bytes;
 beforeEach(async () => {
   source = await createOpenServices({
     jobs: [buildJob({ name: 'Café Zoë 🍸' })],
-    shifts: [buildDatedShift('2025-06-10', 2)],
+    shifts: [buildDatedShift('2025-06-10', { photoCount: 2 })],
   });
-  target = await createOpenServices({ shifts: [buildDatedShift('2027-03-15', 1)] });
+  target = await createOpenServices({ shifts: [buildDatedShift('2027-03-15', { photoCount: 1 })] });
   bytes = await createBackupBytes(source);
 });
 

@@ -1,12 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import {
-  buildDatedShift,
-  createBackupBytes,
-  createOpenServices,
-  validateBackupBytes,
-} from '@test/backupHelpers';
-import { buildJob } from '@test/builders';
 import JSZip from 'jszip';
+
+import { createBackupBytes, validateBackupBytes } from '@test/backupHelpers';
+import { buildDatedShift, buildJob } from '@test/builders';
+import { createOpenServices } from '@test/testServices';
 
 import { encodeHeader, encodeLengthPrefix, readFrame, readHeader } from '../domain/backupContainer';
 import { setBackupPassword } from './backupKeyCache';
@@ -18,7 +15,7 @@ const SAMPLE_STEP_BYTES = 7;
 let services;
 
 beforeAll(async () => {
-  const shifts = [buildDatedShift('2027-03-15', 3)];
+  const shifts = [buildDatedShift('2027-03-15', { photoCount: 3 })];
   services = await createOpenServices({ shifts, photoBytes: 1_000_001 });
 });
 

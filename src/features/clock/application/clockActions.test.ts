@@ -1,5 +1,5 @@
 import { buildRunningShift, buildShift, parseInstant } from '@test/builders';
-import { createTestServices, readStoredRecords } from '@test/testServices';
+import { createOpenServices, readStoredRecords, readStoredShifts } from '@test/testServices';
 
 import { correctShiftStart, endShift } from './clockActions';
 
@@ -10,8 +10,7 @@ const runningShift = buildRunningShift({
 
 async function createServices(now = '2027-03-19 20:00') {
   const lunchShift = buildShift({ start: '2027-03-19 11:00', end: '2027-03-19 15:00' });
-  const services = await createTestServices({ now, runningShift, shifts: [lunchShift] });
-  await services.database.open();
+  const services = await createOpenServices({ now, runningShift, shifts: [lunchShift] });
   return services;
 }
 
@@ -45,5 +44,5 @@ it("ends a shift after the phone's clock was set back to before its start", asyn
 
   await endShift(services, runningShift);
 
-  expect((await readStoredRecords(services)).shifts.at(-1).id).toBe(runningShift.id);
+  expect((await readStoredShifts(services)).at(-1).id).toBe(runningShift.id);
 });

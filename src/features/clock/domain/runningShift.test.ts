@@ -1,6 +1,5 @@
-import { buildRunningShift, parseInstant } from '@test/builders';
-
 import { createBreak } from '@/features/shifts/domain/clockTime';
+import { buildRunningShift, parseInstant } from '@test/builders';
 
 import { completeShift, getClockStatus, getNearestStartMs, proposeEndMs } from './runningShift';
 

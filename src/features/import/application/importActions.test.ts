@@ -1,7 +1,7 @@
 import { ValueTooLargeError } from '@/core/storage/storageErrors';
 import { buildShift } from '@test/builders';
 import { previewCsv } from '@test/importCsv';
-import { createTestServices, readStoredRecords } from '@test/testServices';
+import { createTestServices, readStoredRecords, readStoredShifts } from '@test/testServices';
 
 import { commitImport, undoLastImport } from './importActions';
 
@@ -14,7 +14,7 @@ async function importCsv(services, text) {
 }
 
 async function listStoredDates(services) {
-  return (await readStoredRecords(services)).shifts.map(({ date }) => date);
+  return (await readStoredShifts(services)).map(({ date }) => date);
 }
 
 it('marks each shift with the id of the import', async () => {
@@ -61,7 +61,7 @@ it('undoes only the last import, also in months that are not loaded', async () =
 it('keeps a shift that was edited after the import', async () => {
   const services = await createTestServices();
   await importCsv(services, TWO_MONTHS);
-  const [shift] = (await readStoredRecords(services)).shifts;
+  const [shift] = await readStoredShifts(services);
   const history = [{ editedAtMs: 1, field: 'notes', oldValue: '', newValue: 'Short' }];
   await services.database.commit(() => ({ savedShifts: [{ ...shift, notes: 'Short', history }] }));
 

@@ -20,7 +20,7 @@ it.each([
   ['a period above the header', `From,3/1/2026,To,3/31/2026\nSent,4/1/2026\n${CLEAN}`],
   ['group names above the header', `,Hours,Tips\n${CLEAN}`],
   ['a space before each quote', `${HEADER}\n2026-03-13, "6,5", 142.50\n2026-03-14, 7, "1,200.00"`],
-])('reads the same shifts from a file with %s', async (_, text) => {
+])('reads the same shifts from a file with %s', async (_description, text) => {
   expect(summarizePreview(await previewCsv(text))).toEqual({
     shiftCount: 2,
     firstDate: '2026-03-13',
@@ -67,7 +67,7 @@ it.each([
   ],
   ['no content', '', 'empty'],
   ['only a header', HEADER, 'empty'],
-])('refuses a file with %s', async (_, content, reason) => {
+])('refuses a file with %s', async (_description, content, reason) => {
   await expect(readCsv(content)).rejects.toMatchObject({ reason });
 });
 

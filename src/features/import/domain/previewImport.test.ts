@@ -1,8 +1,7 @@
+import { applyShiftEdit } from '@/features/shifts/domain/editHistory';
 import { buildJob, buildShift } from '@test/builders';
 import { buildHoursShift } from '@test/hoursShift';
 import { listImportedValues, previewCsv } from '@test/importCsv';
-
-import { applyShiftEdit } from '@/features/shifts/domain/editHistory';
 
 function buildDatesCsv(dates) {
   return ['Date,Hours', ...dates.map((date) => `${date},6`)].join('\n');
@@ -29,7 +28,7 @@ describe('date order', () => {
     ['only an ISO date is unambiguous', ['03/04/2026', '2026-04-14']],
     ['the year could be first', ['26-03-13', '26-03-14']],
     ['the year could be before a slash', ['26/03/13', '26/03/14']],
-  ])('asks when %s', async (_, dates) => {
+  ])('asks when %s', async (_description, dates) => {
     expect((await previewCsv(buildDatesCsv(dates))).question).toBe('dateOrder');
   });
 });
@@ -67,7 +66,7 @@ describe('dates with no year', () => {
       ['6/20', '8/30', '6/15', '7/1'],
       '2023-06-20,2023-08-30,2024-06-15,2024-07-01',
     ],
-  ])('dates the rows %s from 2023', async (_, dates, expected) => {
+  ])('dates the rows %s from 2023', async (_description, dates, expected) => {
     const values = await listImportedValues(buildDatesCsv(dates), { firstYear: 2023 });
 
     expect(values.map(({ date }) => date).join()).toBe(expected);
@@ -138,11 +137,14 @@ describe('jobs', () => {
     ['merged', { unknownJobAction: 'merge' }, ['job-2', 'job-1']],
     ['skipped', { unknownJobAction: 'skip' }, ['job-2']],
     ['assigned', { jobIds: new Map([['pizza', 'job-2']]) }, ['job-2', 'job-2']],
-  ])('matches a job by name while the unknown one is %s', async (_, choices, expected) => {
-    const values = await listImportedValues(TWO_JOBS, { jobs, ...choices });
+  ])(
+    'matches a job by name while the unknown one is %s',
+    async (_description, choices, expected) => {
+      const values = await listImportedValues(TWO_JOBS, { jobs, ...choices });
 
-    expect(values.map(({ jobId }) => jobId)).toEqual(expected);
-  });
+      expect(values.map(({ jobId }) => jobId)).toEqual(expected);
+    },
+  );
 });
 
 describe('stored shifts', () => {
@@ -153,7 +155,7 @@ describe('stored shifts', () => {
     ['hours', DOUBLE],
     ['equal rows', DOUBLE.replace('120', '50')],
     ['clock times', 'Date,In,Out\n2026-03-13,11:00,14:00\n2026-03-13,17:00,23:00'],
-  ])('adds nothing when a file with %s is imported twice', async (_, text) => {
+  ])('adds nothing when a file with %s is imported twice', async (_description, text) => {
     const shifts = (await listImportedValues(text)).map((values) => buildShift(values));
 
     const { plan } = await previewCsv(text, { shifts });
@@ -164,11 +166,14 @@ describe('stored shifts', () => {
   it.each([
     ['unedited', []],
     ['edited', history],
-  ])("adds a day's other shift of the same length beside an %s one", async (_, entries) => {
-    const shifts = [buildHoursShift('2026-03-13', { cardTipsCents: 12_000, history: entries })];
+  ])(
+    "adds a day's other shift of the same length beside an %s one",
+    async (_description, entries) => {
+      const shifts = [buildHoursShift('2026-03-13', { cardTipsCents: 12_000, history: entries })];
 
-    expect(await listImportedValues(DOUBLE, { shifts })).toMatchObject([{ cardTipsCents: 5000 }]);
-  });
+      expect(await listImportedValues(DOUBLE, { shifts })).toMatchObject([{ cardTipsCents: 5000 }]);
+    },
+  );
 
   it('recognizes a shift whose tips were corrected after the first import', async () => {
     const shifts = [buildHoursShift('2026-03-13', { cardTipsCents: 5500, history })];

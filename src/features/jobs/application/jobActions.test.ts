@@ -1,6 +1,11 @@
 import { getRate } from '@/features/pay/domain/rates';
-import { buildJob, buildRunningShift, buildShift } from '@test/builders';
-import { createTestServices, openDatabase, readStoredRecords } from '@test/testServices';
+import { buildDatedShift, buildJob, buildRunningShift, buildShift } from '@test/builders';
+import {
+  createOpenServices,
+  createTestServices,
+  openDatabase,
+  readStoredRecords,
+} from '@test/testServices';
 
 import { deleteJob, saveJob, setJobArchived } from './jobActions';
 
@@ -11,8 +16,7 @@ const JOB = buildJob({ rates: [SERVER_RATE, BAR_RATE] });
 const MONTHS = ['2021-01', '2026-11', '2026-12', '2027-01', '2027-02', '2027-03'];
 
 async function saveRates(options, rates, renames) {
-  const services = await createTestServices({ jobs: [JOB], ...options });
-  await services.database.open();
+  const services = await createOpenServices({ jobs: [JOB], ...options });
   await saveJob(services.database, { ...JOB, rates }, new Map(renames));
   return readStoredRecords(services);
 }
@@ -21,9 +25,7 @@ describe('renaming Bar to Lounge', () => {
   const rates = [SERVER_RATE, { ...BAR_RATE, role: 'Lounge' }];
 
   it('keeps 15.00 for a shift in a month that is not loaded', async () => {
-    const shifts = MONTHS.map((month) =>
-      buildShift({ role: 'Bar', start: `${month}-05 09:00`, end: `${month}-05 17:00` }),
-    );
+    const shifts = MONTHS.map((month) => buildDatedShift(`${month}-05`, { role: 'Bar' }));
 
     const records = await saveRates({ shifts }, rates, [['Bar', 'Lounge']]);
 
@@ -72,14 +74,9 @@ it.each([
 
 it('rejects deleting a job whose only shift is in a month that is not loaded', async () => {
   const shifts = MONTHS.map((month, index) =>
-    buildShift({
-      jobId: index === 0 ? 'job-1' : 'job-2',
-      start: `${month}-05 09:00`,
-      end: `${month}-05 17:00`,
-    }),
+    buildDatedShift(`${month}-05`, { jobId: index === 0 ? 'job-1' : 'job-2' }),
   );
-  const { database } = await createTestServices({ jobs: [JOB, { ...JOB, id: 'job-2' }], shifts });
-  await database.open();
+  const { database } = await createOpenServices({ jobs: [JOB, { ...JOB, id: 'job-2' }], shifts });
 
   await expect(deleteJob(database, 'job-1')).rejects.toThrow('no shifts');
 });

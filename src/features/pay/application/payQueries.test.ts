@@ -1,6 +1,6 @@
-import { addDays, getMonth, getYearRange } from '@/utils/calendarDate';
-import { groupBy } from '@/utils/collections';
+import { addDays, getYearRange } from '@/utils/calendarDate';
 import { buildJob } from '@test/builders';
+import { groupShiftsByMonth } from '@test/hoursShift';
 import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
 
 import { calculatePay } from '../domain/calculatePay';
@@ -12,9 +12,6 @@ import {
   getShiftEarnings,
   listRequiredShifts,
 } from './payQueries';
-
-const groupByMonth = (shifts) =>
-  Object.fromEntries(groupBy(shifts, (shift) => getMonth(shift.date)));
 
 describe.each([
   ['us', {}],
@@ -30,7 +27,7 @@ describe.each([
       cashTipsCents: index * 13,
     }),
   );
-  const shiftsByMonth = groupByMonth(shifts);
+  const shiftsByMonth = groupShiftsByMonth(shifts);
   const ranges = [
     { start: '2026-01-01', end: '2027-12-31' },
     { start: '2027-01-01', end: '2027-01-31' },
@@ -69,7 +66,7 @@ describe('getEarnings', () => {
 
   test('recalculates a month when the month before it loads', () => {
     const job = buildJob();
-    const shiftsByMonth = groupByMonth(buildDailyShifts('2027-03-28', [10, 10, 10, 10, 10]));
+    const shiftsByMonth = groupShiftsByMonth(buildDailyShifts('2027-03-28', [10, 10, 10, 10, 10]));
     getEarnings([job], { '2027-04': shiftsByMonth['2027-04'] }, april);
 
     expect(getEarnings([job], shiftsByMonth, april).wagesCents).toBe(30000);
@@ -93,7 +90,7 @@ describe('getEarnings', () => {
       buildDailyShifts('2027-04-05', [5], { jobId, cardTipsCents: 5000, tipOutCents: 500 }),
     );
 
-    expect(getEarnings(jobs, groupByMonth(shifts), april)).toEqual({
+    expect(getEarnings(jobs, groupShiftsByMonth(shifts), april)).toEqual({
       shiftCount: 2,
       workedMinutes: 600,
       wagesCents: 15000,
@@ -112,7 +109,7 @@ describe('getShiftEarnings', () => {
   test('gives the overtime to the shift that worked it', () => {
     const shifts = buildDailyShifts('2027-01-11', [9, 9, 9, 9, 9]);
     const getWagesCents = (shift) =>
-      getShiftEarnings(buildJob(), groupByMonth(shifts), shift).wagesCents;
+      getShiftEarnings(buildJob(), groupShiftsByMonth(shifts), shift).wagesCents;
 
     expect(shifts.map(getWagesCents)).toEqual([18000, 18000, 18000, 18000, 23000]);
   });
@@ -121,7 +118,7 @@ describe('getShiftEarnings', () => {
     const shift = buildTimedShift('2027-07-31', '20:00-02:00');
 
     expect(
-      getShiftEarnings(buildJob({ workdayStartMinute: 0 }), groupByMonth([shift]), shift)
+      getShiftEarnings(buildJob({ workdayStartMinute: 0 }), groupShiftsByMonth([shift]), shift)
         .wagesCents,
     ).toBe(12000);
   });
@@ -135,7 +132,7 @@ describe('getQualifiedOvertime', () => {
     ['counts only the workdays of the year', 'us', '2026-12-27', [10, 10, 10, 10, 10, 10], 10000],
     ['returns nothing outside US rules', 'ca-on', '2027-01-10', [12, 12, 12, 12], undefined],
   ])('%s', (_title, ruleSetId, firstDate, dailyHours, premiumCents) => {
-    const shiftsByMonth = groupByMonth(buildDailyShifts(firstDate, dailyHours));
+    const shiftsByMonth = groupShiftsByMonth(buildDailyShifts(firstDate, dailyHours));
 
     expect(
       getQualifiedOvertime(buildRegionJob(ruleSetId), shiftsByMonth, getYearRange(2027))

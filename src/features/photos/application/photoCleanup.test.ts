@@ -1,5 +1,5 @@
 import { buildShift } from '@test/builders';
-import { createTestServices } from '@test/testServices';
+import { createTestServices, damageMonth } from '@test/testServices';
 
 import { deleteOrphanPhotos } from './photoCleanup';
 import { getPhotoUri } from './photoUris';
@@ -38,8 +38,7 @@ it('keeps the photo of a shift that is not loaded at launch', async () => {
 
 it('keeps a photo that a damaged month may refer to', async () => {
   const uri = writePhotoFile('used');
-  const monthKey = (await services.storage.getAllKeys()).find((key) => key.endsWith('2025-06'));
-  await services.storage.setItem(monthKey, '[{"id":');
+  await damageMonth(services, '2025-06');
 
   expect(await listUrisAfterCleanup()).toEqual([uri]);
 });

@@ -1,4 +1,4 @@
-import { buildShift, parseInstant } from '@test/builders';
+import { buildShift, buildTipPool, parseInstant } from '@test/builders';
 import { createReportContext, readDocument } from '@test/reportDocuments';
 
 import { listEmployers } from '../domain/employers';
@@ -48,14 +48,7 @@ describe('the daily record of createTipReport', () => {
 
   it('nets 220 when 300 is pooled and 220 is received', async () => {
     const row = await printDailyRow({
-      pool: {
-        totalCents: 88_000,
-        method: 'hours',
-        ownUnits: 8,
-        teamUnits: 32,
-        shareCents: 22_000,
-        includesOwnTips: true,
-      },
+      pool: buildTipPool(),
     });
 
     expect(row.slice(2)).toEqual(['$320.00', '$200.00', '$300.00', '$220.00', 'Tip pool $300.00']);

@@ -1,4 +1,5 @@
 import { buildJob, buildShift } from '@test/builders';
+import { buildHoursShift } from '@test/hoursShift';
 
 import { listEmployerYears } from './yearQueries';
 
@@ -11,10 +12,7 @@ function listTips(jobs) {
 /** Returns the qualified overtime of a 63-hour week that starts on Sunday `${month}-14`. */
 function getOvertime(ruleSetId, month) {
   const shifts = [6, 10, 13, 8, 8, 9, 9].map((hours, index) =>
-    buildShift({
-      date: `${month}-${14 + index}`,
-      time: { kind: 'duration', workedMinutes: hours * 60 },
-    }),
+    buildHoursShift(`${month}-${14 + index}`, { hours }),
   );
   const records = { jobs: [buildJob({ ruleSetId })], shiftsByMonth: { [month]: shifts } };
   return listEmployerYears(records, Number(month.slice(0, 4)))[0].qualifiedOvertime;

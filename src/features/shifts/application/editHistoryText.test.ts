@@ -1,5 +1,5 @@
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob, buildShift } from '@test/builders';
+import { buildDeviceLocale, buildJob, buildShift, buildTipPool } from '@test/builders';
 
 import { applyShiftEdit } from '../domain/editHistory';
 import { describeEditEntry } from './editHistoryText';
@@ -15,14 +15,7 @@ function formatEntry(entry) {
 
 const unpaidBreak = { start: '2027-03-15 12:00', end: '2027-03-15 12:30', paid: false };
 const drinksRule = { id: 'bar', name: '', kind: 'pctSales', percent: 5, salesCategory: 'Drinks' };
-const pool = {
-  totalCents: 88000,
-  method: 'hours',
-  ownUnits: 8,
-  teamUnits: 32,
-  shareCents: 22000,
-  includesOwnTips: true,
-};
+const pool = buildTipPool();
 
 it.each([
   ['Cash tips: $0.00 → $55.00', { cashTipsCents: 5500 }],

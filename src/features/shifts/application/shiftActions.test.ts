@@ -1,12 +1,11 @@
-import { buildJob, buildShift } from '@test/builders';
-import { createTestServices, readStoredRecords } from '@test/testServices';
+import { buildDatedShift, buildJob, buildShift } from '@test/builders';
+import { createOpenServices, readStoredShifts } from '@test/testServices';
 
 import { saveShift } from './shiftActions';
 
 it('refuses an overlap with a shift in a month that is not loaded yet', async () => {
-  const oldShift = buildShift({ start: '2025-06-10 09:00', end: '2025-06-10 17:00' });
-  const services = await createTestServices({ shifts: [oldShift] });
-  await services.database.open();
+  const oldShift = buildDatedShift('2025-06-10');
+  const services = await createOpenServices({ shifts: [oldShift] });
 
   const error = await saveShift(
     services,
@@ -15,20 +14,19 @@ it('refuses an overlap with a shift in a month that is not loaded yet', async ()
   );
 
   expect(error).toBe('overlap');
-  expect((await readStoredRecords(services)).shifts).toEqual([oldShift]);
+  expect(await readStoredShifts(services)).toEqual([oldShift]);
 });
 
 it('keeps the new name of a role that was renamed during the edit', async () => {
   const savedShift = buildShift({ role: 'Waiter' });
   const renamedShift = { ...savedShift, role: 'Server' };
   const rates = [{ role: 'Server', effectiveFrom: '2027-01-01', baseRateCents: 2000 }];
-  const services = await createTestServices({
+  const services = await createOpenServices({
     jobs: [buildJob({ rates })],
     shifts: [renamedShift],
   });
-  await services.database.open();
 
   await saveShift(services, { shiftId: savedShift.id, savedShift }, savedShift);
 
-  expect((await readStoredRecords(services)).shifts).toEqual([renamedShift]);
+  expect(await readStoredShifts(services)).toEqual([renamedShift]);
 });

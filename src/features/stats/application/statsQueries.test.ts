@@ -1,4 +1,4 @@
-import { buildJob, buildShift } from '@test/builders';
+import { buildJob, buildShift, buildTipPool } from '@test/builders';
 import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
 
 import { calculateChangePercent } from '../domain/earningsChange';
@@ -195,14 +195,7 @@ describe('tip totals', () => {
   ])(
     'gives a pool change of %i cents for 300.00 in tips and a share of 220.00 when includesOwnTips is %s',
     (expectedCents, includesOwnTips) => {
-      const pool = {
-        totalCents: 88000,
-        method: 'hours',
-        ownUnits: 8,
-        teamUnits: 32,
-        shareCents: 22000,
-        includesOwnTips,
-      };
+      const pool = buildTipPool({ includesOwnTips });
       const shift = buildHoursShift('2027-03-01', { cardTipsCents: 30000, pool });
 
       expect(queryStats([shift]).tips.poolChangeCents).toBe(expectedCents);

@@ -1,6 +1,6 @@
 import { buildJob } from '@test/builders';
 
-import { getComparisonRanges, getFirstWeekday, getPeriodRange, getGoalMonth } from './statsPeriods';
+import { getComparisonRanges, getFirstWeekday, getGoalMonth, getPeriodRange } from './statsPeriods';
 
 it.each([
   ['week', '2027-03-19', '2027-03-08', '2027-03-12'],

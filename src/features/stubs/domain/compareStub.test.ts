@@ -1,16 +1,14 @@
 import { buildJob } from '@test/builders';
-import { buildDailyShifts } from '@test/payBuilders';
+import { buildDailyShifts, buildWeeklyStub } from '@test/payBuilders';
 
 import { compareStub } from './compareStub';
 
-const PERIOD = { periodStart: '2027-01-10', periodEnd: '2027-01-16' };
+const SUNDAY = '2027-01-10';
 
 describe('45 hours at 20.00, which pay 950.00', () => {
-  const compareFigures = (figures) =>
-    compareStub(buildJob(), buildDailyShifts('2027-01-11', [9, 9, 9, 9, 9]), {
-      ...PERIOD,
-      ...figures,
-    });
+  const shifts = buildDailyShifts('2027-01-11', [9, 9, 9, 9, 9]);
+  const compareFigures = ({ grossCents, ...figures }) =>
+    compareStub(buildJob(), shifts, buildWeeklyStub(SUNDAY, grossCents, figures));
 
   test.each([
     [95000, 'match', 0, 0],
@@ -41,14 +39,11 @@ describe('30 hours at 2.13 with tips in the gross', () => {
   const job = buildJob({ rateCents: 213 });
   const tips = { cardTipsCents: 20000, cashTipsCents: 5000, tipOutCents: 1000 };
   const shifts = buildDailyShifts('2027-01-11', [10, 10, 10], tips);
-  const buildStub = (includedTipsCents) => ({
-    ...PERIOD,
-    grossCents: 6390 + includedTipsCents,
-    includedTipsCents,
-  });
+  const buildStubWithTips = (includedTipsCents) =>
+    buildWeeklyStub(SUNDAY, 6390 + includedTipsCents, { includedTipsCents });
 
   test('matches a gross of 663.90 that includes 600.00 of tips', () => {
-    expect(compareStub(job, shifts, buildStub(60000)).outcome).toBe('match');
+    expect(compareStub(job, shifts, buildStubWithTips(60000)).outcome).toBe('match');
   });
 
   test.each([
@@ -58,7 +53,7 @@ describe('30 hours at 2.13 with tips in the gross', () => {
     [57000, 'cardLessTipOut', 0],
     [75000, 'cashAndCard', 0],
   ])('compares included tips of %i with the %s total', (includedTipsCents, basis, difference) => {
-    expect(compareStub(job, shifts, buildStub(includedTipsCents)).tipsCents).toMatchObject({
+    expect(compareStub(job, shifts, buildStubWithTips(includedTipsCents)).tipsCents).toMatchObject({
       basis,
       difference,
     });
@@ -70,8 +65,8 @@ describe('30 hours at 2.13 with tips in the gross', () => {
       ...buildDailyShifts('2027-01-15', [8], { ...tips, jobId: 'job-2' }),
     ];
 
-    expect(compareStub(job, [...shifts, ...otherShifts], buildStub(60000)).tipsCents.expected).toBe(
-      60000,
-    );
+    expect(
+      compareStub(job, [...shifts, ...otherShifts], buildStubWithTips(60000)).tipsCents.expected,
+    ).toBe(60000);
   });
 });

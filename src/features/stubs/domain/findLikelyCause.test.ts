@@ -1,16 +1,18 @@
 import { buildJob } from '@test/builders';
 import { buildHoursShift } from '@test/hoursShift';
-import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
+import {
+  buildDailyShifts,
+  buildRegionJob,
+  buildTimedShift,
+  buildWeeklyStub,
+} from '@test/payBuilders';
 
 import { compareStub } from './compareStub';
 import { findLikelyCause } from './findLikelyCause';
 
+const SUNDAY = '2027-01-10';
 const MONDAY = '2027-01-11';
 const SERVER_JOB = buildJob({ rateCents: 213 });
-
-function buildStub(grossCents, overrides = {}) {
-  return { periodStart: '2027-01-10', periodEnd: '2027-01-16', grossCents, ...overrides };
-}
 
 describe('minimum-wage errors', () => {
   test.each([
@@ -21,8 +23,10 @@ describe('minimum-wage errors', () => {
     (hours, grossCents, unpaidCents) => {
       const shifts = buildDailyShifts(MONDAY, Array(5).fill(hours), { cardTipsCents: 20000 });
 
-      expect(compareStub(SERVER_JOB, shifts, buildStub(grossCents)).unpaidCents).toBe(unpaidCents);
-      expect(findLikelyCause(SERVER_JOB, shifts, buildStub(grossCents))).toEqual({
+      expect(compareStub(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, grossCents)).unpaidCents).toBe(
+        unpaidCents,
+      );
+      expect(findLikelyCause(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, grossCents))).toEqual({
         kind: 'overtimeOnCashWage',
         cashWageCents: 213,
         minWageCents: 725,
@@ -33,7 +37,7 @@ describe('minimum-wage errors', () => {
   test('names overtime on the cash wage when the top-up was paid', () => {
     const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
 
-    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(10118 + 23040)).kind).toBe(
+    expect(findLikelyCause(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, 10118 + 23040)).kind).toBe(
       'overtimeOnCashWage',
     );
   });
@@ -41,13 +45,15 @@ describe('minimum-wage errors', () => {
   test('names pay on the cash wage alone when neither the top-up nor its overtime was paid', () => {
     const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
 
-    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(10118)).kind).toBe('cashWageOnly');
+    expect(findLikelyCause(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, 10118)).kind).toBe(
+      'cashWageOnly',
+    );
   });
 
   test('names a missing top-up', () => {
     const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
 
-    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(11398))).toEqual({
+    expect(findLikelyCause(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, 11398))).toEqual({
       kind: 'noMinimumTopUp',
       shortfallCents: 23040,
     });
@@ -56,16 +62,20 @@ describe('minimum-wage errors', () => {
   test('names a missing top-up when overtime was also paid on an untipped rate below the minimum', () => {
     const job = buildRegionJob('us-ca', { rateCents: 1600 });
 
-    expect(findLikelyCause(job, buildDailyShifts(MONDAY, [12]), buildStub(22400)).kind).toBe(
-      'noMinimumTopUp',
-    );
+    expect(
+      findLikelyCause(job, buildDailyShifts(MONDAY, [12]), buildWeeklyStub(SUNDAY, 22400)).kind,
+    ).toBe('noMinimumTopUp');
   });
 });
 
 describe('overtime errors', () => {
   test('names a missing overtime premium', () => {
     expect(
-      findLikelyCause(buildJob(), buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]), buildStub(90000)),
+      findLikelyCause(
+        buildJob(),
+        buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]),
+        buildWeeklyStub(SUNDAY, 90000),
+      ),
     ).toEqual({
       kind: 'noOvertimePremium',
       unpaidOvertimeMinutes: 300,
@@ -74,7 +84,7 @@ describe('overtime errors', () => {
 
   test('names two averaged weeks', () => {
     const shifts = buildDailyShifts(MONDAY, [10, 10, 10, 10, 10, 0, 0, 9, 9, 9, 9]);
-    const stub = buildStub(178000, { periodEnd: '2027-01-23' });
+    const stub = buildWeeklyStub(SUNDAY, 178000, { periodEnd: '2027-01-23' });
 
     expect(findLikelyCause(buildJob(), shifts, stub)).toEqual({
       kind: 'twoWeeksAveraged',
@@ -85,14 +95,16 @@ describe('overtime errors', () => {
   test('names ignored daily overtime', () => {
     const shifts = buildDailyShifts(MONDAY, [13, 13, 10, 8]);
 
-    expect(findLikelyCause(buildRegionJob('us-ca'), shifts, buildStub(92000))).toEqual({
+    expect(
+      findLikelyCause(buildRegionJob('us-ca'), shifts, buildWeeklyStub(SUNDAY, 92000)),
+    ).toEqual({
       kind: 'dailyOvertimeIgnored',
       unpaidOvertimeMinutes: 480,
     });
   });
 
   test('names a missing premium when the stub lists the daily overtime hours', () => {
-    const stub = buildStub(20000, { overtimeMinutes: 120 });
+    const stub = buildWeeklyStub(SUNDAY, 20000, { overtimeMinutes: 120 });
 
     expect(
       findLikelyCause(buildRegionJob('us-ca'), buildDailyShifts(MONDAY, [10]), stub).kind,
@@ -105,7 +117,9 @@ describe('rate errors', () => {
     const nightDifferential = { kind: 'flat', amountCents: 150, startMinute: 1320, endMinute: 360 };
     const shifts = [buildTimedShift(MONDAY, '22:00-06:00')];
 
-    expect(findLikelyCause(buildJob({ nightDifferential }), shifts, buildStub(16000))).toEqual({
+    expect(
+      findLikelyCause(buildJob({ nightDifferential }), shifts, buildWeeklyStub(SUNDAY, 16000)),
+    ).toEqual({
       kind: 'differentialsUnpaid',
     });
   });
@@ -123,7 +137,11 @@ describe('rate errors', () => {
       const shifts = buildDailyShifts(MONDAY, [8, 8]);
 
       expect(
-        findLikelyCause(buildRegionJob(ruleSetId, { rates }), shifts, buildStub(16 * oldRateCents)),
+        findLikelyCause(
+          buildRegionJob(ruleSetId, { rates }),
+          shifts,
+          buildWeeklyStub(SUNDAY, 16 * oldRateCents),
+        ),
       ).toEqual({
         kind: 'oldRate',
         oldRateCents,
@@ -138,14 +156,14 @@ describe('time errors', () => {
   const shifts = buildDailyShifts(MONDAY, [8, 5, 8]);
 
   test('names the missing shift', () => {
-    expect(findLikelyCause(buildJob(), shifts, buildStub(32000))).toEqual({
+    expect(findLikelyCause(buildJob(), shifts, buildWeeklyStub(SUNDAY, 32000))).toEqual({
       kind: 'shiftMissing',
       shifts: [shifts[1]],
     });
   });
 
   test('lists every shift that could be the missing one', () => {
-    expect(findLikelyCause(buildJob(), shifts, buildStub(26000)).shifts).toEqual([
+    expect(findLikelyCause(buildJob(), shifts, buildWeeklyStub(SUNDAY, 26000)).shifts).toEqual([
       shifts[0],
       shifts[2],
     ]);
@@ -153,7 +171,11 @@ describe('time errors', () => {
 
   test('does not name a missing shift when the stub has all the hours', () => {
     expect(
-      findLikelyCause(buildJob(), shifts, buildStub(32000, { workedMinutes: 21 * 60 })),
+      findLikelyCause(
+        buildJob(),
+        shifts,
+        buildWeeklyStub(SUNDAY, 32000, { workedMinutes: 21 * 60 }),
+      ),
     ).toBeUndefined();
   });
 
@@ -167,7 +189,7 @@ describe('time errors', () => {
       }),
     ],
   ])('names a meal break removed from a shift %s', (_description, shift) => {
-    expect(findLikelyCause(buildJob(), [shift], buildStub(15000))).toEqual({
+    expect(findLikelyCause(buildJob(), [shift], buildWeeklyStub(SUNDAY, 15000))).toEqual({
       kind: 'mealBreakRemoved',
       breakMinutes: 30,
     });
@@ -178,15 +200,17 @@ describe('30 hours at 2.13, which pay 58.58 without five 30-minute meal breaks',
   const shifts = buildDailyShifts(MONDAY, [6, 6, 6, 6, 6], { cardTipsCents: 20000 });
 
   test('names the meal breaks for a stub of 58.60', () => {
-    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(5860)).kind).toBe('mealBreakRemoved');
+    expect(findLikelyCause(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, 5860)).kind).toBe(
+      'mealBreakRemoved',
+    );
   });
 
   test('names no cause for a stub of 58.65 with no hours, which is 2 minutes of pay away', () => {
-    expect(findLikelyCause(SERVER_JOB, shifts, buildStub(5865))).toBeUndefined();
+    expect(findLikelyCause(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, 5865))).toBeUndefined();
   });
 
   test('names no cause for a stub of 27:32 hours', () => {
-    const stub = buildStub(5865, { workedMinutes: 27 * 60 + 32 });
+    const stub = buildWeeklyStub(SUNDAY, 5865, { workedMinutes: 27 * 60 + 32 });
 
     expect(findLikelyCause(SERVER_JOB, shifts, stub)).toBeUndefined();
   });
@@ -194,7 +218,7 @@ describe('30 hours at 2.13, which pay 58.58 without five 30-minute meal breaks',
 
 test('names a meal break on a stub that rounds 7:32 to 7.5 hours', () => {
   const shifts = [buildTimedShift(MONDAY, '09:00-17:02', { cardTipsCents: 20000 })];
-  const stub = buildStub(1598, { workedMinutes: 450 });
+  const stub = buildWeeklyStub(SUNDAY, 1598, { workedMinutes: 450 });
 
   expect(findLikelyCause(SERVER_JOB, shifts, stub).kind).toBe('mealBreakRemoved');
 });
@@ -205,7 +229,7 @@ test('names tips counted in the gross', () => {
     cashTipsCents: 3000,
   });
 
-  expect(findLikelyCause(SERVER_JOB, shifts, buildStub(66390))).toEqual({
+  expect(findLikelyCause(SERVER_JOB, shifts, buildWeeklyStub(SUNDAY, 66390))).toEqual({
     kind: 'tipsInGross',
     basis: 'card',
     tipsCents: 60000,
@@ -217,7 +241,11 @@ test.each([
   ['no error reproduces', 93333],
 ])('names no cause for a stub that %s', (_description, grossCents) => {
   expect(
-    findLikelyCause(buildJob(), buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]), buildStub(grossCents)),
+    findLikelyCause(
+      buildJob(),
+      buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]),
+      buildWeeklyStub(SUNDAY, grossCents),
+    ),
   ).toBeUndefined();
 });
 
@@ -229,7 +257,7 @@ describe('unpaid premiums', () => {
     const job = buildRegionJob(ruleSetId, { rateCents });
     const shifts = [buildTimedShift('2027-01-10', times)];
 
-    expect(findLikelyCause(job, shifts, buildStub(grossCents))).toEqual({
+    expect(findLikelyCause(job, shifts, buildWeeklyStub(SUNDAY, grossCents))).toEqual({
       kind: 'premiumUnpaid',
       reason,
     });
@@ -239,7 +267,9 @@ describe('unpaid premiums', () => {
     const job = buildRegionJob('us-ca', { rateCents: 1800 });
     const shifts = ['11:00-14:00', '17:00-22:00'].map((times) => buildTimedShift(MONDAY, times));
 
-    expect(findLikelyCause(job, shifts, buildStub(14400))).toEqual({ kind: 'splitShiftUnpaid' });
+    expect(findLikelyCause(job, shifts, buildWeeklyStub(SUNDAY, 14400))).toEqual({
+      kind: 'splitShiftUnpaid',
+    });
   });
 });
 
@@ -247,7 +277,9 @@ test('names the earlier settings when a 6% supplement is still paid at 4%', () =
   const earlierSettings = [{ ...buildJob({ wageSupplementPercent: 4 }), endDate: '2026-12-31' }];
   const job = buildJob({ wageSupplementPercent: 6, earlierSettings });
 
-  expect(findLikelyCause(job, buildDailyShifts(MONDAY, [8]), buildStub(16640))).toEqual({
+  expect(
+    findLikelyCause(job, buildDailyShifts(MONDAY, [8]), buildWeeklyStub(SUNDAY, 16640)),
+  ).toEqual({
     kind: 'oldSettings',
     effectiveFrom: '2027-01-01',
   });
@@ -255,7 +287,7 @@ test('names the earlier settings when a 6% supplement is still paid at 4%', () =
 
 test('names unpaid overtime on a stub that a paid day off puts above the estimate', () => {
   const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
-  const stub = buildStub(90000 + 16000, { otherPayCents: 16000 });
+  const stub = buildWeeklyStub(SUNDAY, 90000 + 16000, { otherPayCents: 16000 });
 
   expect(findLikelyCause(buildJob(), shifts, stub).kind).toBe('noOvertimePremium');
 });
@@ -263,5 +295,7 @@ test('names unpaid overtime on a stub that a paid day off puts above the estimat
 test('names a midnight workday when the stub stops at midnight on the period’s last day', () => {
   const shifts = [buildTimedShift('2027-01-16', '23:00-07:00')];
 
-  expect(findLikelyCause(buildJob(), shifts, buildStub(2000))).toEqual({ kind: 'midnightWorkday' });
+  expect(findLikelyCause(buildJob(), shifts, buildWeeklyStub(SUNDAY, 2000))).toEqual({
+    kind: 'midnightWorkday',
+  });
 });

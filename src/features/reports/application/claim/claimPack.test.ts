@@ -1,23 +1,15 @@
-import { buildJob, buildShift, parseInstant } from '@test/builders';
-import { createReportContext, parseDocument } from '@test/reportDocuments';
-
 import JSZip from 'jszip';
 
 import { getPhotoUri } from '@/features/photos/application/photoUris';
+import { buildDatedShift, buildJob, buildShift, parseInstant } from '@test/builders';
+import { buildWeeklyStub } from '@test/payBuilders';
+import { createReportContext, parseDocument } from '@test/reportDocuments';
 
 import { createClaimPack } from './claimPack';
 import { getClaim, listCountedPeriods } from './claimQueries';
 
 const MARCH = { start: '2027-03-01', end: '2027-03-31' };
 const PHOTO_BYTES = Uint8Array.of(255, 216, 1, 2, 3);
-
-function buildStub(periodStart, periodEnd, figures) {
-  return { id: periodStart, jobId: 'job-1', periodStart, periodEnd, createdAtMs: 0, ...figures };
-}
-
-function buildEightHourShift(date, values) {
-  return buildShift({ start: `${date} 09:00`, end: `${date} 17:00`, ...values });
-}
 
 /** Creates a context with one shift that has `photoIds`, of which `storedIds` have a file. */
 async function createPhotoContext(photoIds, storedIds = photoIds) {
@@ -47,12 +39,10 @@ async function printClaim(options) {
 }
 
 describe('the pay tables of a claim pack', () => {
-  const shifts = ['2027-03-01', '2027-03-08', '2027-03-15'].map((date) =>
-    buildEightHourShift(date),
-  );
+  const shifts = ['2027-03-01', '2027-03-08', '2027-03-15'].map((date) => buildDatedShift(date));
   const stubs = [
-    buildStub('2027-02-28', '2027-03-06', { grossCents: 25_000, includedTipsCents: 10_000 }),
-    buildStub('2027-03-07', '2027-03-13', { grossCents: 16_500 }),
+    buildWeeklyStub('2027-02-28', 25_000, { includedTipsCents: 10_000 }),
+    buildWeeklyStub('2027-03-07', 16_500),
   ];
 
   it('marks a period with no stub and does not count it as owed', async () => {
@@ -83,8 +73,8 @@ describe('the pay tables of a claim pack', () => {
 
   it('names the likely cause of a short stub', async () => {
     const { text } = await printClaim({
-      shifts: [14, 15, 16, 17, 18, 19].map((day) => buildEightHourShift(`2027-03-${day}`)),
-      stubs: [buildStub('2027-03-14', '2027-03-20', { grossCents: 96_000 })],
+      shifts: [14, 15, 16, 17, 18, 19].map((day) => buildDatedShift(`2027-03-${day}`)),
+      stubs: [buildWeeklyStub('2027-03-14', 96_000)],
     });
 
     expect(text).toMatch(/On the stub: \$960\.00 gross It matches 8 h of overtime/);
@@ -93,7 +83,7 @@ describe('the pay tables of a claim pack', () => {
   it('lists a workweek that crosses a period boundary as one week', async () => {
     const { rows } = await printClaim({
       jobs: [buildJob({ payPeriod: 'semimonthly' })],
-      shifts: [14, 15, 16, 17, 18, 19].map((day) => buildEightHourShift(`2027-03-${day}`)),
+      shifts: [14, 15, 16, 17, 18, 19].map((day) => buildDatedShift(`2027-03-${day}`)),
     });
 
     expect(rows).toContainEqual(['Mar 14 – Mar 20, 2027', '48 h', '8 h', '$1,040.00', '$0.00']);
