@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, pressControl } from '@test/userActions';
+import { pressControl } from '@test/userActions';
 
-const TIMEOUT_MS = 30_000;
+/** In fake time. Zip work takes many event loop turns, and each poll of 50 ms allows one. */
+const ZIP_TIMEOUT_MS = 30_000;
 
-/** Zip and cipher work ignores fake timers, so this waits in real time for `text` to appear. */
 export async function waitForText(text) {
-  const deadlineMs = performance.now() + TIMEOUT_MS;
-  while (screen.queryAllByText(text).length === 0) {
-    if (performance.now() > deadlineMs) throw new Error(`No text matches ${text}`);
-    await flushUpdates();
-  }
+  return screen.findByText(text, {}, { timeout: ZIP_TIMEOUT_MS });
 }
 
 export async function openBackupScreen() {

@@ -6,6 +6,10 @@ import { flushUpdates, pressControl } from '@test/userActions';
 
 import { App } from '../App';
 
+// With a constant time, React never splits a render according to the machine's speed. It also stops
+// capturing a stack for each element after the first 10,000, which is otherwise a limit per second.
+performance.now = () => 0;
+
 /** Timers are fake while the app is rendered, so that no update happens outside `act`. */
 export async function launchApp(services) {
   jest.useFakeTimers({

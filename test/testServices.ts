@@ -9,6 +9,7 @@ import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import { getMonthRange } from '@/utils/calendarDate';
 import { createFakeAuthenticator } from '@test/authenticator.fake';
 import { buildDeviceLocale, buildJob } from '@test/builders';
+import { createFakeCipher } from '@test/cipher.fake';
 import { createFakeClock } from '@test/clock.fake';
 import { FakeDateTimePicker } from '@test/dateTimePicker.fake';
 import { createFakeLifecycle } from '@test/lifecycle.fake';
@@ -17,7 +18,6 @@ import { createFakePhotoCapture } from '@test/photoCapture.fake';
 import { createFakeStorage } from '@test/storage.fake';
 
 import { createFakeBilling } from '../dev/billing.fake';
-import { createFakeCipher } from '../dev/cipher.fake';
 import { createFakeFiles } from '../dev/files.fake';
 import { createFakePdfPrinter } from '../dev/pdfPrinter.fake';
 import { createFakeSecretStore } from '../dev/secretStore.fake';
