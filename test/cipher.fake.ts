@@ -5,7 +5,7 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 /** Real AES-GCM on the main thread. WebCrypto's thread pool would race the fake timers. */
-export function createFakeCipher() {
+export function createSynchronousCipher() {
   return {
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     async encrypt(plaintext, key, additionalData) {

@@ -9,7 +9,7 @@ import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import { getMonthRange } from '@/utils/calendarDate';
 import { createFakeAuthenticator } from '@test/authenticator.fake';
 import { buildDeviceLocale, buildJob } from '@test/builders';
-import { createFakeCipher } from '@test/cipher.fake';
+import { createSynchronousCipher } from '@test/cipher.fake';
 import { createFakeClock } from '@test/clock.fake';
 import { FakeDateTimePicker } from '@test/dateTimePicker.fake';
 import { createFakeLifecycle } from '@test/lifecycle.fake';
@@ -96,7 +96,7 @@ export async function createTestServices({
     files,
     photoCapture: createFakePhotoCapture(files),
     pdfPrinter: createFakePdfPrinter(files),
-    cipher: createFakeCipher(),
+    cipher: createSynchronousCipher(),
     secretStore: createFakeSecretStore(),
     authenticator: createFakeAuthenticator(),
     billing: createFakeBilling({ clock, tier }),

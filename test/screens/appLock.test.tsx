@@ -40,7 +40,7 @@ describe('at launch', () => {
     expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
   });
 
-  it('says so when authentication fails', async () => {
+  it('shows an error when authentication fails', async () => {
     await renderAppWithLock('failed');
 
     expect(screen.getByText(/^Your phone couldn’t confirm/)).toBeOnTheScreen();

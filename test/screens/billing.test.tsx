@@ -90,12 +90,13 @@ describe('a slow purchase', () => {
     expect(screen.getByLabelText('Start free trial')).toBeBusy();
   });
 
-  it('blocks a second request', async () => {
+  it('ignores Restore purchases and keeps waiting', async () => {
     jest.spyOn(billing, 'restore');
 
     await pressControl('Restore purchases');
 
     expect(billing.restore).not.toHaveBeenCalled();
+    expect(screen.getByLabelText('Start free trial')).toBeBusy();
   });
 
   it('changes the tier only when the result arrives, even after the paywall is closed', async () => {

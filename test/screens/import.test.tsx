@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob } from '@test/builders';
-import { renderApp, restartApp } from '@test/renderApp';
+import { buildJob, parseInstant } from '@test/builders';
+import { buildHoursShift } from '@test/hoursShift';
+import { openScreen } from '@test/renderApp';
 import { readStoredShifts } from '@test/testServices';
 import { flushUpdates, pressControl, pressControlTwice } from '@test/userActions';
 
 const TWO_SHIFTS = 'Date,Hours,Tips\n2026-03-13,6.5,142.50\n2026-04-14,7.25,210';
 
-async function openImport() {
-  await pressControl('Settings');
+async function openImport(options) {
+  const services = await openScreen('Settings', { tier: 'free', ...options });
   await pressControl(/^Import shifts/);
+  return services;
 }
 
 /** The preview starts in an effect, after the press has been flushed. */
@@ -24,21 +26,30 @@ async function pickFile(services, content) {
 }
 
 async function renderPreview(content, options = {}) {
-  const services = await renderApp({ tier: 'free', ...options });
-  await openImport();
+  const services = await openImport(options);
   await pickFile(services, content);
   return services;
 }
 
-it('previews the totals and an unreadable row without storing anything', async () => {
-  const services = await renderPreview(`${TWO_SHIFTS}\n2026-04-15,6,lots`);
+it('previews 2 shifts with their dates, 13 h 45 min and 352.50 in tips', async () => {
+  await renderPreview(TWO_SHIFTS);
 
   for (const text of ['2 shifts', 'Mar 13 – Apr 14, 2026', '13 h 45 min', '$352.50']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+it('stores nothing during the preview', async () => {
+  const services = await renderPreview(TWO_SHIFTS);
+
+  expect(await readStoredShifts(services)).toEqual([]);
+});
+
+it('names the line, the column and the text of an unreadable cell', async () => {
+  await renderPreview(`${TWO_SHIFTS}\n2026-04-15,6,lots`);
+
   expect(screen.getByText('Line 4 · Total tips')).toBeOnTheScreen();
   expect(screen.getByText('“lots” isn’t an amount like 12.50.')).toBeOnTheScreen();
-  expect(await readStoredShifts(services)).toEqual([]);
 });
 
 it('stores each shift once when Import is tapped twice quickly', async () => {
@@ -59,11 +70,15 @@ it('offers nothing to import when the same file is picked again', async () => {
   expect(screen.getByLabelText('Import')).toBeDisabled();
 });
 
-it('undoes the last import after a restart', async () => {
-  const services = await renderPreview(TWO_SHIFTS);
-  await pressControl('Import 2 shifts');
-  await restartApp(services);
-  await openImport();
+it('undoes an import from before the launch', async () => {
+  const services = await openImport({
+    shifts: [buildHoursShift('2026-03-13', { importId: 'import-1' })],
+    lastImport: {
+      id: 'import-1',
+      fileName: 'tips.csv',
+      importedAtMs: parseInstant('2027-03-18 12:00'),
+    },
+  });
 
   await pressControl('Undo this import');
   await pressControl('Remove');
@@ -134,8 +149,7 @@ it('says how to save a workbook as CSV', async () => {
 });
 
 it('returns to the start when a preview in progress is cancelled', async () => {
-  const services = await renderApp();
-  await openImport();
+  const services = await openImport();
   services.files.setNextPickedFile('tips.csv', new TextEncoder().encode(TWO_SHIFTS));
   await pressControl('Choose a CSV file');
   expect(screen.getByLabelText('Checking each row…')).toBeOnTheScreen();

@@ -121,13 +121,13 @@ it('lets a job outside the listed regions use any currency', async () => {
 });
 
 it.each([
-  [/^No,/, undefined],
-  [/^Yes,/, 1500],
+  ['No', undefined],
+  ['Yes', 1500],
 ])('answering %s for 15.00 in California stores minWageCents %s', async (answer, expected) => {
   const services = await renderNewInstall();
   await completeOnboarding({ rate: '15', region: 'California' });
 
-  await pressControl(answer);
+  await pressControl(new RegExp(`^${answer},`));
   await pressControl('Save');
 
   expect((await readStoredJob(services)).rates[0].minWageCents).toBe(expected);

@@ -56,7 +56,7 @@ it('opens the store’s subscription page', async () => {
   expect(openUrl).toHaveBeenCalledWith(billing.storefront.manageUrl);
 });
 
-it('says so when there is no purchase to restore', async () => {
+it('reports that there is no purchase to restore', async () => {
   await openScreen('Settings', { tier: 'free' });
 
   await pressControl('Restore purchases');

@@ -114,7 +114,7 @@ describe('Stats', () => {
     await pressControl('Shifts');
     const getStats = jest.spyOn(statsQueries, 'getStats').mockClear();
 
-    await addShift({ hours: '4' });
+    await addShift();
 
     expect(screen.getByText('Shift saved')).toBeOnTheScreen();
     expect(getStats).not.toHaveBeenCalled();
