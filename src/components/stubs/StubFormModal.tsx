@@ -16,7 +16,7 @@ import { useToday } from '@/core/useClockValue';
 import { useSave } from '@/core/useSave';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { saveStub } from '@/features/stubs/application/stubActions';
-import { createStubFormSchema, getStubFormValues } from '@/features/stubs/application/stubForm';
+import { createStubFormSchema, toStubFormValues } from '@/features/stubs/application/stubForm';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { DateRange } from '@/utils/calendarDate';
@@ -42,7 +42,7 @@ export function StubFormModal({
   const { runSave, isSaving, saveError } = useSave();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createStubFormSchema(period)),
-    defaultValues: getStubFormValues(stub, formatter),
+    defaultValues: toStubFormValues(stub, formatter),
   });
 
   const submitForm = handleSubmit(async (amounts) => {

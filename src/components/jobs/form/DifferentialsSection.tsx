@@ -1,4 +1,3 @@
-import { JobNumberField } from './JobFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { useJobValue, useRuleSetUsage } from '@/features/jobs/application/useJob
 
 import { DifferentialFields } from './DifferentialFields';
 import { HolidayListField } from './HolidayListField';
+import { JobNumberField } from './JobFields';
 
 export function DifferentialsSection(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DateField } from '@/components/forms/DateTimeFields';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { DateField } from '@/components/forms/DateTimeFields';
 import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
 import { useJobField, useSavedJob } from '@/features/jobs/application/useJobForm';
 import { listChangedSettings } from '@/features/jobs/domain/settingChanges';

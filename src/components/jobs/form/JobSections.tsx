@@ -1,4 +1,3 @@
-import { EarlierSettingsSection } from './EarlierSettingsSection';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useJobValue } from '@/features/jobs/application/useJobForm';
 import { RADII, SPACING } from '@/theme/metrics';
 
 import { DifferentialsSection } from './DifferentialsSection';
+import { EarlierSettingsSection } from './EarlierSettingsSection';
 import { ExtrasSection } from './ExtrasSection';
 import { PayPeriodFields } from './PayPeriodFields';
 import { RolesSection } from './RolesSection';

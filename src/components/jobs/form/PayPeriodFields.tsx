@@ -1,4 +1,3 @@
-import { proposePaydayOffsetDays } from '@/features/jobs/domain/jobDefaults';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { useToday } from '@/core/useClockValue';
 import { getAnchorFieldName } from '@/features/jobs/application/jobFormSchema';
 import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
 import { type PayPeriodKind, payPeriodKindSchema } from '@/features/jobs/domain/job.types';
+import { proposePaydayOffsetDays } from '@/features/jobs/domain/jobDefaults';
 import { getPayday, getPaydayOffsetDays, getPaydayRange } from '@/features/jobs/domain/payday';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { useFormatter } from '@/i18n/LocaleProvider';

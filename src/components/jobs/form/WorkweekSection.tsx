@@ -1,8 +1,8 @@
-import { AppText } from '@/components/ui/AppText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimeField } from '@/components/forms/DateTimeFields';
+import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import {
   useJobField,

@@ -9,7 +9,7 @@ import { getPayday } from '../domain/payday';
 import { getPayPeriod } from '../domain/payPeriod';
 import type { SettingName } from '../domain/settingChanges';
 
-export interface SettingTextContext extends MoneyTextContext {
+interface SettingTextContext extends MoneyTextContext {
   /** A pay schedule is described by its period that contains this date. */
   date: CalendarDate;
 }

@@ -1,8 +1,3 @@
-import {
-  applySettingChanges,
-  listChangedSettings,
-  type SettingName,
-} from '../domain/settingChanges';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +21,11 @@ import {
   type LowerMinimum,
   type LowRate,
 } from '../domain/lowRates';
+import {
+  applySettingChanges,
+  listChangedSettings,
+  type SettingName,
+} from '../domain/settingChanges';
 import { mayHaveShifts, saveJob } from './jobActions';
 
 export interface SettingChange {
@@ -80,7 +80,7 @@ export function useJobSave(savedJob?: Job): JobSave {
     setIsSaved(true);
   }
 
-  function checkMinimum(draft: JobDraft, effectiveFrom?: CalendarDate): void {
+  function promptOrStoreJob(draft: JobDraft, effectiveFrom?: CalendarDate): void {
     const editedJob = createJobFromDraft(
       draft,
       effectiveFrom ? { effectiveFrom, today } : undefined,
@@ -110,11 +110,11 @@ export function useJobSave(savedJob?: Job): JobSave {
   function submitDraft(draft: JobDraft): void {
     const rateChanges = listRateChanges(draft);
     const settingChanges = listSettingChanges(draft);
-    if (rateChanges.length === 0 && settingChanges.length === 0) return checkMinimum(draft);
+    if (rateChanges.length === 0 && settingChanges.length === 0) return promptOrStoreJob(draft);
     setPayChangePrompt({
       rateChanges,
       settingChanges,
-      onAnswer: (effectiveFrom) => checkMinimum(draft, effectiveFrom),
+      onAnswer: (effectiveFrom) => promptOrStoreJob(draft, effectiveFrom),
       onClose: closePrompts,
     });
   }

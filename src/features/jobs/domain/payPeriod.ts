@@ -1,4 +1,3 @@
-import { getPaySettings } from './paySettings';
 import {
   addDays,
   addMonths,
@@ -13,6 +12,7 @@ import {
 } from '@/utils/calendarDate';
 
 import type { Job } from './job.types';
+import { getPaySettings } from './paySettings';
 
 export type PaySchedule = Pick<Job, 'payPeriod' | 'periodAnchor' | 'earlierSettings'>;
 

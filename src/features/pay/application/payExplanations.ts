@@ -1,8 +1,6 @@
-import { getRuleSet } from '../domain/rules/ruleSets';
-
-import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import type { Locale } from '@/i18n/locale';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
@@ -10,11 +8,12 @@ import { joinParts } from '@/utils/text';
 
 import type { PayLine, PayLineKind } from '../domain/pay.types';
 import type { ShortUnpaidBreaks } from '../domain/payInsights';
+import { getRuleSet } from '../domain/rules/ruleSets';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { describePayLine, formatMinuteArithmetic } from './payLineText';
 import { getLineMinutes, listRequiredShifts } from './payQueries';
 
-export interface ExplanationContext {
+interface ExplanationContext {
   job: Job;
   shiftsByMonth: ShiftsByMonth;
   period: DateRange;
@@ -66,7 +65,7 @@ function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContex
 export function explainPayLine(line: PayLine, context: ExplanationContext): PayExplanation {
   const { job, shiftsByMonth, period, locale } = context;
   const { t } = locale;
-  const textContext = { t, formatter: locale.formatter, currency: job.currency };
+  const textContext = { ...locale, currency: job.currency };
   const { title, arithmetic } = describePayLine(line, textContext);
   const ruleSetText = describeRuleSet(job, period.start, locale);
 

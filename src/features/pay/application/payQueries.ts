@@ -8,7 +8,7 @@ import { sumBy } from '@/utils/collections';
 
 import { summarizeWeeks } from '../domain/calculatePay';
 import { calculateGrossParts } from '../domain/engine/gross';
-import { sumLineAmounts } from '../domain/engine/ledger';
+import { sumLineAmounts } from '../domain/engine/lineTotals';
 import { clipWeeks } from '../domain/engine/weekPay';
 import { getInputRange, MAX_WORKDAY_DISTANCE_DAYS } from '../domain/engine/workweeks';
 import { sumLineMinutes } from '../domain/lineMinutes';

@@ -12,7 +12,7 @@ import { sumBy } from '@/utils/collections';
 
 import { memoizeByIdentity } from '@/utils/memoize';
 import { calculateGrossParts } from '../domain/engine/gross';
-import { type LineAmount, sumLineAmounts } from '../domain/engine/ledger';
+import { type LineAmount, sumLineAmounts } from '../domain/engine/lineTotals';
 import { createPayTerms, type PayTerms } from '../domain/engine/payTerms';
 import { sumMinutes } from '../domain/engine/segments';
 import { calculateWeeks, clipWeeks, type WeekPay } from '../domain/engine/weekPay';

@@ -3,7 +3,7 @@ import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
-import { addEntries, type Ledger, listLineTotals } from './engine/ledger';
+import { addEntries, type LineTotalsByRate, listLineTotals } from './engine/lineTotals';
 import { listPayLines } from './engine/payLines';
 import { createPayTerms } from './engine/payTerms';
 import { calculateWeeks, clipWeeks, type WeekPay } from './engine/weekPay';
@@ -19,14 +19,14 @@ import { getRuleSet } from './rules/ruleSets';
 
 /** Rounds and totals `weeks`, which are already clipped to a range. */
 export function summarizeWeeks(weeks: Iterable<WeekPay>): PayBreakdown {
-  const ledger: Ledger = new Map();
+  const totalsByRate: LineTotalsByRate = new Map();
   const weekTotals: ExactWeekTotals[] = [];
   for (const week of weeks) {
-    addEntries(ledger, week.entries);
+    addEntries(totalsByRate, week.entries);
     weekTotals.push(calculateWeekTotals(week));
   }
 
-  const lines = listPayLines(listLineTotals(ledger));
+  const lines = listPayLines(listLineTotals(totalsByRate));
   const grossCents = sumBy(lines, (line) => line.amountCents);
   const topUpLines = lines.filter((line) => line.kind === 'minimumTopUp');
   const overtimeMinutes = sumBy(weekTotals, (week) => week.overtimeMinutes);

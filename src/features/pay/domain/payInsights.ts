@@ -1,5 +1,5 @@
-import { hasRounding, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { hasRounding, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { Break, Shift } from '@/features/shifts/domain/shift.types';
 import { SHORT_BREAK_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';

@@ -1,5 +1,5 @@
-import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import type { ClockTime, ShiftTime, TimeInterval } from '@/features/shifts/domain/shift.types';
 import { sumBy } from '@/utils/collections';

@@ -15,7 +15,7 @@ import type { Stub, StubAmounts } from '../domain/stub.types';
 /** Each amount as the user types it. */
 type StubFormValues = Record<keyof StubAmounts, string>;
 
-export function getStubFormValues(stub: Stub | undefined, formatter: Formatter): StubFormValues {
+export function toStubFormValues(stub: Stub | undefined, formatter: Formatter): StubFormValues {
   return {
     grossCents: formatter.formatMoneyInput(stub?.grossCents),
     includedTipsCents: formatter.formatMoneyInput(stub?.includedTipsCents),
@@ -41,7 +41,7 @@ export function createStubFormSchema(period: DateRange): z.ZodType<StubAmounts, 
     })
     .refine(({ grossCents, includedTipsCents = 0 }) => includedTipsCents <= grossCents, {
       path: ['includedTipsCents'],
-      message: toErrorMessage('stubs.errors.tipsOverGross'),
+      error: toErrorMessage('stubs.errors.tipsOverGross'),
       abort: true,
     })
     .refine(
@@ -49,14 +49,14 @@ export function createStubFormSchema(period: DateRange): z.ZodType<StubAmounts, 
         includedTipsCents + otherPayCents <= grossCents,
       {
         path: ['otherPayCents'],
-        message: toErrorMessage('stubs.errors.otherPayOverGross'),
+        error: toErrorMessage('stubs.errors.otherPayOverGross'),
       },
     )
     .refine(
       ({ workedMinutes = Infinity, overtimeMinutes = 0 }) => overtimeMinutes <= workedMinutes,
       {
         path: ['overtimeMinutes'],
-        message: toErrorMessage('stubs.errors.overtimeOverTotal'),
+        error: toErrorMessage('stubs.errors.overtimeOverTotal'),
       },
     );
 }

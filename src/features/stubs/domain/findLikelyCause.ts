@@ -1,4 +1,3 @@
-import { listPremiumScenarios } from './premiumScenarios';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
@@ -17,6 +16,7 @@ import { findClosestLoggedTips } from './loggedTips';
 import { listMinimumWageScenarios } from './minimumWageScenarios';
 import { listOvertimeScenarios } from './overtimeScenarios';
 import type { PayInputs, PayrollError, Scenario, ScenarioContext } from './payrollError.types';
+import { listPremiumScenarios } from './premiumScenarios';
 import { listOldRateScenarios, listOldSettingsScenarios } from './rateScenarios';
 import {
   listMealBreakScenarios,

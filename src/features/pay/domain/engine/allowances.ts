@@ -27,12 +27,12 @@ export function listAllowanceEntries(
     const matches = segments.filter((segment) =>
       isConditionMet(allowance, getMinuteFacts(terms, segment)),
     );
-    return week.shifts.flatMap((worked) => {
+    return week.shifts.flatMap((workedShift) => {
       const hourCount = Math.ceil(
-        sumMinutes(matches.filter(({ shift }) => shift === worked.shift)) / 60,
+        sumMinutes(matches.filter(({ shift }) => shift === workedShift.shift)) / 60,
       );
       if (hourCount === 0) return [];
-      return createAmountEntry(allowance.kind, worked, hourCount * allowance.amountCents, {
+      return createAmountEntry(allowance.kind, workedShift, hourCount * allowance.amountCents, {
         quantity: hourCount,
         rateCents: allowance.amountCents,
       });

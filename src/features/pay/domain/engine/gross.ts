@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '@/utils/collections';
 import { roundCents } from '@/utils/money';
 
-import { type LineAmount, roundLineCents } from './ledger';
+import { type LineAmount, roundLineCents } from './lineTotals';
 
 interface Supplement {
   percent: number;

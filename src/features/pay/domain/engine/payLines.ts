@@ -3,7 +3,7 @@ import { roundCents } from '@/utils/money';
 
 import { PAY_LINE_FORMULAS, type PayFormula, type PayLine } from '../pay.types';
 import { calculateGrossParts } from './gross';
-import { type LineTotal, roundLineCents } from './ledger';
+import { type LineTotal, roundLineCents } from './lineTotals';
 
 const KIND_ORDER = Object.keys(PAY_LINE_FORMULAS);
 

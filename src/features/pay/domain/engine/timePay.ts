@@ -39,14 +39,14 @@ export function calculateTimePay(
 
     const kind = getPremiumLineKind(segment.mark, premium.multiplier);
     const baseCents = terms.ruleSet.usesRegularRate ? regularRateCents : fullRateCents;
-    const extra = { multiplier: premium.multiplier - 1, reasons: premium.reasons };
-    premiumCents += (segment.minutes * extra.multiplier * baseCents) / 60;
+    const addedPremium = { multiplier: premium.multiplier - 1, reasons: premium.reasons };
+    premiumCents += (segment.minutes * addedPremium.multiplier * baseCents) / 60;
     if (isNegligible(baseCents - fullRateCents)) {
       entries.push(createHourlyEntry(kind, segment, fullRateCents, premium, role));
     } else {
       entries.push(
         createHourlyEntry(kind, segment, fullRateCents, NO_PREMIUM, role),
-        createHourlyEntry('overtimePremium', segment, baseCents, extra),
+        createHourlyEntry('overtimePremium', segment, baseCents, addedPremium),
       );
     }
   });

@@ -24,15 +24,17 @@ export interface WeekPay extends Pick<Workweek, 'startDay' | 'endDay'> {
 function listServiceChargeEntries(week: Workweek): PayEntry[] {
   return week.shifts
     .filter(({ shift }) => shift.serviceChargeCents > 0)
-    .map((worked) => createAmountEntry('serviceCharge', worked, worked.shift.serviceChargeCents));
+    .map((workedShift) =>
+      createAmountEntry('serviceCharge', workedShift, workedShift.shift.serviceChargeCents),
+    );
 }
 
 function listMealDeductionEntries(week: Workweek): PayEntry[] {
   return week.shifts
     .filter(({ settings, segments }) => settings.mealDeductionCents > 0 && segments.length > 0)
-    .map((worked) => {
-      const rateCents = -worked.settings.mealDeductionCents;
-      return createAmountEntry('mealDeduction', worked, rateCents, { quantity: 1, rateCents });
+    .map((workedShift) => {
+      const rateCents = -workedShift.settings.mealDeductionCents;
+      return createAmountEntry('mealDeduction', workedShift, rateCents, { quantity: 1, rateCents });
     });
 }
 

@@ -1,5 +1,5 @@
-import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import type { Job, Rate } from '@/features/jobs/domain/job.types';
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import type { MinimumStatus } from '../pay.types';

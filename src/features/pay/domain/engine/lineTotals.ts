@@ -14,8 +14,7 @@ export interface LineTotal extends LineAmount {
   shiftIds: string[];
 }
 
-/** Line totals, indexed by `rateCents`. */
-export type Ledger = Map<number, LineTotal[]>;
+export type LineTotalsByRate = Map<number, LineTotal[]>;
 
 function haveSameTerms(first: LineAmount, second: LineAmount): boolean {
   if (first.kind !== second.kind || first.role !== second.role) return false;
@@ -28,8 +27,8 @@ function haveSameTerms(first: LineAmount, second: LineAmount): boolean {
 }
 
 /** Adds `amount` to the total with the same terms, and returns that total. */
-function addAmount(ledger: Ledger, amount: LineAmount): LineTotal {
-  const totals = ledger.get(amount.rateCents);
+function addAmount(totalsByRate: LineTotalsByRate, amount: LineAmount): LineTotal {
+  const totals = totalsByRate.get(amount.rateCents);
   let total = totals?.find((candidate) => haveSameTerms(candidate, amount));
   if (!total) {
     const { kind, rateCents, premium, role, supplementPercent } = amount;
@@ -43,30 +42,30 @@ function addAmount(ledger: Ledger, amount: LineAmount): LineTotal {
       exactCents: 0,
       shiftIds: [],
     };
-    ledger.set(rateCents, [...(totals ?? []), total]);
+    totalsByRate.set(rateCents, [...(totals ?? []), total]);
   }
   total.quantity += amount.quantity;
   total.exactCents += amount.exactCents;
   return total;
 }
 
-export function addEntries(ledger: Ledger, entries: readonly PayEntry[]): void {
+export function addEntries(totalsByRate: LineTotalsByRate, entries: readonly PayEntry[]): void {
   entries.forEach((entry) => {
-    const { shiftIds } = addAmount(ledger, entry);
+    const { shiftIds } = addAmount(totalsByRate, entry);
     if (entry.sourceShifts) shiftIds.push(...entry.sourceShifts.map((shift) => shift.id));
     else shiftIds.push(entry.shift.id);
   });
 }
 
-export function listLineTotals(ledger: Ledger): LineTotal[] {
-  return [...ledger.values()].flat();
+export function listLineTotals(totalsByRate: LineTotalsByRate): LineTotal[] {
+  return [...totalsByRate.values()].flat();
 }
 
 /** Sums entries, or totals of disjoint workdays, line by line. */
 export function sumLineAmounts(amounts: readonly LineAmount[]): LineAmount[] {
-  const ledger: Ledger = new Map();
-  amounts.forEach((amount) => addAmount(ledger, amount));
-  return listLineTotals(ledger);
+  const totalsByRate: LineTotalsByRate = new Map();
+  amounts.forEach((amount) => addAmount(totalsByRate, amount));
+  return listLineTotals(totalsByRate);
 }
 
 /** An hourly line multiplies its whole minutes once, so no floating-point error accumulates. */
