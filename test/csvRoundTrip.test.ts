@@ -60,7 +60,7 @@ async function exportAndImport(shifts, options = {}) {
   return listImportedValues(await exportCsv(shifts, options), { jobs: options.jobs ?? [CAFE] });
 }
 
-function getValues({ id, createdAtMs, updatedAtMs, startedRetroactively, history, ...values }) {
+function omitMetadata({ id, createdAtMs, updatedAtMs, startedRetroactively, history, ...values }) {
   return values;
 }
 
@@ -79,16 +79,19 @@ it.each([
   async (language, decimalSeparator) => {
     const values = await exportAndImport(SHIFTS, { language, decimalSeparator });
 
-    expect(values).toEqual(SHIFTS.map(getValues));
+    expect(values).toEqual(SHIFTS.map(omitMetadata));
   },
 );
 
-it('restores the hours, wages and tips', async () => {
+it('restores 21 h 5 min, 446.67 in wages and 1,370.83 in net tips', async () => {
   const importedShifts = (await exportAndImport(SHIFTS)).map((values) => buildShift(values));
 
-  expect(getEarnings([CAFE], groupShiftsByMonth(importedShifts), RANGE)).toEqual(
-    getEarnings([CAFE], groupShiftsByMonth(SHIFTS), RANGE),
-  );
+  expect(getEarnings([CAFE], groupShiftsByMonth(importedShifts), RANGE)).toEqual({
+    shiftCount: 3,
+    workedMinutes: 1265,
+    wagesCents: 44_667,
+    netTipsCents: 137_083,
+  });
 });
 
 it.each([
@@ -98,7 +101,7 @@ it.each([
   const jobs = [CAFE, buildJob({ id: 'job-2', ...overrides })];
   const shifts = [buildShift({ jobId: 'job-2' }), buildShift()];
 
-  expect(await exportAndImport(shifts, { jobs })).toEqual(shifts.map(getValues));
+  expect(await exportAndImport(shifts, { jobs })).toEqual(shifts.map(omitMetadata));
 });
 
 const FIRST_0130_MS = parseInstant('2026-11-01 01:30');
@@ -120,7 +123,7 @@ it.each([
     buildClockShift('2026-10-31', FIRST_0130_MS - 5 * MS_PER_HOUR, FIRST_0130_MS + MS_PER_HOUR),
   ],
 ])('restores the instants of a shift %s', async (_description, shift) => {
-  expect(await exportAndImport([shift])).toEqual([getValues(shift)]);
+  expect(await exportAndImport([shift])).toEqual([omitMetadata(shift)]);
 });
 
 it('restores the name and amount of each tip-out recipient', async () => {

@@ -117,7 +117,7 @@ const fileNames = readdirSync(CASE_DIRECTORY).filter((fileName) => fileName.ends
 
 describe.each(fileNames)('%s', (fileName) => {
   for (const payCase of JSON.parse(readFileSync(join(CASE_DIRECTORY, fileName), 'utf8'))) {
-    test(payCase.title, () => {
+    it(payCase.title, () => {
       const { expected } = payCase;
 
       const pay = calculatePay(toJob(payCase), toShifts(payCase), payCase.period);

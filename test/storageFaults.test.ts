@@ -144,7 +144,7 @@ describe.each(OPERATIONS)('during $name', (operation) => {
   });
 
   it.each(FAULTS.filter(({ endsProcess }) => !endsProcess))(
-    'a write that $name does not cost the next save',
+    'a write that $name does not lose the next save',
     async (fault) => {
       for (const { services, database } of await runWithEachFault(operation, fault)) {
         await database.commit(() => ({ savedShifts: [LATER_SHIFT] }));

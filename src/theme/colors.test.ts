@@ -26,7 +26,7 @@ describe.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
 ])('the %s theme', (_scheme, colors) => {
-  it.each(TEXT_PAIRS)('gives %s on %s a contrast of at least 4.5', (text, ground) => {
-    expect(calculateContrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(4.5);
+  it.each(TEXT_PAIRS)('gives %s on %s a contrast of at least 4.5', (text, background) => {
+    expect(calculateContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 });

@@ -96,14 +96,17 @@ it.each([
   ],
   [0, 'its deletion is saved', ['Photo 1 of 1', 'Delete photo', 'Delete', 'Save shift']],
   [0, 'the shift is deleted', ['Delete shift', 'Delete']],
-])('leaves %i files of a shift with one photo when %s', async (expectedCount, _title, labels) => {
-  const services = await renderShiftWithPhoto();
-  await pressControl(SHIFT_ROW);
+])(
+  'leaves %i files of a shift with one photo when %s',
+  async (expectedCount, _description, labels) => {
+    const services = await renderShiftWithPhoto();
+    await pressControl(SHIFT_ROW);
 
-  for (const label of labels) await pressControl(label);
+    for (const label of labels) await pressControl(label);
 
-  expect(services.files.contents.size).toBe(expectedCount);
-});
+    expect(services.files.contents.size).toBe(expectedCount);
+  },
+);
 
 describe('an edit that the system interrupts', () => {
   async function interruptInBackground(services) {

@@ -105,7 +105,7 @@ it('starts the shift and shows it on the lock screen while the permission prompt
 it.each([
   ['ended', ['End shift']],
   ['discarded', [/^Fix this shift/, 'I started it by mistake', 'Discard shift']],
-])('clears the lock screen and the reminder when the shift is %s', async (_case, labels) => {
+])('clears the lock screen and the reminder when the shift is %s', async (_description, labels) => {
   const { notifier, shiftActivity } = await renderApp({ runningShift });
 
   for (const label of labels) await pressControl(label);

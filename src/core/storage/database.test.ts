@@ -76,11 +76,16 @@ describe('loading', () => {
     expect(database.store.getState().status).toBe('ready');
   });
 
-  it('refuses commits to a store of a newer schema version', async () => {
-    storage.values.set('shiftjar/1/schemaVersion', '99');
-    const database = await launchDatabase();
-    expect(database.store.getState().status).toBe('unsupportedVersion');
-    await expect(database.commit(() => ({ jobs: [] }))).rejects.toThrow('status must be "ready"');
+  describe('a store of a newer schema version', () => {
+    beforeEach(() => void storage.values.set('shiftjar/1/schemaVersion', '99'));
+
+    it('has the status unsupportedVersion', async () => {
+      expect((await launchDatabase()).store.getState().status).toBe('unsupportedVersion');
+    });
+
+    it('refuses a commit', async () => {
+      await expect(commitAfterLaunch({ jobs: [] })).rejects.toThrow('status must be "ready"');
+    });
   });
 });
 

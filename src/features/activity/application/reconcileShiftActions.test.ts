@@ -118,7 +118,7 @@ it.each([
   ['30 hours after its Start', '2027-03-20 23:00'],
   ['before its Start, after the clock was set back', '2027-03-19 16:00'],
   ['after the start of a saved shift', '2027-03-20 10:00'],
-])('asks for the end time of an End %s', async (_case, endTime) => {
+])('asks for the end time of an End %s', async (_description, endTime) => {
   const savedShift = buildShift({ start: '2027-03-20 09:00', end: '2027-03-20 09:30' });
   const services = await createServices({ runningShift, shifts: [savedShift] });
   tapEnd(services, endTime);

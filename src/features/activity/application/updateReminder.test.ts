@@ -28,19 +28,19 @@ it('schedules nothing when the permission is refused', async () => {
 
   const notifier = await getNotifierAfterUpdate({ runningShift, overrides });
 
-  expect(notifier.schedule).not.toHaveBeenCalled();
+  expect(notifier.getReminder()).toBeUndefined();
 });
 
 it('schedules nothing for a shift that is already past 12 hours', async () => {
   const notifier = await getNotifierAfterUpdate({ runningShift, now: '2027-03-20 06:00' });
 
-  expect(notifier.schedule).not.toHaveBeenCalled();
+  expect(notifier.getReminder()).toBeUndefined();
 });
 
 it.each([
   ['no shift is running', {}],
   ['the app is in the background', { runningShift, appStatus: 'background' }],
-])('does not request the permission while %s', async (_case, options) => {
+])('does not request the permission while %s', async (_description, options) => {
   const notifier = await getNotifierAfterUpdate(options);
 
   expect(notifier.requestPermission).not.toHaveBeenCalled();

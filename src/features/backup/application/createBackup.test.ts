@@ -30,12 +30,20 @@ it('includes a shift that was just ended on the lock screen', async () => {
   });
 });
 
-it('splits 3 photos of 900 KB into 2 parts', async () => {
-  const services = await createOpenServices({ shifts: SHIFTS, photoBytes: 900_000 });
-  const onProgress = jest.fn();
-  const { file } = await createBackup(services, undefined, { onProgress });
-  expect(readBackupHeader(services.files, file.uri).partCount).toBe(2);
-  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+describe('3 photos of 900 KB', () => {
+  const options = { shifts: SHIFTS, photoBytes: 900_000 };
+
+  it('are split into 2 parts', async () => {
+    const services = await createOpenServices(options);
+    const { file } = await createBackup(services);
+    expect(readBackupHeader(services.files, file.uri).partCount).toBe(2);
+  });
+
+  it('give a progress of 0.5 and then 1', async () => {
+    const onProgress = jest.fn();
+    await createBackup(await createOpenServices(options), undefined, { onProgress });
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
 });
 
 it('leaves out the entitlement', async () => {

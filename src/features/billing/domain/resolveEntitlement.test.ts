@@ -15,7 +15,7 @@ it.each([
   ['no purchase', []],
   ['a pending payment', [buildPurchase('lifetime', { isPaid: false })]],
   ['an unknown product', [buildPurchase('monthly', { productIds: ['other'] })]],
-])('returns the free tier for %s', (_name, purchases) => {
+])('returns the free tier for %s', (_description, purchases) => {
   expect(resolvePurchases(purchases)).toEqual(FREE_ENTITLEMENT);
 });
 

@@ -38,7 +38,7 @@ it.each([
   ['a discounted first month', [{ ...MONTHLY_PHASE, displayPrice: '$0.99' }, MONTHLY_PHASE]],
   ['a yearly base plan', [{ ...MONTHLY_PHASE, period: 'P1Y' }]],
   ['a trial that is not a number of days', buildTrialOffer('P1M').phases],
-])('ignores %s', (_name, phases) => {
+])('ignores %s', (_description, phases) => {
   const otherOffer = { ...MONTHLY_OFFER, offerToken: 'other', phases };
 
   expect(selectOffers([otherOffer, MONTHLY_OFFER], PRODUCT_IDS)).toMatchObject([

@@ -67,7 +67,7 @@ it('rejects archiving the job of the running shift', async () => {
 it.each([
   ['a saved shift', { shifts: [buildShift()] }],
   ['a running shift', { runningShift: buildRunningShift() }],
-])('rejects deleting a job with %s', async (_title, records) => {
+])('rejects deleting a job with %s', async (_description, records) => {
   const database = await openDatabase(await createTestServices(records));
   await expect(deleteJob(database, 'job-1')).rejects.toThrow('no shifts');
 });

@@ -109,7 +109,7 @@ it.each([
   ['drops a city minimum of 17.00', 1700, undefined],
   ['keeps a city minimum of 19.00', 1900, 1900],
   ['keeps a youth minimum of 15.00', 1500, 1500],
-])('%s on a raise after California reached 17.40', (_title, minWageCents, expected) => {
+])('%s on a raise after California reached 17.40', (_description, minWageCents, expected) => {
   const rate = { effectiveFrom: '2026-06-01', baseRateCents: 2000, minWageCents };
   const job = buildJob({ ruleSetId: 'us-ca', rates: [rate] });
   const { data } = parseForm(job, { 'roles.0.currentRate.baseRateCents': '21' });

@@ -28,7 +28,7 @@ describe('a change on March 14 to a job at 6.00, with shifts from 19:48 to midni
     ['meal deduction', { mealDeductionCents: 300 }, { mealDeductionCents: 0 }, [2220, 2520]],
     ['supplement', { wageSupplementPercent: 4 }, { wageSupplementPercent: 6 }, [2621, 2671]],
     ['tip credit', {}, { tipped: false }, [2520, 3045]],
-  ])('keeps the earlier %s for the earlier shift', (_name, fields, changes, expected) => {
+  ])('keeps the earlier %s for the earlier shift', (_description, fields, changes, expected) => {
     const job = changeJob(buildJob({ rateCents: 600, ...fields }), changes, '2027-03-14');
 
     const { weeks } = calculateAllPay(job, shifts);
@@ -68,7 +68,7 @@ describe('a meal deduction that rose from 1.00 to 2.00 on March 1', () => {
     ['from March 1', '2027-03-01', [100, 100, 300, 300]],
     ['from February 1', '2027-02-01', [100, 300, 300, 300]],
     ['as a correction, from March 1', undefined, [100, 100, 300, 300]],
-  ])('becomes 3.00 %s', (_title, effectiveFrom, expected) => {
+  ])('becomes 3.00 %s', (_description, effectiveFrom, expected) => {
     const changedJob = changeJob(job, { mealDeductionCents: 300 }, effectiveFrom);
 
     const amounts = ['01', '02', '03', '04'].map(
@@ -137,7 +137,7 @@ it.each([
   ['as a correction', undefined],
   ['from the same date', '2027-03-17'],
   ['before it starts', '2027-03-01'],
-])('undoes a change of schedule that is set back %s', (_title, effectiveFrom) => {
+])('undoes a change of schedule that is set back %s', (_description, effectiveFrom) => {
   const schedule = { payPeriod: 'weekly', periodAnchor: '2027-01-03', workweekStartDay: 0 };
   const newSchedule = { payPeriod: 'biweekly', periodAnchor: '2027-03-17', workweekStartDay: 3 };
   const changedJob = changeJob(buildJob(schedule), newSchedule, '2027-03-17');

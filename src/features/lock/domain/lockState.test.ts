@@ -26,14 +26,14 @@ describe('while the prompt is open', () => {
     ['Face ID succeeds', [INACTIVE, SUCCESS, ACTIVE]],
     ['Android’s passcode screen succeeds before the app is active', [BACKGROUND, SUCCESS, ACTIVE]],
     ['Android’s passcode screen succeeds after the app is active', [BACKGROUND, ACTIVE, SUCCESS]],
-  ])('unlocks when %s', (_name, events) => {
+  ])('unlocks when %s', (_description, events) => {
     expect(getPhaseAfter(AUTHENTICATING_STATE, events)).toBe('unlocked');
   });
 
   it.each([
     ['Face ID', [INACTIVE, CANCELLED, ACTIVE]],
     ['Android’s passcode screen', [BACKGROUND, CANCELLED, ACTIVE]],
-  ])('does not prompt again after %s is cancelled', (_name, events) => {
+  ])('does not prompt again after %s is cancelled', (_description, events) => {
     expect(getPhaseAfter(AUTHENTICATING_STATE, events)).toBe('cancelled');
   });
 

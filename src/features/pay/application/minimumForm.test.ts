@@ -10,10 +10,10 @@ function parseMinimum(ruleSetId, text) {
   });
 }
 
-test('rejects a state minimum below the federal one', () => {
+it('rejects a state minimum below the federal one', () => {
   expect(parseMinimum('us-ny', '7.24').error.issues[0].message).toBe('pay.minimum.belowFederal');
 });
 
-test('accepts 0 where no minimum is known', () => {
+it('accepts 0 where no minimum is known', () => {
   expect(parseMinimum('ae', '0').data).toEqual({ minWageCents: 0 });
 });

@@ -30,7 +30,7 @@ function listShares({ shifts }) {
   return shifts.map(({ shift, share }) => normalizeSpaces(`${shift.date}: ${share}`));
 }
 
-test('lists the overtime hours of each shift, not its worked hours', () => {
+it('lists the overtime hours of each shift, not its worked hours', () => {
   const context = buildContext(buildRegionJob('us-ca'), buildDailyShifts(MONDAY, [10, 8, 13]));
 
   expect(listShares(explainFirstLine('dailyOvertime', context))).toEqual([
@@ -39,14 +39,14 @@ test('lists the overtime hours of each shift, not its worked hours', () => {
   ]);
 });
 
-test('lists only the hours in the period for a shift that a fixed workday splits', () => {
+it('lists only the hours in the period for a shift that a fixed workday splits', () => {
   const shifts = [buildTimedShift('2027-03-13', '20:00-01:00')];
   const context = buildContext(buildJob({ workdayStartMinute: 0 }), shifts);
 
   expect(listShares(explainFirstLine('regular', context))).toEqual(['2027-03-13: 1 h']);
 });
 
-test('lists the amount of each service charge', () => {
+it('lists the amount of each service charge', () => {
   const shifts = buildDailyShifts(MONDAY, [8], { serviceChargeCents: 4550 });
 
   expect(listShares(explainFirstLine('serviceCharge', buildContext(buildJob(), shifts)))).toEqual([
@@ -54,7 +54,7 @@ test('lists the amount of each service charge', () => {
   ]);
 });
 
-test('repeats the arithmetic in minutes when the hours are not whole', () => {
+it('repeats the arithmetic in minutes when the hours are not whole', () => {
   const context = buildContext(buildJob(), [buildTimedShift(MONDAY, '09:00-14:20')]);
 
   expect(normalizeSpaces(explainFirstLine('regular', context).arithmetic)).toBe(
@@ -62,7 +62,7 @@ test('repeats the arithmetic in minutes when the hours are not whole', () => {
   );
 });
 
-test('subtracts the displayed tip credit of 28.27 in the arithmetic of a top-up', () => {
+it('subtracts the displayed tip credit of 28.27 in the arithmetic of a top-up', () => {
   const shifts = [buildTimedShift(MONDAY, '09:00-14:20', { cardTipsCents: 20000 })];
   const context = buildContext(buildJob({ ruleSetId: 'us-ny', rateCents: 213 }), shifts);
 
@@ -70,7 +70,7 @@ test('subtracts the displayed tip credit of 28.27 in the arithmetic of a top-up'
   expect(explainFirstLine('minimumTopUp', context).arithmetic).toBe('$73.98 − $28.27');
 });
 
-test('points to the premium line when a service charge raises the regular rate', () => {
+it('points to the premium line when a service charge raises the regular rate', () => {
   const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9], { serviceChargeCents: 900 });
 
   expect(explainFirstLine('weeklyOvertime', buildContext(buildJob(), shifts)).rules).toContain(
@@ -78,7 +78,7 @@ test('points to the premium line when a service charge raises the regular rate',
   );
 });
 
-test('says that a split-shift premium needs a gap that the employer scheduled', () => {
+it('says that a split-shift premium needs a gap that the employer scheduled', () => {
   const shifts = [buildTimedShift(MONDAY, '08:00-11:00'), buildTimedShift(MONDAY, '17:00-21:00')];
   const context = buildContext(buildRegionJob('us-ca', { rateCents: 1740 }), shifts);
 
@@ -87,7 +87,7 @@ test('says that a split-shift premium needs a gap that the employer scheduled', 
   );
 });
 
-test('cites no statute for a meal deduction', () => {
+it('cites no statute for a meal deduction', () => {
   const context = buildContext(
     buildJob({ mealDeductionCents: 300 }),
     buildDailyShifts(MONDAY, [8]),
@@ -96,7 +96,7 @@ test('cites no statute for a meal deduction', () => {
   expect(explainFirstLine('mealDeduction', context).source).toBeUndefined();
 });
 
-test('names the region, its date and what it leaves out for the gross', () => {
+it('names the region, its date and what it leaves out for the gross', () => {
   const { rules, source } = explainGross(0, buildContext(buildRegionJob('us-ca'), []));
 
   expect(rules.join(' ')).toMatch(
@@ -105,7 +105,7 @@ test('names the region, its date and what it leaves out for the gross', () => {
   expect(source).toMatch(/^Rules as of Jan 7, 2027: California Labor Code/);
 });
 
-test('lists the minutes that rounding adds to or removes from each shift', () => {
+it('lists the minutes that rounding adds to or removes from each shift', () => {
   const context = buildContext(buildJob({ roundingMinutes: 15 }), [
     buildTimedShift('2027-03-15', '08:54-17:06'),
     buildTimedShift('2027-03-16', '09:00-17:00'),

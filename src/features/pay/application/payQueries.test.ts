@@ -35,13 +35,13 @@ describe.each([
     { start: '2027-03-01', end: '2027-03-01' },
   ];
 
-  test('getPayBreakdown equals the uncached calculation', () => {
+  it('getPayBreakdown equals the uncached calculation', () => {
     for (const range of ranges) {
       expect(getPayBreakdown(job, shiftsByMonth, range)).toEqual(calculatePay(job, shifts, range));
     }
   });
 
-  test('getEarnings has the gross and the minutes of the breakdown', () => {
+  it('getEarnings has the gross and the minutes of the breakdown', () => {
     for (const range of ranges) {
       const { grossCents, workedMinutes } = calculatePay(job, shifts, range);
 
@@ -52,7 +52,7 @@ describe.each([
     }
   });
 
-  test('listRequiredShifts lists enough shifts for the same result', () => {
+  it('listRequiredShifts lists enough shifts for the same result', () => {
     for (const range of ranges) {
       expect(calculatePay(job, listRequiredShifts(job, shiftsByMonth, range), range)).toEqual(
         calculatePay(job, shifts, range),
@@ -64,7 +64,7 @@ describe.each([
 describe('getEarnings', () => {
   const april = { start: '2027-04-01', end: '2027-04-30' };
 
-  test('recalculates a month when the month before it loads', () => {
+  it('recalculates a month when the month before it loads', () => {
     const job = buildJob();
     const shiftsByMonth = groupShiftsByMonth(buildDailyShifts('2027-03-28', [10, 10, 10, 10, 10]));
     getEarnings([job], { '2027-04': shiftsByMonth['2027-04'] }, april);
@@ -72,7 +72,7 @@ describe('getEarnings', () => {
     expect(getEarnings([job], shiftsByMonth, april).wagesCents).toBe(30000);
   });
 
-  test('reads no month that is far from the range', () => {
+  it('reads no month that is far from the range', () => {
     const readDistantMonth = jest.fn();
     const shiftsByMonth = Object.defineProperty({}, '2026-12', {
       get: readDistantMonth,
@@ -84,7 +84,7 @@ describe('getEarnings', () => {
     expect(readDistantMonth).not.toHaveBeenCalled();
   });
 
-  test('adds up only the given jobs', () => {
+  it('adds up only the given jobs', () => {
     const jobs = [buildJob(), buildJob({ id: 'job-2', rateCents: 1000 })];
     const shifts = ['job-1', 'job-2', 'job-3'].flatMap((jobId) =>
       buildDailyShifts('2027-04-05', [5], { jobId, cardTipsCents: 5000, tipOutCents: 500 }),
@@ -98,7 +98,7 @@ describe('getEarnings', () => {
     });
   });
 
-  test('throws for jobs in different currencies', () => {
+  it('throws for jobs in different currencies', () => {
     expect(() => getEarnings([buildJob(), buildJob({ currency: 'CAD' })], {}, april)).toThrow(
       'jobs must share one currency, received USD, CAD',
     );
@@ -106,7 +106,7 @@ describe('getEarnings', () => {
 });
 
 describe('getShiftEarnings', () => {
-  test('gives the overtime to the shift that worked it', () => {
+  it('gives the overtime to the shift that worked it', () => {
     const shifts = buildDailyShifts('2027-01-11', [9, 9, 9, 9, 9]);
     const getWagesCents = (shift) =>
       getShiftEarnings(buildJob(), groupShiftsByMonth(shifts), shift).wagesCents;
@@ -114,7 +114,7 @@ describe('getShiftEarnings', () => {
     expect(shifts.map(getWagesCents)).toEqual([18000, 18000, 18000, 18000, 23000]);
   });
 
-  test('includes the minutes that a fixed workday puts in the next workweek and month', () => {
+  it('includes the minutes that a fixed workday puts in the next workweek and month', () => {
     const shift = buildTimedShift('2027-07-31', '20:00-02:00');
 
     expect(
@@ -125,13 +125,13 @@ describe('getShiftEarnings', () => {
 });
 
 describe('getQualifiedOvertime', () => {
-  test.each([
+  it.each([
     ['counts the hours over 40', 'us-ca', '2027-01-10', [6, 10, 13, 8, 8, 9, 9], 23000],
     ['leaves out state daily overtime', 'us-ca', '2027-01-10', [13, 13], 0],
     ['counts all overtime under 8/80', 'us-8-80', '2027-01-10', [13, 13], 10000],
     ['counts only the workdays of the year', 'us', '2026-12-27', [10, 10, 10, 10, 10, 10], 10000],
     ['returns nothing outside US rules', 'ca-on', '2027-01-10', [12, 12, 12, 12], undefined],
-  ])('%s', (_title, ruleSetId, firstDate, dailyHours, premiumCents) => {
+  ])('%s', (_description, ruleSetId, firstDate, dailyHours, premiumCents) => {
     const shiftsByMonth = groupShiftsByMonth(buildDailyShifts(firstDate, dailyHours));
 
     expect(
@@ -141,7 +141,7 @@ describe('getQualifiedOvertime', () => {
   });
 });
 
-test('totals the card tips of the period and not of the rest of its workweek', () => {
+it('totals the card tips of the period and not of the rest of its workweek', () => {
   const shifts = ['2027-03-15', '2027-03-16'].map((date) =>
     buildTimedShift(date, '09:00-17:00', { cashTipsCents: 1000, cardTipsCents: 5000 }),
   );

@@ -150,7 +150,7 @@ describe.each(listRuleSets().map((ruleSet, index) => [ruleSet.id, ruleSet, SEED 
       }));
     });
 
-    test('puts each worked minute in exactly one tier', () => {
+    it('puts each worked minute in exactly one tier', () => {
       for (const { job, shifts, pay } of results) {
         const workedMinutes = sumBy(shifts, (shift) => getWorkedMinutes(job, shift.time));
         const overtimeMinutes = pay.tier1OvertimeMinutes + pay.tier2OvertimeMinutes;
@@ -161,14 +161,14 @@ describe.each(listRuleSets().map((ruleSet, index) => [ruleSet.id, ruleSet, SEED 
       }
     });
 
-    test('has lines and weeks that each add up to the gross', () => {
+    it('has lines and weeks that each add up to the gross', () => {
       for (const { pay } of results) {
         expect(sumBy(pay.lines, (line) => line.amountCents)).toBe(pay.grossCents);
         expect(sumBy(pay.weeks, (week) => week.grossCents)).toBe(pay.grossCents);
       }
     });
 
-    test('gives each line a formula that reproduces its amount', () => {
+    it('gives each line a formula that reproduces its amount', () => {
       for (const { pay } of results) {
         expect(pay.lines.map((line) => roundCents(evaluateFormula(line)))).toEqual(
           pay.lines.map((line) => Math.abs(line.amountCents)),
@@ -176,7 +176,7 @@ describe.each(listRuleSets().map((ruleSet, index) => [ruleSet.id, ruleSet, SEED 
       }
     });
 
-    test('ignores the order of the shifts', () => {
+    it('ignores the order of the shifts', () => {
       for (const { job, shifts, pay } of results) {
         const [shuffledShifts] = fc.sample(
           fc.shuffledSubarray(shifts, { minLength: shifts.length }),
@@ -187,7 +187,7 @@ describe.each(listRuleSets().map((ruleSet, index) => [ruleSet.id, ruleSet, SEED 
       }
     });
 
-    test('has adjacent periods that add up to the whole, within rounding', () => {
+    it('has adjacent periods that add up to the whole, within rounding', () => {
       for (const { job, shifts, pay } of results) {
         const splitDate = shifts[Math.floor(shifts.length / 2)].date;
         const first = calculatePay(job, shifts, { ...RANGE, end: splitDate });

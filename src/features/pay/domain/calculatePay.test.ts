@@ -18,7 +18,7 @@ const ALL_DAY = { startMinute: 0, endMinute: 0 };
 const NIGHT = { kind: 'flat', amountCents: 100, startMinute: 1320, endMinute: 360 };
 
 describe('lines', () => {
-  test('shows a tipped week at the full rate, with the tip credit and the top-up', () => {
+  it('shows a tipped week at the full rate, with the tip credit and the top-up', () => {
     const pay = calculateAllPay(SERVER_JOB, buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]));
 
     expect(pay.lines).toMatchObject([
@@ -29,7 +29,7 @@ describe('lines', () => {
     ]);
   });
 
-  test('separates daily, weekly, seventh-day and double time', () => {
+  it('separates daily, weekly, seventh-day and double time', () => {
     const pay = calculateAllPay(
       buildRegionJob('us-ca'),
       buildDailyShifts(SUNDAY, [6, 10, 13, 8, 8, 9, 9]),
@@ -47,7 +47,7 @@ describe('lines', () => {
     ]);
   });
 
-  test('shows the premium by itself when the regular rate differs from the full rate', () => {
+  it('shows the premium by itself when the regular rate differs from the full rate', () => {
     const pay = calculateAllPay(
       buildJob(),
       buildDailyShifts(MONDAY, [10, 10, 10, 10, 10], { serviceChargeCents: 2000 }),
@@ -59,13 +59,13 @@ describe('lines', () => {
     ]);
   });
 
-  test('lists only the shifts behind a line', () => {
+  it('lists only the shifts behind a line', () => {
     const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9]);
 
     expect(calculateAllPay(buildJob(), shifts).lines[1].shiftIds).toEqual([shifts[4].id]);
   });
 
-  test('names the premiums in a multiplier', () => {
+  it('names the premiums in a multiplier', () => {
     const shifts = [buildTimedShift(MONDAY, '22:00-23:00', { isRestDay: true })];
 
     expect(calculateAllPay(buildRegionJob('ph'), shifts).lines).toMatchObject([
@@ -73,13 +73,13 @@ describe('lines', () => {
     ]);
   });
 
-  test('has no lines or weeks for a period with no shifts', () => {
+  it('has no lines or weeks for a period with no shifts', () => {
     expect(calculateAllPay(buildJob(), [])).toMatchObject({ lines: [], weeks: [], grossCents: 0 });
   });
 });
 
 describe('periods', () => {
-  test('clips weekly subtotals to the period', () => {
+  it('clips weekly subtotals to the period', () => {
     const shifts = buildDailyShifts('2027-01-12', [9, 9, 9, 9, 9, 0, 8]);
 
     expect(
@@ -90,7 +90,7 @@ describe('periods', () => {
     ]);
   });
 
-  test('dates the shortfall on the last worked day of its week', () => {
+  it('dates the shortfall on the last worked day of its week', () => {
     const shifts = buildDailyShifts('2027-01-15', [10, 10]);
 
     expect(
@@ -98,21 +98,21 @@ describe('periods', () => {
     ).toBe(10240);
   });
 
-  test('counts the tips of a shift in the workweek of its first worked minute', () => {
+  it('counts the tips of a shift in the workweek of its first worked minute', () => {
     const shifts = [buildTimedShift(SATURDAY, '20:00-02:00', { cashTipsCents: 30000 })];
     const { weeks } = calculateAllPay({ ...SERVER_JOB, workdayStartMinute: 0 }, shifts);
 
     expect(weeks.map((week) => week.shortfallCents)).toEqual([0, 1024]);
   });
 
-  test('puts the minutes before a fixed workday starts on the previous day', () => {
+  it('puts the minutes before a fixed workday starts on the previous day', () => {
     const job = buildJob({ workdayStartMinute: 240 });
     const shifts = [buildTimedShift('2027-01-17', '02:00-10:00')];
 
     expect(calculatePay(job, shifts, { start: SUNDAY, end: SATURDAY }).workedMinutes).toBe(120);
   });
 
-  test('keeps a start that rounds up to midnight on its own day', () => {
+  it('keeps a start that rounds up to midnight on its own day', () => {
     const shifts = [buildTimedShift(SATURDAY, '23:55-04:00')];
 
     expect(
@@ -121,7 +121,7 @@ describe('periods', () => {
     ).toBe(240);
   });
 
-  test('keeps the hours of another job out of the overtime count', () => {
+  it('keeps the hours of another job out of the overtime count', () => {
     const shifts = [
       ...buildDailyShifts(SUNDAY, [12, 12], { jobId: 'job-2' }),
       ...buildDailyShifts('2027-01-13', [12, 12]),
@@ -135,7 +135,7 @@ describe('periods', () => {
 });
 
 describe('minimum wage', () => {
-  test.each([
+  it.each([
     ['gives an untipped job no tip credit', { tipped: false }, { cashTipsCents: 9000 }, 5120],
     ['never makes the tip credit negative', {}, { tipOutCents: 2000 }, 5120],
     ['counts a service charge under US rules', {}, { serviceChargeCents: 2000 }, 3120],
@@ -151,7 +151,7 @@ describe('minimum wage', () => {
       { cashTipsCents: 30000, pool: { shareCents: 2200, includesOwnTips: true } },
       2920,
     ],
-  ])('%s', (_title, jobFields, shiftFields, shortfallCents) => {
+  ])('%s', (_description, jobFields, shiftFields, shortfallCents) => {
     const job = buildJob({ rateCents: 213, ...jobFields });
 
     expect(calculateAllPay(job, buildDailyShifts(MONDAY, [10], shiftFields)).shortfallCents).toBe(
@@ -159,7 +159,7 @@ describe('minimum wage', () => {
     );
   });
 
-  test('does not let a role above the minimum reduce the tip credit of another', () => {
+  it('does not let a role above the minimum reduce the tip credit of another', () => {
     const job = {
       ...SERVER_JOB,
       rates: [
@@ -175,7 +175,7 @@ describe('minimum wage', () => {
     expect(calculateAllPay(job, shifts).shortfallCents).toBe(0);
   });
 
-  test.each([
+  it.each([
     ['us-tx', '2026-06-01', 'known'],
     ['us-wa', '2026-06-01', 'federalFallback'],
     ['us-wa', '2026-10-30', 'known'],
@@ -190,7 +190,7 @@ describe('minimum wage', () => {
 });
 
 describe('differentials', () => {
-  test('adds the night differential to the larger of weekend and holiday', () => {
+  it('adds the night differential to the larger of weekend and holiday', () => {
     const job = buildJob({
       nightDifferential: NIGHT,
       weekendDifferential: { ...ALL_DAY, kind: 'flat', amountCents: 200 },
@@ -206,7 +206,7 @@ describe('differentials', () => {
     ]);
   });
 
-  test('takes a percentage of the full rate, not of the cash wage', () => {
+  it('takes a percentage of the full rate, not of the cash wage', () => {
     const job = { ...SERVER_JOB, weekendDifferential: { ...ALL_DAY, kind: 'pct', percent: 10 } };
 
     expect(listAmounts(calculateAllPay(job, buildDailyShifts(SUNDAY, [10])))).toContainEqual([
@@ -215,7 +215,7 @@ describe('differentials', () => {
     ]);
   });
 
-  test('gives a shift with no clock times only the all-day differentials', () => {
+  it('gives a shift with no clock times only the all-day differentials', () => {
     const job = buildJob({
       nightDifferential: NIGHT,
       weekendDifferential: { ...NIGHT, ...ALL_DAY },
@@ -227,7 +227,7 @@ describe('differentials', () => {
     ]);
   });
 
-  test.each([
+  it.each([
     ['us', 5000],
     ['ca-qc', 0],
   ])(
@@ -245,7 +245,7 @@ describe('differentials', () => {
 });
 
 describe('gross', () => {
-  test('pays the supplement on wages and service charges, before meal deductions', () => {
+  it('pays the supplement on wages and service charges, before meal deductions', () => {
     const job = buildJob({ wageSupplementPercent: 4, mealDeductionCents: 500 });
 
     expect(
@@ -260,7 +260,7 @@ describe('gross', () => {
     ]);
   });
 
-  test('never goes below 0', () => {
+  it('never goes below 0', () => {
     expect(
       listAmounts(
         calculateAllPay(buildJob({ mealDeductionCents: 800 }), [
@@ -274,7 +274,7 @@ describe('gross', () => {
     ]);
   });
 
-  test('pays the service charge of a shift with no worked time, and deducts no meal', () => {
+  it('pays the service charge of a shift with no worked time, and deducts no meal', () => {
     const shifts = [buildHoursShift(MONDAY, { hours: 0, serviceChargeCents: 4000 })];
 
     expect(listAmounts(calculateAllPay(buildJob({ mealDeductionCents: 500 }), shifts))).toEqual([

@@ -14,19 +14,19 @@ describe('a minimum of 15.50 for 2025, on a New York job whose rate of 15.00 is 
   const rates = [{ effectiveFrom: '2027-03-01', baseRateCents: 1500 }];
   const job = setMissingMinimum(buildRegionJob('us-ny', { rates }), WEEK_IN_2025, 1550);
 
-  test('applies to the week in 2025', () => {
+  it('applies to the week in 2025', () => {
     expect(calculateTenHours(job, WEEK_IN_2025)).toMatchObject({
       minimumStatus: 'known',
       grossCents: 15500,
     });
   });
 
-  test('leaves the 2027 minimum at 16.00', () => {
+  it('leaves the 2027 minimum at 16.00', () => {
     expect(calculateTenHours(job, WEEK_IN_2027).grossCents).toBe(16000);
   });
 });
 
-test('sets the minimum only on the rows that apply in the range and have none', () => {
+it('sets the minimum only on the rows that apply in the range and have none', () => {
   const rates = [
     { effectiveFrom: '2024-01-01', baseRateCents: 7000 },
     { effectiveFrom: '2025-01-01', baseRateCents: 8000 },

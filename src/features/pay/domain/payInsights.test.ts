@@ -6,7 +6,7 @@ import { calculatePayInsights } from './payInsights';
 const DATE = '2027-01-11';
 const WEEK = { start: '2027-01-10', end: '2027-01-16' };
 
-test('returns the pay that rounding removes as a negative effect', () => {
+it('returns the pay that rounding removes as a negative effect', () => {
   const shifts = [buildTimedShift(DATE, '08:54-17:06')];
 
   expect(
@@ -14,7 +14,7 @@ test('returns the pay that rounding removes as a negative effect', () => {
   ).toBe(-400);
 });
 
-test.each([
+it.each([
   [undefined, -2000],
   [240, 0],
 ])(
@@ -39,7 +39,7 @@ describe('short unpaid breaks', () => {
     ],
   });
 
-  test('values those of 20 minutes or less, overtime included', () => {
+  it('values those of 20 minutes or less, overtime included', () => {
     expect(calculatePayInsights(buildRegionJob('us-ca'), [shift], WEEK).shortUnpaidBreaks).toEqual({
       breakCount: 2,
       valueCents: 1500,
@@ -47,7 +47,7 @@ describe('short unpaid breaks', () => {
     });
   });
 
-  test('does not replace them with the automatic meal break', () => {
+  it('does not replace them with the automatic meal break', () => {
     const job = buildJob({ autoMealBreak: { minutes: 30, afterMinutes: 360 } });
     const breaks = [{ start: `${DATE} 10:00`, end: `${DATE} 10:15`, paid: false }];
     const shifts = [buildTimedShift(DATE, '09:00-17:00', { breaks })];
@@ -55,7 +55,7 @@ describe('short unpaid breaks', () => {
     expect(calculatePayInsights(job, shifts, WEEK).shortUnpaidBreaks.valueCents).toBe(500);
   });
 
-  test('reports none outside US rules', () => {
+  it('reports none outside US rules', () => {
     expect(
       calculatePayInsights(buildRegionJob('gb'), [shift], WEEK).shortUnpaidBreaks,
     ).toBeUndefined();

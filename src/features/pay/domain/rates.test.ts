@@ -6,7 +6,7 @@ const rates = [
   { role: 'Server', effectiveFrom: '2026-06-01', baseRateCents: 1500 },
 ];
 
-test.each([
+it.each([
   ['the earliest row for an earlier date', 'Server', '2020-01-01', 1500],
   ['the old row on the day before a raise', 'Server', '2026-12-31', 1500],
   ['the new row on the day of a raise', 'Server', '2027-01-01', 1700],

@@ -6,7 +6,7 @@ import { getRoundedTimes, getWorkedMinutes, listWorkedIntervals } from './worked
 const DATE = '2027-01-11';
 const AUTO_MEAL_BREAK = { minutes: 30, afterMinutes: 360 };
 
-test.each([
+it.each([
   ['nearest', '09:00', '17:15'],
   ['down', '09:00', '17:00'],
   ['up', '09:15', '17:15'],
@@ -19,7 +19,7 @@ test.each([
   });
 });
 
-test('rounds on the local clock in a zone whose offset is not a multiple of the step', () => {
+it('rounds on the local clock in a zone whose offset is not a multiple of the step', () => {
   const { time } = buildTimedShift(DATE, '09:01-17:00', { timeZone: 'Asia/Kathmandu' });
 
   expect(getRoundedTimes(buildJob({ roundingMinutes: 6 }), time).startMs).toBe(
@@ -27,20 +27,20 @@ test('rounds on the local clock in a zone whose offset is not a multiple of the 
   );
 });
 
-test('drops the seconds of each punch', () => {
+it('drops the seconds of each punch', () => {
   const { time } = buildTimedShift(DATE, '09:00-10:00');
 
   expect(getWorkedMinutes(buildJob(), { ...time, startMs: time.startMs + 59_000 })).toBe(60);
 });
 
-test('subtracts only the part of a break that is inside the rounded shift', () => {
+it('subtracts only the part of a break that is inside the rounded shift', () => {
   const breaks = [{ start: `${DATE} 09:05`, end: `${DATE} 09:25`, paid: false }];
   const { time } = buildTimedShift(DATE, '09:01-10:15', { breaks });
 
   expect(getWorkedMinutes(buildJob({ roundingMinutes: 15, roundingMode: 'up' }), time)).toBe(50);
 });
 
-test('removes the automatic meal break from the middle of the shift', () => {
+it('removes the automatic meal break from the middle of the shift', () => {
   const intervals = listWorkedIntervals(
     buildJob({ autoMealBreak: AUTO_MEAL_BREAK }),
     buildTimedShift(DATE, '09:00-17:00').time,
@@ -49,13 +49,13 @@ test('removes the automatic meal break from the middle of the shift', () => {
   expect(intervals.map(({ start, end }) => end - start)).toEqual([225, 225]);
 });
 
-test('tests the rounded length for the automatic meal break', () => {
+it('tests the rounded length for the automatic meal break', () => {
   const job = buildJob({ roundingMinutes: 15, autoMealBreak: AUTO_MEAL_BREAK });
 
   expect(getWorkedMinutes(job, buildTimedShift(DATE, '09:00-15:05').time)).toBe(360);
 });
 
-test('applies no rounding or automatic break to a shift with no clock times', () => {
+it('applies no rounding or automatic break to a shift with no clock times', () => {
   const job = buildJob({ roundingMinutes: 15, autoMealBreak: AUTO_MEAL_BREAK });
 
   expect(getWorkedMinutes(job, { kind: 'duration', workedMinutes: 487 })).toBe(487);

@@ -35,18 +35,31 @@ it.each([
   expect(await devicePhotoCapture.getPendingImages()).toEqual([]);
 });
 
-it('encodes a 12-megapixel image as a JPEG of 3 megapixels', async () => {
-  const saveAsync = jest.fn(async () => ({ uri: 'file:///small.jpg' }));
-  const image = { width: 3000, height: 4000, saveAsync, release: jest.fn() };
-  const context = {
-    resize: jest.fn(() => context),
-    renderAsync: async () => image,
-    release: jest.fn(),
-  };
-  ImageManipulator.manipulate.mockReturnValue(context);
+describe('encoding a 12-megapixel image with a limit of 3 megapixels', () => {
+  const options = { maxPixelCount: 3_000_000, quality: 0.6 };
+  let context;
 
-  await devicePhotoCapture.encodeJpeg('file:///a.heic', { maxPixelCount: 3_000_000, quality: 0.6 });
+  beforeEach(() => {
+    const saveAsync = async ({ format, compress }) => ({
+      uri: `file:///quality-${compress}.${format}`,
+    });
+    context = {
+      resize: jest.fn(() => context),
+      renderAsync: async () => ({ width: 3000, height: 4000, saveAsync, release() {} }),
+      release() {},
+    };
+    ImageManipulator.manipulate.mockReturnValue(context);
+  });
 
-  expect(context.resize).toHaveBeenCalledWith({ width: 1500, height: 2000 });
-  expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.6 });
+  it('resizes it to 1500 by 2000 pixels', async () => {
+    await devicePhotoCapture.encodeJpeg('file:///a.heic', options);
+
+    expect(context.resize.mock.calls).toEqual([[{ width: 1500, height: 2000 }]]);
+  });
+
+  it('returns the URI of a JPEG with the given quality', async () => {
+    expect(await devicePhotoCapture.encodeJpeg('file:///a.heic', options)).toBe(
+      'file:///quality-0.6.jpeg',
+    );
+  });
 });

@@ -1,6 +1,6 @@
 import { getNextDueMonth, getTipLineCents, TIP_LINES } from './tipLines';
 
-function getLines(tips) {
+function listLineCents(tips) {
   return TIP_LINES.map((line) => getTipLineCents(line, tips));
 }
 
@@ -8,12 +8,12 @@ describe('getTipLineCents', () => {
   const tips = { cashTipsCents: 10_000, cardTipsCents: 20_000, tipOutCents: 1500 };
 
   it('reports a tip-out as paid out', () => {
-    expect(getLines(tips)).toEqual([10_000, 20_000, 1500, 28_500]);
+    expect(listLineCents(tips)).toEqual([10_000, 20_000, 1500, 28_500]);
   });
 
   it('reports pooled tips as paid out and the pool share as cash', () => {
     const pool = { shareCents: 22_000, includesOwnTips: true };
-    expect(getLines({ ...tips, pool })).toEqual([32_000, 20_000, 31_500, 20_500]);
+    expect(listLineCents({ ...tips, pool })).toEqual([32_000, 20_000, 31_500, 20_500]);
   });
 });
 

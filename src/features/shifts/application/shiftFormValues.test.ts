@@ -64,7 +64,7 @@ it.each([
       distance: { value: 12.5, unit: 'km' },
     },
   ],
-])('saves an untouched shift with %s unchanged', (_title, fields) => {
+])('saves an untouched shift with %s unchanged', (_description, fields) => {
   const shift = buildShift(fields);
 
   expect(applyShiftEdit(shift, parseShiftValues(buildFormValues(shift)), 1)).toEqual(shift);

@@ -106,7 +106,7 @@ it.each([
       breaks: [{ start: '2027-03-18 13:00', end: '2027-03-18 18:00', paid: false }],
     },
   ],
-])('skips a last shift that %s', (_title, fields) => {
+])('skips a last shift that %s', (_description, fields) => {
   const shifts = [WEDNESDAY, buildShift({ start: '2027-03-18 12:00', ...fields })];
 
   expect(proposeClockTime(buildContext({ now: '2027-03-19 23:30', shifts }))).toEqual(

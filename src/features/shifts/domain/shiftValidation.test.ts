@@ -37,7 +37,7 @@ describe('findTimeError', () => {
       { breaks: [buildBreak('12:00', '12:30'), buildBreak('12:29', '12:45')] },
       'breakOverlap',
     ],
-  ])('refuses %s', (_title, fields, expectedError) => {
+  ])('refuses %s', (_description, fields, expectedError) => {
     expect(findTimeError(existingShifts, buildShift(fields))).toBe(expectedError);
   });
 
@@ -50,7 +50,7 @@ describe('findTimeError', () => {
     ['an overlap with another job', { ...overlapping, jobId: 'job-2' }],
     ['an overlap with its own stored times', { ...overlapping, id: 'saved' }],
     ['adjacent breaks', { breaks: [buildBreak('09:00', '09:30'), buildBreak('09:30', '09:45')] }],
-  ])('accepts %s', (_title, fields) => {
+  ])('accepts %s', (_description, fields) => {
     expect(findTimeError(existingShifts, buildShift(fields))).toBeUndefined();
   });
 });
@@ -74,6 +74,6 @@ it.each([
     'a paid break up to the end',
     buildShift({ breaks: [{ start: '2027-03-15 16:50', end: '2027-03-15 17:00', paid: true }] }),
   ],
-])('gives the warning %s for %s', (expectedWarning, _title, { time }) => {
+])('gives the warning %s for %s', (expectedWarning, _description, { time }) => {
   expect(findTimeWarning(time, parseInstant('2027-03-19 18:00'))).toBe(expectedWarning);
 });

@@ -11,19 +11,19 @@ function parseForm(values) {
   });
 }
 
-test('needs only the gross', () => {
+it('needs only the gross', () => {
   expect(parseForm({ grossCents: '1.234,56' }).data).toEqual({ grossCents: 123456 });
 });
 
-test.each(['38.5', '38,5', '38:30'])('reads %s hours as 2310 minutes', (workedMinutes) => {
+it.each(['38.5', '38,5', '38:30'])('reads %s hours as 2310 minutes', (workedMinutes) => {
   expect(parseForm({ workedMinutes }).data.workedMinutes).toBe(2310);
 });
 
-test('accepts overtime hours without total hours', () => {
+it('accepts overtime hours without total hours', () => {
   expect(parseForm({ overtimeMinutes: '5' }).data.overtimeMinutes).toBe(300);
 });
 
-test.each([
+it.each([
   [{ grossCents: '' }, 'grossCents', 'common.required'],
   [{ grossCents: '', includedTipsCents: '600' }, 'grossCents', 'common.required'],
   [{ grossCents: '12,5,0' }, 'grossCents', 'common.moneyErrors.invalid'],

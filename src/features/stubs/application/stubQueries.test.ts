@@ -11,7 +11,7 @@ function getHistory(stubs) {
   return getStubHistory(buildJob(), groupShiftsByMonth(shifts), stubs);
 }
 
-test('lists the periods of the job, newest first', () => {
+it('lists the periods of the job, newest first', () => {
   const { periods } = getHistory([
     buildWeeklyStub('2027-02-28', 16000),
     buildWeeklyStub('2027-03-07', 16000, { jobId: 'job-2' }),
@@ -21,7 +21,7 @@ test('lists the periods of the job, newest first', () => {
   expect(periods.map(({ range }) => range.start)).toEqual(['2027-03-14', '2027-02-28']);
 });
 
-test('leaves overpayments and rounding out of the unpaid total', () => {
+it('leaves overpayments and rounding out of the unpaid total', () => {
   const { unpaidCents } = getHistory([
     buildWeeklyStub('2027-02-28', 15000),
     buildWeeklyStub('2027-03-07', 20000),
@@ -31,7 +31,7 @@ test('leaves overpayments and rounding out of the unpaid total', () => {
   expect(unpaidCents).toBe(1000);
 });
 
-test('counts only the newer of two stubs that share days', () => {
+it('counts only the newer of two stubs that share days', () => {
   const { unpaidCents } = getHistory([
     buildWeeklyStub('2027-03-14', 15000, { createdAtMs: 1 }),
     buildWeeklyStub('2027-03-07', 29500, { createdAtMs: 2, periodEnd: '2027-03-20' }),

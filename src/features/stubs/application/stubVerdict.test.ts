@@ -18,7 +18,7 @@ describe('30 hours at 2.13, which pay 63.90, with 600.00 of tips', () => {
     return getStubVerdict(job, compareStub(job, shifts, stub), likelyCause, locale);
   }
 
-  test('calls a difference of 0.49 rounding', () => {
+  it('calls a difference of 0.49 rounding', () => {
     expect(getVerdict({ grossCents: 6341 })).toEqual({
       tone: 'positive',
       title: 'Your stub matches',
@@ -26,7 +26,7 @@ describe('30 hours at 2.13, which pay 63.90, with 600.00 of tips', () => {
     });
   });
 
-  test('says that no cause was found for a stub that is 10.00 short', () => {
+  it('says that no cause was found for a stub that is 10.00 short', () => {
     expect(getVerdict({ grossCents: 5390 })).toEqual({
       tone: 'negative',
       title: 'Your stub is $10.00 short',
@@ -34,15 +34,15 @@ describe('30 hours at 2.13, which pay 63.90, with 600.00 of tips', () => {
     });
   });
 
-  test('recognizes the logged tips in a gross of 663.90', () => {
+  it('recognizes the logged tips in a gross of 663.90', () => {
     expect(getVerdict({ grossCents: 66390 }).message).toMatch(/wages plus \$600\.00 in net tips/);
   });
 
-  test('asks about tips when the gross is higher for no known cause', () => {
+  it('asks about tips when the gross is higher for no known cause', () => {
     expect(getVerdict({ grossCents: 50000 }).message).toMatch(/If that gross includes tips/);
   });
 
-  test('warns when the wages match and 40.00 of tips are missing', () => {
+  it('warns when the wages match and 40.00 of tips are missing', () => {
     expect(getVerdict({ grossCents: 62390, includedTipsCents: 56000 })).toEqual({
       tone: 'caution',
       title: 'The wages match, but the tips don’t',
@@ -51,7 +51,7 @@ describe('30 hours at 2.13, which pay 63.90, with 600.00 of tips', () => {
   });
 });
 
-test.each([
+it.each([
   [
     { kind: 'cashWageOnly', cashWageCents: 213, minWageCents: 725 },
     /\$2\.13 .* no top-up .* \$7\.25/,

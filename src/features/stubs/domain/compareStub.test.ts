@@ -10,7 +10,7 @@ describe('45 hours at 20.00, which pay 950.00', () => {
   const compareFigures = ({ grossCents, ...figures }) =>
     compareStub(buildJob(), shifts, buildWeeklyStub(SUNDAY, grossCents, figures));
 
-  test.each([
+  it.each([
     [95000, 'match', 0, 0],
     [94951, 'rounding', -49, 0],
     [95049, 'rounding', 49, 0],
@@ -25,7 +25,7 @@ describe('45 hours at 20.00, which pay 950.00', () => {
     });
   });
 
-  test('returns the signed difference of the hours and the overtime hours', () => {
+  it('returns the signed difference of the hours and the overtime hours', () => {
     expect(
       compareFigures({ grossCents: 95000, workedMinutes: 2730, overtimeMinutes: 0 }),
     ).toMatchObject({
@@ -42,11 +42,11 @@ describe('30 hours at 2.13 with tips in the gross', () => {
   const buildStubWithTips = (includedTipsCents) =>
     buildWeeklyStub(SUNDAY, 6390 + includedTipsCents, { includedTipsCents });
 
-  test('matches a gross of 663.90 that includes 600.00 of tips', () => {
+  it('matches a gross of 663.90 that includes 600.00 of tips', () => {
     expect(compareStub(job, shifts, buildStubWithTips(60000)).outcome).toBe('match');
   });
 
-  test.each([
+  it.each([
     [72000, 'net', 0],
     [60000, 'card', 0],
     [59500, 'card', -500],
@@ -59,7 +59,7 @@ describe('30 hours at 2.13 with tips in the gross', () => {
     });
   });
 
-  test('ignores the tips of other jobs and other periods', () => {
+  it('ignores the tips of other jobs and other periods', () => {
     const otherShifts = [
       ...buildDailyShifts('2027-01-17', [8], tips),
       ...buildDailyShifts('2027-01-15', [8], { ...tips, jobId: 'job-2' }),
@@ -70,3 +70,16 @@ describe('30 hours at 2.13 with tips in the gross', () => {
     ).toBe(60000);
   });
 });
+
+it.each([
+  [9, 10118, 1280],
+  [12, 14920, 5110],
+])(
+  'finds five %i-hour shifts at 2.13 paid as %i cents short by %i',
+  (hours, grossCents, expectedCents) => {
+    const shifts = buildDailyShifts('2027-01-11', Array(5).fill(hours), { cardTipsCents: 20000 });
+    const stub = buildWeeklyStub(SUNDAY, grossCents);
+
+    expect(compareStub(buildJob({ rateCents: 213 }), shifts, stub).unpaidCents).toBe(expectedCents);
+  },
+);

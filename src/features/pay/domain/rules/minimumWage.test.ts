@@ -6,7 +6,7 @@ function getFigures(ruleSetId, tipped, date, override) {
   return minimum && [minimum.minWageCents, minimum.minPaidRateCents];
 }
 
-test.each([
+it.each([
   ['us-tx', true, '2027-01-01', [725, 213]],
   ['us-tx', false, '2027-01-01', [725, 725]],
   ['us-ca', true, '2026-12-31', [1690, 1690]],
@@ -23,14 +23,14 @@ test.each([
   },
 );
 
-test.each([
+it.each([
   ['a youth rate replaces the figure', 'us-ca', { minWageCents: 1440 }, [1440, 1440]],
   ['a city rate applies while it is higher', 'us-ca', { minWageCents: 1900 }, [1900, 1900]],
   ['a later figure overtakes a city rate', 'us-ca', { minWageCents: 1700 }, [1740, 1740]],
   ['an override fills a missing figure', 'ph', { minWageCents: 8000 }, [8000, 8000]],
   ['a cash minimum replaces the cash figure', 'us-tx', { minCashWageCents: 300 }, [725, 300]],
   ['a cash minimum creates no tip credit', 'us-ca', { minCashWageCents: 300 }, [1740, 1740]],
-])('%s', (_title, ruleSetId, override, expected) => {
+])('%s', (_description, ruleSetId, override, expected) => {
   expect(
     getFigures(ruleSetId, true, '2027-01-11', { effectiveFrom: '2026-06-01', ...override }),
   ).toEqual(expected);

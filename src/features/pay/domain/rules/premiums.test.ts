@@ -26,7 +26,7 @@ function calculateShiftPay(ruleSetId, day, times, flags) {
   ]);
 }
 
-test.each([
+it.each([
   ['ca-ab', 'Monday', '08:00-18:00', [], { 1: 8, 1.5: 2 }],
   ['ca-ab', 'Monday', '16:00-04:00', ['holiday'], { 1.5: 8, 1: 4 }],
   ['ca-bc', 'Monday', '08:00-21:00', ['holiday'], { 1.5: 12, 2: 1 }],
@@ -90,7 +90,7 @@ test.each([
   expect(getHoursByMultiplier(calculateShiftPay(ruleSetId, day, times, flags))).toEqual(expected);
 });
 
-test.each([
+it.each([
   ['Monday', '18:30-00:10', [], { eveningAllowance: 5 * 295, nightAllowance: 442 }],
   ['Monday', '05:30-12:00', [], { nightAllowance: 2 * 442 }],
   ['Monday', '08:00-23:00', [], { eveningAllowance: 295 }],
@@ -105,14 +105,14 @@ test.each([
   );
 });
 
-test('dates an allowance on the first workday of a shift that runs into the next workweek', () => {
+it('dates an allowance on the first workday of a shift that runs into the next workweek', () => {
   const job = buildRegionJob('au-restaurant', { rateCents: 3000, workdayStartMinute: 0 });
   const { weeks } = calculateAllPay(job, [buildTimedShift(DATES.Sunday, '23:00-01:00')]);
 
   expect(weeks.map((week) => week.grossCents)).toEqual([4500 + 442, 3000]);
 });
 
-test.each([
+it.each([
   ['us', 1, 1.5],
   ['mx', 2, 3],
   ['co', 1, 1.25],

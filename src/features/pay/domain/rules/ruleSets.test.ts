@@ -1,7 +1,7 @@
 import { getRuleSet, listRuleSets } from './ruleSets';
 import { getRuleSetUsage } from './ruleSetUsage';
 
-test('has 50 states, the District of Columbia and Puerto Rico, each once', () => {
+it('has 50 states, the District of Columbia and Puerto Rico, each once', () => {
   const ids = listRuleSets()
     .map(({ id }) => id)
     .filter((id) => /^us-[a-z]{2}$/.test(id));
@@ -9,7 +9,7 @@ test('has 50 states, the District of Columbia and Puerto Rico, each once', () =>
   expect([ids.length, new Set(ids).size]).toEqual([52, 52]);
 });
 
-test('lists the minimums of every rule set oldest first', () => {
+it('lists the minimums of every rule set oldest first', () => {
   for (const { minimums } of listRuleSets()) {
     const dates = minimums.map(({ effectiveFrom }) => effectiveFrom);
 
@@ -17,13 +17,13 @@ test('lists the minimums of every rule set oldest first', () => {
   }
 });
 
-test('throws for an unknown id', () => {
+it('throws for an unknown id', () => {
   expect(() => getRuleSet('us-zz')).toThrow(
     'ruleSetId must name a bundled rule set, received "us-zz"',
   );
 });
 
-test.each([
+it.each([
   ['us', []],
   ['us-ca', ['compressedSchedule']],
   ['au-hospitality', ['casual']],
@@ -34,7 +34,7 @@ test.each([
   expect(getRuleSetUsage(getRuleSet(ruleSetId)).options).toEqual(options);
 });
 
-test.each([
+it.each([
   ['usesRestDays', ['mx', 'br', 'ar', 'co', 'pe', 'do', 'ph', 'ae']],
   ['usesSpecialHolidays', ['ph']],
   ['usesContractOvertime', ['gb', 'ie', 'nz', 'custom']],

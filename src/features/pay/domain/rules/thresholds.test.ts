@@ -11,7 +11,7 @@ import { getThresholds } from './thresholds';
 
 const MONDAY = '2027-01-11';
 
-test.each([
+it.each([
   ['mx', 48, 46, '2027-01-01'],
   ['mx', 46, 44, '2028-01-01'],
   ['mx', 44, 42, '2029-01-01'],
@@ -31,7 +31,7 @@ test.each([
   expect([addDays(date, -1), date].map(getWeeklyHours)).toEqual([oldHours, newHours]);
 });
 
-test.each([
+it.each([
   ['ar', 8],
   ['pe', 8],
   ['do', 12],
@@ -46,14 +46,14 @@ test.each([
   );
 });
 
-test('chooses a dated threshold by the first day of the workweek', () => {
+it('chooses a dated threshold by the first day of the workweek', () => {
   expect(
     calculateAllPay(buildRegionJob('mx'), buildDailyShifts('2026-12-28', Array(6).fill(8)))
       .overtimeMinutes,
   ).toBe(0);
 });
 
-test.each([
+it.each([
   ['2028-01-10', 10],
   ['2029-01-08', 11],
   ['2030-01-07', 12],
@@ -64,7 +64,7 @@ test.each([
   ).toBe(tier1Hours * 60);
 });
 
-test('do starts tier 2 after 68 worked hours', () => {
+it('do starts tier 2 after 68 worked hours', () => {
   expect(
     calculateAllPay(buildRegionJob('do'), buildDailyShifts(MONDAY, Array(6).fill(12))),
   ).toMatchObject({
@@ -73,7 +73,7 @@ test('do starts tier 2 after 68 worked hours', () => {
   });
 });
 
-test('au-hospitality starts tier 2 after 2 hours of weekly overtime in one workday', () => {
+it('au-hospitality starts tier 2 after 2 hours of weekly overtime in one workday', () => {
   expect(
     calculateAllPay(buildRegionJob('au-hospitality'), buildDailyShifts(MONDAY, [10, 10, 10, 9, 5])),
   ).toMatchObject({
@@ -82,7 +82,7 @@ test('au-hospitality starts tier 2 after 2 hours of weekly overtime in one workd
   });
 });
 
-test.each([
+it.each([
   ['custom', { 1: 7, 1.75: 3 }],
   ['us', { 1: 10 }],
 ])('%s with contract overtime after 7 hours pays a 10-hour day at %j', (ruleSetId, expected) => {

@@ -12,22 +12,19 @@ const MONDAY = '2027-01-11';
 const SATURDAY = '2027-01-16';
 const NEXT_WEEK = { start: '2027-01-17', end: '2027-01-23' };
 
-test.each(['us-ak', 'us-nv', 'us-pr'])(
-  '%s allows 10 hours on a compressed schedule',
-  (ruleSetId) => {
-    const job = buildRegionJob(ruleSetId, { rateCents: 1500, options: ['compressedSchedule'] });
+it.each(['us-ak', 'us-nv', 'us-pr'])('%s allows 10 hours on a compressed schedule', (ruleSetId) => {
+  const job = buildRegionJob(ruleSetId, { rateCents: 1500, options: ['compressedSchedule'] });
 
-    expect(calculateAllPay(job, buildDailyShifts(MONDAY, [11])).overtimeMinutes).toBe(60);
-  },
-);
+  expect(calculateAllPay(job, buildDailyShifts(MONDAY, [11])).overtimeMinutes).toBe(60);
+});
 
-test('us-ky pays no seventh day at exactly 40 hours', () => {
+it('us-ky pays no seventh day at exactly 40 hours', () => {
   const shifts = buildDailyShifts('2027-01-10', [6, 6, 6, 6, 6, 6, 4]);
 
   expect(calculateAllPay(buildRegionJob('us-ky'), shifts).overtimeMinutes).toBe(0);
 });
 
-test('us-8-80 counts 80 hours in the 14 days from the period anchor', () => {
+it('us-8-80 counts 80 hours in the 14 days from the period anchor', () => {
   const job = buildRegionJob('us-8-80', { periodAnchor: '2027-01-27' });
 
   expect(
@@ -36,7 +33,7 @@ test('us-8-80 counts 80 hours in the 14 days from the period anchor', () => {
 });
 
 describe('us-co', () => {
-  test.each([
+  it.each([
     ['00:30-06:30', 120],
     ['00:31-06:31', 0],
   ])(
@@ -57,7 +54,7 @@ describe('us-co', () => {
 describe('us-nv', () => {
   const job = buildRegionJob('us-nv', { rateCents: 1500 });
 
-  test('carries a window over from the previous workweek', () => {
+  it('carries a window over from the previous workweek', () => {
     const shifts = [
       buildTimedShift(SATURDAY, '14:00-22:00'),
       buildTimedShift(NEXT_WEEK.start, '10:00-18:00'),
@@ -66,7 +63,7 @@ describe('us-nv', () => {
     expect(calculatePay(job, shifts, NEXT_WEEK).overtimeMinutes).toBe(240);
   });
 
-  test('opens the next window in the middle of a shift', () => {
+  it('opens the next window in the middle of a shift', () => {
     const shifts = [
       buildTimedShift(MONDAY, '14:00-16:00'),
       buildTimedShift('2027-01-12', '12:00-20:00'),
@@ -76,7 +73,7 @@ describe('us-nv', () => {
     expect(calculateAllPay(job, shifts).overtimeMinutes).toBe(60);
   });
 
-  test('counts a shift with no clock times by its day', () => {
+  it('counts a shift with no clock times by its day', () => {
     expect(calculateAllPay(job, [buildHoursShift(MONDAY, { hours: 10 })]).overtimeMinutes).toBe(
       120,
     );
@@ -89,13 +86,13 @@ describe('us-ca split shift', () => {
   const getPremiumCents = ({ lines }) =>
     lines.find((line) => line.kind === 'splitShift')?.amountCents;
 
-  test('is paid once for a day with two gaps', () => {
+  it('is paid once for a day with two gaps', () => {
     const shifts = buildShifts(MONDAY, ['07:00-09:00', '11:00-13:00', '18:00-20:00']);
 
     expect(getPremiumCents(calculateAllPay(job, shifts))).toBe(1740);
   });
 
-  test('is paid for an unpaid break of 61 minutes', () => {
+  it('is paid for an unpaid break of 61 minutes', () => {
     const breaks = [{ start: `${MONDAY} 13:00`, end: `${MONDAY} 14:01`, paid: false }];
 
     expect(
@@ -103,20 +100,20 @@ describe('us-ca split shift', () => {
     ).toBe(1740);
   });
 
-  test('is reduced by differentials', () => {
+  it('is reduced by differentials', () => {
     const nightDifferential = { kind: 'flat', amountCents: 100, startMinute: 1080, endMinute: 360 };
     const shifts = buildShifts(MONDAY, ['10:00-13:00', '18:00-21:00']);
 
     expect(getPremiumCents(calculateAllPay({ ...job, nightDifferential }, shifts))).toBe(1440);
   });
 
-  test('is not paid for shifts with no clock times', () => {
+  it('is not paid for shifts with no clock times', () => {
     const shifts = [buildHoursShift(MONDAY, { hours: 3 }), buildTimedShift(MONDAY, '18:00-21:00')];
 
     expect(getPremiumCents(calculateAllPay(job, shifts))).toBeUndefined();
   });
 
-  test('counts the hours of its start day that fall in the next workweek', () => {
+  it('counts the hours of its start day that fall in the next workweek', () => {
     const midnightJob = buildRegionJob('us-ca', { rateCents: 1840, workdayStartMinute: 0 });
     const shifts = buildShifts(SATURDAY, ['10:00-13:00', '22:00-02:00']);
 

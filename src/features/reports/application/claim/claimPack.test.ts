@@ -21,7 +21,7 @@ async function createPhotoContext(photoIds, storedIds = photoIds) {
   return context;
 }
 
-async function openPack(context) {
+async function createAndReadPack(context) {
   const { records, files } = context;
   const [job] = records.jobs;
   const claim = getClaim(job, records.shiftsByMonth, listCountedPeriods(job, records), MARCH);
@@ -35,7 +35,7 @@ async function openPack(context) {
 }
 
 async function printClaim(options) {
-  return openPack(await createReportContext(options));
+  return createAndReadPack(await createReportContext(options));
 }
 
 describe('the pay tables of a claim pack', () => {
@@ -136,14 +136,14 @@ describe('the daily log of a claim pack', () => {
 
 describe('the photos of a claim pack', () => {
   it('stores a photo unchanged under the name in the index', async () => {
-    const { zips, text } = await openPack(await createPhotoContext(['slip']));
+    const { zips, text } = await createAndReadPack(await createPhotoContext(['slip']));
 
     const [fileName] = text.match(/\S+\.jpg/);
     expect(await zips[0].file(`photos/${fileName}`).async('uint8array')).toEqual(PHOTO_BYTES);
   });
 
   it('reports a photo whose file is missing', async () => {
-    const { text } = await openPack(await createPhotoContext(['slip'], []));
+    const { text } = await createAndReadPack(await createPhotoContext(['slip'], []));
 
     expect(text).toContain('No longer on the phone');
   });
@@ -152,7 +152,7 @@ describe('the photos of a claim pack', () => {
     const context = await createPhotoContext(['first', 'second', 'third']);
     context.files.getSizeBytes = () => 50_000_000;
 
-    const { zips, zipNames } = await openPack(context);
+    const { zips, zipNames } = await createAndReadPack(context);
 
     expect(zips.map((zip) => zip.file(/\.jpg$/).length)).toEqual([2, 1]);
     expect(zipNames[1]).toBe('Claim-pack-Harbor-Grill-LLC-2027-02-28-2027-04-03-Part-2-of-2.zip');
@@ -163,9 +163,9 @@ describe('the photos of a claim pack', () => {
     const controller = new AbortController();
     const onProgress = (fraction) => fraction >= 0.5 && controller.abort();
 
-    await expect(openPack({ ...context, signal: controller.signal, onProgress })).rejects.toThrow(
-      'aborted',
-    );
+    await expect(
+      createAndReadPack({ ...context, signal: controller.signal, onProgress }),
+    ).rejects.toThrow('aborted');
   });
 
   it('rejects when the zip cannot be written', async () => {
@@ -177,7 +177,7 @@ describe('the photos of a claim pack', () => {
       close() {},
     });
 
-    await expect(openPack(context)).rejects.toThrow('ENOSPC');
+    await expect(createAndReadPack(context)).rejects.toThrow('ENOSPC');
   });
 });
 
