@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactElement, useCallback } from 'react';
 
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice.types';
 import { ChoiceSheet } from './ChoiceSheet';
 import type { IconName } from './Icon';
+import { useModalState } from './useModalState';
 
 /** A chip that shows the selected option and opens a sheet with all of them. */
 export function SelectChip<Value>({
@@ -13,16 +13,11 @@ export function SelectChip<Value>({
   ...choiceProps
 }: ChoiceProps<Value> & { icon: IconName }): ReactElement {
   const { label, options, value } = choiceProps;
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, open, close } = useModalState();
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
 
   // A native modal would stay above the next screen.
-  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
+  useFocusEffect(useCallback(() => close, [close]));
 
   return (
     <>
@@ -32,9 +27,9 @@ export function SelectChip<Value>({
         numberOfLines={2}
         label={selectedLabel}
         accessibilityLabel={`${label}, ${selectedLabel}`}
-        onPress={openSheet}
+        onPress={open}
       />
-      {isOpen && <ChoiceSheet {...choiceProps} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ChoiceSheet {...choiceProps} onClose={close} />}
     </>
   );
 }

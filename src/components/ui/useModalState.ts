@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 interface ModalState {
@@ -10,12 +10,10 @@ interface ModalState {
 /** `open` also dismisses the keyboard, which would cover the modal. */
 export function useModalState(): ModalState {
   const [isOpen, setIsOpen] = useState(false);
-  return {
-    isOpen,
-    open() {
-      Keyboard.dismiss();
-      setIsOpen(true);
-    },
-    close: () => setIsOpen(false),
-  };
+  const open = useCallback(() => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }, []);
+  const close = useCallback(() => setIsOpen(false), []);
+  return { isOpen, open, close };
 }
