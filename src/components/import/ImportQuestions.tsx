@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/core/useClockValue';
 import { truncateCell } from '@/features/import/domain/cellText';
-import type { AmbiguousTotal } from '@/features/import/domain/columnChecks';
-import { assignColumn } from '@/features/import/domain/columnMapping';
 import { parseHoursAndMinutesCell, parseHoursCell } from '@/features/import/domain/numberCells';
 import type { ImportChoices, ImportPreview } from '@/features/import/domain/previewImport';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -13,6 +11,7 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 import { getYear } from '@/utils/calendarDate';
 
 import { QuestionCard } from './QuestionCard';
+import { TotalQuestionCard } from './TotalQuestionCard';
 
 const YEAR_OPTION_COUNT = 6;
 
@@ -38,29 +37,6 @@ export function ImportQuestions({
     preview;
   const unknownNames = assignments.filter(({ isUnknown }) => isUnknown).map(({ name }) => name);
   const { currency } = assignments[0]?.job ?? defaultJob;
-
-  function renderTotalQuestion(
-    { header, partHeader, columnIndex, separateField }: AmbiguousTotal,
-    choiceKey: 'isTipTotalConfirmed' | 'isHoursTotalConfirmed',
-  ): ReactElement {
-    const separateMapping = assignColumn(choices.mapping, columnIndex, separateField);
-    return (
-      <QuestionCard<boolean | undefined>
-        label={t('importer.questions.total', {
-          total: truncateCell(header),
-          part: truncateCell(partHeader),
-        })}
-        options={[
-          { value: true, label: t('importer.questions.partIncluded') },
-          { value: false, label: t('importer.questions.partSeparate') },
-        ]}
-        value={choices[choiceKey]}
-        onChange={(isTotal) =>
-          onChange(isTotal ? { [choiceKey]: true } : { mapping: separateMapping })
-        }
-      />
-    );
-  }
 
   if (question === 'dateColumn' || question === 'timeColumn') {
     return (
@@ -121,9 +97,22 @@ export function ImportQuestions({
           onChange={(hoursFraction) => onChange({ hoursFraction })}
         />
       )}
-      {preview.ambiguousTips && renderTotalQuestion(preview.ambiguousTips, 'isTipTotalConfirmed')}
-      {preview.ambiguousOvertime &&
-        renderTotalQuestion(preview.ambiguousOvertime, 'isHoursTotalConfirmed')}
+      {preview.ambiguousTips && (
+        <TotalQuestionCard
+          total={preview.ambiguousTips}
+          choiceKey="isTipTotalConfirmed"
+          choices={choices}
+          onChange={onChange}
+        />
+      )}
+      {preview.ambiguousOvertime && (
+        <TotalQuestionCard
+          total={preview.ambiguousOvertime}
+          choiceKey="isHoursTotalConfirmed"
+          choices={choices}
+          onChange={onChange}
+        />
+      )}
       {unknownNames.length > 0 && (
         <QuestionCard<ImportChoices['unknownJobAction']>
           label={t('importer.questions.unknownJobs')}

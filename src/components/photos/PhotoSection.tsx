@@ -1,23 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/core/ServicesContext';
-import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import type { SourceImage } from '@/features/photos/application/photoCapture.types';
 import { useShiftPhotos } from '@/features/photos/application/useShiftPhotos';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { MAX_PHOTO_COUNT } from '@/features/shifts/domain/shiftLimits';
-import { RADII } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
+import { AddPhotoRow } from './AddPhotoRow';
 import { CameraModal } from './CameraModal';
 import { PhotoThumbnails } from './PhotoThumbnails';
 
@@ -30,9 +24,7 @@ interface PhotoSectionProps {
 
 export function PhotoSection({ target, isBusy, onBusyChange }: PhotoSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { photoCapture, systemUi, openSystemSettings } = useServices();
-  const { isAllowed, runWithAccess } = useFeatureAccess('photos');
   const { photos, hasFailed, addImages, pickFromLibrary, removePhoto } = useShiftPhotos(
     target,
     onBusyChange,
@@ -59,31 +51,7 @@ export function PhotoSection({ target, isBusy, onBusyChange }: PhotoSectionProps
         </AppText>
       );
     }
-    return (
-      <Row>
-        <View style={styles.cameraRow}>
-          <ListRow
-            icon="camera-outline"
-            title={t('photos.add')}
-            detail={t('photos.addDetail')}
-            trailing={false}
-            isLocked={!isAllowed}
-            onPress={() => runWithAccess(() => void openCamera())}
-          />
-        </View>
-        <Touchable
-          label={t('photos.library')}
-          accessibilityHint={isAllowed ? undefined : t('common.proFeature')}
-          onPress={() => runWithAccess(() => void pickFromLibrary())}
-          style={[
-            styles.libraryButton,
-            { backgroundColor: colors.surface, borderColor: colors.border },
-          ]}
-        >
-          <Icon name="images-outline" size={22} color="accentText" />
-        </Touchable>
-      </Row>
-    );
+    return <AddPhotoRow onOpenCamera={openCamera} onOpenLibrary={pickFromLibrary} />;
   }
 
   return (
@@ -107,15 +75,3 @@ export function PhotoSection({ target, isBusy, onBusyChange }: PhotoSectionProps
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  cameraRow: { flex: 1 },
-  libraryButton: {
-    width: 58,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: RADII.field,
-  },
-});
