@@ -7,7 +7,8 @@ import type { CalendarDate } from '@/utils/calendarDate';
 
 export type TabParamList = {
   Today: undefined;
-  Shifts: undefined;
+  /** Resets any filter that would hide the shift with `savedShiftId`. */
+  Shifts: { savedShiftId?: string } | undefined;
   /** Opens the pay period of `jobId` that contains `date`. */
   Pay: { jobId?: string; date?: CalendarDate } | undefined;
   Stats: undefined;

@@ -103,6 +103,16 @@ describe('search', () => {
     expect(screen.queryByText('Mon, Mar 15')).toBeNull();
   });
 
+  it('is cleared by saving a shift that it would hide', async () => {
+    await openScreen('Shifts', { shifts });
+    await enterText(SEARCH_LABEL, 'slow');
+
+    await pressControl('Add a shift');
+    await pressControl('Save shift');
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+  });
+
   it('shows no result until the whole history has loaded', async () => {
     const services = await createTestServices({ shifts });
     jest.spyOn(services.database, 'loadHistory').mockResolvedValue();

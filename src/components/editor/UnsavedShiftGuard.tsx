@@ -34,8 +34,9 @@ export function UnsavedShiftGuard({ target, isFinished }: UnsavedShiftGuardProps
   }, [services, target.shiftId, isRecovered, isFinished]);
 
   function closeEditor(): void {
+    const params = { savedShiftId: target.shiftId };
     if (target.params.returnsToCaller) navigation.goBack();
-    else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts' }));
+    else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts', params }));
   }
 
   return (

@@ -23,11 +23,17 @@ export function LastImportCard(): ReactElement | null {
   const isHistoryLoaded = useIsHistoryLoaded();
   const lastImport = useRecords((records) => records.lastImport);
   const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
-  const shiftCount = useMemo(
-    () => listUndoableShifts({ lastImport, shiftsByMonth }).length,
+  const shifts = useMemo(
+    () => listUndoableShifts({ lastImport, shiftsByMonth }),
     [lastImport, shiftsByMonth],
   );
+  const shiftCount = shifts.length;
   if (!lastImport || !isHistoryLoaded || shiftCount === 0) return null;
+
+  function openShiftsTab(): void {
+    const params = { savedShiftId: shifts.at(-1)?.id };
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts', params }));
+  }
 
   async function undoImport(): Promise<void> {
     await undoLastImport(database);
@@ -47,11 +53,7 @@ export function LastImportCard(): ReactElement | null {
         title={t('common.shiftCount', { count: shiftCount })}
         detail={lastImport.fileName}
       />
-      <Button
-        variant="secondary"
-        label={t('importer.last.viewShifts')}
-        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts' }))}
-      />
+      <Button variant="secondary" label={t('importer.last.viewShifts')} onPress={openShiftsTab} />
       <Button variant="dangerText" label={t('importer.undo.action')} onPress={confirmModal.open} />
       {confirmModal.isOpen && (
         <ConfirmSaveDialog

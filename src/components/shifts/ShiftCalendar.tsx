@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { useToday } from '@/core/useClockValue';
 import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listMonthGroups } from '@/features/shiftList/application/shiftListQueries';
+import type { CalendarSelection } from '@/features/shiftList/domain/shiftFilters';
 import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
@@ -23,8 +24,14 @@ import { CalendarGrid } from './CalendarGrid';
 import { DayShifts } from './DayShifts';
 import { PeriodList, type PeriodListItem } from './PeriodList';
 
+interface ShiftCalendarProps {
+  jobs: readonly Job[];
+  selection: CalendarSelection;
+  onChange: (selection: CalendarSelection) => void;
+}
+
 /** Shows a month, above its pay periods or the shifts of its selected day. */
-export function ShiftCalendar({ jobs }: { jobs: readonly Job[] }): ReactElement {
+export function ShiftCalendar({ jobs, selection, onChange }: ShiftCalendarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormatter();
@@ -32,24 +39,23 @@ export function ShiftCalendar({ jobs }: { jobs: readonly Job[] }): ReactElement 
   const unloadedMonths = useFocusedRecords((records) => records.unloadedMonths);
   const filteredJob = useUsableJobs().find((job) => jobs.length === 1 && jobs.includes(job));
   const listRef = useRef<FlatList<PeriodListItem>>(null);
-  const [monthOffset, setMonthOffset] = useState(0);
-  const [pressedDate, setPressedDate] = useState<CalendarDate>();
 
-  const month = addMonths(getMonth(useToday()), monthOffset);
+  const currentMonth = getMonth(useToday());
+  const month = selection.month ?? currentMonth;
   const isLoaded = useIsRangeLoaded(getMonthRange(month));
   const damagedMonths = useDamagedMonths(getMonthRange(month));
   const hasLaterMonth = Object.keys(shiftsByMonth).some((storedMonth) => storedMonth > month);
   const shifts = (shiftsByMonth[month] ?? []).filter((shift) => belongsToJobs(shift, jobs));
   const groups = listMonthGroups(jobs, { shiftsByMonth, unloadedMonths }, month);
   // The selection ends when its day has no shift left or leaves the screen.
-  const selectedDate = shifts.find((shift) => shift.date === pressedDate)?.date;
+  const selectedDate = shifts.find((shift) => shift.date === selection.date)?.date;
 
   function addShift(date: CalendarDate): void {
     navigation.navigate('ShiftEditor', { mode: 'add', date, jobId: filteredJob?.id });
   }
 
   function handlePressDate(date: CalendarDate): void {
-    setPressedDate(date === selectedDate ? undefined : date);
+    onChange({ ...selection, date: date === selectedDate ? undefined : date });
     if (!shifts.some((shift) => shift.date === date)) addShift(date);
   }
 
@@ -74,12 +80,12 @@ export function ShiftCalendar({ jobs }: { jobs: readonly Job[] }): ReactElement 
           text={formatMonth(month)}
           previous={{
             label: t('shifts.calendar.previous'),
-            onPress: () => setMonthOffset(monthOffset - 1),
+            onPress: () => onChange({ month: addMonths(month, -1) }),
           }}
           next={{
             label: t('shifts.calendar.next'),
-            disabled: monthOffset >= 0 && !hasLaterMonth,
-            onPress: () => setMonthOffset(monthOffset + 1),
+            disabled: month >= currentMonth && !hasLaterMonth,
+            onPress: () => onChange({ month: addMonths(month, 1) }),
           }}
         />
         {isLoaded ? (

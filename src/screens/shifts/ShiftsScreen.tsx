@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,22 +13,30 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useRecords } from '@/core/storage/useRecords';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
+import { useShiftFilters } from '@/features/shiftList/application/useShiftFilters';
+import type { TabParamList } from '@/navigation/navigation.types';
 import { useTodayOnResume } from '@/navigation/useTodayOnResume';
 import { SPACING } from '@/theme/metrics';
 
 const VIEWS = ['list', 'calendar'] as const;
 
-export function ShiftsScreen(): ReactElement {
+export function ShiftsScreen({
+  route,
+}: BottomTabScreenProps<TabParamList, 'Shifts'>): ReactElement {
   const { t } = useTranslation();
   const allJobs = useRecords((records) => records.jobs);
   const hasShifts = useHasShifts();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const [jobId, setJobId] = useState(ALL_JOBS);
-  const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
-  const job = useJob(jobId);
+  const { filters, updateFilters } = useShiftFilters(route.params);
+  const query = useDeferredValue(filters.searchText.trim());
+  const job = useJob(filters.jobId);
   const jobs = useMemo(() => (job ? [job] : allJobs), [job, allJobs]);
   useTodayOnResume();
+
+  function changeView(nextView: typeof view): void {
+    setView(nextView);
+    updateFilters({ calendar: {} });
+  }
 
   return (
     <TabLayout
@@ -37,7 +46,7 @@ export function ShiftsScreen(): ReactElement {
           label={t('shifts.view')}
           options={VIEWS.map((value) => ({ value, label: t(`shifts.views.${value}`) }))}
           value={view}
-          onChange={setView}
+          onChange={changeView}
         />
       }
     >
@@ -46,7 +55,7 @@ export function ShiftsScreen(): ReactElement {
           <JobFilter
             groupOptions={[{ value: ALL_JOBS, label: t('common.allJobs') }]}
             value={job?.id ?? ALL_JOBS}
-            onChange={setJobId}
+            onChange={(jobId) => updateFilters({ jobId: jobId === ALL_JOBS ? undefined : jobId })}
           />
         </Row>
       )}
@@ -54,15 +63,19 @@ export function ShiftsScreen(): ReactElement {
         <View style={styles.control}>
           <SearchField
             label={t('shifts.search.label')}
-            value={searchText}
-            onChange={setSearchText}
+            value={filters.searchText}
+            onChange={(searchText) => updateFilters({ searchText })}
           />
         </View>
       )}
       {view === 'list' ? (
-        <ShiftHistoryList key={`${jobId}/${query}`} jobs={jobs} query={query} />
+        <ShiftHistoryList key={`${filters.jobId}/${query}`} jobs={jobs} query={query} />
       ) : (
-        <ShiftCalendar jobs={jobs} />
+        <ShiftCalendar
+          jobs={jobs}
+          selection={filters.calendar}
+          onChange={(calendar) => updateFilters({ calendar })}
+        />
       )}
     </TabLayout>
   );

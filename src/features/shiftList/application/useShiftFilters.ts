@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+import { useServices } from '@/core/ServicesContext';
+import { findShift } from '@/features/shifts/domain/shiftQueries';
+import type { TabParamList } from '@/navigation/navigation.types';
+
+import { includeShift, type ShiftFilters } from '../domain/shiftFilters';
+
+interface ShiftFilterState {
+  filters: ShiftFilters;
+  updateFilters: (changes: Partial<ShiftFilters>) => void;
+}
+
+/** Holds the filters of the Shifts tab. Each new `params` object adjusts them once. */
+export function useShiftFilters(params: TabParamList['Shifts']): ShiftFilterState {
+  const { database } = useServices();
+  const [filters, setFilters] = useState<ShiftFilters>({ searchText: '', calendar: {} });
+  const [previousParams, setPreviousParams] = useState(params);
+
+  if (params?.savedShiftId && params !== previousParams) {
+    setPreviousParams(params);
+    const shift = findShift(database.store.getState().shiftsByMonth, params.savedShiftId);
+    if (shift) setFilters(includeShift(filters, shift));
+  }
+
+  return { filters, updateFilters: (changes) => setFilters({ ...filters, ...changes }) };
+}
