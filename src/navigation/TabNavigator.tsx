@@ -12,8 +12,8 @@ import type { TabParamList } from './navigation.types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 /**
- * Hidden tabs skip saves through `useFocusedRecords`. `freezeOnBlur` stays off, because React can
- * render in an endless loop once two tabs are frozen.
+ * Hidden tabs skip saves through `useFocusedRecords`. `freezeOnBlur` stays off, because under Jest
+ * React renders in an endless loop once two tabs are frozen.
  */
 export function TabNavigator(): ReactElement {
   return (
