@@ -1,4 +1,4 @@
-import { parseInstant, TEST_TIME_ZONE } from '@test/builders';
+import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
 
 /** `now` and the argument of `setNow` are wall-clock `YYYY-MM-DD HH:mm` in the clock's zone. */
 export function createFakeClock(now = '2027-03-19 18:00', initialTimeZone = TEST_TIME_ZONE) {

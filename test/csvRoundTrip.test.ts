@@ -3,15 +3,11 @@ import { getEarnings } from '@/features/pay/application/payQueries';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createLocale } from '@/i18n/locale';
 import { MS_PER_HOUR } from '@/utils/localTime';
-import {
-  buildDeviceLocale,
-  buildJob,
-  buildShift,
-  parseInstant,
-  TEST_TIME_ZONE,
-} from '@test/builders';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
-import { listImportedValues, previewCsv } from '@test/importCsv';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildShift, groupShiftsByMonth } from '@test/builders/shifts';
+import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
+import { listImportedValues, previewCsv } from '@test/operations/csvImport';
 
 const RANGE = { start: '2026-01-01', end: '2027-12-31' };
 const CAFE = buildJob({ name: 'Café São João', roundingMinutes: 15 });

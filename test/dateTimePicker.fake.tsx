@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-import { parseMinuteOfDay } from '@test/builders';
+import { parseMinuteOfDay } from '@test/builders/times';
 
 export const PICKER_LABEL = 'Date and time picker';
 

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { previewCsv, summarizePreview } from '@test/importCsv';
+import { previewCsv, summarizePreview } from '@test/operations/csvImport';
 
 const CASE_DIRECTORY = join(__dirname, 'fixtures/import');
 

@@ -7,7 +7,8 @@ import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import { toLocalTime } from '@/utils/localTime';
-import { buildJob, parseMinuteOfDay } from '@test/builders';
+import { buildJob } from '@test/builders/jobs';
+import { parseMinuteOfDay } from '@test/builders/times';
 
 const CASE_DIRECTORY = join(__dirname, 'fixtures', 'pay-cases');
 

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { createDatabase } from '@/core/storage/database';
+import { flushUpdates, pressControl } from '@test/actions/controls';
 import { createTestServices } from '@test/testServices';
-import { flushUpdates, pressControl } from '@test/userActions';
 
 import { App } from '../App';
 

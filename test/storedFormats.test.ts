@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { SCHEMA_VERSION } from '@/core/storage/migrations';
-import { readUserData, restoreBackupBytes } from '@test/backupHelpers';
+import { restoreBackupBytes } from '@test/operations/backupBytes';
 import { createFakeStorage } from '@test/storage.fake';
+import { readUserData } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
 
 // Users hold data in each of these formats. Never regenerate or edit a released version's store or

@@ -5,10 +5,9 @@ import { createSystemUiTracker } from '@/core/systemUi';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings.types';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
-import { getMonthRange } from '@/utils/calendarDate';
 import { createFakeAuthenticator } from '@test/authenticator.fake';
-import { buildDeviceLocale, buildJob } from '@test/builders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
 import { createSynchronousCipher } from '@test/cipher.fake';
 import { createFakeClock } from '@test/clock.fake';
 import { FakeDateTimePicker } from '@test/dateTimePicker.fake';
@@ -16,41 +15,13 @@ import { createFakeLifecycle } from '@test/lifecycle.fake';
 import { createFakeNotifier } from '@test/notifier.fake';
 import { createFakePhotoCapture } from '@test/photoCapture.fake';
 import { createFakeStorage } from '@test/storage.fake';
+import { damageMonth, openDatabase } from '@test/storedRecords';
 
 import { createFakeBilling } from '../dev/billing.fake';
 import { createFakeFiles } from '../dev/files.fake';
 import { createFakePdfPrinter } from '../dev/pdfPrinter.fake';
 import { createFakeSecretStore } from '../dev/secretStore.fake';
 import { createFakeShiftActivity } from '../dev/shiftActivity.fake';
-
-/** Opens the stored records as a new process would, with the whole history loaded. */
-export async function openDatabase({ storage, clock }) {
-  const database = createDatabase(storage, clock);
-  await database.open();
-  for (const month of database.store.getState().unloadedMonths) {
-    await database.loadRange(getMonthRange(month));
-  }
-  return database;
-}
-
-/** Returns what a restart would find in storage. `shifts` lists all shifts, oldest first. */
-export async function readStoredRecords(services) {
-  const records = (await openDatabase(services)).store.getState();
-  return { ...records, shifts: listAllShifts(records.shiftsByMonth) };
-}
-
-export async function readStoredJob(services) {
-  return (await readStoredRecords(services)).jobs[0];
-}
-
-export async function readStoredShifts(services) {
-  return (await readStoredRecords(services)).shifts;
-}
-
-/** Replaces the stored shifts of `month` with truncated JSON. */
-export function damageMonth({ storage }, month) {
-  return storage.setItem(`shiftjar/1/shifts/${month}`, '[{"id":');
-}
 
 /**
  * Creates fake services for a phone on which the given records are stored. Other options, such as

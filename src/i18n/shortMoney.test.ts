@@ -1,4 +1,4 @@
-import { buildDeviceLocale } from '@test/builders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
 
 import { createLocale } from './locale';
 import { formatShortMoney } from './shortMoney';

@@ -5,12 +5,12 @@ import {
   pickBackupFile,
   pressCreateBackup,
   waitForText,
-} from '@test/backupActions';
-import { readUserData } from '@test/backupHelpers';
-import { buildDatedShift } from '@test/builders';
+} from '@test/actions/backup';
+import { enterText, pressControl } from '@test/actions/controls';
+import { buildDatedShift } from '@test/builders/shifts';
 import { launchApp, renderApp } from '@test/renderApp';
+import { readUserData } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
-import { enterText, pressControl } from '@test/userActions';
 
 import { createFakeFiles } from '../../dev/files.fake';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { parseInstant } from '@test/builders';
-import { completeOnboarding } from '@test/onboardingActions';
+import { flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
+import { completeOnboarding } from '@test/actions/onboarding';
+import { parseInstant } from '@test/builders/times';
 import { renderApp, restartApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/testServices';
-import { flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
+import { readStoredRecords } from '@test/storedRecords';
 
 it('check 1: onboarding, Start and End a minute later give one 1-minute shift', async () => {
   const services = await renderApp({ jobs: [], tier: 'free', now: '2027-03-19 18:00' });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob } from '@test/builders';
+import { enterText, pressControl } from '@test/actions/controls';
+import { addShift } from '@test/actions/shiftEditor';
+import { buildJob } from '@test/builders/jobs';
 import { renderApp, restartApp } from '@test/renderApp';
-import { addShift } from '@test/shiftActions';
-import { readStoredShifts } from '@test/testServices';
-import { enterText, pressControl } from '@test/userActions';
+import { readStoredShifts } from '@test/storedRecords';
 
 it('check 2: sales of 500 at 3% suggest a tip-out of 15.00, and an override of 12 is saved', async () => {
   const tipOutRules = [{ id: 'bar', name: 'Bar', kind: 'pctSales', percent: 3 }];

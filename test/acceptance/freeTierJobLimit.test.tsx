@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@test/actions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
 
 it('check 8: adding a second job on the free tier opens the paywall', async () => {
   await renderApp({ tier: 'free' });

@@ -1,7 +1,7 @@
-import { buildShift } from '@test/builders';
+import { pressControl } from '@test/actions/controls';
+import { buildShift } from '@test/builders/shifts';
+import { readDocument } from '@test/operations/reportDocuments';
 import { renderApp } from '@test/renderApp';
-import { readDocument } from '@test/reportDocuments';
-import { pressControl } from '@test/userActions';
 
 function buildTippedShift(start, end, cashTipsCents, cardTipsCents, tipOutCents) {
   return buildShift({ start, end, cashTipsCents, cardTipsCents, tipOutCents });

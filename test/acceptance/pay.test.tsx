@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob } from '@test/builders';
-import { completeOnboarding } from '@test/onboardingActions';
-import { enterStub, openPayTab } from '@test/payActions';
-import { buildDailyShifts } from '@test/payBuilders';
+import { pressControl } from '@test/actions/controls';
+import { completeOnboarding } from '@test/actions/onboarding';
+import { enterStub, openPayTab } from '@test/actions/pay';
+import { addShift } from '@test/actions/shiftEditor';
+import { buildJob } from '@test/builders/jobs';
+import { buildDailyShifts } from '@test/builders/shifts';
 import { renderApp, restartApp } from '@test/renderApp';
-import { addShift } from '@test/shiftActions';
-import { pressControl } from '@test/userActions';
 
 it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime hours at 30', async () => {
   await openPayTab({

@@ -7,17 +7,14 @@ import {
   pickBackupFile,
   pressCreateBackup,
   waitForText,
-} from '@test/backupActions';
-import { createBackupBytes } from '@test/backupHelpers';
-import { buildDatedShift, parseInstant } from '@test/builders';
+} from '@test/actions/backup';
+import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
+import { buildDatedShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
+import { createBackupBytes } from '@test/operations/backupBytes';
 import { launchApp, renderApp, restartApp } from '@test/renderApp';
-import {
-  createOpenServices,
-  createTestServices,
-  readStoredRecords,
-  readStoredShifts,
-} from '@test/testServices';
-import { enterText, flushUpdates, pressControl } from '@test/userActions';
+import { readStoredRecords, readStoredShifts } from '@test/storedRecords';
+import { createOpenServices, createTestServices } from '@test/testServices';
 
 const SHIFTS = ['2027-02-10', '2027-03-15', '2027-03-16'].map((date) => buildDatedShift(date));
 

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openBackupScreen, pressCreateBackup } from '@test/backupActions';
-import { buildJob, buildRunningShift, buildShift, parseInstant } from '@test/builders';
+import { openBackupScreen, pressCreateBackup } from '@test/actions/backup';
+import { flushUpdates, pressControl } from '@test/actions/controls';
+import { buildJob } from '@test/builders/jobs';
+import { buildRunningShift, buildShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 import { renderApp, restartApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/testServices';
-import { flushUpdates, pressControl } from '@test/userActions';
+import { readStoredRecords } from '@test/storedRecords';
 
 const PAYWALL_TITLE = 'Know what you’re owed';
 const TWO_JOBS = [buildJob(), buildJob({ id: 'job-2', name: 'Blue Bar', employer: 'Blue LLC' })];

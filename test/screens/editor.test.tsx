@@ -1,23 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
 import * as payQueries from '@/features/pay/application/payQueries';
-import { buildJob, buildRunningShift, buildShift, parseInstant } from '@test/builders';
-import { openScreen, renderApp } from '@test/renderApp';
-import {
-  addShift,
-  fillShiftForm,
-  openNewShift,
-  openSavedShift,
-  saveAndReadShift,
-} from '@test/shiftActions';
-import { readStoredShifts } from '@test/testServices';
 import {
   enterText,
   flushUpdates,
   pickDateOrTime,
   pressControl,
   pressControlTwice,
-} from '@test/userActions';
+} from '@test/actions/controls';
+import {
+  addShift,
+  fillShiftForm,
+  openNewShift,
+  openSavedShift,
+  saveAndReadShift,
+} from '@test/actions/shiftEditor';
+import { buildJob } from '@test/builders/jobs';
+import { buildRunningShift, buildShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
+import { openScreen, renderApp } from '@test/renderApp';
+import { readStoredShifts } from '@test/storedRecords';
 
 describe('clocking out', () => {
   async function endShift(now = '2027-03-19 23:00') {

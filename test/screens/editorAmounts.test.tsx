@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, buildTipPool } from '@test/builders';
-import { fillShiftForm, openNewShift, openSavedShift, saveAndReadShift } from '@test/shiftActions';
-import { enterText, pressControl } from '@test/userActions';
+import { enterText, pressControl } from '@test/actions/controls';
+import {
+  fillShiftForm,
+  openNewShift,
+  openSavedShift,
+  saveAndReadShift,
+} from '@test/actions/shiftEditor';
+import { buildJob } from '@test/builders/jobs';
+import { buildTipPool } from '@test/builders/shifts';
 
 describe('typed money', () => {
   it('saves 12,50 and 1.234,56 and 1,234.56 with either separator', async () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { buildDatedShift, buildShift } from '@test/builders';
+import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
+import { openNewShift, openSavedShift, saveAndReadShift } from '@test/actions/shiftEditor';
+import { buildDatedShift, buildShift } from '@test/builders/shifts';
 import { launchApp, restartApp } from '@test/renderApp';
-import { openNewShift, openSavedShift, saveAndReadShift } from '@test/shiftActions';
 import { createOpenServices } from '@test/testServices';
-import { enterText, flushUpdates, pressControl } from '@test/userActions';
 
 import { createFakeFiles } from '../../dev/files.fake';
 

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, parseInstant } from '@test/builders';
-import { buildHoursShift } from '@test/hoursShift';
+import { flushUpdates, pressControl, pressControlTwice } from '@test/actions/controls';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 import { openScreen } from '@test/renderApp';
-import { readStoredShifts } from '@test/testServices';
-import { flushUpdates, pressControl, pressControlTwice } from '@test/userActions';
+import { readStoredShifts } from '@test/storedRecords';
 
 const TWO_SHIFTS = 'Date,Hours,Tips\n2026-03-13,6.5,142.50\n2026-04-14,7.25,210';
 

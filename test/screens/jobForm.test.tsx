@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildJob, buildShift } from '@test/builders';
-import { selectRegion } from '@test/onboardingActions';
+import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
+import { selectRegion } from '@test/actions/onboarding';
+import { buildJob } from '@test/builders/jobs';
+import { buildShift } from '@test/builders/shifts';
 import { renderApp } from '@test/renderApp';
-import { readStoredJob } from '@test/testServices';
-import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
+import { readStoredJob } from '@test/storedRecords';
 
 const RATE_LABEL = 'Hourly rate, before tips';
 const FIRST_RATE = { effectiveFrom: '2027-01-01', baseRateCents: 2000 };

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, buildRunningShift } from '@test/builders';
+import { enterText, pressControl, pressControlTwice } from '@test/actions/controls';
+import { buildJob } from '@test/builders/jobs';
+import { buildRunningShift } from '@test/builders/shifts';
 import { openScreen, renderApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/testServices';
-import { enterText, pressControl, pressControlTwice } from '@test/userActions';
+import { readStoredRecords } from '@test/storedRecords';
 
 const SECOND_JOB = buildJob({ id: 'job-2', name: 'Corner Café' });
 

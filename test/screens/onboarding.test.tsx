@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { completeOnboarding, enterFirstJob } from '@test/onboardingActions';
+import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
+import { completeOnboarding, enterFirstJob } from '@test/actions/onboarding';
 import { renderApp } from '@test/renderApp';
-import { readStoredJob } from '@test/testServices';
-import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
+import { readStoredJob } from '@test/storedRecords';
 
 const renderNewInstall = () => renderApp({ jobs: [], tier: 'free', now: '2027-03-19 18:00' });
 

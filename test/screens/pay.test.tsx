@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob } from '@test/builders';
-import { openPayTab } from '@test/payActions';
-import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
+import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
+import { openPayTab } from '@test/actions/pay';
+import { fillShiftForm } from '@test/actions/shiftEditor';
+import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts, buildTimedShift } from '@test/builders/shifts';
 import { launchApp, renderApp } from '@test/renderApp';
-import { fillShiftForm } from '@test/shiftActions';
 import { createTestServices } from '@test/testServices';
-import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/userActions';
 
 const MONDAY = '2027-03-15';
 const PREVIOUS_MONDAY = '2027-03-08';

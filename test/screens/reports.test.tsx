@@ -1,9 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { buildJob, buildShift } from '@test/builders';
+import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
+import { buildJob } from '@test/builders/jobs';
+import { buildShift } from '@test/builders/shifts';
+import { readDocument } from '@test/operations/reportDocuments';
 import { openScreen, restartApp } from '@test/renderApp';
-import { readDocument } from '@test/reportDocuments';
-import { enterText, flushUpdates, pressControl } from '@test/userActions';
 
 function openReports(options) {
   return openScreen('Reports', { shifts: [buildShift({ cashTipsCents: 4000 })], ...options });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { DARK_COLORS } from '@/theme/colors';
-import { parseInstant } from '@test/builders';
+import { pressControl } from '@test/actions/controls';
+import { parseInstant } from '@test/builders/times';
 import { openScreen, restartApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
 
 it('keeps the chosen language across a restart', async () => {
   const services = await openScreen('Settings');

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as shiftListQueries from '@/features/shiftList/application/shiftListQueries';
 import { addDays } from '@/utils/calendarDate';
-import { buildJob } from '@test/builders';
-import { buildHoursShift } from '@test/hoursShift';
+import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift } from '@test/builders/shifts';
 import { launchApp, openScreen, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
-import { enterText, flushUpdates, pressControl } from '@test/userActions';
 
 const EMPTY_TEXT = 'No shifts yet — start one on Today.';
 const SEARCH_LABEL = 'Search notes and sections';

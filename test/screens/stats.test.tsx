@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import * as statsQueries from '@/features/stats/application/statsQueries';
-import { buildGoal, buildJob, buildShift } from '@test/builders';
-import { buildHoursShift } from '@test/hoursShift';
+import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
+import { addShift } from '@test/actions/shiftEditor';
+import { buildGoal } from '@test/builders/goals';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildShift } from '@test/builders/shifts';
 import { launchApp, openScreen, renderApp } from '@test/renderApp';
-import { addShift } from '@test/shiftActions';
-import { createTestServices, readStoredRecords } from '@test/testServices';
-import { enterText, flushUpdates, pressControl } from '@test/userActions';
+import { readStoredRecords } from '@test/storedRecords';
+import { createTestServices } from '@test/testServices';
 
 /** Each has 5 hours and 100.00 in wages. */
 const SHIFTS = [

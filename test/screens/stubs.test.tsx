@@ -1,11 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard, Modal, ScrollView } from 'react-native';
 
-import { buildJob } from '@test/builders';
-import { enterStub, openPayTab, submitStubForm } from '@test/payActions';
-import { buildDailyShifts, buildWeeklyStub } from '@test/payBuilders';
-import { readStoredRecords } from '@test/testServices';
-import { enterText, pressControl } from '@test/userActions';
+import { enterText, pressControl } from '@test/actions/controls';
+import { enterStub, openPayTab, submitStubForm } from '@test/actions/pay';
+import { buildJob } from '@test/builders/jobs';
+import { buildDailyShifts } from '@test/builders/shifts';
+import { buildWeeklyStub } from '@test/builders/stubs';
+import { readStoredRecords } from '@test/storedRecords';
 
 function openServerWeek(dailyHours) {
   return openPayTab({

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJob, buildRunningShift, buildShift, parseInstant } from '@test/builders';
+import {
+  flushUpdates,
+  pickDateOrTime,
+  pressControl,
+  pressControlTwice,
+} from '@test/actions/controls';
+import { buildJob } from '@test/builders/jobs';
+import { buildRunningShift, buildShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 import { renderApp, restartApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/testServices';
-import { flushUpdates, pickDateOrTime, pressControl, pressControlTwice } from '@test/userActions';
+import { readStoredRecords } from '@test/storedRecords';
 
 it('keeps a running shift across a restart', async () => {
   const services = await renderApp({ now: '2027-03-19 17:00' });

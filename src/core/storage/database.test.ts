@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
-import { buildDatedShift, buildJob } from '@test/builders';
+import { buildJob } from '@test/builders/jobs';
+import { buildDatedShift } from '@test/builders/shifts';
 import { createFakeClock } from '@test/clock.fake';
 import { createFakeStorage } from '@test/storage.fake';
 

@@ -1,12 +1,10 @@
 import { endShift, startShift } from '@/features/clock/application/clockActions';
 import { en } from '@/i18n/locales/en';
-import { buildJob, buildRunningShift, buildShift, parseInstant } from '@test/builders';
-import {
-  createOpenServices,
-  openDatabase,
-  readStoredRecords,
-  readStoredShifts,
-} from '@test/testServices';
+import { buildJob } from '@test/builders/jobs';
+import { buildRunningShift, buildShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
+import { openDatabase, readStoredRecords, readStoredShifts } from '@test/storedRecords';
+import { createOpenServices } from '@test/testServices';
 
 import { publishSnapshot } from './publishSnapshot';
 import { reconcileShiftActions } from './reconcileShiftActions';

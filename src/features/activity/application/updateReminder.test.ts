@@ -1,5 +1,6 @@
 import { en } from '@/i18n/locales/en';
-import { buildRunningShift, parseInstant } from '@test/builders';
+import { buildRunningShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 import { createFakeNotifier } from '@test/notifier.fake';
 import { createOpenServices } from '@test/testServices';
 

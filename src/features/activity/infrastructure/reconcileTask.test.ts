@@ -1,7 +1,8 @@
 import { defineTask } from 'expo-task-manager';
 
-import { buildRunningShift } from '@test/builders';
-import { createTestServices, readStoredRecords } from '@test/testServices';
+import { buildRunningShift } from '@test/builders/shifts';
+import { readStoredRecords } from '@test/storedRecords';
+import { createTestServices } from '@test/testServices';
 
 import { registerReconcileTask } from './reconcileTask';
 

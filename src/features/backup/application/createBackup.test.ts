@@ -1,6 +1,7 @@
-import { createBackupBytes, validateBackupBytes } from '@test/backupHelpers';
-import { buildDatedShift, buildRunningShift } from '@test/builders';
-import { createOpenServices, damageMonth } from '@test/testServices';
+import { buildDatedShift, buildRunningShift } from '@test/builders/shifts';
+import { createBackupBytes, validateBackupBytes } from '@test/operations/backupBytes';
+import { damageMonth } from '@test/storedRecords';
+import { createOpenServices } from '@test/testServices';
 
 import { readBackupHeader } from './backupFile';
 import { createBackup } from './createBackup';

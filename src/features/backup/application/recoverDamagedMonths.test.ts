@@ -1,12 +1,12 @@
-import { createBackupBytes, validateBackupBytes } from '@test/backupHelpers';
-import { buildDatedShift } from '@test/builders';
+import { buildDatedShift } from '@test/builders/shifts';
+import { createBackupBytes, validateBackupBytes } from '@test/operations/backupBytes';
 import {
-  createOpenServices,
   damageMonth,
   openDatabase,
   readStoredRecords,
   readStoredShifts,
-} from '@test/testServices';
+} from '@test/storedRecords';
+import { createOpenServices } from '@test/testServices';
 
 import { recoverDamagedMonths } from './recoverDamagedMonths';
 

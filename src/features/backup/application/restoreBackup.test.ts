@@ -1,12 +1,14 @@
 import { listStoredGenerations } from '@/core/storage/generations';
+import { buildJob } from '@test/builders/jobs';
+import { buildDatedShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 import {
   createBackupBytes,
-  readUserData,
   restoreBackupBytes,
   validateBackupBytes,
-} from '@test/backupHelpers';
-import { buildDatedShift, buildJob, parseInstant } from '@test/builders';
-import { createOpenServices, openDatabase } from '@test/testServices';
+} from '@test/operations/backupBytes';
+import { openDatabase, readUserData } from '@test/storedRecords';
+import { createOpenServices } from '@test/testServices';
 
 import { readCachedKey, setBackupPassword } from './backupKeyCache';
 import { eraseAllData } from './eraseAllData';

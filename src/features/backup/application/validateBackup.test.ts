@@ -1,8 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import JSZip from 'jszip';
 
-import { createBackupBytes, validateBackupBytes } from '@test/backupHelpers';
-import { buildDatedShift, buildJob } from '@test/builders';
+import { buildJob } from '@test/builders/jobs';
+import { buildDatedShift } from '@test/builders/shifts';
+import { createBackupBytes, validateBackupBytes } from '@test/operations/backupBytes';
 import { createOpenServices } from '@test/testServices';
 
 import { encodeHeader, encodeLengthPrefix, readFrame, readHeader } from '../domain/backupContainer';

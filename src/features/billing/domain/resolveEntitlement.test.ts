@@ -1,4 +1,4 @@
-import { buildPurchase, PRODUCT_IDS } from '@test/storeBuilders';
+import { buildPurchase, PRODUCT_IDS } from '@test/builders/billing';
 
 import { FREE_ENTITLEMENT } from './billing.types';
 import { resolveEntitlement } from './resolveEntitlement';

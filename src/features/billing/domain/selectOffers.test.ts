@@ -4,7 +4,7 @@ import {
   MONTHLY_OFFER,
   MONTHLY_PHASE,
   PRODUCT_IDS,
-} from '@test/storeBuilders';
+} from '@test/builders/billing';
 
 import { selectOffers } from './selectOffers';
 

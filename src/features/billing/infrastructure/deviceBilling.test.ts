@@ -1,13 +1,13 @@
 import { MS_PER_DAY } from '@/utils/calendarDate';
-import { createFakeClock } from '@test/clock.fake';
-import { createFakeStorage } from '@test/storage.fake';
 import {
   buildPurchase,
   buildTrialOffer,
   LIFETIME_OFFER,
   MONTHLY_OFFER,
   PRODUCT_IDS,
-} from '@test/storeBuilders';
+} from '@test/builders/billing';
+import { createFakeClock } from '@test/clock.fake';
+import { createFakeStorage } from '@test/storage.fake';
 
 import { createDeviceBilling } from './deviceBilling';
 import { loadStoreBillingModule } from './storeBillingModule';

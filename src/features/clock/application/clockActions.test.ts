@@ -1,5 +1,7 @@
-import { buildRunningShift, buildShift, parseInstant } from '@test/builders';
-import { createOpenServices, readStoredRecords, readStoredShifts } from '@test/testServices';
+import { buildRunningShift, buildShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
+import { readStoredRecords, readStoredShifts } from '@test/storedRecords';
+import { createOpenServices } from '@test/testServices';
 
 import { correctShiftStart, endShift } from './clockActions';
 

@@ -1,5 +1,6 @@
 import { createBreak } from '@/features/shifts/domain/clockTime';
-import { buildRunningShift, parseInstant } from '@test/builders';
+import { buildRunningShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 
 import { completeShift, getClockStatus, getNearestStartMs, proposeEndMs } from './runningShift';
 

@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob, buildShift } from '@test/builders';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildShift, groupShiftsByMonth } from '@test/builders/shifts';
 
 import { exportShiftsCsv } from './exportShiftsCsv';
 

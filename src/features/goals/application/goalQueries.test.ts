@@ -1,5 +1,6 @@
-import { buildGoal, buildJob } from '@test/builders';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
+import { buildGoal } from '@test/builders/goals';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, groupShiftsByMonth } from '@test/builders/shifts';
 
 import { getGoalProgress } from './goalQueries';
 

@@ -1,4 +1,4 @@
-import { buildGoal } from '@test/builders';
+import { buildGoal } from '@test/builders/goals';
 
 import { findPreviousGoal } from './goalLookup';
 

@@ -1,7 +1,8 @@
 import { ValueTooLargeError } from '@/core/storage/storageErrors';
-import { buildShift } from '@test/builders';
-import { previewCsv } from '@test/importCsv';
-import { createTestServices, readStoredRecords, readStoredShifts } from '@test/testServices';
+import { buildShift } from '@test/builders/shifts';
+import { previewCsv } from '@test/operations/csvImport';
+import { readStoredRecords, readStoredShifts } from '@test/storedRecords';
+import { createTestServices } from '@test/testServices';
 
 import { commitImport, undoLastImport } from './importActions';
 

@@ -1,4 +1,4 @@
-import { previewCsv, readCsv, summarizePreview } from '@test/importCsv';
+import { previewCsv, readCsv, summarizePreview } from '@test/operations/csvImport';
 
 import { MAX_FILE_BYTES } from '../domain/importLimits';
 import { readImportFile } from './readImportFile';

@@ -1,4 +1,4 @@
-import { listImportedValues, previewCsv } from '@test/importCsv';
+import { listImportedValues, previewCsv } from '@test/operations/csvImport';
 
 describe('a "Tips" column beside "Cash tips"', () => {
   const TEXT = 'Date,Hours,Tips,Cash tips\n2026-03-13,6,100,30';

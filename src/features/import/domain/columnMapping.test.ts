@@ -1,4 +1,4 @@
-import { readCsv } from '@test/importCsv';
+import { readCsv } from '@test/operations/csvImport';
 
 import { assignColumn } from './columnMapping';
 

@@ -1,7 +1,7 @@
 import { applyShiftEdit } from '@/features/shifts/domain/editHistory';
-import { buildJob, buildShift } from '@test/builders';
-import { buildHoursShift } from '@test/hoursShift';
-import { listImportedValues, previewCsv } from '@test/importCsv';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildShift } from '@test/builders/shifts';
+import { listImportedValues, previewCsv } from '@test/operations/csvImport';
 
 function buildDatesCsv(dates) {
   return ['Date,Hours', ...dates.map((date) => `${date},6`)].join('\n');

@@ -1,5 +1,6 @@
-import { buildJob, buildShift } from '@test/builders';
-import { listImportedValues, previewCsv } from '@test/importCsv';
+import { buildJob } from '@test/builders/jobs';
+import { buildShift } from '@test/builders/shifts';
+import { listImportedValues, previewCsv } from '@test/operations/csvImport';
 
 /** Builds a file with one row on 2026-03-13 and a column for each property of `cells`. */
 function buildCsv(cells) {

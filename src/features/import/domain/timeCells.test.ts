@@ -1,4 +1,4 @@
-import { parseMinuteOfDay } from '@test/builders';
+import { parseMinuteOfDay } from '@test/builders/times';
 
 import { parseTimeCell } from './timeCells';
 

@@ -1,11 +1,8 @@
 import { getRate } from '@/features/pay/domain/rates';
-import { buildDatedShift, buildJob, buildRunningShift, buildShift } from '@test/builders';
-import {
-  createOpenServices,
-  createTestServices,
-  openDatabase,
-  readStoredRecords,
-} from '@test/testServices';
+import { buildJob } from '@test/builders/jobs';
+import { buildDatedShift, buildRunningShift, buildShift } from '@test/builders/shifts';
+import { openDatabase, readStoredRecords } from '@test/storedRecords';
+import { createOpenServices, createTestServices } from '@test/testServices';
 
 import { deleteJob, saveJob, setJobArchived } from './jobActions';
 

@@ -1,5 +1,6 @@
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob } from '@test/builders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
 
 import { createJobFromDraft, listRateChanges } from '../domain/jobDraft';
 import { jobFormSchema } from './jobFormSchema';

@@ -1,5 +1,5 @@
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale } from '@test/builders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
 
 import { listRegions, searchRegions } from './regionSearch';
 

@@ -1,7 +1,8 @@
 import { listRuleSets } from '@/features/pay/domain/rules/ruleSets';
 import { LANGUAGES } from '@/features/settings/domain/settings.types';
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob } from '@test/builders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
 
 import { describeRuleSet } from './ruleSetText';
 

@@ -1,4 +1,4 @@
-import { buildJob } from '@test/builders';
+import { buildJob } from '@test/builders/jobs';
 
 import { jobSchema } from './job.types';
 

@@ -1,7 +1,7 @@
 import { getRate } from '@/features/pay/domain/rates';
 import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
-import { buildJob } from '@test/builders';
+import { buildJob } from '@test/builders/jobs';
 
 import { applyLowerMinimum, listLowRates } from './lowRates';
 

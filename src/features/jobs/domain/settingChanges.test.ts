@@ -1,7 +1,8 @@
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import { addDays } from '@/utils/calendarDate';
-import { buildJob } from '@test/builders';
-import { buildDailyShifts, buildTimedShift, calculateAllPay } from '@test/payBuilders';
+import { buildJob } from '@test/builders/jobs';
+import { buildDailyShifts, buildTimedShift } from '@test/builders/shifts';
+import { calculateAllPay } from '@test/operations/payCalculation';
 
 import { getPayday } from './payday';
 import { getPayPeriod } from './payPeriod';

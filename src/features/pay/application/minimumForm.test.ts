@@ -1,4 +1,4 @@
-import { buildRegionJob } from '@test/payBuilders';
+import { buildRegionJob } from '@test/builders/jobs';
 
 import { createMinimumFormSchema } from './minimumForm';
 

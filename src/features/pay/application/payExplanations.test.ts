@@ -1,7 +1,7 @@
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob } from '@test/builders';
-import { groupShiftsByMonth } from '@test/hoursShift';
-import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts, buildTimedShift, groupShiftsByMonth } from '@test/builders/shifts';
 
 import { explainGross, explainPayLine, explainRounding } from './payExplanations';
 import { getPayBreakdown } from './payQueries';

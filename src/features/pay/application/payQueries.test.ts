@@ -1,7 +1,6 @@
 import { addDays, getYearRange } from '@/utils/calendarDate';
-import { buildJob } from '@test/builders';
-import { groupShiftsByMonth } from '@test/hoursShift';
-import { buildDailyShifts, buildRegionJob, buildTimedShift } from '@test/payBuilders';
+import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts, buildTimedShift, groupShiftsByMonth } from '@test/builders/shifts';
 
 import { calculatePay } from '../domain/calculatePay';
 import {

@@ -5,7 +5,7 @@ import { addDays } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { MS_PER_MINUTE, toLocalTime } from '@/utils/localTime';
 import { roundCents } from '@/utils/money';
-import { buildJob } from '@test/builders';
+import { buildJob } from '@test/builders/jobs';
 
 import { calculatePay } from './calculatePay';
 import { listRuleSets } from './rules/ruleSets';

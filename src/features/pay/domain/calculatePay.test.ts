@@ -1,12 +1,6 @@
-import { buildJob } from '@test/builders';
-import { buildHoursShift } from '@test/hoursShift';
-import {
-  buildDailyShifts,
-  buildRegionJob,
-  buildTimedShift,
-  calculateAllPay,
-  listAmounts,
-} from '@test/payBuilders';
+import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts, buildHoursShift, buildTimedShift } from '@test/builders/shifts';
+import { calculateAllPay, listAmounts } from '@test/operations/payCalculation';
 
 import { calculatePay } from './calculatePay';
 

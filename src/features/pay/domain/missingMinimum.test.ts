@@ -1,4 +1,5 @@
-import { buildDailyShifts, buildRegionJob } from '@test/payBuilders';
+import { buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts } from '@test/builders/shifts';
 
 import { calculatePay } from './calculatePay';
 import { setMissingMinimum } from './missingMinimum';

@@ -1,5 +1,5 @@
-import { buildJob } from '@test/builders';
-import { buildRegionJob, buildTimedShift } from '@test/payBuilders';
+import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildTimedShift } from '@test/builders/shifts';
 
 import { calculatePayInsights } from './payInsights';
 

@@ -1,5 +1,6 @@
-import { buildJob, parseInstant } from '@test/builders';
-import { buildTimedShift } from '@test/payBuilders';
+import { buildJob } from '@test/builders/jobs';
+import { buildTimedShift } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 
 import { getRoundedTimes, getWorkedMinutes, listWorkedIntervals } from './workedTime';
 

@@ -1,5 +1,6 @@
-import { buildShift } from '@test/builders';
-import { createTestServices, damageMonth } from '@test/testServices';
+import { buildShift } from '@test/builders/shifts';
+import { damageMonth } from '@test/storedRecords';
+import { createTestServices } from '@test/testServices';
 
 import { deleteOrphanPhotos } from './photoCleanup';
 import { getPhotoUri } from './photoUris';

@@ -1,4 +1,4 @@
-import { parseInstant } from '@test/builders';
+import { parseInstant } from '@test/builders/times';
 import { createTestServices } from '@test/testServices';
 
 import { storePhoto } from './photoFiles';

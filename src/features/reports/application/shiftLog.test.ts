@@ -1,5 +1,6 @@
-import { buildJob, buildShift } from '@test/builders';
-import { createReportContext, readDocument } from '@test/reportDocuments';
+import { buildJob } from '@test/builders/jobs';
+import { buildShift } from '@test/builders/shifts';
+import { createReportContext, readDocument } from '@test/operations/reportDocuments';
 
 import { createShiftLogPdf } from './shiftLog';
 

@@ -1,5 +1,6 @@
-import { buildShift, buildTipPool, parseInstant } from '@test/builders';
-import { createReportContext, readDocument } from '@test/reportDocuments';
+import { buildShift, buildTipPool } from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
+import { createReportContext, readDocument } from '@test/operations/reportDocuments';
 
 import { listEmployers } from '../domain/employers';
 import { createTipReport } from './tipReport';

@@ -1,5 +1,5 @@
-import { buildJob, buildShift } from '@test/builders';
-import { buildHoursShift } from '@test/hoursShift';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildShift } from '@test/builders/shifts';
 
 import { listEmployerYears } from './yearQueries';
 

@@ -1,4 +1,4 @@
-import { buildHoursShift } from '@test/hoursShift';
+import { buildHoursShift } from '@test/builders/shifts';
 
 import { includeShift } from './shiftFilters';
 

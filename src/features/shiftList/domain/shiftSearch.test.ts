@@ -1,5 +1,5 @@
 import { parseSearchTerms } from '@/utils/searchText';
-import { buildShift } from '@test/builders';
+import { buildShift } from '@test/builders/shifts';
 
 import { getSearchExcerpt, matchesSearchTerms } from './shiftSearch';
 

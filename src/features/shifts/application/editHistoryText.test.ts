@@ -1,5 +1,7 @@
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob, buildShift, buildTipPool } from '@test/builders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
+import { buildShift, buildTipPool } from '@test/builders/shifts';
 
 import { applyShiftEdit } from '../domain/editHistory';
 import { describeEditEntry } from './editHistoryText';

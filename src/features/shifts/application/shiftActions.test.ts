@@ -1,5 +1,7 @@
-import { buildDatedShift, buildJob, buildShift } from '@test/builders';
-import { createOpenServices, readStoredShifts } from '@test/testServices';
+import { buildJob } from '@test/builders/jobs';
+import { buildDatedShift, buildShift } from '@test/builders/shifts';
+import { readStoredShifts } from '@test/storedRecords';
+import { createOpenServices } from '@test/testServices';
 
 import { saveShift } from './shiftActions';
 

@@ -1,7 +1,8 @@
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob, buildShift } from '@test/builders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildShift, groupShiftsByMonth } from '@test/builders/shifts';
 import { createFakeClock } from '@test/clock.fake';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
 
 import { applyShiftEdit } from '../domain/editHistory';
 import { parseShiftValues } from './parseShiftForm';

@@ -1,4 +1,4 @@
-import { buildShift } from '@test/builders';
+import { buildShift } from '@test/builders/shifts';
 
 import { getShiftLocalTime } from './clockTime';
 

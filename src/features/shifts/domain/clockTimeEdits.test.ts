@@ -1,4 +1,5 @@
-import { buildShift, parseInstant, parseMinuteOfDay } from '@test/builders';
+import { buildShift } from '@test/builders/shifts';
+import { parseInstant, parseMinuteOfDay } from '@test/builders/times';
 
 import { createClockTime, getStartDate } from './clockTime';
 import {

@@ -1,4 +1,4 @@
-import { buildShift } from '@test/builders';
+import { buildShift } from '@test/builders/shifts';
 
 import { applyShiftEdit } from './editHistory';
 
@@ -18,5 +18,7 @@ it('appends one entry for each changed field', () => {
 it('keeps the history and updatedAtMs when the values are equal', () => {
   const shift = buildShift({ distance: { value: 12, unit: 'mi' } });
 
-  expect(applyShiftEdit(shift, { ...shift, distance: { unit: 'mi', value: 12 } }, 2)).toEqual(shift);
+  expect(applyShiftEdit(shift, { ...shift, distance: { unit: 'mi', value: 12 } }, 2)).toEqual(
+    shift,
+  );
 });

@@ -1,5 +1,5 @@
-import { buildJob } from '@test/builders';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, groupShiftsByMonth } from '@test/builders/shifts';
 
 import { memoizeByMonth } from './memoizeByMonth';
 

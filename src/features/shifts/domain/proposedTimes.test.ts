@@ -1,5 +1,10 @@
-import { buildRunningShift, buildShift, parseInstant, TEST_TIME_ZONE } from '@test/builders';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
+import {
+  buildHoursShift,
+  buildRunningShift,
+  buildShift,
+  groupShiftsByMonth,
+} from '@test/builders/shifts';
+import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
 
 import { getStartDate } from './clockTime';
 import { proposeClockTime } from './proposedTimes';

@@ -1,5 +1,10 @@
-import { buildRunningShift, buildShift, parseInstant } from '@test/builders';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
+import {
+  buildHoursShift,
+  buildRunningShift,
+  buildShift,
+  groupShiftsByMonth,
+} from '@test/builders/shifts';
+import { parseInstant } from '@test/builders/times';
 
 import { findTimeError, findTimeWarning } from './shiftValidation';
 

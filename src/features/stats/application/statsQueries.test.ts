@@ -1,5 +1,10 @@
-import { buildJob, buildShift, buildTipPool } from '@test/builders';
-import { buildHoursShift, groupShiftsByMonth } from '@test/hoursShift';
+import { buildJob } from '@test/builders/jobs';
+import {
+  buildHoursShift,
+  buildShift,
+  buildTipPool,
+  groupShiftsByMonth,
+} from '@test/builders/shifts';
 
 import { calculateChangePercent } from '../domain/earningsChange';
 import { getStats } from './statsQueries';

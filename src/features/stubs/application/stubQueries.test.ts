@@ -1,6 +1,6 @@
-import { buildJob } from '@test/builders';
-import { groupShiftsByMonth } from '@test/hoursShift';
-import { buildDailyShifts, buildWeeklyStub } from '@test/payBuilders';
+import { buildJob } from '@test/builders/jobs';
+import { buildDailyShifts, groupShiftsByMonth } from '@test/builders/shifts';
+import { buildWeeklyStub } from '@test/builders/stubs';
 
 import { getStubHistory } from './stubQueries';
 

@@ -1,6 +1,7 @@
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale, buildJob } from '@test/builders';
-import { buildDailyShifts } from '@test/payBuilders';
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
+import { buildDailyShifts } from '@test/builders/shifts';
 
 import { compareStub } from '../domain/compareStub';
 import { findLikelyCause } from '../domain/findLikelyCause';

@@ -1,5 +1,6 @@
-import { buildJob } from '@test/builders';
-import { buildDailyShifts, buildWeeklyStub } from '@test/payBuilders';
+import { buildJob } from '@test/builders/jobs';
+import { buildDailyShifts } from '@test/builders/shifts';
+import { buildWeeklyStub } from '@test/builders/stubs';
 
 import { compareStub } from './compareStub';
 

@@ -1,11 +1,6 @@
-import { buildJob } from '@test/builders';
-import { buildHoursShift } from '@test/hoursShift';
-import {
-  buildDailyShifts,
-  buildRegionJob,
-  buildTimedShift,
-  buildWeeklyStub,
-} from '@test/payBuilders';
+import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts, buildHoursShift, buildTimedShift } from '@test/builders/shifts';
+import { buildWeeklyStub } from '@test/builders/stubs';
 
 import { findLikelyCause } from './findLikelyCause';
 

@@ -1,4 +1,5 @@
-import { buildJob, buildShift } from '@test/builders';
+import { buildJob } from '@test/builders/jobs';
+import { buildShift } from '@test/builders/shifts';
 
 import { sumNetTipsByCurrency } from './netTips';
 

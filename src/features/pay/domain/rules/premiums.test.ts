@@ -1,10 +1,10 @@
+import { buildRegionJob } from '@test/builders/jobs';
+import { buildTimedShift } from '@test/builders/shifts';
 import {
-  buildRegionJob,
-  buildTimedShift,
   calculateAllPay,
   getHoursByMultiplier,
   listAmounts,
-} from '@test/payBuilders';
+} from '@test/operations/payCalculation';
 
 import { getOvertimeMultiplier } from './premiums';
 import { getRuleSet } from './ruleSets';

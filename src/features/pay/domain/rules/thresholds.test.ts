@@ -1,10 +1,7 @@
 import { addDays } from '@/utils/calendarDate';
-import {
-  buildDailyShifts,
-  buildRegionJob,
-  calculateAllPay,
-  getHoursByMultiplier,
-} from '@test/payBuilders';
+import { buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts } from '@test/builders/shifts';
+import { calculateAllPay, getHoursByMultiplier } from '@test/operations/payCalculation';
 
 import { getRuleSet } from './ruleSets';
 import { getThresholds } from './thresholds';

@@ -1,10 +1,6 @@
-import { buildHoursShift } from '@test/hoursShift';
-import {
-  buildDailyShifts,
-  buildRegionJob,
-  buildTimedShift,
-  calculateAllPay,
-} from '@test/payBuilders';
+import { buildRegionJob } from '@test/builders/jobs';
+import { buildDailyShifts, buildHoursShift, buildTimedShift } from '@test/builders/shifts';
+import { calculateAllPay } from '@test/operations/payCalculation';
 
 import { calculatePay } from '../calculatePay';
 

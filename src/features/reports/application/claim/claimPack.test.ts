@@ -1,9 +1,11 @@
 import JSZip from 'jszip';
 
 import { getPhotoUri } from '@/features/photos/application/photoUris';
-import { buildDatedShift, buildJob, buildShift, parseInstant } from '@test/builders';
-import { buildWeeklyStub } from '@test/payBuilders';
-import { createReportContext, parseDocument } from '@test/reportDocuments';
+import { buildJob } from '@test/builders/jobs';
+import { buildDatedShift, buildShift } from '@test/builders/shifts';
+import { buildWeeklyStub } from '@test/builders/stubs';
+import { parseInstant } from '@test/builders/times';
+import { createReportContext, parseDocument } from '@test/operations/reportDocuments';
 
 import { createClaimPack } from './claimPack';
 import { getClaim, listCountedPeriods } from './claimQueries';

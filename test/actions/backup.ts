@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@test/userActions';
+import { pressControl } from '@test/actions/controls';
 
 /** In fake time. Zip work takes many event loop turns, and each poll of 50 ms allows one. */
 const ZIP_TIMEOUT_MS = 30_000;

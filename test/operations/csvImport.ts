@@ -1,10 +1,11 @@
 import { readImportFile } from '@/features/import/application/readImportFile';
 import { calculateImportTotals } from '@/features/import/domain/importTotals';
 import { previewImport } from '@/features/import/domain/previewImport';
-import { buildJob, TEST_TIME_ZONE } from '@test/builders';
-import { groupShiftsByMonth } from '@test/hoursShift';
+import { buildJob } from '@test/builders/jobs';
+import { groupShiftsByMonth } from '@test/builders/shifts';
+import { TEST_TIME_ZONE } from '@test/builders/times';
 
-import { createFakeFiles } from '../dev/files.fake';
+import { createFakeFiles } from '../../dev/files.fake';
 
 /** Reads `content`, which is text or bytes, as a picked file. */
 export async function readCsv(content, options) {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildShift } from '@test/builders';
+import { enterText, pickDateOrTime, pressControl } from '@test/actions/controls';
+import { buildShift } from '@test/builders/shifts';
 import { openScreen, renderApp } from '@test/renderApp';
-import { readStoredShifts } from '@test/testServices';
-import { enterText, pickDateOrTime, pressControl } from '@test/userActions';
+import { readStoredShifts } from '@test/storedRecords';
 
 const AMOUNT_LABELS = {
   cashTips: 'Cash tips',

@@ -1,36 +1,9 @@
-import { createJob } from '@/features/jobs/domain/createJob';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
-import { getUtcOffsetMinutes, getZonedInstant } from '@/utils/timeZone';
-
-export const TEST_TIME_ZONE = 'America/New_York';
-
-/** Converts `HH:mm` to minutes since midnight. */
-export function parseMinuteOfDay(text) {
-  const [hour, minute] = text.split(':').map(Number);
-  return hour * 60 + minute;
-}
-
-/** Converts a wall-clock `YYYY-MM-DD HH:mm` in `timeZone` to epoch milliseconds. */
-export function parseInstant(text, timeZone = TEST_TIME_ZONE) {
-  const [date, time] = text.split(' ');
-  return getZonedInstant({ date, minuteOfDay: parseMinuteOfDay(time) }, timeZone);
-}
-
-/** Builds a tipped federal job at 20.00 an hour, paid weekly from Sunday 2027-01-03. */
-export function buildJob({ rateCents = 2000, ...overrides } = {}) {
-  return createJob({
-    id: 'job-1',
-    name: 'Harbor Grill',
-    employer: 'Harbor Grill LLC',
-    currency: 'USD',
-    ruleSetId: 'us',
-    rates: [{ effectiveFrom: '2000-01-01', baseRateCents: rateCents }],
-    periodAnchor: '2027-01-03',
-    workweekStartDay: 0,
-    ...overrides,
-  });
-}
+import { addDays, getMonth } from '@/utils/calendarDate';
+import { groupBy } from '@/utils/collections';
+import { getUtcOffsetMinutes } from '@/utils/timeZone';
+import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
 
 let shiftCount = 0;
 
@@ -81,17 +54,24 @@ export function buildDatedShift(date, { photoCount = 0, ...overrides } = {}) {
   });
 }
 
-/** Builds a share of 220.00 in a pool of 880.00, for 8 of 32 hours. */
-export function buildTipPool(overrides = {}) {
-  return {
-    totalCents: 88000,
-    method: 'hours',
-    ownUnits: 8,
-    teamUnits: 32,
-    shareCents: 22000,
-    includesOwnTips: true,
-    ...overrides,
-  };
+/** Builds a shift from `HH:mm-HH:mm`. An end that is not after the start is on the next day. */
+export function buildTimedShift(date, times, overrides = {}) {
+  const [start, end] = times.split('-');
+  const endDate = end > start ? date : addDays(date, 1);
+  return buildShift({ start: `${date} ${start}`, end: `${endDate} ${end}`, ...overrides });
+}
+
+/** Builds one shift from 06:00 for each nonzero entry of `dailyHours`, on consecutive days. */
+export function buildDailyShifts(firstDate, dailyHours, overrides = {}) {
+  return dailyHours.flatMap((hours, dayIndex) => {
+    const times = `06:00-${String(6 + hours).padStart(2, '0')}:00`;
+    return hours > 0 ? [buildTimedShift(addDays(firstDate, dayIndex), times, overrides)] : [];
+  });
+}
+
+/** Builds an hours-only shift on `date`. */
+export function buildHoursShift(date, { hours = 5, ...overrides } = {}) {
+  return buildShift({ date, time: { kind: 'duration', workedMinutes: hours * 60 }, ...overrides });
 }
 
 export function buildRunningShift({ start = '2027-03-19 17:00', ...overrides } = {}) {
@@ -109,27 +89,20 @@ export function buildRunningShift({ start = '2027-03-19 17:00', ...overrides } =
   };
 }
 
-/** Builds a goal of 1,000.00 in tips for March 2027. */
-export function buildGoal(overrides = {}) {
+/** Builds a share of 220.00 in a pool of 880.00, for 8 of 32 hours. */
+export function buildTipPool(overrides = {}) {
   return {
-    id: 'goal-1',
-    kind: 'tips',
-    month: '2027-03',
-    currency: 'USD',
-    targetCents: 100000,
+    totalCents: 88000,
+    method: 'hours',
+    ownUnits: 8,
+    teamUnits: 32,
+    shareCents: 22000,
+    includesOwnTips: true,
     ...overrides,
   };
 }
 
-export function buildDeviceLocale(overrides = {}) {
-  return {
-    languageTag: 'en-US',
-    languageCodes: ['en'],
-    regionCode: 'US',
-    currencyCode: 'USD',
-    decimalSeparator: '.',
-    uses24HourClock: false,
-    firstWeekday: 0,
-    ...overrides,
-  };
+/** Arranges chronological `shifts` as the store does. */
+export function groupShiftsByMonth(shifts) {
+  return Object.fromEntries(groupBy(shifts, (shift) => getMonth(shift.date)));
 }

@@ -1,5 +1,6 @@
 import { createLocale } from '@/i18n/locale';
-import { createTestServices, openDatabase } from '@test/testServices';
+import { openDatabase } from '@test/storedRecords';
+import { createTestServices } from '@test/testServices';
 
 /** Creates a `ReportContext` from the options of `createTestServices`. */
 export async function createReportContext(options) {

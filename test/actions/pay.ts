@@ -1,5 +1,5 @@
+import { enterText, pressControl } from '@test/actions/controls';
 import { openScreen } from '@test/renderApp';
-import { enterText, pressControl } from '@test/userActions';
 
 const STUB_FIELD_LABELS = {
   gross: 'Gross pay, before tax',

@@ -1,4 +1,4 @@
-import { enterText, pressControl } from '@test/userActions';
+import { enterText, pressControl } from '@test/actions/controls';
 
 /** Picks a region by its English name, in onboarding or in the job form. */
 export async function selectRegion(name) {

@@ -1,0 +1,22 @@
+import { calculatePay } from '@/features/pay/domain/calculatePay';
+
+const ALL_DATES = { start: '2000-01-01', end: '2039-12-31' };
+
+export function calculateAllPay(job, shifts) {
+  return calculatePay(job, shifts, ALL_DATES);
+}
+
+/** Lists `[kind, amountCents]` for each line. */
+export function listAmounts({ lines }) {
+  return lines.map(({ kind, amountCents }) => [kind, amountCents]);
+}
+
+/** Returns the hours that the hourly lines pay at each multiplier, rounded to 4 decimals. */
+export function getHoursByMultiplier({ lines }) {
+  const hoursByMultiplier = {};
+  for (const { multiplier, minutes } of lines.filter(({ formula }) => formula === 'hourly')) {
+    const key = Number(multiplier.toFixed(4));
+    hoursByMultiplier[key] = (hoursByMultiplier[key] ?? 0) + minutes / 60;
+  }
+  return hoursByMultiplier;
+}
