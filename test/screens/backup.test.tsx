@@ -179,10 +179,8 @@ describe('the reminder', () => {
 });
 
 describe('a corrupted month', () => {
-  let services;
-
   beforeEach(async () => {
-    services = await renderApp({ damagedMonth: '2027-03', shifts: SHIFTS });
+    await renderApp({ damagedMonth: '2027-03', shifts: SHIFTS });
   });
 
   it('is named on Today beside the shifts of other months', () => {
