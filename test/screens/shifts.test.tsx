@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import * as shiftListQueries from '@/features/shiftList/application/shiftListQueries';
 import { addDays } from '@/utils/calendarDate';
@@ -36,6 +37,17 @@ describe('list', () => {
     await flushUpdates(() => database.commit(() => ({ savedShifts: [addedShift] })));
 
     expect(screen.getByText('10 h · $240.00')).toBeOnTheScreen();
+  });
+
+  it('scrolls to the top when a later shift is saved', async () => {
+    const { database } = await openScreen('Shifts', { shifts: [buildHoursShift('2027-03-15')] });
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+    await flushUpdates(() =>
+      database.commit(() => ({ savedShifts: [buildHoursShift('2027-03-16')] })),
+    );
+
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
   });
 
   it('defers regrouping after a save until the tab is visible again', async () => {

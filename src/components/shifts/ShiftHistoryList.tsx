@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,10 +11,11 @@ import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestGroups } from '@/features/shiftList/application/shiftListQueries';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
+import { belongsToJobs, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 import { sumBy } from '@/utils/collections';
 import { parseSearchTerms } from '@/utils/searchText';
 
-import { PeriodList } from './PeriodList';
+import { PeriodList, type PeriodListItem } from './PeriodList';
 
 const PAGE_SHIFT_COUNT = 30;
 
@@ -57,6 +59,14 @@ export const ShiftHistoryList = memo(function ShiftHistoryList({
   const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
   const isHistoryLoaded = useIsHistoryLoaded();
   const [shiftLimit, setShiftLimit] = useState(PAGE_SHIFT_COUNT);
+  const listRef = useRef<FlatList<PeriodListItem>>(null);
+  const [latestShift] = listLatestShifts(shiftsByMonth, 1, (shift) => belongsToJobs(shift, jobs));
+
+  // A new latest shift is above the visible rows of a scrolled list.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [latestShift?.id]);
+
   if (query !== '' && !isHistoryLoaded) return <LoadingState />;
 
   const searchTerms = parseSearchTerms(query);
@@ -65,6 +75,7 @@ export const ShiftHistoryList = memo(function ShiftHistoryList({
   const isDamaged = damagedMonths.length > 0;
   return (
     <PeriodList
+      ref={listRef}
       testID="shift-history"
       groups={groups}
       searchTerms={searchTerms}
