@@ -93,6 +93,15 @@ describe('adding a shift', () => {
     });
   });
 
+  it("ends at the last shift's 20:00, not at the current 18:00, on an earlier date", async () => {
+    const lastShift = buildShift({ start: '2027-03-15 10:00', end: '2027-03-15 20:00' });
+    const services = await openNewShift({ now: '2027-03-19 18:00', shifts: [lastShift] });
+
+    await fillShiftForm({ date: '2027-03-17' });
+
+    expect((await saveAndReadShift(services)).time.endMs).toBe(parseInstant('2027-03-17 20:00'));
+  });
+
   it('stores no clock times for hours only', async () => {
     const services = await renderApp();
 

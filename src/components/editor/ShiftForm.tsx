@@ -107,7 +107,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
         <TipsSection job={job} autoFocus={initialSection === 'tips' && job.tipped} />
         <JobRoleSection job={job} target={target} />
         <View style={styles.section} onLayout={handleTimeSectionLayout}>
-          <TimeSection job={job} shiftId={shiftId} />
+          <TimeSection job={job} target={target} />
         </View>
         <SectionLabel title={t('editor.sections.more')} />
         <TipPoolRow job={job} />

@@ -13,9 +13,10 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { getRuleSetUsage } from '@/features/pay/domain/rules/ruleSetUsage';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
+import { useShiftDateSelection } from '@/features/shifts/application/useShiftDateSelection';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
-import { setStartDate } from '@/features/shifts/domain/clockTimeEdits';
 import type { ClockTime } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
@@ -26,10 +27,10 @@ import { TimeNotice } from './TimeNotice';
 
 interface TimeSectionProps {
   job: Job;
-  shiftId: string;
+  target: EditorTarget;
 }
 
-export function TimeSection({ job, shiftId }: TimeSectionProps): ReactElement {
+export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatHoursInput } = useFormatter();
   const today = useToday();
@@ -37,6 +38,7 @@ export function TimeSection({ job, shiftId }: TimeSectionProps): ReactElement {
   const time = useShiftFormValue(({ clockTime }) => clockTime);
   const hasClockTimes = useShiftFormValue(({ timeKind }) => timeKind === 'clock');
   const isRestDay = useShiftFormValue((values) => values.isRestDay);
+  const selectDate = useShiftDateSelection(job, target);
   const date = getStartDate(time);
 
   function setTime(clockTime: ClockTime): void {
@@ -59,7 +61,7 @@ export function TimeSection({ job, shiftId }: TimeSectionProps): ReactElement {
           label={t('editor.date')}
           value={date}
           maximumDate={date > today ? date : today}
-          onChange={(pickedDate) => setTime(setStartDate(time, pickedDate))}
+          onChange={selectDate}
         />
         {!hasClockTimes && (
           <FormTextField
@@ -72,7 +74,7 @@ export function TimeSection({ job, shiftId }: TimeSectionProps): ReactElement {
         )}
       </Columns>
       {hasClockTimes && <PunchFields time={time} onChange={setTime} />}
-      <TimeNotice shiftId={shiftId} jobId={job.id} date={date} />
+      <TimeNotice shiftId={target.shiftId} jobId={job.id} date={date} />
       {hasClockTimes &&
         time.breaks.map((shiftBreak, index) => (
           <BreakRow key={index} time={time} shiftBreak={shiftBreak} onChange={setTime} />
