@@ -6,10 +6,11 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@noble',
-  '@formatjs',
 ];
 
 function createProject(platform, testMatch) {
+  // With `engine`, Babel applies the transforms of the phone's build, which are fewer and faster.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -18,6 +19,7 @@ function createProject(platform, testMatch) {
     // Looking up a global in Jest's sandbox is slow, and React does it constantly.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };
 }
