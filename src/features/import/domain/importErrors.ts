@@ -1,6 +1,6 @@
 import type { RowErrorReason, UnreadableRow } from './import.types';
 
-export type FileErrorReason =
+type FileErrorReason =
   | 'readFailed'
   | 'tooLarge'
   | 'tooManyRows'

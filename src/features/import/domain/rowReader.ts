@@ -11,7 +11,7 @@ import { parseAmountCell } from './numberCells';
 
 const TRUE_PATTERN = /^(yes|si|oui|sim|true|y|x|1)$/;
 
-export type ColumnIndexes = ReadonlyMap<ImportField, readonly number[]>;
+type ColumnIndexes = ReadonlyMap<ImportField, readonly number[]>;
 
 /** Reads one row by field. A blank cell is undefined, and an invalid one throws `ImportRowError`. */
 export interface RowReader {

@@ -47,7 +47,7 @@ export function getPeriodRange(
   }
 }
 
-export function getPreviousRange(kind: CalendarPeriodKind, range: DateRange): DateRange {
+function getPreviousRange(kind: CalendarPeriodKind, range: DateRange): DateRange {
   return getPeriodRange(kind, addDays(range.start, -1), getWeekday(range.start));
 }
 
