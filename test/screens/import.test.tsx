@@ -40,6 +40,12 @@ it('previews 2 shifts with their dates, 13 h 45 min and 352.50 in tips', async (
   }
 });
 
+it('says that a single tips column counts as card tips', async () => {
+  await renderPreview(TWO_SHIFTS);
+
+  expect(screen.getByText(/^These tips count as card tips/)).toBeOnTheScreen();
+});
+
 it('stores nothing during the preview', async () => {
   const services = await renderPreview(TWO_SHIFTS);
 

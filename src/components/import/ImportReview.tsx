@@ -44,6 +44,9 @@ export function ImportReview({
   const plan = preview?.plan;
   const newRows = plan?.newRows ?? [];
   const count = newRows.length;
+  const hasUnsplitTips =
+    hasAnyField(choices.mapping, ['tips', 'netTips']) &&
+    !hasAnyField(choices.mapping, ['cashTips', 'cardTips']);
 
   const updateChoices = useCallback((changes: Partial<ImportChoices>) => {
     setChoices((current) => ({ ...current, ...changes }));
@@ -92,6 +95,9 @@ export function ImportReview({
       {plan && <ImportSummaryCard plan={plan} />}
       {!hasAnyField(choices.mapping, TIP_FIELDS) && newRows.some(({ job }) => job.tipped) && (
         <Notice tone="caution" message={t('importer.summary.noTips')} />
+      )}
+      {hasUnsplitTips && count > 0 && (
+        <Notice tone="accent" message={t('importer.summary.unsplitTips')} />
       )}
       {plan && plan.ignoredHeaders.length > 0 && (
         <Notice
