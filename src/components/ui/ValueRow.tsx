@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Row } from './Row';
@@ -22,7 +23,11 @@ export function ValueRow({ label, value, size = 'small' }: ValueRowProps): React
       <AppText variant={TEXT_VARIANTS[size].label} color="textMuted">
         {label}
       </AppText>
-      <AppText variant={TEXT_VARIANTS[size].value}>{value}</AppText>
+      <AppText variant={TEXT_VARIANTS[size].value} style={styles.value}>
+        {value}
+      </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ value: { marginLeft: 'auto' } });

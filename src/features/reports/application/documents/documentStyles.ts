@@ -96,6 +96,9 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       white-space: normal;
       overflow-wrap: anywhere;
     }
+    td.text {
+      min-width: 70pt;
+    }
     .number {
       text-align: right;
       font-variant-numeric: tabular-nums;
