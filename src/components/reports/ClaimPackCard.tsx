@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
+import { useJob } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { createClaimPack } from '@/features/reports/application/claim/claimPack';
 import {
@@ -38,7 +39,7 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
   const stubs = useRecords((records) => records.stubs);
   const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
   const [jobId, setJobId] = useState(initialJob.id);
-  const job = jobs.find(({ id }) => id === jobId) ?? initialJob;
+  const job = useJob(jobId) ?? initialJob;
 
   const countedPeriods = useMemo(
     () => listCountedPeriods(job, { shiftsByMonth, stubs }),

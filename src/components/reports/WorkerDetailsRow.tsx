@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useModalState } from '@/components/ui/useModalState';
 import { useRecords } from '@/core/storage/useRecords';
 import { joinParts } from '@/utils/text';
 
@@ -10,20 +11,17 @@ import { WorkerDetailsModal } from './WorkerDetailsModal';
 export function WorkerDetailsRow(): ReactElement {
   const { t } = useTranslation();
   const { workerName = '', workerAddress = '' } = useRecords((records) => records.settings);
-  const [isEditing, setIsEditing] = useState(false);
+  const detailsModal = useModalState();
   return (
     <>
       <ListRow
         icon="person-outline"
         title={t('reports.worker.title')}
         detail={joinParts([workerName, workerAddress]) || t('reports.worker.hint')}
-        onPress={() => setIsEditing(true)}
+        onPress={detailsModal.open}
       />
-      {isEditing && (
-        <WorkerDetailsModal
-          details={{ workerName, workerAddress }}
-          onClose={() => setIsEditing(false)}
-        />
+      {detailsModal.isOpen && (
+        <WorkerDetailsModal details={{ workerName, workerAddress }} onClose={detailsModal.close} />
       )}
     </>
   );
