@@ -32,9 +32,10 @@ interface StubAnalysis {
 
 /** The required range of the stub's period must be loaded. */
 export function analyzeStub(job: Job, shiftsByMonth: ShiftsByMonth, stub: Stub): StubAnalysis {
-  const shifts = listRequiredShifts(job, shiftsByMonth, getStubRange(stub));
+  const range = getStubRange(stub);
+  const shifts = listRequiredShifts(job, shiftsByMonth, range);
   return {
-    comparison: compareStub(job, shifts, stub),
+    comparison: compareStub(job, shifts, stub, getPayBreakdown(job, shiftsByMonth, range)),
     likelyCause: findLikelyCause(job, shifts, stub),
   };
 }
