@@ -1,5 +1,6 @@
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
+const importSortPlugin = require('eslint-plugin-simple-import-sort');
 const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/rendered/**', 'bench/*.bench.tsx'];
@@ -34,6 +35,11 @@ module.exports = defineConfig([
   { ignores: ['dist', 'coverage', 'ios', 'android', '**/.expo'] },
   expoConfig,
   prettierConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    plugins: { 'simple-import-sort': importSortPlugin },
+    rules: { 'simple-import-sort/imports': 'error' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     // tsc and Jest resolve every import; these rules would parse each dependency again.
