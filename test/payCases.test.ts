@@ -1,14 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { buildJob } from '@test/builders/jobs';
+import { parseMinuteOfDay } from '@test/builders/times';
+
 import { jobSchema } from '@/features/jobs/domain/job.types';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import { toLocalTime } from '@/utils/localTime';
-import { buildJob } from '@test/builders/jobs';
-import { parseMinuteOfDay } from '@test/builders/times';
 
 const CASE_DIRECTORY = join(__dirname, 'fixtures', 'pay-cases');
 

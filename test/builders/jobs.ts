@@ -1,5 +1,5 @@
 import { createJob } from '@/features/jobs/domain/createJob';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 
 /** Builds a tipped federal job at 20.00 an hour, paid weekly from Sunday 2027-01-03. */
 export function buildJob({ rateCents = 2000, ...overrides } = {}) {

@@ -11,11 +11,11 @@ import { Row } from '@/components/ui/Row';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
 import { mayHaveShifts } from '@/features/jobs/application/jobActions';
-import { getRuleSetName } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import { listRoles } from '@/features/jobs/domain/roles';
 import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
+import { getRuleSetName } from '@/features/regions/application/ruleSetText';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 

@@ -10,7 +10,7 @@ import {
   useJobValue,
   useRuleSetUsage,
 } from '@/features/jobs/application/useJobForm';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { JobMoneyField } from './JobFields';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/core/useClockValue';
 import type { RatePath } from '@/features/jobs/application/jobForm.types';
 import { useHasTipCredit, useJobValue } from '@/features/jobs/application/useJobForm';
-import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getMinimum } from '@/features/jobs/domain/minimumWage';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { JobMoneyField } from './JobFields';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
 import { useToday } from '@/core/useClockValue';
-import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
 import { useRegionField } from '@/features/jobs/application/useRegionField';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { describeRuleSet } from '@/features/regions/application/ruleSetText';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { CurrencyModal } from './CurrencyModal';

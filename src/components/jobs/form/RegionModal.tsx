@@ -7,8 +7,8 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { RadioRow } from '@/components/ui/RadioRow';
-import { listRegions, searchRegions } from '@/features/jobs/application/regionSearch';
-import { getRuleSetName } from '@/features/jobs/application/ruleSetText';
+import { listRegions, searchRegions } from '@/features/regions/application/regionSearch';
+import { getRuleSetName } from '@/features/regions/application/ruleSetText';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { RuleSetSummary } from './RuleSetSummary';

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useToday } from '@/core/useClockValue';
-import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import { useJobValue } from '@/features/jobs/application/useJobForm';
-import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getMinimum } from '@/features/jobs/domain/minimumWage';
+import { describeRuleSet } from '@/features/regions/application/ruleSetText';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';

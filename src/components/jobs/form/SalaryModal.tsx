@@ -15,7 +15,7 @@ import {
   salaryUnitSchema,
 } from '@/features/jobs/application/salaryForm';
 import { useJobValue } from '@/features/jobs/application/useJobForm';
-import type { SalaryConvention } from '@/features/pay/domain/rules/ruleSet.types';
+import type { SalaryConvention } from '@/features/regions/domain/ruleSet.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 const DAILY_HOURS = 8;

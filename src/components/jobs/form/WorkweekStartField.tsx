@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { getAnchorFieldName } from '@/features/jobs/application/jobFormSchema';
 import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
 import { proposeWorkweekStartDay } from '@/features/jobs/domain/jobDefaults';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { listWeekdays } from '@/utils/calendarDate';
 

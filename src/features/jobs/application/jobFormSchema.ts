@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { optionalMoneyInput, requiredTextInput } from '@/core/inputSchemas';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
-import { getRuleSetUsage } from '@/features/pay/domain/rules/ruleSetUsage';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { minuteOfDaySchema } from '@/utils/localTime';
 

@@ -1,5 +1,5 @@
 import { getRate, sortRatesByDate } from '@/features/pay/domain/rates';
-import { createTimeWindow } from '@/features/pay/domain/timeWindow';
+import { createTimeWindow } from '@/features/regions/domain/timeWindow';
 import type { Formatter, Locale } from '@/i18n/locale';
 import { addMonths, type CalendarDate, getMonth } from '@/utils/calendarDate';
 

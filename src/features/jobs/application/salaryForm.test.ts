@@ -1,4 +1,4 @@
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 
 import { salaryFormSchema } from './salaryForm';
 

@@ -13,8 +13,8 @@ import {
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
-import { getRuleSetUsage, type RuleSetUsage } from '@/features/pay/domain/rules/ruleSetUsage';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getRuleSetUsage, type RuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import type { Job } from '../domain/job.types';

@@ -1,5 +1,5 @@
 import { useToday } from '@/core/useClockValue';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 
 import { proposePeriodAnchor, proposeSchedule } from '../domain/jobDefaults';
 import { clearMinimumOverrides } from './jobFormValues';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { listRuleSets } from '@/features/pay/domain/rules/ruleSets';
+import { listRuleSets } from '@/features/regions/domain/ruleSets';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { minuteOfDaySchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';

@@ -1,6 +1,6 @@
-import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
-import type { RuleSetId } from '@/features/pay/domain/rules/ruleSetIds';
-import { getRuleSet, listRuleSets } from '@/features/pay/domain/rules/ruleSets';
+import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
+import type { RuleSetId } from '@/features/regions/domain/ruleSetIds';
+import { getRuleSet, listRuleSets } from '@/features/regions/domain/ruleSets';
 import { type CalendarDate, getMonth, getWeekday, getWeekRange } from '@/utils/calendarDate';
 
 import { createJob } from './createJob';

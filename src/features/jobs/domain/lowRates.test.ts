@@ -1,9 +1,10 @@
-import { getRate } from '@/features/pay/domain/rates';
-import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
 import { buildJob } from '@test/builders/jobs';
 
+import { getRate } from '@/features/pay/domain/rates';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
+
 import { applyLowerMinimum, listLowRates } from './lowRates';
+import { getMinimum } from './minimumWage';
 
 const TODAY = '2027-03-19';
 

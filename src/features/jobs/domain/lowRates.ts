@@ -1,9 +1,9 @@
 import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
-import { getMinimum, type Minimum } from '@/features/pay/domain/rules/minimumWage';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { type Job, jobSchema, type Rate } from './job.types';
+import { getMinimum, type Minimum } from './minimumWage';
 import { haveSameAmounts } from './rateHistory';
 
 /** A rate that is below the lowest lawful paid rate on `date`. */

@@ -1,9 +1,9 @@
 import { sortRatesByDate } from '@/features/pay/domain/rates';
-import { getMinimum } from '@/features/pay/domain/rules/minimumWage';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
 import type { Job, Rate } from './job.types';
+import { getMinimum } from './minimumWage';
 
 export function haveSameAmounts(first: Rate, second: Rate): boolean {
   return (

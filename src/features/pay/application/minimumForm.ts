@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { moneyInput, toErrorMessage } from '@/core/inputSchemas';
 import type { Database } from '@/core/storage/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getMinimum } from '@/features/jobs/domain/minimumWage';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { setMissingMinimum } from '../domain/missingMinimum';
-import { getMinimum } from '../domain/rules/minimumWage';
-import { getRuleSet } from '../domain/rules/ruleSets';
 
 export function createMinimumFormSchema(
   job: Job,

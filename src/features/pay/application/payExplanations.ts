@@ -1,6 +1,7 @@
-import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
+import { describeRuleSet } from '@/features/regions/application/ruleSetText';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import type { Locale } from '@/i18n/locale';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
@@ -8,7 +9,6 @@ import { joinParts } from '@/utils/text';
 
 import type { PayLine, PayLineKind } from '../domain/pay.types';
 import type { ShortUnpaidBreaks } from '../domain/payInsights';
-import { getRuleSet } from '../domain/rules/ruleSets';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { describePayLine, formatMinuteArithmetic } from './payLineText';
 import { getLineMinutes, listRequiredShifts } from './payQueries';

@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
@@ -15,7 +16,6 @@ import { sumLineMinutes } from '../domain/lineMinutes';
 import type { Earnings, HourlyPayLine, PayBreakdown } from '../domain/pay.types';
 import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
 import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
-import { getRuleSet } from '../domain/rules/ruleSets';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { getRangeTotals, getWeeks } from './weekPayCache';
 

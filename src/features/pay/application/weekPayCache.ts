@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import {
   type CalendarMonth,
@@ -9,8 +10,8 @@ import {
   toEpochDay,
 } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
-
 import { memoizeByIdentity } from '@/utils/memoize';
+
 import { calculateGrossParts } from '../domain/engine/gross';
 import { type LineAmount, sumLineAmounts } from '../domain/engine/lineTotals';
 import { createPayTerms, type PayTerms } from '../domain/engine/payTerms';
@@ -18,7 +19,6 @@ import { sumMinutes } from '../domain/engine/segments';
 import { calculateWeeks, clipWeeks, type WeekPay } from '../domain/engine/weekPay';
 import { getInputRange, getWorkweekEndDay, getWorkweekStartDay } from '../domain/engine/workweeks';
 import type { PayTotals } from '../domain/pay.types';
-import { getRuleSet } from '../domain/rules/ruleSets';
 
 interface WeeksSummary {
   lineAmounts: LineAmount[];

@@ -1,15 +1,15 @@
+import { buildJob } from '@test/builders/jobs';
 import fc from 'fast-check';
 
+import { listRuleSets } from '@/features/regions/domain/ruleSets';
+import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import { createShift } from '@/features/shifts/domain/createShift';
 import { addDays } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { MS_PER_MINUTE, toLocalTime } from '@/utils/localTime';
 import { roundCents } from '@/utils/money';
-import { buildJob } from '@test/builders/jobs';
 
 import { calculatePay } from './calculatePay';
-import { listRuleSets } from './rules/ruleSets';
-import { getRuleSetUsage } from './rules/ruleSetUsage';
 import { getWorkedMinutes } from './workedTime';
 
 const SEED = 20270107;

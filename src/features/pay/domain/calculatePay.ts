@@ -1,4 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
@@ -14,8 +16,6 @@ import {
   listWeekSubtotals,
 } from './engine/weekSubtotals';
 import type { PayBreakdown } from './pay.types';
-import type { RuleSet } from './rules/ruleSet.types';
-import { getRuleSet } from './rules/ruleSets';
 
 /** Rounds and totals `weeks`, which are already clipped to a range. */
 export function summarizeWeeks(weeks: Iterable<WeekPay>): PayBreakdown {

@@ -1,9 +1,9 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getMinimum, getMinimumStatus } from '@/features/jobs/domain/minimumWage';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 
 import { getRate, mapRates } from './rates';
-import { getMinimum, getMinimumStatus } from './rules/minimumWage';
-import { getRuleSet } from './rules/ruleSets';
 
 /**
  * Sets `minWageCents` on each rate row that applies in `range` with no known minimum. A first row

@@ -1,6 +1,5 @@
+import type { PremiumReason } from '@/features/regions/domain/ruleSet.types';
 import type { DateRange } from '@/utils/calendarDate';
-
-import type { PremiumReason } from './rules/ruleSet.types';
 
 /** Every kind of line, in display order, with the arithmetic that gives its amount. */
 export const PAY_LINE_FORMULAS = {

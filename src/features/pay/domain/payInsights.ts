@@ -1,5 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { hasRounding, overridePaySettings } from '@/features/jobs/domain/paySettings';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Break, Shift } from '@/features/shifts/domain/shift.types';
 import { SHORT_BREAK_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
@@ -7,7 +8,6 @@ import { sumBy } from '@/utils/collections';
 import { countMinutesBetween } from '@/utils/localTime';
 
 import { calculatePay } from './calculatePay';
-import { getRuleSet } from './rules/ruleSets';
 
 /** Unpaid breaks of 20 minutes or less, which US rules count as work (29 CFR 785.18). */
 export interface ShortUnpaidBreaks {

@@ -1,3 +1,4 @@
+import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { roundCents } from '@/utils/money';
@@ -6,7 +7,6 @@ import { WEEKLY } from './engine/overtime';
 import { markMinutesAfter } from './engine/overtimeMarks';
 import { sumOvertimeMinutes, UNMARKED } from './engine/segments';
 import { clipWeeks, type WeekPay } from './engine/weekPay';
-import type { RuleSet } from './rules/ruleSet.types';
 
 const FEDERAL_THRESHOLD = { mark: WEEKLY, thresholdMinutes: 40 * 60 };
 const FEDERAL_PREMIUM_MULTIPLIER = 0.5;

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getMinimum, type Minimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
-import { getMinimum, type Minimum } from '@/features/pay/domain/rules/minimumWage';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 
 import {

@@ -1,7 +1,7 @@
 import { getPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
-import type { OvertimeRules } from '@/features/pay/domain/rules/ruleSet.types';
-import { getThresholds } from '@/features/pay/domain/rules/thresholds';
+import type { OvertimeRules } from '@/features/regions/domain/ruleSet.types';
+import { getThresholds } from '@/features/regions/domain/thresholds';
 import { addDays, getWeekRange } from '@/utils/calendarDate';
 
 import type { Scenario, ScenarioContext } from './payrollError.types';

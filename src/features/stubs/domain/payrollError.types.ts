@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { PayBreakdown, PayTotals } from '@/features/pay/domain/pay.types';
-import type { PremiumReason, RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
+import type { PremiumReason, RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { CalendarDate, DateRange } from '@/utils/calendarDate';
 

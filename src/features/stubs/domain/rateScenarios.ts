@@ -1,6 +1,6 @@
 import type { Rate } from '@/features/jobs/domain/job.types';
 import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
-import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
+import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';

@@ -1,4 +1,5 @@
-import { isConditionMet } from '../rules/premiums';
+import { isConditionMet } from '@/features/regions/domain/premiums';
+
 import { markOvertime } from './overtime';
 import { createAmountEntry, type PayEntry } from './payEntry';
 import type { PayTerms } from './payTerms';

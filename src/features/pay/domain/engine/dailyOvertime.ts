@@ -1,9 +1,9 @@
+import type { NightWorkday } from '@/features/regions/domain/ruleSet.types';
+import type { Thresholds } from '@/features/regions/domain/thresholds';
+import { isInTimeWindow } from '@/features/regions/domain/timeWindow';
 import { groupBy } from '@/utils/collections';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 
-import type { NightWorkday } from '../rules/ruleSet.types';
-import type { Thresholds } from '../rules/thresholds';
-import { isInTimeWindow } from '../timeWindow';
 import { markMinutesAfter } from './overtimeMarks';
 import type { PayTerms } from './payTerms';
 import {

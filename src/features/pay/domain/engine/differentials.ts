@@ -1,8 +1,8 @@
 import type { Differential } from '@/features/jobs/domain/job.types';
+import { SATURDAY, SUNDAY } from '@/features/regions/domain/ruleSetParts';
+import { isInTimeWindow } from '@/features/regions/domain/timeWindow';
 import { getEpochDayWeekday } from '@/utils/calendarDate';
 
-import { SATURDAY, SUNDAY } from '../rules/ruleSetParts';
-import { isInTimeWindow } from '../timeWindow';
 import { createHourlyEntry, type PayEntry } from './payEntry';
 import type { PayTerms } from './payTerms';
 import type { Segment } from './segments';

@@ -1,6 +1,6 @@
+import { getThresholds } from '@/features/regions/domain/thresholds';
 import { fromEpochDay } from '@/utils/calendarDate';
 
-import { getThresholds } from '../rules/thresholds';
 import { markDailyOvertime } from './dailyOvertime';
 import { markMinutesAfter } from './overtimeMarks';
 import type { PayTerms } from './payTerms';

@@ -1,7 +1,7 @@
+import { type CombinedPremium, NO_PREMIUM } from '@/features/regions/domain/premiums';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 
 import type { PayLineKind } from '../pay.types';
-import { type CombinedPremium, NO_PREMIUM } from '../rules/premiums';
 import type { Segment } from './segments';
 
 /** One unrounded amount, dated on a workday. Entries with the same terms make up a line. */

@@ -1,14 +1,14 @@
 import type { Differential, Job } from '@/features/jobs/domain/job.types';
-import { toEpochDay } from '@/utils/calendarDate';
-import { MINUTES_PER_DAY } from '@/utils/localTime';
-
 import {
   type CombinedPremium,
   getOvertimeMultiplier,
   listJobPremiums,
   NO_PREMIUM,
-} from '../rules/premiums';
-import type { OvertimeTier, Premium, RuleSet } from '../rules/ruleSet.types';
+} from '@/features/regions/domain/premiums';
+import type { OvertimeTier, Premium, RuleSet } from '@/features/regions/domain/ruleSet.types';
+import { toEpochDay } from '@/utils/calendarDate';
+import { MINUTES_PER_DAY } from '@/utils/localTime';
+
 import { createWageLookup, type WageLookup } from './wages';
 
 /** A job and its rule set, prepared for calculation. The engine counts days since the epoch. */

@@ -1,10 +1,10 @@
 import type { PaySettings } from '@/features/jobs/domain/job.types';
 import { getPaySettings } from '@/features/jobs/domain/paySettings';
+import type { OvertimeTier } from '@/features/regions/domain/ruleSet.types';
 import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
 import { toEpochDay } from '@/utils/calendarDate';
 import { MINUTES_PER_DAY, toEpochMinute } from '@/utils/localTime';
 
-import type { OvertimeTier } from '../rules/ruleSet.types';
 import { listWorkedIntervals } from '../workedTime';
 import type { PayTerms } from './payTerms';
 import type { Wage } from './wages';

@@ -1,7 +1,11 @@
+import {
+  type CombinedPremium,
+  combinePremiums,
+  type MinuteFacts,
+} from '@/features/regions/domain/premiums';
 import { getEpochDayWeekday } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 
-import { type CombinedPremium, combinePremiums, type MinuteFacts } from '../rules/premiums';
 import type { PayTerms } from './payTerms';
 import { type Segment, segmentShift, sumMinutes } from './segments';
 

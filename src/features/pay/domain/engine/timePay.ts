@@ -1,5 +1,6 @@
+import { NO_PREMIUM } from '@/features/regions/domain/premiums';
+
 import type { PayLineKind } from '../pay.types';
-import { NO_PREMIUM } from '../rules/premiums';
 import { createHourlyEntry, isNegligible, type PayEntry } from './payEntry';
 import type { PayTerms } from './payTerms';
 import type { OvertimeMark, Segment } from './segments';

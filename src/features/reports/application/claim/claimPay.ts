@@ -1,7 +1,7 @@
 import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
 import { getWorkweekStartDay } from '@/features/pay/domain/engine/workweeks';
 import type { PayBreakdown, WeekSubtotal } from '@/features/pay/domain/pay.types';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
 import { findLikelyCause } from '@/features/stubs/domain/findLikelyCause';
 import type { PayrollError } from '@/features/stubs/domain/payrollError.types';

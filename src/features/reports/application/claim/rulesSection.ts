@@ -1,13 +1,13 @@
+import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
+import type { Job } from '@/features/jobs/domain/job.types';
 import { listPaySettings } from '@/features/jobs/domain/paySettings';
 import { SETTING_NAMES } from '@/features/jobs/domain/settingChanges';
-import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
-import { describeRuleSet } from '@/features/jobs/application/ruleSetText';
-import type { Job } from '@/features/jobs/domain/job.types';
+import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import { type CalendarDate, isDateInRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { listAppliedRates } from '../../domain/claimRates';
-import { html, type Html } from '../../domain/html';
+import { type Html, html } from '../../domain/html';
 import { renderTable } from '../documents/table';
 import type { ReportContext } from '../report.types';
 import type { Claim } from './claimQueries';

@@ -1,10 +1,10 @@
 import { getLocalNow } from '@/core/clock';
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getRuleSet } from '@/features/pay/domain/rules/ruleSets';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { type DateRange, filterMonthsInRange } from '@/utils/calendarDate';
 
-import { html, type Html, type HtmlContent } from '../../domain/html';
+import { type Html, html, type HtmlContent } from '../../domain/html';
 import { getPageLayout, type PageLayout } from '../../domain/pageLayout';
 import type { ReportContext, ReportFile } from '../report.types';
 import { renderStyles } from './documentStyles';

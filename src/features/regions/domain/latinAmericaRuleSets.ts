@@ -1,7 +1,7 @@
-import { createTimeWindow } from '../timeWindow';
 import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { Premium, PremiumCondition, RuleSet, Threshold } from './ruleSet.types';
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS, SUNDAY } from './ruleSetParts';
+import { createTimeWindow } from './timeWindow';
 
 /** Returns 8 hours, or `compressedHours` on a compressed schedule. */
 function createDailyThreshold(compressedHours: number | null): Threshold {

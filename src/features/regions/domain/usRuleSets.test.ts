@@ -2,7 +2,7 @@ import { buildRegionJob } from '@test/builders/jobs';
 import { buildDailyShifts, buildHoursShift, buildTimedShift } from '@test/builders/shifts';
 import { calculateAllPay } from '@test/operations/payCalculation';
 
-import { calculatePay } from '../calculatePay';
+import { calculatePay } from '@/features/pay/domain/calculatePay';
 
 const MONDAY = '2027-01-11';
 const SATURDAY = '2027-01-16';

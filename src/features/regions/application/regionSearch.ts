@@ -1,8 +1,8 @@
-import { getRuleSet, listRuleSets } from '@/features/pay/domain/rules/ruleSets';
 import type { Locale } from '@/i18n/locale';
 import { TRANSLATIONS } from '@/i18n/translator';
 import { normalizeText, parseSearchTerms } from '@/utils/searchText';
 
+import { getRuleSet, listRuleSets } from '../domain/ruleSets';
 import { getRuleSetName } from './ruleSetText';
 
 const CUSTOM_RULE_SET_ID = 'custom';

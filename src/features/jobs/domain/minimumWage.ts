@@ -1,9 +1,9 @@
-import type { Job, Rate } from '@/features/jobs/domain/job.types';
-import { getPaySettings } from '@/features/jobs/domain/paySettings';
+import type { MinimumStatus } from '@/features/pay/domain/pay.types';
+import type { MinimumWage, RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { MinimumStatus } from '../pay.types';
-import type { MinimumWage, RuleSet } from './ruleSet.types';
+import type { Job, Rate } from './job.types';
+import { getPaySettings } from './paySettings';
 
 export interface Minimum {
   minWageCents: number;

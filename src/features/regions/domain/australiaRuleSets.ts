@@ -1,7 +1,7 @@
-import { createTimeWindow, type TimeWindow } from '../timeWindow';
 import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { Allowance, Premium, PremiumCondition, RuleSet } from './ruleSet.types';
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS } from './ruleSetParts';
+import { createTimeWindow, type TimeWindow } from './timeWindow';
 
 const AWARD_DEFAULTS = {
   ...RULE_SET_DEFAULTS,

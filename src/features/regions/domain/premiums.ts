@@ -1,6 +1,5 @@
 import { toEpochDay } from '@/utils/calendarDate';
 
-import { isInTimeWindow } from '../timeWindow';
 import type {
   OvertimeTier,
   Premium,
@@ -10,6 +9,7 @@ import type {
 } from './ruleSet.types';
 import { createOvertimePremium, MONDAY } from './ruleSetParts';
 import type { OvertimeSettings } from './thresholds';
+import { isInTimeWindow } from './timeWindow';
 
 /** The facts about a worked minute that a `PremiumCondition` can test. */
 export interface MinuteFacts {

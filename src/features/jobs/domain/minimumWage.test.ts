@@ -1,5 +1,6 @@
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
+
 import { getMinimum } from './minimumWage';
-import { getRuleSet } from './ruleSets';
 
 function getFigures(ruleSetId, tipped, date, override) {
   const minimum = getMinimum(getRuleSet(ruleSetId), { tipped }, date, override);

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 
-import { getOvertimeMultiplier } from '@/features/pay/domain/rules/premiums';
-import type { RuleSet } from '@/features/pay/domain/rules/ruleSet.types';
-import { getRuleSet, NOT_COUNTED_EVERYWHERE } from '@/features/pay/domain/rules/ruleSets';
-import { getThresholds, type Thresholds } from '@/features/pay/domain/rules/thresholds';
+import type { Job } from '@/features/jobs/domain/job.types';
 import type { Locale } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { Job } from '../domain/job.types';
+import { getOvertimeMultiplier } from '../domain/premiums';
+import type { RuleSet } from '../domain/ruleSet.types';
+import { getRuleSet, NOT_COUNTED_EVERYWHERE } from '../domain/ruleSets';
+import { getThresholds, type Thresholds } from '../domain/thresholds';
 
 type JobRules = Pick<Job, 'ruleSetId' | 'options' | 'contractOvertime'>;
 

@@ -1,7 +1,8 @@
-import { addDays } from '@/utils/calendarDate';
 import { buildRegionJob } from '@test/builders/jobs';
 import { buildDailyShifts } from '@test/builders/shifts';
 import { calculateAllPay, getHoursByMultiplier } from '@test/operations/payCalculation';
+
+import { addDays } from '@/utils/calendarDate';
 
 import { getRuleSet } from './ruleSets';
 import { getThresholds } from './thresholds';

@@ -1,7 +1,7 @@
-import { createTimeWindow } from '../timeWindow';
 import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { RuleSet } from './ruleSet.types';
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS } from './ruleSetParts';
+import { createTimeWindow } from './timeWindow';
 
 export const ASIA_AFRICA_RULE_SETS: RuleSet[] = [
   {

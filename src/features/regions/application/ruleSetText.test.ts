@@ -1,9 +1,10 @@
-import { listRuleSets } from '@/features/pay/domain/rules/ruleSets';
-import { LANGUAGES } from '@/features/settings/domain/settings.types';
-import { createLocale } from '@/i18n/locale';
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob } from '@test/builders/jobs';
 
+import { LANGUAGES } from '@/features/settings/domain/settings.types';
+import { createLocale } from '@/i18n/locale';
+
+import { listRuleSets } from '../domain/ruleSets';
 import { describeRuleSet } from './ruleSetText';
 
 const ENGLISH = createLocale('en', buildDeviceLocale());

@@ -1,5 +1,6 @@
-import { createLocale } from '@/i18n/locale';
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
+
+import { createLocale } from '@/i18n/locale';
 
 import { listRegions, searchRegions } from './regionSearch';
 

@@ -1,8 +1,8 @@
 import type { JobOption } from '@/features/jobs/domain/job.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { TimeWindow } from '../timeWindow';
 import type { RuleSetId } from './ruleSetIds';
+import type { TimeWindow } from './timeWindow';
 
 /** 0 is outside overtime. */
 export type OvertimeTier = 0 | 1 | 2;
