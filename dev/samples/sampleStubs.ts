@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayPeriod, getPreviousPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getPaidRateCents } from '@/features/jobs/domain/rates';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
-import { getPaidRateCents } from '@/features/pay/domain/rates';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import type { CalendarDate } from '@/utils/calendarDate';

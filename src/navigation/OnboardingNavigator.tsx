@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { useJobForm } from '@/features/jobs/application/useJobForm';
+import { useJobForm } from '@/features/jobForm/application/useJobForm';
 import { FirstJobScreen } from '@/screens/onboarding/FirstJobScreen';
 import { PayScheduleScreen } from '@/screens/onboarding/PayScheduleScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';

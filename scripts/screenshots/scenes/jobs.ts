@@ -1,4 +1,4 @@
-import type { JobSection } from '@/features/jobs/application/jobSections';
+import type { JobSection } from '@/features/jobForm/application/jobSections';
 
 import type { Driver, Scenes } from '../driver';
 

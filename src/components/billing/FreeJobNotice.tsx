@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useFreeJobChoice } from '@/features/billing/application/useFreeJobChoice';
+import { useFreeJobChoice } from '@/features/jobs/application/useFreeJobChoice';
 
 /** Asks which job stays usable after the paid tier lapses. */
 export function FreeJobNotice(): ReactElement | null {

@@ -6,7 +6,7 @@ import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
-import { setJobArchived } from '@/features/jobs/application/jobActions';
+import { setJobArchived } from '@/features/jobForm/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 
 import { JobActionChip } from './JobActionChip';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
 import { useServices } from '@/core/ServicesContext';
-import { deleteJob } from '@/features/jobs/application/jobActions';
+import { deleteJob } from '@/features/jobForm/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 
 import { JobActionChip } from './JobActionChip';

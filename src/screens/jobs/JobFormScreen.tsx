@@ -15,12 +15,15 @@ import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/core/toast';
-import type { JobFormValues } from '@/features/jobs/application/jobForm.types';
-import { listDefaultSections, listInvalidSections } from '@/features/jobs/application/jobSections';
-import { useJobForm } from '@/features/jobs/application/useJobForm';
+import type { JobFormValues } from '@/features/jobForm/application/jobForm.types';
+import {
+  listDefaultSections,
+  listInvalidSections,
+} from '@/features/jobForm/application/jobSections';
+import { useJobForm } from '@/features/jobForm/application/useJobForm';
+import { useJobSave } from '@/features/jobForm/application/useJobSave';
+import type { JobDraft } from '@/features/jobForm/domain/jobDraft';
 import { useJob } from '@/features/jobs/application/useJobs';
-import { useJobSave } from '@/features/jobs/application/useJobSave';
-import type { JobDraft } from '@/features/jobs/domain/jobDraft';
 import type { RootScreenProps } from '@/navigation/navigation.types';
 
 export function JobFormScreen({ route }: RootScreenProps<'JobForm'>): ReactElement {

@@ -14,8 +14,8 @@ import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
-import { useFreeJobChoice } from '@/features/billing/application/useFreeJobChoice';
-import { setJobArchived } from '@/features/jobs/application/jobActions';
+import { setJobArchived } from '@/features/jobForm/application/jobActions';
+import { useFreeJobChoice } from '@/features/jobs/application/useFreeJobChoice';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { RootScreenProps } from '@/navigation/navigation.types';
 

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { BasicFields } from '@/components/jobs/form/BasicFields';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { Button } from '@/components/ui/Button';
-import { useJobFormContext } from '@/features/jobs/application/useJobForm';
+import { useJobFormContext } from '@/features/jobForm/application/useJobForm';
 import type { OnboardingScreenProps } from '@/navigation/navigation.types';
 
 export function FirstJobScreen({ navigation }: OnboardingScreenProps<'FirstJob'>): ReactElement {

@@ -5,8 +5,8 @@ import { LowerMinimumModal } from '@/components/jobs/form/LowerMinimumModal';
 import { PayPeriodFields } from '@/components/jobs/form/PayPeriodFields';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { Button } from '@/components/ui/Button';
-import { useJobFormContext } from '@/features/jobs/application/useJobForm';
-import { useJobSave } from '@/features/jobs/application/useJobSave';
+import { useJobFormContext } from '@/features/jobForm/application/useJobForm';
+import { useJobSave } from '@/features/jobForm/application/useJobSave';
 import type { OnboardingScreenProps } from '@/navigation/navigation.types';
 
 /** Saving the first job makes `RootNavigator` replace onboarding with the tabs. */

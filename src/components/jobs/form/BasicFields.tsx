@@ -5,7 +5,7 @@ import {
   useActiveRoleIndexes,
   useJobFormContext,
   useRuleSetUsage,
-} from '@/features/jobs/application/useJobForm';
+} from '@/features/jobForm/application/useJobForm';
 
 import { HourlyRateField } from './HourlyRateField';
 import { JobTextField } from './JobFields';

@@ -7,7 +7,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RadioRow } from '@/components/ui/RadioRow';
-import { CURRENCY_CODES } from '@/features/jobs/domain/currencyCodes';
+import { CURRENCY_CODES } from '@/features/jobForm/domain/currencyCodes';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 const SAMPLE_CENTS = 1250;

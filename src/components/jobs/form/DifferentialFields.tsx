@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TimeField } from '@/components/forms/DateTimeFields';
 import { Columns } from '@/components/ui/Columns';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useJobField } from '@/features/jobForm/application/useJobForm';
 
 import { JobMoneyField, JobNumberField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';

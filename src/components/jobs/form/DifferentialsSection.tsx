@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { useJobValue, useRuleSetUsage } from '@/features/jobs/application/useJobForm';
+import { useJobValue, useRuleSetUsage } from '@/features/jobForm/application/useJobForm';
 
 import { DifferentialFields } from './DifferentialFields';
 import { HolidayListField } from './HolidayListField';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateTimeFields';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
-import { useJobField, useSavedJob } from '@/features/jobs/application/useJobForm';
-import { listChangedSettings } from '@/features/jobs/domain/settingChanges';
+import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
+import { useJobField, useSavedJob } from '@/features/jobForm/application/useJobForm';
+import { listChangedSettings } from '@/features/jobForm/domain/settingChanges';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { addDays } from '@/utils/calendarDate';
 

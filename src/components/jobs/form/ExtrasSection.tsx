@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useJobField } from '@/features/jobForm/application/useJobForm';
 import { distanceUnitSchema } from '@/features/jobs/domain/job.types';
 
 import { JobTextField } from './JobFields';

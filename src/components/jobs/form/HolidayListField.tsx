@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModalState } from '@/components/ui/useModalState';
 import { getLocalNow } from '@/core/clock';
 import { useServices } from '@/core/ServicesContext';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useJobField } from '@/features/jobForm/application/useJobForm';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { CalendarDate } from '@/utils/calendarDate';
 

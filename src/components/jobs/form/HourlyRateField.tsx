@@ -9,7 +9,7 @@ import {
   useJobFormContext,
   useJobValue,
   useRuleSetUsage,
-} from '@/features/jobs/application/useJobForm';
+} from '@/features/jobForm/application/useJobForm';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';
 

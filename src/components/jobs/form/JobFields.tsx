@@ -3,8 +3,8 @@ import type { FieldPathByValue } from 'react-hook-form';
 
 import { FormMoneyField, FormTextField } from '@/components/forms/FormFields';
 import type { TextFieldProps } from '@/components/forms/TextField';
-import type { JobFormValues } from '@/features/jobs/application/jobForm.types';
-import { useJobFormContext, useJobValue } from '@/features/jobs/application/useJobForm';
+import type { JobFormValues } from '@/features/jobForm/application/jobForm.types';
+import { useJobFormContext, useJobValue } from '@/features/jobForm/application/useJobForm';
 
 const DEFAULT_MAX_LENGTH = 80;
 

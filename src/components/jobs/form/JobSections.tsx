@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { JOB_SECTIONS, type JobSection } from '@/features/jobs/application/jobSections';
-import { useJobValue } from '@/features/jobs/application/useJobForm';
+import { JOB_SECTIONS, type JobSection } from '@/features/jobForm/application/jobSections';
+import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import { RADII, SPACING } from '@/theme/metrics';
 
 import { DifferentialsSection } from './DifferentialsSection';

@@ -8,10 +8,10 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
-import { lowerMinimumInput } from '@/features/jobs/application/roleInputs';
-import { useHasTipCredit, useJobValue } from '@/features/jobs/application/useJobForm';
-import type { LowerMinimumPrompt } from '@/features/jobs/application/useJobSave';
-import { getPaidRateCents } from '@/features/pay/domain/rates';
+import { lowerMinimumInput } from '@/features/jobForm/application/roleInputs';
+import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/useJobForm';
+import type { LowerMinimumPrompt } from '@/features/jobForm/application/useJobSave';
+import { getPaidRateCents } from '@/features/jobs/domain/rates';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 export function LowerMinimumModal({

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/core/useClockValue';
-import type { RatePath } from '@/features/jobs/application/jobForm.types';
-import { useHasTipCredit, useJobValue } from '@/features/jobs/application/useJobForm';
+import type { RatePath } from '@/features/jobForm/application/jobForm.types';
+import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/useJobForm';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useJobField } from '@/features/jobForm/application/useJobForm';
 import { type JobOption, jobOptionSchema } from '@/features/jobs/domain/job.types';
 
 interface OptionSwitchProps extends Pick<ListRowProps, 'variant'> {

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldPathByValue } from 'react-hook-form';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { JobFormValues } from '@/features/jobs/application/jobForm.types';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import type { JobFormValues } from '@/features/jobForm/application/jobForm.types';
+import { useJobField } from '@/features/jobForm/application/useJobForm';
 
 interface OptionalGroupProps {
   name: FieldPathByValue<JobFormValues, boolean>;

@@ -8,11 +8,11 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useToday } from '@/core/useClockValue';
-import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
-import { useJobValue } from '@/features/jobs/application/useJobForm';
-import type { PayChangePrompt, SettingChange } from '@/features/jobs/application/useJobSave';
-import type { RateChange } from '@/features/jobs/domain/jobDraft';
-import { getPaidRateCents } from '@/features/pay/domain/rates';
+import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
+import { useJobValue } from '@/features/jobForm/application/useJobForm';
+import type { PayChangePrompt, SettingChange } from '@/features/jobForm/application/useJobSave';
+import type { RateChange } from '@/features/jobForm/domain/jobDraft';
+import { getPaidRateCents } from '@/features/jobs/domain/rates';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 function RateChangeText({ role, oldRate, newRate }: RateChange): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useJobValue } from '@/features/jobs/application/useJobForm';
+import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import type { Job } from '@/features/jobs/domain/job.types';
 
 /** Unlike a rate, a region or a currency has no start date, so changing it affects saved shifts. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
 import { useToday } from '@/core/useClockValue';
-import { useJobField, useJobValue } from '@/features/jobs/application/useJobForm';
-import { useRegionField } from '@/features/jobs/application/useRegionField';
+import { useJobField, useJobValue } from '@/features/jobForm/application/useJobForm';
+import { useRegionField } from '@/features/jobForm/application/useRegionField';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useJobValue } from '@/features/jobs/application/useJobForm';
+import { useJobValue } from '@/features/jobForm/application/useJobForm';
 
 import { GroupHeader } from './GroupHeader';
 import { HourlyRateField } from './HourlyRateField';

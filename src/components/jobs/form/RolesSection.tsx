@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { useToday } from '@/core/useClockValue';
-import type { RoleValues } from '@/features/jobs/application/jobForm.types';
-import { createRoleValues } from '@/features/jobs/application/jobFormValues';
-import { useJobFormContext } from '@/features/jobs/application/useJobForm';
+import type { RoleValues } from '@/features/jobForm/application/jobForm.types';
+import { createRoleValues } from '@/features/jobForm/application/jobFormValues';
+import { useJobFormContext } from '@/features/jobForm/application/useJobForm';
 
 import { RoleFields } from './RoleFields';
 

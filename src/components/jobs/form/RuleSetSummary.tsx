@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useToday } from '@/core/useClockValue';
-import { useJobValue } from '@/features/jobs/application/useJobForm';
+import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';

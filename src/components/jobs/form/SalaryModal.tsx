@@ -13,8 +13,8 @@ import {
   salaryFormSchema,
   type SalaryUnit,
   salaryUnitSchema,
-} from '@/features/jobs/application/salaryForm';
-import { useJobValue } from '@/features/jobs/application/useJobForm';
+} from '@/features/jobForm/application/salaryForm';
+import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import type { SalaryConvention } from '@/features/regions/domain/ruleSet.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 

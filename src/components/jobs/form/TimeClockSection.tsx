@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/ui/Columns';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useJobField } from '@/features/jobForm/application/useJobForm';
 import { jobSchema } from '@/features/jobs/domain/job.types';
 
 import { JobMoneyField, JobNumberField } from './JobFields';

@@ -8,8 +8,8 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useServices } from '@/core/ServicesContext';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
-import { createTipOutRuleValues } from '@/features/jobs/application/jobFormValues';
-import { useJobField, useJobFormContext } from '@/features/jobs/application/useJobForm';
+import { createTipOutRuleValues } from '@/features/jobForm/application/jobFormValues';
+import { useJobField, useJobFormContext } from '@/features/jobForm/application/useJobForm';
 import { poolMethodSchema } from '@/features/jobs/domain/job.types';
 
 import { TipOutRuleFields } from './TipOutRuleFields';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useJobField } from '@/features/jobs/application/useJobForm';
+import { useJobField } from '@/features/jobForm/application/useJobForm';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 

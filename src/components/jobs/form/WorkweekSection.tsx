@@ -9,7 +9,7 @@ import {
   useJobValue,
   useRuleSetUsage,
   useSavedJob,
-} from '@/features/jobs/application/useJobForm';
+} from '@/features/jobForm/application/useJobForm';
 
 import { JobNumberField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';

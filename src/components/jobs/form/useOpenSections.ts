@@ -1,7 +1,7 @@
 import { type RefObject, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import type { JobSection } from '@/features/jobs/application/jobSections';
+import type { JobSection } from '@/features/jobForm/application/jobSections';
 import { SPACING } from '@/theme/metrics';
 
 export interface OpenSections {

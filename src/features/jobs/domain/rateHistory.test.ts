@@ -1,6 +1,5 @@
-import { findRateInForce } from '@/features/pay/domain/rates';
-
 import { insertRate } from './rateHistory';
+import { findRateInForce } from './rates';
 
 const TODAY = '2027-03-19';
 const buildRate = (effectiveFrom, baseRateCents) => ({ effectiveFrom, baseRateCents });

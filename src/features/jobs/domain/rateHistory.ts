@@ -1,9 +1,9 @@
-import { sortRatesByDate } from '@/features/pay/domain/rates';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
 import type { Job, Rate } from './job.types';
 import { getMinimum } from './minimumWage';
+import { sortRatesByDate } from './rates';
 
 export function haveSameAmounts(first: Rate, second: Rate): boolean {
   return (

@@ -1,9 +1,8 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum, getMinimumStatus } from '@/features/jobs/domain/minimumWage';
+import { getRate, mapRates } from '@/features/jobs/domain/rates';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
-
-import { getRate, mapRates } from './rates';
 
 /**
  * Sets `minWageCents` on each rate row that applies in `range` with no known minimum. A first row

@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum, type Minimum } from '@/features/jobs/domain/minimumWage';
-import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
+import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';

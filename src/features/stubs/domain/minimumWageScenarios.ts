@@ -1,7 +1,7 @@
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { getPaySettings } from '@/features/jobs/domain/paySettings';
+import { getPaidRateCents, getRate, mapRates } from '@/features/jobs/domain/rates';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
-import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 

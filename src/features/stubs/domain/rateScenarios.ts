@@ -1,5 +1,5 @@
 import type { Rate } from '@/features/jobs/domain/job.types';
-import { getPaidRateCents, getRate, mapRates } from '@/features/pay/domain/rates';
+import { getPaidRateCents, getRate, mapRates } from '@/features/jobs/domain/rates';
 import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
 

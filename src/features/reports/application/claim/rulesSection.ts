@@ -1,7 +1,7 @@
-import { describeSetting, getSettingLabel } from '@/features/jobs/application/settingText';
+import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
+import { SETTING_NAMES } from '@/features/jobForm/domain/settingChanges';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listPaySettings } from '@/features/jobs/domain/paySettings';
-import { SETTING_NAMES } from '@/features/jobs/domain/settingChanges';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import { type CalendarDate, isDateInRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';

@@ -1,9 +1,10 @@
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
-import { useUsableJobs } from '@/features/jobs/application/useJobs';
-import type { Job } from '@/features/jobs/domain/job.types';
 import { updateSettings } from '@/features/settings/application/updateSettings';
+
+import type { Job } from '../domain/job.types';
+import { useUsableJobs } from './useJobs';
 
 interface FreeJobChoice {
   /** The one job that takes new shifts. */

@@ -1,9 +1,9 @@
 import type { Changes, Database, Records } from '@/core/storage/database.types';
-import { getRate } from '@/features/pay/domain/rates';
+import { type Job, jobSchema } from '@/features/jobs/domain/job.types';
+import { getRate } from '@/features/jobs/domain/rates';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listAllShifts, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 
-import { type Job, jobSchema } from '../domain/job.types';
 import type { RoleRenames } from '../domain/jobDraft';
 
 type RoleReference = Pick<Shift, 'jobId' | 'role'>;

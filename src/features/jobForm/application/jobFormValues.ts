@@ -1,9 +1,9 @@
-import { getRate, sortRatesByDate } from '@/features/pay/domain/rates';
+import type { Differential, Job, Rate, TipOutRule } from '@/features/jobs/domain/job.types';
+import { getRate, sortRatesByDate } from '@/features/jobs/domain/rates';
 import { createTimeWindow } from '@/features/regions/domain/timeWindow';
 import type { Formatter, Locale } from '@/i18n/locale';
 import { addMonths, type CalendarDate, getMonth } from '@/utils/calendarDate';
 
-import type { Differential, Job, Rate, TipOutRule } from '../domain/job.types';
 import { proposePeriodAnchor, proposeWorkweekStartDay } from '../domain/jobDefaults';
 import type {
   DifferentialValues,

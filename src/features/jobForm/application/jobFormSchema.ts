@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
 import { optionalMoneyInput, requiredTextInput } from '@/core/inputSchemas';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
-import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
-import { calendarDateSchema } from '@/utils/calendarDate';
-import { minuteOfDaySchema } from '@/utils/localTime';
-
 import {
   distanceUnitSchema,
   jobSchema,
   type PayPeriodKind,
   poolMethodSchema,
-} from '../domain/job.types';
+} from '@/features/jobs/domain/job.types';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
+import { calendarDateSchema } from '@/utils/calendarDate';
+import { minuteOfDaySchema } from '@/utils/localTime';
+
 import { proposePaydayOffsetDays, proposeWorkweekStartDay } from '../domain/jobDefaults';
 import type { JobDraft } from '../domain/jobDraft';
 import type { JobFormValues } from './jobForm.types';

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
+import type { Differential, PaySettings } from '@/features/jobs/domain/job.types';
+import { getPayday } from '@/features/jobs/domain/payday';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import type { MoneyTextContext } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
-import type { Differential, PaySettings } from '../domain/job.types';
-import { getPayday } from '../domain/payday';
-import { getPayPeriod } from '../domain/payPeriod';
 import type { SettingName } from '../domain/settingChanges';
 
 interface SettingTextContext extends MoneyTextContext {

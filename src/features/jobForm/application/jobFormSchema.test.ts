@@ -1,6 +1,7 @@
-import { createLocale } from '@/i18n/locale';
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob } from '@test/builders/jobs';
+
+import { createLocale } from '@/i18n/locale';
 
 import { createJobFromDraft, listRateChanges } from '../domain/jobDraft';
 import { jobFormSchema } from './jobFormSchema';

@@ -1,5 +1,3 @@
-import type { CalendarDate } from '@/utils/calendarDate';
-
 import type {
   Differential,
   DistanceUnit,
@@ -7,7 +5,8 @@ import type {
   PoolMethod,
   Rate,
   TipOutRule,
-} from '../domain/job.types';
+} from '@/features/jobs/domain/job.types';
+import type { CalendarDate } from '@/utils/calendarDate';
 
 /** A `string` field holds the text as typed, under the name of the number that it parses to. */
 export interface RateValues {

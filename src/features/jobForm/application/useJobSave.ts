@@ -5,9 +5,9 @@ import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useToday } from '@/core/useClockValue';
 import { useSave } from '@/core/useSave';
+import type { Job, PaySettings } from '@/features/jobs/domain/job.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { Job, PaySettings } from '../domain/job.types';
 import {
   createJobFromDraft,
   getRoleRenames,

@@ -1,7 +1,8 @@
 import type { FieldErrors } from 'react-hook-form';
 
-import type { Job } from '../domain/job.types';
-import { listRoles } from '../domain/roles';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listRoles } from '@/features/jobs/domain/roles';
+
 import type { JobFormValues } from './jobForm.types';
 
 /** The collapsible sections of the job form, from top to bottom. */

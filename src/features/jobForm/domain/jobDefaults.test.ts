@@ -1,6 +1,7 @@
+import { getPayday } from '@/features/jobs/domain/payday';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+
 import { proposeJob, proposePaydayOffsetDays, proposeRegion } from './jobDefaults';
-import { getPayday } from './payday';
-import { getPayPeriod } from './payPeriod';
 
 it.each([
   ['US', 'America/New_York', 'en', 'us', 'USD'],

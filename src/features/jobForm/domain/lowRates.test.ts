@@ -1,10 +1,10 @@
 import { buildJob } from '@test/builders/jobs';
 
-import { getRate } from '@/features/pay/domain/rates';
+import { getMinimum } from '@/features/jobs/domain/minimumWage';
+import { getRate } from '@/features/jobs/domain/rates';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 
 import { applyLowerMinimum, listLowRates } from './lowRates';
-import { getMinimum } from './minimumWage';
 
 const TODAY = '2027-03-19';
 

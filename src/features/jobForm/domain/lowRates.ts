@@ -1,10 +1,9 @@
-import { getPaidRateCents, getRate } from '@/features/pay/domain/rates';
+import { type Job, jobSchema, type Rate } from '@/features/jobs/domain/job.types';
+import { getMinimum, type Minimum } from '@/features/jobs/domain/minimumWage';
+import { haveSameAmounts } from '@/features/jobs/domain/rateHistory';
+import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { CalendarDate } from '@/utils/calendarDate';
-
-import { type Job, jobSchema, type Rate } from './job.types';
-import { getMinimum, type Minimum } from './minimumWage';
-import { haveSameAmounts } from './rateHistory';
 
 /** A rate that is below the lowest lawful paid rate on `date`. */
 export interface LowRate {

@@ -13,17 +13,17 @@ import {
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { useToday } from '@/core/useClockValue';
+import { useJob } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { getRuleSetUsage, type RuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-import type { Job } from '../domain/job.types';
 import { proposeJob, proposeRegion } from '../domain/jobDefaults';
 import type { JobDraft } from '../domain/jobDraft';
 import type { JobFormValues } from './jobForm.types';
 import { jobFormSchema } from './jobFormSchema';
 import { createRoleValues, toJobFormValues } from './jobFormValues';
-import { useJob } from './useJobs';
 
 type JobForm = UseFormReturn<JobFormValues, unknown, JobDraft>;
 

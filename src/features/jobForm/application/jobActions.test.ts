@@ -1,8 +1,9 @@
-import { getRate } from '@/features/pay/domain/rates';
 import { buildJob } from '@test/builders/jobs';
 import { buildDatedShift, buildRunningShift, buildShift } from '@test/builders/shifts';
 import { openDatabase, readStoredRecords } from '@test/storedRecords';
 import { createOpenServices, createTestServices } from '@test/testServices';
+
+import { getRate } from '@/features/jobs/domain/rates';
 
 import { deleteJob, saveJob, setJobArchived } from './jobActions';
 

@@ -1,8 +1,11 @@
-import { sortRatesByDate } from '@/features/pay/domain/rates';
+import { type Job, jobSchema, type Rate } from '@/features/jobs/domain/job.types';
+import {
+  haveSameAmounts,
+  insertRate,
+  removeOutdatedMinimum,
+} from '@/features/jobs/domain/rateHistory';
+import { sortRatesByDate } from '@/features/jobs/domain/rates';
 import type { CalendarDate } from '@/utils/calendarDate';
-
-import { type Job, jobSchema, type Rate } from './job.types';
-import { haveSameAmounts, insertRate, removeOutdatedMinimum } from './rateHistory';
 
 interface ArchivedRoleDraft {
   archived: true;

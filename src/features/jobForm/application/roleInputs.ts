@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { moneyInput, optionalMoneyInput, toErrorMessage } from '@/core/inputSchemas';
+import type { Rate } from '@/features/jobs/domain/job.types';
 import { calendarDateSchema } from '@/utils/calendarDate';
 
-import type { Rate } from '../domain/job.types';
 import type { RoleDraft } from '../domain/jobDraft';
 import { optionalTextInput } from './payTermInputs';
 

@@ -1,12 +1,13 @@
-import { calculatePay } from '@/features/pay/domain/calculatePay';
-import { addDays } from '@/utils/calendarDate';
 import { buildJob } from '@test/builders/jobs';
 import { buildDailyShifts, buildTimedShift } from '@test/builders/shifts';
 import { calculateAllPay } from '@test/operations/payCalculation';
 
-import { getPayday } from './payday';
-import { getPayPeriod } from './payPeriod';
-import { getPaySettings } from './paySettings';
+import { getPayday } from '@/features/jobs/domain/payday';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
+import { calculatePay } from '@/features/pay/domain/calculatePay';
+import { addDays } from '@/utils/calendarDate';
+
 import { applySettingChanges, listChangedSettings } from './settingChanges';
 
 function changeJob(job, changes, effectiveFrom) {

@@ -1,5 +1,6 @@
-import type { Job, Rate } from '@/features/jobs/domain/job.types';
 import type { CalendarDate } from '@/utils/calendarDate';
+
+import type { Job, Rate } from './job.types';
 
 /** A role with no rate of its own uses the role with no name, or else the job's first role. */
 function resolveRole({ rates }: Pick<Job, 'rates'>, role: string | undefined): string | undefined {

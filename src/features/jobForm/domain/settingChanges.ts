@@ -1,8 +1,12 @@
+import {
+  type EarlierSettings,
+  type Job,
+  type PaySettings,
+  paySettingsSchema,
+} from '@/features/jobs/domain/job.types';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
-
-import { type EarlierSettings, type Job, type PaySettings, paySettingsSchema } from './job.types';
-import { getPayPeriod } from './payPeriod';
-import { getPaySettings } from './paySettings';
 
 /** The fields of each setting that the user can change from a date. */
 const SETTING_FIELDS = {

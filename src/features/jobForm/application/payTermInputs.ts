@@ -8,12 +8,11 @@ import {
   optionalHoursInput,
   toErrorMessage,
 } from '@/core/inputSchemas';
+import type { Differential, TipOutRule } from '@/features/jobs/domain/job.types';
 import { listSalesCategories } from '@/features/tips/domain/tipOut';
 import { minuteOfDaySchema, MINUTES_PER_DAY } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 import { normalizeText } from '@/utils/searchText';
-
-import type { Differential, TipOutRule } from '../domain/job.types';
 
 const ALL_DAY = { startMinute: 0, endMinute: 0 };
 

@@ -1,10 +1,9 @@
+import { createJob } from '@/features/jobs/domain/createJob';
+import type { Job, PayPeriodKind } from '@/features/jobs/domain/job.types';
 import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { RuleSetId } from '@/features/regions/domain/ruleSetIds';
 import { getRuleSet, listRuleSets } from '@/features/regions/domain/ruleSets';
 import { type CalendarDate, getMonth, getWeekday, getWeekRange } from '@/utils/calendarDate';
-
-import { createJob } from './createJob';
-import type { Job, PayPeriodKind } from './job.types';
 
 interface DeviceRegion {
   regionCode: string | null;
