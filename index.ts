@@ -5,10 +5,10 @@ import { createElement } from 'react';
 import { createBaseServices } from '@/core/infrastructure/createBaseServices';
 import { createExpoServices } from '@/core/infrastructure/createExpoServices';
 import type { Services } from '@/core/services.types';
-import { registerReconcileTask } from '@/features/activity/infrastructure/reconcileTask';
-import { createDeviceNotifier } from '@/features/activity/infrastructure/deviceNotifier';
-import { createDeviceShiftActivity } from '@/features/activity/infrastructure/deviceShiftActivity';
 import { createDeviceBilling } from '@/features/billing/infrastructure/deviceBilling';
+import { createDeviceNotifier } from '@/features/clock/infrastructure/deviceNotifier';
+import { createDeviceShiftActivity } from '@/features/clock/infrastructure/deviceShiftActivity';
+import { registerReconcileTask } from '@/features/clock/infrastructure/reconcileTask';
 
 import { App } from './App';
 

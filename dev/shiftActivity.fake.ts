@@ -1,5 +1,5 @@
-import type { ShiftActivity } from '@/features/activity/domain/shiftActivity.types';
-import { createDeviceShiftActivity } from '@/features/activity/infrastructure/deviceShiftActivity';
+import type { ShiftActivity } from '@/features/clock/domain/shiftActivity.types';
+import { createDeviceShiftActivity } from '@/features/clock/infrastructure/deviceShiftActivity';
 
 import {
   type BridgeServices,

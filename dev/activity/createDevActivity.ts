@@ -1,9 +1,9 @@
 import { requireOptionalNativeModule } from 'expo';
 
 import type { BaseServices, Services } from '@/core/services.types';
-import type { Notifier } from '@/features/activity/domain/notifier.types';
-import { createDeviceShiftActivity } from '@/features/activity/infrastructure/deviceShiftActivity';
-import { SHIFT_ACTIVITY_MODULE_NAME } from '@/features/activity/infrastructure/shiftActivityModule';
+import type { Notifier } from '@/features/clock/domain/notifier.types';
+import { createDeviceShiftActivity } from '@/features/clock/infrastructure/deviceShiftActivity';
+import { SHIFT_ACTIVITY_MODULE_NAME } from '@/features/clock/infrastructure/shiftActivityModule';
 
 import type { DevAction } from '../dev.types';
 import { createFakeShiftActivity } from '../shiftActivity.fake';
@@ -22,8 +22,7 @@ const DISABLED_NOTIFIER: Notifier = {
 export async function createDevActivity(services: BaseServices): Promise<DevActivity> {
   if (requireOptionalNativeModule(SHIFT_ACTIVITY_MODULE_NAME)) {
     // expo-notifications reports an error when Expo Go imports it.
-    const { createDeviceNotifier } =
-      await import('@/features/activity/infrastructure/deviceNotifier');
+    const { createDeviceNotifier } = await import('@/features/clock/infrastructure/deviceNotifier');
     return {
       shiftActivity: createDeviceShiftActivity(),
       notifier: createDeviceNotifier(services.storage),

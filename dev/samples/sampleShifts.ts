@@ -2,7 +2,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { createBreak, createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
-import { calculateTipOut } from '@/features/tips/domain/tipOut';
+import { calculateTipOut } from '@/features/shifts/domain/tipOut';
 import { addDays, type CalendarDate, getWeekday } from '@/utils/calendarDate';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/localTime';
 import { roundCents } from '@/utils/money';

@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 
-import { shiftActionSchema } from '@/features/activity/domain/shiftAction.types';
+import { shiftActionSchema } from '@/features/clock/domain/shiftAction.types';
 import {
   shiftSnapshotSchema,
   snapshotJobSchema,
   snapshotLabelsSchema,
   snapshotShiftSchema,
-} from '@/features/activity/domain/shiftSnapshot.types';
+} from '@/features/clock/domain/shiftSnapshot.types';
 
 import { assertSameItems } from './assertions';
 import {

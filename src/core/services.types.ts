@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 
-import type { Notifier } from '@/features/activity/domain/notifier.types';
-import type { ShiftActivity } from '@/features/activity/domain/shiftActivity.types';
 import type { Cipher, SecretStore } from '@/features/backup/domain/encryption.types';
 import type { Billing } from '@/features/billing/domain/billing.types';
+import type { Notifier } from '@/features/clock/domain/notifier.types';
+import type { ShiftActivity } from '@/features/clock/domain/shiftActivity.types';
 import type { Authenticator } from '@/features/lock/domain/authenticator.types';
 import type { PhotoCapture } from '@/features/photos/application/photoCapture.types';
 import type { PdfPrinter } from '@/features/reports/domain/pdfPrinter.types';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
-import { dismissNotice } from '@/features/activity/application/noticeActions';
+import { dismissNotice } from '@/features/clock/application/noticeActions';
 import type {
   ActivityNotice,
   EndUnconfirmedNotice,
   TipsMissingNotice,
-} from '@/features/activity/domain/activityLog.types';
+} from '@/features/clock/domain/activityLog.types';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 

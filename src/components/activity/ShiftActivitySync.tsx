@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/core/ServicesContext';
 import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
-import { publishSnapshot } from '@/features/activity/application/publishSnapshot';
-import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
-import { updateReminder } from '@/features/activity/application/updateReminder';
-import { toSnapshotJob } from '@/features/activity/domain/shiftSnapshot';
+import { publishSnapshot } from '@/features/clock/application/publishSnapshot';
+import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
+import { updateReminder } from '@/features/clock/application/updateReminder';
+import { toSnapshotJob } from '@/features/clock/domain/shiftSnapshot';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
 import { getDefaultRole } from '@/features/jobs/domain/roles';
 

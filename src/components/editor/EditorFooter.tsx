@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { parseTipAmounts } from '@/features/shifts/application/parseShiftForm';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 interface EditorFooterProps {

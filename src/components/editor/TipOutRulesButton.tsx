@@ -9,7 +9,7 @@ import { useFeatureAccess } from '@/features/billing/application/useFeatureAcces
 import type { Job } from '@/features/jobs/domain/job.types';
 import { createTipOutFields } from '@/features/shifts/application/shiftFormValues';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { areTipOutRulesEqual } from '@/features/tips/domain/tipOut';
+import { areTipOutRulesEqual } from '@/features/shifts/domain/tipOut';
 
 /** Applies the job's current rules to a shift that has others, or leads to setting some up. */
 export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {

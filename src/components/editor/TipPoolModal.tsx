@@ -12,13 +12,13 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { type Job, type PoolMethod, poolMethodSchema } from '@/features/jobs/domain/job.types';
-import type { TipPool } from '@/features/shifts/domain/shift.types';
 import {
   createTipPoolFormValues,
   tipPoolFormSchema,
   type TipPoolFormValues,
   toTipPoolFormValues,
-} from '@/features/tips/application/tipPoolForm';
+} from '@/features/shifts/application/tipPoolForm';
+import type { TipPool } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 interface TipPoolModalProps {

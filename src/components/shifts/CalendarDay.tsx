@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import type { CurrencyAmount } from '@/features/tips/domain/netTips';
+import type { CurrencyAmount } from '@/features/shifts/domain/netTips';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { formatShortMoney } from '@/i18n/shortMoney';
 import { useTheme } from '@/theme/ThemeProvider';

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listCalendarWeeks } from '@/features/shiftList/domain/calendarGrid';
+import { sumNetTipsByCurrency } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { sumNetTipsByCurrency } from '@/features/tips/domain/netTips';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/metrics';
 import {

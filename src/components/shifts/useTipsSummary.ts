@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { CurrencyAmount } from '@/features/tips/domain/netTips';
+import type { CurrencyAmount } from '@/features/shifts/domain/netTips';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { joinParts } from '@/utils/text';
 

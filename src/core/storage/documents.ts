@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
-import {
-  activityLogSchema,
-  EMPTY_ACTIVITY_LOG,
-} from '@/features/activity/domain/activityLog.types';
+import { activityLogSchema, EMPTY_ACTIVITY_LOG } from '@/features/clock/domain/activityLog.types';
 import { goalSchema } from '@/features/goals/domain/goal.types';
 import { lastImportSchema } from '@/features/import/domain/lastImport.types';
 import { jobSchema } from '@/features/jobs/domain/job.types';

@@ -6,7 +6,7 @@ import type { Records } from '@/core/storage/database.types';
 import { DOCUMENT_NAMES } from '@/core/storage/documents';
 import { SCHEMA_VERSION } from '@/core/storage/migrations';
 import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
-import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
+import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';

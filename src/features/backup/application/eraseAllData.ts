@@ -5,8 +5,8 @@ import {
   reserveGeneration,
 } from '@/core/storage/generations';
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
-import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
 import { BILLING_KEY_PREFIX } from '@/features/billing/application/billingCaches';
+import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
 
 import { deleteCachedKey } from './backupKeyCache';
 import type { BackupServices } from './backupServices.types';

@@ -6,7 +6,7 @@ import {
   reserveGeneration,
 } from '@/core/storage/generations';
 import { openRecordRepository } from '@/core/storage/records.repository';
-import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
+import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
 import type { Settings } from '@/features/settings/domain/settings.types';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';

@@ -1,5 +1,4 @@
 import type { Services } from '@/core/services.types';
-import { reconcileShiftActions } from '@/features/activity/application/reconcileShiftActions';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import { countMinutesBetween } from '@/utils/localTime';
@@ -13,6 +12,7 @@ import {
   getLocalStart,
   moveStart,
 } from '../domain/runningShift';
+import { reconcileShiftActions } from './reconcileShiftActions';
 
 interface StartRequest {
   jobId: string;

@@ -1,5 +1,5 @@
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
-import { calculateNetTipsCents, type CurrencyAmount } from '@/features/tips/domain/netTips';
+import { calculateNetTipsCents, type CurrencyAmount } from '@/features/shifts/domain/netTips';
 import type { DateRange } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
 

@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { calculateNetTipsCents, type TipAmounts } from '@/features/shifts/domain/netTips';
 import type { ShiftValues, TipOutItem, TipPool } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents, type TipAmounts } from '@/features/tips/domain/netTips';
 import { sumBy } from '@/utils/collections';
 
 import { parseAmountCell, parseDecimalCell } from './numberCells';

@@ -9,7 +9,7 @@ import {
   toErrorMessage,
 } from '@/core/inputSchemas';
 import type { Differential, TipOutRule } from '@/features/jobs/domain/job.types';
-import { listSalesCategories } from '@/features/tips/domain/tipOut';
+import { listSalesCategories } from '@/features/shifts/domain/tipOut';
 import { minuteOfDaySchema, MINUTES_PER_DAY } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 import { normalizeText } from '@/utils/searchText';

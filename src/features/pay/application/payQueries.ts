@@ -1,9 +1,9 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { addDays, type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 

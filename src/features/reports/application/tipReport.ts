@@ -1,13 +1,13 @@
 import { getHistoryLocalTime } from '@/features/shifts/domain/editHistory';
+import { calculatePooledTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculatePooledTipsCents } from '@/features/tips/domain/netTips';
 import { type CalendarMonth, getMonthRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
 
 import type { Employer } from '../domain/employers';
 import { createFileName } from '../domain/fileName';
-import { html, type Html } from '../domain/html';
+import { type Html, html } from '../domain/html';
 import { getTipLineCents, getTipReportDueDate, TIP_LINES, type TipLine } from '../domain/tipLines';
 import { renderFields } from './documents/fields';
 import { printDocument } from './documents/printDocument';

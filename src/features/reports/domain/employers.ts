@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { groupBy, sumBy } from '@/utils/collections';
 
 export interface Employer {

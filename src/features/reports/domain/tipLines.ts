@@ -2,7 +2,7 @@ import {
   calculateNetTipsCents,
   calculatePooledTipsCents,
   type TipAmounts,
-} from '@/features/tips/domain/netTips';
+} from '@/features/shifts/domain/netTips';
 import { addMonths, type CalendarDate, type CalendarMonth, getMonth } from '@/utils/calendarDate';
 
 /** Lines 1 to 4 of IRS Form 4070. */

@@ -1,9 +1,9 @@
 import { optionalDecimalInput, optionalMoneyInput } from '@/core/inputSchemas';
-import type { TipAmounts } from '@/features/tips/domain/netTips';
-import { calculateTipOut, type TipOutBasis } from '@/features/tips/domain/tipOut';
 
 import { getStartDate } from '../domain/clockTime';
+import type { TipAmounts } from '../domain/netTips';
 import type { ShiftTime, ShiftValues } from '../domain/shift.types';
+import { calculateTipOut, type TipOutBasis } from '../domain/tipOut';
 import { type ShiftFormValues, workedHoursInput } from './shiftFormSchema';
 
 // Invalid text counts as empty in this module, so that totals can follow a form while it is typed.

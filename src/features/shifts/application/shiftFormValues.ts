@@ -1,7 +1,6 @@
 import type { Clock } from '@/core/clock';
 import type { Job, TipOutRule } from '@/features/jobs/domain/job.types';
 import { getDefaultRole } from '@/features/jobs/domain/roles';
-import { listCategorySales, listSalesCategories } from '@/features/tips/domain/tipOut';
 import type { Formatter } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 
@@ -11,6 +10,7 @@ import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTime
 import type { ShiftValues } from '../domain/shift.types';
 import { listLatestShifts } from '../domain/shiftQueries';
 import type { ExistingShifts } from '../domain/shiftValidation';
+import { listCategorySales, listSalesCategories } from '../domain/tipOut';
 import { suggestTipOut } from './parseShiftForm';
 import type { ShiftFormValues } from './shiftFormSchema';
 

@@ -1,10 +1,10 @@
-import { listCategorySales } from '@/features/tips/domain/tipOut';
 import { stringifyFlatRecord } from '@/utils/json';
 import type { LocalTime } from '@/utils/localTime';
 import { getZonedTime } from '@/utils/timeZone';
 
 import { getMinuteOfDay, getShiftLocalTime } from './clockTime';
 import type { EditEntry, PunchKey, Shift, ShiftTime, ShiftValues } from './shift.types';
+import { listCategorySales } from './tipOut';
 
 function serializeValue(value: unknown): string {
   const isUnset = value === undefined || (Array.isArray(value) && value.length === 0);

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { calculateNetTipsCents, calculatePoolChangeCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents, calculatePoolChangeCents } from '@/features/tips/domain/netTips';
 import { getWeekday } from '@/utils/calendarDate';
 import { normalizeText } from '@/utils/searchText';
 

@@ -1,5 +1,5 @@
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { sumBy } from '@/utils/collections';
 
 /** Payrolls differ in which tips they put on a stub. */

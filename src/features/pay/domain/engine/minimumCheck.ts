@@ -1,4 +1,4 @@
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import { sumBy } from '@/utils/collections';
 
 import { createHourlyEntry, type PayEntry, sumExactCents } from './payEntry';

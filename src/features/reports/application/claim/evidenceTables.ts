@@ -2,12 +2,12 @@ import { hasRounding } from '@/features/jobs/domain/paySettings';
 import { getRoundedTimes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
 import { formatInterval } from '@/features/shifts/application/shiftText';
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { joinParts } from '@/utils/text';
 
 import { type ClaimPhoto, countZips } from '../../domain/claimPhotos';
-import { html, type Html } from '../../domain/html';
+import { type Html, html } from '../../domain/html';
 import { formatShiftLabel, formatShiftTimes, formatTimestamp } from '../documents/shiftCells';
 import { type Column, createSumColumn, renderTable } from '../documents/table';
 import { renderWorkdayNote } from '../documents/workdayNote';

@@ -1,9 +1,9 @@
 import { describePayLine } from '@/features/pay/application/payLineText';
 import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { describePayrollError } from '@/features/stubs/application/stubVerdict';
 import type { Stub } from '@/features/stubs/domain/stub.types';
-import { calculateNetTipsCents } from '@/features/tips/domain/netTips';
 import { sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
 

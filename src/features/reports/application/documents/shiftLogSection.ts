@@ -2,13 +2,13 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { describePayLine } from '@/features/pay/application/payLineText';
 import { getEarnings, getPayBreakdown } from '@/features/pay/application/payQueries';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { calculateNetTipsCents, calculatePoolChangeCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateNetTipsCents, calculatePoolChangeCents } from '@/features/tips/domain/netTips';
 import type { CalendarMonth, DateRange } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
 
-import { html, type Html } from '../../domain/html';
+import { type Html, html } from '../../domain/html';
 import type { ReportContext } from '../report.types';
 import { renderFields } from './fields';
 import { formatShiftTimes } from './shiftCells';

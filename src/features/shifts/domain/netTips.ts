@@ -1,7 +1,8 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { Shift } from '@/features/shifts/domain/shift.types';
-import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
 import { groupBy, sumBy } from '@/utils/collections';
+
+import type { Shift } from './shift.types';
+import { belongsToJobs } from './shiftQueries';
 
 export type TipAmounts = Pick<Shift, 'cashTipsCents' | 'cardTipsCents' | 'tipOutCents' | 'pool'>;
 

@@ -1,5 +1,6 @@
-import type { TipPool } from '@/features/shifts/domain/shift.types';
 import { roundCents } from '@/utils/money';
+
+import type { TipPool } from './shift.types';
 
 type PoolSplit = Pick<TipPool, 'totalCents' | 'ownUnits' | 'teamUnits'>;
 

@@ -1,8 +1,9 @@
 import type { TipOutRule } from '@/features/jobs/domain/job.types';
-import type { Shift, TipOutItem } from '@/features/shifts/domain/shift.types';
 import { sumBy } from '@/utils/collections';
 import { stringifyFlatRecord } from '@/utils/json';
 import { roundCents } from '@/utils/money';
+
+import type { Shift, TipOutItem } from './shift.types';
 
 interface CategorySales {
   category: string;

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { decimalInput, hoursInput, moneyInput, toErrorMessage } from '@/core/inputSchemas';
 import type { PoolMethod } from '@/features/jobs/domain/job.types';
-import type { TipPool } from '@/features/shifts/domain/shift.types';
 import type { Formatter } from '@/i18n/locale';
 
+import type { TipPool } from '../domain/shift.types';
 import { calculatePoolShareCents } from '../domain/tipPool';
 
 /** Decimal hours are not rounded to a minute, so that the share matches the team's calculation. */

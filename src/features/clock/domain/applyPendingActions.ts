@@ -1,11 +1,11 @@
-import { findEndError } from '@/features/clock/domain/clockValidation';
-import { completeShift, createRunningShift } from '@/features/clock/domain/runningShift';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { RunningShift, Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
 import type { ActivityLog, ActivityNotice } from './activityLog.types';
 import { listUnresolvedNotices } from './activityNotices';
+import { findEndError } from './clockValidation';
+import { completeShift, createRunningShift } from './runningShift';
 import type { PendingAction, ShiftAction } from './shiftAction.types';
 
 /** A Start this close to the running shift's start is a repeated tap. */

@@ -1,8 +1,9 @@
-import { en } from '@/i18n/locales/en';
 import { buildRunningShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
 import { createFakeNotifier } from '@test/notifier.fake';
 import { createOpenServices } from '@test/testServices';
+
+import { en } from '@/i18n/locales/en';
 
 import { updateReminder } from './updateReminder';
 

@@ -1,11 +1,12 @@
-import { endShift, startShift } from '@/features/clock/application/clockActions';
-import { en } from '@/i18n/locales/en';
 import { buildJob } from '@test/builders/jobs';
 import { buildRunningShift, buildShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
 import { openDatabase, readStoredRecords, readStoredShifts } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
 
+import { en } from '@/i18n/locales/en';
+
+import { endShift, startShift } from './clockActions';
 import { publishSnapshot } from './publishSnapshot';
 import { reconcileShiftActions } from './reconcileShiftActions';
 

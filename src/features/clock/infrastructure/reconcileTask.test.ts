@@ -1,8 +1,7 @@
-import { defineTask } from 'expo-task-manager';
-
 import { buildRunningShift } from '@test/builders/shifts';
 import { readStoredRecords } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
+import { defineTask } from 'expo-task-manager';
 
 import { registerReconcileTask } from './reconcileTask';
 

@@ -1,6 +1,5 @@
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-
 import { createFakeStorage } from '@test/storage.fake';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 
 import { createDeviceNotifier } from './deviceNotifier';
 

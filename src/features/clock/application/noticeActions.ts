@@ -1,10 +1,10 @@
 import type { Services } from '@/core/services.types';
-import { type ClockError, findEndError } from '@/features/clock/domain/clockValidation';
-import { completeShift, getLocalStart } from '@/features/clock/domain/runningShift';
 import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 
 import type { ActivityNotice, EndUnconfirmedNotice } from '../domain/activityLog.types';
 import { removeNotice } from '../domain/activityNotices';
+import { type ClockError, findEndError } from '../domain/clockValidation';
+import { completeShift, getLocalStart } from '../domain/runningShift';
 
 export function dismissNotice({ database }: Services, notice: ActivityNotice): Promise<void> {
   return database.commit(({ activityLog }) => ({ activityLog: removeNotice(activityLog, notice) }));
