@@ -10,11 +10,11 @@ import { DeferredLaunchTasks } from '@/components/launch/DeferredLaunchTasks';
 import { LaunchGate } from '@/components/launch/LaunchGate';
 import { LockProvider } from '@/components/lock/LockProvider';
 import { Coverable } from '@/components/ui/Coverable';
-import type { Services } from '@/core/services.types';
-import { ServicesContext } from '@/core/ServicesContext';
 import { EntitlementProvider } from '@/features/billing/application/EntitlementProvider';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Services } from '@/services/services.types';
+import { ServicesContext } from '@/services/ServicesContext';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function AppContent(): ReactElement {

@@ -2,13 +2,13 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
-import { createBaseServices } from '@/core/infrastructure/createBaseServices';
-import { createExpoServices } from '@/core/infrastructure/createExpoServices';
-import type { Services } from '@/core/services.types';
 import { createDeviceBilling } from '@/features/billing/infrastructure/deviceBilling';
 import { createDeviceNotifier } from '@/features/clock/infrastructure/deviceNotifier';
 import { createDeviceShiftActivity } from '@/features/clock/infrastructure/deviceShiftActivity';
 import { registerReconcileTask } from '@/features/clock/infrastructure/reconcileTask';
+import { createBaseServices } from '@/services/infrastructure/createBaseServices';
+import { createExpoServices } from '@/services/infrastructure/createExpoServices';
+import type { Services } from '@/services/services.types';
 
 import { App } from './App';
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { createBaseServices } from '@/core/infrastructure/createBaseServices';
-import type { ExpoServices } from '@/core/services.types';
+import { createBaseServices } from '@/services/infrastructure/createBaseServices';
+import type { ExpoServices } from '@/services/services.types';
 
 import { createDevActivity } from './activity/createDevActivity';
 import { createDevBilling } from './billing/createDevBilling';
@@ -13,7 +13,7 @@ async function loadExpoServices(): Promise<ExpoServices> {
   if (Platform.OS === 'web') {
     return (await import('./browser/createBrowserServices')).createBrowserServices();
   }
-  return (await import('@/core/infrastructure/createExpoServices')).createExpoServices();
+  return (await import('@/services/infrastructure/createExpoServices')).createExpoServices();
 }
 
 export async function createDevEnvironment(): Promise<DevEnvironment> {

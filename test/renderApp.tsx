@@ -1,8 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
-
-import { createDatabase } from '@/core/storage/database';
 import { flushUpdates, pressControl } from '@test/actions/controls';
 import { createTestServices } from '@test/testServices';
+import { render, screen } from '@testing-library/react-native';
+
+import { createDatabase } from '@/database/database';
 
 import { App } from '../App';
 

@@ -1,15 +1,16 @@
-import { listStoredGenerations } from '@/core/storage/generations';
+import { buildJob } from '@test/builders/jobs';
+import { buildDatedShift, buildRunningShift } from '@test/builders/shifts';
+import { createBackupBytes, restoreBackupBytes } from '@test/operations/backupBytes';
+import { openDatabase, readUserData } from '@test/storedRecords';
+import { createOpenServices } from '@test/testServices';
+
+import { listStoredGenerations } from '@/database/generations';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { undoRestore } from '@/features/backup/application/restoreBackup';
 import { endShift } from '@/features/clock/application/clockActions';
 import { commitImport } from '@/features/import/application/importActions';
 import { deleteShift, saveShift } from '@/features/shifts/application/shiftActions';
-import { buildJob } from '@test/builders/jobs';
-import { buildDatedShift, buildRunningShift } from '@test/builders/shifts';
-import { createBackupBytes, restoreBackupBytes } from '@test/operations/backupBytes';
-import { openDatabase, readUserData } from '@test/storedRecords';
-import { createOpenServices } from '@test/testServices';
 
 const FEBRUARY_SHIFT = buildDatedShift('2027-02-10');
 const MARCH_SHIFT = buildDatedShift('2027-03-15', { photoCount: 1 });

@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { SCHEMA_VERSION } from '@/core/storage/migrations';
 import { restoreBackupBytes } from '@test/operations/backupBytes';
 import { createFakeStorage } from '@test/storage.fake';
 import { readUserData } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
+
+import { SCHEMA_VERSION } from '@/database/migrations';
 
 // Users hold data in each of these formats. Never regenerate or edit a released version's store or
 // backups; a migration may change only its expected.json.

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
-import { createDatabase } from '@/core/storage/database';
-import { DOCUMENT_NAMES } from '@/core/storage/documents';
+import { createDatabase } from '@/database/database';
+import { DOCUMENT_NAMES } from '@/database/documents';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';

@@ -1,10 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { createDatabase } from '@/core/storage/database';
-import { createSystemUiTracker } from '@/core/systemUi';
-import { getPhotoUri } from '@/features/photos/application/photoUris';
-import { listPhotoIds } from '@/features/photos/domain/photoIds';
-import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings.types';
 import { createFakeAuthenticator } from '@test/authenticator.fake';
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob } from '@test/builders/jobs';
@@ -16,6 +11,12 @@ import { createFakeNotifier } from '@test/notifier.fake';
 import { createFakePhotoCapture } from '@test/photoCapture.fake';
 import { createFakeStorage } from '@test/storage.fake';
 import { damageMonth, openDatabase } from '@test/storedRecords';
+
+import { createSystemUiTracker } from '@/core/systemUi';
+import { createDatabase } from '@/database/database';
+import { getPhotoUri } from '@/features/photos/application/photoUris';
+import { listPhotoIds } from '@/features/photos/domain/photoIds';
+import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings.types';
 
 import { createFakeBilling } from '../dev/billing.fake';
 import { createFakeFiles } from '../dev/files.fake';

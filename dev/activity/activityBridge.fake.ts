@@ -1,8 +1,8 @@
-import type { BaseServices } from '@/core/services.types';
 import { type ShiftAction, shiftActionSchema } from '@/features/clock/domain/shiftAction.types';
 import { shiftSnapshotSchema } from '@/features/clock/domain/shiftSnapshot.types';
 import type { ActivityBridge } from '@/features/clock/infrastructure/deviceShiftActivity';
 import type { ActionFile } from '@/features/clock/infrastructure/shiftActivityModule';
+import type { BaseServices } from '@/services/services.types';
 import { parseJson } from '@/utils/json';
 
 type ShiftReference = Pick<ShiftAction, 'shiftId' | 'jobId'>;

@@ -1,9 +1,9 @@
 import { requireOptionalNativeModule } from 'expo';
 
-import type { BaseServices, Services } from '@/core/services.types';
 import type { Notifier } from '@/features/clock/domain/notifier.types';
 import { createDeviceShiftActivity } from '@/features/clock/infrastructure/deviceShiftActivity';
 import { SHIFT_ACTIVITY_MODULE_NAME } from '@/features/clock/infrastructure/shiftActivityModule';
+import type { BaseServices, Services } from '@/services/services.types';
 
 import type { DevAction } from '../dev.types';
 import { createFakeShiftActivity } from '../shiftActivity.fake';

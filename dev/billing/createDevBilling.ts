@@ -1,4 +1,4 @@
-import type { BaseServices, Services } from '@/core/services.types';
+import type { BaseServices, Services } from '@/services/services.types';
 import { parseJson } from '@/utils/json';
 
 import { createFakeBilling, fakeAccountSchema, type FakeBehavior } from '../billing.fake';

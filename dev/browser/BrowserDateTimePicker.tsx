@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import type { DateTimePickerProps } from '@/core/services.types';
+import type { DateTimePickerProps } from '@/services/services.types';
 import { useTheme } from '@/theme/ThemeProvider';
 import { formatIsoTime, type LocalTime, MS_PER_MINUTE } from '@/utils/localTime';
 

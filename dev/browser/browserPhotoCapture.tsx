@@ -2,11 +2,8 @@ import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useS
 import { Image, StyleSheet } from 'react-native';
 
 import type { Files } from '@/core/files.types';
-import type {
-  CameraPreviewProps,
-  PhotoCapture,
-} from '@/features/photos/application/photoCapture.types';
 import { fitImageSize } from '@/features/photos/domain/imageSize';
+import type { CameraPreviewProps, PhotoCapture } from '@/services/photoCapture.types';
 import { memoizeByKey } from '@/utils/memoize';
 
 import { chooseBrowserFile } from './browserFiles';

@@ -1,6 +1,6 @@
 import './switchThumb.css';
 
-import type { ExpoServices } from '@/core/services.types';
+import type { ExpoServices } from '@/services/services.types';
 
 import { createFakeCipher } from '../cipher.fake';
 import { createFakePdfPrinter } from '../pdfPrinter.fake';

@@ -1,6 +1,6 @@
 import { getLocalNow } from '@/core/clock';
-import type { BaseServices } from '@/core/services.types';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import type { BaseServices } from '@/services/services.types';
 
 import type { DevAction } from '../dev.types';
 import { BARTENDER_JOB, SERVER_JOB } from './sampleJobs';

@@ -1,9 +1,9 @@
 import { createContext, type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { useRequiredContext } from '@/core/useRequiredContext';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 import { createLocale, type Formatter, type Locale } from './locale';
 

@@ -1,4 +1,4 @@
-import { useServices } from '@/core/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 import { getZonedTime } from '@/utils/timeZone';
 
 import type { DateStyle } from './dateFormatter';

@@ -1,9 +1,8 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { useRecords } from '@/core/storage/useRecords';
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { ShiftEditorScreen } from '@/screens/editor/ShiftEditorScreen';
@@ -14,6 +13,7 @@ import { JobsScreen } from '@/screens/jobs/JobsScreen';
 import { StubHistoryScreen } from '@/screens/pay/StubHistoryScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { useRecords } from '@/services/useRecords';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import type { RootStackParamList } from './navigation.types';

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 import { MS_PER_HOUR } from '@/utils/localTime';
 
 const BACKGROUND_TIMEOUT_MS = MS_PER_HOUR;

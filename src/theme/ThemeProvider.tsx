@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { useRecords } from '@/core/storage/useRecords';
+import { useRecords } from '@/services/useRecords';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
 

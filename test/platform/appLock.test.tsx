@@ -1,16 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createTestServices } from '@test/testServices';
 import { act, render, renderHook } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { LockProvider } from '@/components/lock/LockProvider';
-import { DeviceDateTimePicker } from '@/core/infrastructure/DeviceDateTimePicker';
-import { ServicesContext } from '@/core/ServicesContext';
 import { useAppLock } from '@/features/lock/application/useAppLock';
 import { deviceAuthenticator } from '@/features/lock/infrastructure/deviceAuthenticator';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
-import { createTestServices } from '@test/testServices';
+import { DeviceDateTimePicker } from '@/services/infrastructure/DeviceDateTimePicker';
+import { ServicesContext } from '@/services/ServicesContext';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },

@@ -1,12 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createTestServices } from '@test/testServices';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { DeviceDateTimePicker } from '@/core/infrastructure/DeviceDateTimePicker';
-import { ServicesContext } from '@/core/ServicesContext';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
+import { DeviceDateTimePicker } from '@/services/infrastructure/DeviceDateTimePicker';
+import { ServicesContext } from '@/services/ServicesContext';
 import { ThemeProvider } from '@/theme/ThemeProvider';
-import { createTestServices } from '@test/testServices';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { dismissNotice } from '@/features/clock/application/noticeActions';
 import type {
@@ -12,6 +11,7 @@ import type {
 } from '@/features/clock/domain/activityLog.types';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
+import { useServices } from '@/services/ServicesContext';
 
 interface ActionWarningProps {
   notice: Exclude<ActivityNotice, TipsMissingNotice | EndUnconfirmedNotice>;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useRecords } from '@/core/storage/useRecords';
 import type { ActivityNotice } from '@/features/clock/domain/activityLog.types';
 import { getNoticeKey, listUnresolvedNotices } from '@/features/clock/domain/activityNotices';
+import { useRecords } from '@/services/useRecords';
 
 import { ActionWarning } from './ActionWarning';
 import { EndTimePrompt } from './EndTimePrompt';

@@ -5,11 +5,11 @@ import { DiscardShiftModal } from '@/components/today/DiscardShiftModal';
 import { EndTimeModal } from '@/components/today/EndTimeModal';
 import { useEndShift } from '@/components/today/useEndShift';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import { confirmShiftEnd, dismissNotice } from '@/features/clock/application/noticeActions';
 import type { EndUnconfirmedNotice } from '@/features/clock/domain/activityLog.types';
 import { getLocalStart } from '@/features/clock/domain/runningShift';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 import { getZonedTime } from '@/utils/timeZone';
 
 export function EndTimePrompt({ notice }: { notice: EndUnconfirmedNotice }): ReactElement {

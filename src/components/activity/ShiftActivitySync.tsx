@@ -1,8 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { publishSnapshot } from '@/features/clock/application/publishSnapshot';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
@@ -10,6 +8,8 @@ import { updateReminder } from '@/features/clock/application/updateReminder';
 import { toSnapshotJob } from '@/features/clock/domain/shiftSnapshot';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
 import { getDefaultRole } from '@/features/jobs/domain/roles';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 /** Keeps the records, the native views and the reminder in agreement while the app runs. */
 export function ShiftActivitySync(): null {

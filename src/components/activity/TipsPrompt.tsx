@@ -9,8 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { dismissNotice } from '@/features/clock/application/noticeActions';
 import type { TipsMissingNotice } from '@/features/clock/domain/activityLog.types';
@@ -18,6 +16,8 @@ import { findShiftWithoutTips } from '@/features/clock/domain/activityNotices';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElement | null {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { useIsBackupDue } from '@/features/backup/application/useIsBackupDue';
 import { updateSettings } from '@/features/settings/application/updateSettings';
+import { useServices } from '@/services/ServicesContext';
 
 export function BackupReminder(): ReactElement | null {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
 import { useIsLargeText } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 

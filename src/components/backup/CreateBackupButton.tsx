@@ -5,11 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import { createBackup, type CreatedBackup } from '@/features/backup/application/createBackup';
 import { useBackupDelivery } from '@/features/backup/application/useBackupDelivery';
 import { useBackupTask } from '@/features/backup/application/useBackupTask';
 import type { BackupKey } from '@/features/backup/domain/backupKey';
+import { useServices } from '@/services/ServicesContext';
 
 import { BackupProgress } from './BackupProgress';
 import { CreatedBackupDetails } from './CreatedBackupDetails';

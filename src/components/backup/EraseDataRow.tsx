@@ -6,10 +6,10 @@ import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 import { joinParts } from '@/utils/text';
 
 import { useLastBackupText } from './useLastBackupText';

@@ -7,11 +7,11 @@ import { FormTextField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import { setBackupPassword } from '@/features/backup/application/backupKeyCache';
 import { newPasswordSchema } from '@/features/backup/application/passwordForms';
 import { useBackupTask } from '@/features/backup/application/useBackupTask';
 import type { BackupKey } from '@/features/backup/domain/backupKey';
+import { useServices } from '@/services/ServicesContext';
 
 import { BackupProgress } from './BackupProgress';
 import { PASSWORD_INPUT_PROPS } from './passwordInputProps';

@@ -5,10 +5,10 @@ import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { deleteCachedKey } from '@/features/backup/application/backupKeyCache';
 import type { BackupKey } from '@/features/backup/domain/backupKey';
+import { useServices } from '@/services/ServicesContext';
 
 import { NewPasswordModal } from './NewPasswordModal';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useRecords } from '@/core/storage/useRecords';
 import { listRecoverableShifts } from '@/features/backup/application/recoverDamagedMonths';
 import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
+import { useRecords } from '@/services/useRecords';
 
 import { BackupProgress } from './BackupProgress';
 import { RestorePreview } from './RestorePreview';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
-import { useRecords } from '@/core/storage/useRecords';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
 import { countLostShifts, summarizeRecords } from '@/features/backup/domain/recordSummary';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
+import { useRecords } from '@/services/useRecords';
 import { joinParts } from '@/utils/text';
 
 import { OmissionsNotice } from './OmissionsNotice';

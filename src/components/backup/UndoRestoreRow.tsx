@@ -5,12 +5,12 @@ import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { undoRestore } from '@/features/backup/application/restoreBackup';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
+import { useServices } from '@/services/ServicesContext';
+import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
 import { joinParts } from '@/utils/text';
 
 export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): ReactElement {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRecords } from '@/core/storage/useRecords';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
+import { useRecords } from '@/services/useRecords';
 
 export function useLastBackupText(): string {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonAction } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import type { BillingFailure } from '@/features/billing/application/useBillingActions';
+import { useServices } from '@/services/ServicesContext';
 import type { Tone } from '@/theme/tones';
 
 const FAILURE_TONES: Record<BillingFailure, Tone> = {

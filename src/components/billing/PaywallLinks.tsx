@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Policy, PolicyModal } from '@/components/settings/PolicyModal';
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/core/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
 interface PaywallLinksProps {

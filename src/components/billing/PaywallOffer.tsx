@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import { useBillingActions } from '@/features/billing/application/useBillingActions';
 import { useProducts } from '@/features/billing/application/useProducts';
 import type { Plan } from '@/features/billing/domain/billing.types';
+import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
 import { BillingNotice } from './BillingNotice';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/core/ServicesContext';
 import type { Product } from '@/features/billing/domain/billing.types';
+import { useServices } from '@/services/ServicesContext';
 
 interface PurchaseButtonProps {
   product: Product;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { deleteShift } from '@/features/shifts/application/shiftActions';
+import { useServices } from '@/services/ServicesContext';
 
 interface DeleteShiftButtonProps {
   shiftId: string;

@@ -6,12 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
 import { getHistoryLocalTime } from '@/features/shifts/domain/editHistory';
 import type { EditEntry, Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 import { groupBy } from '@/utils/collections';
 
 function EditRow({ entry, currency }: { entry: EditEntry; currency: string }): ReactElement {

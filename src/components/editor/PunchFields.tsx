@@ -5,7 +5,6 @@ import { TimeField } from '@/components/forms/DateTimeFields';
 import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useServices } from '@/core/ServicesContext';
 import {
   createClockTime,
   getMinuteOfDay,
@@ -18,6 +17,7 @@ import {
 } from '@/features/shifts/domain/clockTimeEdits';
 import type { ClockTime, PunchKey } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
 
 const PUNCH_SETTERS = { startMs: setStartTime, endMs: setEndTime };

@@ -8,7 +8,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { StackLayout } from '@/components/layout/StackLayout';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { useJob } from '@/features/jobs/application/useJobs';
@@ -20,6 +19,7 @@ import {
 } from '@/features/shifts/application/shiftFormSchema';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { findTimeWarning } from '@/features/shifts/domain/shiftValidation';
+import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
 import { DeleteShiftButton } from './DeleteShiftButton';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
-import { useClockValue } from '@/core/useClockValue';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { formatInterval } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import { findOverlappingShift, getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import { findIntervalError, findTimeWarning } from '@/features/shifts/domain/shiftValidation';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useClockValue } from '@/services/useClockValue';
+import { useIsRangeLoaded, useRecords } from '@/services/useRecords';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 interface TimeNoticeProps {

@@ -8,7 +8,6 @@ import { Columns } from '@/components/ui/Columns';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
@@ -19,6 +18,7 @@ import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/u
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import type { ClockTime } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 
 import { AddBreakButton } from './AddBreakButton';
 import { BreakRow } from './BreakRow';

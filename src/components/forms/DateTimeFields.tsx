@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useModalState } from '@/components/ui/useModalState';
-import type { DateTimePickerProps } from '@/core/services.types';
-import { useServices } from '@/core/ServicesContext';
-import { useToday } from '@/core/useClockValue';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import type { DateTimePickerProps } from '@/services/services.types';
+import { useServices } from '@/services/ServicesContext';
+import { useToday } from '@/services/useClockValue';
 import { type CalendarDate, getYear } from '@/utils/calendarDate';
 import type { LocalTime } from '@/utils/localTime';
 

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModalState } from '@/components/ui/useModalState';
-import { useRecords } from '@/core/storage/useRecords';
 import type { GoalKey } from '@/features/goals/domain/goal.types';
 import { findGoal, findPreviousGoal } from '@/features/goals/domain/goalLookup';
+import { useRecords } from '@/services/useRecords';
 
 import { GoalModal } from './GoalModal';
 import { GoalProgressCard } from './GoalProgressCard';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useDamagedMonths, useRecords } from '@/core/storage/useRecords';
 import { GOAL_KINDS } from '@/features/goals/domain/goal.types';
 import { listEarlierGoals } from '@/features/goals/domain/goalLookup';
+import { useDamagedMonths, useRecords } from '@/services/useRecords';
 import { type CalendarMonth, getMonthRange } from '@/utils/calendarDate';
 
 import { EditableGoalCard } from './EditableGoalCard';

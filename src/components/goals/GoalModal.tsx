@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { FormMoneyField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { deleteGoal, saveGoal } from '@/features/goals/application/goalActions';
 import { goalFormSchema } from '@/features/goals/application/goalForm';
 import { getPreviousMonthCents } from '@/features/goals/application/goalQueries';
 import type { Goal, GoalKey } from '@/features/goals/domain/goal.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 import { useGoalTitle } from './useGoalTitle';
 

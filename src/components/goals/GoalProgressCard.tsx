@@ -6,11 +6,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useToday } from '@/core/useClockValue';
 import { getGoalProgress } from '@/features/goals/application/goalQueries';
 import type { Goal } from '@/features/goals/domain/goal.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
 import { getMonth } from '@/utils/calendarDate';
 
 import { useGoalTitle } from './useGoalTitle';

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useToday } from '@/core/useClockValue';
 import { GOAL_KINDS } from '@/features/goals/domain/goal.types';
 import { findGoal, listEarlierGoals } from '@/features/goals/domain/goalLookup';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
 import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
 
 import { GoalProgressCard } from './GoalProgressCard';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { saveGoal } from '@/features/goals/application/goalActions';
 import type { GoalKey } from '@/features/goals/domain/goal.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 
 interface RepeatGoalButtonProps {
   goalKey: GoalKey;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '@/core/useClockValue';
 import type { GoalKey } from '@/features/goals/domain/goal.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { getYear } from '@/utils/calendarDate';
 
 /** Returns text such as "March tips goal". It includes any year but the current one. */

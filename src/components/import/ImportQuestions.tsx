@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useToday } from '@/core/useClockValue';
 import { truncateCell } from '@/features/import/domain/cellText';
 import { parseHoursAndMinutesCell, parseHoursCell } from '@/features/import/domain/numberCells';
 import type { ImportChoices, ImportPreview } from '@/features/import/domain/previewImport';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { getYear } from '@/utils/calendarDate';
 
 import { QuestionCard } from './QuestionCard';

@@ -5,7 +5,6 @@ import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TaskProgress } from '@/components/ui/TaskProgress';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { commitImport } from '@/features/import/application/importActions';
@@ -16,6 +15,7 @@ import { hasAnyField } from '@/features/import/domain/columnMapping';
 import { TIP_FIELDS } from '@/features/import/domain/importFields';
 import type { ImportChoices } from '@/features/import/domain/previewImport';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { useServices } from '@/services/ServicesContext';
 
 import { ColumnList } from './ColumnList';
 import { ImportQuestions } from './ImportQuestions';

@@ -8,11 +8,11 @@ import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { listUndoableShifts, undoLastImport } from '@/features/import/application/importActions';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
+import { useServices } from '@/services/ServicesContext';
+import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
 
 export function LastImportCard(): ReactElement | null {
   const { t } = useTranslation();

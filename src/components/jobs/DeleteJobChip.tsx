@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
 import { deleteJob } from '@/features/jobForm/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { useServices } from '@/services/ServicesContext';
 
 import { JobActionChip } from './JobActionChip';
 

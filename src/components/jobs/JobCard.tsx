@@ -8,8 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { mayHaveShifts } from '@/features/jobForm/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPaySettings } from '@/features/jobs/domain/paySettings';
@@ -17,6 +15,8 @@ import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { listRoles } from '@/features/jobs/domain/roles';
 import { getRuleSetName } from '@/features/regions/application/ruleSetText';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 import { DeleteJobChip } from './DeleteJobChip';

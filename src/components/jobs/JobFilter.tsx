@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '@/components/ui/choice.types';
 import { SelectChip } from '@/components/ui/SelectChip';
-import { useRecords } from '@/core/storage/useRecords';
+import { useRecords } from '@/services/useRecords';
 
 /** The value of the group option for every job. It never equals a job's id. */
 export const ALL_JOBS = '*';

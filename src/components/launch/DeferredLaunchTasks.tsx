@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
-import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { useOrphanPhotoCleanup } from '@/features/photos/application/useOrphanPhotoCleanup';
+import { useServices } from '@/services/ServicesContext';
+import { useIsHistoryLoaded } from '@/services/useRecords';
 
 /** Runs the work that the first frame does not need. */
 export function DeferredLaunchTasks(): null {

@@ -4,8 +4,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { StorageFailure } from '@/components/storage/StorageFailure';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 import { FONT_ASSETS } from '@/theme/typography';
 
 /** Keeps the splash screen up until the fonts and the latest records are loaded. */

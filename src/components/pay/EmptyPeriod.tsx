@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useDamagedMonths } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPreviousPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useDamagedMonths } from '@/services/useRecords';
 import type { DateRange } from '@/utils/calendarDate';
 
 interface EmptyPeriodProps {

@@ -9,11 +9,11 @@ import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { Disclaimer } from '@/components/ui/Disclaimer';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
-import { useDamagedMonths, useIsRangeLoaded, useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
 import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
+import { useDamagedMonths, useIsRangeLoaded, useRecords } from '@/services/useRecords';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { PeriodPay } from './PeriodPay';

@@ -7,7 +7,7 @@ import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { AppText } from '@/components/ui/AppText';
 import { GradientCard } from '@/components/ui/Card';
-import { useRecords } from '@/core/storage/useRecords';
+import { useRecords } from '@/services/useRecords';
 
 /** The paywall in place of the Pay tab. Stubs saved on a paid tier stay visible. */
 export function LockedPay(): ReactElement {

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { FormMoneyField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -16,6 +15,7 @@ import {
 } from '@/features/pay/application/minimumForm';
 import type { MinimumStatus } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 import type { DateRange } from '@/utils/calendarDate';
 
 export interface MinimumWageProps {

@@ -3,8 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StubButton } from '@/components/stubs/StubButton';
 import { StubResult } from '@/components/stubs/StubResult';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { hasRounding } from '@/features/jobs/domain/paySettings';
 import {
@@ -17,6 +15,8 @@ import {
 import { getPeriodPay } from '@/features/pay/application/payQueries';
 import { isStubForPeriod } from '@/features/stubs/domain/stubPeriods';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useRecords } from '@/services/useRecords';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { EmptyPeriod } from './EmptyPeriod';

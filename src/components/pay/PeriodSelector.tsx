@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Stepper } from '@/components/ui/Stepper';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
-import { useToday } from '@/core/useClockValue';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useToday } from '@/services/useClockValue';
 import { addDays, type CalendarDate, type DateRange } from '@/utils/calendarDate';
 
 const NOON_MINUTE = 720;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 
 interface ShortfallNoticeProps {
   job: Job;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useToday } from '@/core/useClockValue';
 import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { joinParts } from '@/utils/text';
 
 interface WeekSubtotalsCardProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
-import type { CameraHandle, SourceImage } from '@/features/photos/application/photoCapture.types';
+import type { CameraHandle, SourceImage } from '@/services/photoCapture.types';
+import { useServices } from '@/services/ServicesContext';
 
 import { FullScreenModal } from './FullScreenModal';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/core/ServicesContext';
 import { getCurrentPhotoUri } from '@/features/photos/application/photoUris';
+import { useServices } from '@/services/ServicesContext';
 
 interface PhotoImageProps {
   photoId: string;

@@ -5,11 +5,11 @@ import { Keyboard } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
-import type { SourceImage } from '@/features/photos/application/photoCapture.types';
 import { useShiftPhotos } from '@/features/photos/application/useShiftPhotos';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { MAX_PHOTO_COUNT } from '@/features/shifts/domain/shiftLimits';
+import type { SourceImage } from '@/services/photoCapture.types';
+import { useServices } from '@/services/ServicesContext';
 
 import { AddPhotoRow } from './AddPhotoRow';
 import { CameraModal } from './CameraModal';

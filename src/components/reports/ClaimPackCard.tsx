@@ -6,8 +6,6 @@ import { JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { useJob } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { createClaimPack } from '@/features/reports/application/claim/claimPack';
@@ -20,6 +18,8 @@ import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
 import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 
 import { RangePicker } from './RangePicker';
 import { RangeSummary } from './RangeSummary';

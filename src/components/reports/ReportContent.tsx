@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { AppText } from '@/components/ui/AppText';
-import { useDamagedMonths } from '@/core/storage/useRecords';
+import { useDamagedMonths } from '@/services/useRecords';
 import type { DateRange } from '@/utils/calendarDate';
 
 interface ReportContentProps {

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { findJobOrFirst } from '@/features/jobs/domain/usableJobs';
+import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
 
 import { ClaimPackCard } from './ClaimPackCard';
 import type { ShareProps } from './ReportCard';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ALL_JOBS, JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { createShiftLogCsv, createShiftLogPdf } from '@/features/reports/application/shiftLog';
 import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
 import { findHistoryRange, listJobShifts } from '@/features/shifts/domain/shiftQueries';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 import { sumBy } from '@/utils/collections';
 
 import { RangePicker } from './RangePicker';

@@ -5,12 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Stepper } from '@/components/ui/Stepper';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { createTipReport } from '@/features/reports/application/tipReport';
 import { listEmployers } from '@/features/reports/domain/employers';
 import { getNextDueMonth, getTipReportDueDate } from '@/features/reports/domain/tipLines';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 import { addMonths, getMonth, getMonthRange } from '@/utils/calendarDate';
 
 import { ReportCard, type ShareProps } from './ReportCard';

@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { FormTextField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
+import { useServices } from '@/services/ServicesContext';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_ADDRESS_LENGTH = 200;

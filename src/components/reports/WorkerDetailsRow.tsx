@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useModalState } from '@/components/ui/useModalState';
-import { useRecords } from '@/core/storage/useRecords';
+import { useRecords } from '@/services/useRecords';
 import { joinParts } from '@/utils/text';
 
 import { WorkerDetailsModal } from './WorkerDetailsModal';

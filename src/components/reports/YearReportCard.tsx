@@ -5,11 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Stepper } from '@/components/ui/Stepper';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { listEmployerYears } from '@/features/reports/application/yearQueries';
 import { createYearReport } from '@/features/reports/application/yearReport';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 import { getYear, getYearRange } from '@/utils/calendarDate';
 
 import { ReportCard, type ShareProps } from './ReportCard';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 
 const PARAGRAPH_KEYS = {
   privacy: [

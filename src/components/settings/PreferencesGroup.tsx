@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { LockSwitchRow } from '@/components/lock/LockSwitchRow';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { LANGUAGES, type Settings, THEME_MODES } from '@/features/settings/domain/settings.types';
 import { LANGUAGE_NAMES } from '@/i18n/translator';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 import { ChoiceRow } from './ChoiceRow';
 

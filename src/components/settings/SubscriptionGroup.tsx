@@ -8,10 +8,10 @@ import { PlanStatusRow } from '@/components/billing/PlanStatusRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useEntitlement } from '@/features/billing/application/EntitlementProvider';
 import { useBillingActions } from '@/features/billing/application/useBillingActions';
+import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export function SubscriptionGroup(): ReactElement {

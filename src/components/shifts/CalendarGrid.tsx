@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listCalendarWeeks } from '@/features/shiftList/domain/calendarGrid';
 import { sumNetTipsByCurrency } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { SPACING } from '@/theme/metrics';
 import {
   type CalendarDate,

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useRecords } from '@/core/storage/useRecords';
 import type { PeriodGroup } from '@/features/shiftList/domain/periodGroups';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 import type { CalendarDate } from '@/utils/calendarDate';
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import type { PeriodGroup } from '@/features/shiftList/domain/periodGroups';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
 import { SPACING } from '@/theme/metrics';
 import type { CalendarDate } from '@/utils/calendarDate';
 

@@ -2,11 +2,11 @@ import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { useTabContentStyle } from '@/components/layout/useTabContentStyle';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import type { PeriodGroup } from '@/features/shiftList/domain/periodGroups';
 import { getSearchExcerpt } from '@/features/shiftList/domain/shiftSearch';
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 import { PeriodHeader } from './PeriodHeader';

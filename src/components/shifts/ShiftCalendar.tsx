@@ -8,15 +8,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Stepper } from '@/components/ui/Stepper';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useDamagedMonths, useIsRangeLoaded } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listMonthGroups } from '@/features/shiftList/application/shiftListQueries';
 import type { CalendarSelection } from '@/features/shiftList/domain/shiftFilters';
 import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useDamagedMonths, useIsRangeLoaded } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 import { addMonths, type CalendarDate, getMonth, getMonthRange } from '@/utils/calendarDate';
 

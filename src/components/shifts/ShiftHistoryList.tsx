@@ -6,12 +6,12 @@ import type { FlatList } from 'react-native';
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestGroups } from '@/features/shiftList/application/shiftListQueries';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
 import { belongsToJobs, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useIsHistoryLoaded } from '@/services/useRecords';
 import { sumBy } from '@/utils/collections';
 import { parseSearchTerms } from '@/utils/searchText';
 

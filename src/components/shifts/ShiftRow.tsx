@@ -1,16 +1,16 @@
-import { useIsNarrowerThan } from '@/theme/fontScale';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getShiftEarnings } from '@/features/pay/application/payQueries';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useIsNarrowerThan } from '@/theme/fontScale';
 import { joinParts } from '@/utils/text';
 
 /** Below this window width at the default text size, the text needs the icon's space. */

@@ -5,10 +5,10 @@ import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useToday } from '@/core/useClockValue';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
 import type { RangeEarnings } from '@/features/stats/domain/stats.types';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { isDateInRange } from '@/utils/calendarDate';
 
 import type { StatsCardProps } from './statsCard.types';

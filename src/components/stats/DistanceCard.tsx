@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { useToday } from '@/core/useClockValue';
 import type { DistanceByUnit, Stats } from '@/features/stats/domain/stats.types';
 import type { Formatter } from '@/i18n/locale';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 
 import { CardSummary } from './CardSummary';
 import { formatPeriodName, NO_VALUE_TEXT } from './statsText';

@@ -6,11 +6,11 @@ import type { ChartBar } from '@/components/charts/chart.types';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { useToday } from '@/core/useClockValue';
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import type { RangeEarnings } from '@/features/stats/domain/stats.types';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { formatShortMoney } from '@/i18n/shortMoney';
+import { useToday } from '@/services/useClockValue';
 
 import { CardSummary } from './CardSummary';
 import type { StatsCardProps } from './statsCard.types';

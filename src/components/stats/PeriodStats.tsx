@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useToday } from '@/core/useClockValue';
 import { getStats } from '@/features/stats/application/statsQueries';
 import type { JobSelection } from '@/features/stats/domain/jobSelection';
 import type { PeriodKind } from '@/features/stats/domain/stats.types';
 import { filterComparedMonths, getFirstWeekday } from '@/features/stats/domain/statsPeriods';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { StatsCards } from './StatsCards';

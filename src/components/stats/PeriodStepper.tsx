@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Stepper } from '@/components/ui/Stepper';
-import { useToday } from '@/core/useClockValue';
 import type { Stats } from '@/features/stats/domain/stats.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
 import { formatPeriodName } from './statsText';

@@ -5,10 +5,10 @@ import { GoalsOverview } from '@/components/goals/GoalsOverview';
 import { Disclaimer } from '@/components/ui/Disclaimer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { useToday } from '@/core/useClockValue';
 import type { JobSelection } from '@/features/stats/domain/jobSelection';
 import type { Stats } from '@/features/stats/domain/stats.types';
 import { getGoalMonth } from '@/features/stats/domain/statsPeriods';
+import { useToday } from '@/services/useClockValue';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { BestSectionCard } from './BestSectionCard';

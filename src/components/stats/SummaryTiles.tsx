@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '@/core/useClockValue';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
 import { calculateChangePercent } from '@/features/stats/domain/earningsChange';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { isDateInRange } from '@/utils/calendarDate';
 
 import type { StatsCardProps } from './statsCard.types';

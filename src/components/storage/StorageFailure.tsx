@@ -6,8 +6,8 @@ import { CenteredLayout } from '@/components/layout/CenteredLayout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 /** Replaces the app when its records cannot be opened, so that it never looks like a new install. */
 export function StorageFailure(): ReactElement {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DOCUMENT_NAMES } from '@/core/storage/documents';
+import { DOCUMENT_NAMES } from '@/database/documents';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { CalendarMonth } from '@/utils/calendarDate';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 
 import { StubResult } from './StubResult';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { deleteStub } from '@/features/stubs/application/stubActions';
+import { useServices } from '@/services/ServicesContext';
 
 export function RemoveStubButton({ stubId }: { stubId: string }): ReactElement {
   const { t } = useTranslation();

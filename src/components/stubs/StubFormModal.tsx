@@ -10,15 +10,15 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
-import { useToday } from '@/core/useClockValue';
 import { useSave } from '@/core/useSave';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { saveStub } from '@/features/stubs/application/stubActions';
 import { createStubFormSchema, toStubFormValues } from '@/features/stubs/application/stubForm';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useToday } from '@/services/useClockValue';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { RemoveStubButton } from './RemoveStubButton';

@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { Disclaimer } from '@/components/ui/Disclaimer';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getStubHistory } from '@/features/stubs/application/stubQueries';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 import { ComparedPeriodModal } from './ComparedPeriodModal';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useRecords } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
+import { useRecords } from '@/services/useRecords';
 
 /** Opens the compared stubs of `job`. It renders nothing when there are none. */
 export function StubHistoryRow({ job }: { job: Job }): ReactElement | null {

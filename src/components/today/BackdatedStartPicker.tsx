@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { getLocalNow } from '@/core/clock';
-import { useServices } from '@/core/ServicesContext';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
+import { useServices } from '@/services/ServicesContext';
 import type { LocalTime } from '@/utils/localTime';
 import { getLatestOccurrence } from '@/utils/timeOccurrences';
 import { getZonedTime } from '@/utils/timeZone';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { setOnBreak } from '@/features/clock/application/clockActions';
+import { useServices } from '@/services/ServicesContext';
 
 export function BreakButton({ isOnBreak }: { isOnBreak: boolean }): ReactElement {
   const { t } = useTranslation();

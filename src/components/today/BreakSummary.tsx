@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { useClockValue } from '@/core/useClockValue';
 import { countBreaks, sumBreakMinutes } from '@/features/clock/domain/runningShift';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useClockValue } from '@/services/useClockValue';
 
 /** Shows the role, and the count and length of the breaks, an open one included. */
 export function BreakSummary({ shift }: { shift: RunningShift }): ReactElement {

@@ -6,13 +6,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RadioRow } from '@/components/ui/RadioRow';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { updateSettings } from '@/features/settings/application/updateSettings';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 interface JobPickerProps {

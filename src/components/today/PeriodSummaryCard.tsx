@@ -7,14 +7,14 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayday } from '@/features/jobs/domain/payday';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
 
 interface FigureProps {
   icon: IconName;

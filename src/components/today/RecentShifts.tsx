@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ShiftRow } from '@/components/shifts/ShiftRow';
 import { AppText } from '@/components/ui/AppText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestShifts } from '@/features/shifts/domain/shiftQueries';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useIsHistoryLoaded } from '@/services/useRecords';
 
 const RECENT_SHIFT_COUNT = 3;
 

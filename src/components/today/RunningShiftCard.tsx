@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useServices } from '@/core/ServicesContext';
-import { useClockValue } from '@/core/useClockValue';
 import { discardRunningShift, endShift } from '@/features/clock/application/clockActions';
 import { getClockStatus } from '@/features/clock/domain/runningShift';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
+import { useServices } from '@/services/ServicesContext';
+import { useClockValue } from '@/services/useClockValue';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { BreakButton } from './BreakButton';

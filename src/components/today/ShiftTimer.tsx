@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { useClockValue } from '@/core/useClockValue';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useClockValue } from '@/services/useClockValue';
 
 /** Shorter than a second, so that timer drift never skips a displayed second. */
 const POLL_INTERVAL_MS = 250;

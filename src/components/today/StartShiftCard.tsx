@@ -6,13 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { startShift } from '@/features/clock/application/clockActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getDefaultRole, listRoles } from '@/features/jobs/domain/roles';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 import { BackdatedStartPicker } from './BackdatedStartPicker';
 import { ClockButton } from './ClockButton';

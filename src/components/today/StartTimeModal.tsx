@@ -5,13 +5,13 @@ import { TimeField } from '@/components/forms/DateTimeFields';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { useModalState } from '@/components/ui/useModalState';
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { correctShiftStart, discardRunningShift } from '@/features/clock/application/clockActions';
 import type { ClockError } from '@/features/clock/domain/clockValidation';
 import { getNearestStartMs } from '@/features/clock/domain/runningShift';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 import { getZonedTime } from '@/utils/timeZone';
 
 import { DiscardShiftModal } from './DiscardShiftModal';

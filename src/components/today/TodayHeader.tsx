@@ -1,4 +1,3 @@
-import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE, useIsNarrowerThan } from '@/theme/fontScale';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -11,9 +10,10 @@ import { Grabber } from '@/components/ui/Grabber';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
 import { type Clock, getLocalNow } from '@/core/clock';
-import { useClockValue, useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useClockValue, useToday } from '@/services/useClockValue';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE, useIsNarrowerThan } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 
 import { JobPicker } from './JobPicker';

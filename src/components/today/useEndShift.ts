@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import type { ClockError } from '@/features/clock/domain/clockValidation';
+import { useServices } from '@/services/ServicesContext';
 
 interface EndShiftControls {
   /** Runs `saveEnd` and, unless it is refused, opens the shift's tip entry. */

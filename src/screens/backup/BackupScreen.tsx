@@ -14,9 +14,9 @@ import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRecords } from '@/core/storage/useRecords';
 import { useCachedKey } from '@/features/backup/application/useCachedKey';
 import { useRestoreFlow } from '@/features/backup/application/useRestoreFlow';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 export function BackupScreen(): ReactElement {

@@ -6,11 +6,11 @@ import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StackLayout } from '@/components/layout/StackLayout';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { RootScreenProps } from '@/navigation/navigation.types';
+import { useToday } from '@/services/useClockValue';
+import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
 import { getMonth } from '@/utils/calendarDate';
 
 export function GoalsScreen({ navigation, route }: RootScreenProps<'Goals'>): ReactElement {

@@ -10,14 +10,14 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import { setJobArchived } from '@/features/jobForm/application/jobActions';
 import { useFreeJobChoice } from '@/features/jobs/application/useFreeJobChoice';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { RootScreenProps } from '@/navigation/navigation.types';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 export function JobsScreen({ navigation }: RootScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();

@@ -7,13 +7,13 @@ import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServices } from '@/core/ServicesContext';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { type Language, LANGUAGES } from '@/features/settings/domain/settings.types';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { findDeviceLanguage, LANGUAGE_NAMES } from '@/i18n/translator';
 import type { OnboardingScreenProps } from '@/navigation/navigation.types';
+import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
 export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>): ReactElement {

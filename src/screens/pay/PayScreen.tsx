@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { JobPay } from '@/components/pay/JobPay';
 import { LockedPay } from '@/components/pay/LockedPay';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { useActiveJob } from '@/features/jobs/application/useJobs';
 import { findJobOrFirst } from '@/features/jobs/domain/usableJobs';
 import type { TabParamList } from '@/navigation/navigation.types';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 
 /** The route params hold the selection. They default to the active job and today. */
 export function PayScreen({

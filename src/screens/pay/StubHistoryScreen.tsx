@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StubHistoryList } from '@/components/stubs/StubHistoryList';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import { useJob } from '@/features/jobs/application/useJobs';
 import type { RootScreenProps } from '@/navigation/navigation.types';
+import { useIsHistoryLoaded } from '@/services/useRecords';
 
 export function StubHistoryScreen({ route }: RootScreenProps<'StubHistory'>): ReactElement {
   const { t } = useTranslation();

@@ -10,12 +10,12 @@ import { ShiftCalendar } from '@/components/shifts/ShiftCalendar';
 import { ShiftHistoryList } from '@/components/shifts/ShiftHistoryList';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useRecords } from '@/core/storage/useRecords';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
 import { useShiftFilters } from '@/features/shiftList/application/useShiftFilters';
 import type { TabParamList } from '@/navigation/navigation.types';
 import { useTodayOnResume } from '@/navigation/useTodayOnResume';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 const VIEWS = ['list', 'calendar'] as const;

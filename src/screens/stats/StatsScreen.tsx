@@ -7,11 +7,11 @@ import { PeriodStats } from '@/components/stats/PeriodStats';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useFocusedRecords } from '@/core/storage/useFocusedRecords';
-import { useIsHistoryLoaded } from '@/core/storage/useRecords';
 import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 import { getCurrencyKey, selectJobs } from '@/features/stats/domain/jobSelection';
 import { PERIOD_KINDS, type PeriodKind } from '@/features/stats/domain/stats.types';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useIsHistoryLoaded } from '@/services/useRecords';
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -17,8 +17,8 @@ import { StartShiftCard } from '@/components/today/StartShiftCard';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { useRecords } from '@/core/storage/useRecords';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
+import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 export function TodayScreen(): ReactElement {

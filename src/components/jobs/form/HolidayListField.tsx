@@ -8,9 +8,9 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModalState } from '@/components/ui/useModalState';
 import { getLocalNow } from '@/core/clock';
-import { useServices } from '@/core/ServicesContext';
 import { useJobField } from '@/features/jobForm/application/useJobForm';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 export function HolidayListField({ name }: { name: 'holidays' | 'specialHolidays' }): ReactElement {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { useModalState } from '@/components/ui/useModalState';
-import { useToday } from '@/core/useClockValue';
 import {
   useJobFormContext,
   useJobValue,
@@ -12,6 +11,7 @@ import {
 } from '@/features/jobForm/application/useJobForm';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 
 import { JobMoneyField } from './JobFields';
 import { SalaryModal } from './SalaryModal';

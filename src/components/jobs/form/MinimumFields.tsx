@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '@/core/useClockValue';
 import type { RatePath } from '@/features/jobForm/application/jobForm.types';
 import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/useJobForm';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 
 import { JobMoneyField } from './JobFields';
 

@@ -7,13 +7,13 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
-import { useToday } from '@/core/useClockValue';
 import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
 import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import type { PayChangePrompt, SettingChange } from '@/features/jobForm/application/useJobSave';
 import type { RateChange } from '@/features/jobForm/domain/jobDraft';
 import { getPaidRateCents } from '@/features/jobs/domain/rates';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 
 function RateChangeText({ role, oldRate, newRate }: RateChange): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { DateField } from '@/components/forms/DateTimeFields';
 import { Chip } from '@/components/ui/Chip';
 import { Columns } from '@/components/ui/Columns';
-import { useToday } from '@/core/useClockValue';
 import { getAnchorFieldName } from '@/features/jobForm/application/jobFormSchema';
 import { useJobField, useJobValue } from '@/features/jobForm/application/useJobForm';
 import { proposePaydayOffsetDays } from '@/features/jobForm/domain/jobDefaults';
@@ -13,6 +12,7 @@ import { type PayPeriodKind, payPeriodKindSchema } from '@/features/jobs/domain/
 import { getPayday, getPaydayOffsetDays, getPaydayRange } from '@/features/jobs/domain/payday';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { PeriodPreview } from './PeriodPreview';

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
-import { useToday } from '@/core/useClockValue';
 import { useSavedJob } from '@/features/jobForm/application/useJobForm';
 import { listChangedSettings } from '@/features/jobForm/domain/settingChanges';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayday } from '@/features/jobs/domain/payday';
 import { getNextPayPeriod, getPayPeriod, type PaySchedule } from '@/features/jobs/domain/payPeriod';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 

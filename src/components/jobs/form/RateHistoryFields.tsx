@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/forms/DateTimeFields';
 import { Button } from '@/components/ui/Button';
-import { useToday } from '@/core/useClockValue';
 import type { RatePath } from '@/features/jobForm/application/jobForm.types';
 import { createEarlierRateValues } from '@/features/jobForm/application/jobFormValues';
 import { useJobFormContext } from '@/features/jobForm/application/useJobForm';
 import { findRateInForce } from '@/features/jobs/domain/rates';
+import { useToday } from '@/services/useClockValue';
 
 import { GroupHeader } from './GroupHeader';
 import { JobMoneyField } from './JobFields';

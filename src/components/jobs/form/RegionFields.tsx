@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
-import { useToday } from '@/core/useClockValue';
 import { useJobField, useJobValue } from '@/features/jobForm/application/useJobForm';
 import { useRegionField } from '@/features/jobForm/application/useRegionField';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 
 import { CurrencyModal } from './CurrencyModal';
 import { RegionModal } from './RegionModal';

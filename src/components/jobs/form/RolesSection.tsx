@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
-import { useToday } from '@/core/useClockValue';
 import type { RoleValues } from '@/features/jobForm/application/jobForm.types';
 import { createRoleValues } from '@/features/jobForm/application/jobFormValues';
 import { useJobFormContext } from '@/features/jobForm/application/useJobForm';
+import { useToday } from '@/services/useClockValue';
 
 import { RoleFields } from './RoleFields';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useToday } from '@/core/useClockValue';
 import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 

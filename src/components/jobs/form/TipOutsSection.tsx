@@ -6,11 +6,11 @@ import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useServices } from '@/core/ServicesContext';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import { createTipOutRuleValues } from '@/features/jobForm/application/jobFormValues';
 import { useJobField, useJobFormContext } from '@/features/jobForm/application/useJobForm';
 import { poolMethodSchema } from '@/features/jobs/domain/job.types';
+import { useServices } from '@/services/ServicesContext';
 
 import { TipOutRuleFields } from './TipOutRuleFields';
 

@@ -1,4 +1,4 @@
-import type { Services } from '@/core/services.types';
+import type { Services } from '@/services/services.types';
 
 export type BackupServices = Pick<
   Services,

@@ -2,10 +2,10 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { getLocalNow } from '@/core/clock';
 import type { Files } from '@/core/files.types';
-import type { Records } from '@/core/storage/database.types';
-import { DOCUMENT_NAMES } from '@/core/storage/documents';
-import { SCHEMA_VERSION } from '@/core/storage/migrations';
 import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
+import type { Records } from '@/database/database.types';
+import { DOCUMENT_NAMES } from '@/database/documents';
+import { SCHEMA_VERSION } from '@/database/migrations';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';

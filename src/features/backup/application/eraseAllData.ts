@@ -1,10 +1,10 @@
+import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import {
   isGenerationKey,
   listStoredGenerations,
   markDiscardable,
   reserveGeneration,
-} from '@/core/storage/generations';
-import { deleteTemporaryFiles } from '@/core/temporaryFiles';
+} from '@/database/generations';
 import { BILLING_KEY_PREFIX } from '@/features/billing/application/billingCaches';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
 

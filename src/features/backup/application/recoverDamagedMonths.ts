@@ -1,4 +1,4 @@
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping, getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import {

@@ -1,4 +1,3 @@
-import { listStoredGenerations } from '@/core/storage/generations';
 import { buildJob } from '@test/builders/jobs';
 import { buildDatedShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
@@ -9,6 +8,8 @@ import {
 } from '@test/operations/backupBytes';
 import { openDatabase, readUserData } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
+
+import { listStoredGenerations } from '@/database/generations';
 
 import { readCachedKey, setBackupPassword } from './backupKeyCache';
 import { eraseAllData } from './eraseAllData';

@@ -1,11 +1,11 @@
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import {
   type GenerationPointer,
   markDiscardable,
   readGenerationPointer,
   reserveGeneration,
-} from '@/core/storage/generations';
-import { openRecordRepository } from '@/core/storage/records.repository';
+} from '@/database/generations';
+import { openRecordRepository } from '@/database/records.repository';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
 import type { Settings } from '@/features/settings/domain/settings.types';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { updateSettings } from '@/features/settings/application/updateSettings';
+import { useServices } from '@/services/ServicesContext';
 
 import type { CreatedBackup } from './createBackup';
 

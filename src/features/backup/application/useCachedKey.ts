@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 
 import type { BackupKey } from '../domain/backupKey';
 import { readCachedKey } from './backupKeyCache';

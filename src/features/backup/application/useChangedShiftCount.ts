@@ -1,5 +1,5 @@
-import { useRecords } from '@/core/storage/useRecords';
 import { countShifts } from '@/features/shifts/domain/shiftQueries';
+import { useRecords } from '@/services/useRecords';
 
 /** Counts the loaded shifts that were created or edited after `sinceMs`, or all of them. */
 export function useChangedShiftCount(sinceMs = 0): number {

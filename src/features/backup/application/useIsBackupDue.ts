@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { countShifts } from '@/features/shifts/domain/shiftQueries';
+import { useServices } from '@/services/ServicesContext';
+import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
 
 const REMINDER_SHIFT_COUNT = 30;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { createLocale } from '@/i18n/locale';
+import { useServices } from '@/services/ServicesContext';
 
 import { recoverBackupKey } from '../domain/backupKey';
 import type { BackupFile } from './backupFile';

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import type { PickedFile } from '@/core/files.types';
-import { type Documents, documentsSchema, EMPTY_DOCUMENTS } from '@/core/storage/documents';
-import { migrateValue, SCHEMA_VERSION } from '@/core/storage/migrations';
-import { monthShiftsSchema } from '@/core/storage/records.repository';
 import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
+import { type Documents, documentsSchema, EMPTY_DOCUMENTS } from '@/database/documents';
+import { migrateValue, SCHEMA_VERSION } from '@/database/migrations';
+import { monthShiftsSchema } from '@/database/records.repository';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import type { BatchOptions } from '@/utils/batches';
 import { type CalendarMonth, getMonth } from '@/utils/calendarDate';

@@ -7,8 +7,8 @@ import {
 } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
-import { useServices } from '@/core/ServicesContext';
 import { useRequiredContext } from '@/core/useRequiredContext';
+import { useServices } from '@/services/ServicesContext';
 
 import type { Entitlement } from '../domain/billing.types';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import type { Services } from '@/core/services.types';
+import type { Services } from '@/services/services.types';
 
 import { type Entitlement, FREE_ENTITLEMENT } from '../domain/billing.types';
 import { entitlementCache } from './billingCaches';

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
+import { useServices } from '@/services/ServicesContext';
 
 import type { BillingResult, Entitlement } from '../domain/billing.types';
 import { useEntitlement, useEntitlementState } from './EntitlementProvider';

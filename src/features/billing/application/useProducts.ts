@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 
 import type { Product } from '../domain/billing.types';
 

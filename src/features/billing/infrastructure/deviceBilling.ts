@@ -1,4 +1,4 @@
-import type { BaseServices } from '@/core/services.types';
+import type { BaseServices } from '@/services/services.types';
 import { MS_PER_DAY } from '@/utils/calendarDate';
 
 import { trialRecordCache } from '../application/billingCaches';

@@ -1,6 +1,6 @@
-import type { Services } from '@/core/services.types';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
+import type { Services } from '@/services/services.types';
 import { countMinutesBetween } from '@/utils/localTime';
 
 import { type ClockError, findEndError, findStartError } from '../domain/clockValidation';

@@ -1,5 +1,5 @@
-import type { Services } from '@/core/services.types';
 import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
+import type { Services } from '@/services/services.types';
 
 import type { ActivityNotice, EndUnconfirmedNotice } from '../domain/activityLog.types';
 import { removeNotice } from '../domain/activityNotices';

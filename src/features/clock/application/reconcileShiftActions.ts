@@ -1,5 +1,5 @@
-import type { Services } from '@/core/services.types';
 import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
+import type { Services } from '@/services/services.types';
 import { getZonedTime } from '@/utils/timeZone';
 
 import { applyPendingActions } from '../domain/applyPendingActions';

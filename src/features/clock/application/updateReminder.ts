@@ -1,4 +1,4 @@
-import type { Services } from '@/core/services.types';
+import type { Services } from '@/services/services.types';
 
 import { STALE_AFTER_MS } from '../domain/shiftSnapshot';
 import type { SnapshotLabels } from '../domain/shiftSnapshot.types';

@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import type { Services } from '@/core/services.types';
+import type { Services } from '@/services/services.types';
 
 import { reconcileShiftActions } from '../application/reconcileShiftActions';
 

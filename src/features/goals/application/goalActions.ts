@@ -1,4 +1,4 @@
-import type { BaseServices } from '@/core/services.types';
+import type { BaseServices } from '@/services/services.types';
 
 import type { GoalKey } from '../domain/goal.types';
 import { findGoal } from '../domain/goalLookup';

@@ -1,4 +1,4 @@
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import { filterJobsByCurrency } from '@/features/jobs/domain/jobCurrencies';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import type { Earnings } from '@/features/pay/domain/pay.types';

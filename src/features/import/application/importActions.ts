@@ -1,8 +1,8 @@
-import type { Services } from '@/core/services.types';
-import type { Database, Records } from '@/core/storage/database.types';
+import type { Database, Records } from '@/database/database.types';
 import { createShift } from '@/features/shifts/domain/createShift';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import type { Services } from '@/services/services.types';
 
 import type { ShiftRow } from '../domain/import.types';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
 import { useCancellableTask } from '@/core/useCancellableTask';
+import { useServices } from '@/services/ServicesContext';
 
 import { ImportFileError } from '../domain/importErrors';
 import { type ImportFile, readImportFile } from './readImportFile';

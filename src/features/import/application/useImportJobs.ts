@@ -1,7 +1,7 @@
-import { useRecords } from '@/core/storage/useRecords';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { useRecords } from '@/services/useRecords';
 
 /** Returns the jobs that can take imported shifts. With Shiftjar Pro, archived jobs can too. */
 export function useImportJobs(): Job[] {

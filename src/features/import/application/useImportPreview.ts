@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { useIsHistoryLoaded, useRecords } from '@/core/storage/useRecords';
 import { useCancellableTask } from '@/core/useCancellableTask';
-import { useClockValue, useToday } from '@/core/useClockValue';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { useClockValue, useToday } from '@/services/useClockValue';
+import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
 
 import type { CsvTable } from '../domain/import.types';
 import {

@@ -1,4 +1,4 @@
-import type { Changes, Database, Records } from '@/core/storage/database.types';
+import type { Changes, Database, Records } from '@/database/database.types';
 import { type Job, jobSchema } from '@/features/jobs/domain/job.types';
 import { getRate } from '@/features/jobs/domain/rates';
 import type { Shift } from '@/features/shifts/domain/shift.types';

@@ -10,14 +10,14 @@ import {
   useWatch,
 } from 'react-hook-form';
 
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
-import { useToday } from '@/core/useClockValue';
 import { useJob } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { getRuleSetUsage, type RuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 
 import { proposeJob, proposeRegion } from '../domain/jobDefaults';
 import type { JobDraft } from '../domain/jobDraft';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
-import { useToday } from '@/core/useClockValue';
 import { useSave } from '@/core/useSave';
 import type { Job, PaySettings } from '@/features/jobs/domain/job.types';
+import { useServices } from '@/services/ServicesContext';
+import { useToday } from '@/services/useClockValue';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import {

@@ -1,5 +1,5 @@
-import { useToday } from '@/core/useClockValue';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { useToday } from '@/services/useClockValue';
 
 import { proposePeriodAnchor, proposeSchedule } from '../domain/jobDefaults';
 import { clearMinimumOverrides } from './jobFormValues';

@@ -1,7 +1,7 @@
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 import type { Job } from '../domain/job.types';
 import { useUsableJobs } from './useJobs';

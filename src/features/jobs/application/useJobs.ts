@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useRecords } from '@/core/storage/useRecords';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
+import { useRecords } from '@/services/useRecords';
 
 import type { Job } from '../domain/job.types';
 import { findJobOrFirst, listUsableJobs } from '../domain/usableJobs';

@@ -2,10 +2,10 @@ import { useCallback, useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import type { AppStatus } from '@/core/services.types';
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
+import type { AppStatus } from '@/services/services.types';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 import { createLockState, reduceLockState } from '../domain/lockState';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/ServicesContext';
-import { useRecords } from '@/core/storage/useRecords';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
+import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 interface LockSetting {
   isEnabled: boolean;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { moneyInput, toErrorMessage } from '@/core/inputSchemas';
-import type { Database } from '@/core/storage/database.types';
+import type { Database } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';

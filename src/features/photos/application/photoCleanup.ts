@@ -1,6 +1,6 @@
-import type { Services } from '@/core/services.types';
 import { listDrafts } from '@/features/shifts/application/shiftDrafts';
 import { findShift, listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import type { Services } from '@/services/services.types';
 
 import { listPhotoIds } from '../domain/photoIds';
 import { getPhotoDirectoryUri, getPhotoUri } from './photoUris';

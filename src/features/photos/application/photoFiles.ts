@@ -1,8 +1,8 @@
-import type { Services } from '@/core/services.types';
 import type { Photo } from '@/features/shifts/domain/shift.types';
+import type { JpegOptions, SourceImage } from '@/services/photoCapture.types';
+import type { Services } from '@/services/services.types';
 
 import { parseExifDateTime } from '../domain/exifDateTime';
-import type { JpegOptions, SourceImage } from './photoCapture.types';
 import { getCurrentPhotoUri } from './photoUris';
 
 const MAX_PHOTO_BYTES = 240_000;

@@ -1,5 +1,5 @@
 import type { Files } from '@/core/files.types';
-import type { Services } from '@/core/services.types';
+import type { Services } from '@/services/services.types';
 
 /** Each generation of records has its own photos, so a restore switches both in one step. */
 export function getPhotoDirectoryPath(generation: number): string {

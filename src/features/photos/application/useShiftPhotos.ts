@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
 import { deleteDraft, writeDraft } from '@/features/shifts/application/shiftDrafts';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import type { Photo } from '@/features/shifts/domain/shift.types';
 import { MAX_PHOTO_COUNT } from '@/features/shifts/domain/shiftLimits';
+import type { SourceImage } from '@/services/photoCapture.types';
+import { useServices } from '@/services/ServicesContext';
 import { createTaskQueue } from '@/utils/scheduling';
 
 import { listPhotoIds } from '../domain/photoIds';
-import type { SourceImage } from './photoCapture.types';
 import { deleteUnusedPhotos } from './photoCleanup';
 import { storePhoto } from './photoFiles';
 

@@ -2,7 +2,7 @@ import { CameraView } from 'expo-camera';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CameraPreviewProps } from '../application/photoCapture.types';
+import type { CameraPreviewProps } from '@/services/photoCapture.types';
 
 export function DeviceCameraPreview({
   ref,

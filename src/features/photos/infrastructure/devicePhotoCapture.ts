@@ -6,7 +6,8 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
-import type { JpegOptions, PhotoCapture, SourceImage } from '../application/photoCapture.types';
+import type { JpegOptions, PhotoCapture, SourceImage } from '@/services/photoCapture.types';
+
 import { fitImageSize } from '../domain/imageSize';
 import { DeviceCameraPreview } from './DeviceCameraPreview';
 

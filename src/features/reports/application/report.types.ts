@@ -1,6 +1,6 @@
-import type { Services } from '@/core/services.types';
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import type { Locale } from '@/i18n/locale';
+import type { Services } from '@/services/services.types';
 import type { BatchOptions } from '@/utils/batches';
 
 /** Everything that a report is made from. `records` must hold the whole history. */

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
 import { showToast } from '@/core/toast';
 import { useCancellableTask } from '@/core/useCancellableTask';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 
 import type { ReportFile, ReportGenerator } from './report.types';
 

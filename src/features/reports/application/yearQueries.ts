@@ -1,4 +1,4 @@
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import { getQualifiedOvertime } from '@/features/pay/application/payQueries';
 import type { QualifiedOvertime } from '@/features/pay/domain/qualifiedOvertime';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';

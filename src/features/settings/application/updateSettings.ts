@@ -1,4 +1,4 @@
-import type { Database } from '@/core/storage/database.types';
+import type { Database } from '@/database/database.types';
 
 import type { Settings } from '../domain/settings.types';
 

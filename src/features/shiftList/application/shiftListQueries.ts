@@ -1,4 +1,4 @@
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
 import type { Shift } from '@/features/shifts/domain/shift.types';

@@ -1,4 +1,4 @@
-import { useRecords } from '@/core/storage/useRecords';
+import { useRecords } from '@/services/useRecords';
 
 /** Returns false only when the history is known to be empty: loaded, undamaged and with no shift. */
 export function useHasShifts(): boolean {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
 import { findShift } from '@/features/shifts/domain/shiftQueries';
 import type { TabParamList } from '@/navigation/navigation.types';
+import { useServices } from '@/services/ServicesContext';
 
 import { includeShift, type ShiftFilters } from '../domain/shiftFilters';
 

@@ -1,6 +1,6 @@
-import type { Services } from '@/core/services.types';
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import { getDefaultRole } from '@/features/jobs/domain/roles';
+import type { Services } from '@/services/services.types';
 
 import { createShift } from '../domain/createShift';
 import { applyShiftEdit } from '../domain/editHistory';

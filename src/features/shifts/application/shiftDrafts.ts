@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Services } from '@/core/services.types';
-import { getGenerationPrefix } from '@/core/storage/generations';
+import { getGenerationPrefix } from '@/database/generations';
+import type { Services } from '@/services/services.types';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
 import { recordIdSchema } from '@/utils/recordId';

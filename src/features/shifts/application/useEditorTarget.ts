@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
 import { useActiveJob, useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { ShiftEditorParams } from '@/navigation/navigation.types';
+import { useServices } from '@/services/ServicesContext';
 
 import { findShift } from '../domain/shiftQueries';
 import type { ShiftReference } from './shiftActions';

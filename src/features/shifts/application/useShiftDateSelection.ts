@@ -1,5 +1,5 @@
-import { useServices } from '@/core/ServicesContext';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { useServices } from '@/services/ServicesContext';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { setStartDate } from '../domain/clockTimeEdits';

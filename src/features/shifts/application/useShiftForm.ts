@@ -1,8 +1,8 @@
 import { type Control, useFormContext, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { useServices } from '@/core/ServicesContext';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
 
 import type { ShiftFormValues } from './shiftFormSchema';
 import type { ShiftFormEnvironment } from './shiftFormValues';

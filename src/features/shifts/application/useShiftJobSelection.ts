@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useServices } from '@/core/ServicesContext';
 import { useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
+import { useServices } from '@/services/ServicesContext';
 
 import type { ShiftFormValues } from './shiftFormSchema';
 import { createTipOutFields, proposeShiftFormValues } from './shiftFormValues';

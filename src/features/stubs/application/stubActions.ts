@@ -1,4 +1,4 @@
-import type { Services } from '@/core/services.types';
+import type { Services } from '@/services/services.types';
 import type { DateRange } from '@/utils/calendarDate';
 
 import type { Stub, StubAmounts } from '../domain/stub.types';

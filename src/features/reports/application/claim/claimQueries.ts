@@ -1,4 +1,4 @@
-import type { Records } from '@/core/storage/database.types';
+import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';

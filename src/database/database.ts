@@ -1,10 +1,12 @@
 import { createStore } from 'zustand';
 
+import { type Clock, getLocalNow } from '@/core/clock';
+import type { KeyValueStorage } from '@/core/storage/storage.types';
+import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
 import { shiftSchema } from '@/features/shifts/domain/shift.types';
 import { type CalendarMonth, getMonth, listMonths } from '@/utils/calendarDate';
 import { createTaskQueue, yieldToEventLoop } from '@/utils/scheduling';
 
-import { type Clock, getLocalNow } from '../clock';
 import type { Changes, Database, Records } from './database.types';
 import { DOCUMENT_NAMES, type Documents, documentsSchema, EMPTY_DOCUMENTS } from './documents';
 import {
@@ -17,8 +19,6 @@ import {
 import { readLaunchRecords, readMonths } from './readRecords';
 import { openRecordRepository, type RecordRepository } from './records.repository';
 import { applyShiftChanges } from './shiftChanges';
-import type { KeyValueStorage } from './storage.types';
-import { UnsupportedSchemaVersionError } from './storageErrors';
 
 const HISTORY_BATCH_MONTH_COUNT = 6;
 

@@ -1,7 +1,8 @@
 import { createContext } from 'react';
 
+import { useRequiredContext } from '@/core/useRequiredContext';
+
 import type { Services } from './services.types';
-import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import { buildJob } from '@test/builders/jobs';
 import { buildDatedShift } from '@test/builders/shifts';
 import { createFakeClock } from '@test/clock.fake';
 import { createFakeStorage } from '@test/storage.fake';
+
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 
 import { createDatabase } from './database';
 

@@ -1,8 +1,9 @@
 import { createFakeStorage } from '@test/storage.fake';
 
+import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
+import { openTransactionalStorage } from '@/core/storage/transactionalStorage';
+
 import { migrateStorage } from './migrations';
-import { UnsupportedSchemaVersionError } from './storageErrors';
-import { openTransactionalStorage } from './transactionalStorage';
 
 const MIGRATIONS = [
   (_kind, value) => value.concat('version 2'),

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import type { KeyValueStorage } from '@/core/storage/storage.types';
+import { readStoredValue } from '@/core/storage/storedValue';
+import { openTransactionalStorage } from '@/core/storage/transactionalStorage';
 import { type Shift, type ShiftsByMonth, shiftSchema } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import type { CalendarMonth } from '@/utils/calendarDate';
@@ -16,9 +19,6 @@ import {
 import { getGenerationPrefix } from './generations';
 import { migrateStorage } from './migrations';
 import { removeDuplicateShifts } from './shiftChanges';
-import type { KeyValueStorage } from './storage.types';
-import { readStoredValue } from './storedValue';
-import { openTransactionalStorage } from './transactionalStorage';
 
 const MONTH_KEY_PATTERN = /^shifts\/(\d{4}-\d{2})$/;
 /** No shift can be shown without its job, so the jobs are stored twice. */

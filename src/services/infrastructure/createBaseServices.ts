@@ -3,12 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Linking } from 'react-native';
 
+import { deviceClock } from '@/core/infrastructure/deviceClock';
+import { deviceLifecycle } from '@/core/infrastructure/deviceLifecycle';
+import { getDeviceLocale } from '@/core/infrastructure/deviceLocale';
+import { createSystemUiTracker } from '@/core/systemUi';
+import { createDatabase } from '@/database/database';
+
 import type { BaseServices } from '../services.types';
-import { createDatabase } from '../storage/database';
-import { createSystemUiTracker } from '../systemUi';
-import { deviceClock } from './deviceClock';
-import { deviceLifecycle } from './deviceLifecycle';
-import { getDeviceLocale } from './deviceLocale';
 
 export function createBaseServices(): BaseServices {
   return {

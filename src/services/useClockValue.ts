@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { type Clock, getLocalNow } from '@/core/clock';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import { type Clock, getLocalNow } from './clock';
 import { useServices } from './ServicesContext';
 
 const DEFAULT_INTERVAL_MS = 15_000;

@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 
-import { useServices } from '../ServicesContext';
-import type { Records } from './database.types';
+import type { Records } from '@/database/database.types';
+
+import { useServices } from './ServicesContext';
 
 /**
  * Like `useRecords`, but a hidden screen reads a fixed copy of the records, so that a save makes it

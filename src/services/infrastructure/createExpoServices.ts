@@ -1,3 +1,4 @@
+import { deviceFiles } from '@/core/infrastructure/deviceFiles';
 import { deviceCipher } from '@/features/backup/infrastructure/deviceCipher';
 import { deviceSecretStore } from '@/features/backup/infrastructure/deviceSecretStore';
 import { deviceAuthenticator } from '@/features/lock/infrastructure/deviceAuthenticator';
@@ -6,7 +7,6 @@ import { devicePdfPrinter } from '@/features/reports/infrastructure/devicePdfPri
 
 import type { ExpoServices } from '../services.types';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
-import { deviceFiles } from './deviceFiles';
 
 export function createExpoServices(): ExpoServices {
   return {

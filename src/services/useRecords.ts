@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import type { Records } from '@/database/database.types';
 import { type CalendarMonth, type DateRange, filterMonthsInRange } from '@/utils/calendarDate';
 
-import { useServices } from '../ServicesContext';
-import type { Records } from './database.types';
+import { useServices } from './ServicesContext';
 
 /** `selector` must return a stored value or a primitive, never a new object. */
 export function useRecords<Selection>(selector: (records: Records) => Selection): Selection {

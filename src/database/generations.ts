@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { instantSchema } from '@/utils/localTime';
-
-import type { KeyValueStorage } from './storage.types';
 
 const POINTER_KEY = 'shiftjar/generation';
 const RECORD_KEY_PATTERN = /^shiftjar\/(\d+)\//;

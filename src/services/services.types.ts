@@ -1,20 +1,20 @@
 import type { ComponentType } from 'react';
 
+import type { Clock } from '@/core/clock';
+import type { Files } from '@/core/files.types';
+import type { KeyValueStorage } from '@/core/storage/storage.types';
+import type { SystemUiTracker } from '@/core/systemUi';
+import type { Database } from '@/database/database.types';
 import type { Cipher, SecretStore } from '@/features/backup/domain/encryption.types';
 import type { Billing } from '@/features/billing/domain/billing.types';
 import type { Notifier } from '@/features/clock/domain/notifier.types';
 import type { ShiftActivity } from '@/features/clock/domain/shiftActivity.types';
 import type { Authenticator } from '@/features/lock/domain/authenticator.types';
-import type { PhotoCapture } from '@/features/photos/application/photoCapture.types';
 import type { PdfPrinter } from '@/features/reports/domain/pdfPrinter.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 import type { LocalTime } from '@/utils/localTime';
 
-import type { Clock } from './clock';
-import type { Files } from './files.types';
-import type { Database } from './storage/database.types';
-import type { KeyValueStorage } from './storage/storage.types';
-import type { SystemUiTracker } from './systemUi';
+import type { PhotoCapture } from './photoCapture.types';
 
 export interface DeviceLocale {
   /** The BCP 47 tag that numbers and amounts follow. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { UnsupportedSchemaVersionError } from './storageErrors';
-import type { TransactionalStorage } from './transactionalStorage';
+import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
+import type { TransactionalStorage } from '@/core/storage/transactionalStorage';
 
 /**
  * Converts parsed JSON from one schema version to the next. `kind` is a document's name, or
