@@ -5,7 +5,7 @@ export const LOCAL_MODULES = [
   {
     name: 'ShiftActivity',
     directory: 'modules/shift-activity',
-    declarationPath: 'src/features/activity/infrastructure/shiftActivityModule.ts',
+    declarationPath: 'src/features/clock/infrastructure/shiftActivityModule.ts',
   },
   {
     name: 'StoreBilling',

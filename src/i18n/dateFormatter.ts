@@ -1,5 +1,5 @@
+import type { DeviceLocale } from '@/core/deviceLocale.types';
 import type { Language } from '@/features/settings/domain/settings.types';
-import type { DeviceLocale } from '@/services/services.types';
 import {
   addDays,
   type CalendarDate,

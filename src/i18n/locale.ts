@@ -1,7 +1,7 @@
 import type { i18n, TFunction } from 'i18next';
 
+import type { DeviceLocale } from '@/core/deviceLocale.types';
 import type { Language } from '@/features/settings/domain/settings.types';
-import type { DeviceLocale } from '@/services/services.types';
 
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import { createNumberFormatter, type NumberFormatter } from './numberFormatter';

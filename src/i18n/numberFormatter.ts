@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { DeviceLocale } from '@/services/services.types';
+import type { DeviceLocale } from '@/core/deviceLocale.types';
 import { memoizeByKey } from '@/utils/memoize';
 import { roundCents } from '@/utils/money';
 

@@ -2,13 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
-import type { ShiftDraft } from '@/features/shifts/application/shiftDrafts';
+import type { ShiftListParams } from '@/features/shiftList/application/useShiftFilters';
+import type { ShiftEditorParams } from '@/features/shifts/application/shiftEditor.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 export type TabParamList = {
   Today: undefined;
   /** Resets any filter that would hide the shift with `savedShiftId`. */
-  Shifts: { savedShiftId?: string } | undefined;
+  Shifts: ShiftListParams | undefined;
   /** Opens the pay period of `jobId` that contains `date`. */
   Pay: { jobId?: string; date?: CalendarDate } | undefined;
   Stats: undefined;
@@ -24,14 +25,6 @@ export type OnboardingScreenProps<Name extends keyof OnboardingParamList> = Nati
   OnboardingParamList,
   Name
 >;
-
-type ShiftEditorMode =
-  | { mode: 'edit'; shiftId: string; focusTips?: boolean }
-  | { mode: 'add'; date?: CalendarDate; jobId?: string }
-  | { mode: 'recover'; draft: ShiftDraft };
-
-/** A save or a delete leads to the Shifts tab, unless `returnsToCaller` is set. */
-export type ShiftEditorParams = ShiftEditorMode & { returnsToCaller?: boolean };
 
 export type RootStackParamList = {
   Onboarding: undefined;

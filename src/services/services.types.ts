@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { AppLifecycle } from '@/core/appLifecycle.types';
 import type { Clock } from '@/core/clock';
+import type { DeviceLocale } from '@/core/deviceLocale.types';
 import type { Files } from '@/core/files.types';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import type { SystemUiTracker } from '@/core/systemUi';
@@ -15,26 +17,6 @@ import type { CalendarDate } from '@/utils/calendarDate';
 import type { LocalTime } from '@/utils/localTime';
 
 import type { PhotoCapture } from './photoCapture.types';
-
-export interface DeviceLocale {
-  /** The BCP 47 tag that numbers and amounts follow. */
-  languageTag: string;
-  /** The user's languages, most preferred first. */
-  languageCodes: string[];
-  regionCode: string | null;
-  currencyCode: string | null;
-  decimalSeparator: '.' | ',';
-  uses24HourClock: boolean;
-  /** 0 is Sunday. */
-  firstWeekday: number;
-}
-
-export type AppStatus = 'active' | 'inactive' | 'background';
-
-export interface AppLifecycle {
-  getStatus(): AppStatus;
-  subscribe(listener: (status: AppStatus) => void): () => void;
-}
 
 /** The picker is open while it is mounted. It changes only the part of `value` that `mode` names. */
 export interface DateTimePickerProps {

@@ -7,7 +7,7 @@ import { reconcileShiftActions } from '@/features/clock/application/reconcileShi
 import { updateReminder } from '@/features/clock/application/updateReminder';
 import { toSnapshotJob } from '@/features/clock/domain/shiftSnapshot';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
-import { getDefaultRole } from '@/features/jobs/domain/roles';
+import { getDefaultRole } from '@/features/shifts/domain/defaultRole';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 

@@ -3,10 +3,10 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { UnsavedChangesGuard } from '@/components/forms/UnsavedChangesGuard';
+import type { AppStatus } from '@/core/appLifecycle.types';
 import { deleteDraft, writeDraft } from '@/features/shifts/application/shiftDrafts';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { useShiftForm } from '@/features/shifts/application/useShiftForm';
-import type { AppStatus } from '@/services/services.types';
 import { useServices } from '@/services/ServicesContext';
 
 interface UnsavedShiftGuardProps {

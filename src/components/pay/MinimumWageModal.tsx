@@ -13,7 +13,7 @@ import {
   createMinimumFormSchema,
   saveMissingMinimum,
 } from '@/features/pay/application/minimumForm';
-import type { MinimumStatus } from '@/features/pay/domain/pay.types';
+import type { MinimumStatus } from '@/features/regions/domain/ruleSet.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import type { DateRange } from '@/utils/calendarDate';

@@ -10,7 +10,8 @@ import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { startShift } from '@/features/clock/application/clockActions';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getDefaultRole, listRoles } from '@/features/jobs/domain/roles';
+import { listRoles } from '@/features/jobs/domain/roles';
+import { getDefaultRole } from '@/features/shifts/domain/defaultRole';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 

@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { AppLifecycle, AppStatus } from '@/services/services.types';
+import type { AppLifecycle, AppStatus } from '../appLifecycle.types';
 
 function toAppStatus(status: AppStateStatus): AppStatus {
   return status === 'active' || status === 'background' ? status : 'inactive';

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { DeviceLocale } from '@/services/services.types';
+import type { DeviceLocale } from '../deviceLocale.types';
 
 function is24HourLocale(languageTag: string): boolean {
   return !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useJobField } from '@/features/jobForm/application/useJobForm';
-import { type JobOption, jobOptionSchema } from '@/features/jobs/domain/job.types';
+import { type JobOption, jobOptionSchema } from '@/features/regions/domain/overtimeSettings.types';
 
 interface OptionSwitchProps extends Pick<ListRowProps, 'variant'> {
   option: JobOption;

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import {
+  contractOvertimeSchema,
+  jobOptionSchema,
+} from '@/features/regions/domain/overtimeSettings.types';
 import { listRuleSets } from '@/features/regions/domain/ruleSets';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { minuteOfDaySchema } from '@/utils/localTime';
@@ -56,18 +60,6 @@ export type PoolMethod = z.infer<typeof poolMethodSchema>;
 export const distanceUnitSchema = z.enum(['mi', 'km']);
 export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
 
-export const jobOptionSchema = z.enum([
-  'compressedSchedule',
-  'casual',
-  'awardLevel3OrHigher',
-  'commerceOrServices',
-  'nonSundayRestDay',
-  'sixDayWeek',
-  'ordinarilyWorksSundays',
-  'shiftWorker',
-]);
-export type JobOption = z.infer<typeof jobOptionSchema>;
-
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 
 const ruleSetIdSchema = z
@@ -118,13 +110,7 @@ export const jobSchema = z.object({
   earlierSettings: z.array(earlierSettingsSchema).optional(),
   /** Start of the employer's fixed 24-hour workday. Absent: a shift belongs to its start day. */
   workdayStartMinute: minuteOfDaySchema.optional(),
-  contractOvertime: z
-    .object({
-      dailyMinutes: z.int().positive().optional(),
-      weeklyMinutes: z.int().positive().optional(),
-      multiplier: z.number().min(1),
-    })
-    .optional(),
+  contractOvertime: contractOvertimeSchema.optional(),
   holidays: z.array(calendarDateSchema),
   specialHolidays: z.array(calendarDateSchema),
   tipOutRules: z.array(tipOutRuleSchema),

@@ -1,5 +1,4 @@
-import type { MinimumStatus } from '@/features/pay/domain/pay.types';
-import type { MinimumWage, RuleSet } from '@/features/regions/domain/ruleSet.types';
+import type { MinimumStatus, MinimumWage, RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import type { Job, Rate } from './job.types';

@@ -2,8 +2,8 @@ import { useCallback, useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import type { AppStatus } from '@/core/appLifecycle.types';
 import { showToast } from '@/core/toast';
-import type { AppStatus } from '@/services/services.types';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 

@@ -1,4 +1,4 @@
-import type { PremiumReason } from '@/features/regions/domain/ruleSet.types';
+import type { MinimumStatus, PremiumReason } from '@/features/regions/domain/ruleSet.types';
 import type { DateRange } from '@/utils/calendarDate';
 
 /** Every kind of line, in display order, with the arithmetic that gives its amount. */
@@ -79,8 +79,6 @@ export interface WeekSubtotal extends PayTotals {
   /** The part of the workweek that is inside the calculated range. */
   range: DateRange;
 }
-
-export type MinimumStatus = 'known' | 'federalFallback' | 'unknown';
 
 export interface PayBreakdown extends PayTotals {
   /** Their amounts add up to `grossCents`. */

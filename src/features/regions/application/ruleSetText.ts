@@ -1,15 +1,15 @@
 import type { TFunction } from 'i18next';
 
-import type { Job } from '@/features/jobs/domain/job.types';
 import type { Locale } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 
+import type { OvertimeSettings } from '../domain/overtimeSettings.types';
 import { getOvertimeMultiplier } from '../domain/premiums';
 import type { RuleSet } from '../domain/ruleSet.types';
 import { getRuleSet, NOT_COUNTED_EVERYWHERE } from '../domain/ruleSets';
 import { getThresholds, type Thresholds } from '../domain/thresholds';
 
-type JobRules = Pick<Job, 'ruleSetId' | 'options' | 'contractOvertime'>;
+type JobRules = OvertimeSettings & { ruleSetId: string };
 
 interface RuleSetText {
   /** "California" */

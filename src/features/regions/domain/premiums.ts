@@ -1,5 +1,6 @@
 import { toEpochDay } from '@/utils/calendarDate';
 
+import type { OvertimeSettings } from './overtimeSettings.types';
 import type {
   OvertimeTier,
   Premium,
@@ -8,7 +9,6 @@ import type {
   RuleSet,
 } from './ruleSet.types';
 import { createOvertimePremium, MONDAY } from './ruleSetParts';
-import type { OvertimeSettings } from './thresholds';
 import { isInTimeWindow } from './timeWindow';
 
 /** The facts about a worked minute that a `PremiumCondition` can test. */

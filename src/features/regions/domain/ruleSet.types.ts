@@ -1,11 +1,13 @@
-import type { JobOption } from '@/features/jobs/domain/job.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
+import type { JobOption } from './overtimeSettings.types';
 import type { RuleSetId } from './ruleSetIds';
 import type { TimeWindow } from './timeWindow';
 
 /** 0 is outside overtime. */
 export type OvertimeTier = 0 | 1 | 2;
+
+export type MinimumStatus = 'known' | 'federalFallback' | 'unknown';
 
 export interface MinimumWage {
   effectiveFrom: CalendarDate;

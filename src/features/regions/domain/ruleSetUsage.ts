@@ -1,5 +1,4 @@
-import { type JobOption, jobOptionSchema } from '@/features/jobs/domain/job.types';
-
+import { type JobOption, jobOptionSchema } from './overtimeSettings.types';
 import type { RuleSet } from './ruleSet.types';
 
 /** The inputs that can change pay under a rule set. Forms hide the others. */

@@ -1,9 +1,7 @@
-import type { Job } from '@/features/jobs/domain/job.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
+import type { OvertimeSettings } from './overtimeSettings.types';
 import type { RuleSet, Threshold } from './ruleSet.types';
-
-export type OvertimeSettings = Pick<Job, 'options' | 'contractOvertime'>;
 
 /** An absent threshold does not apply. */
 export interface Thresholds {

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 
 import { findShift } from '@/features/shifts/domain/shiftQueries';
-import type { TabParamList } from '@/navigation/navigation.types';
 import { useServices } from '@/services/ServicesContext';
 
 import { includeShift, type ShiftFilters } from '../domain/shiftFilters';
+
+export interface ShiftListParams {
+  savedShiftId?: string;
+}
 
 interface ShiftFilterState {
   filters: ShiftFilters;
@@ -12,7 +15,7 @@ interface ShiftFilterState {
 }
 
 /** Holds the filters of the Shifts tab. Each new `params` object adjusts them once. */
-export function useShiftFilters(params: TabParamList['Shifts']): ShiftFilterState {
+export function useShiftFilters(params: ShiftListParams | undefined): ShiftFilterState {
   const { database } = useServices();
   const [filters, setFilters] = useState<ShiftFilters>({ searchText: '', calendar: {} });
   const [previousParams, setPreviousParams] = useState(params);

@@ -1,8 +1,8 @@
 import type { Records } from '@/database/database.types';
-import { getDefaultRole } from '@/features/jobs/domain/roles';
 import type { Services } from '@/services/services.types';
 
 import { createShift } from '../domain/createShift';
+import { getDefaultRole } from '../domain/defaultRole';
 import { applyShiftEdit } from '../domain/editHistory';
 import type { Shift, ShiftValues } from '../domain/shift.types';
 import { getOverlapRange } from '../domain/shiftOverlap';

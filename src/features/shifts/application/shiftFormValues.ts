@@ -1,11 +1,11 @@
 import type { Clock } from '@/core/clock';
 import type { Job, TipOutRule } from '@/features/jobs/domain/job.types';
-import { getDefaultRole } from '@/features/jobs/domain/roles';
 import type { Formatter } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { getStartDate } from '../domain/clockTime';
 import { createShift } from '../domain/createShift';
+import { getDefaultRole } from '../domain/defaultRole';
 import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTimes';
 import type { ShiftValues } from '../domain/shift.types';
 import { listLatestShifts } from '../domain/shiftQueries';

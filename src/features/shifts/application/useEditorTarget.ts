@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { useActiveJob, useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { ShiftEditorParams } from '@/navigation/navigation.types';
 import { useServices } from '@/services/ServicesContext';
 
 import { findShift } from '../domain/shiftQueries';
 import type { ShiftReference } from './shiftActions';
+import type { ShiftEditorParams } from './shiftEditor.types';
 import type { ShiftFormValues } from './shiftFormSchema';
 import { proposeShiftFormValues, toShiftFormValues } from './shiftFormValues';
 import { useShiftFormEnvironment } from './useShiftForm';

@@ -1,10 +1,8 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum, getMinimumStatus } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
-import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
+import type { MinimumStatus, RuleSet } from '@/features/regions/domain/ruleSet.types';
 import { addDays, type CalendarDate, toEpochDay } from '@/utils/calendarDate';
-
-import type { MinimumStatus } from '../pay.types';
 
 /** The hourly figures of one role, from `startDay` until a rate or a minimum changes. */
 export interface Wage {

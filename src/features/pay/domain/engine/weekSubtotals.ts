@@ -1,7 +1,8 @@
+import type { MinimumStatus } from '@/features/regions/domain/ruleSet.types';
 import { fromEpochDay } from '@/utils/calendarDate';
 import { roundCents } from '@/utils/money';
 
-import type { MinimumStatus, WeekSubtotal } from '../pay.types';
+import type { WeekSubtotal } from '../pay.types';
 import type { WeekPay } from './weekPay';
 
 /** The totals of one week, with `grossCents` and `shortfallCents` not yet rounded. */

@@ -1,0 +1,13 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { listRoles } from '@/features/jobs/domain/roles';
+
+import type { ShiftsByMonth } from './shift.types';
+import { listLatestShifts } from './shiftQueries';
+
+/** Returns the role of the job's last shift if the job still has it, or else its first role. */
+export function getDefaultRole(job: Job, shiftsByMonth: ShiftsByMonth): string | undefined {
+  const roles = listRoles(job);
+  if (roles.length === 1) return roles[0];
+  const [lastShift] = listLatestShifts(shiftsByMonth, 1, (shift) => shift.jobId === job.id);
+  return lastShift && roles.includes(lastShift.role) ? lastShift.role : roles[0];
+}
