@@ -3,33 +3,9 @@ const prettierConfig = require('eslint-config-prettier');
 const importSortPlugin = require('eslint-plugin-simple-import-sort');
 const { defineConfig } = require('eslint/config');
 
+const importRestrictions = require('./eslint.imports');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/rendered/**', 'bench/*.bench.tsx'];
-
-const NO_TOOLING = {
-  group: ['**/dev/**', '**/test/**', '@test/**', '**/bench/**'],
-  message: 'Production code must not import dev/, test/ or bench/.',
-};
-const NO_INFRASTRUCTURE = {
-  group: ['**/infrastructure/**'],
-  message: 'Reach infrastructure through the Services interface.',
-};
-const NO_SCREENS = { group: ['**/screens/**'], message: 'Only the navigators import screens.' };
-const NO_COMPONENTS = {
-  group: ['**/components/**'],
-  message: 'Application and domain code must not import components.',
-};
-const NO_RUNTIME = {
-  regex: '^(react|expo|@expo|@react-|zustand|i18next|@/core/|@/i18n/)|/application/',
-  message: 'Domain code is pure: no React, Expo, storage or clock.',
-};
-
-function restrictImports(files, patterns) {
-  return {
-    files,
-    ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [NO_TOOLING, ...patterns] }] },
-  };
-}
 
 module.exports = defineConfig([
   { ignores: ['dist', 'coverage', 'ios', 'android', '**/.expo'] },
@@ -65,15 +41,5 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  restrictImports(['src/**', 'App.tsx', 'index.ts'], []),
-  restrictImports(['src/screens/**'], [NO_INFRASTRUCTURE]),
-  restrictImports(['src/components/**'], [NO_INFRASTRUCTURE, NO_SCREENS]),
-  restrictImports(
-    ['src/features/*/application/**'],
-    [NO_INFRASTRUCTURE, NO_SCREENS, NO_COMPONENTS],
-  ),
-  restrictImports(
-    ['src/features/*/domain/**', 'src/utils/**'],
-    [NO_INFRASTRUCTURE, NO_SCREENS, NO_COMPONENTS, NO_RUNTIME],
-  ),
+  ...importRestrictions.map((config) => ({ ...config, ignores: TEST_FILES })),
 ]);
