@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { DeferredLaunchTasks } from '@/components/launch/DeferredLaunchTasks';
 import { LaunchGate } from '@/components/launch/LaunchGate';
 import { LockProvider } from '@/components/lock/LockProvider';
 import { Coverable } from '@/components/ui/Coverable';
+import { connectErrorLog } from '@/core/errorLog';
 import { EntitlementProvider } from '@/features/billing/application/EntitlementProvider';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -37,6 +38,8 @@ function AppContent(): ReactElement {
 }
 
 export function App({ services }: { services: Services }): ReactElement {
+  // A layout effect runs before the effects that open the database.
+  useLayoutEffect(() => connectErrorLog(services), [services]);
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>

@@ -1,0 +1,34 @@
+import { createTestServices } from '@test/testServices';
+
+import { connectErrorLog, logError, readErrorLog } from './errorLog';
+
+async function connectTestLog() {
+  const services = await createTestServices();
+  connectErrorLog(services);
+  return services.storage;
+}
+
+it('records the operation, and the name and code of the error', async () => {
+  const storage = await connectTestLog();
+  logError('saveShift', Object.assign(new TypeError('x'), { code: 'ERR_DISK_FULL' }));
+  expect(await readErrorLog(storage)).toMatchObject([
+    { operation: 'saveShift', errorName: 'TypeError', errorCode: 'ERR_DISK_FULL' },
+  ]);
+});
+
+it.each([
+  ['a message', new Error('received Harbor Grill')],
+  ['a message that looks like a stack frame', new Error('note\n    at Harbor (Grill:1:2)')],
+  ['a thrown string', 'Harbor Grill'],
+])('stores no text from %s', async (_, error) => {
+  const storage = await connectTestLog();
+  logError('saveShift', error);
+  expect(JSON.stringify(await readErrorLog(storage))).not.toContain('Harbor');
+});
+
+it('keeps the latest 30 entries', async () => {
+  const storage = await connectTestLog();
+  for (let index = 1; index <= 35; index++) logError(`operation${index}`, new Error());
+  const entries = await readErrorLog(storage);
+  expect([entries.length, entries[0].operation]).toEqual([30, 'operation6']);
+});
