@@ -9,7 +9,7 @@ import { ToastHost } from '@/components/feedback/ToastHost';
 import { DeferredLaunchTasks } from '@/components/launch/DeferredLaunchTasks';
 import { LaunchGate } from '@/components/launch/LaunchGate';
 import { LockProvider } from '@/components/lock/LockProvider';
-import { Coverable } from '@/components/ui/Coverable';
+import { CoverHost } from '@/components/ui/CoverHost';
 import { connectErrorLog } from '@/core/errorLog';
 import { EntitlementProvider } from '@/features/billing/application/EntitlementProvider';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
@@ -24,10 +24,10 @@ function AppContent(): ReactElement {
       <LaunchGate>
         <ErrorBoundary>
           <LockProvider>
-            <Coverable>
+            <CoverHost>
               <RootNavigator />
               <ToastHost />
-            </Coverable>
+            </CoverHost>
           </LockProvider>
           <ShiftActivitySync />
           <DeferredLaunchTasks />

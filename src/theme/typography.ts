@@ -34,7 +34,7 @@ export const TEXT_STYLES = StyleSheet.create({
   title: { fontFamily: 'JakartaExtraBold', fontSize: 26, letterSpacing: -0.5 },
   heading: { fontFamily: 'JakartaBold', fontSize: 20, letterSpacing: -0.2 },
   value: { fontFamily: 'JakartaBold', fontSize: 17 },
-  figure: { fontFamily: 'JakartaBold', fontSize: 15, fontVariant: ['tabular-nums'] },
+  rowAmount: { fontFamily: 'JakartaBold', fontSize: 15, fontVariant: ['tabular-nums'] },
   bodyStrong: { fontFamily: 'JakartaBold', fontSize: 15 },
   rowTitle: { fontFamily: 'JakartaSemiBold', fontSize: 15 },
   body: { fontFamily: 'JakartaMedium', fontSize: 15 },

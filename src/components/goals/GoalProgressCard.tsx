@@ -47,7 +47,7 @@ export function GoalProgressCard({ goal, children }: GoalProgressCardProps): Rea
           {title}
         </AppText>
         <AppText
-          variant="figure"
+          variant="rowAmount"
           color={isReached ? 'positive' : 'accentText'}
           style={styles.percent}
         >

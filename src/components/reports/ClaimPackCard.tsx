@@ -66,7 +66,7 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
         <RangeSummary range={claim.range} shiftCount={claim.shifts.length} />
         {claim.comparedPeriods.length > 0 ? (
           <ValueRow
-            label={t('documents.claim.unpaidTotal')}
+            label={t('pdf.claim.unpaidTotal')}
             value={formatMoney(claim.unpaidCents, job.currency)}
           />
         ) : (

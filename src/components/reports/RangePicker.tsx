@@ -20,7 +20,7 @@ export function RangePicker({ choice, children }: RangePickerProps): ReactElemen
     <>
       {children ? <Row>{children}</Row> : null}
       <ChipGroup
-        label={t('documents.dates')}
+        label={t('pdf.dates')}
         options={choice.names.map((name) => ({ value: name, label: t(`reports.ranges.${name}`) }))}
         value={choice.name}
         onChange={choice.selectName}

@@ -48,7 +48,7 @@ export function TipReportCard({ onShare }: ShareProps): ReactElement {
         {employers.map((employer) => (
           <Fragment key={employer.key}>
             <ValueRow
-              label={t('documents.netTips')}
+              label={t('pdf.netTips')}
               value={formatMoney(employer.netTipsCents, employer.currency)}
             />
             <Button

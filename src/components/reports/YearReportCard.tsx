@@ -42,7 +42,7 @@ export function YearReportCard({ onShare }: ShareProps): ReactElement {
         {employers.map(({ key, name, currency, netTipsCents, qualifiedOvertime }) => (
           <Fragment key={key}>
             <AppText variant="rowTitle">{name}</AppText>
-            <ValueRow label={t('documents.netTips')} value={formatMoney(netTipsCents, currency)} />
+            <ValueRow label={t('pdf.netTips')} value={formatMoney(netTipsCents, currency)} />
             {qualifiedOvertime && (
               <ValueRow
                 label={t('reports.year.qualifiedOvertime')}

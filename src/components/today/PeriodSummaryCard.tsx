@@ -16,13 +16,13 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { useFocusedRecords } from '@/services/useFocusedRecords';
 
-interface FigureProps {
+interface MetricProps {
   icon: IconName;
   text: string;
   isHighlighted?: boolean;
 }
 
-function Figure({ icon, text, isHighlighted = false }: FigureProps): ReactElement {
+function Metric({ icon, text, isHighlighted = false }: MetricProps): ReactElement {
   const color = isHighlighted ? 'positive' : 'textMuted';
   return (
     <Row gap={5}>
@@ -60,15 +60,15 @@ export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
         )}
       </Row>
       <Row wrap justify="space-between">
-        <Figure icon="time-outline" text={formatDuration(earnings.workedMinutes)} />
+        <Metric icon="time-outline" text={formatDuration(earnings.workedMinutes)} />
         {hasTips && (
-          <Figure
+          <Metric
             icon="cash-outline"
             text={t('today.tips', { amount: formatMoney(earnings.netTipsCents, job.currency) })}
           />
         )}
         {hourlyCents !== undefined && (
-          <Figure
+          <Metric
             isHighlighted
             icon="trending-up"
             text={formatHourlyRate(hourlyCents, job.currency)}

@@ -46,7 +46,7 @@ export function AmountRow({
         ) : null}
       </View>
       <View style={styles.amount}>
-        <AppText variant="figure" color={amountColor} align="right">
+        <AppText variant="rowAmount" color={amountColor} align="right">
           {amount}
         </AppText>
         {amountDetail ? (

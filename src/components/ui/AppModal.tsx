@@ -15,7 +15,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { Coverable, CoverContext } from './Coverable';
+import { CoverContext, CoverHost } from './CoverHost';
 import { useAnnouncement } from './useAnnouncement';
 import { useCanPresentModal } from './useCanPresentModal';
 
@@ -74,12 +74,12 @@ function NativeModal(baseLayer: LayerProps): ReactElement | null {
     >
       <GestureHandlerRootView>
         <SetLayersContext value={setNestedLayers}>
-          <Coverable>
+          <CoverHost>
             <ModalLayer {...baseLayer} isTopmost={baseLayer === topmostLayer} />
             {[...nestedLayers].map(([id, layer]) => (
               <ModalLayer key={id} {...layer} isTopmost={layer === topmostLayer} />
             ))}
-          </Coverable>
+          </CoverHost>
         </SetLayersContext>
       </GestureHandlerRootView>
     </Modal>

@@ -1,9 +1,9 @@
-import type { ColorName } from '@/theme/colors';
-import { useIsLargeText } from '@/theme/fontScale';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Role, StyleSheet, View } from 'react-native';
 
+import type { ColorName } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Tone } from '@/theme/tones';
@@ -65,7 +65,7 @@ export function ListRow({
   ];
   const amounts = amount !== undefined && (
     <View style={!isLargeText && styles.trailingAmounts}>
-      <AppText variant="figure">{amount}</AppText>
+      <AppText variant="rowAmount">{amount}</AppText>
       {amountDetail ? (
         <AppText variant="detail" color={amountDetailColor}>
           {amountDetail}

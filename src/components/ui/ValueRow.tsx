@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Row } from './Row';
 
 const TEXT_VARIANTS = {
-  small: { label: 'detail', value: 'figure' },
+  small: { label: 'detail', value: 'rowAmount' },
   medium: { label: 'body', value: 'value' },
   large: { label: 'body', value: 'amount' },
 } as const;

@@ -2,7 +2,6 @@ import activity from './en/activity.json';
 import backup from './en/backup.json';
 import billing from './en/billing.json';
 import common from './en/common.json';
-import documents from './en/documents.json';
 import editor from './en/editor.json';
 import goals from './en/goals.json';
 import history from './en/history.json';
@@ -11,6 +10,7 @@ import jobs from './en/jobs.json';
 import lock from './en/lock.json';
 import onboarding from './en/onboarding.json';
 import pay from './en/pay.json';
+import pdf from './en/pdf.json';
 import photos from './en/photos.json';
 import regions from './en/regions.json';
 import reports from './en/reports.json';
@@ -26,7 +26,7 @@ export const en = {
   backup,
   billing,
   common,
-  documents,
+  pdf,
   editor,
   goals,
   history,

@@ -2,7 +2,6 @@ import activity from './es/activity.json';
 import backup from './es/backup.json';
 import billing from './es/billing.json';
 import common from './es/common.json';
-import documents from './es/documents.json';
 import editor from './es/editor.json';
 import goals from './es/goals.json';
 import history from './es/history.json';
@@ -11,6 +10,7 @@ import jobs from './es/jobs.json';
 import lock from './es/lock.json';
 import onboarding from './es/onboarding.json';
 import pay from './es/pay.json';
+import pdf from './es/pdf.json';
 import photos from './es/photos.json';
 import regions from './es/regions.json';
 import reports from './es/reports.json';
@@ -26,7 +26,7 @@ export const es = {
   backup,
   billing,
   common,
-  documents,
+  pdf,
   editor,
   goals,
   history,

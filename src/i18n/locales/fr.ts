@@ -2,7 +2,6 @@ import activity from './fr/activity.json';
 import backup from './fr/backup.json';
 import billing from './fr/billing.json';
 import common from './fr/common.json';
-import documents from './fr/documents.json';
 import editor from './fr/editor.json';
 import goals from './fr/goals.json';
 import history from './fr/history.json';
@@ -11,6 +10,7 @@ import jobs from './fr/jobs.json';
 import lock from './fr/lock.json';
 import onboarding from './fr/onboarding.json';
 import pay from './fr/pay.json';
+import pdf from './fr/pdf.json';
 import photos from './fr/photos.json';
 import regions from './fr/regions.json';
 import reports from './fr/reports.json';
@@ -26,7 +26,7 @@ export const fr = {
   backup,
   billing,
   common,
-  documents,
+  pdf,
   editor,
   goals,
   history,

@@ -2,7 +2,6 @@ import activity from './pt/activity.json';
 import backup from './pt/backup.json';
 import billing from './pt/billing.json';
 import common from './pt/common.json';
-import documents from './pt/documents.json';
 import editor from './pt/editor.json';
 import goals from './pt/goals.json';
 import history from './pt/history.json';
@@ -11,6 +10,7 @@ import jobs from './pt/jobs.json';
 import lock from './pt/lock.json';
 import onboarding from './pt/onboarding.json';
 import pay from './pt/pay.json';
+import pdf from './pt/pdf.json';
 import photos from './pt/photos.json';
 import regions from './pt/regions.json';
 import reports from './pt/reports.json';
@@ -26,7 +26,7 @@ export const pt = {
   backup,
   billing,
   common,
-  documents,
+  pdf,
   editor,
   goals,
   history,

@@ -12,7 +12,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import { CoverContext } from '@/components/ui/Coverable';
+import { CoverContext } from '@/components/ui/CoverHost';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
 import { type LocalTime, MINUTES_PER_DAY } from '@/utils/localTime';

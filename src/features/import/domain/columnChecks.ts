@@ -20,7 +20,7 @@ export interface AmbiguousTotal {
   separateField: ImportField;
 }
 
-function hasFigures({ rows }: CsvTable, columnIndex: number): boolean {
+function hasNumbers({ rows }: CsvTable, columnIndex: number): boolean {
   return rows.some(({ cells }) => hasNonZeroDigit(cells[columnIndex] ?? ''));
 }
 
@@ -33,7 +33,7 @@ function findAmbiguousTotal(
   const header = table.headers[columnIndex];
   if (!header || TOTAL_HEADER_PATTERN.test(toHeaderKey(header))) return undefined;
   const partIndex = listColumnIndexes(mapping, fields.part).find((index) =>
-    hasFigures(table, index),
+    hasNumbers(table, index),
   );
   if (partIndex === undefined || mapping.includes(fields.otherPart)) return undefined;
   const partHeader = table.headers[partIndex] ?? '';
@@ -70,6 +70,6 @@ export function listIgnoredHeaders(table: CsvTable, mapping: ColumnMapping): str
   return table.headers.filter((header, index) => {
     const key = toHeaderKey(header);
     const isIrrelevant = IRRELEVANT_HEADER_PATTERNS.some((pattern) => pattern.test(key));
-    return header !== '' && !mapping[index] && !isIrrelevant && hasFigures(table, index);
+    return header !== '' && !mapping[index] && !isIrrelevant && hasNumbers(table, index);
   });
 }

@@ -21,10 +21,10 @@ export function getSettingLabel(name: SettingName, t: TFunction): string {
     case 'paySchedule':
       return t('jobs.sections.payPeriod.title');
     case 'workweek':
-      return t('documents.terms.workweekStart');
+      return t('pdf.terms.workweekStart');
     case 'rounding':
     case 'autoMealBreak':
-      return t(`documents.terms.${name}`);
+      return t(`pdf.terms.${name}`);
     default:
       return t(`pay.lines.${name}`);
   }
@@ -73,17 +73,17 @@ export function describeSetting(
       return formatter.formatWeekday(settings.workweekStartDay, 'long');
     case 'rounding':
       return roundingMinutes === 0
-        ? t('documents.terms.noRounding')
-        : t(`documents.terms.roundingModes.${settings.roundingMode}`, { minutes: roundingMinutes });
+        ? t('pdf.terms.noRounding')
+        : t(`pdf.terms.roundingModes.${settings.roundingMode}`, { minutes: roundingMinutes });
     case 'autoMealBreak':
       if (!autoMealBreak) return undefined;
-      return t('documents.terms.autoMealBreakValue', {
+      return t('pdf.terms.autoMealBreakValue', {
         length: formatter.formatDuration(autoMealBreak.minutes),
         threshold: formatter.formatDuration(autoMealBreak.afterMinutes),
       });
     case 'mealDeduction':
       if (mealDeductionCents === 0) return undefined;
-      return t('documents.terms.perShift', {
+      return t('pdf.terms.perShift', {
         amount: formatter.formatMoney(mealDeductionCents, currency),
       });
     case 'wageSupplement':

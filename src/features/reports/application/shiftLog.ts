@@ -9,8 +9,8 @@ import { joinParts } from '@/utils/text';
 
 import { createFileName } from '../domain/fileName';
 import type { Html } from '../domain/html';
-import { printDocument } from './documents/printDocument';
-import { renderJobSummary, renderShiftMonth } from './documents/shiftLogSection';
+import { printDocument } from './pdf/printDocument';
+import { renderJobSummary, renderShiftMonth } from './pdf/shiftLogSection';
 import type { ReportContext, ReportFile } from './report.types';
 
 interface ShiftLogScope {

@@ -9,9 +9,9 @@ import type { Employer } from '../domain/employers';
 import { createFileName } from '../domain/fileName';
 import { type Html, html } from '../domain/html';
 import { getTipLineCents, getTipReportDueDate, TIP_LINES, type TipLine } from '../domain/tipLines';
-import { renderFields } from './documents/fields';
-import { printDocument } from './documents/printDocument';
-import { type Column, createSumColumn, renderTable } from './documents/table';
+import { renderFields } from './pdf/fields';
+import { printDocument } from './pdf/printDocument';
+import { type Column, createSumColumn, renderTable } from './pdf/table';
 import type { ReportContext, ReportFile } from './report.types';
 
 function renderLineTable({ t, formatter }: ReportContext, { shifts, currency }: Employer): Html {
@@ -19,12 +19,12 @@ function renderLineTable({ t, formatter }: ReportContext, { shifts, currency }: 
     sumBy(shifts, (shift) => getTipLineCents(line, shift));
   return renderTable(TIP_LINES, [
     {
-      header: t('documents.tipReport.line'),
+      header: t('pdf.tipReport.line'),
       kind: 'label',
       formatCell: (line) => String(TIP_LINES.indexOf(line) + 1),
     },
-    { header: '', kind: 'text', formatCell: (line) => t(`documents.tipReport.lines.${line}`) },
-    createSumColumn(t('documents.amount'), sumLineCents, (cents) =>
+    { header: '', kind: 'text', formatCell: (line) => t(`pdf.tipReport.lines.${line}`) },
+    createSumColumn(t('pdf.amount'), sumLineCents, (cents) =>
       formatter.formatMoney(cents, currency),
     ),
   ]);
@@ -38,18 +38,18 @@ function renderForm(context: ReportContext, employer: Employer, month: CalendarM
   const dueDate = formatter.formatDate(getTipReportDueDate(month), 'monthDayYear');
   const identityFields = [
     renderFields(
-      [t('documents.tipReport.employee'), joinParts([workerName, workerAddress], '\n')],
-      [t('documents.tipReport.socialSecurityNumber')],
+      [t('pdf.tipReport.employee'), joinParts([workerName, workerAddress], '\n')],
+      [t('pdf.tipReport.socialSecurityNumber')],
     ),
     renderFields(
-      [t('documents.tipReport.employer'), employerText],
-      [t('documents.tipReport.period'), formatter.formatDateRange(getMonthRange(month))],
+      [t('pdf.tipReport.employer'), employerText],
+      [t('pdf.tipReport.period'), formatter.formatDateRange(getMonthRange(month))],
     ),
   ];
   return html`<section class="large">
     ${identityFields} ${renderLineTable(context, employer)}
-    ${renderFields([t('documents.signature')], [t('documents.date')])}
-    <p class="note">${t('documents.tipReport.note', { date: dueDate })}</p>
+    ${renderFields([t('pdf.signature')], [t('pdf.date')])}
+    <p class="note">${t('pdf.tipReport.note', { date: dueDate })}</p>
   </section>`;
 }
 
@@ -75,12 +75,12 @@ function renderDailyRecord(
   const { t, formatter, clock, records } = context;
   const columns: Column<Shift>[] = [
     {
-      header: t('documents.tipReport.dateReceived'),
+      header: t('pdf.tipReport.dateReceived'),
       kind: 'label',
       formatCell: (shift) => formatter.formatDate(shift.date, 'weekdayMonthDay'),
     },
     {
-      header: t('documents.tipReport.dateEntered'),
+      header: t('pdf.tipReport.dateEntered'),
       kind: 'label',
       formatCell(shift) {
         const { date } = getHistoryLocalTime(shift, shift.createdAtMs, clock.getTimeZone());
@@ -89,23 +89,23 @@ function renderDailyRecord(
     },
     ...TIP_LINES.map((line) =>
       createSumColumn<Shift>(
-        t(`documents.tipLines.${line}`),
+        t(`pdf.tipLines.${line}`),
         (shift) => getTipLineCents(line, shift),
         (cents) => formatter.formatMoney(cents, currency),
       ),
     ),
     {
-      header: t('documents.tipReport.paidTo'),
+      header: t('pdf.tipReport.paidTo'),
       kind: 'text',
       formatCell: (shift) => formatRecipients(context, shift, currency),
     },
   ];
   const hasPool = shifts.some((shift) => shift.pool);
   return html`<section class="new-page">
-    <h2>${t('documents.tipReport.dailyRecord')}</h2>
+    <h2>${t('pdf.tipReport.dailyRecord')}</h2>
     <p>${joinParts([records.settings.workerName, name, formatter.formatMonth(month)])}</p>
-    ${renderTable(shifts, columns, { totalLabel: t('documents.total') })}
-    ${hasPool && html`<p class="note">${t('documents.poolNote')}</p>`}
+    ${renderTable(shifts, columns, { totalLabel: t('pdf.total') })}
+    ${hasPool && html`<p class="note">${t('pdf.poolNote')}</p>`}
   </section>`;
 }
 
@@ -118,8 +118,8 @@ export async function createTipReport(
   const { t, formatter } = context;
   const file = await printDocument(context, {
     fileName: createFileName([t('reports.tipReport.title'), employer.name, month], 'pdf'),
-    title: t('documents.tipReport.title'),
-    subtitle: t('documents.tipReport.subtitle', { month: formatter.formatMonth(month) }),
+    title: t('pdf.tipReport.title'),
+    subtitle: t('pdf.tipReport.subtitle', { month: formatter.formatMonth(month) }),
     jobs: employer.jobs,
     range: getMonthRange(month),
     body: [renderForm(context, employer, month), renderDailyRecord(context, employer, month)],

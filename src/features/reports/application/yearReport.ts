@@ -4,11 +4,11 @@ import { groupBy, sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
 
 import { createFileName } from '../domain/fileName';
-import { html, type Html, type HtmlContent } from '../domain/html';
+import { type Html, html, type HtmlContent } from '../domain/html';
 import { getTipLineCents, TIP_LINES } from '../domain/tipLines';
-import { renderFields } from './documents/fields';
-import { printDocument } from './documents/printDocument';
-import { type Column, createSumColumn, renderTable } from './documents/table';
+import { renderFields } from './pdf/fields';
+import { printDocument } from './pdf/printDocument';
+import { type Column, createSumColumn, renderTable } from './pdf/table';
 import type { ReportContext, ReportFile } from './report.types';
 import type { EmployerYear } from './yearQueries';
 
@@ -24,22 +24,19 @@ function renderTotals({ t, formatter }: ReportContext, employers: readonly Emplo
       return html`<strong>${formatter.formatMoney(netTipsCents, currency)}</strong>`;
     },
   );
-  return html`<div class="highlight">${t('documents.netTips')}${amounts}</div>`;
+  return html`<div class="highlight">${t('pdf.netTips')}${amounts}</div>`;
 }
 
 function renderW2Codes({ t, formatter }: ReportContext, employer: EmployerYear): HtmlContent {
   const { qualifiedOvertime, netTipsCents, currency } = employer;
   if (!qualifiedOvertime) return undefined;
   const fields = renderFields(
-    [t('documents.year.tipsCode'), formatter.formatMoney(netTipsCents, currency)],
-    [
-      t('documents.year.overtimeCode'),
-      formatter.formatMoney(qualifiedOvertime.premiumCents, currency),
-    ],
-    [t('documents.year.overtimeHours'), formatter.formatDuration(qualifiedOvertime.minutes)],
+    [t('pdf.year.tipsCode'), formatter.formatMoney(netTipsCents, currency)],
+    [t('pdf.year.overtimeCode'), formatter.formatMoney(qualifiedOvertime.premiumCents, currency)],
+    [t('pdf.year.overtimeHours'), formatter.formatDuration(qualifiedOvertime.minutes)],
   );
   return html`${fields}
-    <p class="note">${t('documents.year.note')}</p>`;
+    <p class="note">${t('pdf.year.note')}</p>`;
 }
 
 function renderEmployer(context: ReportContext, employer: EmployerYear): Html {
@@ -49,14 +46,14 @@ function renderEmployer(context: ReportContext, employer: EmployerYear): Html {
   );
   const columns: Column<MonthRow>[] = [
     {
-      header: t('documents.month'),
+      header: t('pdf.month'),
       kind: 'label',
       formatCell: (row) => formatter.formatMonth(row.month, 'longMonth'),
     },
-    createSumColumn(t('documents.shifts'), (row) => row.shifts.length, formatter.formatNumber),
+    createSumColumn(t('pdf.shifts'), (row) => row.shifts.length, formatter.formatNumber),
     ...TIP_LINES.map((line) =>
       createSumColumn<MonthRow>(
-        t(`documents.tipLines.${line}`),
+        t(`pdf.tipLines.${line}`),
         (row) => sumBy(row.shifts, (shift) => getTipLineCents(line, shift)),
         (cents) => formatter.formatMoney(cents, employer.currency),
       ),
@@ -65,9 +62,8 @@ function renderEmployer(context: ReportContext, employer: EmployerYear): Html {
   const hasPool = employer.shifts.some((shift) => shift.pool);
   return html`<section class="unbroken">
     <h2>${employer.name}</h2>
-    ${renderTable(rows, columns, { totalLabel: t('documents.total') })}
-    ${hasPool && html`<p class="note">${t('documents.poolNote')}</p>`}
-    ${renderW2Codes(context, employer)}
+    ${renderTable(rows, columns, { totalLabel: t('pdf.total') })}
+    ${hasPool && html`<p class="note">${t('pdf.poolNote')}</p>`} ${renderW2Codes(context, employer)}
   </section>`;
 }
 
@@ -77,7 +73,7 @@ export async function createYearReport(
   year: number,
 ): Promise<ReportFile[]> {
   const { t, records } = context;
-  const title = t('documents.year.title', { year });
+  const title = t('pdf.year.title', { year });
   const file = await printDocument(context, {
     fileName: createFileName([title], 'pdf'),
     title,

@@ -4,7 +4,7 @@ import { markOvertime } from './overtime';
 import { createAmountEntry, type PayEntry } from './payEntry';
 import type { PayTerms } from './payTerms';
 import { type Segment, sumMinutes } from './segments';
-import { getMinuteFacts } from './statutoryPremiums';
+import { getPremiumContext } from './statutoryPremiums';
 import type { Workweek } from './workweeks';
 
 /** Marks the minutes of the week's last shift that a fixed workday puts in the next week. */
@@ -26,7 +26,7 @@ export function listAllowanceEntries(
   const segments = [...markedSegments, ...markOverflowSegments(terms, week)];
   return allowances.flatMap((allowance) => {
     const matches = segments.filter((segment) =>
-      isConditionMet(allowance, getMinuteFacts(terms, segment)),
+      isConditionMet(allowance, getPremiumContext(terms, segment)),
     );
     return week.shifts.flatMap((workedShift) => {
       const hourCount = Math.ceil(

@@ -1,7 +1,7 @@
 import {
   type CombinedPremium,
   combinePremiums,
-  type MinuteFacts,
+  type PremiumContext,
 } from '@/features/regions/domain/premiums';
 import { getEpochDayWeekday } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
@@ -20,7 +20,7 @@ function findMajorityDay(terms: PayTerms, { shift, calendarDay }: Segment): numb
   return majority.day;
 }
 
-export function getMinuteFacts(terms: PayTerms, segment: Segment): MinuteFacts {
+export function getPremiumContext(terms: PayTerms, segment: Segment): PremiumContext {
   const epochDay = terms.ruleSet.usesMajorityDate
     ? findMajorityDay(terms, segment)
     : segment.calendarDay;
@@ -38,6 +38,6 @@ export function getMinuteFacts(terms: PayTerms, segment: Segment): MinuteFacts {
 export function getSegmentPremium(terms: PayTerms, segment: Segment): CombinedPremium {
   return (
     terms.premiumByTier?.[segment.mark.tier] ??
-    combinePremiums(terms.premiums, getMinuteFacts(terms, segment))
+    combinePremiums(terms.premiums, getPremiumContext(terms, segment))
   );
 }

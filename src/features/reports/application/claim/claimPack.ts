@@ -7,7 +7,7 @@ import { type ClaimPhoto, countZips, listClaimPhotos } from '../../domain/claimP
 import { getEmployerName } from '../../domain/employers';
 import { createFileName } from '../../domain/fileName';
 import { html } from '../../domain/html';
-import { printDocument } from '../documents/printDocument';
+import { printDocument } from '../pdf/printDocument';
 import type { ReportContext, ReportFile } from '../report.types';
 import { listPeriodPay } from './claimPay';
 import type { Claim } from './claimQueries';
@@ -37,14 +37,14 @@ async function printClaim(
     ['rules', renderRules(context, claim)],
   ] as const;
   const sections = contents.map(([name, content], index) => ({
-    title: `${index + 1}. ${t(`documents.claim.sections.${name}`)}`,
+    title: `${index + 1}. ${t(`pdf.claim.sections.${name}`)}`,
     content,
   }));
   const titles = sections.map((section) => section.title);
   return printDocument(context, {
     fileName: createFileName(listFileNameParts(context, claim), 'pdf'),
-    title: t('documents.claim.title'),
-    subtitle: t('documents.claim.subtitle'),
+    title: t('pdf.claim.title'),
+    subtitle: t('pdf.claim.subtitle'),
     jobs: [claim.job],
     range: claim.range,
     body: html`${renderCoverPage(context, claim, periods, titles)}

@@ -8,16 +8,16 @@ import { joinParts } from '@/utils/text';
 
 import { type ClaimPhoto, countZips } from '../../domain/claimPhotos';
 import { type Html, html } from '../../domain/html';
-import { formatShiftLabel, formatShiftTimes, formatTimestamp } from '../documents/shiftCells';
-import { type Column, createSumColumn, renderTable } from '../documents/table';
-import { renderWorkdayNote } from '../documents/workdayNote';
+import { formatShiftLabel, formatShiftTimes, formatTimestamp } from '../pdf/shiftCells';
+import { type Column, createSumColumn, renderTable } from '../pdf/table';
+import { renderWorkdayNote } from '../pdf/workdayNote';
 import type { ReportContext } from '../report.types';
 import type { Claim } from './claimQueries';
 
 function describeBreaks({ t, formatter }: ReportContext, { time }: Shift): string[] {
   if (time.kind !== 'clock') return [];
   return time.breaks.map((shiftBreak) =>
-    t(shiftBreak.paid ? 'documents.claim.paidBreak' : 'documents.claim.unpaidBreak', {
+    t(shiftBreak.paid ? 'pdf.claim.paidBreak' : 'pdf.claim.unpaidBreak', {
       times: formatInterval(time, shiftBreak, formatter),
     }),
   );
@@ -27,34 +27,34 @@ function describeShift(context: ReportContext, shift: Shift): string {
   const { t } = context;
   const { time, role, section, notes } = shift;
   const hasClockChange = time.kind === 'clock' && time.offsetChangeMs !== undefined;
-  const facts = joinParts([
+  const details = joinParts([
     ...describeBreaks(context, shift),
-    hasClockChange && t('documents.claim.clockChange'),
+    hasClockChange && t('pdf.claim.clockChange'),
     shift.isRestDay && t('history.fields.isRestDay'),
-    shift.startedRetroactively && t('documents.claim.backdated'),
+    shift.startedRetroactively && t('pdf.claim.backdated'),
     shift.importId !== undefined && t('history.imported'),
     shift.history.length > 0 && t('history.edited'),
     role,
     section,
   ]);
-  return joinParts([facts, notes && t('documents.claim.note', { notes })], '\n');
+  return joinParts([details, notes && t('pdf.claim.note', { notes })], '\n');
 }
 
 export function renderDailyLog(context: ReportContext, { job, range, shifts }: Claim): Html {
   const { t, formatter } = context;
   const columns: (Column<Shift> | false)[] = [
     {
-      header: t('documents.date'),
+      header: t('pdf.date'),
       kind: 'label',
       formatCell: (shift) => formatter.formatDate(shift.date, 'weekdayMonthDayYear'),
     },
     {
-      header: t('documents.times'),
+      header: t('pdf.times'),
       kind: 'label',
       formatCell: (shift) => formatShiftTimes(context, shift),
     },
     hasRounding(job, range) && {
-      header: t('documents.claim.roundedTimes'),
+      header: t('pdf.claim.roundedTimes'),
       kind: 'label',
       formatCell: ({ time }) =>
         time.kind === 'clock'
@@ -62,21 +62,21 @@ export function renderDailyLog(context: ReportContext, { job, range, shifts }: C
           : undefined,
     },
     {
-      header: t('documents.claim.created'),
+      header: t('pdf.claim.created'),
       kind: 'text',
       formatCell: (shift) => formatTimestamp(context, shift, shift.createdAtMs),
     },
     createSumColumn(
-      t('documents.hours'),
+      t('pdf.hours'),
       (shift) => getWorkedMinutes(job, shift.time),
       formatter.formatDuration,
     ),
-    createSumColumn(t('documents.netTips'), calculateNetTipsCents, (cents) =>
+    createSumColumn(t('pdf.netTips'), calculateNetTipsCents, (cents) =>
       formatter.formatMoney(cents, job.currency),
     ),
   ];
   const table = renderTable(shifts, columns, {
-    totalLabel: t('documents.total'),
+    totalLabel: t('pdf.total'),
     formatDetail: (shift) => describeShift(context, shift),
   });
   return html`${table} ${renderWorkdayNote(context, job)}`;
@@ -92,38 +92,38 @@ export function renderEditHistory(context: ReportContext, { job, shifts }: Claim
       timestamp: formatTimestamp(context, shift, entry.editedAtMs),
     })),
   );
-  if (edits.length === 0) return html`<p>${t('documents.claim.noEdits')}</p>`;
+  if (edits.length === 0) return html`<p>${t('pdf.claim.noEdits')}</p>`;
   return renderTable(edits, [
-    { header: t('documents.shift'), kind: 'label', formatCell: (edit) => edit.shiftLabel },
+    { header: t('pdf.shift'), kind: 'label', formatCell: (edit) => edit.shiftLabel },
     { header: t('history.edited'), kind: 'label', formatCell: (edit) => edit.timestamp },
-    { header: t('documents.claim.field'), kind: 'label', formatCell: (edit) => edit.label },
-    { header: t('documents.claim.before'), kind: 'text', formatCell: (edit) => edit.oldText },
-    { header: t('documents.claim.after'), kind: 'text', formatCell: (edit) => edit.newText },
+    { header: t('pdf.claim.field'), kind: 'label', formatCell: (edit) => edit.label },
+    { header: t('pdf.claim.before'), kind: 'text', formatCell: (edit) => edit.oldText },
+    { header: t('pdf.claim.after'), kind: 'text', formatCell: (edit) => edit.newText },
   ]);
 }
 
 export function renderPhotoIndex(context: ReportContext, photos: readonly ClaimPhoto[]): Html {
   const { t } = context;
-  if (photos.length === 0) return html`<p>${t('documents.claim.noPhotos')}</p>`;
+  if (photos.length === 0) return html`<p>${t('pdf.claim.noPhotos')}</p>`;
   return renderTable(photos, [
     {
-      header: t('documents.claim.file'),
+      header: t('pdf.claim.file'),
       kind: 'text',
       formatCell: ({ fileName, zipNumber }) =>
-        zipNumber === undefined ? t('documents.claim.missingPhoto') : fileName,
+        zipNumber === undefined ? t('pdf.claim.missingPhoto') : fileName,
     },
     {
-      header: t('documents.shift'),
+      header: t('pdf.shift'),
       kind: 'label',
       formatCell: ({ shift }) => formatShiftLabel(context, shift),
     },
     {
-      header: t('documents.claim.photoTime'),
+      header: t('pdf.claim.photoTime'),
       kind: 'label',
       formatCell: ({ shift, photo }) => formatTimestamp(context, shift, photo.takenAtMs),
     },
     countZips(photos) > 1 && {
-      header: t('documents.claim.zipNumber'),
+      header: t('pdf.claim.zipNumber'),
       kind: 'number',
       formatCell: ({ zipNumber }) => zipNumber?.toString(),
     },

@@ -8,7 +8,7 @@ import { sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
 
 import type { Html } from '../../domain/html';
-import { type Column, createSumColumn, renderTable } from '../documents/table';
+import { type Column, createSumColumn, renderTable } from '../pdf/table';
 import type { ReportContext } from '../report.types';
 import { listWeekPay, type PeriodPay } from './claimPay';
 import type { Claim } from './claimQueries';
@@ -17,14 +17,14 @@ function describeStub({ t, formatter }: ReportContext, stub: Stub, currency: str
   const { grossCents, includedTipsCents, otherPayCents, workedMinutes, overtimeMinutes } = stub;
   const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
   return joinParts([
-    t('documents.claim.stubGross', { amount: formatCents(grossCents) }),
+    t('pdf.claim.stubGross', { amount: formatCents(grossCents) }),
     includedTipsCents !== undefined &&
-      t('documents.claim.stubTips', { amount: formatCents(includedTipsCents) }),
+      t('pdf.claim.stubTips', { amount: formatCents(includedTipsCents) }),
     otherPayCents !== undefined &&
-      t('documents.claim.stubOtherPay', { amount: formatCents(otherPayCents) }),
+      t('pdf.claim.stubOtherPay', { amount: formatCents(otherPayCents) }),
     workedMinutes !== undefined && formatter.formatDuration(workedMinutes),
     overtimeMinutes !== undefined &&
-      t('documents.claim.stubOvertime', { hours: formatter.formatDuration(overtimeMinutes) }),
+      t('pdf.claim.stubOvertime', { hours: formatter.formatDuration(overtimeMinutes) }),
   ]);
 }
 
@@ -58,25 +58,25 @@ export function renderPeriodTable(
     compared?.comparison.unpaidCents;
   const columns: Column<PeriodPay>[] = [
     {
-      header: t('documents.claim.payPeriod'),
+      header: t('pdf.claim.payPeriod'),
       kind: 'label',
       formatCell: ({ range }) => formatter.formatDateRange(range),
     },
-    createSumColumn(t('documents.hours'), ({ pay }) => pay.workedMinutes, formatter.formatDuration),
-    createSumColumn(t('documents.claim.earned'), ({ pay }) => pay.grossCents, formatCents),
+    createSumColumn(t('pdf.hours'), ({ pay }) => pay.workedMinutes, formatter.formatDuration),
+    createSumColumn(t('pdf.claim.earned'), ({ pay }) => pay.grossCents, formatCents),
     {
-      ...createSumColumn(t('documents.claim.paid'), getPaidCents, formatCents),
-      emptyText: t('documents.claim.noStub'),
+      ...createSumColumn(t('pdf.claim.paid'), getPaidCents, formatCents),
+      emptyText: t('pdf.claim.noStub'),
     },
     {
-      ...createSumColumn(t('documents.claim.owed'), getOwedCents, formatCents),
-      emptyText: t('documents.claim.notCounted'),
+      ...createSumColumn(t('pdf.claim.owed'), getOwedCents, formatCents),
+      emptyText: t('pdf.claim.notCounted'),
     },
   ];
   // Earnings with no stub would read as unpaid beside the total paid.
   const totalRows = periods.filter(({ compared }) => compared);
   return renderTable(periods, columns, {
-    totalLabel: totalRows.length > 0 ? t('documents.claim.stubTotal') : undefined,
+    totalLabel: totalRows.length > 0 ? t('pdf.claim.stubTotal') : undefined,
     totalRows,
     formatDetail: (period) => describePeriod(context, claim, period),
   });
@@ -97,14 +97,14 @@ export function renderWeekTable(
 
   const columns: Column<WeekSubtotal>[] = [
     {
-      header: t('documents.claim.workweek'),
+      header: t('pdf.claim.workweek'),
       kind: 'label',
       formatCell: ({ range }) => formatter.formatDateRange(range),
     },
-    createSumColumn(t('documents.hours'), (week) => week.workedMinutes, formatDuration),
-    createSumColumn(t('documents.overtime'), (week) => week.overtimeMinutes, formatDuration),
-    createSumColumn(t('documents.claim.earned'), (week) => week.grossCents, formatCents),
-    createSumColumn(t('documents.netTips'), sumNetTipsCents, formatCents),
+    createSumColumn(t('pdf.hours'), (week) => week.workedMinutes, formatDuration),
+    createSumColumn(t('pdf.overtime'), (week) => week.overtimeMinutes, formatDuration),
+    createSumColumn(t('pdf.claim.earned'), (week) => week.grossCents, formatCents),
+    createSumColumn(t('pdf.netTips'), sumNetTipsCents, formatCents),
   ];
-  return renderTable(listWeekPay(claim, periods), columns, { totalLabel: t('documents.total') });
+  return renderTable(listWeekPay(claim, periods), columns, { totalLabel: t('pdf.total') });
 }

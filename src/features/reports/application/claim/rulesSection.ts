@@ -8,7 +8,7 @@ import { joinParts } from '@/utils/text';
 
 import { listAppliedRates } from '../../domain/claimRates';
 import { type Html, html } from '../../domain/html';
-import { renderTable } from '../documents/table';
+import { renderTable } from '../pdf/table';
 import type { ReportContext } from '../report.types';
 import type { Claim } from './claimQueries';
 
@@ -20,10 +20,10 @@ type Term = readonly [label: string, value: string | false | undefined];
 
 function getWorkdayTerm({ t, formatter }: ReportContext, { workdayStartMinute }: Job): Term {
   return [
-    t('documents.terms.workday'),
+    t('pdf.terms.workday'),
     workdayStartMinute === undefined
-      ? t('documents.terms.startDayWorkday')
-      : t('documents.terms.fixedWorkday', { time: formatter.formatTime(workdayStartMinute) }),
+      ? t('pdf.terms.startDayWorkday')
+      : t('pdf.terms.fixedWorkday', { time: formatter.formatTime(workdayStartMinute) }),
   ];
 }
 
@@ -36,10 +36,10 @@ function listSettingTerms({ t, formatter }: ReportContext, { job, range }: Claim
     const earlierLines = rows.slice(0, -1).flatMap((row, index) => {
       if (!('endDate' in row) || values[index] === values[index + 1]) return [];
       const date = formatter.formatDate(row.endDate, 'monthDayYear');
-      return t('documents.terms.until', { date, value: values[index] ?? t('jobs.no') });
+      return t('pdf.terms.until', { date, value: values[index] ?? t('jobs.no') });
     });
     const lastValue = values.at(-1);
-    const lastLine = t('documents.terms.afterward', { value: lastValue ?? t('jobs.no') });
+    const lastLine = t('pdf.terms.afterward', { value: lastValue ?? t('jobs.no') });
     return [
       getSettingLabel(name, t),
       earlierLines.length > 0 ? [...earlierLines, lastLine].join('\n') : lastValue,
@@ -70,7 +70,7 @@ function renderTermTable(context: ReportContext, claim: Claim): Html {
     ...job.options.map((option): Term => [t(`jobs.options.${option}.title`), t('history.yes')]),
   ].flatMap(([label, value]) => (value ? { label, value } : []));
   return renderTable(terms, [
-    { header: t('documents.terms.title'), kind: 'text', formatCell: (term) => term.label },
+    { header: t('pdf.terms.title'), kind: 'text', formatCell: (term) => term.label },
     { header: '', kind: 'text', formatCell: (term) => term.value },
   ]);
 }
@@ -80,7 +80,7 @@ function renderRateTable({ t, formatter }: ReportContext, { job, shifts }: Claim
   const formatRate = (cents: number): string => formatter.formatHourlyRate(cents, job.currency);
   return renderTable(rates, [
     {
-      header: t('documents.dates'),
+      header: t('pdf.dates'),
       kind: 'label',
       formatCell: ({ range }) => formatter.formatDateRange(range),
     },
@@ -90,18 +90,18 @@ function renderRateTable({ t, formatter }: ReportContext, { job, shifts }: Claim
       formatCell: ({ role }) => role ?? t('common.mainRole'),
     },
     {
-      header: t('documents.terms.paidRate'),
+      header: t('pdf.terms.paidRate'),
       kind: 'number',
       formatCell: ({ paidRateCents }) => formatRate(paidRateCents),
     },
     {
-      header: t('documents.terms.minimumWage'),
+      header: t('pdf.terms.minimumWage'),
       kind: 'number',
       formatCell: ({ minimum }) => minimum && formatRate(minimum.minWageCents),
-      emptyText: t('documents.terms.notChecked'),
+      emptyText: t('pdf.terms.notChecked'),
     },
     rates.some(({ minimum }) => minimum && minimum.minPaidRateCents < minimum.minWageCents) && {
-      header: t('documents.terms.minimumCashWage'),
+      header: t('pdf.terms.minimumCashWage'),
       kind: 'number',
       formatCell: ({ minimum }) => minimum && formatRate(minimum.minPaidRateCents),
     },

@@ -6,9 +6,9 @@ export const CoverContext = createContext<ReactElement | null>(null);
 
 /**
  * Draws the current cover over `children`, which stay mounted. A native modal has its own window
- * above the app, so each modal needs its own `Coverable`.
+ * above the app, so each modal needs its own `CoverHost`.
  */
-export function Coverable({ children }: PropsWithChildren): ReactElement {
+export function CoverHost({ children }: PropsWithChildren): ReactElement {
   const cover = useContext(CoverContext);
   return (
     <View style={styles.fill}>

@@ -47,19 +47,19 @@ export function renderJobSummary(context: ReportContext, job: Job, range: DateRa
   const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
   const earnings = getEarnings([job], records.shiftsByMonth, range);
   const totals = renderFields(
-    [t('documents.shifts'), formatter.formatNumber(earnings.shiftCount)],
-    [t('documents.hours'), formatter.formatDuration(earnings.workedMinutes)],
-    [t('documents.expectedWages'), formatCents(earnings.wagesCents)],
-    [t('documents.netTips'), formatCents(earnings.netTipsCents)],
+    [t('pdf.shifts'), formatter.formatNumber(earnings.shiftCount)],
+    [t('pdf.hours'), formatter.formatDuration(earnings.workedMinutes)],
+    [t('pdf.expectedWages'), formatCents(earnings.wagesCents)],
+    [t('pdf.netTips'), formatCents(earnings.netTipsCents)],
   );
   const wageTable = renderTable(
     listWageRows(context, job, range),
     [
-      { header: t('documents.expectedWages'), kind: 'text', formatCell: (line) => line.title },
-      { header: t('documents.calculation'), kind: 'label', formatCell: (line) => line.arithmetic },
-      createSumColumn(t('documents.amount'), (line) => line.amountCents, formatCents),
+      { header: t('pdf.expectedWages'), kind: 'text', formatCell: (line) => line.title },
+      { header: t('pdf.calculation'), kind: 'label', formatCell: (line) => line.arithmetic },
+      createSumColumn(t('pdf.amount'), (line) => line.amountCents, formatCents),
     ],
-    { totalLabel: t('documents.total') },
+    { totalLabel: t('pdf.total') },
   );
   return html`<h2>${job.name}</h2>
     <p>${joinParts([job.employer, job.employerAddress])}</p>
@@ -86,29 +86,29 @@ export function renderShiftMonth(
 
   const columns: (Column<Shift> | false)[] = [
     {
-      header: t('documents.date'),
+      header: t('pdf.date'),
       kind: 'label',
       formatCell: (shift) => formatter.formatDate(shift.date, 'weekdayMonthDay'),
     },
     {
-      header: t('documents.times'),
+      header: t('pdf.times'),
       kind: 'text',
       formatCell: (shift) => formatShiftTimes(context, shift),
     },
     createSumColumn(
-      t('documents.hours'),
+      t('pdf.hours'),
       (shift) => getWorkedMinutes(job, shift.time),
       formatter.formatDuration,
     ),
     createMoneyColumn(t('history.fields.salesCents'), (shift) => shift.salesCents),
-    createMoneyColumn(t('documents.tipLines.cash'), (shift) => shift.cashTipsCents),
-    createMoneyColumn(t('documents.tipLines.card'), (shift) => shift.cardTipsCents),
+    createMoneyColumn(t('pdf.tipLines.cash'), (shift) => shift.cashTipsCents),
+    createMoneyColumn(t('pdf.tipLines.card'), (shift) => shift.cardTipsCents),
     createMoneyColumn(t('history.fields.tipOutCents'), (shift) => shift.tipOutCents),
     createMoneyColumn(t('history.fields.pool'), calculatePoolChangeCents),
-    createMoneyColumn(t('documents.netTips'), calculateNetTipsCents),
+    createMoneyColumn(t('pdf.netTips'), calculateNetTipsCents),
   ];
   const table = renderTable(shifts, columns, {
-    totalLabel: t('documents.total'),
+    totalLabel: t('pdf.total'),
     formatDetail: ({ role, section, distance, notes }) =>
       joinParts([
         role,

@@ -1,4 +1,4 @@
-import { html, type Html } from '../../domain/html';
+import { type Html, html } from '../../domain/html';
 
 /** A field with no value is left blank, to fill in by hand. */
 type Field = readonly [label: string, value?: string];

@@ -7,5 +7,5 @@ import type { ReportContext } from '../report.types';
 export function renderWorkdayNote({ t, formatter }: ReportContext, job: Job): HtmlContent {
   if (job.workdayStartMinute === undefined) return undefined;
   const time = formatter.formatTime(job.workdayStartMinute);
-  return html`<p class="note">${t('documents.workdayNote', { time })}</p>`;
+  return html`<p class="note">${t('pdf.workdayNote', { time })}</p>`;
 }

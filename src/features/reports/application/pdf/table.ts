@@ -1,6 +1,6 @@
 import { sumBy } from '@/utils/collections';
 
-import { html, type Html } from '../../domain/html';
+import { type Html, html } from '../../domain/html';
 
 export interface Column<Row> {
   header: string;

@@ -6,7 +6,7 @@ import { joinParts } from '@/utils/text';
 import type { ReportContext } from '../report.types';
 
 export function formatShiftTimes({ t, formatter }: ReportContext, { time }: Shift): string {
-  return formatClockTimes(time, formatter) ?? t('documents.hoursOnly');
+  return formatClockTimes(time, formatter) ?? t('pdf.hoursOnly');
 }
 
 /** Identifies a shift on two lines, also among several of one day. */

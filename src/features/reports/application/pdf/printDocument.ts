@@ -46,7 +46,7 @@ function renderDocument(
         <header>
           <h1>${document.title}</h1>
           <p>${document.subtitle}</p>
-          <p class="note">${t('documents.madeWith', { date })} · ${t('common.disclaimer')}</p>
+          <p class="note">${t('pdf.madeWith', { date })} · ${t('common.disclaimer')}</p>
         </header>
         ${renderDamageWarning(context, document.range)} ${document.body}
       </body>

@@ -1,4 +1,4 @@
-import { html, type Html } from '../../domain/html';
+import { type Html, html } from '../../domain/html';
 import type { PageLayout } from '../../domain/pageLayout';
 
 /** The app's fonts are not available to the printer, so documents use the system's. */
