@@ -1,10 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
 import { completeOnboarding, enterFirstJob } from '@test/actions/onboarding';
 import { renderApp } from '@test/renderApp';
 import { readStoredJob } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 const renderNewInstall = () => renderApp({ jobs: [], tier: 'free', now: '2027-03-19 18:00' });
 
@@ -104,7 +103,7 @@ it('shows the rule, its date and what is not counted for the tapped region', asy
 
   expect(screen.getByText('Overtime after 40 hours a week, at 1.5 times.')).toBeOnTheScreen();
   expect(screen.getByText(/^Rules as of Jan 7, 2027/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Not counted: holiday pay based on past earnings/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not counted: fixed salaries/)).toBeOnTheScreen();
 });
 
 it('lets a job outside the listed regions use any currency', async () => {

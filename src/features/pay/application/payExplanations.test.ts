@@ -1,7 +1,8 @@
-import { createLocale } from '@/i18n/locale';
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob, buildRegionJob } from '@test/builders/jobs';
 import { buildDailyShifts, buildTimedShift, groupShiftsByMonth } from '@test/builders/shifts';
+
+import { createLocale } from '@/i18n/locale';
 
 import { explainGross, explainPayLine, explainRounding } from './payExplanations';
 import { getPayBreakdown } from './payQueries';
@@ -100,7 +101,7 @@ it('names the region, its date and what it leaves out for the gross', () => {
   const { rules, source } = explainGross(0, buildContext(buildRegionJob('us-ca'), []));
 
   expect(rules.join(' ')).toMatch(
-    /California: Overtime after 8 hours.*Not counted: pay for missed/,
+    /California: Overtime after 8 hours.*Not counted: the overtime rule/,
   );
   expect(source).toMatch(/^Rules as of Jan 7, 2027: California Labor Code/);
 });

@@ -55,7 +55,7 @@ it('gives the date and statute', () => {
 
 it("lists the region's own omissions before the general ones", () => {
   expect(describeJob({ ruleSetId: 'us-ny' }).notCounted).toMatch(
-    /^Not counted: spread-of-hours pay, paid leave/,
+    /^Not counted: the limit on untipped work, fixed salaries/,
   );
 });
 

@@ -18,7 +18,7 @@ interface RuleSetText {
   rule: string;
   /** "Rules as of Jan 7, 2027 (Fair Labor Standards Act)." Undefined when there is no statute. */
   source: string | undefined;
-  /** "Not counted: paid leave, …" */
+  /** "Not counted: fixed salaries, …" */
   notCounted: string;
 }
 

@@ -22,6 +22,7 @@ export const ASIA_AFRICA_RULE_SETS: RuleSet[] = [
       createDayPremium('holiday', 2.6, { isRestDay: true }),
       { reason: 'night', operation: 'multiply', value: 1.1, window: createTimeWindow(22, 6) },
     ],
+    notCounted: ['undeclaredIslamicHolidays'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -63,5 +64,6 @@ export const ASIA_AFRICA_RULE_SETS: RuleSet[] = [
         withoutOption: 'shiftWorker',
       },
     ],
+    notCounted: ['undeclaredIslamicHolidays'],
   },
 ];

@@ -7,7 +7,6 @@ const CANADA_DEFAULTS = {
   countryCode: 'CA',
   currency: 'CAD',
   workweekStartDay: SUNDAY,
-  notCounted: ['holidayPayFromPastEarnings'],
 } satisfies Partial<RuleSet>;
 
 export const CANADA_RULE_SETS: RuleSet[] = [
@@ -17,6 +16,12 @@ export const CANADA_RULE_SETS: RuleSet[] = [
     statute: 'Employment Standards Act, 2000',
     minimums: INTERNATIONAL_MINIMUM_WAGES['ca-on'],
     overtime: { weekly: [{ hours: 44 }], excludesHolidays: true },
+    holidayPay: {
+      lookbackDays: 28,
+      lookbackEnd: 'workweek',
+      includes: 'wageSupplement',
+      divisor: 20,
+    },
     premiums: [createOvertimePremium(1, 1.5), createDayPremium('holiday', 1.5)],
   },
   {
@@ -26,6 +31,7 @@ export const CANADA_RULE_SETS: RuleSet[] = [
     minimums: INTERNATIONAL_MINIMUM_WAGES['ca-qc'],
     tippedMinimums: INTERNATIONAL_MINIMUM_WAGES['ca-qc-tipped'],
     overtime: { weekly: [{ hours: 40 }] },
+    holidayPay: { lookbackDays: 28, lookbackEnd: 'workweek', includes: 'netTips', divisor: 20 },
     premiums: [createOvertimePremium(1, 1.5)],
   },
   {
@@ -37,6 +43,12 @@ export const CANADA_RULE_SETS: RuleSet[] = [
       daily: [{ hours: 8 }],
       weekly: [{ hours: 40 }],
       tier2: { per: 'workday', counts: 'workedHours', threshold: [{ hours: 12 }] },
+    },
+    holidayPay: {
+      lookbackDays: 30,
+      lookbackEnd: 'holiday',
+      includes: 'paidLeave',
+      minPaidDays: 15,
     },
     premiums: [
       createOvertimePremium(1, 1.5),
@@ -50,6 +62,11 @@ export const CANADA_RULE_SETS: RuleSet[] = [
     statute: 'Employment Standards Code, RSA 2000, c. E-9',
     minimums: INTERNATIONAL_MINIMUM_WAGES['ca-ab'],
     overtime: { daily: [{ hours: 8 }], weekly: [{ hours: 44 }], excludesHolidays: true },
+    holidayPay: {
+      lookbackDays: 28,
+      lookbackEnd: 'holiday',
+      regularWeekday: { minCount: 5, weekCount: 9 },
+    },
     premiums: [createOvertimePremium(1, 1.5), createDayPremium('holiday', 1.5)],
   },
 ];

@@ -21,7 +21,7 @@ export const CONTRACT_RULE_SETS: RuleSet[] = [
     currency: 'EUR',
     statute: 'National Minimum Wage Act 2000',
     minimums: INTERNATIONAL_MINIMUM_WAGES.ie,
-    notCounted: ['holidayPayFromPastEarnings'],
+    notCounted: ['holidayPay'],
   },
   {
     ...CUSTOM,

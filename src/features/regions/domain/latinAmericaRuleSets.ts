@@ -3,6 +3,9 @@ import type { Premium, PremiumCondition, RuleSet, Threshold } from './ruleSet.ty
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS, SUNDAY } from './ruleSetParts';
 import { createTimeWindow } from './timeWindow';
 
+/** Six worked days earn one paid rest day. */
+const PAID_REST_DAY_RATIO = 1 / 6;
+
 /** Returns 8 hours, or `compressedHours` on a compressed schedule. */
 function createDailyThreshold(compressedHours: number | null): Threshold {
   return [{ hours: 8 }, { hours: compressedHours, option: 'compressedSchedule' }];
@@ -67,7 +70,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
       createDayPremium('holiday', 3),
       { reason: 'sunday', operation: 'add', value: 0.25, weekdays: [SUNDAY], tiers: [0] },
     ],
-    notCounted: ['paidRestDays'],
+    paidRestDayRatio: PAID_REST_DAY_RATIO,
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -98,7 +101,8 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
       },
     ],
     hasShortNightHour: true,
-    notCounted: ['paidRestDays', 'nightDailyLimit'],
+    paidRestDayRatio: PAID_REST_DAY_RATIO,
+    notCounted: ['restDayPayOnOvertime', 'nightDailyLimit'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -144,7 +148,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
         options: ['commerceOrServices'],
       },
     ],
-    notCounted: ['paidRestDays'],
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -175,7 +178,7 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
       ...createColombianDayPremiums(1.9, { effectiveFrom: '2026-07-01' }),
       ...createColombianDayPremiums(2, { effectiveFrom: '2027-07-01' }),
     ],
-    notCounted: ['paidRestDays'],
+    paidRestDayRatio: PAID_REST_DAY_RATIO,
   },
   {
     ...RULE_SET_DEFAULTS,
@@ -196,7 +199,8 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
       createDayPremium('restDay', 2),
       createDayPremium('holiday', 3),
     ],
-    notCounted: ['paidRestDays', 'nightWageFloor'],
+    paidRestDayRatio: PAID_REST_DAY_RATIO,
+    notCounted: ['nightWageFloor'],
   },
   {
     ...RULE_SET_DEFAULTS,

@@ -9,6 +9,9 @@ export const jobOptionSchema = z.enum([
   'sixDayWeek',
   'ordinarilyWorksSundays',
   'shiftWorker',
+  'outsideHospitality',
+  'voluntarySplitShifts',
+  'restDayIncluded',
 ]);
 export type JobOption = z.infer<typeof jobOptionSchema>;
 

@@ -13,7 +13,8 @@ export interface RuleSetUsage {
   usesTipCredit: boolean;
 }
 
-export function getRuleSetUsage({ overtime, premiums, minimums }: RuleSet): RuleSetUsage {
+export function getRuleSetUsage(ruleSet: RuleSet): RuleSetUsage {
+  const { overtime, premiums, minimums } = ruleSet;
   const thresholds = [
     overtime.daily,
     overtime.weekly,
@@ -24,6 +25,9 @@ export function getRuleSetUsage({ overtime, premiums, minimums }: RuleSet): Rule
     ...thresholds.flatMap((threshold) => threshold ?? []).map(({ option }) => option),
     ...premiums.flatMap(({ options = [], withoutOption }) => [...options, withoutOption]),
   ]);
+  if (ruleSet.hasHospitalityOnlyTipCredit) usedOptions.add('outsideHospitality');
+  if (ruleSet.hasSplitShiftPremium) usedOptions.add('voluntarySplitShifts');
+  if (ruleSet.paidRestDayRatio) usedOptions.add('restDayIncluded');
   return {
     options: jobOptionSchema.options.filter((option) => usedOptions.has(option)),
     usesRestDays: premiums.some((premium) => premium.isRestDay),

@@ -25,10 +25,11 @@ it('throws for an unknown id', () => {
 
 it.each([
   ['us', []],
-  ['us-ca', ['compressedSchedule']],
+  ['us-ca', ['compressedSchedule', 'voluntarySplitShifts']],
+  ['us-ny', ['outsideHospitality']],
   ['au-hospitality', ['casual']],
   ['au-restaurant', ['casual', 'awardLevel3OrHigher']],
-  ['co', ['compressedSchedule', 'nonSundayRestDay']],
+  ['co', ['compressedSchedule', 'nonSundayRestDay', 'restDayIncluded']],
   ['za', ['sixDayWeek', 'ordinarilyWorksSundays']],
 ])('%s uses the options %j', (ruleSetId, options) => {
   expect(getRuleSetUsage(getRuleSet(ruleSetId)).options).toEqual(options);

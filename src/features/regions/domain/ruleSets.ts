@@ -7,13 +7,13 @@ import type { NotCounted, RuleSet } from './ruleSet.types';
 import { US_RULE_SETS } from './usRuleSets';
 
 export const NOT_COUNTED_EVERYWHERE: readonly NotCounted[] = [
-  'paidLeave',
-  'unworkedHolidays',
+  'fixedSalaries',
   'collectiveAgreements',
   'hourBanks',
   'multiWeekAveraging',
   'callInPay',
   'specialMinimums',
+  'localHolidays',
 ];
 
 const RULE_SETS = [

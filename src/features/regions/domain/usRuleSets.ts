@@ -36,18 +36,25 @@ const STATE_OVERRIDES: Partial<Record<UsStateId, Partial<RuleSet>>> = {
       seventhDay: { tier2AfterHours: 8 },
     },
     hasSplitShiftPremium: true,
-    notCounted: ['mealAndRestPremiums'],
+    mealBreakRule: { minutes: 30, deadlineHours: [5, 10] },
+    forbidsCardFee: true,
+    notCounted: ['flatSumBonuses'],
   },
   'us-co': {
     statute: 'COMPS Order, 7 CCR 1103-1',
     overtime: { daily: [{ hours: 12 }], consecutive: [{ hours: 12 }], weekly: WEEKLY_40 },
+    notCounted: ['mealAndRestPremiums'],
   },
-  'us-hi': { notCounted: ['tipCreditCondition'] },
+  'us-ct': { notCounted: ['seventhDay'] },
+  'us-hi': { tipCreditMarginCents: 700 },
   'us-ky': {
     statute: 'Kentucky Revised Statutes 337.050, 337.285',
     overtime: { weekly: WEEKLY_40, seventhDay: { onlyOverWeeklyHours: 40 } },
   },
-  'us-ma': { notCounted: ['perShiftShortfall'] },
+  'us-ma': { hasPerShiftTipCredit: true, forbidsCardFee: true },
+  'us-me': { forbidsCardFee: true },
+  'us-mn': { forbidsCardFee: true, notCounted: ['mealAndRestPremiums'] },
+  'us-nj': { forbidsCardFee: true },
   'us-nv': {
     statute: 'Nevada Revised Statutes 608.018',
     overtime: {
@@ -56,8 +63,17 @@ const STATE_OVERRIDES: Partial<Record<UsStateId, Partial<RuleSet>>> = {
       rollingWorkday: { exemptMinimumMultiple: 1.5 },
     },
   },
-  'us-ny': { notCounted: ['spreadOfHours'] },
-  'us-or': { statute: 'Oregon Revised Statutes 653.025, 653.261' },
+  'us-ny': {
+    hasHospitalityOnlyTipCredit: true,
+    maxSpreadHours: 10,
+    notCounted: ['untippedWorkLimit'],
+  },
+  'us-or': {
+    statute: 'Oregon Revised Statutes 653.025, 653.261',
+    notCounted: ['mealAndRestPremiums'],
+  },
+  'us-pa': { forbidsCardFee: true },
+  'us-wa': { notCounted: ['mealAndRestPremiums'] },
 };
 
 function createStateRuleSet(id: UsStateId): RuleSet {
