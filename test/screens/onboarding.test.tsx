@@ -102,7 +102,7 @@ it('shows the rule, its date and what is not counted for the tapped region', asy
   await pressControl('Québec, Canada');
 
   expect(screen.getByText('Overtime after 40 hours a week, at 1.5 times.')).toBeOnTheScreen();
-  expect(screen.getByText(/^Rules as of Jan 7, 2027/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Rules as of Jan 8, 2027/)).toBeOnTheScreen();
   expect(screen.getByText(/^Not counted: fixed salaries/)).toBeOnTheScreen();
 });
 

@@ -103,7 +103,7 @@ it('names the region, its date and what it leaves out for the gross', () => {
   expect(rules.join(' ')).toMatch(
     /California: Overtime after 8 hours.*Not counted: the overtime rule/,
   );
-  expect(source).toMatch(/^Rules as of Jan 7, 2027: California Labor Code/);
+  expect(source).toMatch(/^Rules as of Jan 8, 2027: California Labor Code/);
 });
 
 it('lists the minutes that rounding adds to or removes from each shift', () => {

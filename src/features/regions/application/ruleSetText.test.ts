@@ -49,7 +49,7 @@ it("states the contract's overtime where the law sets none", () => {
 
 it('gives the date and statute', () => {
   expect(describeJob({ ruleSetId: 'mx' }).source).toBe(
-    'Rules as of Jan 7, 2027: Ley Federal del Trabajo.',
+    'Rules as of Jan 8, 2027: Ley Federal del Trabajo.',
   );
 });
 

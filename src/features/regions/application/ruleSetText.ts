@@ -16,7 +16,7 @@ interface RuleSetText {
   name: string;
   /** "Overtime after 40 hours a week, at 1.5 times." */
   rule: string;
-  /** "Rules as of Jan 7, 2027 (Fair Labor Standards Act)." Undefined when there is no statute. */
+  /** "Rules as of Jan 8, 2027 (Fair Labor Standards Act)." Undefined when there is no statute. */
   source: string | undefined;
   /** "Not counted: fixed salaries, …" */
   notCounted: string;

@@ -7,6 +7,8 @@ const AWARD_DEFAULTS = {
   ...RULE_SET_DEFAULTS,
   countryCode: 'AU',
   currency: 'AUD',
+  tableId: 'au',
+  variantKind: 'state',
   minimums: INTERNATIONAL_MINIMUM_WAGES.au,
   overtime: {
     daily: [{ hours: 11.5 }, { hours: 12, option: 'casual' }],

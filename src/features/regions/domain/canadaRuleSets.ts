@@ -7,6 +7,7 @@ const CANADA_DEFAULTS = {
   countryCode: 'CA',
   currency: 'CAD',
   workweekStartDay: SUNDAY,
+  usualPayPeriod: 'biweekly',
 } satisfies Partial<RuleSet>;
 
 export const CANADA_RULE_SETS: RuleSet[] = [

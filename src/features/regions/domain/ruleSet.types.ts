@@ -141,10 +141,22 @@ export interface RuleSet {
   rulesDate: CalendarDate;
   /** The default for a new job. 0 is Sunday. */
   workweekStartDay: number;
+  /** The default for a new job. */
+  usualPayPeriod: 'weekly' | 'biweekly' | 'semimonthly' | 'monthly';
+  /** A month, or half of one, is usually paid on its last day. */
+  paysOnPeriodEnd?: boolean;
   /** A 14-day workweek starts on the job's `periodAnchor`. */
   workweekDays: 7 | 14;
   /** US rules: extra pay counts toward the minimum, and premiums use the week's regular rate. */
   usesRegularRate: boolean;
+  /** Names the rule set's series in the minimum and holiday tables. Absent: its `id` does. */
+  tableId?: string;
+  /** The series that applies before the first row of the rule set's own. */
+  federalTableId?: string;
+  /** What the rule set's variants stand for. Absent: cities, counties or other areas. */
+  variantKind?: 'state' | 'age';
+  /** Nearly every worker is under a state's rule set instead, so it is never a default. */
+  isFederal?: boolean;
   minimums: readonly MinimumWage[];
   /** Replaces `minimums` for a tipped job. */
   tippedMinimums?: readonly MinimumWage[];

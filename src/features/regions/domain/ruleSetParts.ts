@@ -5,8 +5,9 @@ export const MONDAY = 1;
 export const SATURDAY = 6;
 
 export const RULE_SET_DEFAULTS = {
-  rulesDate: '2027-01-07',
+  rulesDate: '2027-01-08',
   workweekStartDay: MONDAY,
+  usualPayPeriod: 'weekly',
   workweekDays: 7,
   usesRegularRate: false,
   minimums: [],

@@ -1,3 +1,4 @@
+import { allowsTipCredit } from './legalMinimum';
 import { type JobOption, jobOptionSchema } from './overtimeSettings.types';
 import type { RuleSet } from './ruleSet.types';
 
@@ -14,7 +15,7 @@ export interface RuleSetUsage {
 }
 
 export function getRuleSetUsage(ruleSet: RuleSet): RuleSetUsage {
-  const { overtime, premiums, minimums } = ruleSet;
+  const { overtime, premiums } = ruleSet;
   const thresholds = [
     overtime.daily,
     overtime.weekly,
@@ -31,10 +32,10 @@ export function getRuleSetUsage(ruleSet: RuleSet): RuleSetUsage {
   return {
     options: jobOptionSchema.options.filter((option) => usedOptions.has(option)),
     usesRestDays: premiums.some((premium) => premium.isRestDay),
-    usesHolidays: premiums.some((premium) => premium.isHoliday),
+    usesHolidays: premiums.some((premium) => premium.isHoliday) || ruleSet.holidayPay !== undefined,
     usesSpecialHolidays: premiums.some((premium) => premium.isSpecialHoliday),
     usesContractOvertime: overtime.isContractual === true,
     usesDailyThreshold: overtime.daily !== undefined,
-    usesTipCredit: minimums.some((minimum) => minimum.minCashWageCents !== undefined),
+    usesTipCredit: allowsTipCredit(ruleSet.id),
   };
 }

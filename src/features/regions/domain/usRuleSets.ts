@@ -82,16 +82,18 @@ function createStateRuleSet(id: UsStateId): RuleSet {
     id,
     minimums: STATE_MINIMUMS[id] ?? FEDERAL.minimums,
     federalMinimums: FEDERAL.minimums,
+    federalTableId: FEDERAL.id,
     ...STATE_OVERRIDES[id],
   };
 }
 
 export const US_RULE_SETS: RuleSet[] = [
-  FEDERAL,
+  { ...FEDERAL, isFederal: true },
   ...US_STATE_IDS.map(createStateRuleSet),
   {
     ...createStateRuleSet('us-or'),
     id: 'us-or-manufacturing',
+    tableId: 'us-or',
     statute: 'Oregon Revised Statutes 652.020',
     overtime: { daily: [{ hours: 10 }], weekly: WEEKLY_40 },
   },
@@ -103,11 +105,13 @@ export const US_RULE_SETS: RuleSet[] = [
     workweekStartDay: MONDAY,
     minimums: US_MINIMUM_WAGES['us-pr'],
     federalMinimums: FEDERAL.minimums,
+    federalTableId: FEDERAL.id,
     overtime: { daily: DAILY_8_OR_10, weekly: WEEKLY_40, seventhDay: {} },
   },
   {
     ...FEDERAL,
     id: 'us-8-80',
+    tableId: FEDERAL.id,
     statute: 'Fair Labor Standards Act, 29 U.S.C. § 207(j)',
     workweekDays: 14,
     overtime: { daily: [{ hours: 8 }], weekly: [{ hours: 80 }] },
