@@ -1,13 +1,14 @@
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildPayRecords, buildShift } from '@test/builders/shifts';
+import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
+import { listImportedValues, previewCsv } from '@test/operations/csvImport';
+
 import { exportShiftsCsv } from '@/features/csvExport/application/exportShiftsCsv';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createLocale } from '@/i18n/locale';
 import { MS_PER_HOUR } from '@/utils/localTime';
-import { buildDeviceLocale } from '@test/builders/deviceLocale';
-import { buildJob } from '@test/builders/jobs';
-import { buildHoursShift, buildShift, groupShiftsByMonth } from '@test/builders/shifts';
-import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
-import { listImportedValues, previewCsv } from '@test/operations/csvImport';
 
 const RANGE = { start: '2026-01-01', end: '2027-12-31' };
 const CAFE = buildJob({ name: 'Café São João', roundingMinutes: 15 });
@@ -49,7 +50,7 @@ const SHIFTS = [
 
 function exportCsv(shifts, { jobs = [CAFE], language = 'en', decimalSeparator = '.' } = {}) {
   const locale = createLocale(language, buildDeviceLocale({ decimalSeparator }));
-  return exportShiftsCsv({ jobs, shiftsByMonth: groupShiftsByMonth(shifts), range: RANGE, locale });
+  return exportShiftsCsv({ jobs, records: buildPayRecords(shifts), range: RANGE, locale });
 }
 
 async function exportAndImport(shifts, options = {}) {
@@ -82,7 +83,7 @@ it.each([
 it('restores 21 h 5 min, 446.67 in wages and 1,370.83 in net tips', async () => {
   const importedShifts = (await exportAndImport(SHIFTS)).map((values) => buildShift(values));
 
-  expect(getEarnings([CAFE], groupShiftsByMonth(importedShifts), RANGE)).toEqual({
+  expect(getEarnings([CAFE], buildPayRecords(importedShifts), RANGE)).toEqual({
     shiftCount: 3,
     workedMinutes: 1265,
     wagesCents: 44_667,

@@ -5,14 +5,14 @@ import { DOCUMENT_NAMES } from '@/database/documents';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
-import { getMonthRange } from '@/utils/calendarDate';
+import { listUnloadedMonths } from '@/features/shifts/domain/shiftsByMonth';
 
 /** Opens the stored records as a new process would, with the whole history loaded. */
 export async function openDatabase({ storage, clock }) {
   const database = createDatabase(storage, clock);
   await database.open();
-  for (const month of database.store.getState().unloadedMonths) {
-    await database.loadRange(getMonthRange(month));
+  for (const month of listUnloadedMonths(database.store.getState().shiftsByMonth)) {
+    await database.loadMonths([month]);
   }
   return database;
 }

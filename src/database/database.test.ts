@@ -6,6 +6,7 @@ import { createFakeClock } from '@test/clock.fake';
 import { createFakeStorage } from '@test/storage.fake';
 
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { listUnloadedMonths } from '@/features/shifts/domain/shiftsByMonth';
 
 import { createDatabase } from './database';
 
@@ -46,14 +47,27 @@ beforeEach(async () => {
 describe('loading', () => {
   it('reads only the months of the last 52 days at launch', async () => {
     const database = await launchDatabase();
-    expect(listShiftIds(database)).toEqual(['2027-01-30', '2027-03-15']);
-    expect(database.store.getState().unloadedMonths).toEqual(['2025-06']);
+    expect(listUnloadedMonths(database.store.getState().shiftsByMonth)).toEqual(['2025-06']);
   });
 
-  it('loads an older range on request', async () => {
+  it('refuses to list a history that is loaded in part', async () => {
     const database = await launchDatabase();
-    await database.loadRange({ start: '2025-06-01', end: '2025-06-02' });
-    expect(listShiftIds(database)).toContain('2025-06-10');
+    expect(() => listShiftIds(database)).toThrow('Months 2025-06 are not loaded');
+  });
+
+  it('loads the months that a query reads', async () => {
+    const database = await launchDatabase();
+    expect(
+      await database.runQuery(({ shiftsByMonth }) => listAllShifts(shiftsByMonth)),
+    ).toHaveLength(3);
+  });
+
+  it('loads the months that a commit reads', async () => {
+    const database = await launchDatabase();
+    await database.commit(({ shiftsByMonth }) => ({
+      deletedShiftIds: [listAllShifts(shiftsByMonth)[0].id],
+    }));
+    expect((await readAfterRestart()).shiftIds).toEqual(['2027-01-30', '2027-03-15']);
   });
 
   it('keeps a save made while the history loads', async () => {

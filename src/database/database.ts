@@ -4,10 +4,12 @@ import { type Clock, getLocalNow } from '@/core/clock';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
 import { shiftSchema } from '@/features/shifts/domain/shift.types';
-import { type CalendarMonth, getMonth, listMonths } from '@/utils/calendarDate';
+import { listUnloadedMonths } from '@/features/shifts/domain/shiftsByMonth';
+import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
 import { createTaskQueue, yieldToEventLoop } from '@/utils/scheduling';
 
-import type { Changes, Database, Records } from './database.types';
+import { attemptQuery } from './attemptQuery';
+import type { Changes, Database, RecordQuery, Records } from './database.types';
 import { DOCUMENT_NAMES, type Documents, documentsSchema, EMPTY_DOCUMENTS } from './documents';
 import {
   deleteDiscardedGenerations,
@@ -29,7 +31,6 @@ const INITIAL_RECORDS: Records = {
   status: 'loading',
   generation: INITIAL_GENERATION,
   shiftsByMonth: {},
-  unloadedMonths: [],
   damagedMonths: [],
   damagedDocuments: [],
 };
@@ -43,7 +44,7 @@ function pickChangedDocuments(changes: Changes): Partial<Documents> {
 export function createDatabase(storage: KeyValueStorage, clock: Clock): Database {
   const store = createStore<Records>(() => INITIAL_RECORDS);
   const enqueue = createTaskQueue();
-  /** Serializes `loadHistory` calls, so that a save waits for one batch at most. */
+  /** Serializes long loads, so that a save waits for one batch at most. */
   const enqueueHistoryLoad = createTaskQueue();
   let repository: RecordRepository | undefined;
   /** True after a rejected write of the pointer, which may still have been stored. */
@@ -56,7 +57,8 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     return repository;
   }
 
-  async function loadMonths(months: readonly CalendarMonth[]): Promise<void> {
+  async function addMonths(months: readonly CalendarMonth[]): Promise<void> {
+    if (months.length === 0) return;
     store.setState(await readMonths(getRepository(), store.getState(), months));
   }
 
@@ -94,22 +96,30 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     needsPointerRollback = false;
   }
 
-  async function prefetchMonths(startIndex: number): Promise<void> {
-    const { unloadedMonths } = store.getState();
-    for (const month of unloadedMonths.slice(startIndex, startIndex + HISTORY_BATCH_MONTH_COUNT)) {
-      await getRepository().readMonth(month);
+  /** Reads in batches but updates the store once, so that the screens render once. */
+  async function loadInBatches(months: readonly CalendarMonth[]): Promise<void> {
+    const missingMonths = listUnloadedMonths(store.getState().shiftsByMonth, months);
+    for (const [index, month] of missingMonths.entries()) {
+      if (index % HISTORY_BATCH_MONTH_COUNT === 0) await yieldToEventLoop();
+      await enqueue(() => getRepository().readMonth(month));
     }
+    await enqueue(() => addMonths(missingMonths));
   }
 
-  /** Reads in batches but updates the store once, so that the screens render once. */
-  async function loadRemainingMonths(): Promise<void> {
-    const monthCount = store.getState().unloadedMonths.length;
-    if (monthCount === 0) return;
-    for (let startIndex = 0; startIndex < monthCount; startIndex += HISTORY_BATCH_MONTH_COUNT) {
-      await yieldToEventLoop();
-      await enqueue(() => prefetchMonths(startIndex));
-    }
-    await enqueue(() => loadMonths(store.getState().unloadedMonths));
+  function loadMonths(months: readonly CalendarMonth[]): Promise<void> {
+    return months.length > HISTORY_BATCH_MONTH_COUNT
+      ? enqueueHistoryLoad(() => loadInBatches(months))
+      : enqueue(() => addMonths(months));
+  }
+
+  async function completeQuery<Result>(
+    query: RecordQuery<Result>,
+    loadMissingMonths: Database['loadMonths'],
+  ): Promise<Result> {
+    const attempt = attemptQuery(query, store.getState());
+    if (!attempt.missingMonths) return attempt.result;
+    await loadMissingMonths(attempt.missingMonths);
+    return completeQuery(query, loadMissingMonths);
   }
 
   async function writeChanges(changes: Changes): Promise<void> {
@@ -125,7 +135,7 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
       ...new Set([...savedShifts.map((shift) => getMonth(shift.date)), ...sourceMonths]),
     ];
     if (months.length === 0 && Object.keys(documents).length === 0) return;
-    await loadMonths(months);
+    await addMonths(months);
 
     const { shiftsByMonth } = store.getState();
     const changedMonths = applyShiftChanges(shiftsByMonth, {
@@ -144,9 +154,12 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
   return {
     store,
     open: () => enqueue(open),
-    loadRange: (range) => enqueue(() => loadMonths(listMonths(range))),
-    loadHistory: () => enqueueHistoryLoad(loadRemainingMonths),
-    commit: (getChanges) => enqueue(() => writeChanges(getChanges(store.getState()))),
+    loadMonths,
+    loadHistory: () =>
+      enqueueHistoryLoad(() => loadInBatches(Object.keys(store.getState().shiftsByMonth))),
+    runQuery: (query) => completeQuery(query, loadMonths),
+    commit: (getChanges) =>
+      enqueue(async () => writeChanges(await completeQuery(getChanges, addMonths))),
     switchGeneration: (prepareGeneration) =>
       enqueue(async () => switchGeneration(await prepareGeneration(store.getState()))),
     deleteDiscardedGenerations: (deleteFiles) =>

@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand';
 
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import type { CalendarMonth, DateRange } from '@/utils/calendarDate';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
+import type { CalendarMonth } from '@/utils/calendarDate';
 
 import type { DocumentName, Documents } from './documents';
 import type { GenerationPointer } from './generations';
@@ -11,11 +12,16 @@ export interface Records extends Documents {
   status: 'loading' | 'ready' | 'failed' | 'unsupportedVersion';
   generation: GenerationPointer;
   shiftsByMonth: ShiftsByMonth;
-  /** Stored months that `shiftsByMonth` does not have yet, newest first. */
-  unloadedMonths: readonly CalendarMonth[];
+  /** Of the months that have been read. */
   damagedMonths: readonly CalendarMonth[];
   damagedDocuments: readonly DocumentName[];
 }
+
+/** The records that are safe to read outside a `RecordQuery`. */
+export type RecordsWithoutShifts = Omit<Records, 'shiftsByMonth'>;
+
+/** Reading an unloaded month stops it, and it runs again later, so it must have no side effects. */
+export type RecordQuery<Result> = (records: Records) => Result;
 
 /** Each document given replaces the stored one. */
 export interface Changes extends Partial<Documents> {
@@ -29,14 +35,17 @@ export interface Database {
   readonly store: StoreApi<Records>;
   /** Loads the documents and the latest months, unless already open. It reports through `status`. */
   open(): Promise<void>;
-  loadRange(range: DateRange): Promise<void>;
-  /** Loads every remaining month, in batches that let input and saves run between them. */
+  /** Loads `months`. Many are read in batches that let input and saves run between them. */
+  loadMonths(months: readonly CalendarMonth[]): Promise<void>;
   loadHistory(): Promise<void>;
+  /** Resolves to the result of `query`, after loading the months that it reads. */
+  runQuery<Result>(query: RecordQuery<Result>): Promise<Result>;
   /**
    * Runs `getChanges` on the latest records after all earlier commits, and stores its result in one
    * transaction. It rejects, with nothing changed, if `getChanges` throws or the write fails.
+   * Like any query, `getChanges` runs again after a month that it reads has loaded.
    */
-  commit(getChanges: (records: Records) => Changes): Promise<void>;
+  commit(getChanges: RecordQuery<Changes>): Promise<void>;
   /**
    * Runs `prepareGeneration` between commits, loads the generation that its result names, and stores
    * that pointer last. It rejects, with the records unchanged, if any of these steps fails.

@@ -1,3 +1,4 @@
+import { listUnloadedMonths, UNLOADED } from '@/features/shifts/domain/shiftsByMonth';
 import { addDays, type CalendarDate, type CalendarMonth, listMonths } from '@/utils/calendarDate';
 
 import type { Records } from './database.types';
@@ -13,8 +14,7 @@ export async function readMonths(
   records: Records,
   months: readonly CalendarMonth[],
 ): Promise<Records> {
-  const requestedMonths = new Set(months);
-  const missingMonths = records.unloadedMonths.filter((month) => requestedMonths.has(month));
+  const missingMonths = listUnloadedMonths(records.shiftsByMonth, months);
   if (missingMonths.length === 0) return records;
 
   const shiftsByMonth = { ...records.shiftsByMonth };
@@ -24,8 +24,7 @@ export async function readMonths(
     shiftsByMonth[month] = shifts;
     if (isDamaged) damagedMonths.push(month);
   }
-  const unloadedMonths = records.unloadedMonths.filter((month) => !requestedMonths.has(month));
-  return { ...records, shiftsByMonth, damagedMonths, unloadedMonths };
+  return { ...records, shiftsByMonth, damagedMonths };
 }
 
 /** Reads the documents and the months that the first screen needs. */
@@ -42,8 +41,7 @@ export async function readLaunchRecords(
     ...documents,
     status: 'ready',
     generation,
-    shiftsByMonth: {},
-    unloadedMonths: repository.listMonths(),
+    shiftsByMonth: Object.fromEntries(repository.listMonths().map((month) => [month, UNLOADED])),
     damagedMonths: [],
     damagedDocuments,
   };

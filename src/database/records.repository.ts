@@ -3,8 +3,9 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { readStoredValue } from '@/core/storage/storedValue';
 import { openTransactionalStorage } from '@/core/storage/transactionalStorage';
-import { type Shift, type ShiftsByMonth, shiftSchema } from '@/features/shifts/domain/shift.types';
+import { type Shift, shiftSchema } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
+import type { LoadedMonths } from '@/features/shifts/domain/shiftsByMonth';
 import type { CalendarMonth } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
 import { memoizeByKey } from '@/utils/memoize';
@@ -37,7 +38,7 @@ export interface RecordRepository {
   /** Reads `month` once. Later calls return the same result, also after a write. */
   readMonth(month: CalendarMonth): Promise<{ shifts: Shift[]; isDamaged: boolean }>;
   /** Replaces the given documents and months in one transaction. */
-  write(documents: Partial<Documents>, months: ShiftsByMonth): Promise<void>;
+  write(documents: Partial<Documents>, months: LoadedMonths): Promise<void>;
 }
 
 function getMonthKey(month: CalendarMonth): string {

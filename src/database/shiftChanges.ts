@@ -1,5 +1,10 @@
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
+import {
+  getMonthShifts,
+  type LoadedMonths,
+  type ShiftsByMonth,
+} from '@/features/shifts/domain/shiftsByMonth';
 import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 
@@ -24,13 +29,13 @@ export function removeDuplicateShifts(shifts: readonly Shift[]): Shift[] {
 export function applyShiftChanges(
   shiftsByMonth: ShiftsByMonth,
   changes: ShiftChanges,
-): ShiftsByMonth {
+): LoadedMonths {
   const addedByMonth = groupBy(removeDuplicateShifts(changes.addedShifts), (shift) =>
     getMonth(shift.date),
   );
   return Object.fromEntries(
     changes.months.map((month) => {
-      const keptShifts = (shiftsByMonth[month] ?? []).filter(
+      const keptShifts = getMonthShifts(shiftsByMonth, month).filter(
         ({ id }) => !changes.removedShiftIds.has(id),
       );
       return [month, [...keptShifts, ...(addedByMonth.get(month) ?? [])].sort(compareShifts)];

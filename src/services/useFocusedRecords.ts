@@ -1,21 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { Records } from '@/database/database.types';
+import type { Records, RecordsWithoutShifts } from '@/database/database.types';
 
 import { useServices } from './ServicesContext';
 
-/**
- * Like `useRecords`, but a hidden screen reads a fixed copy of the records, so that a save makes it
- * recalculate nothing. The screen renders with the latest records when it regains focus.
- */
-export function useFocusedRecords<Selection>(selector: (records: Records) => Selection): Selection {
+/** Returns the store, or a fixed copy of it while the screen is hidden. */
+export function useFocusedStore(): StoreApi<Records> {
   const { store } = useServices().database;
   const isFocused = useIsFocused();
-  const source = useMemo(
+  return useMemo(
     () => (isFocused ? store : createStore(() => store.getState())),
     [isFocused, store],
   );
-  return useStore(source, selector);
+}
+
+/**
+ * Like `useRecords`, but a save makes a hidden screen recalculate nothing. The screen renders with
+ * the latest records when it regains focus.
+ */
+export function useFocusedRecords<Selection>(
+  selector: (records: RecordsWithoutShifts) => Selection,
+): Selection {
+  return useStore(useFocusedStore(), selector);
 }

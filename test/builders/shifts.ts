@@ -1,9 +1,10 @@
+import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
+
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
 import { addDays, getMonth } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
-import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
 
 let shiftCount = 0;
 
@@ -105,4 +106,8 @@ export function buildTipPool(overrides = {}) {
 /** Arranges chronological `shifts` as the store does. */
 export function groupShiftsByMonth(shifts) {
   return Object.fromEntries(groupBy(shifts, (shift) => getMonth(shift.date)));
+}
+
+export function buildPayRecords(shifts, payItems = []) {
+  return { shiftsByMonth: groupShiftsByMonth(shifts), payItems };
 }

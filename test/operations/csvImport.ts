@@ -1,9 +1,9 @@
+import { buildJob } from '@test/builders/jobs';
+import { TEST_TIME_ZONE } from '@test/builders/times';
+
 import { readImportFile } from '@/features/import/application/readImportFile';
 import { calculateImportTotals } from '@/features/import/domain/importTotals';
 import { previewImport } from '@/features/import/domain/previewImport';
-import { buildJob } from '@test/builders/jobs';
-import { groupShiftsByMonth } from '@test/builders/shifts';
-import { TEST_TIME_ZONE } from '@test/builders/times';
 
 import { createFakeFiles } from '../../dev/files.fake';
 
@@ -22,7 +22,7 @@ export async function previewCsv(content, { jobs = [buildJob()], shifts = [], ..
     choices: { mapping: detectedMapping, ...choices },
     jobs,
     defaultJob: jobs[0],
-    shiftsByMonth: groupShiftsByMonth(shifts),
+    storedShifts: shifts,
     timeZone: TEST_TIME_ZONE,
     today: '2029-12-31',
   });

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
 import { openPayTab } from '@test/actions/pay';
 import { fillShiftForm } from '@test/actions/shiftEditor';
@@ -7,6 +5,7 @@ import { buildJob, buildRegionJob } from '@test/builders/jobs';
 import { buildDailyShifts, buildTimedShift } from '@test/builders/shifts';
 import { launchApp, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
+import { screen } from '@testing-library/react-native';
 
 const MONDAY = '2027-03-15';
 const PREVIOUS_MONDAY = '2027-03-08';
@@ -102,7 +101,11 @@ describe('selection', () => {
   it('shows no total for an old period until its month has loaded', async () => {
     const services = await createTestServices({ shifts: buildDailyShifts('2025-06-10', [5]) });
     const { database } = services;
-    const stalledDatabase = { ...database, loadHistory: async () => {}, loadRange: async () => {} };
+    const stalledDatabase = {
+      ...database,
+      loadHistory: async () => {},
+      loadMonths: async () => {},
+    };
     await launchApp({ ...services, database: stalledDatabase });
     await pressControl('Pay');
 

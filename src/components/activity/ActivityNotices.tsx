@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import type { ActivityNotice } from '@/features/clock/domain/activityLog.types';
 import { getNoticeKey, listUnresolvedNotices } from '@/features/clock/domain/activityNotices';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 
 import { ActionWarning } from './ActionWarning';
 import { EndTimePrompt } from './EndTimePrompt';
@@ -10,9 +10,10 @@ import { TipsPrompt } from './TipsPrompt';
 
 /** What the taps on the lock screen and the widget left to ask or tell. */
 export function ActivityNotices(): ReactElement {
-  const storedNotices = useRecords(({ activityLog }) => activityLog.notices);
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
-  const notices = listUnresolvedNotices(storedNotices, shiftsByMonth);
+  const notices =
+    useRecordQuery(({ activityLog, shiftsByMonth }) =>
+      listUnresolvedNotices(activityLog.notices, shiftsByMonth),
+    ) ?? [];
   // One shift at a time, so that a week of widget use does not push Start off the screen.
   const latestTipsNotice = notices.findLast(({ kind }) => kind === 'tipsMissing');
 

@@ -9,6 +9,7 @@ import { toSnapshotJob } from '@/features/clock/domain/shiftSnapshot';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
 import { getDefaultRole } from '@/features/shifts/domain/defaultRole';
 import { useServices } from '@/services/ServicesContext';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 
 /** Keeps the records, the native views and the reminder in agreement while the app runs. */
@@ -18,7 +19,7 @@ export function ShiftActivitySync(): null {
   const runningShift = useRecords((records) => records.runningShift);
   const runningJob = useJob(runningShift?.jobId);
   const job = useActiveJob();
-  const role = useRecords(({ shiftsByMonth }) => job && getDefaultRole(job, shiftsByMonth));
+  const role = useRecordQuery(({ shiftsByMonth }) => job && getDefaultRole(job, shiftsByMonth));
 
   const syncActivity = useCallback(async () => {
     if (!(await reconcileShiftActions(services))) showToast('error', t('activity.notSaved'));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,7 @@ import { useJob } from '@/features/jobs/application/useJobs';
 import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { SPACING } from '@/theme/metrics';
 
 export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElement | null {
@@ -26,7 +26,7 @@ export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElem
   const navigation = useNavigation();
   const services = useServices();
   const { runSave } = useSave();
-  const shift = useRecords(({ shiftsByMonth }) => findShiftWithoutTips(notice, shiftsByMonth));
+  const shift = useRecordQuery(({ shiftsByMonth }) => findShiftWithoutTips(notice, shiftsByMonth));
   const job = useJob(shift?.jobId);
   if (!job || shift?.time.kind !== 'clock') return null;
 

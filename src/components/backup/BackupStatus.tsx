@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
-import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
+import { useRecords } from '@/services/useRecords';
 import { useIsLargeText } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 
@@ -16,10 +16,9 @@ export function BackupStatus(): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const lastBackupText = useLastBackupText();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
   const changedCount = useChangedShiftCount(lastBackupAtMs);
-  const isUpToDate = isHistoryLoaded && lastBackupAtMs !== undefined && changedCount === 0;
+  const isUpToDate = lastBackupAtMs !== undefined && changedCount === 0;
 
   return (
     <Row gap={SPACING.gap}>
@@ -37,7 +36,7 @@ export function BackupStatus(): ReactElement {
             {t('backup.upToDate')}
           </AppText>
         )}
-        {isHistoryLoaded && changedCount > 0 && (
+        {changedCount !== undefined && changedCount > 0 && (
           <AppText variant="detail" color="caution">
             {t('backup.changedShifts', { count: changedCount })}
           </AppText>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
@@ -19,6 +20,7 @@ function LastBackupNotice({ onBackUp }: { onBackUp: () => void }): ReactElement 
   const lastBackupText = useLastBackupText();
   const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
   const count = useChangedShiftCount(lastBackupAtMs);
+  if (count === undefined) return <LoadingState />;
   return (
     <Notice
       tone={count > 0 ? 'caution' : 'accent'}

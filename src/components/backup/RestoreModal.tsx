@@ -1,12 +1,14 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { listRecoverableShifts } from '@/features/backup/application/recoverDamagedMonths';
 import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 
 import { BackupProgress } from './BackupProgress';
@@ -20,13 +22,13 @@ interface ConfirmButtonsProps {
 
 function ConfirmButtons({ backup, onConfirm }: ConfirmButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const records = useRecords((state) => state);
-  const recoverableCount = useMemo(
-    () => listRecoverableShifts(records, backup).length,
-    [records, backup],
+  const hasJobs = useRecords(({ jobs }) => jobs.length > 0);
+  const recoverableCount = useRecordQuery(
+    (records) => listRecoverableShifts(records, backup).length,
   );
 
-  if (records.jobs.length === 0) {
+  if (recoverableCount === undefined) return <LoadingState />;
+  if (!hasJobs) {
     return <Button label={t('backup.restore.confirm')} onPress={() => onConfirm('restore')} />;
   }
   return (

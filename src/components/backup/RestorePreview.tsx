@@ -1,12 +1,15 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
+import type { Records } from '@/database/database.types';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
 import { countLostShifts, summarizeRecords } from '@/features/backup/domain/recordSummary';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 import { joinParts } from '@/utils/text';
 
@@ -17,25 +20,32 @@ import { RecordSummaryCard } from './RecordSummaryCard';
 export function RestorePreview({ backup }: { backup: ValidatedBackup }): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useInstantFormatter();
-  const records = useRecords((state) => state);
-  const { backupSummary, currentSummary, lostShiftCount } = useMemo(() => {
-    const { documents, shiftsByMonth, manifest } = backup;
-    return {
-      backupSummary: summarizeRecords(
-        { ...documents, shiftsByMonth },
-        manifest.omissions.photoCount,
-      ),
-      currentSummary: summarizeRecords(records),
-      lostShiftCount: countLostShifts(records.shiftsByMonth, shiftsByMonth),
-    };
-  }, [backup, records]);
+  const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);
+  const hasEarlierUndo = useRecords(({ generation }) => generation.previous !== undefined);
+  const compareWithBackup = useCallback(
+    (records: Records) => {
+      const { documents, shiftsByMonth, manifest } = backup;
+      return {
+        backupSummary: summarizeRecords(
+          { ...documents, shiftsByMonth },
+          manifest.omissions.photoCount,
+        ),
+        currentSummary: summarizeRecords(records),
+        lostShiftCount: countLostShifts(records.shiftsByMonth, shiftsByMonth),
+      };
+    },
+    [backup],
+  );
+  const comparison = useRecordQuery(compareWithBackup);
+  if (!comparison) return <LoadingState />;
+  const { backupSummary, currentSummary, lostShiftCount } = comparison;
 
   const hasCurrentData = currentSummary.jobCount > 0;
   const warning = joinParts(
     [
       lostShiftCount > 0 && t('backup.restore.lostShifts', { count: lostShiftCount }),
-      records.runningShift !== null && t('backup.restore.runningShift'),
-      records.generation.previous !== undefined && t('backup.restore.earlierUndo'),
+      isShiftRunning && t('backup.restore.runningShift'),
+      hasEarlierUndo && t('backup.restore.earlierUndo'),
     ],
     ' ',
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
@@ -10,7 +10,7 @@ import { undoRestore } from '@/features/backup/application/restoreBackup';
 import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { useServices } from '@/services/ServicesContext';
-import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
+import { useRecords } from '@/services/useRecords';
 import { joinParts } from '@/utils/text';
 
 export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): ReactElement {
@@ -18,12 +18,11 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
   const services = useServices();
   const time = useInstantFormatter().formatInstant(replacedAtMs);
   const confirmModal = useModalState();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);
   const changedCount = useChangedShiftCount(replacedAtMs);
   const warning = joinParts(
     [
-      changedCount > 0 && t('backup.undo.lostShifts', { count: changedCount }),
+      Boolean(changedCount) && t('backup.undo.lostShifts', { count: changedCount ?? 0 }),
       isShiftRunning && t('backup.restore.runningShift'),
     ],
     ' ',
@@ -50,7 +49,7 @@ export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): Reac
           title={t('backup.undo.title')}
           message={t('backup.undo.message', { time })}
           confirmLabel={t('backup.undo.confirm')}
-          isLoading={!isHistoryLoaded}
+          isLoading={changedCount === undefined}
           failureKey="backup.undo.failed"
           onConfirm={confirmUndo}
           onCancel={confirmModal.close}

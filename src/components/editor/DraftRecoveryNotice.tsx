@@ -25,12 +25,6 @@ export function DraftRecoveryNotice(): ReactElement | null {
     }, [services]),
   );
 
-  async function openDraft(openedDraft: ShiftDraft): Promise<void> {
-    const { savedDate } = openedDraft;
-    if (savedDate) await services.database.loadRange({ start: savedDate, end: savedDate });
-    navigation.navigate('ShiftEditor', { mode: 'recover', draft: openedDraft });
-  }
-
   if (!draft) return null;
   return (
     <Notice
@@ -39,7 +33,12 @@ export function DraftRecoveryNotice(): ReactElement | null {
       message={t('editor.draft.message', {
         date: formatDate(getStartDate(draft.values.clockTime), 'weekdayMonthDay'),
       })}
-      actions={[{ label: t('editor.draft.open'), onPress: () => void openDraft(draft) }]}
+      actions={[
+        {
+          label: t('editor.draft.open'),
+          onPress: () => navigation.navigate('ShiftEditor', { mode: 'recover', draft }),
+        },
+      ]}
     />
   );
 }

@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { formatInterval } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { findOverlappingShift, getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
+import { findOverlappingShift } from '@/features/shifts/domain/shiftOverlap';
 import { findIntervalError, findTimeWarning } from '@/features/shifts/domain/shiftValidation';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useClockValue } from '@/services/useClockValue';
-import { useIsRangeLoaded, useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 interface TimeNoticeProps {
@@ -23,12 +23,12 @@ export function TimeNotice({ shiftId, jobId, date }: TimeNoticeProps): ReactElem
   const { t } = useTranslation();
   const formatter = useFormatter();
   const shift = { id: shiftId, jobId, date, time: useShiftFormValue(parseShiftTime) };
-  const isLoaded = useIsRangeLoaded(getOverlapRange(date));
-  const error = useRecords((records) => findIntervalError(records, shift));
-  const otherShift = useRecords(({ shiftsByMonth }) => findOverlappingShift(shiftsByMonth, shift));
+  const error = useRecordQuery((records) => findIntervalError(records, shift));
+  const otherShift = useRecordQuery(({ shiftsByMonth }) =>
+    findOverlappingShift(shiftsByMonth, shift),
+  );
   const warning = useClockValue((clock) => findTimeWarning(shift.time, clock.getNowMs()) ?? false);
 
-  if (!isLoaded) return null;
   if (error === 'overlap' && otherShift?.time.kind === 'clock') {
     const { time } = otherShift;
     const message = t('editor.overlapDetail', {

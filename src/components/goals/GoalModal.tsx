@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import { getPreviousMonthCents } from '@/features/goals/application/goalQueries'
 import type { Goal, GoalKey } from '@/features/goals/domain/goal.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 
 import { useGoalTitle } from './useGoalTitle';
 
@@ -28,15 +28,14 @@ export function GoalModal({ goalKey, goal, onClose }: GoalModalProps): ReactElem
   const { t } = useTranslation();
   const { formatMoney, formatMoneyInput } = useFormatter();
   const services = useServices();
-  const jobs = useRecords((records) => records.jobs);
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
   const title = useGoalTitle(goalKey);
   const { runSave, isSaving, saveError } = useSave();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(goalFormSchema),
     defaultValues: { targetCents: formatMoneyInput(goal?.targetCents) },
   });
-  const previousMonthCents = getPreviousMonthCents({ jobs, shiftsByMonth }, goalKey);
+  const previousMonthCents =
+    useRecordQuery((records) => getPreviousMonthCents(records, goalKey)) ?? 0;
   const hint = t('goals.lastMonth', { amount: formatMoney(previousMonthCents, goalKey.currency) });
 
   async function writeAndClose(write: () => Promise<void>): Promise<void> {

@@ -1,16 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { getGoalProgress } from '@/features/goals/application/goalQueries';
 import type { Goal } from '@/features/goals/domain/goal.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { getMonth } from '@/utils/calendarDate';
 
 import { useGoalTitle } from './useGoalTitle';
@@ -24,20 +25,20 @@ interface GoalProgressCardProps {
 export function GoalProgressCard({ goal, children }: GoalProgressCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatter();
-  const jobs = useFocusedRecords((records) => records.jobs);
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const title = useGoalTitle(goal);
   const isMonthOver = goal.month < getMonth(useToday());
-  const progress = getGoalProgress({ jobs, shiftsByMonth }, goal);
-  const isReached = progress.remainingCents === 0;
+  const progress = useFocusedRecordQuery((records) => getGoalProgress(records, goal));
+  if (!progress) return <LoadingState />;
+  const { remainingCents, remainingShiftCount } = progress;
+  const isReached = remainingCents === 0;
 
   function describeStatus(): string {
-    const amount = formatMoney(progress.remainingCents, goal.currency);
+    const amount = formatMoney(remainingCents, goal.currency);
     if (isReached) return t('goals.reached');
     if (isMonthOver) return t('goals.missed', { amount });
-    return progress.remainingShiftCount === undefined
+    return remainingShiftCount === undefined
       ? t('goals.remainingAmount', { amount })
-      : t('goals.remainingShifts', { count: progress.remainingShiftCount });
+      : t('goals.remainingShifts', { count: remainingShiftCount });
   }
 
   return (

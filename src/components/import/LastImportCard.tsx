@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,8 @@ import { showToast } from '@/core/toast';
 import { listUndoableShifts, undoLastImport } from '@/features/import/application/importActions';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { useServices } from '@/services/ServicesContext';
-import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
+import { useRecords } from '@/services/useRecords';
 
 export function LastImportCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -20,15 +21,10 @@ export function LastImportCard(): ReactElement | null {
   const { database } = useServices();
   const { formatInstant } = useInstantFormatter();
   const confirmModal = useModalState();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const lastImport = useRecords((records) => records.lastImport);
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
-  const shifts = useMemo(
-    () => listUndoableShifts({ lastImport, shiftsByMonth }),
-    [lastImport, shiftsByMonth],
-  );
+  const shifts = useRecordQuery(listUndoableShifts) ?? [];
   const shiftCount = shifts.length;
-  if (!lastImport || !isHistoryLoaded || shiftCount === 0) return null;
+  if (!lastImport || shiftCount === 0) return null;
 
   function openShiftsTab(): void {
     const params = { savedShiftId: shifts.at(-1)?.id };

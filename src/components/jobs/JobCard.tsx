@@ -16,7 +16,7 @@ import { listRoles } from '@/features/jobs/domain/roles';
 import { getRuleSetName } from '@/features/regions/application/ruleSetText';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { SPACING } from '@/theme/metrics';
 
 import { DeleteJobChip } from './DeleteJobChip';
@@ -34,7 +34,7 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
   const navigation = useNavigation();
   const { formatHourlyRate } = useFormatter();
   const today = useToday();
-  const isDeletable = useRecords((records) => !mayHaveShifts(records, job.id));
+  const isDeletable = useRecordQuery((records) => !mayHaveShifts(records, job.id));
   const rateTexts = listRoles(job).map((role) => {
     const rateText = formatHourlyRate(getPaidRateCents(getRate(job, role, today)), job.currency);
     return role ? `${role} ${rateText}` : rateText;

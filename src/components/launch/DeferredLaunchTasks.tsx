@@ -4,18 +4,17 @@ import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { useOrphanPhotoCleanup } from '@/features/photos/application/useOrphanPhotoCleanup';
 import { useServices } from '@/services/ServicesContext';
-import { useIsHistoryLoaded } from '@/services/useRecords';
+import { useRecords } from '@/services/useRecords';
 
 /** Runs the work that the first frame does not need. */
 export function DeferredLaunchTasks(): null {
   const services = useServices();
   const { database, files } = services;
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const generation = useRecords((records) => records.generation.current);
 
   useEffect(() => {
-    if (isHistoryLoaded) void deleteDiscardedData(services);
-    else void database.loadHistory();
-  }, [services, database, isHistoryLoaded]);
+    void database.loadHistory().then(() => deleteDiscardedData(services));
+  }, [services, database, generation]);
 
   useEffect(() => deleteTemporaryFiles(files), [files]);
   useOrphanPhotoCleanup();

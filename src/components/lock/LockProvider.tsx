@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { CoverContext } from '@/components/ui/CoverHost';
 import { useAppLock } from '@/features/lock/application/useAppLock';
 
-import { CoverContext } from '../ui/CoverHost';
 import { LockCard } from './LockCard';
 import { PrivacyCover } from './PrivacyCover';
 

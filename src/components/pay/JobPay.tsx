@@ -7,13 +7,12 @@ import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { Disclaimer } from '@/components/ui/Disclaimer';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
 import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
-import { useDamagedMonths, useIsRangeLoaded, useRecords } from '@/services/useRecords';
+import { useDamagedMonths, useRecords } from '@/services/useRecords';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { PeriodPay } from './PeriodPay';
@@ -33,9 +32,7 @@ export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): R
   const hasSeveralJobs = useRecords(({ jobs }) => jobs.length > 1);
   const stubCount = useRecords(({ stubs }) => listJobStubs(stubs, job.id).length);
   const period = useMemo(() => getPayPeriod(job, date), [job, date]);
-  const requiredRange = getRequiredRange(job, period);
-  const isLoaded = useIsRangeLoaded(requiredRange);
-  const damagedMonths = useDamagedMonths(requiredRange);
+  const damagedMonths = useDamagedMonths(getRequiredRange(job, period));
 
   // The total of another period and the verdict on a new stub both appear at the top.
   useEffect(() => {
@@ -54,7 +51,7 @@ export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): R
           </Row>
         )}
         <MissingShiftsNotice months={damagedMonths} />
-        {isLoaded ? <PeriodPay job={job} period={period} /> : <LoadingState />}
+        <PeriodPay job={job} period={period} />
         <StubHistoryRow job={job} />
         <Disclaimer />
       </TabScrollView>

@@ -1,8 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { StubButton } from '@/components/stubs/StubButton';
 import { StubResult } from '@/components/stubs/StubResult';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { LoadingState } from '@/components/ui/LoadingState';
+import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { hasRounding } from '@/features/jobs/domain/paySettings';
 import {
@@ -15,7 +17,7 @@ import {
 import { getPeriodPay } from '@/features/pay/application/payQueries';
 import { isStubForPeriod } from '@/features/stubs/domain/stubPeriods';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 import type { DateRange } from '@/utils/calendarDate';
 
@@ -30,27 +32,30 @@ import { WeekSubtotalsCard } from './WeekSubtotalsCard';
 
 interface PeriodPayProps {
   job: Job;
-  /** Its required range must be loaded. */
   period: DateRange;
 }
 
 export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
   const locale = useLocale();
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const stub = useRecords(({ stubs }) =>
     stubs.find((item) => isStubForPeriod(item, job.id, period)),
   );
   const [explanation, setExplanation] = useState<PayExplanation>();
-  const { earnings, breakdown, insights, cardTipsCents } = useMemo(
-    () => getPeriodPay(job, shiftsByMonth, period),
-    [job, shiftsByMonth, period],
+  const pay = useFocusedRecordQuery(
+    useCallback(
+      (records: Records) => ({ ...getPeriodPay(job, records, period), records }),
+      [job, period],
+    ),
   );
+  if (!pay) return <LoadingState />;
+
+  const { earnings, breakdown, insights, cardTipsCents, records } = pay;
   const { grossCents, minimumStatus, weeks } = breakdown;
   const { roundingEffectCents } = insights;
-  const context = { job, shiftsByMonth, period, locale };
+  const context = { job, records, period, locale };
 
   if (earnings.shiftCount === 0 && earnings.workedMinutes === 0 && !stub) {
-    return <EmptyPeriod job={job} period={period} shiftsByMonth={shiftsByMonth} />;
+    return <EmptyPeriod job={job} period={period} />;
   }
   return (
     <>
@@ -60,7 +65,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
         {minimumStatus !== 'known' && (
           <MinimumWageNotice job={job} period={period} status={minimumStatus} />
         )}
-        {stub && <StubResult job={job} stub={stub} shiftsByMonth={shiftsByMonth} />}
+        {stub && <StubResult job={job} stub={stub} />}
       </FadeIn>
       <FadeIn index={1}>
         <PayBreakdownCard

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { ValueRow } from '@/components/ui/ValueRow';
+import type { Records } from '@/database/database.types';
 import { useJob } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { createClaimPack } from '@/features/reports/application/claim/claimPack';
@@ -19,6 +21,7 @@ import { listRangePresets } from '@/features/reports/domain/rangePresets';
 import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 
 import { RangePicker } from './RangePicker';
@@ -36,24 +39,28 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
   const { formatMoney } = useFormatter();
   const today = useToday();
   const jobs = useRecords((records) => records.jobs);
-  const stubs = useRecords((records) => records.stubs);
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
   const [jobId, setJobId] = useState(initialJob.id);
   const job = useJob(jobId) ?? initialJob;
 
-  const countedPeriods = useMemo(
-    () => listCountedPeriods(job, { shiftsByMonth, stubs }),
-    [job, shiftsByMonth, stubs],
+  const countedPeriods = useRecordQuery(
+    useCallback((records: Records) => listCountedPeriods(job, records), [job]),
   );
-  const presets = listRangePresets(today, findHistoryRange([job], shiftsByMonth));
-  const shortRange = getShortRange(countedPeriods);
+  const historyRange = useRecordQuery(({ shiftsByMonth }) =>
+    findHistoryRange([job], shiftsByMonth),
+  );
+  const presets = listRangePresets(today, historyRange);
+  const shortRange = countedPeriods && getShortRange(countedPeriods);
   const rangeChoice = useRangeChoice(
     shortRange ? [{ name: 'shortStubs', range: shortRange }, ...presets] : presets,
   );
-  const claim = getClaim(job, shiftsByMonth, countedPeriods, rangeChoice.range);
+  const claim = useRecordQuery(
+    ({ shiftsByMonth }) =>
+      countedPeriods && getClaim(job, shiftsByMonth, countedPeriods, rangeChoice.range),
+  );
+  if (!claim) return <LoadingState />;
 
   function openPay(): void {
-    const params = { jobId: job.id, date: claim.range.start };
+    const params = { jobId: job.id, date: rangeChoice.range.start };
     navigation.navigate('Tabs', { screen: 'Pay', params }, { pop: true });
   }
 

@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { LoadingState } from '@/components/ui/LoadingState';
 import { findJobOrFirst } from '@/features/jobs/domain/usableJobs';
-import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
+import { useRecords } from '@/services/useRecords';
 
 import { ClaimPackCard } from './ClaimPackCard';
 import type { ShareProps } from './ReportCard';
@@ -22,12 +20,9 @@ export const ReportList = memo(function ReportList({
   claimJobId,
   onShare,
 }: ReportListProps): ReactElement {
-  const { t } = useTranslation();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const claimJob = useRecords(({ jobs, settings }) =>
     findJobOrFirst(jobs, claimJobId ?? settings.activeJobId),
   );
-  if (!isHistoryLoaded) return <LoadingState message={t('common.loadingShifts')} />;
 
   const claimCard = claimJob && <ClaimPackCard initialJob={claimJob} onShare={onShare} />;
   return (

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ALL_JOBS, JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { createShiftLogCsv, createShiftLogPdf } from '@/features/reports/application/shiftLog';
 import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
 import { findHistoryRange, listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { useToday } from '@/services/useClockValue';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 import { sumBy } from '@/utils/collections';
 
@@ -21,14 +23,15 @@ export function ShiftLogCard({ onShare }: ShareProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const allJobs = useRecords((records) => records.jobs);
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
   const [jobChoice, setJobChoice] = useState(ALL_JOBS);
   const jobs = allJobs.filter(({ id }) => jobChoice === ALL_JOBS || jobChoice === id);
-  const rangeChoice = useRangeChoice(
-    listRangePresets(today, findHistoryRange(jobs, shiftsByMonth)),
-  );
+  const historyRange = useRecordQuery(({ shiftsByMonth }) => findHistoryRange(jobs, shiftsByMonth));
+  const rangeChoice = useRangeChoice(listRangePresets(today, historyRange));
   const { range } = rangeChoice;
-  const shiftCount = sumBy(jobs, ({ id }) => listJobShifts(id, shiftsByMonth, range).length);
+  const shiftCount = useRecordQuery(({ shiftsByMonth }) =>
+    sumBy(jobs, ({ id }) => listJobShifts(id, shiftsByMonth, range).length),
+  );
+  if (shiftCount === undefined) return <LoadingState />;
   const scope = { jobs, range };
 
   return (

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Stepper } from '@/components/ui/Stepper';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { createTipReport } from '@/features/reports/application/tipReport';
 import { listEmployers } from '@/features/reports/domain/employers';
 import { getNextDueMonth, getTipReportDueDate } from '@/features/reports/domain/tipLines';
+import { getMonthShifts } from '@/features/shifts/domain/shiftsByMonth';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { addMonths, getMonth, getMonthRange } from '@/utils/calendarDate';
 
 import { ReportCard, type ShareProps } from './ReportCard';
@@ -21,9 +23,10 @@ export function TipReportCard({ onShare }: ShareProps): ReactElement {
   const { formatDate, formatMoney, formatMonth } = useFormatter();
   const today = useToday();
   const [month, setMonth] = useState(getNextDueMonth(today));
-  const jobs = useRecords((records) => records.jobs);
-  const shifts = useRecords((records) => records.shiftsByMonth[month]);
-  const employers = listEmployers(jobs, shifts ?? []);
+  const employers = useRecordQuery(({ jobs, shiftsByMonth }) =>
+    listEmployers(jobs, getMonthShifts(shiftsByMonth, month)),
+  );
+  if (!employers) return <LoadingState />;
 
   return (
     <ReportCard kind="tipReport">

@@ -1,15 +1,17 @@
-import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Stepper } from '@/components/ui/Stepper';
 import { ValueRow } from '@/components/ui/ValueRow';
+import type { Records } from '@/database/database.types';
 import { listEmployerYears } from '@/features/reports/application/yearQueries';
 import { createYearReport } from '@/features/reports/application/yearReport';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { getYear, getYearRange } from '@/utils/calendarDate';
 
 import { ReportCard, type ShareProps } from './ReportCard';
@@ -20,12 +22,10 @@ export function YearReportCard({ onShare }: ShareProps): ReactElement {
   const { formatMoney } = useFormatter();
   const currentYear = getYear(useToday());
   const [year, setYear] = useState(currentYear);
-  const jobs = useRecords((records) => records.jobs);
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
-  const employers = useMemo(
-    () => listEmployerYears({ jobs, shiftsByMonth }, year),
-    [jobs, shiftsByMonth, year],
+  const employers = useRecordQuery(
+    useCallback((records: Records) => listEmployerYears(records, year), [year]),
   );
+  if (!employers) return <LoadingState />;
 
   return (
     <ReportCard kind="year">

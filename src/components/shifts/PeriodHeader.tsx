@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { getEarnings } from '@/features/pay/application/payQueries';
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import type { PeriodGroup } from '@/features/shiftList/domain/periodGroups';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { SPACING } from '@/theme/metrics';
 import type { CalendarDate } from '@/utils/calendarDate';
 
@@ -25,11 +25,11 @@ export function PeriodHeader({
   today,
   showsJob,
   isSearchResult,
-}: PeriodHeaderProps): ReactElement {
+}: PeriodHeaderProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateRange, formatDuration, formatMoney } = useFormatter();
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
-  const earnings = getEarnings([job], shiftsByMonth, period);
+  const earnings = useFocusedRecordQuery((records) => getEarnings([job], records, period));
+  if (!earnings) return null;
   const dates = formatDateRange(period, today);
   const total = formatMoney(calculateTotalCents(earnings), job.currency);
 

@@ -13,10 +13,11 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { listMonthGroups } from '@/features/shiftList/application/shiftListQueries';
 import type { CalendarSelection } from '@/features/shiftList/domain/shiftFilters';
 import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
+import { getMonthShifts, listStoredMonths } from '@/features/shifts/domain/shiftsByMonth';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
-import { useDamagedMonths, useIsRangeLoaded } from '@/services/useRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
+import { useDamagedMonths } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 import { addMonths, type CalendarDate, getMonth, getMonthRange } from '@/utils/calendarDate';
 
@@ -35,18 +36,18 @@ export function ShiftCalendar({ jobs, selection, onChange }: ShiftCalendarProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormatter();
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
-  const unloadedMonths = useFocusedRecords((records) => records.unloadedMonths);
   const filteredJob = useUsableJobs().find((job) => jobs.length === 1 && jobs.includes(job));
   const listRef = useRef<FlatList<PeriodListItem>>(null);
 
   const currentMonth = getMonth(useToday());
   const month = selection.month ?? currentMonth;
-  const isLoaded = useIsRangeLoaded(getMonthRange(month));
   const damagedMonths = useDamagedMonths(getMonthRange(month));
-  const hasLaterMonth = Object.keys(shiftsByMonth).some((storedMonth) => storedMonth > month);
-  const shifts = (shiftsByMonth[month] ?? []).filter((shift) => belongsToJobs(shift, jobs));
-  const groups = listMonthGroups(jobs, { shiftsByMonth, unloadedMonths }, month);
+  const content = useFocusedRecordQuery(({ shiftsByMonth }) => ({
+    hasLaterMonth: listStoredMonths(shiftsByMonth).some((storedMonth) => storedMonth > month),
+    shifts: getMonthShifts(shiftsByMonth, month).filter((shift) => belongsToJobs(shift, jobs)),
+    groups: listMonthGroups(jobs, shiftsByMonth, month),
+  }));
+  const { hasLaterMonth, shifts = [], groups = [] } = content ?? {};
   // The selection ends when its day has no shift left or leaves the screen.
   const selectedDate = shifts.find((shift) => shift.date === selection.date)?.date;
 
@@ -63,7 +64,7 @@ export function ShiftCalendar({ jobs, selection, onChange }: ShiftCalendarProps)
     if (selectedDate) {
       return <DayShifts date={selectedDate} groups={groups} onAdd={() => addShift(selectedDate)} />;
     }
-    if (!isLoaded || shifts.length > 0 || damagedMonths.length > 0) return null;
+    if (!content || shifts.length > 0 || damagedMonths.length > 0) return null;
     return (
       <AppText color="textMuted" align="center" style={styles.emptyText}>
         {t('shifts.calendar.empty')}
@@ -88,7 +89,7 @@ export function ShiftCalendar({ jobs, selection, onChange }: ShiftCalendarProps)
             onPress: () => onChange({ month: addMonths(month, 1) }),
           }}
         />
-        {isLoaded ? (
+        {content ? (
           <CalendarGrid
             month={month}
             jobs={jobs}

@@ -9,9 +9,8 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestGroups } from '@/features/shiftList/application/shiftListQueries';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
-import { belongsToJobs, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 import { useFocusedRecords } from '@/services/useFocusedRecords';
-import { useIsHistoryLoaded } from '@/services/useRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { sumBy } from '@/utils/collections';
 import { parseSearchTerms } from '@/utils/searchText';
 
@@ -54,23 +53,22 @@ export const ShiftHistoryList = memo(function ShiftHistoryList({
   jobs,
   query,
 }: ShiftHistoryListProps): ReactElement {
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
-  const unloadedMonths = useFocusedRecords((records) => records.unloadedMonths);
   const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
-  const isHistoryLoaded = useIsHistoryLoaded();
   const [shiftLimit, setShiftLimit] = useState(PAGE_SHIFT_COUNT);
   const listRef = useRef<FlatList<PeriodListItem>>(null);
-  const [latestShift] = listLatestShifts(shiftsByMonth, 1, (shift) => belongsToJobs(shift, jobs));
+  const searchTerms = parseSearchTerms(query);
+  const groups = useFocusedRecordQuery(({ shiftsByMonth }) =>
+    listLatestGroups(jobs, shiftsByMonth, shiftLimit, searchTerms),
+  );
+  const latestShift = groups?.[0]?.shifts[0];
 
   // A new latest shift is above the visible rows of a scrolled list.
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [latestShift?.id]);
 
-  if (query !== '' && !isHistoryLoaded) return <LoadingState />;
+  if (!groups) return <LoadingState />;
 
-  const searchTerms = parseSearchTerms(query);
-  const groups = listLatestGroups(jobs, { shiftsByMonth, unloadedMonths }, shiftLimit, searchTerms);
   const listedShiftCount = sumBy(groups, (group) => group.shifts.length);
   const isDamaged = damagedMonths.length > 0;
   return (
@@ -82,8 +80,7 @@ export const ShiftHistoryList = memo(function ShiftHistoryList({
       onEndReached={() => setShiftLimit(listedShiftCount + PAGE_SHIFT_COUNT)}
       onEndReachedThreshold={1}
       ListHeaderComponent={isDamaged ? <MissingShiftsNotice months={damagedMonths} /> : null}
-      ListEmptyComponent={isHistoryLoaded && !isDamaged ? <NoShiftsState query={query} /> : null}
-      ListFooterComponent={isHistoryLoaded ? null : <LoadingState />}
+      ListEmptyComponent={isDamaged ? null : <NoShiftsState query={query} />}
     />
   );
 });

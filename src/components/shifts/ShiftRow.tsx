@@ -9,7 +9,7 @@ import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/do
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useIsNarrowerThan } from '@/theme/fontScale';
 import { joinParts } from '@/utils/text';
 
@@ -29,13 +29,13 @@ export const ShiftRow = memo(function ShiftRow({
   job,
   showsJob = false,
   excerpt,
-}: ShiftRowProps): ReactElement {
+}: ShiftRowProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_ICON);
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
-  const earnings = getShiftEarnings(job, shiftsByMonth, shift);
+  const earnings = useFocusedRecordQuery((records) => getShiftEarnings(job, records, shift));
+  if (!earnings) return null;
   const hourlyCents = calculateRealHourlyCents(earnings);
   const lacksTips = job.tipped && earnings.netTipsCents === 0;
 

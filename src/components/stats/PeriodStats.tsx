@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import type { Records } from '@/database/database.types';
 import { getStats } from '@/features/stats/application/statsQueries';
 import type { JobSelection } from '@/features/stats/domain/jobSelection';
 import type { PeriodKind } from '@/features/stats/domain/stats.types';
@@ -11,6 +13,7 @@ import { filterComparedMonths, getFirstWeekday } from '@/features/stats/domain/s
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import { StatsCards } from './StatsCards';
@@ -20,21 +23,25 @@ interface PeriodStatsProps {
   periodKind: PeriodKind;
 }
 
-/** Shows one period, the current one at first. The whole history must be loaded. */
+/** Shows one period, the current one at first. */
 export function PeriodStats({ selection, periodKind }: PeriodStatsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deviceLocale } = useLocale();
   const today = useToday();
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
   const [date, setDate] = useState<CalendarDate>();
   const { jobs } = selection;
   const firstWeekday = getFirstWeekday(jobs, deviceLocale.firstWeekday);
-  const stats = useMemo(
-    () => getStats({ jobs, shiftsByMonth, periodKind, date, today, firstWeekday }),
-    [jobs, shiftsByMonth, periodKind, date, today, firstWeekday],
+  const stats = useFocusedRecordQuery(
+    useCallback(
+      (records: Records) =>
+        getStats({ jobs, records, periodKind, date, today, firstWeekday }) ?? null,
+      [jobs, periodKind, date, today, firstWeekday],
+    ),
   );
+
+  if (stats === undefined) return <LoadingState />;
 
   if (!stats && damagedMonths.length > 0) return <MissingShiftsNotice months={damagedMonths} />;
   if (!stats) {

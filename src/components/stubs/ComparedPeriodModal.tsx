@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -8,7 +8,6 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { useRecords } from '@/services/useRecords';
 
 import { StubResult } from './StubResult';
 
@@ -27,7 +26,6 @@ export function ComparedPeriodModal({
   const navigation = useNavigation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
 
   function showPayPeriod(): void {
     onClose();
@@ -41,7 +39,7 @@ export function ComparedPeriodModal({
       onClose={onClose}
       footer={<Button label={t('stubs.history.showPeriod')} onPress={showPayPeriod} />}
     >
-      <StubResult job={job} stub={stub} shiftsByMonth={shiftsByMonth} />
+      <StubResult job={job} stub={stub} />
     </BottomSheet>
   );
 }

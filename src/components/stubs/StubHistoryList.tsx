@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,9 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { Disclaimer } from '@/components/ui/Disclaimer';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getStubHistory } from '@/features/stubs/application/stubQueries';
 import { useToday } from '@/services/useClockValue';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
@@ -16,19 +19,16 @@ import { ComparedPeriodModal } from './ComparedPeriodModal';
 import { ComparedPeriodRow } from './ComparedPeriodRow';
 import { UnpaidTotalCard } from './UnpaidTotalCard';
 
-/** The whole history must be loaded. */
 export function StubHistoryList({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const today = useToday();
-  const stubs = useRecords((records) => records.stubs);
-  const shiftsByMonth = useRecords((records) => records.shiftsByMonth);
   const damagedMonths = useRecords((records) => records.damagedMonths);
-  const history = useMemo(
-    () => getStubHistory(job, shiftsByMonth, stubs),
-    [job, shiftsByMonth, stubs],
+  const history = useRecordQuery(
+    useCallback((records: Records) => getStubHistory(job, records, records.stubs), [job]),
   );
   const [selectedStubId, setSelectedStubId] = useState<string>();
+  if (!history) return <LoadingState />;
   const selectedPeriod = history.periods.find(({ stub }) => stub.id === selectedStubId);
 
   if (history.periods.length === 0) {

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -14,7 +15,7 @@ import { getEarnings } from '@/features/pay/application/payQueries';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 
 interface MetricProps {
   icon: IconName;
@@ -37,9 +38,9 @@ function Metric({ icon, text, isHighlighted = false }: MetricProps): ReactElemen
 export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatDuration, formatHourlyRate } = useFormatter();
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
   const period = getPayPeriod(job, useToday());
-  const earnings = getEarnings([job], shiftsByMonth, period);
+  const earnings = useFocusedRecordQuery((records) => getEarnings([job], records, period));
+  if (!earnings) return <LoadingState />;
   const hasTips = job.tipped || earnings.netTipsCents !== 0;
   const hourlyCents = calculateRealHourlyCents(earnings);
 

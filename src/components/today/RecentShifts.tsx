@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ShiftRow } from '@/components/shifts/ShiftRow';
@@ -6,29 +6,24 @@ import { AppText } from '@/components/ui/AppText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listLatestShifts } from '@/features/shifts/domain/shiftQueries';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
-import { useIsHistoryLoaded } from '@/services/useRecords';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 
 const RECENT_SHIFT_COUNT = 3;
 
 export function RecentShifts({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  const shiftsByMonth = useFocusedRecords((records) => records.shiftsByMonth);
-  const isHistoryLoaded = useIsHistoryLoaded();
-  const shifts = listLatestShifts(
-    shiftsByMonth,
-    RECENT_SHIFT_COUNT,
-    (shift) => shift.jobId === job.id,
+  const shifts = useFocusedRecordQuery(({ shiftsByMonth }) =>
+    listLatestShifts(shiftsByMonth, RECENT_SHIFT_COUNT, (shift) => shift.jobId === job.id),
   );
   return (
     <>
       <SectionLabel title={t('today.recentShifts')} />
-      {shifts.map((shift) => (
+      {shifts?.map((shift) => (
         <ShiftRow key={shift.id} shift={shift} job={job} />
       ))}
-      {shifts.length === 0 && (
+      {!shifts?.length && (
         <AppText color="textMuted">
-          {t(isHistoryLoaded ? 'today.noRecentShifts' : 'common.loadingShifts')}
+          {t(shifts ? 'today.noRecentShifts' : 'common.loadingShifts')}
         </AppText>
       )}
     </>

@@ -13,7 +13,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
 import { getDefaultRole } from '@/features/shifts/domain/defaultRole';
 import { useServices } from '@/services/ServicesContext';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 
 import { BackdatedStartPicker } from './BackdatedStartPicker';
 import { ClockButton } from './ClockButton';
@@ -22,7 +22,7 @@ export function StartShiftCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { runSave } = useSave();
-  const defaultRole = useRecords(({ shiftsByMonth }) => getDefaultRole(job, shiftsByMonth));
+  const defaultRole = useRecordQuery(({ shiftsByMonth }) => getDefaultRole(job, shiftsByMonth));
   const [selection, setSelection] = useState<{ role: string | undefined }>();
   const pickerModal = useModalState();
   const roles = listRoles(job);

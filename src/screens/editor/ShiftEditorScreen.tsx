@@ -5,6 +5,7 @@ import { ShiftForm } from '@/components/editor/ShiftForm';
 import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StackLayout } from '@/components/layout/StackLayout';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { useEditorTarget } from '@/features/shifts/application/useEditorTarget';
 import type { RootScreenProps } from '@/navigation/navigation.types';
 
@@ -15,6 +16,7 @@ export function ShiftEditorScreen({
   const { t } = useTranslation();
   const target = useEditorTarget(params);
 
+  if (target === undefined) return <LoadingState />;
   if (target) return <ShiftForm target={target} />;
   return (
     <StackLayout header={<GradientHeader title={t('editor.title')} dismissKind="close" />}>

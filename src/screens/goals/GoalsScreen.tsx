@@ -1,16 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GoalList } from '@/components/goals/GoalList';
 import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StackLayout } from '@/components/layout/StackLayout';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import type { RootScreenProps } from '@/navigation/navigation.types';
 import { useToday } from '@/services/useClockValue';
-import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
+import { useRecords } from '@/services/useRecords';
 import { getMonth } from '@/utils/calendarDate';
 
 export function GoalsScreen({ navigation, route }: RootScreenProps<'Goals'>): ReactElement {
@@ -18,7 +17,6 @@ export function GoalsScreen({ navigation, route }: RootScreenProps<'Goals'>): Re
   const { formatMonth } = useFormatter();
   const jobs = useRecords((records) => records.jobs);
   const activeJobId = useRecords(({ settings }) => settings.activeJobId);
-  const isHistoryLoaded = useIsHistoryLoaded();
   const month = getMonth(useToday());
   const currencies = listCurrencies(jobs, activeJobId);
   const currency = route.params?.currency ?? currencies[0];
@@ -33,11 +31,7 @@ export function GoalsScreen({ navigation, route }: RootScreenProps<'Goals'>): Re
           onChange={(value) => navigation.setParams({ currency: value })}
         />
       )}
-      {currency && isHistoryLoaded ? (
-        <GoalList month={month} currency={currency} />
-      ) : (
-        <LoadingState />
-      )}
+      {currency && <GoalList month={month} currency={currency} />}
     </StackLayout>
   );
 }

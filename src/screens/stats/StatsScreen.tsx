@@ -4,20 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { JobFilter } from '@/components/jobs/JobFilter';
 import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { PeriodStats } from '@/components/stats/PeriodStats';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 import { getCurrencyKey, selectJobs } from '@/features/stats/domain/jobSelection';
 import { PERIOD_KINDS, type PeriodKind } from '@/features/stats/domain/stats.types';
 import { useFocusedRecords } from '@/services/useFocusedRecords';
-import { useIsHistoryLoaded } from '@/services/useRecords';
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const jobs = useFocusedRecords((records) => records.jobs);
   const activeJobId = useFocusedRecords(({ settings }) => settings.activeJobId);
-  const isHistoryLoaded = useIsHistoryLoaded();
   const [periodKind, setPeriodKind] = useState<PeriodKind>('month');
   const [selectionKey, setSelectionKey] = useState<string>();
   const selection = useMemo(
@@ -52,10 +49,8 @@ export function StatsScreen(): ReactElement {
             />
           </Row>
         )}
-        {selection && isHistoryLoaded ? (
+        {selection && (
           <PeriodStats key={periodKind} selection={selection} periodKind={periodKind} />
-        ) : (
-          <LoadingState />
         )}
       </TabScrollView>
     </TabLayout>

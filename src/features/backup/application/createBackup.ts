@@ -11,6 +11,8 @@ import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
+import { getMonth } from '@/utils/calendarDate';
+import { groupBy } from '@/utils/collections';
 import { formatIsoTime, type LocalTime } from '@/utils/localTime';
 
 import type { EntryKey, EntrySource, Manifest } from '../domain/backupEntries';
@@ -39,9 +41,9 @@ function createJsonSource(key: EntryKey, value: unknown): EntrySource {
 function listRecordSources(records: Records): EntrySource[] {
   return [
     ...DOCUMENT_NAMES.map((id) => createJsonSource({ kind: 'documents', id }, records[id])),
-    ...Object.entries(records.shiftsByMonth)
-      .filter(([, shifts]) => shifts.length > 0)
-      .map(([id, shifts]) => createJsonSource({ kind: 'shifts', id }, shifts)),
+    ...[...groupBy(listAllShifts(records.shiftsByMonth), ({ date }) => getMonth(date))].map(
+      ([id, shifts]) => createJsonSource({ kind: 'shifts', id }, shifts),
+    ),
   ];
 }
 

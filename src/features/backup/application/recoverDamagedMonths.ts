@@ -21,7 +21,7 @@ function isDuplicateShift(first: Shift, second: Shift): boolean {
     : first.date === second.date;
 }
 
-/** Lists the shifts of the damaged months that `backup` has and the fully loaded `records` lack. */
+/** Lists the shifts of the damaged months that `backup` has and `records` lack. */
 export function listRecoverableShifts(records: Records, backup: ValidatedBackup): Shift[] {
   const { damagedMonths, jobs, shiftsByMonth } = records;
   const storedIds = new Set(listAllShifts(shiftsByMonth).map(({ id }) => id));
@@ -41,13 +41,11 @@ export async function recoverDamagedMonths(
   options: BatchOptions = {},
 ): Promise<void> {
   const { database } = services;
-  await database.loadHistory();
-  const records = database.store.getState();
-  const shifts = listRecoverableShifts(records, backup);
+  const shifts = await database.runQuery((records) => listRecoverableShifts(records, backup));
   await extractPhotos(
     services,
     backup.file,
-    { shifts, generation: records.generation.current },
+    { shifts, generation: database.store.getState().generation.current },
     options,
   );
   const recoveredMonths = shifts.map(({ date }) => getMonth(date));

@@ -1,9 +1,9 @@
 import { countShifts } from '@/features/shifts/domain/shiftQueries';
-import { useRecords } from '@/services/useRecords';
+import { useRecordQuery } from '@/services/useRecordQuery';
 
-/** Counts the loaded shifts that were created or edited after `sinceMs`, or all of them. */
-export function useChangedShiftCount(sinceMs = 0): number {
-  return useRecords(({ shiftsByMonth }) =>
+/** Counts the shifts that were created or edited after `sinceMs`, or all of them. */
+export function useChangedShiftCount(sinceMs = 0): number | undefined {
+  return useRecordQuery(({ shiftsByMonth }) =>
     countShifts(shiftsByMonth, (shift) => shift.updatedAtMs > sinceMs),
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { countShifts } from '@/features/shifts/domain/shiftQueries';
 import { useServices } from '@/services/ServicesContext';
-import { useIsHistoryLoaded, useRecords } from '@/services/useRecords';
+import { useRecords } from '@/services/useRecords';
 
 const REMINDER_SHIFT_COUNT = 30;
 
@@ -12,7 +12,6 @@ const REMINDER_SHIFT_COUNT = 30;
  */
 export function useIsBackupDue(): boolean {
   const { database, lifecycle } = useServices();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const lastImportId = useRecords(({ lastImport }) => lastImport?.id);
   const sinceMs = useRecords(({ settings }) =>
     Math.max(settings.lastBackupAtMs ?? 0, settings.backupReminderDismissedAtMs ?? 0),
@@ -20,21 +19,21 @@ export function useIsBackupDue(): boolean {
   const [isDue, setIsDue] = useState(false);
 
   useEffect(() => {
-    if (!isHistoryLoaded) return undefined;
-    function updateIsDue(): void {
-      const { shiftsByMonth } = database.store.getState();
-      const newShiftCount = countShifts(shiftsByMonth, (shift) => shift.createdAtMs > sinceMs);
+    async function updateIsDue(): Promise<void> {
+      const newShiftCount = await database.runQuery(({ shiftsByMonth }) =>
+        countShifts(shiftsByMonth, (shift) => shift.createdAtMs > sinceMs),
+      );
       setIsDue(newShiftCount >= REMINDER_SHIFT_COUNT);
     }
     const timeoutId = setTimeout(updateIsDue, 0);
     const unsubscribe = lifecycle.subscribe((status) => {
-      if (status === 'background') updateIsDue();
+      if (status === 'background') void updateIsDue();
     });
     return () => {
       clearTimeout(timeoutId);
       unsubscribe();
     };
-  }, [database, lifecycle, isHistoryLoaded, lastImportId, sinceMs]);
+  }, [database, lifecycle, lastImportId, sinceMs]);
 
   return isDue;
 }

@@ -5,7 +5,8 @@ import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles
 import { type Documents, documentsSchema, EMPTY_DOCUMENTS } from '@/database/documents';
 import { migrateValue, SCHEMA_VERSION } from '@/database/migrations';
 import { monthShiftsSchema } from '@/database/records.repository';
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { LoadedMonths } from '@/features/shifts/domain/shiftsByMonth';
 import type { BatchOptions } from '@/utils/batches';
 import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
 
@@ -34,7 +35,7 @@ export interface ValidatedBackup {
   file: BackupFile;
   manifest: Manifest;
   documents: Documents;
-  shiftsByMonth: ShiftsByMonth;
+  shiftsByMonth: LoadedMonths;
 }
 
 export function deleteOpenedBackups({ files }: BackupServices): void {

@@ -1,6 +1,6 @@
 import { listPhotoIds } from '@/features/photos/domain/photoIds';
-import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { countShifts, listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 interface CountedRecords {

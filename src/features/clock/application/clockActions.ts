@@ -1,5 +1,4 @@
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
-import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import type { Services } from '@/services/services.types';
 import { countMinutesBetween } from '@/utils/localTime';
 
@@ -9,7 +8,6 @@ import {
   completeShift,
   createRunningShift,
   finishBreak,
-  getLocalStart,
   moveStart,
 } from '../domain/runningShift';
 import { reconcileShiftActions } from './reconcileShiftActions';
@@ -37,7 +35,9 @@ export async function startShift(
     createdAtMs: nowMs,
     startedRetroactively: request.startMs !== undefined,
   });
-  const error = findStartError(database.store.getState().shiftsByMonth, shift, nowMs);
+  const error = await database.runQuery(({ shiftsByMonth }) =>
+    findStartError(shiftsByMonth, shift, nowMs),
+  );
   if (!error)
     await database.commit(({ runningShift }) => (runningShift ? {} : { runningShift: shift }));
   return error;
@@ -55,8 +55,9 @@ export async function endShift(
   await reconcileShiftActions(services);
   if (database.store.getState().runningShift?.id !== shift.id) return 'alreadyEnded';
 
-  await database.loadRange(getOverlapRange(getLocalStart(shift).date));
-  const error = findEndError(database.store.getState().shiftsByMonth, shift, endMs ?? nowMs, nowMs);
+  const error = await database.runQuery(({ shiftsByMonth }) =>
+    findEndError(shiftsByMonth, shift, endMs ?? nowMs, nowMs),
+  );
   if (error) return error;
 
   await database.commit(({ runningShift }) =>
@@ -74,8 +75,9 @@ export async function correctShiftStart(
   startMs: number,
 ): Promise<ClockError | undefined> {
   if (countMinutesBetween(shift.startMs, startMs) === 0) return undefined;
-  const { shiftsByMonth } = database.store.getState();
-  const error = findStartError(shiftsByMonth, moveStart(shift, startMs), clock.getNowMs());
+  const error = await database.runQuery(({ shiftsByMonth }) =>
+    findStartError(shiftsByMonth, moveStart(shift, startMs), clock.getNowMs()),
+  );
   if (error) return error;
 
   await database.commit(({ runningShift }) =>

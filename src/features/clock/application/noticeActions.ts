@@ -1,10 +1,9 @@
-import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import type { Services } from '@/services/services.types';
 
 import type { ActivityNotice, EndUnconfirmedNotice } from '../domain/activityLog.types';
 import { removeNotice } from '../domain/activityNotices';
 import { type ClockError, findEndError } from '../domain/clockValidation';
-import { completeShift, getLocalStart } from '../domain/runningShift';
+import { completeShift } from '../domain/runningShift';
 
 export function dismissNotice({ database }: Services, notice: ActivityNotice): Promise<void> {
   return database.commit(({ activityLog }) => ({ activityLog: removeNotice(activityLog, notice) }));
@@ -18,8 +17,9 @@ export async function confirmShiftEnd(
 ): Promise<ClockError | undefined> {
   const { shift } = notice;
   const nowMs = clock.getNowMs();
-  await database.loadRange(getOverlapRange(getLocalStart(shift).date));
-  const error = findEndError(database.store.getState().shiftsByMonth, shift, endMs, nowMs);
+  const error = await database.runQuery(({ shiftsByMonth }) =>
+    findEndError(shiftsByMonth, shift, endMs, nowMs),
+  );
   if (error) return error;
 
   await database.commit(({ activityLog }) => ({

@@ -1,26 +1,11 @@
-import { getOverlapRange } from '@/features/shifts/domain/shiftOverlap';
 import type { Services } from '@/services/services.types';
-import { getZonedTime } from '@/utils/timeZone';
 
 import { applyPendingActions } from '../domain/applyPendingActions';
 import { resolveTimeZone } from '../domain/resolveTimeZone';
-import type { PendingAction } from '../domain/shiftAction.types';
 import { toSnapshotShift } from '../domain/shiftSnapshot';
 import { enqueueActivityTask } from './activityQueue';
 
 type ReconcileServices = Pick<Services, 'clock' | 'database' | 'shiftActivity'>;
-
-async function commitActions(
-  { database }: ReconcileServices,
-  pendingActions: readonly PendingAction[],
-): Promise<void> {
-  for (const { action } of pendingActions) {
-    if (action?.kind !== 'end') continue;
-    const { date } = getZonedTime(action.occurredAtMs, action.timeZone);
-    await database.loadRange(getOverlapRange(date));
-  }
-  await database.commit((records) => applyPendingActions(records, pendingActions));
-}
 
 /** Native views show the snapshot alone once the queue is empty, so it is updated first. */
 async function updateSnapshotShift({ database, shiftActivity }: ReconcileServices): Promise<void> {
@@ -39,10 +24,8 @@ async function drainActionQueue(services: ReconcileServices): Promise<void> {
   // A shift needs a job, so the queue waits for onboarding or a restore.
   if (pendingActions.length === 0 || database.store.getState().jobs.length === 0) return;
 
-  await commitActions(
-    services,
-    pendingActions.map((pending) => resolveTimeZone(pending, clock.getTimeZone())),
-  );
+  const actions = pendingActions.map((pending) => resolveTimeZone(pending, clock.getTimeZone()));
+  await database.commit((records) => applyPendingActions(records, actions));
   await updateSnapshotShift(services);
   await shiftActivity.acknowledgeActions(pendingActions.map(({ actionId }) => actionId));
 }

@@ -1,4 +1,5 @@
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { getMonthShifts, type ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { getMonth } from '@/utils/calendarDate';
 
 import type { ActivityLog, ActivityNotice, TipsMissingNotice } from './activityLog.types';
@@ -25,7 +26,7 @@ export function findShiftWithoutTips(
   notice: TipsMissingNotice,
   shiftsByMonth: ShiftsByMonth,
 ): Shift | undefined {
-  return shiftsByMonth[getMonth(notice.date)]?.find(
+  return getMonthShifts(shiftsByMonth, getMonth(notice.date)).find(
     (shift) => shift.id === notice.shiftId && shift.history.length === 0,
   );
 }

@@ -1,5 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { RunningShift, Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
 import type { ActivityLog, ActivityNotice } from './activityLog.types';

@@ -1,5 +1,6 @@
-import type { RunningShift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { findOverlappingShift } from '@/features/shifts/domain/shiftOverlap';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
 import { completeShift, getClockStatus } from './runningShift';

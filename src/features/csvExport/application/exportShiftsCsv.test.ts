@@ -1,16 +1,16 @@
+import { buildDeviceLocale } from '@test/builders/deviceLocale';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildPayRecords, buildShift } from '@test/builders/shifts';
 import Papa from 'papaparse';
 
 import { createLocale } from '@/i18n/locale';
-import { buildDeviceLocale } from '@test/builders/deviceLocale';
-import { buildJob } from '@test/builders/jobs';
-import { buildHoursShift, buildShift, groupShiftsByMonth } from '@test/builders/shifts';
 
 import { exportShiftsCsv } from './exportShiftsCsv';
 
 async function exportText(shifts, overrides = {}) {
   const bytes = await exportShiftsCsv({
     jobs: [buildJob()],
-    shiftsByMonth: groupShiftsByMonth(shifts),
+    records: buildPayRecords(shifts),
     range: { start: '2027-03-01', end: '2027-03-31' },
     locale: createLocale('en', buildDeviceLocale()),
     ...overrides,

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { PayRecords } from '@/features/pay/domain/pay.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
 import type { Locale } from '@/i18n/locale';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
@@ -16,14 +17,13 @@ const LINE_ENDING = '\r\n';
 
 interface CsvExportRequest extends BatchOptions {
   jobs: readonly Job[];
-  /** The whole history, because wages depend on shifts outside `range`. */
-  shiftsByMonth: ShiftsByMonth;
+  records: PayRecords;
   range: DateRange;
   locale: Locale;
 }
 
 async function formatRows(request: CsvExportRequest): Promise<ExportRow[]> {
-  const { jobs, shiftsByMonth, range, locale } = request;
+  const { jobs, records, range, locale } = request;
   const format: CellFormat = {
     formatCents: locale.formatter.formatMoneyInput,
     formatDecimal: locale.formatter.formatDecimalInput,
@@ -34,10 +34,10 @@ async function formatRows(request: CsvExportRequest): Promise<ExportRow[]> {
   function formatShift(shift: Shift): ExportRow[] {
     const job = jobs.find(({ id }) => id === shift.jobId);
     if (!job) return [];
-    return [formatExportRow(job, shift, getRowEarnings(job, shiftsByMonth, shift), format)];
+    return [formatExportRow(job, shift, getRowEarnings(job, records, shift), format)];
   }
 
-  const shifts = listShiftsInRange(shiftsByMonth, range);
+  const shifts = listShiftsInRange(records.shiftsByMonth, range);
   return (await mapBatches(shifts, (batch) => batch.flatMap(formatShift), request)).flat();
 }
 

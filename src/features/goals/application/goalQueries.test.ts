@@ -1,6 +1,6 @@
 import { buildGoal } from '@test/builders/goals';
 import { buildJob } from '@test/builders/jobs';
-import { buildHoursShift, groupShiftsByMonth } from '@test/builders/shifts';
+import { buildHoursShift, buildPayRecords } from '@test/builders/shifts';
 
 import { getGoalProgress } from './goalQueries';
 
@@ -12,7 +12,7 @@ function buildTipShift(date, cashTipsCents, jobId = 'job-1') {
 }
 
 function queryProgress(shifts, goal = buildGoal()) {
-  return getGoalProgress({ jobs: JOBS, shiftsByMonth: groupShiftsByMonth(shifts) }, goal);
+  return getGoalProgress({ jobs: JOBS, ...buildPayRecords(shifts) }, goal);
 }
 
 it.each([

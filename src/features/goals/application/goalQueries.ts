@@ -10,14 +10,14 @@ import { calculateGoalProgress, getGoalCents, type GoalProgress } from '../domai
 /** With fewer shifts in the goal's month, the average also covers the previous month. */
 const MIN_SAMPLE_SHIFT_COUNT = 3;
 
-type EarningsRecords = Pick<Records, 'jobs' | 'shiftsByMonth'>;
+type EarningsRecords = Pick<Records, 'jobs' | 'shiftsByMonth' | 'payItems'>;
 
 function getCurrencyEarnings(
   records: EarningsRecords,
   currency: string,
   range: DateRange,
 ): Earnings {
-  return getEarnings(filterJobsByCurrency(records.jobs, currency), records.shiftsByMonth, range);
+  return getEarnings(filterJobsByCurrency(records.jobs, currency), records, range);
 }
 
 /** A goal counts every job in its currency. */

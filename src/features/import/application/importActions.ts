@@ -34,7 +34,6 @@ export function listUndoableShifts({
 }
 
 export async function undoLastImport(database: Database): Promise<void> {
-  await database.loadHistory();
   await database.commit((records) => ({
     lastImport: null,
     deletedShiftIds: listUndoableShifts(records).map(({ id }) => id),

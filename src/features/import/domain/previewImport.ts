@@ -1,7 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
-import { scaleProgress, type BatchOptions } from '@/utils/batches';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { type BatchOptions, scaleProgress } from '@/utils/batches';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
 import {
@@ -53,8 +52,7 @@ export interface PreviewRequest {
   choices: ImportChoices;
   jobs: readonly Job[];
   defaultJob: Job;
-  /** The whole history, or duplicates would be missed. */
-  shiftsByMonth: ShiftsByMonth;
+  storedShifts: readonly Shift[];
   timeZone: string;
   today: CalendarDate;
 }
@@ -138,7 +136,7 @@ async function createPlan(
   );
   const { newRows, overlappingRows } = await selectNewRows(
     shiftRows,
-    listAllShifts(request.shiftsByMonth),
+    request.storedShifts,
     scaleProgress(options, 0.85, 1),
   );
   for (const { lineNumber } of overlappingRows) {

@@ -8,13 +8,9 @@ import type { RoleRenames } from '../domain/jobDraft';
 
 type RoleReference = Pick<Shift, 'jobId' | 'role'>;
 
-function hasUnreadShifts({ unloadedMonths, damagedMonths }: Records): boolean {
-  return unloadedMonths.length > 0 || damagedMonths.length > 0;
-}
-
 /** Returns false only when every month has been read and the job has no shift, running or saved. */
 export function mayHaveShifts(records: Records, jobId: string): boolean {
-  if (hasUnreadShifts(records) || records.runningShift?.jobId === jobId) return true;
+  if (records.damagedMonths.length > 0 || records.runningShift?.jobId === jobId) return true;
   return listLatestShifts(records.shiftsByMonth, 1, (shift) => shift.jobId === jobId).length > 0;
 }
 
@@ -35,7 +31,7 @@ function renameShiftRoles(records: Records, jobId: string, renames: RoleRenames)
 /** Deletes the rates of each removed role that prices no shift. */
 function deleteUnusedRoles(records: Records, job: Job, renames: RoleRenames): Job {
   const { shiftsByMonth, runningShift } = records;
-  if (hasUnreadShifts(records) || !job.rates.some((rate) => rate.archived)) return job;
+  if (records.damagedMonths.length > 0 || !job.rates.some((rate) => rate.archived)) return job;
 
   const shiftRoles = new Set(
     [...listAllShifts(shiftsByMonth), ...(runningShift ? [runningShift] : [])]
@@ -52,7 +48,6 @@ function deleteUnusedRoles(records: Records, job: Job, renames: RoleRenames): Jo
 
 /** Adds or replaces `job`, and moves its shifts to their roles' new names in the same transaction. */
 export async function saveJob(database: Database, job: Job, renames: RoleRenames): Promise<void> {
-  if (renames.size > 0) await database.loadHistory();
   await database.commit((records) => {
     const { jobs } = records;
     if (!jobs.some(({ id }) => id === job.id)) return { jobs: [...jobs, job] };

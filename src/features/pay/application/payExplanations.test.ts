@@ -1,6 +1,8 @@
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob, buildRegionJob } from '@test/builders/jobs';
-import { buildDailyShifts, buildTimedShift, groupShiftsByMonth } from '@test/builders/shifts';
+import { buildDailyShifts, buildPayRecords, buildTimedShift } from '@test/builders/shifts';
+
+import { createLocale } from '@/i18n/locale';
 
 import { createLocale } from '@/i18n/locale';
 
@@ -12,11 +14,11 @@ const WEEK = { start: '2027-03-14', end: '2027-03-20' };
 const locale = createLocale('en', buildDeviceLocale());
 
 function buildContext(job, shifts, period = WEEK) {
-  return { job, shiftsByMonth: groupShiftsByMonth(shifts), period, locale };
+  return { job, records: buildPayRecords(shifts), period, locale };
 }
 
 function explainFirstLine(kind, context) {
-  const { lines } = getPayBreakdown(context.job, context.shiftsByMonth, context.period);
+  const { lines } = getPayBreakdown(context.job, context.records, context.period);
   return explainPayLine(
     lines.find((line) => line.kind === kind),
     context,

@@ -2,12 +2,12 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { Locale } from '@/i18n/locale';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
-import type { PayLine, PayLineKind } from '../domain/pay.types';
+import type { PayLine, PayLineKind, PayRecords } from '../domain/pay.types';
 import type { ShortUnpaidBreaks } from '../domain/payInsights';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { describePayLine, formatMinuteArithmetic } from './payLineText';
@@ -15,7 +15,7 @@ import { getLineMinutes, listRequiredShifts } from './payQueries';
 
 interface ExplanationContext {
   job: Job;
-  shiftsByMonth: ShiftsByMonth;
+  records: PayRecords;
   period: DateRange;
   locale: Locale;
 }
@@ -51,10 +51,10 @@ const CONTRACTUAL_KINDS: readonly PayLineKind[] = [
 ];
 
 function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContext): string {
-  const { job, shiftsByMonth, period, locale } = context;
+  const { job, records, period, locale } = context;
   const { formatDuration, formatMoney } = locale.formatter;
   if (line.formula === 'hourly') {
-    return formatDuration(getLineMinutes(job, shiftsByMonth, period, line, shift.id));
+    return formatDuration(getLineMinutes(job, records, period, line, shift.id));
   }
   if (line.kind === 'serviceCharge') return formatMoney(shift.serviceChargeCents, job.currency);
   if (line.kind === 'mealDeduction' && line.formula === 'count')
@@ -63,7 +63,7 @@ function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContex
 }
 
 export function explainPayLine(line: PayLine, context: ExplanationContext): PayExplanation {
-  const { job, shiftsByMonth, period, locale } = context;
+  const { job, records, period, locale } = context;
   const { t } = locale;
   const textContext = { ...locale, currency: job.currency };
   const { title, arithmetic } = describePayLine(line, textContext);
@@ -83,7 +83,7 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
     arithmetic: joinParts([arithmetic, formatMinuteArithmetic(line, textContext)], '\n= '),
     rules,
     source: CONTRACTUAL_KINDS.includes(line.kind) ? undefined : ruleSetText.source,
-    shifts: listRequiredShifts(job, shiftsByMonth, period)
+    shifts: listRequiredShifts(job, records, period)
       .filter((shift) => line.shiftIds.includes(shift.id))
       .map((shift) => ({ shift, share: formatLineShare(line, shift, context) })),
   };
@@ -107,7 +107,7 @@ export function explainGross(
 export function explainRounding(
   grossCents: number,
   roundingEffectCents: number,
-  { job, shiftsByMonth, period, locale }: ExplanationContext,
+  { job, records, period, locale }: ExplanationContext,
 ): PayExplanation {
   const { t } = locale;
   const { formatMoney, formatSignedMoney, formatSignedDuration } = locale.formatter;
@@ -125,7 +125,7 @@ export function explainRounding(
     amount: formatSignedMoney(roundingEffectCents, job.currency),
     arithmetic: `${formatMoney(grossCents, job.currency)} − ${formatMoney(unroundedCents, job.currency)}`,
     rules: [t('pay.rounding.rule'), ...new Set(roundingRules)],
-    shifts: listRequiredShifts(job, shiftsByMonth, period)
+    shifts: listRequiredShifts(job, records, period)
       .filter((shift) => isDateInRange(shift.date, period) && getEffectMinutes(shift) !== 0)
       .map((shift) => ({ shift, share: formatSignedDuration(getEffectMinutes(shift)) })),
   };

@@ -1,6 +1,7 @@
-import { addDays, getYearRange } from '@/utils/calendarDate';
 import { buildJob, buildRegionJob } from '@test/builders/jobs';
-import { buildDailyShifts, buildTimedShift, groupShiftsByMonth } from '@test/builders/shifts';
+import { buildDailyShifts, buildPayRecords, buildTimedShift } from '@test/builders/shifts';
+
+import { addDays, getYearRange } from '@/utils/calendarDate';
 
 import { calculatePay } from '../domain/calculatePay';
 import {
@@ -26,7 +27,7 @@ describe.each([
       cashTipsCents: index * 13,
     }),
   );
-  const shiftsByMonth = groupShiftsByMonth(shifts);
+  const records = buildPayRecords(shifts);
   const ranges = [
     { start: '2026-01-01', end: '2027-12-31' },
     { start: '2027-01-01', end: '2027-01-31' },
@@ -36,7 +37,7 @@ describe.each([
 
   it('getPayBreakdown equals the uncached calculation', () => {
     for (const range of ranges) {
-      expect(getPayBreakdown(job, shiftsByMonth, range)).toEqual(calculatePay(job, shifts, range));
+      expect(getPayBreakdown(job, records, range)).toEqual(calculatePay(job, shifts, range));
     }
   });
 
@@ -44,7 +45,7 @@ describe.each([
     for (const range of ranges) {
       const { grossCents, workedMinutes } = calculatePay(job, shifts, range);
 
-      expect(getEarnings([job], shiftsByMonth, range)).toMatchObject({
+      expect(getEarnings([job], records, range)).toMatchObject({
         wagesCents: grossCents,
         workedMinutes,
       });
@@ -53,7 +54,7 @@ describe.each([
 
   it('listRequiredShifts lists enough shifts for the same result', () => {
     for (const range of ranges) {
-      expect(calculatePay(job, listRequiredShifts(job, shiftsByMonth, range), range)).toEqual(
+      expect(calculatePay(job, listRequiredShifts(job, records, range), range)).toEqual(
         calculatePay(job, shifts, range),
       );
     }
@@ -65,10 +66,14 @@ describe('getEarnings', () => {
 
   it('recalculates a month when the month before it loads', () => {
     const job = buildJob();
-    const shiftsByMonth = groupShiftsByMonth(buildDailyShifts('2027-03-28', [10, 10, 10, 10, 10]));
-    getEarnings([job], { '2027-04': shiftsByMonth['2027-04'] }, april);
+    const records = buildPayRecords(buildDailyShifts('2027-03-28', [10, 10, 10, 10, 10]));
+    getEarnings(
+      [job],
+      { ...records, shiftsByMonth: { '2027-04': records.shiftsByMonth['2027-04'] } },
+      april,
+    );
 
-    expect(getEarnings([job], shiftsByMonth, april).wagesCents).toBe(30000);
+    expect(getEarnings([job], records, april).wagesCents).toBe(30000);
   });
 
   it('reads no month that is far from the range', () => {
@@ -78,7 +83,7 @@ describe('getEarnings', () => {
       enumerable: true,
     });
 
-    getEarnings([buildJob()], shiftsByMonth, april);
+    getEarnings([buildJob()], { shiftsByMonth, payItems: [] }, april);
 
     expect(readDistantMonth).not.toHaveBeenCalled();
   });
@@ -89,7 +94,7 @@ describe('getEarnings', () => {
       buildDailyShifts('2027-04-05', [5], { jobId, cardTipsCents: 5000, tipOutCents: 500 }),
     );
 
-    expect(getEarnings(jobs, groupShiftsByMonth(shifts), april)).toEqual({
+    expect(getEarnings(jobs, buildPayRecords(shifts), april)).toEqual({
       shiftCount: 2,
       workedMinutes: 600,
       wagesCents: 15000,
@@ -108,7 +113,7 @@ describe('getShiftEarnings', () => {
   it('gives the overtime to the shift that worked it', () => {
     const shifts = buildDailyShifts('2027-01-11', [9, 9, 9, 9, 9]);
     const getWagesCents = (shift) =>
-      getShiftEarnings(buildJob(), groupShiftsByMonth(shifts), shift).wagesCents;
+      getShiftEarnings(buildJob(), buildPayRecords(shifts), shift).wagesCents;
 
     expect(shifts.map(getWagesCents)).toEqual([18000, 18000, 18000, 18000, 23000]);
   });
@@ -117,7 +122,7 @@ describe('getShiftEarnings', () => {
     const shift = buildTimedShift('2027-07-31', '20:00-02:00');
 
     expect(
-      getShiftEarnings(buildJob({ workdayStartMinute: 0 }), groupShiftsByMonth([shift]), shift)
+      getShiftEarnings(buildJob({ workdayStartMinute: 0 }), buildPayRecords([shift]), shift)
         .wagesCents,
     ).toBe(12000);
   });
@@ -131,11 +136,10 @@ describe('getQualifiedOvertime', () => {
     ['counts only the workdays of the year', 'us', '2026-12-27', [10, 10, 10, 10, 10, 10], 10000],
     ['returns nothing outside US rules', 'ca-on', '2027-01-10', [12, 12, 12, 12], undefined],
   ])('%s', (_description, ruleSetId, firstDate, dailyHours, premiumCents) => {
-    const shiftsByMonth = groupShiftsByMonth(buildDailyShifts(firstDate, dailyHours));
+    const records = buildPayRecords(buildDailyShifts(firstDate, dailyHours));
 
     expect(
-      getQualifiedOvertime(buildRegionJob(ruleSetId), shiftsByMonth, getYearRange(2027))
-        ?.premiumCents,
+      getQualifiedOvertime(buildRegionJob(ruleSetId), records, getYearRange(2027))?.premiumCents,
     ).toBe(premiumCents);
   });
 });

@@ -2,7 +2,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { addDays, type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
@@ -13,55 +13,50 @@ import { sumLineAmounts } from '../domain/engine/lineTotals';
 import { clipWeeks } from '../domain/engine/weekPay';
 import { getInputRange, MAX_WORKDAY_DISTANCE_DAYS } from '../domain/engine/workweeks';
 import { sumLineMinutes } from '../domain/lineMinutes';
-import type { Earnings, HourlyPayLine, PayBreakdown } from '../domain/pay.types';
+import type { Earnings, HourlyPayLine, PayBreakdown, PayRecords } from '../domain/pay.types';
 import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
 import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { getRangeTotals, getWeeks } from './weekPayCache';
 
-// The workweeks behind these queries are cached, but each call returns a new object. Call them in
-// render or `useMemo`, never inside a store selector.
+// The workweeks behind these queries are cached, but each call returns a new object.
 
-/** Returns the dates whose shifts must be loaded before any query here is right for `range`. */
+/** Returns the start days of the shifts that the pay of `range` depends on. */
 export function getRequiredRange(job: Job, range: DateRange): DateRange {
   return getInputRange({ job, ruleSet: getRuleSet(job.ruleSetId) }, range);
 }
 
 /** Lists the shifts of `job` that the pay of `range` depends on, oldest first. */
-export function listRequiredShifts(
-  job: Job,
-  shiftsByMonth: ShiftsByMonth,
-  range: DateRange,
-): Shift[] {
-  return listJobShifts(job.id, shiftsByMonth, getRequiredRange(job, range));
+export function listRequiredShifts(job: Job, records: PayRecords, range: DateRange): Shift[] {
+  return listJobShifts(job.id, records.shiftsByMonth, getRequiredRange(job, range));
 }
 
-export function getPayBreakdown(
-  job: Job,
-  shiftsByMonth: ShiftsByMonth,
-  range: DateRange,
-): PayBreakdown {
-  return summarizeWeeks(clipWeeks(getWeeks(job, shiftsByMonth, range), range));
+export function getPayBreakdown(job: Job, records: PayRecords, range: DateRange): PayBreakdown {
+  return summarizeWeeks(clipWeeks(getWeeks(job, records.shiftsByMonth, range), range));
 }
 
 /** Returns the minutes that one shift has in `line`, a line of the breakdown of `range`. */
 export function getLineMinutes(
   job: Job,
-  shiftsByMonth: ShiftsByMonth,
+  records: PayRecords,
   range: DateRange,
   line: HourlyPayLine,
   shiftId: string,
 ): number {
-  return sumLineMinutes([...clipWeeks(getWeeks(job, shiftsByMonth, range), range)], line, shiftId);
+  return sumLineMinutes(
+    [...clipWeeks(getWeeks(job, records.shiftsByMonth, range), range)],
+    line,
+    shiftId,
+  );
 }
 
 /** Returns undefined outside US rules. */
 export function getQualifiedOvertime(
   job: Job,
-  shiftsByMonth: ShiftsByMonth,
+  records: PayRecords,
   range: DateRange,
 ): QualifiedOvertime | undefined {
-  const weeks = getWeeks(job, shiftsByMonth, range);
+  const weeks = getWeeks(job, records.shiftsByMonth, range);
   return calculateQualifiedOvertime(getRuleSet(job.ruleSetId), weeks, range);
 }
 
@@ -71,16 +66,12 @@ const listMonthTips = memoizeByMonth((shifts) => ({
 }));
 
 /** Totals `jobs`, which must share a currency. A job's wages equal its `getPayBreakdown` gross. */
-export function getEarnings(
-  jobs: readonly Job[],
-  shiftsByMonth: ShiftsByMonth,
-  range: DateRange,
-): Earnings {
+export function getEarnings(jobs: readonly Job[], records: PayRecords, range: DateRange): Earnings {
   const currencies = [...new Set(jobs.map((job) => job.currency))];
   if (currencies.length > 1) {
     throw new Error(`jobs must share one currency, received ${currencies.join(', ')}`);
   }
-  const monthTips = listMonthTips(jobs, shiftsByMonth, range);
+  const monthTips = listMonthTips(jobs, records.shiftsByMonth, range);
   const earnings: Earnings = {
     shiftCount: sumBy(monthTips, (month) => month.shiftCount),
     workedMinutes: 0,
@@ -88,7 +79,7 @@ export function getEarnings(
     netTipsCents: sumBy(monthTips, (month) => month.netTipsCents),
   };
   for (const job of jobs) {
-    const { workedMinutes, grossCents } = getRangeTotals(job, shiftsByMonth, range);
+    const { workedMinutes, grossCents } = getRangeTotals(job, records.shiftsByMonth, range);
     earnings.workedMinutes += workedMinutes;
     earnings.wagesCents += grossCents;
   }
@@ -96,16 +87,16 @@ export function getEarnings(
 }
 
 /**
- * Returns the earnings of one shift in `shiftsByMonth`. An amount of the whole week, such as a
+ * Returns the earnings of one shift in `records`. An amount of the whole week, such as a
  * minimum-wage top-up, goes to the week's last shift. Each shift is rounded by itself, so a sum of
  * shifts can differ from the gross by cents: take totals from `getEarnings`.
  */
-export function getShiftEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: Shift): Earnings {
+export function getShiftEarnings(job: Job, records: PayRecords, shift: Shift): Earnings {
   const workdays = {
     start: addDays(shift.date, -MAX_WORKDAY_DISTANCE_DAYS),
     end: addDays(shift.date, MAX_WORKDAY_DISTANCE_DAYS),
   };
-  const entries = getWeeks(job, shiftsByMonth, workdays).flatMap((week) =>
+  const entries = getWeeks(job, records.shiftsByMonth, workdays).flatMap((week) =>
     week.entries.filter((entry) => entry.shift.id === shift.id),
   );
   return {
@@ -119,14 +110,14 @@ export function getShiftEarnings(job: Job, shiftsByMonth: ShiftsByMonth, shift: 
 /** Returns everything that the Pay tab calculates when it opens. */
 export function getPeriodPay(
   job: Job,
-  shiftsByMonth: ShiftsByMonth,
+  records: PayRecords,
   period: DateRange,
 ): { earnings: Earnings; breakdown: PayBreakdown; insights: PayInsights; cardTipsCents: number } {
-  const shifts = listRequiredShifts(job, shiftsByMonth, period);
+  const shifts = listRequiredShifts(job, records, period);
   const periodShifts = shifts.filter((shift) => isDateInRange(shift.date, period));
   return {
-    earnings: getEarnings([job], shiftsByMonth, period),
-    breakdown: getPayBreakdown(job, shiftsByMonth, period),
+    earnings: getEarnings([job], records, period),
+    breakdown: getPayBreakdown(job, records, period),
     insights: calculatePayInsights(job, shifts, period),
     cardTipsCents: sumBy(periodShifts, (shift) => shift.cardTipsCents),
   };

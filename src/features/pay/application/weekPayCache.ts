@@ -1,6 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { getMonthShifts, type ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import {
   type CalendarMonth,
   type DateRange,
@@ -27,7 +28,7 @@ interface WeeksSummary {
 
 /** The workweeks that start in one month, with the month arrays that they were calculated from. */
 interface MonthEntry {
-  inputs: { month: CalendarMonth; shifts: readonly Shift[] | undefined }[];
+  inputs: { month: CalendarMonth; shifts: readonly Shift[] }[];
   weeks: WeekPay[];
   /** Set when a range first covers all of `weeks`. */
   summary?: WeeksSummary;
@@ -55,11 +56,11 @@ function calculateMonthEntry(
   const { start, end } = getMonthRange(month);
   const firstStartDay = getWorkweekEndDay(terms, toEpochDay(start) - 1) + 1;
   const range = { start: fromEpochDay(firstStartDay), end };
-  const inputs = listMonths(getInputRange(terms, range)).map((inputMonth) => ({
+  const inputs = listMonths(getInputRange(terms, range)).map((inputMonth, _index, months) => ({
     month: inputMonth,
-    shifts: shiftsByMonth[inputMonth],
+    shifts: getMonthShifts(shiftsByMonth, inputMonth, months),
   }));
-  const shifts = inputs.flatMap((input) => input.shifts ?? []);
+  const shifts = inputs.flatMap((input) => input.shifts);
   return { inputs, weeks: [...calculateWeeks(terms, shifts, range)] };
 }
 
@@ -69,7 +70,10 @@ function listMonthEntries(job: Job, shiftsByMonth: ShiftsByMonth, range: DateRan
   const start = fromEpochDay(getWorkweekStartDay(terms, toEpochDay(range.start)));
   return listMonths({ start, end: range.end }).map((month) => {
     const cached = entriesByMonth.get(month);
-    if (cached?.inputs.every((input) => input.shifts === shiftsByMonth[input.month])) return cached;
+    if (
+      cached?.inputs.every((input) => input.shifts === getMonthShifts(shiftsByMonth, input.month))
+    )
+      return cached;
     const entry = calculateMonthEntry(terms, shiftsByMonth, month);
     entriesByMonth.set(month, entry);
     return entry;

@@ -1,5 +1,13 @@
+import type { PayItem } from '@/features/payItems/domain/payItem.types';
 import type { MinimumStatus, PremiumReason } from '@/features/regions/domain/ruleSet.types';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import type { DateRange } from '@/utils/calendarDate';
+
+/** The records, other than the job, that pay depends on. */
+export interface PayRecords {
+  shiftsByMonth: ShiftsByMonth;
+  payItems: readonly PayItem[];
+}
 
 /** Every kind of line, in display order, with the arithmetic that gives its amount. */
 export const PAY_LINE_FORMULAS = {

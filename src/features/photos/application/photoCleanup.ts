@@ -25,10 +25,11 @@ export async function deleteUnusedPhotos(
   if (photoIds.length === 0) return;
   const { database, files } = services;
   const usedIds = new Set(await listDraftPhotoIds(services));
+  const shift = await database.runQuery(({ shiftsByMonth }) => findShift(shiftsByMonth, shiftId));
   const records = database.store.getState();
   if (records.status !== 'ready' || records.generation.current !== generation) return;
 
-  for (const { id } of findShift(records.shiftsByMonth, shiftId)?.photos ?? []) usedIds.add(id);
+  for (const { id } of shift?.photos ?? []) usedIds.add(id);
   for (const id of photoIds) {
     if (!usedIds.has(id)) files.deleteFile(getPhotoUri(files, generation, id));
   }

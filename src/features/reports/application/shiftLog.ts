@@ -36,10 +36,9 @@ export async function createShiftLogCsv(
   scope: ShiftLogScope,
 ): Promise<ReportFile[]> {
   const { files, records, signal, onProgress } = context;
-  const { shiftsByMonth } = records;
   const name = createShiftLogFileName(context, scope, 'csv');
   const uri = getTemporaryFileUri(files, name);
-  const request = { ...scope, shiftsByMonth, locale: context, signal, onProgress };
+  const request = { ...scope, records, locale: context, signal, onProgress };
   files.writeBytes(uri, await exportShiftsCsv(request));
   return [{ uri, name, mimeType: 'text/csv' }];
 }

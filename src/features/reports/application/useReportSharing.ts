@@ -43,10 +43,11 @@ export function useReportSharing(): ReportSharing {
   const shareReport = useCallback(
     async (generateReport: ReportGenerator) => {
       const { clock, database, files, pdfPrinter } = services;
-      const records = database.store.getState();
-      const reportFiles = await runTask((options) =>
-        generateReport({ ...locale, ...options, records, clock, files, pdfPrinter }),
-      ).catch(showFailure);
+      const reportFiles = await runTask(async (options) => {
+        await database.loadHistory();
+        const records = database.store.getState();
+        return generateReport({ ...locale, ...options, records, clock, files, pdfPrinter });
+      }).catch(showFailure);
       if (!reportFiles?.[0]) return;
       if (reportFiles.length > 1) setParts(reportFiles);
       else await shareFile(reportFiles[0]);

@@ -5,7 +5,10 @@ import { listEmployerYears } from './yearQueries';
 
 function listTips(jobs) {
   const shifts = jobs.map((job) => buildShift({ jobId: job.id, cashTipsCents: 5000 }));
-  const employers = listEmployerYears({ jobs, shiftsByMonth: { '2027-03': shifts } }, 2027);
+  const employers = listEmployerYears(
+    { jobs, payItems: [], shiftsByMonth: { '2027-03': shifts } },
+    2027,
+  );
   return employers.map(({ name, currency, netTipsCents }) => [name, currency, netTipsCents]);
 }
 
@@ -14,7 +17,11 @@ function getOvertime(ruleSetId, month) {
   const shifts = [6, 10, 13, 8, 8, 9, 9].map((hours, index) =>
     buildHoursShift(`${month}-${14 + index}`, { hours }),
   );
-  const records = { jobs: [buildJob({ ruleSetId })], shiftsByMonth: { [month]: shifts } };
+  const records = {
+    jobs: [buildJob({ ruleSetId })],
+    payItems: [],
+    shiftsByMonth: { [month]: shifts },
+  };
   return listEmployerYears(records, Number(month.slice(0, 4)))[0].qualifiedOvertime;
 }
 

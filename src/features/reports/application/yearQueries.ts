@@ -16,16 +16,15 @@ export interface EmployerYear extends Employer {
 }
 
 export function listEmployerYears(
-  { jobs, shiftsByMonth }: Pick<Records, 'jobs' | 'shiftsByMonth'>,
+  records: Pick<Records, 'jobs' | 'shiftsByMonth' | 'payItems'>,
   year: number,
 ): EmployerYear[] {
+  const { jobs, shiftsByMonth } = records;
   const range = getYearRange(year);
 
   function sumQualifiedOvertime(employer: Employer): QualifiedOvertime | undefined {
     if (year < FIRST_DEDUCTION_YEAR || year > LAST_DEDUCTION_YEAR) return undefined;
-    const totals = employer.jobs.flatMap(
-      (job) => getQualifiedOvertime(job, shiftsByMonth, range) ?? [],
-    );
+    const totals = employer.jobs.flatMap((job) => getQualifiedOvertime(job, records, range) ?? []);
     if (totals.length === 0) return undefined;
     return {
       minutes: sumBy(totals, (total) => total.minutes),

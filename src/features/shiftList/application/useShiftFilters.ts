@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { attemptQuery } from '@/database/attemptQuery';
 import { findShift } from '@/features/shifts/domain/shiftQueries';
 import { useServices } from '@/services/ServicesContext';
 
@@ -22,7 +23,11 @@ export function useShiftFilters(params: ShiftListParams | undefined): ShiftFilte
 
   if (params?.savedShiftId && params !== previousParams) {
     setPreviousParams(params);
-    const shift = findShift(database.store.getState().shiftsByMonth, params.savedShiftId);
+    const { savedShiftId } = params;
+    const { result: shift } = attemptQuery(
+      ({ shiftsByMonth }) => findShift(shiftsByMonth, savedShiftId),
+      database.store.getState(),
+    );
     if (shift) setFilters(includeShift(filters, shift));
   }
 

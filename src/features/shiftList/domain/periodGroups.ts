@@ -1,7 +1,8 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import type { DateRange } from '@/utils/calendarDate';
 
 /** One pay period of one job. */

@@ -5,7 +5,6 @@ import { createShift } from '../domain/createShift';
 import { getDefaultRole } from '../domain/defaultRole';
 import { applyShiftEdit } from '../domain/editHistory';
 import type { Shift, ShiftValues } from '../domain/shift.types';
-import { getOverlapRange } from '../domain/shiftOverlap';
 import { findShift } from '../domain/shiftQueries';
 import { findTimeError, type ShiftTimeError } from '../domain/shiftValidation';
 
@@ -32,15 +31,14 @@ export async function saveShift(
   { shiftId, savedShift }: ShiftReference,
   formValues: ShiftValues,
 ): Promise<ShiftTimeError | undefined> {
-  await database.loadRange(getOverlapRange(formValues.date));
-  const records = database.store.getState();
-  const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
-  const values = { ...formValues, role: replaceOutdatedRole(records, formValues, storedShift) };
-  const shift = storedShift
-    ? applyShiftEdit(storedShift, values, clock.getNowMs())
-    : createShift({ ...values, id: shiftId, createdAtMs: clock.getNowMs() });
-
-  const error = findTimeError(records, shift);
+  const { shift, error } = await database.runQuery((records) => {
+    const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
+    const values = { ...formValues, role: replaceOutdatedRole(records, formValues, storedShift) };
+    const candidate = storedShift
+      ? applyShiftEdit(storedShift, values, clock.getNowMs())
+      : createShift({ ...values, id: shiftId, createdAtMs: clock.getNowMs() });
+    return { shift: candidate, error: findTimeError(records, candidate) };
+  });
   if (!error) await database.commit(() => ({ savedShifts: [shift] }));
   return error;
 }

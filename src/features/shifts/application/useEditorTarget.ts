@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { attemptQuery } from '@/database/attemptQuery';
+import type { Records } from '@/database/database.types';
 import { useActiveJob, useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { useServices } from '@/services/ServicesContext';
@@ -17,19 +19,21 @@ export interface EditorTarget extends ShiftReference {
   initialValues: ShiftFormValues;
 }
 
-/** Resolves `params` once, when the editor opens. It is undefined without such a shift or job. */
-export function useEditorTarget(params: ShiftEditorParams): EditorTarget | undefined {
+/**
+ * Resolves `params` once, when the editor opens. It is undefined while shifts are loading, and null
+ * without such a shift or job.
+ */
+export function useEditorTarget(params: ShiftEditorParams): EditorTarget | null | undefined {
   const { database, createId } = useServices();
   const environment = useShiftFormEnvironment();
   const usableJobs = useUsableJobs();
   const activeJob = useActiveJob();
 
-  function resolveTarget(): EditorTarget | undefined {
-    const records = database.store.getState();
+  function resolveTarget(records: Records): EditorTarget | null {
     switch (params.mode) {
       case 'add': {
         const job = usableJobs.find(({ id }) => id === params.jobId) ?? activeJob;
-        if (!job) return undefined;
+        if (!job) return null;
         const initialValues = proposeShiftFormValues(
           records,
           { job, date: params.date },
@@ -46,20 +50,24 @@ export function useEditorTarget(params: ShiftEditorParams): EditorTarget | undef
       case 'edit': {
         const savedShift = findShift(records.shiftsByMonth, params.shiftId);
         const job = records.jobs.find(({ id }) => id === savedShift?.jobId);
-        if (!savedShift || !job) return undefined;
+        if (!savedShift || !job) return null;
         const initialValues = toShiftFormValues(savedShift, job, environment);
         return { params, shiftId: savedShift.id, savedShift, initialJob: job, initialValues };
       }
       case 'recover': {
         const { shiftId, values } = params.draft;
         const job = records.jobs.find(({ id }) => id === values.jobId);
-        if (!job) return undefined;
+        if (!job) return null;
         const savedShift = findShift(records.shiftsByMonth, shiftId);
         return { params, shiftId, savedShift, initialJob: job, initialValues: values };
       }
     }
   }
 
-  const [target] = useState(resolveTarget);
+  const [query] = useState(() => resolveTarget);
+  const [target, setTarget] = useState(() => attemptQuery(query, database.store.getState()).result);
+  useEffect(() => {
+    if (target === undefined) void database.runQuery(query).then(setTarget);
+  }, [database, query, target]);
   return target;
 }

@@ -1,8 +1,8 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
 
-import type { ShiftsByMonth } from './shift.types';
 import { listLatestShifts } from './shiftQueries';
+import type { ShiftsByMonth } from './shiftsByMonth';
 
 /** Returns the role of the job's last shift if the job still has it, or else its first role. */
 export function getDefaultRole(job: Job, shiftsByMonth: ShiftsByMonth): string | undefined {

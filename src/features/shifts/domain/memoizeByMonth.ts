@@ -2,7 +2,8 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { type DateRange, isDateInRange, listMonths } from '@/utils/calendarDate';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import type { Shift, ShiftsByMonth } from './shift.types';
+import type { Shift } from './shift.types';
+import { getMonthShifts, type ShiftsByMonth } from './shiftsByMonth';
 
 type RangeQuery<Result> = (
   jobs: readonly Job[],
@@ -28,9 +29,9 @@ export function memoizeByMonth<Result extends object>(
   );
 
   return (jobs, shiftsByMonth, range) =>
-    listMonths(range).flatMap((month) => {
-      const monthShifts = shiftsByMonth[month];
-      if (!monthShifts) return [];
+    listMonths(range).flatMap((month, _index, months) => {
+      const monthShifts = getMonthShifts(shiftsByMonth, month, months);
+      if (monthShifts.length === 0) return [];
       const isInRange = (shift?: Shift): boolean => !shift || isDateInRange(shift.date, range);
       const isCovered = isInRange(monthShifts[0]) && isInRange(monthShifts.at(-1));
       if (isCovered) return jobs.map(getMonthCalculator(monthShifts));

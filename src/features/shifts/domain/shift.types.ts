@@ -5,7 +5,7 @@ import {
   poolMethodSchema,
   tipOutRuleSchema,
 } from '@/features/jobs/domain/job.types';
-import { calendarDateSchema, type CalendarMonth } from '@/utils/calendarDate';
+import { calendarDateSchema } from '@/utils/calendarDate';
 import { instantSchema, MINUTES_PER_DAY, utcOffsetSchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
 import { recordIdSchema } from '@/utils/recordId';
@@ -125,9 +125,3 @@ export const runningShiftSchema = z.object({
   startedRetroactively: z.boolean(),
 });
 export type RunningShift = z.infer<typeof runningShiftSchema>;
-
-/**
- * Completed shifts of all jobs, by the month of `date`, each month in chronological order. A month's
- * array and its shifts keep their identity until they change, so both can be cache keys.
- */
-export type ShiftsByMonth = Readonly<Record<CalendarMonth, readonly Shift[]>>;

@@ -1,8 +1,9 @@
 import { addDays, type CalendarDate, type DateRange } from '@/utils/calendarDate';
 import { countMinutesBetween } from '@/utils/localTime';
 
-import type { Shift, ShiftsByMonth, TimeInterval } from './shift.types';
+import type { Shift, TimeInterval } from './shift.types';
 import { listShiftsInRange } from './shiftQueries';
+import type { ShiftsByMonth } from './shiftsByMonth';
 
 export type CandidateShift = Pick<Shift, 'id' | 'jobId' | 'date' | 'time'>;
 

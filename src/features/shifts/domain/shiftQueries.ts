@@ -1,8 +1,18 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { type DateRange, isDateInRange, listMonths } from '@/utils/calendarDate';
-import { sumBy } from '@/utils/collections';
+import {
+  type CalendarMonth,
+  type DateRange,
+  isDateInRange,
+  listMonths,
+} from '@/utils/calendarDate';
 
-import type { Shift, ShiftsByMonth } from './shift.types';
+import type { Shift } from './shift.types';
+import {
+  getMonthShifts,
+  listStoredMonths,
+  listUnloadedMonths,
+  type ShiftsByMonth,
+} from './shiftsByMonth';
 
 function getSortInstant(shift: Shift): number {
   return shift.time.kind === 'clock' ? shift.time.startMs : shift.createdAtMs;
@@ -18,11 +28,15 @@ export function belongsToJobs({ jobId }: Pick<Shift, 'jobId'>, jobs: readonly Jo
   return jobs.some((job) => job.id === jobId);
 }
 
+function listShiftsInMonths(shiftsByMonth: ShiftsByMonth, months: CalendarMonth[]): Shift[] {
+  return months.flatMap((month) => getMonthShifts(shiftsByMonth, month, months));
+}
+
 /** Lists the shifts that started in `range`, oldest first. */
 export function listShiftsInRange(shiftsByMonth: ShiftsByMonth, range: DateRange): Shift[] {
-  return listMonths(range)
-    .flatMap((month) => shiftsByMonth[month] ?? [])
-    .filter((shift) => isDateInRange(shift.date, range));
+  return listShiftsInMonths(shiftsByMonth, listMonths(range)).filter((shift) =>
+    isDateInRange(shift.date, range),
+  );
 }
 
 /** Lists the shifts of one job that started in `range`, oldest first. */
@@ -34,11 +48,9 @@ export function listJobShifts(
   return listShiftsInRange(shiftsByMonth, range).filter((shift) => shift.jobId === jobId);
 }
 
-/** Lists every loaded shift, oldest first. */
+/** Lists every shift, oldest first. */
 export function listAllShifts(shiftsByMonth: ShiftsByMonth): Shift[] {
-  return Object.keys(shiftsByMonth)
-    .sort()
-    .flatMap((month) => shiftsByMonth[month] ?? []);
+  return listShiftsInMonths(shiftsByMonth, listStoredMonths(shiftsByMonth));
 }
 
 /** Lists up to `limit` shifts that satisfy `isMatch`, newest first. */
@@ -48,24 +60,34 @@ export function listLatestShifts(
   isMatch: (shift: Shift) => boolean,
 ): Shift[] {
   const shifts: Shift[] = [];
-  for (const month of Object.keys(shiftsByMonth).sort().reverse()) {
-    shifts.push(...(shiftsByMonth[month] ?? []).filter(isMatch).reverse());
+  const months = listStoredMonths(shiftsByMonth).reverse();
+  for (const month of months) {
+    shifts.push(...getMonthShifts(shiftsByMonth, month, months).filter(isMatch).reverse());
     if (shifts.length >= limit) break;
   }
   return shifts.slice(0, limit);
 }
 
-/** Searches the loaded months, newest first. */
+/** Searches the loaded months first, because a caller usually has the id from one of them. */
 export function findShift(shiftsByMonth: ShiftsByMonth, shiftId: string): Shift | undefined {
-  return listLatestShifts(shiftsByMonth, 1, ({ id }) => id === shiftId)[0];
+  const unloadedMonths = listUnloadedMonths(shiftsByMonth);
+  const loadedMonths = listStoredMonths(shiftsByMonth).filter(
+    (month) => !unloadedMonths.includes(month),
+  );
+  return findFirstShift(
+    shiftsByMonth,
+    [...loadedMonths.reverse(), ...unloadedMonths],
+    ({ id }) => id === shiftId,
+  );
 }
 
-function findEarliestShift(
+function findFirstShift(
   shiftsByMonth: ShiftsByMonth,
+  months: readonly CalendarMonth[],
   isMatch: (shift: Shift) => boolean,
 ): Shift | undefined {
-  for (const month of Object.keys(shiftsByMonth).sort()) {
-    const shift = shiftsByMonth[month]?.find(isMatch);
+  for (const month of months) {
+    const shift = getMonthShifts(shiftsByMonth, month, months).find(isMatch);
     if (shift) return shift;
   }
   return undefined;
@@ -77,7 +99,7 @@ export function findHistoryRange(
   shiftsByMonth: ShiftsByMonth,
 ): DateRange | undefined {
   const isMatch = (shift: Shift): boolean => belongsToJobs(shift, jobs);
-  const firstShift = findEarliestShift(shiftsByMonth, isMatch);
+  const firstShift = findFirstShift(shiftsByMonth, listStoredMonths(shiftsByMonth), isMatch);
   const [lastShift] = listLatestShifts(shiftsByMonth, 1, isMatch);
   return firstShift && lastShift && { start: firstShift.date, end: lastShift.date };
 }
@@ -86,5 +108,5 @@ export function countShifts(
   shiftsByMonth: ShiftsByMonth,
   isMatch: (shift: Shift) => boolean,
 ): number {
-  return sumBy(Object.values(shiftsByMonth), (shifts) => shifts.filter(isMatch).length);
+  return listAllShifts(shiftsByMonth).filter(isMatch).length;
 }

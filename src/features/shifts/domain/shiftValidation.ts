@@ -1,8 +1,9 @@
 import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 
-import type { Break, ClockTime, RunningShift, ShiftsByMonth, ShiftTime } from './shift.types';
+import type { Break, ClockTime, RunningShift, ShiftTime } from './shift.types';
 import { LONG_SHIFT_MINUTES, MAX_SHIFT_MINUTES } from './shiftLimits';
 import { areIntervalsOverlapping, type CandidateShift, findOverlappingShift } from './shiftOverlap';
+import type { ShiftsByMonth } from './shiftsByMonth';
 
 type IntervalError = 'endBeforeStart' | 'tooLong' | 'overlap' | 'runningOverlap';
 type BreakError = 'breakOutsideShift' | 'breakOverlap';

@@ -1,10 +1,5 @@
 import { buildJob } from '@test/builders/jobs';
-import {
-  buildHoursShift,
-  buildShift,
-  buildTipPool,
-  groupShiftsByMonth,
-} from '@test/builders/shifts';
+import { buildHoursShift, buildPayRecords, buildShift, buildTipPool } from '@test/builders/shifts';
 
 import { calculateChangePercent } from '../domain/earningsChange';
 import { getStats } from './statsQueries';
@@ -15,7 +10,7 @@ const TWO_JOBS = [buildJob(), buildJob({ id: 'job-2', name: 'Old Diner', rateCen
 function queryStats(shifts, overrides = {}) {
   return getStats({
     jobs: [buildJob()],
-    shiftsByMonth: groupShiftsByMonth(shifts),
+    records: buildPayRecords(shifts),
     periodKind: 'month',
     today: '2027-03-19',
     firstWeekday: 0,
@@ -135,7 +130,7 @@ describe('best weekday', () => {
     );
     const query = {
       jobs: [buildJob()],
-      shiftsByMonth: groupShiftsByMonth(shifts),
+      records: buildPayRecords(shifts),
       periodKind: 'year',
       date: '2026-01-01',
     };

@@ -1,8 +1,8 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import { MAX_WORKDAY_DISTANCE_DAYS } from '@/features/pay/domain/engine/workweeks';
+import type { PayRecords } from '@/features/pay/domain/pay.types';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
-import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
 import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
 import {
   addDays,
@@ -27,8 +27,7 @@ import { calculateTipStats } from '../domain/tipStats';
 interface StatsQuery {
   /** They must share a currency. */
   jobs: readonly Job[];
-  /** The whole history. */
-  shiftsByMonth: ShiftsByMonth;
+  records: PayRecords;
   periodKind: PeriodKind;
   /** Any day of the period. Defaults to `today`. */
   date?: CalendarDate;
@@ -39,12 +38,12 @@ interface StatsQuery {
 
 const listMonthTotals = memoizeByMonth(calculateShiftTotals);
 
-function getShiftTotals({ jobs, shiftsByMonth }: StatsQuery, range: DateRange): ShiftTotals {
-  return mergeShiftTotals(listMonthTotals(jobs, shiftsByMonth, range));
+function getShiftTotals({ jobs, records }: StatsQuery, range: DateRange): ShiftTotals {
+  return mergeShiftTotals(listMonthTotals(jobs, records.shiftsByMonth, range));
 }
 
-function getRangeEarnings({ jobs, shiftsByMonth }: StatsQuery, range: DateRange): RangeEarnings {
-  return { range, earnings: getEarnings(jobs, shiftsByMonth, range) };
+function getRangeEarnings({ jobs, records }: StatsQuery, range: DateRange): RangeEarnings {
+  return { range, earnings: getEarnings(jobs, records, range) };
 }
 
 /** A fixed workday can date pay before the first shift's start day or after the last one's. */
@@ -71,8 +70,8 @@ function getComparison(
 
 /** Returns every figure of the Stats tab, or undefined when `query.jobs` have no shift at all. */
 export function getStats(query: StatsQuery): Stats | undefined {
-  const { jobs, shiftsByMonth, periodKind: kind, today, date = today, firstWeekday } = query;
-  const historyRange = findHistoryRange(jobs, shiftsByMonth);
+  const { jobs, records, periodKind: kind, today, date = today, firstWeekday } = query;
+  const historyRange = findHistoryRange(jobs, records.shiftsByMonth);
   if (!historyRange) return undefined;
 
   const range = kind === 'all' ? historyRange : getPeriodRange(kind, date, firstWeekday);
@@ -83,7 +82,7 @@ export function getStats(query: StatsQuery): Stats | undefined {
   return {
     period,
     historyRange,
-    earnings: getEarnings(jobs, shiftsByMonth, getWorkdayRange(period)),
+    earnings: getEarnings(jobs, records, getWorkdayRange(period)),
     bucketUnit: buckets.unit,
     buckets: buckets.ranges.map((bucketRange) => getRangeEarnings(query, bucketRange)),
     comparison: getComparison(query, period),

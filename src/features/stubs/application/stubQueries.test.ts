@@ -1,5 +1,5 @@
 import { buildJob } from '@test/builders/jobs';
-import { buildDailyShifts, groupShiftsByMonth } from '@test/builders/shifts';
+import { buildDailyShifts, buildPayRecords } from '@test/builders/shifts';
 import { buildWeeklyStub } from '@test/builders/stubs';
 
 import { getStubHistory } from './stubQueries';
@@ -8,7 +8,7 @@ import { getStubHistory } from './stubQueries';
 function getHistory(stubs) {
   const mondays = ['2027-03-01', '2027-03-08', '2027-03-15'];
   const shifts = mondays.flatMap((date) => buildDailyShifts(date, [8]));
-  return getStubHistory(buildJob(), groupShiftsByMonth(shifts), stubs);
+  return getStubHistory(buildJob(), buildPayRecords(shifts), stubs);
 }
 
 it('lists the periods of the job, newest first', () => {

@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
-import type { ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { PayRecords } from '@/features/pay/domain/pay.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
@@ -30,30 +30,25 @@ interface StubAnalysis {
   likelyCause: PayrollError | undefined;
 }
 
-/** The required range of the stub's period must be loaded. */
-export function analyzeStub(job: Job, shiftsByMonth: ShiftsByMonth, stub: Stub): StubAnalysis {
+export function analyzeStub(job: Job, records: PayRecords, stub: Stub): StubAnalysis {
   const range = getStubRange(stub);
-  const shifts = listRequiredShifts(job, shiftsByMonth, range);
+  const shifts = listRequiredShifts(job, records, range);
   return {
-    comparison: compareStub(job, shifts, stub, getPayBreakdown(job, shiftsByMonth, range)),
+    comparison: compareStub(job, shifts, stub, getPayBreakdown(job, records, range)),
     likelyCause: findLikelyCause(job, shifts, stub),
   };
 }
 
-/** Compares each of `stubs` that belongs to `job`. Their required ranges must be loaded. */
-export function getStubHistory(
-  job: Job,
-  shiftsByMonth: ShiftsByMonth,
-  stubs: readonly Stub[],
-): StubHistory {
+/** Compares each of `stubs` that belongs to `job`. */
+export function getStubHistory(job: Job, records: PayRecords, stubs: readonly Stub[]): StubHistory {
   const jobStubs = listJobStubs(stubs, job.id).sort(
     (first, second) => Date.parse(second.periodStart) - Date.parse(first.periodStart),
   );
   const countedStubs = new Set(listCountedStubs(jobStubs));
   const periods = jobStubs.map((stub) => {
     const range = getStubRange(stub);
-    const shifts = listRequiredShifts(job, shiftsByMonth, range);
-    const comparison = compareStub(job, shifts, stub, getPayBreakdown(job, shiftsByMonth, range));
+    const shifts = listRequiredShifts(job, records, range);
+    const comparison = compareStub(job, shifts, stub, getPayBreakdown(job, records, range));
     return { stub, range, comparison, isCounted: countedStubs.has(stub) };
   });
   const countedPeriods = periods.filter((period) => period.isCounted);

@@ -25,17 +25,17 @@ export interface PeriodPay {
 
 /** Calculates each pay period of `claim` that has pay or a stub, oldest first. */
 export async function listPeriodPay(context: ReportContext, claim: Claim): Promise<PeriodPay[]> {
-  const { shiftsByMonth } = context.records;
+  const { records } = context;
   const { job, comparedPeriods } = claim;
   const stubRanges = comparedPeriods.map((period) => period.range);
   const ranges = listClaimPeriods(job, stubRanges, claim.range);
   const periods: PeriodPay[] = [];
   for (const [index, range] of ranges.entries()) {
-    const pay = getPayBreakdown(job, shiftsByMonth, range);
+    const pay = getPayBreakdown(job, records, range);
     const compared = comparedPeriods.find((period) => period.range.start === range.start);
     const isShort = compared?.comparison.outcome === 'short';
     const likelyCause = isShort
-      ? findLikelyCause(job, listRequiredShifts(job, shiftsByMonth, range), compared.stub)
+      ? findLikelyCause(job, listRequiredShifts(job, records, range), compared.stub)
       : undefined;
     if (compared || pay.weeks.length > 0) periods.push({ range, pay, compared, likelyCause });
     // Finding a cause recalculates the period many times, so a short period is a step by itself.

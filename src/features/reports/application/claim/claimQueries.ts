@@ -1,7 +1,8 @@
 import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { Shift, ShiftsByMonth } from '@/features/shifts/domain/shift.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
+import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { type ComparedPeriod, getStubHistory } from '@/features/stubs/application/stubQueries';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
@@ -22,9 +23,9 @@ export interface Claim {
 /** Lists the job's compared periods that count toward an unpaid total, oldest first. */
 export function listCountedPeriods(
   job: Job,
-  { shiftsByMonth, stubs }: Pick<Records, 'shiftsByMonth' | 'stubs'>,
+  records: Pick<Records, 'shiftsByMonth' | 'payItems' | 'stubs'>,
 ): ComparedPeriod[] {
-  const { periods } = getStubHistory(job, shiftsByMonth, stubs);
+  const { periods } = getStubHistory(job, records, records.stubs);
   return periods.filter((period) => period.isCounted).reverse();
 }
 

@@ -29,7 +29,7 @@ function listWageRows(
   job: Job,
   range: DateRange,
 ): WageRow[] {
-  const rows = getPayBreakdown(job, records.shiftsByMonth, range).lines.map((line) => ({
+  const rows = getPayBreakdown(job, records, range).lines.map((line) => ({
     ...describePayLine(line, { t, formatter, currency: job.currency }),
     amountCents: line.amountCents,
   }));
@@ -45,7 +45,7 @@ export function renderJobSummary(context: ReportContext, job: Job, range: DateRa
   const { t, formatter, records } = context;
   const { currency } = job;
   const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
-  const earnings = getEarnings([job], records.shiftsByMonth, range);
+  const earnings = getEarnings([job], records, range);
   const totals = renderFields(
     [t('pdf.shifts'), formatter.formatNumber(earnings.shiftCount)],
     [t('pdf.hours'), formatter.formatDuration(earnings.workedMinutes)],
