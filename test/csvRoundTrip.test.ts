@@ -20,7 +20,7 @@ const SHIFTS = [
       { start: '2027-03-15 19:00', end: '2027-03-15 19:10', paid: true },
       { start: '2027-03-15 23:50', end: '2027-03-16 00:20', paid: false },
     ],
-    role: 'Bar',
+    roleId: 'name:Bar',
     cashTipsCents: 4050,
     cardTipsCents: 120_033,
     tipOutCents: 1500,

@@ -5,6 +5,7 @@ import { buildJob } from '@test/builders/jobs';
 import { parseMinuteOfDay } from '@test/builders/times';
 
 import { jobSchema } from '@/features/jobs/domain/job.types';
+import { deriveRoleId } from '@/features/jobs/domain/roles';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
@@ -31,6 +32,14 @@ function toRate(rate) {
     effectiveFrom: rate.effectiveFrom ?? '2000-01-01',
     baseRateCents: toCents(rate.baseRate),
     cashWageCents: toCents(rate.cashWage),
+  };
+}
+
+function toTypedMinimum(rate) {
+  return {
+    roleId: deriveRoleId(rate.role),
+    effectiveFrom: rate.effectiveFrom,
+    kind: rate.minWageKind ?? 'local',
     minWageCents: toCents(rate.minWage),
     minCashWageCents: toCents(rate.minCashWage),
   };
@@ -44,6 +53,7 @@ function toJob({ job, period }) {
       tipped: job.tipped ?? false,
       options: job.options ?? [],
       rates: job.rates.map(toRate),
+      minimums: job.rates.filter((rate) => rate.minWage ?? rate.minCashWage).map(toTypedMinimum),
       periodAnchor: job.periodAnchor ?? period.start,
       workweekStartDay: job.workweekStartDay ?? getRuleSet(job.ruleSetId).workweekStartDay,
       workdayStartMinute: workdayStartTime ? parseMinuteOfDay(workdayStartTime) : undefined,
@@ -104,7 +114,7 @@ function toShifts({ job, shifts }) {
       jobId: 'job-1',
       createdAtMs: index,
       ...toDateAndTime(shift, job.timeZone),
-      role: shift.role,
+      roleId: deriveRoleId(shift.role),
       isRestDay: shift.isRestDay ?? false,
       cashTipsCents: toCents(shift.cashTips ?? 0),
       cardTipsCents: toCents(shift.cardTips ?? 0),

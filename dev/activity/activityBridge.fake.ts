@@ -6,7 +6,7 @@ import type { BaseServices } from '@/services/services.types';
 import { parseJson } from '@/utils/json';
 
 type ShiftReference = Pick<ShiftAction, 'shiftId' | 'jobId'>;
-type ActionFields = ShiftReference & Pick<ShiftAction, 'kind' | 'role'>;
+type ActionFields = ShiftReference & Pick<ShiftAction, 'kind' | 'roleId'>;
 
 export type BridgeServices = Pick<BaseServices, 'clock' | 'createId'>;
 
@@ -37,7 +37,7 @@ export function createFakeActivityBridge({ clock, createId }: BridgeServices): {
   }
 
   function queueAction(fields: ActionFields): void {
-    const tap = { schemaVersion: 1, occurredAtMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
+    const tap = { schemaVersion: 2, occurredAtMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
     queueFile((actionId) => JSON.stringify({ ...tap, ...fields, actionId }));
   }
 
@@ -74,7 +74,7 @@ export function createFakeActivityBridge({ clock, createId }: BridgeServices): {
       tapStart() {
         const job = parseJson(snapshotJson, shiftSnapshotSchema)?.startJob;
         if (!job || getShift()) return;
-        queueAction({ kind: 'start', shiftId: createId(), jobId: job.jobId, role: job.role });
+        queueAction({ kind: 'start', shiftId: createId(), jobId: job.jobId, roleId: job.roleId });
       },
       tapEnd(shift = getShift()) {
         if (shift) queueAction({ kind: 'end', shiftId: shift.shiftId, jobId: shift.jobId });

@@ -1,4 +1,4 @@
-import { createJob } from '@/features/jobs/domain/createJob';
+import { createJob, createRole, createTerms } from '@/features/jobs/domain/createJob';
 import type { Job } from '@/features/jobs/domain/job.types';
 
 export const SERVER_JOB = createJob({
@@ -7,9 +7,13 @@ export const SERVER_JOB = createJob({
   employer: 'Harbor Grill LLC',
   employerAddress: '210 Seawall Blvd, Galveston, TX 77550',
   currency: 'USD',
-  ruleSetId: 'us-tx',
-  rates: [{ effectiveFrom: '2024-01-07', baseRateCents: 213 }],
-  periodAnchor: '2024-01-07',
+  terms: [
+    createTerms({
+      ruleSetId: 'us-tx',
+      paySchedule: { kind: 'weekly', periodAnchor: '2024-01-07', paydayOffsetDays: 6 },
+    }),
+  ],
+  roles: [createRole({ rates: [{ baseRateCents: 213 }] })],
   tipOutRules: [{ id: 'sample-bar', name: 'Bar', kind: 'pctSales', percent: 3 }],
 });
 
@@ -19,11 +23,15 @@ export const BARTENDER_JOB: Job = {
   name: 'The Copper Lantern',
   employer: 'Lantern Hospitality Inc.',
   employerAddress: '88 Grand Ave, Oakland, CA 94612',
-  ruleSetId: 'us-ca',
-  rates: [
-    { role: 'Bartender', effectiveFrom: '2024-01-07', baseRateCents: 2100 },
-    { role: 'Barback', effectiveFrom: '2024-01-07', baseRateCents: 1850 },
+  terms: [
+    createTerms({
+      ruleSetId: 'us-ca',
+      paySchedule: { kind: 'biweekly', periodAnchor: '2024-01-07', paydayOffsetDays: 6 },
+    }),
   ],
-  payPeriod: 'biweekly',
+  roles: [
+    createRole({ name: 'Bartender', rates: [{ baseRateCents: 2100 }] }),
+    createRole({ id: 'barback', name: 'Barback', rates: [{ baseRateCents: 1850 }] }),
+  ],
   tipOutRules: [],
 };

@@ -57,7 +57,7 @@ function createSampleShift(
   const time = createSampleTime(schedule, date, timeZone, random);
   const averageSalesCents = (HOURLY_SALES_CENTS[getWeekday(date)] ?? 0) * hourCount;
   const salesCents = roundCents((averageSalesCents * random.nextInteger(7_000, 13_000)) / 10_000);
-  const { role } = pickItem(random, job.rates);
+  const role = pickItem(random, job.roles);
   const amounts = {
     salesCents,
     cashTipsCents: random.nextInteger(8, 55) * 100,
@@ -69,7 +69,7 @@ function createSampleShift(
     ...amounts,
     id: `${job.id}-${date}`,
     jobId: job.id,
-    role,
+    roleId: role.id,
     date,
     time,
     tipOutItems: tipOut.items,

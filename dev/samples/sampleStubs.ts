@@ -22,7 +22,7 @@ export function createSampleStubs(job: Job, shifts: readonly Shift[], today: Cal
       jobId: job.id,
       periodStart: period.start,
       periodEnd: period.end,
-      grossCents: roundCents(paidHours * getPaidRateCents(job.rates[0])),
+      grossCents: roundCents(paidHours * getPaidRateCents(job.roles[0].rates[0])),
       workedMinutes,
       overtimeMinutes,
       createdAtMs: Date.parse(period.end),

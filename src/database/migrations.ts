@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
 import type { TransactionalStorage } from '@/core/storage/transactionalStorage';
 
+import { migrateVersion1 } from './version1/migrateVersion1';
+
 /**
  * Converts parsed JSON from one schema version to the next. `kind` is a document's name, or
  * "shifts" for the shifts of one month.
@@ -10,7 +12,7 @@ import type { TransactionalStorage } from '@/core/storage/transactionalStorage';
 type Migration = (kind: string, value: unknown) => unknown;
 
 /** Append only. The migration at index N converts version N + 1 to version N + 2. */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [migrateVersion1];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

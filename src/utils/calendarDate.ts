@@ -115,3 +115,16 @@ export function filterMonthsInRange(
   const lastMonth = getMonth(range.end);
   return months.filter((month) => month >= firstMonth && month <= lastMonth);
 }
+
+interface DatedRow {
+  effectiveFrom?: CalendarDate;
+}
+
+/** Orders rows oldest first. A row with no date comes before the others. */
+export function compareEffectiveDates(
+  { effectiveFrom: first = '' }: DatedRow,
+  { effectiveFrom: second = '' }: DatedRow,
+): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -80,12 +80,15 @@ export function buildRunningShift({ start = '2027-03-19 17:00', ...overrides } =
   return {
     id: 'running-1',
     jobId: 'job-1',
+    roleId: 'main',
+    roleChanges: [],
     startMs,
     timeZone: TEST_TIME_ZONE,
     startOffsetMinutes: getUtcOffsetMinutes(startMs, TEST_TIME_ZONE),
     breaks: [],
     createdAtMs: startMs,
     startedRetroactively: false,
+    startSource: { kind: 'punch' },
     ...overrides,
   };
 }

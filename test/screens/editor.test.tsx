@@ -1,6 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
-import * as payQueries from '@/features/pay/application/payQueries';
 import {
   enterText,
   flushUpdates,
@@ -20,6 +17,9 @@ import { buildRunningShift, buildShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
 import { openScreen, renderApp } from '@test/renderApp';
 import { readStoredShifts } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
+
+import * as payQueries from '@/features/pay/application/payQueries';
 
 describe('clocking out', () => {
   async function endShift(now = '2027-03-19 23:00') {
@@ -125,7 +125,7 @@ describe('adding a shift', () => {
       shifts: [
         buildShift({
           jobId: 'job-2',
-          role: 'Barback',
+          roleId: 'name:Barback',
           start: '2027-03-15 20:00',
           end: '2027-03-16 02:00',
         }),
@@ -136,7 +136,7 @@ describe('adding a shift', () => {
 
     expect(await saveAndReadShift(services)).toMatchObject({
       jobId: 'job-2',
-      role: 'Barback',
+      roleId: 'name:Barback',
       time: { startMs: parseInstant('2027-03-18 20:00') },
     });
   });

@@ -7,7 +7,7 @@ import { reconcileShiftActions } from '@/features/clock/application/reconcileShi
 import { updateReminder } from '@/features/clock/application/updateReminder';
 import { toSnapshotJob } from '@/features/clock/domain/shiftSnapshot';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
-import { getDefaultRole } from '@/features/shifts/domain/defaultRole';
+import { getDefaultRoleId } from '@/features/shifts/domain/defaultRole';
 import { useServices } from '@/services/ServicesContext';
 import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
@@ -19,17 +19,17 @@ export function ShiftActivitySync(): null {
   const runningShift = useRecords((records) => records.runningShift);
   const runningJob = useJob(runningShift?.jobId);
   const job = useActiveJob();
-  const role = useRecordQuery(({ shiftsByMonth }) => job && getDefaultRole(job, shiftsByMonth));
+  const roleId = useRecordQuery(({ shiftsByMonth }) => job && getDefaultRoleId(job, shiftsByMonth));
 
   const syncActivity = useCallback(async () => {
     if (!(await reconcileShiftActions(services))) showToast('error', t('activity.notSaved'));
     const labels = t('activity.labels', { returnObjects: true });
     // A failure here loses no record, and the next return to the foreground repeats both calls.
     await Promise.allSettled([
-      publishSnapshot(services, job && toSnapshotJob(job, role), labels),
+      publishSnapshot(services, job && toSnapshotJob(job, roleId ?? job.roles[0].id), labels),
       updateReminder(services, labels),
     ]);
-  }, [services, t, job, role]);
+  }, [services, t, job, roleId]);
 
   useEffect(() => {
     void syncActivity();

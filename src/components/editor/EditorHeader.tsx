@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useModalState } from '@/components/ui/useModalState';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getRoleName } from '@/features/jobs/domain/roles';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
@@ -40,9 +41,9 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
   const formatter = useFormatter();
   const historyModal = useModalState();
   const date = useShiftFormValue(({ clockTime }) => getStartDate(clockTime));
-  const role = useShiftFormValue((values) => values.role ?? '');
+  const role = useShiftFormValue((values) => getRoleName(job, values.roleId) ?? '');
   const time = useShiftFormValue(parseShiftTime);
-  const duration = formatter.formatDuration(getWorkedMinutes(job, time));
+  const duration = formatter.formatDuration(getWorkedMinutes(job, { time }));
   // The keyboard covers a new shift's proposed times, so the header repeats them.
   const clockTimes = savedShift ? undefined : formatClockTimes(time, formatter);
   const isCurrentYear = getYear(useToday()) === getYear(date);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getRoleName } from '@/features/jobs/domain/roles';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import { useShiftJobSelection } from '@/features/shifts/application/useShiftJobSelection';
@@ -18,8 +19,8 @@ interface JobRoleSectionProps {
 export function JobRoleSection({ job, target }: JobRoleSectionProps): ReactElement {
   const { t } = useTranslation();
   const { updateValues } = useShiftForm();
-  const role = useShiftFormValue((values) => values.role);
-  const { jobs, roles, selectJob } = useShiftJobSelection(job, target);
+  const roleId = useShiftFormValue((values) => values.roleId);
+  const { jobs, roleIds, selectJob } = useShiftJobSelection(job, target);
 
   return (
     <>
@@ -34,14 +35,17 @@ export function JobRoleSection({ job, target }: JobRoleSectionProps): ReactEleme
           />
         </View>
       )}
-      {roles.length > 1 && (
+      {roleIds.length > 1 && (
         <View>
           <SectionLabel title={t('common.role')} />
           <ChipGroup
             label={t('common.role')}
-            options={roles.map((value) => ({ value, label: value ?? t('common.mainRole') }))}
-            value={role}
-            onChange={(value) => updateValues({ role: value })}
+            options={roleIds.map((value) => ({
+              value,
+              label: getRoleName(job, value) ?? t('common.mainRole'),
+            }))}
+            value={roleId}
+            onChange={(value) => updateValues({ roleId: value })}
           />
         </View>
       )}

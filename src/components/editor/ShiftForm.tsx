@@ -11,6 +11,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { useJob } from '@/features/jobs/application/useJobs';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { parseShiftTime, parseShiftValues } from '@/features/shifts/application/parseShiftForm';
 import { saveShift } from '@/features/shifts/application/shiftActions';
 import {
@@ -18,6 +19,7 @@ import {
   type ShiftFormValues,
 } from '@/features/shifts/application/shiftFormSchema';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
+import { getStartDate } from '@/features/shifts/domain/clockTime';
 import { findTimeWarning } from '@/features/shifts/domain/shiftValidation';
 import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
@@ -104,7 +106,13 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
           />
         }
       >
-        <TipsSection job={job} autoFocus={initialSection === 'tips' && job.tipped} />
+        <TipsSection
+          job={job}
+          autoFocus={
+            initialSection === 'tips' &&
+            getTerms(job, getStartDate(target.initialValues.clockTime)).tipped
+          }
+        />
         <JobRoleSection job={job} target={target} />
         <View style={styles.section} onLayout={handleTimeSectionLayout}>
           <TimeSection job={job} target={target} />

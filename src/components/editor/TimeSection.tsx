@@ -9,8 +9,8 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { useShiftDateSelection } from '@/features/shifts/application/useShiftDateSelection';
@@ -48,7 +48,7 @@ export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
   function toggleTimeKind(): void {
     updateValues(
       hasClockTimes
-        ? { timeKind: 'duration', hours: formatHoursInput(getWorkedMinutes(job, time)) }
+        ? { timeKind: 'duration', hours: formatHoursInput(getWorkedMinutes(job, { time })) }
         : { timeKind: 'clock', hours: '' },
     );
   }
@@ -87,7 +87,7 @@ export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
           onPress={toggleTimeKind}
         />
       </Row>
-      {getRuleSetUsage(getRuleSet(job.ruleSetId)).usesRestDays && (
+      {getRuleSetUsage(getJobRuleSet(job, date)).usesRestDays && (
         <SwitchRow
           icon="bed-outline"
           title={t('editor.restDay.title')}

@@ -7,8 +7,10 @@ import { LockBadge } from '@/components/ui/LockBadge';
 import { Row } from '@/components/ui/Row';
 import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { createTipOutFields } from '@/features/shifts/application/shiftFormValues';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
+import { getStartDate } from '@/features/shifts/domain/clockTime';
 import { areTipOutRulesEqual } from '@/features/shifts/domain/tipOut';
 
 /** Applies the job's current rules to a shift that has others, or leads to setting some up. */
@@ -21,9 +23,12 @@ export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {
   const [hasOpenedJobForm, setHasOpenedJobForm] = useState(false);
   const hasJobRules = job.tipOutRules.length > 0;
   const label = t(hasJobRules ? 'editor.tipOut.useJobRules' : 'editor.tipOut.setUpRules');
+  const isTipped = useShiftFormValue(
+    ({ clockTime }) => getTerms(job, getStartDate(clockTime)).tipped,
+  );
   const isOffered = hasJobRules
     ? !areTipOutRulesEqual(shiftRules, job.tipOutRules)
-    : job.tipped && shiftRules.length === 0;
+    : isTipped && shiftRules.length === 0;
 
   function copyJobRules(): void {
     updateValues(createTipOutFields(job.tipOutRules, getValues('categorySales')));

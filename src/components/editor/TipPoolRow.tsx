@@ -40,7 +40,7 @@ export function TipPoolRow({ job }: { job: Job }): ReactElement {
         <TipPoolModal
           job={job}
           pool={pool}
-          workedMinutes={getWorkedMinutes(job, parseShiftTime(getValues()))}
+          workedMinutes={getWorkedMinutes(job, { time: parseShiftTime(getValues()) })}
           onConfirm={confirmPool}
           onClose={modal.close}
         />

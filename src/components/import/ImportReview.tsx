@@ -15,6 +15,7 @@ import { hasAnyField } from '@/features/import/domain/columnMapping';
 import { TIP_FIELDS } from '@/features/import/domain/importFields';
 import type { ImportChoices } from '@/features/import/domain/previewImport';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { useServices } from '@/services/ServicesContext';
 
 import { ColumnList } from './ColumnList';
@@ -93,9 +94,10 @@ export function ImportReview({
         </>
       )}
       {plan && <ImportSummaryCard plan={plan} />}
-      {!hasAnyField(choices.mapping, TIP_FIELDS) && newRows.some(({ job }) => job.tipped) && (
-        <Notice tone="caution" message={t('importer.summary.noTips')} />
-      )}
+      {!hasAnyField(choices.mapping, TIP_FIELDS) &&
+        newRows.some(({ job, values }) => getTerms(job, values.date).tipped) && (
+          <Notice tone="caution" message={t('importer.summary.noTips')} />
+        )}
       {hasUnsplitTips && count > 0 && (
         <Notice tone="accent" message={t('importer.summary.unsplitTips')} />
       )}

@@ -10,9 +10,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { mayHaveShifts } from '@/features/jobForm/application/jobActions';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getPaySettings } from '@/features/jobs/domain/paySettings';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { listRoles } from '@/features/jobs/domain/roles';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { getRuleSetName } from '@/features/regions/application/ruleSetText';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
@@ -36,14 +36,14 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
   const today = useToday();
   const isDeletable = useRecordQuery((records) => !mayHaveShifts(records, job.id));
   const rateTexts = listRoles(job).map((role) => {
-    const rateText = formatHourlyRate(getPaidRateCents(getRate(job, role, today)), job.currency);
-    return role ? `${role} ${rateText}` : rateText;
+    const rateText = formatHourlyRate(getPaidRateCents(getRate(job, role.id, today)), job.currency);
+    return role.name ? `${role.name} ${rateText}` : rateText;
   });
-  const { payPeriod } = getPaySettings(job, today);
+  const { paySchedule, ruleSetId } = getTerms(job, today);
   const terms: { icon: IconName; text: string }[] = [
     { icon: 'cash-outline', text: rateTexts.join('\n') },
-    { icon: 'location-outline', text: getRuleSetName(job.ruleSetId, t) },
-    { icon: 'calendar-outline', text: t(`jobs.payPeriod.kinds.${payPeriod}`) },
+    { icon: 'location-outline', text: getRuleSetName(ruleSetId, t) },
+    { icon: 'calendar-outline', text: t(`jobs.payPeriod.kinds.${paySchedule.kind}`) },
   ];
 
   function openForm(): void {

@@ -6,7 +6,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { hasRounding } from '@/features/jobs/domain/paySettings';
+import { hasRounding } from '@/features/jobs/domain/terms';
 import {
   explainGross,
   explainPayLine,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { getShiftEarnings } from '@/features/pay/application/payQueries';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
@@ -37,7 +38,7 @@ export const ShiftRow = memo(function ShiftRow({
   const earnings = useFocusedRecordQuery((records) => getShiftEarnings(job, records, shift));
   if (!earnings) return null;
   const hourlyCents = calculateRealHourlyCents(earnings);
-  const lacksTips = job.tipped && earnings.netTipsCents === 0;
+  const lacksTips = getTerms(job, shift.date).tipped && earnings.netTipsCents === 0;
 
   const title = formatter.formatDate(shift.date, 'weekdayMonthDay');
   const total = formatter.formatMoney(calculateTotalCents(earnings), job.currency);

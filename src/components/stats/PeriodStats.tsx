@@ -32,7 +32,7 @@ export function PeriodStats({ selection, periodKind }: PeriodStatsProps): ReactE
   const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
   const [date, setDate] = useState<CalendarDate>();
   const { jobs } = selection;
-  const firstWeekday = getFirstWeekday(jobs, deviceLocale.firstWeekday);
+  const firstWeekday = getFirstWeekday(jobs, today, deviceLocale.firstWeekday);
   const stats = useFocusedRecordQuery(
     useCallback(
       (records: Records) =>

@@ -11,6 +11,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayday } from '@/features/jobs/domain/payday';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -41,7 +42,7 @@ export function PeriodSummaryCard({ job }: { job: Job }): ReactElement {
   const period = getPayPeriod(job, useToday());
   const earnings = useFocusedRecordQuery((records) => getEarnings([job], records, period));
   if (!earnings) return <LoadingState />;
-  const hasTips = job.tipped || earnings.netTipsCents !== 0;
+  const hasTips = getTerms(job, period.end).tipped || earnings.netTipsCents !== 0;
   const hourlyCents = calculateRealHourlyCents(earnings);
 
   return (

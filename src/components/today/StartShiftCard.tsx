@@ -11,7 +11,7 @@ import { useSave } from '@/core/useSave';
 import { startShift } from '@/features/clock/application/clockActions';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
-import { getDefaultRole } from '@/features/shifts/domain/defaultRole';
+import { getDefaultRoleId } from '@/features/shifts/domain/defaultRole';
 import { useServices } from '@/services/ServicesContext';
 import { useRecordQuery } from '@/services/useRecordQuery';
 
@@ -22,16 +22,16 @@ export function StartShiftCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { runSave } = useSave();
-  const defaultRole = useRecordQuery(({ shiftsByMonth }) => getDefaultRole(job, shiftsByMonth));
-  const [selection, setSelection] = useState<{ role: string | undefined }>();
+  const defaultRoleId = useRecordQuery(({ shiftsByMonth }) => getDefaultRoleId(job, shiftsByMonth));
+  const [selectedRoleId, setSelectedRoleId] = useState<string>();
   const pickerModal = useModalState();
   const roles = listRoles(job);
-  const role = selection && roles.includes(selection.role) ? selection.role : defaultRole;
+  const roleId = roles.find(({ id }) => id === selectedRoleId)?.id ?? defaultRoleId;
 
   function handleStart(startMs?: number): void {
     pickerModal.close();
     void runSave(async () => {
-      const error = await startShift(services, { jobId: job.id, role, startMs });
+      const error = await startShift(services, { job, roleId, startMs });
       if (error) showToast('error', t(`today.errors.${error}`));
       else services.playSuccessHaptic();
     });
@@ -46,9 +46,12 @@ export function StartShiftCard({ job }: { job: Job }): ReactElement {
       {roles.length > 1 && (
         <ChipGroup
           label={t('common.role')}
-          options={roles.map((value) => ({ value, label: value ?? t('common.mainRole') }))}
-          value={role}
-          onChange={(value) => setSelection({ role: value })}
+          options={roles.map(({ id, name }) => ({
+            value: id,
+            label: name ?? t('common.mainRole'),
+          }))}
+          value={roleId}
+          onChange={setSelectedRoleId}
         />
       )}
       <Button variant="text" label={t('today.startedAt')} onPress={pickerModal.open} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useJobField } from '@/features/jobForm/application/useJobForm';
-import { distanceUnitSchema } from '@/features/jobs/domain/job.types';
+import { distanceUnitSchema } from '@/features/jobs/domain/terms.types';
 
 import { JobTextField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';

@@ -1,10 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import JSZip from 'jszip';
-
 import { buildJob } from '@test/builders/jobs';
 import { buildDatedShift } from '@test/builders/shifts';
 import { createBackupBytes, validateBackupBytes } from '@test/operations/backupBytes';
 import { createOpenServices } from '@test/testServices';
+import JSZip from 'jszip';
 
 import { encodeHeader, encodeLengthPrefix, readFrame, readHeader } from '../domain/backupContainer';
 import { setBackupPassword } from './backupKeyCache';
@@ -46,7 +45,7 @@ async function buildBackup({
 } = {}) {
   const values = {
     'backup/manifest.json': {
-      schemaVersion: 1,
+      schemaVersion: 2,
       createdAtMs: 0,
       entryCount: Object.keys({ 'documents/jobs.json': [], ...entries }).length,
       omissions: { months: [], documents: [], photoCount: 0 },

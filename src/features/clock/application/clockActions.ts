@@ -1,3 +1,5 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getDefaultRoleId } from '@/features/shifts/domain/defaultRole';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import type { Services } from '@/services/services.types';
 import { countMinutesBetween } from '@/utils/localTime';
@@ -13,8 +15,9 @@ import {
 import { reconcileShiftActions } from './reconcileShiftActions';
 
 interface StartRequest {
-  jobId: string;
-  role: string | undefined;
+  job: Job;
+  /** Absent: the role of the job's last shift. */
+  roleId?: string;
   /** A backdated start. Absent: now. */
   startMs?: number;
 }
@@ -28,12 +31,19 @@ export async function startShift(
   const nowMs = clock.getNowMs();
   await reconcileShiftActions(services);
   const shift = createRunningShift({
-    ...request,
+    jobId: request.job.id,
+    roleId:
+      request.roleId ??
+      (await database.runQuery(({ shiftsByMonth }) =>
+        getDefaultRoleId(request.job, shiftsByMonth),
+      )),
     id: createId(),
     startMs: request.startMs ?? nowMs,
     timeZone: clock.getTimeZone(),
     createdAtMs: nowMs,
     startedRetroactively: request.startMs !== undefined,
+    startSource:
+      request.startMs === undefined ? { kind: 'punch' } : { kind: 'manual', enteredAtMs: nowMs },
   });
   const error = await database.runQuery(({ shiftsByMonth }) =>
     findStartError(shiftsByMonth, shift, nowMs),

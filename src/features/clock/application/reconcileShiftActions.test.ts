@@ -14,7 +14,11 @@ const runningShift = buildRunningShift({ start: '2027-03-19 17:00' });
 
 async function createServices({ widgetJob = { jobId: 'job-1' }, ...options } = {}) {
   const services = await createOpenServices(options);
-  await publishSnapshot(services, { title: 'Harbor Grill', ...widgetJob }, en.activity.labels);
+  await publishSnapshot(
+    services,
+    { title: 'Harbor Grill', roleId: 'main', ...widgetJob },
+    en.activity.labels,
+  );
   return services;
 }
 
@@ -175,7 +179,7 @@ it('reports an unreadable action file and applies the actions around it', async 
 });
 
 it("starts in the widget's role", async () => {
-  const services = await createServices({ widgetJob: { jobId: 'job-1', role: 'Bar' } });
+  const services = await createServices({ widgetJob: { jobId: 'job-1', roleId: 'name:Bar' } });
   tapStart(services, '2027-03-19 11:00');
 
   await reconcileShiftActions(services);
@@ -238,7 +242,7 @@ it('applies a queued Start before a Start in the app', async () => {
   tapStart(services, '2027-03-19 11:00');
   services.clock.setNow('2027-03-19 12:00');
 
-  await startShift(services, { jobId: 'job-1', role: undefined });
+  await startShift(services, { job: buildJob() });
 
   const records = await readStoredRecords(services);
   expect(records.runningShift.startMs).toBe(parseInstant('2027-03-19 11:00'));

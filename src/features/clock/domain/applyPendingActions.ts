@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getTerms } from '@/features/jobs/domain/terms';
 import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { MS_PER_MINUTE } from '@/utils/localTime';
@@ -62,11 +63,12 @@ function applyStart(state: ClockState, action: ShiftAction, { jobs }: ClockRecor
   const runningShift = createRunningShift({
     id: action.shiftId,
     jobId: job.id,
-    role: isJobDeleted ? undefined : action.role,
+    roleId: (isJobDeleted ? undefined : action.roleId) ?? job.roles[0].id,
     startMs: action.occurredAtMs,
     timeZone: action.timeZone,
     createdAtMs: action.occurredAtMs,
     startedRetroactively: false,
+    startSource: { kind: 'lockScreen' },
   });
   const startedState = { ...deferEnd(state, action.occurredAtMs), runningShift };
   if (!isJobDeleted && !job.archived) return startedState;
@@ -83,9 +85,11 @@ function applyEnd(state: ClockState, action: ShiftAction, records: ClockRecords)
   if (findEndError(records.shiftsByMonth, runningShift, endMs, endMs))
     return deferEnd(state, endMs);
 
-  const shift = completeShift(runningShift, endMs, endMs);
+  const shift = completeShift(runningShift, endMs, endMs, { kind: 'lockScreen' });
   const endedState = { ...state, runningShift: null, savedShifts: [...state.savedShifts, shift] };
-  const isTipped = records.jobs.some((job) => job.id === shift.jobId && job.tipped);
+  const isTipped = records.jobs.some(
+    (job) => job.id === shift.jobId && getTerms(job, shift.date).tipped,
+  );
   if (!isTipped) return endedState;
   return addNotice(endedState, { kind: 'tipsMissing', shiftId: shift.id, date: shift.date });
 }

@@ -1,6 +1,6 @@
 import { createBreak, createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
-import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
+import type { PunchSource, RunningShift, Shift } from '@/features/shifts/domain/shift.types';
 import { MAX_SHIFT_MINUTES, STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { sumBy } from '@/utils/collections';
 import { countMinutesBetween, type LocalTime, MS_PER_HOUR, toLocalTime } from '@/utils/localTime';
@@ -9,7 +9,10 @@ import { getUtcOffsetMinutes } from '@/utils/timeZone';
 
 const PROPOSED_SHIFT_MS = 8 * MS_PER_HOUR;
 
-type ShiftStart = Omit<RunningShift, 'startOffsetMinutes' | 'breaks' | 'breakStartMs'>;
+type ShiftStart = Omit<
+  RunningShift,
+  'startOffsetMinutes' | 'breaks' | 'breakStartMs' | 'roleChanges'
+>;
 
 /** A `stale` clock may have been forgotten. An `expired` one is too long to be one shift. */
 type ClockStatus = 'current' | 'stale' | 'expired';
@@ -19,6 +22,7 @@ export function createRunningShift(start: ShiftStart): RunningShift {
     ...start,
     startOffsetMinutes: getUtcOffsetMinutes(start.startMs, start.timeZone),
     breaks: [],
+    roleChanges: [],
   };
 }
 
@@ -70,15 +74,24 @@ export function sumBreakMinutes(shift: RunningShift, nowMs: number): number {
 }
 
 /** Ends the shift and any open break at `endMs`. Break time after `endMs` is cut off. */
-export function completeShift(shift: RunningShift, endMs: number, nowMs: number): Shift {
-  const { id, jobId, role, startMs, timeZone, createdAtMs, startedRetroactively } = shift;
+export function completeShift(
+  shift: RunningShift,
+  endMs: number,
+  nowMs: number,
+  endSource: PunchSource = endMs === nowMs
+    ? { kind: 'punch' }
+    : { kind: 'manual', enteredAtMs: nowMs },
+): Shift {
+  const { id, jobId, roleId, startMs, timeZone, createdAtMs, startedRetroactively } = shift;
   const breaks = finishBreak(shift, endMs)
     .breaks.filter((shiftBreak) => countMinutesBetween(shiftBreak.startMs, endMs) > 0)
     .map((shiftBreak) => createBreak(shiftBreak.startMs, Math.min(shiftBreak.endMs, endMs)));
   return createShift({
     id,
     jobId,
-    role,
+    roleId,
+    startSource: shift.startSource,
+    endSource,
     date: getLocalStart(shift).date,
     time: createClockTime({ startMs, endMs, timeZone, breaks }),
     createdAtMs,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { roleIdSchema } from '@/features/jobs/domain/job.types';
+import { deriveRoleId } from '@/features/jobs/domain/roles';
 import { instantSchema } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 
@@ -8,16 +10,29 @@ const MAX_INSTANT_MS = 10 ** 13 - 1;
 
 /** A tap on the lock screen or a widget, as Swift and Kotlin write it. */
 export const shiftActionSchema = z.object({
-  schemaVersion: z.literal(1),
+  schemaVersion: z.literal(2),
   actionId: z.string(),
   kind: z.enum(['start', 'end']),
   shiftId: recordIdSchema,
   jobId: recordIdSchema,
-  role: z.string().optional(),
+  /** Present on a start. */
+  roleId: roleIdSchema.optional(),
   occurredAtMs: instantSchema.min(0).max(MAX_INSTANT_MS),
   timeZone: z.string(),
 });
 export type ShiftAction = z.infer<typeof shiftActionSchema>;
+
+const version1ActionSchema = shiftActionSchema
+  .omit({ roleId: true })
+  .extend({ schemaVersion: z.literal(1), role: z.string().optional() })
+  .transform(({ role, ...action }): ShiftAction => ({
+    ...action,
+    schemaVersion: 2,
+    roleId: deriveRoleId(role),
+  }));
+
+/** Also reads an action that an earlier release left in the queue. */
+export const queuedActionSchema = z.union([shiftActionSchema, version1ActionSchema]);
 
 /** One file of the native queue. */
 export interface PendingAction {

@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getRoleName } from '@/features/jobs/domain/roles';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { MS_PER_MINUTE } from '@/utils/localTime';
@@ -8,8 +9,8 @@ import type { SnapshotJob, SnapshotShift } from './shiftSnapshot.types';
 
 export const STALE_AFTER_MS = STALE_SHIFT_MINUTES * MS_PER_MINUTE;
 
-export function toSnapshotJob(job: Job, role: string | undefined): SnapshotJob {
-  return { jobId: job.id, role, title: joinParts([job.name, role]) };
+export function toSnapshotJob(job: Job, roleId: string): SnapshotJob {
+  return { jobId: job.id, roleId, title: joinParts([job.name, getRoleName(job, roleId)]) };
 }
 
 export function toSnapshotShift(
@@ -21,7 +22,7 @@ export function toSnapshotShift(
   return {
     shiftId: shift.id,
     jobId: shift.jobId,
-    title: joinParts([job?.name, shift.role]),
+    title: joinParts([job?.name, getRoleName(job, shift.roleId)]),
     startMs: shift.startMs,
     isOnBreak: shift.breakStartMs !== undefined,
   };

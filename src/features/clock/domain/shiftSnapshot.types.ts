@@ -13,7 +13,7 @@ export type SnapshotShift = z.infer<typeof snapshotShiftSchema>;
 
 export const snapshotJobSchema = z.object({
   jobId: z.string(),
-  role: z.string().optional(),
+  roleId: z.string(),
   title: z.string(),
 });
 export type SnapshotJob = z.infer<typeof snapshotJobSchema>;

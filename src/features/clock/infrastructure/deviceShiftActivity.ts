@@ -1,6 +1,6 @@
 import { parseJson } from '@/utils/json';
 
-import { type PendingAction, shiftActionSchema } from '../domain/shiftAction.types';
+import { type PendingAction, queuedActionSchema } from '../domain/shiftAction.types';
 import type { ShiftActivity } from '../domain/shiftActivity.types';
 import { shiftSnapshotSchema } from '../domain/shiftSnapshot.types';
 import {
@@ -18,7 +18,7 @@ function parseActionFile({ actionId, json }: ActionFile): PendingAction {
   return {
     actionId,
     queuedAtMs: Number.parseInt(actionId, 10),
-    action: parseJson(json, shiftActionSchema),
+    action: parseJson(json, queuedActionSchema),
   };
 }
 

@@ -58,7 +58,7 @@ it.each(['=1+1', '+1', '-1', '@name', ' =1', '\t=1'])(
 );
 
 it('keeps a job, role and section that start with = as text', async () => {
-  const shift = buildShift({ role: '=B', section: '=C' });
+  const shift = buildShift({ roleId: 'name:=B', section: '=C' });
 
   const [row] = await exportRows([shift], { jobs: [buildJob({ name: '=A' })] });
 

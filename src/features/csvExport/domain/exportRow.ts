@@ -1,12 +1,13 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getRoleName } from '@/features/jobs/domain/roles';
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import type { Earnings } from '@/features/pay/domain/pay.types';
 import type { Shift, TipPool } from '@/features/shifts/domain/shift.types';
 import { joinParts } from '@/utils/text';
 
 import type { ExportRow } from './exportColumns';
-import { escapeFormula } from './formulaEscape';
 import { formatTimeCells } from './formatTimeCells';
+import { escapeFormula } from './formulaEscape';
 
 /** Numbers have no digit grouping, and undefined gives an empty cell. */
 export interface CellFormat {
@@ -48,7 +49,7 @@ export function formatExportRow(
   return {
     date: shift.date,
     job: escapeFormula(format.formatJobName(job)),
-    role: escapeFormula(shift.role ?? ''),
+    role: escapeFormula(getRoleName(job, shift.roleId) ?? ''),
     hours: formatDecimal(toDecimalHours(earnings.workedMinutes)),
     wages: formatCents(earnings.wagesCents),
     cashTips: formatCents(shift.cashTipsCents),

@@ -17,7 +17,7 @@ export function calculateImportTotals(rows: readonly ShiftRow[]): ImportTotals {
   const [start, end] = [dates[0], dates.at(-1)];
   return {
     range: start && end ? { start, end } : undefined,
-    workedMinutes: sumBy(rows, ({ job, values }) => getWorkedMinutes(job, values.time)),
+    workedMinutes: sumBy(rows, ({ job, values }) => getWorkedMinutes(job, values)),
     netTips: [...groupBy(rows, ({ job }) => job.currency)].map(([currency, currencyRows]) => ({
       currency,
       cents: sumBy(currencyRows, ({ values }) => calculateNetTipsCents(values)),

@@ -1,5 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { listRoles } from '@/features/jobs/domain/roles';
+import { deriveRoleId, listRoles, MAIN_ROLE_ID } from '@/features/jobs/domain/roles';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import type { ShiftValues } from '@/features/shifts/domain/shift.types';
 import { MAX_NOTES_LENGTH, MAX_SECTION_LENGTH } from '@/features/shifts/domain/shiftLimits';
@@ -44,10 +44,11 @@ function readShiftDate(row: RowReader): CalendarDate {
   return date;
 }
 
-function readRole(row: RowReader, job: Job): string | undefined {
+function readRoleId(row: RowReader, job: Job): string {
   const text = row.getText('role');
-  if (isBlankCell(text)) return undefined;
-  return listRoles(job).find((role = '') => normalizeCell(role) === normalizeCell(text)) ?? text;
+  if (isBlankCell(text)) return MAIN_ROLE_ID;
+  const role = listRoles(job).find(({ name = '' }) => normalizeCell(name) === normalizeCell(text));
+  return role?.id ?? deriveRoleId(text);
 }
 
 function readDistance(row: RowReader): ShiftValues['distance'] {
@@ -70,7 +71,7 @@ function readShift(
   // Several equal times, as in 0:00 to 0:00, are placeholders.
   const hasTimes = timeTexts.length === 1 || new Set(timeTexts).size > 1;
   const hasHours = time
-    ? time.kind === 'clock' || time.workedMinutes > 0
+    ? time.kind === 'clock' || (time.kind === 'duration' && time.workedMinutes > 0)
     : hasNonZeroDigit(row.getText('overtimeHours'));
   if (!hasHours && !hasTimes && !Object.values(tips).some(Boolean)) return undefined;
   if (!time) throw new ImportRowError('missingTime');
@@ -90,7 +91,8 @@ function readShift(
     ...tips,
     ...readTipOutDetails(row, job, tips.tipOutCents),
     jobId: job.id,
-    role: readRole(row, job),
+    roleId: readRoleId(row, job),
+    roleChanges: [],
     date: time.kind === 'clock' ? getStartDate(time) : date,
     time,
     isRestDay: row.readBoolean('restDay'),

@@ -1,5 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { getPunchedMinutes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import type { ShiftTime } from '@/features/shifts/domain/shift.types';
 import { MAX_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import type { CalendarDate } from '@/utils/calendarDate';
@@ -24,7 +24,6 @@ const HOURS_PER_DAY = 24;
 const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
 /** Without AM and PM, a shorter shift could also be a double that is 12 hours longer. */
 const MIN_UNAMBIGUOUS_MINUTES = 3 * 60;
-const NO_ROUNDING = { roundingMinutes: 0, roundingMode: 'nearest' } as const;
 
 /** Reads the hours or else the sum of their parts, in minutes. */
 function readHours(row: RowReader): number | undefined {
@@ -96,9 +95,7 @@ function readStartAndEnd(
   const isPlaceholder = start.minuteOfDay === end.minuteOfDay && !readDate(row, 'end', 'endDate');
   if (isPlaceholder) return undefined;
   const time = readClockTime(row, date, punches, timeZone);
-  return breakMinutes > 0
-    ? subtractBreaks(getWorkedMinutes(NO_ROUNDING, time), breakMinutes)
-    : time;
+  return breakMinutes > 0 ? subtractBreaks(getPunchedMinutes(time), breakMinutes) : time;
 }
 
 /** Hours win over clock times that disagree or are unreadable. Returns undefined with neither. */
@@ -114,15 +111,16 @@ export function readShiftTime(
   const duration: ShiftTime = { kind: 'duration', workedMinutes };
   const time = catchRowError(() => readStartAndEnd(row, date, timeZone));
   if (time instanceof ImportRowError || !time) return duration;
+  const punchedMinutes =
+    time.kind === 'clock' ? getPunchedMinutes(time) : getWorkedMinutes(job, { time });
   // A spreadsheet's unformatted end less start is in days: 0.25 is 6 hours.
-  const isInDays =
-    Math.abs(getWorkedMinutes(NO_ROUNDING, time) / HOURS_PER_DAY - workedMinutes) < 1;
+  const isInDays = Math.abs(punchedMinutes / HOURS_PER_DAY - workedMinutes) < 1;
   if (isInDays && workedMinutes > 0) return time;
   if (time.kind !== 'clock') return duration;
   // Shiftjar's export has exact times, and hours that the job's settings derive from them.
   if (row.getText('utcOffset')) return time;
-  const isConsistent = [NO_ROUNDING, job].some(
-    (settings) => Math.abs(getWorkedMinutes(settings, time) - workedMinutes) <= TOLERANCE_MINUTES,
+  const isConsistent = [punchedMinutes, getWorkedMinutes(job, { time })].some(
+    (minutes) => Math.abs(minutes - workedMinutes) <= TOLERANCE_MINUTES,
   );
   return isConsistent ? time : duration;
 }

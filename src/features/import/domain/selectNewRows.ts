@@ -23,7 +23,7 @@ const IDENTIFYING_FIELDS = [
 type Matcher = (stored: Shift, values: ShiftValues, job: Job) => boolean;
 
 function countMinutesApart(stored: Shift, values: ShiftValues, job: Job): number {
-  return Math.abs(getWorkedMinutes(job, stored.time) - getWorkedMinutes(job, values.time));
+  return Math.abs(getWorkedMinutes(job, stored) - getWorkedMinutes(job, values));
 }
 
 function hasSameHours(stored: Shift, values: ShiftValues, job: Job): boolean {
@@ -40,7 +40,7 @@ function getWallClockKey(time: ClockTime): string {
 }
 
 function isSameShift(stored: Shift, values: ShiftValues, job: Job): boolean {
-  if (stored.time.kind === 'duration' || values.time.kind === 'duration') {
+  if (stored.time.kind !== 'clock' || values.time.kind !== 'clock') {
     return hasSameTips(stored, values) && hasSameHours(stored, values, job);
   }
   return getWallClockKey(stored.time) === getWallClockKey(values.time);

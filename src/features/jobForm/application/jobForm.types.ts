@@ -1,11 +1,5 @@
-import type {
-  Differential,
-  DistanceUnit,
-  Job,
-  PoolMethod,
-  Rate,
-  TipOutRule,
-} from '@/features/jobs/domain/job.types';
+import type { Job, PoolMethod, Rate, TipOutRule } from '@/features/jobs/domain/job.types';
+import type { Differential, DistanceUnit } from '@/features/jobs/domain/terms.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 /** A `string` field holds the text as typed, under the name of the number that it parses to. */

@@ -1,12 +1,8 @@
 import { z } from 'zod';
 
 import { optionalMoneyInput, requiredTextInput } from '@/core/inputSchemas';
-import {
-  distanceUnitSchema,
-  jobSchema,
-  type PayPeriodKind,
-  poolMethodSchema,
-} from '@/features/jobs/domain/job.types';
+import { jobSchema, poolMethodSchema } from '@/features/jobs/domain/job.types';
+import { distanceUnitSchema, type PayPeriodKind } from '@/features/jobs/domain/terms.types';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import { calendarDateSchema } from '@/utils/calendarDate';

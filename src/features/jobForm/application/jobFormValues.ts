@@ -1,5 +1,6 @@
-import type { Differential, Job, Rate, TipOutRule } from '@/features/jobs/domain/job.types';
+import type { Job, Rate, TipOutRule } from '@/features/jobs/domain/job.types';
 import { getRate, sortRatesByDate } from '@/features/jobs/domain/rates';
+import type { Differential } from '@/features/jobs/domain/terms.types';
 import { createTimeWindow } from '@/features/regions/domain/timeWindow';
 import type { Formatter, Locale } from '@/i18n/locale';
 import { addMonths, type CalendarDate, getMonth } from '@/utils/calendarDate';

@@ -8,7 +8,8 @@ import {
   optionalHoursInput,
   toErrorMessage,
 } from '@/core/inputSchemas';
-import type { Differential, TipOutRule } from '@/features/jobs/domain/job.types';
+import type { TipOutRule } from '@/features/jobs/domain/job.types';
+import type { Differential } from '@/features/jobs/domain/terms.types';
 import { listSalesCategories } from '@/features/shifts/domain/tipOut';
 import { minuteOfDaySchema, MINUTES_PER_DAY } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';

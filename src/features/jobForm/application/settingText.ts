@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { Differential, PaySettings } from '@/features/jobs/domain/job.types';
 import { getPayday } from '@/features/jobs/domain/payday';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import type { Differential, Terms } from '@/features/jobs/domain/terms.types';
 import type { MoneyTextContext } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
@@ -31,7 +31,7 @@ export function getSettingLabel(name: SettingName, t: TFunction): string {
 }
 
 function describeSchedule(
-  { payPeriod, periodAnchor, paydayOffsetDays }: PaySettings,
+  { payPeriod, periodAnchor, paydayOffsetDays }: Terms,
   { t, formatter, date }: SettingTextContext,
 ): string {
   const period = getPayPeriod({ payPeriod, periodAnchor }, date);
@@ -59,7 +59,7 @@ function describeDifferential(
 /** Returns the value of one setting in the user's language, or undefined when it is off. */
 export function describeSetting(
   name: SettingName,
-  settings: PaySettings,
+  settings: Terms,
   context: SettingTextContext,
 ): string | undefined {
   const { t, formatter, currency } = context;

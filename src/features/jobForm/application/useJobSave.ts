@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
-import type { Job, PaySettings } from '@/features/jobs/domain/job.types';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { Terms } from '@/features/jobs/domain/terms.types';
 import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/useClockValue';
 import type { CalendarDate } from '@/utils/calendarDate';
@@ -30,8 +31,8 @@ import { mayHaveShifts, saveJob } from './jobActions';
 
 export interface SettingChange {
   name: SettingName;
-  oldSettings: PaySettings;
-  newSettings: PaySettings;
+  oldSettings: Terms;
+  newSettings: Terms;
 }
 
 export interface PayChangePrompt {

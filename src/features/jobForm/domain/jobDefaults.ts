@@ -1,5 +1,6 @@
 import { createJob } from '@/features/jobs/domain/createJob';
-import type { Job, PayPeriodKind } from '@/features/jobs/domain/job.types';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { PayPeriodKind } from '@/features/jobs/domain/terms.types';
 import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { RuleSetId } from '@/features/regions/domain/ruleSetIds';
 import { getRuleSet, listRuleSets } from '@/features/regions/domain/ruleSets';

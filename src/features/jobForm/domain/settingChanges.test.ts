@@ -4,7 +4,7 @@ import { calculateAllPay } from '@test/operations/payCalculation';
 
 import { getPayday } from '@/features/jobs/domain/payday';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
-import { getPaySettings } from '@/features/jobs/domain/paySettings';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import { addDays } from '@/utils/calendarDate';
 
@@ -74,7 +74,7 @@ describe('a meal deduction that rose from 1.00 to 2.00 on March 1', () => {
     const changedJob = changeJob(job, { mealDeductionCents: 300 }, effectiveFrom);
 
     const amounts = ['01', '02', '03', '04'].map(
-      (month) => getPaySettings(changedJob, `2027-${month}-01`).mealDeductionCents,
+      (month) => getTerms(changedJob, `2027-${month}-01`).mealDeductionCents,
     );
 
     expect(amounts).toEqual(expected);
@@ -83,7 +83,7 @@ describe('a meal deduction that rose from 1.00 to 2.00 on March 1', () => {
   it('applies the correction of another setting before March 1 too', () => {
     const changedJob = changeJob(job, { roundingMinutes: 6 });
 
-    expect(getPaySettings(changedJob, '2027-01-01')).toMatchObject({
+    expect(getTerms(changedJob, '2027-01-01')).toMatchObject({
       roundingMinutes: 6,
       mealDeductionCents: 100,
     });

@@ -1,11 +1,11 @@
 import {
   type EarlierSettings,
   type Job,
-  type PaySettings,
   paySettingsSchema,
 } from '@/features/jobs/domain/job.types';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
-import { getPaySettings } from '@/features/jobs/domain/paySettings';
+import { getTerms } from '@/features/jobs/domain/terms';
+import type { Terms } from '@/features/jobs/domain/terms.types';
 import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
 /** The fields of each setting that the user can change from a date. */
@@ -20,7 +20,7 @@ const SETTING_FIELDS = {
   holidayDifferential: ['holidayDifferential'],
   mealDeduction: ['mealDeductionCents'],
   wageSupplement: ['wageSupplementPercent'],
-} satisfies Record<string, (keyof PaySettings)[]>;
+} satisfies Record<string, (keyof Terms)[]>;
 
 export type SettingName = keyof typeof SETTING_FIELDS;
 export const SETTING_NAMES = Object.keys(SETTING_FIELDS) as SettingName[];
@@ -28,12 +28,12 @@ export const SETTING_NAMES = Object.keys(SETTING_FIELDS) as SettingName[];
 /** The monthly period of this date starts on the anchor's own day, even the 31st. */
 const ANCHOR_REFERENCE_DATE = '2000-01-31';
 
-function pickSetting(settings: PaySettings, name: SettingName): Partial<PaySettings> {
+function pickSetting(settings: Terms, name: SettingName): Partial<Terms> {
   return Object.fromEntries(SETTING_FIELDS[name].map((field) => [field, settings[field]]));
 }
 
 /** Returns equal text for values with the same effect, such as anchors that are a period apart. */
-function serializeSetting(settings: PaySettings, name: SettingName): string {
+function serializeSetting(settings: Terms, name: SettingName): string {
   const { payPeriod, periodAnchor, roundingMinutes, roundingMode } = settings;
   const normalizedSettings = paySettingsSchema.parse({
     ...settings,
@@ -44,7 +44,7 @@ function serializeSetting(settings: PaySettings, name: SettingName): string {
   return JSON.stringify(pickSetting(normalizedSettings, name));
 }
 
-export function listChangedSettings(first: PaySettings, second: PaySettings): SettingName[] {
+export function listChangedSettings(first: Terms, second: Terms): SettingName[] {
   return SETTING_NAMES.filter(
     (name) => serializeSetting(first, name) !== serializeSetting(second, name),
   );
@@ -56,7 +56,7 @@ function splitRows(
   rows: EarlierSettings[],
   endDate: CalendarDate,
 ): EarlierSettings[] {
-  const settings = getPaySettings({ ...savedJob, earlierSettings: rows }, endDate);
+  const settings = getTerms({ ...savedJob, earlierSettings: rows }, endDate);
   return [
     ...rows.filter((row) => row.endDate < endDate),
     { ...paySettingsSchema.parse(settings), endDate },

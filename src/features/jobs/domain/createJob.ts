@@ -1,26 +1,37 @@
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 
-import type { Job } from './job.types';
+import type { Job, Role } from './job.types';
+import { MAIN_ROLE_ID } from './roles';
+import type { Terms } from './terms.types';
 
-type RequiredFields = Pick<
-  Job,
-  'id' | 'name' | 'ruleSetId' | 'currency' | 'rates' | 'periodAnchor'
->;
-
-/** Creates a tipped job that is paid weekly and has no other terms than those in `fields`. */
-export function createJob(fields: RequiredFields & Partial<Job>): Job {
+/** Creates the terms of a tipped job that has nothing but `fields`. */
+export function createTerms(
+  fields: Pick<Terms, 'ruleSetId' | 'paySchedule'> & Partial<Terms>,
+): Terms {
   return {
-    employer: '',
     tipped: true,
     options: [],
-    payPeriod: 'weekly',
-    paydayOffsetDays: 6,
-    workweekStartDay: fields.workweekStartDay ?? getRuleSet(fields.ruleSetId).workweekStartDay,
+    workweekStartDay: getRuleSet(fields.ruleSetId).workweekStartDay,
     roundingMinutes: 0,
     roundingMode: 'nearest',
     mealDeductionCents: 0,
+    ...fields,
+  };
+}
+
+export function createRole(fields: Pick<Role, 'rates'> & Partial<Role>): Role {
+  return { id: MAIN_ROLE_ID, archived: false, ...fields };
+}
+
+export function createJob(
+  fields: Pick<Job, 'id' | 'name' | 'currency' | 'terms' | 'roles'> & Partial<Job>,
+): Job {
+  return {
+    employer: '',
+    minimums: [],
     holidays: [],
     specialHolidays: [],
+    removedHolidays: [],
     tipOutRules: [],
     tracksServiceCharge: false,
     archived: false,

@@ -1,39 +1,16 @@
 import { z } from 'zod';
 
-import {
-  contractOvertimeSchema,
-  jobOptionSchema,
-} from '@/features/regions/domain/overtimeSettings.types';
-import { listRuleSets } from '@/features/regions/domain/ruleSets';
 import { calendarDateSchema } from '@/utils/calendarDate';
-import { minuteOfDaySchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
 import { recordIdSchema } from '@/utils/recordId';
 
-const percentSchema = z.number().min(0);
-
-/** One role's hourly rate from a date. The earliest row also covers earlier dates. */
-const rateSchema = z.object({
-  role: z.string().optional(),
-  effectiveFrom: calendarDateSchema,
-  baseRateCents: centsSchema,
-  cashWageCents: centsSchema.optional(),
-  /** Present only when the user overrides the rule set's minimum. */
-  minWageCents: centsSchema.optional(),
-  minCashWageCents: centsSchema.optional(),
-  /** True on each row of a removed role, which then only prices the shifts saved with it. */
-  archived: z.boolean().optional(),
-});
-export type Rate = z.infer<typeof rateSchema>;
-
-/** A window whose start equals its end covers the whole day. */
-const windowShape = { startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema };
-
-const differentialSchema = z.discriminatedUnion('kind', [
-  z.object({ ...windowShape, kind: z.literal('flat'), amountCents: centsSchema }),
-  z.object({ ...windowShape, kind: z.literal('pct'), percent: percentSchema }),
-]);
-export type Differential = z.infer<typeof differentialSchema>;
+import {
+  distanceUnitSchema,
+  percentSchema,
+  ruleSetIdSchema,
+  termChangeSchema,
+  termsSchema,
+} from './terms.types';
 
 /** `name` is the recipient, such as "Bar", and may be empty. */
 const tipOutRuleShape = { id: recordIdSchema, name: z.string() };
@@ -51,48 +28,43 @@ export const tipOutRuleSchema = z.discriminatedUnion('kind', [
 ]);
 export type TipOutRule = z.infer<typeof tipOutRuleSchema>;
 
-export const payPeriodKindSchema = z.enum(['weekly', 'biweekly', 'semimonthly', 'monthly']);
-export type PayPeriodKind = z.infer<typeof payPeriodKindSchema>;
-
 export const poolMethodSchema = z.enum(['hours', 'points']);
 export type PoolMethod = z.infer<typeof poolMethodSchema>;
 
-export const distanceUnitSchema = z.enum(['mi', 'km']);
-export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
-
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 
-const ruleSetIdSchema = z
-  .string()
-  .refine((ruleSetId) => listRuleSets().some(({ id }) => id === ruleSetId), {
-    error: ({ input }) => `ruleSetId must name a bundled rule set, received "${input}"`,
-  });
+const rateSchema = z.object({ baseRateCents: centsSchema, cashWageCents: centsSchema.optional() });
+export type Rate = z.infer<typeof rateSchema>;
 
-/** The settings, other than rates, that can change on a date. */
-export const paySettingsSchema = z.object({
-  tipped: z.boolean(),
-  payPeriod: payPeriodKindSchema,
-  /** The first day of any one pay period. */
-  periodAnchor: calendarDateSchema,
-  /** Days from a period's last day to its payday, as `getPayday` counts them. */
-  paydayOffsetDays: z.int(),
-  /** 0 is Sunday. */
-  workweekStartDay: z.int().min(0).max(6),
-  roundingMinutes: z.literal([0, 5, 6, 15]),
-  roundingMode: z.enum(['nearest', 'down', 'up']),
-  /** Deducted once per shift. */
-  mealDeductionCents: centsSchema,
-  autoMealBreak: z.object({ minutes: z.int().positive(), afterMinutes: z.int().min(0) }).optional(),
-  wageSupplementPercent: percentSchema.optional(),
-  nightDifferential: differentialSchema.optional(),
-  weekendDifferential: differentialSchema.optional(),
-  holidayDifferential: differentialSchema.optional(),
+const rateChangeSchema = rateSchema.extend({ effectiveFrom: calendarDateSchema });
+export type RateChange = z.infer<typeof rateChangeSchema>;
+
+export const roleIdSchema = z.string().min(1);
+
+const roleSchema = z.object({
+  id: roleIdSchema,
+  name: z.string().optional(),
+  /** A removed role only prices the shifts that were saved with it. */
+  archived: z.boolean(),
+  /** The first rate, and then its changes, oldest first. Read it with `getRate`. */
+  rates: z.tuple([rateSchema], rateChangeSchema),
 });
-export type PaySettings = z.infer<typeof paySettingsSchema>;
+export type Role = z.infer<typeof roleSchema>;
 
-/** Applies from the day after the previous row's `endDate` through its own. */
-const earlierSettingsSchema = paySettingsSchema.extend({ endDate: calendarDateSchema });
-export type EarlierSettings = z.infer<typeof earlierSettingsSchema>;
+/** A minimum that the user typed. A row with no amounts returns to the bundled minimum. */
+const typedMinimumSchema = z.object({
+  /** Absent: since the job began. */
+  effectiveFrom: calendarDateSchema.optional(),
+  /** The row applies only while the job has this rule set. */
+  ruleSetId: ruleSetIdSchema,
+  /** Absent: every role. */
+  roleId: roleIdSchema.optional(),
+  /** `reduced` replaces the bundled minimum. `local` applies while it is the higher. */
+  kind: z.enum(['local', 'reduced']),
+  minWageCents: centsSchema.optional(),
+  minCashWageCents: centsSchema.optional(),
+});
+export type TypedMinimum = z.infer<typeof typedMinimumSchema>;
 
 export const jobSchema = z.object({
   id: recordIdSchema,
@@ -100,24 +72,29 @@ export const jobSchema = z.object({
   employer: z.string(),
   employerAddress: z.string().optional(),
   currency: currencySchema,
-  ruleSetId: ruleSetIdSchema,
-  options: z.array(jobOptionSchema),
-  rates: z.tuple([rateSchema], rateSchema),
-
-  // These are the latest settings. Read those of a date with `getPaySettings`.
-  ...paySettingsSchema.shape,
-  /** Oldest first. */
-  earlierSettings: z.array(earlierSettingsSchema).optional(),
-  /** Start of the employer's fixed 24-hour workday. Absent: a shift belongs to its start day. */
-  workdayStartMinute: minuteOfDaySchema.optional(),
-  contractOvertime: contractOvertimeSchema.optional(),
+  /** The first terms, and then their changes, oldest first. Read them with `getTerms`. */
+  terms: z.tuple([termsSchema], termChangeSchema),
+  roles: z.tuple([roleSchema], roleSchema),
+  /** Oldest first. Read them with `findTypedMinimum`. */
+  minimums: z.array(typedMinimumSchema),
+  /** True until the user has been asked for the variant and options of the job's rule set. */
+  needsRegionReview: z.boolean().optional(),
+  /** Added to the bundled holidays. */
   holidays: z.array(calendarDateSchema),
   specialHolidays: z.array(calendarDateSchema),
+  removedHolidays: z.array(calendarDateSchema),
+  confirmedHolidayYears: z.array(z.int()).optional(),
+  /** The holidays whose proposed pay the user has accepted or declined. */
+  answeredHolidayPayDates: z.array(calendarDateSchema).optional(),
   tipOutRules: z.array(tipOutRuleSchema),
   poolMethod: poolMethodSchema.optional(),
   tracksServiceCharge: z.boolean(),
   /** Present when the job records distance driven. */
   distanceUnit: distanceUnitSchema.optional(),
+  /** Whether a stub lists meals among its deductions. Absent until the user has said. */
+  isMealDeductionListed: z.boolean().optional(),
+  /** The user's own estimate of payroll deductions, used until a stub has a net amount. */
+  deductionPercent: percentSchema.max(100).optional(),
   archived: z.boolean(),
 });
 export type Job = z.infer<typeof jobSchema>;

@@ -1,8 +1,9 @@
 import type { MinimumStatus, MinimumWage, RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { Job, Rate } from './job.types';
-import { getPaySettings } from './paySettings';
+import type { Job } from './job.types';
+import { findTypedMinimum } from './rates';
+import { getTerms } from './terms';
 
 export interface Minimum {
   minWageCents: number;
@@ -11,8 +12,6 @@ export interface Minimum {
   /** True when the state has no figure for the date and the user has given none. */
   isFederalFallback: boolean;
 }
-
-type MinimumOverride = Pick<Rate, 'effectiveFrom' | 'minWageCents' | 'minCashWageCents'>;
 
 function findFigure(
   ruleSet: RuleSet,
@@ -24,26 +23,22 @@ function findFigure(
   return figures.findLast(isInForce) ?? ruleSet.federalMinimums?.findLast(isInForce);
 }
 
-/**
- * Returns the minimum on `date`, or undefined when none is known. An override below the figure on
- * its own `effectiveFrom` is a youth rate and replaces the figure. Any other is a city rate, which
- * a later, higher figure overtakes.
- */
+/** Returns the minimum of a role on `date`, or undefined when none is known. */
 export function getMinimum(
   ruleSet: RuleSet,
-  job: Pick<Job, 'tipped' | 'earlierSettings'>,
+  job: Job,
   date: CalendarDate,
-  override?: MinimumOverride,
+  roleId: string,
 ): Minimum | undefined {
-  const { tipped } = getPaySettings(job, date);
+  const override = findTypedMinimum(job, roleId, date);
+  const { tipped } = getTerms(job, date);
   const figure = findFigure(ruleSet, tipped, date);
   let minWageCents = figure?.minWageCents;
   if (override?.minWageCents !== undefined) {
-    const initialCents = findFigure(ruleSet, tipped, override.effectiveFrom)?.minWageCents ?? 0;
-    const isYouthRate = override.minWageCents < initialCents;
-    minWageCents = isYouthRate
-      ? override.minWageCents
-      : Math.max(override.minWageCents, minWageCents ?? 0);
+    minWageCents =
+      override.kind === 'reduced'
+        ? override.minWageCents
+        : Math.max(override.minWageCents, minWageCents ?? 0);
   }
   if (minWageCents === undefined) return undefined;
 

@@ -12,9 +12,10 @@ import {
 } from '@/utils/calendarDate';
 
 import type { Job } from './job.types';
-import { getPaySettings } from './paySettings';
+import { getTerms, listDatedTerms } from './terms';
+import type { PaySchedule } from './terms.types';
 
-export type PaySchedule = Pick<Job, 'payPeriod' | 'periodAnchor' | 'earlierSettings'>;
+type JobTerms = Pick<Job, 'terms'>;
 
 function getFixedLengthPeriod(
   anchor: CalendarDate,
@@ -43,9 +44,12 @@ function getMonthlyPeriod(anchor: CalendarDate, date: CalendarDate): DateRange {
   };
 }
 
-function getWholePeriod(schedule: PaySchedule, date: CalendarDate): DateRange {
-  const { payPeriod, periodAnchor } = getPaySettings(schedule, date);
-  switch (payPeriod) {
+/** Returns the period that contains `date` under a schedule that never changes. */
+export function getSchedulePeriod(
+  { kind, periodAnchor }: Pick<PaySchedule, 'kind' | 'periodAnchor'>,
+  date: CalendarDate,
+): DateRange {
+  switch (kind) {
     case 'weekly':
       return getFixedLengthPeriod(periodAnchor, 7, date);
     case 'biweekly':
@@ -57,27 +61,31 @@ function getWholePeriod(schedule: PaySchedule, date: CalendarDate): DateRange {
   }
 }
 
-function isScheduleReplacedAfter(schedule: PaySchedule, date: CalendarDate): boolean {
-  const before = getWholePeriod(schedule, date);
-  const after = getWholePeriod(schedule, addDays(date, 1));
+function getWholePeriod(job: JobTerms, date: CalendarDate): DateRange {
+  return getSchedulePeriod(getTerms(job, date).paySchedule, date);
+}
+
+function isPeriodBoundary(job: JobTerms, date: CalendarDate): boolean {
+  const before = getWholePeriod(job, addDays(date, -1));
+  const after = getWholePeriod(job, date);
   return before.start !== after.start || before.end !== after.end;
 }
 
 /** Returns the pay period that contains `date`. A change of schedule shortens the periods beside it. */
-export function getPayPeriod(schedule: PaySchedule, date: CalendarDate): DateRange {
-  const period = getWholePeriod(schedule, date);
-  for (const { endDate } of schedule.earlierSettings ?? []) {
-    if (!isDateInRange(endDate, period) || !isScheduleReplacedAfter(schedule, endDate)) continue;
-    if (endDate < date) period.start = addDays(endDate, 1);
-    else period.end = endDate;
+export function getPayPeriod(job: JobTerms, date: CalendarDate): DateRange {
+  const period = getWholePeriod(job, date);
+  for (const { effectiveFrom } of listDatedTerms(job)) {
+    if (!isDateInRange(effectiveFrom, period) || !isPeriodBoundary(job, effectiveFrom)) continue;
+    if (effectiveFrom <= date) period.start = effectiveFrom;
+    else period.end = addDays(effectiveFrom, -1);
   }
   return period;
 }
 
-export function getNextPayPeriod(schedule: PaySchedule, period: DateRange): DateRange {
-  return getPayPeriod(schedule, addDays(period.end, 1));
+export function getNextPayPeriod(job: JobTerms, period: DateRange): DateRange {
+  return getPayPeriod(job, addDays(period.end, 1));
 }
 
-export function getPreviousPayPeriod(schedule: PaySchedule, period: DateRange): DateRange {
-  return getPayPeriod(schedule, addDays(period.start, -1));
+export function getPreviousPayPeriod(job: JobTerms, period: DateRange): DateRange {
+  return getPayPeriod(job, addDays(period.start, -1));
 }

@@ -1,49 +1,45 @@
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { Job, Rate } from './job.types';
+import type { Job, Rate, Role, TypedMinimum } from './job.types';
+import { getPricingRole } from './roles';
+import { getTerms } from './terms';
 
-/** A role with no rate of its own uses the role with no name, or else the job's first role. */
-function resolveRole({ rates }: Pick<Job, 'rates'>, role: string | undefined): string | undefined {
-  const roles = rates.map((rate) => rate.role);
-  if (roles.includes(role)) return role;
-  return roles.includes(undefined) ? undefined : rates[0].role;
+export function getRate(job: Pick<Job, 'roles'>, roleId: string, date: CalendarDate): Rate {
+  const [firstRate, ...changes] = getPricingRole(job, roleId).rates;
+  return changes.findLast(({ effectiveFrom }) => effectiveFrom <= date) ?? firstRate;
 }
 
-type DatedRow = Pick<Rate, 'effectiveFrom'>;
-
-export function sortRatesByDate<Row extends DatedRow>(rates: readonly Row[]): Row[] {
-  return [...rates].sort(
-    (first, second) => Date.parse(first.effectiveFrom) - Date.parse(second.effectiveFrom),
+/** Returns the latest minimum that the user typed for the role or for the whole job. */
+export function findTypedMinimum(
+  job: Job,
+  roleId: string,
+  date: CalendarDate,
+): TypedMinimum | undefined {
+  const { ruleSetId } = getTerms(job, date);
+  const role = getPricingRole(job, roleId);
+  return job.minimums.findLast(
+    (row) =>
+      row.ruleSetId === ruleSetId &&
+      (row.roleId === undefined || row.roleId === role.id) &&
+      (row.effectiveFrom === undefined || row.effectiveFrom <= date),
   );
 }
 
-/** Returns the one of a role's `rates` that applies on `date`. The earliest also covers earlier dates. */
-export function findRateInForce<Row extends DatedRow>(
-  rates: readonly Row[],
-  date: CalendarDate,
-): Row | undefined {
-  const sortedRates = sortRatesByDate(rates);
-  return sortedRates.findLast((rate) => rate.effectiveFrom <= date) ?? sortedRates[0];
-}
-
-/** Returns the rate row of `role` on `date`. */
-export function getRate(
-  job: Pick<Job, 'rates'>,
-  role: string | undefined,
-  date: CalendarDate,
-): Rate {
-  const resolvedRole = resolveRole(job, role);
-  const rates = job.rates.filter((rate) => rate.role === resolvedRole);
-  return findRateInForce(rates, date) ?? job.rates[0];
-}
-
 /** Returns what the employer pays for an hour, before any top-up. */
-export function getPaidRateCents(rate: Pick<Rate, 'baseRateCents' | 'cashWageCents'>): number {
+export function getPaidRateCents(rate: Rate): number {
   return rate.cashWageCents ?? rate.baseRateCents;
 }
 
-/** Returns a copy of `job` with each rate row replaced by the result of `transformRate`. */
-export function mapRates(job: Job, transformRate: (rate: Rate) => Rate): Job {
-  const [firstRate, ...otherRates] = job.rates;
-  return { ...job, rates: [transformRate(firstRate), ...otherRates.map(transformRate)] };
+/** Returns a copy of `job` with each rate replaced by the result of `transformRate`. */
+export function mapRates(job: Job, transformRate: (rate: Rate, role: Role) => Rate): Job {
+  function transformRole(role: Role): Role {
+    const [firstRate, ...changes] = role.rates;
+    const newChanges = changes.map((change) => ({
+      ...transformRate(change, role),
+      effectiveFrom: change.effectiveFrom,
+    }));
+    return { ...role, rates: [transformRate(firstRate, role), ...newChanges] };
+  }
+  const [firstRole, ...otherRoles] = job.roles;
+  return { ...job, roles: [transformRole(firstRole), ...otherRoles.map(transformRole)] };
 }

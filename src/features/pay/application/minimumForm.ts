@@ -4,7 +4,8 @@ import { moneyInput, toErrorMessage } from '@/core/inputSchemas';
 import type { Database } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { MAIN_ROLE_ID } from '@/features/jobs/domain/roles';
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { setMissingMinimum } from '../domain/missingMinimum';
@@ -13,7 +14,12 @@ export function createMinimumFormSchema(
   job: Job,
   period: DateRange,
 ): z.ZodType<{ minWageCents: number }, { minWageCents: string }> {
-  const federalMinimum = getMinimum(getRuleSet(job.ruleSetId), job, period.start);
+  const federalMinimum = getMinimum(
+    getJobRuleSet(job, period.start),
+    job,
+    period.start,
+    MAIN_ROLE_ID,
+  );
   return z.object({
     minWageCents: moneyInput.pipe(
       z.number().min(federalMinimum?.minWageCents ?? 0, toErrorMessage('pay.minimum.belowFederal')),

@@ -4,8 +4,6 @@ import { buildDailyShifts, buildPayRecords, buildTimedShift } from '@test/builde
 
 import { createLocale } from '@/i18n/locale';
 
-import { createLocale } from '@/i18n/locale';
-
 import { explainGross, explainPayLine, explainRounding } from './payExplanations';
 import { getPayBreakdown } from './payQueries';
 

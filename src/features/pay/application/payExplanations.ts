@@ -1,7 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { listPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
+import { getJobRuleSet, getTerms, listTerms, overrideTerms } from '@/features/jobs/domain/terms';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { Locale } from '@/i18n/locale';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
@@ -59,7 +58,7 @@ function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContex
   if (line.kind === 'serviceCharge') return formatMoney(shift.serviceChargeCents, job.currency);
   if (line.kind === 'mealDeduction' && line.formula === 'count')
     return formatMoney(-line.rateCents, job.currency);
-  return formatDuration(getWorkedMinutes(job, shift.time));
+  return formatDuration(getWorkedMinutes(job, shift));
 }
 
 export function explainPayLine(line: PayLine, context: ExplanationContext): PayExplanation {
@@ -67,7 +66,7 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
   const { t } = locale;
   const textContext = { ...locale, currency: job.currency };
   const { title, arithmetic } = describePayLine(line, textContext);
-  const ruleSetText = describeRuleSet(job, period.start, locale);
+  const ruleSetText = describeRuleSet(getTerms(job, period.start), period.start, locale);
 
   const rules = [t(`pay.rules.${line.kind}`)];
   if (OVERTIME_KINDS.includes(line.kind)) {
@@ -75,7 +74,7 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
     if (line.formula === 'hourly' && line.multiplier === 1)
       rules.push(t('pay.rules.separatePremium'));
   }
-  if (line.reasons.includes('night') && getRuleSet(job.ruleSetId).hasShortNightHour)
+  if (line.reasons.includes('night') && getJobRuleSet(job, period.start).hasShortNightHour)
     rules.push(t('pay.rules.shortNightHour'));
   return {
     title,
@@ -94,7 +93,11 @@ export function explainGross(
   { job, period, locale }: ExplanationContext,
 ): PayExplanation {
   const { t } = locale;
-  const { name, rule, notCounted, source } = describeRuleSet(job, period.start, locale);
+  const { name, rule, notCounted, source } = describeRuleSet(
+    getTerms(job, period.start),
+    period.start,
+    locale,
+  );
   return {
     title: t('pay.gross'),
     amount: locale.formatter.formatMoney(grossCents, job.currency),
@@ -112,14 +115,14 @@ export function explainRounding(
   const { t } = locale;
   const { formatMoney, formatSignedMoney, formatSignedDuration } = locale.formatter;
   const unroundedCents = grossCents - roundingEffectCents;
-  const unroundedJob = overridePaySettings(job, { roundingMinutes: 0 });
-  const roundingRules = listPaySettings(job, period)
+  const unroundedJob = overrideTerms(job, { roundingMinutes: 0 });
+  const roundingRules = listTerms(job, period)
     .filter(({ roundingMinutes }) => roundingMinutes > 0)
     .map(({ roundingMode, roundingMinutes }) =>
       t(`pay.rounding.modes.${roundingMode}`, { minutes: roundingMinutes }),
     );
-  const getEffectMinutes = ({ time }: Shift): number =>
-    getWorkedMinutes(job, time) - getWorkedMinutes(unroundedJob, time);
+  const getEffectMinutes = (shift: Shift): number =>
+    getWorkedMinutes(job, shift) - getWorkedMinutes(unroundedJob, shift);
   return {
     title: t('pay.rounding.title'),
     amount: formatSignedMoney(roundingEffectCents, job.currency),

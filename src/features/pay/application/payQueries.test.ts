@@ -150,5 +150,5 @@ it('totals the card tips of the period and not of the rest of its workweek', () 
   );
   const period = { start: '2027-03-01', end: '2027-03-15' };
 
-  expect(getPeriodPay(buildJob(), { '2027-03': shifts }, period).cardTipsCents).toBe(5000);
+  expect(getPeriodPay(buildJob(), buildPayRecords(shifts), period).cardTipsCents).toBe(5000);
 });

@@ -1,5 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
@@ -23,7 +23,7 @@ import { getRangeTotals, getWeeks } from './weekPayCache';
 
 /** Returns the start days of the shifts that the pay of `range` depends on. */
 export function getRequiredRange(job: Job, range: DateRange): DateRange {
-  return getInputRange({ job, ruleSet: getRuleSet(job.ruleSetId) }, range);
+  return getInputRange({ job, ruleSet: getJobRuleSet(job, range.start) }, range);
 }
 
 /** Lists the shifts of `job` that the pay of `range` depends on, oldest first. */
@@ -57,7 +57,7 @@ export function getQualifiedOvertime(
   range: DateRange,
 ): QualifiedOvertime | undefined {
   const weeks = getWeeks(job, records.shiftsByMonth, range);
-  return calculateQualifiedOvertime(getRuleSet(job.ruleSetId), weeks, range);
+  return calculateQualifiedOvertime(getJobRuleSet(job, range.start), weeks, range);
 }
 
 const listMonthTips = memoizeByMonth((shifts) => ({
@@ -101,7 +101,7 @@ export function getShiftEarnings(job: Job, records: PayRecords, shift: Shift): E
   );
   return {
     shiftCount: 1,
-    workedMinutes: getWorkedMinutes(job, shift.time),
+    workedMinutes: getWorkedMinutes(job, shift),
     wagesCents: calculateGrossParts(sumLineAmounts(entries)).grossCents,
     netTipsCents: calculateNetTipsCents(shift),
   };

@@ -43,7 +43,7 @@ interface JobCache {
 }
 
 const getJobCache = memoizeByIdentity((job: Job): JobCache => ({
-  terms: createPayTerms(job, getRuleSet(job.ruleSetId)),
+  terms: createPayTerms(job, getRuleSet(job.terms[0].ruleSetId)),
   entriesByMonth: new Map(),
   totalsByRange: new Map(),
 }));

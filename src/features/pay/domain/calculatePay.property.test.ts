@@ -100,7 +100,7 @@ const shiftsArbitrary = fc
       lengthMinutes: makeInteger(200, 1000),
       breakMinutes: fc.constantFrom(0, 0, 15, 30, 90),
       kind: fc.constantFrom('clock', 'clock', 'clock', 'clock', 'duration'),
-      role: fc.constantFrom(undefined, 'Bar'),
+      roleId: fc.constantFrom('main', 'name:Bar'),
       isRestDay: fc.constantFrom(false, false, false, true),
       cardTipsCents: makeInteger(0, 9000),
       tipOutCents: makeInteger(0, 3000),
@@ -152,7 +152,7 @@ describe.each(listRuleSets().map((ruleSet, index) => [ruleSet.id, ruleSet, SEED 
 
     it('puts each worked minute in exactly one tier', () => {
       for (const { job, shifts, pay } of results) {
-        const workedMinutes = sumBy(shifts, (shift) => getWorkedMinutes(job, shift.time));
+        const workedMinutes = sumBy(shifts, (shift) => getWorkedMinutes(job, shift));
         const overtimeMinutes = pay.tier1OvertimeMinutes + pay.tier2OvertimeMinutes;
 
         expect(pay.workedMinutes).toBe(workedMinutes);

@@ -163,7 +163,7 @@ describe('minimum wage', () => {
     };
     const shifts = [
       buildHoursShift(SUNDAY, { hours: 8, cashTipsCents: 20000 }),
-      buildHoursShift(MONDAY, { hours: 8, role: 'Host' }),
+      buildHoursShift(MONDAY, { hours: 8, roleId: 'name:Host' }),
     ];
 
     expect(calculateAllPay(job, shifts).shortfallCents).toBe(0);

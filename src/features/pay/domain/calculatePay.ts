@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
@@ -54,7 +54,7 @@ export function calculatePay(
   job: Job,
   shifts: readonly Shift[],
   range: DateRange,
-  ruleSet: RuleSet = getRuleSet(job.ruleSetId),
+  ruleSet: RuleSet = getJobRuleSet(job, range.start),
 ): PayBreakdown {
   const weeks = calculateWeeks(createPayTerms(job, ruleSet), shifts, range);
   return summarizeWeeks(clipWeeks(weeks, range));

@@ -1,6 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { hasRounding, overridePaySettings } from '@/features/jobs/domain/paySettings';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getJobRuleSet, getTerms, hasRounding, overrideTerms } from '@/features/jobs/domain/terms';
 import type { Break, Shift } from '@/features/shifts/domain/shift.types';
 import { SHORT_BREAK_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
@@ -55,7 +54,7 @@ function findShortUnpaidBreaks(
   range: DateRange,
   grossCents: number,
 ): ShortUnpaidBreaks | undefined {
-  if (!getRuleSet(job.ruleSetId).paysShortBreaks) return undefined;
+  if (!getJobRuleSet(job, range.start).paysShortBreaks) return undefined;
   const isAffected = (shift: Shift): boolean =>
     shift.jobId === job.id &&
     isDateInRange(shift.date, range) &&
@@ -84,14 +83,14 @@ export function calculatePayInsights(
   const calculateGrossCents = (variant: Job): number =>
     calculatePay(variant, shifts, range).grossCents;
   const grossCents = calculateGrossCents(job);
-  const hasFixedWorkday = job.workdayStartMinute !== undefined;
+  const hasFixedWorkday = getTerms(job, range.start).workdayStartMinute !== undefined;
   return {
     roundingEffectCents: hasRounding(job, range)
-      ? grossCents - calculateGrossCents(overridePaySettings(job, { roundingMinutes: 0 }))
+      ? grossCents - calculateGrossCents(overrideTerms(job, { roundingMinutes: 0 }))
       : 0,
     midnightWorkdayEffectCents: hasFixedWorkday
       ? 0
-      : calculateGrossCents({ ...job, workdayStartMinute: 0 }) - grossCents,
+      : calculateGrossCents(overrideTerms(job, { workdayStartMinute: 0 })) - grossCents,
     shortUnpaidBreaks: findShortUnpaidBreaks(job, shifts, range, grossCents),
   };
 }

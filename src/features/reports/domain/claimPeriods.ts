@@ -1,12 +1,9 @@
-import { getPayPeriod, type PaySchedule } from '@/features/jobs/domain/payPeriod';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { addDays, type CalendarDate, type DateRange, isDateInRange } from '@/utils/calendarDate';
 
-function getClaimPeriod(
-  schedule: PaySchedule,
-  stubRanges: readonly DateRange[],
-  date: CalendarDate,
-): DateRange {
-  let { start, end } = getPayPeriod(schedule, date);
+function getClaimPeriod(job: Job, stubRanges: readonly DateRange[], date: CalendarDate): DateRange {
+  let { start, end } = getPayPeriod(job, date);
   for (const stubRange of stubRanges) {
     if (isDateInRange(date, stubRange)) return stubRange;
     if (stubRange.end >= start && stubRange.end < date) start = addDays(stubRange.end, 1);
@@ -20,14 +17,14 @@ function getClaimPeriod(
  * pay schedule keeps its own dates, and the periods beside it are shortened.
  */
 export function listClaimPeriods(
-  schedule: PaySchedule,
+  job: Job,
   stubRanges: readonly DateRange[],
   range: DateRange,
 ): DateRange[] {
   const periods: DateRange[] = [];
   let date = range.start;
   while (date <= range.end) {
-    const period = getClaimPeriod(schedule, stubRanges, date);
+    const period = getClaimPeriod(job, stubRanges, date);
     periods.push(period);
     date = addDays(period.end, 1);
   }
@@ -36,12 +33,12 @@ export function listClaimPeriods(
 
 /** Widens `range` to the periods that `listClaimPeriods` returns. */
 export function getClaimRange(
-  schedule: PaySchedule,
+  job: Job,
   stubRanges: readonly DateRange[],
   range: DateRange,
 ): DateRange {
   return {
-    start: getClaimPeriod(schedule, stubRanges, range.start).start,
-    end: getClaimPeriod(schedule, stubRanges, range.end).end,
+    start: getClaimPeriod(job, stubRanges, range.start).start,
+    end: getClaimPeriod(job, stubRanges, range.end).end,
   };
 }

@@ -1,7 +1,8 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum, type Minimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getPricingRole } from '@/features/jobs/domain/roles';
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 
@@ -16,10 +17,14 @@ interface AppliedRate {
 /** Lists each combination of role, rate and minimum wage among `shifts`, which are oldest first. */
 export function listAppliedRates(job: Job, shifts: readonly Shift[]): AppliedRate[] {
   const appliedRates = new Map<string, AppliedRate>();
-  for (const { role, date } of shifts) {
-    const rate = getRate(job, role, date);
-    const minimum = getMinimum(getRuleSet(job.ruleSetId), job, date, rate);
-    const terms = { role: rate.role, paidRateCents: getPaidRateCents(rate), minimum };
+  for (const { roleId, date } of shifts) {
+    const rate = getRate(job, roleId, date);
+    const minimum = getMinimum(getJobRuleSet(job, date), job, date, roleId);
+    const terms = {
+      role: getPricingRole(job, roleId).name,
+      paidRateCents: getPaidRateCents(rate),
+      minimum,
+    };
     const key = JSON.stringify(terms);
     const start = appliedRates.get(key)?.range.start ?? date;
     appliedRates.set(key, { ...terms, range: { start, end: date } });

@@ -1,7 +1,8 @@
-import { createLocale } from '@/i18n/locale';
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob } from '@test/builders/jobs';
 import { buildShift, buildTipPool } from '@test/builders/shifts';
+
+import { createLocale } from '@/i18n/locale';
 
 import { applyShiftEdit } from '../domain/editHistory';
 import { describeEditEntry } from './editHistoryText';
@@ -23,7 +24,7 @@ it.each([
   ['Cash tips: $0.00 → $55.00', { cashTipsCents: 5500 }],
   ['Sales: (empty) → $500.00', { salesCents: 50000 }],
   ['Job: Harbor Grill → Lantern', { jobId: 'job-2' }],
-  ['Role: Main role → Bar', { role: 'Bar' }],
+  ['Role: Main role → Bar', { roleId: 'name:Bar' }],
   [
     'End: Mar 15, 5:00 PM → Mar 16, 1:15 AM',
     { time: buildShift({ end: '2027-03-16 01:15' }).time },

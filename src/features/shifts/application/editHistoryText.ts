@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Job } from '@/features/jobs/domain/job.types';
+import { findRole, getRoleName } from '@/features/jobs/domain/roles';
 import type { MoneyTextContext } from '@/i18n/locale';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
@@ -12,7 +13,7 @@ import { type EditField, isEditField } from '../domain/editHistory';
 import { type EditEntry, shiftSchema, type TipPool, tipPoolSchema } from '../domain/shift.types';
 
 interface EditTextContext extends MoneyTextContext {
-  jobs: readonly Pick<Job, 'id' | 'name'>[];
+  jobs: readonly Pick<Job, 'id' | 'name' | 'roles'>[];
 }
 
 interface EditText {
@@ -84,7 +85,11 @@ export function describeTipPool(
 
 const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
   jobId: (jobId, { t, jobs }) => jobs.find(({ id }) => id === jobId)?.name ?? t('history.otherJob'),
-  role: formatText,
+  roleId: (roleId, { t, jobs }) =>
+    getRoleName(
+      jobs.find((job) => findRole(job, roleId)),
+      roleId,
+    ) ?? t('common.mainRole'),
   date: (date, { formatter }) =>
     calendarDateSchema.safeParse(date).success
       ? formatter.formatDate(date, 'monthDayYear')
@@ -117,7 +122,7 @@ const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
 };
 
 function formatStoredValue(field: string, storedValue: string, context: EditTextContext): string {
-  if (storedValue === '') return context.t(field === 'role' ? 'common.mainRole' : 'history.empty');
+  if (storedValue === '') return context.t('history.empty');
   const text = isEditField(field) ? VALUE_FORMATTERS[field](storedValue, context) : undefined;
   return text ?? context.t('history.unreadable');
 }

@@ -59,7 +59,8 @@ export function parseShiftValues(values: ShiftFormValues): ShiftValues {
   return {
     ...parseTipAmounts(values),
     jobId: values.jobId,
-    role: values.role ?? undefined,
+    roleId: values.roleId,
+    roleChanges: values.roleChanges,
     date: getStartDate(values.clockTime),
     time: parseShiftTime(values),
     isRestDay: values.isRestDay,

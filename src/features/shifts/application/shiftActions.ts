@@ -1,8 +1,9 @@
 import type { Records } from '@/database/database.types';
+import { findRole } from '@/features/jobs/domain/roles';
 import type { Services } from '@/services/services.types';
 
 import { createShift } from '../domain/createShift';
-import { getDefaultRole } from '../domain/defaultRole';
+import { getDefaultRoleId } from '../domain/defaultRole';
 import { applyShiftEdit } from '../domain/editHistory';
 import type { Shift, ShiftValues } from '../domain/shift.types';
 import { findShift } from '../domain/shiftQueries';
@@ -14,15 +15,15 @@ export interface ShiftReference {
   savedShift: Shift | undefined;
 }
 
-/** Replaces a role that the job form renamed or deleted while the editor was open beneath it. */
+/** Replaces a role that the job form deleted while the editor was open beneath it. */
 function replaceOutdatedRole(
   { jobs, shiftsByMonth }: Records,
-  { jobId, role }: ShiftValues,
+  { jobId, roleId }: ShiftValues,
   storedShift: Shift | undefined,
-): string | undefined {
+): string {
   const job = jobs.find(({ id }) => id === jobId);
-  if (!job || job.rates.some((rate) => rate.role === role)) return role;
-  return storedShift?.jobId === jobId ? storedShift.role : getDefaultRole(job, shiftsByMonth);
+  if (!job || findRole(job, roleId) || storedShift?.roleId === roleId) return roleId;
+  return getDefaultRoleId(job, shiftsByMonth);
 }
 
 /** Creates or edits the shift. Resolves to the reason for a refusal, if any. */
@@ -33,7 +34,7 @@ export async function saveShift(
 ): Promise<ShiftTimeError | undefined> {
   const { shift, error } = await database.runQuery((records) => {
     const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
-    const values = { ...formValues, role: replaceOutdatedRole(records, formValues, storedShift) };
+    const values = { ...formValues, roleId: replaceOutdatedRole(records, formValues, storedShift) };
     const candidate = storedShift
       ? applyShiftEdit(storedShift, values, clock.getNowMs())
       : createShift({ ...values, id: shiftId, createdAtMs: clock.getNowMs() });

@@ -6,16 +6,23 @@ import {
   optionalMoneyInput,
   toErrorMessage,
 } from '@/core/inputSchemas';
-import { distanceUnitSchema, tipOutRuleSchema } from '@/features/jobs/domain/job.types';
+import { roleIdSchema, tipOutRuleSchema } from '@/features/jobs/domain/job.types';
+import { distanceUnitSchema } from '@/features/jobs/domain/terms.types';
 import { recordIdSchema } from '@/utils/recordId';
 
-import { clockTimeSchema, photoSchema, tipPoolSchema } from '../domain/shift.types';
+import {
+  clockTimeSchema,
+  photoSchema,
+  roleChangeSchema,
+  tipPoolSchema,
+} from '../domain/shift.types';
 import { MAX_SHIFT_MINUTES } from '../domain/shiftLimits';
 
 /** The editor's state, with amounts as typed. It accepts any text, so that a draft can hold it. */
 export const shiftFormValuesSchema = z.object({
   jobId: recordIdSchema,
-  role: z.string().nullable(),
+  roleId: roleIdSchema,
+  roleChanges: z.array(roleChangeSchema),
   timeKind: z.enum(['clock', 'duration']),
   /** When `timeKind` is `duration`, only the date of its start is used. */
   clockTime: clockTimeSchema,

@@ -1,8 +1,9 @@
-import { createLocale } from '@/i18n/locale';
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob } from '@test/builders/jobs';
 import { buildHoursShift, buildShift, groupShiftsByMonth } from '@test/builders/shifts';
 import { createFakeClock } from '@test/clock.fake';
+
+import { createLocale } from '@/i18n/locale';
 
 import { applyShiftEdit } from '../domain/editHistory';
 import { parseShiftValues } from './parseShiftForm';
@@ -59,7 +60,7 @@ it.each([
   [
     'fields that the job has off',
     {
-      role: 'Host',
+      roleId: 'name:Host',
       isRestDay: true,
       serviceChargeCents: 2500,
       distance: { value: 12.5, unit: 'km' },

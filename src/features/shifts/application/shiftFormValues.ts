@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/utils/calendarDate';
 
 import { getStartDate } from '../domain/clockTime';
 import { createShift } from '../domain/createShift';
-import { getDefaultRole } from '../domain/defaultRole';
+import { getDefaultRoleId } from '../domain/defaultRole';
 import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTimes';
 import type { ShiftValues } from '../domain/shift.types';
 import { listLatestShifts } from '../domain/shiftQueries';
@@ -65,8 +65,9 @@ export function toShiftFormValues(
       })),
     ),
     jobId: shift.jobId,
-    role: shift.role ?? null,
-    timeKind: time.kind,
+    roleId: shift.roleId,
+    roleChanges: shift.roleChanges,
+    timeKind: time.kind === 'clock' ? 'clock' : 'duration',
     clockTime:
       time.kind === 'clock' ? time : createDefaultClockTime(shift.date, clock.getTimeZone()),
     hours: time.kind === 'duration' ? formatter.formatHoursInput(time.workedMinutes) : '',
@@ -112,7 +113,7 @@ export function proposeShiftFormValues(
   const shift = createShift({
     id: 'proposal',
     jobId: job.id,
-    role: getDefaultRole(job, shiftsByMonth),
+    roleId: getDefaultRoleId(job, shiftsByMonth),
     date: getStartDate(clockTime),
     time: recentTimes[0]?.kind === 'duration' ? recentTimes[0] : clockTime,
     createdAtMs: nowMs,

@@ -12,9 +12,8 @@ import { useShiftForm, useShiftFormEnvironment } from './useShiftForm';
 
 interface ShiftJobSelection {
   jobs: readonly Job[];
-  /** Null is the main role. */
-  roles: (string | null)[];
-  selectJob: (jobId: string) => void;
+  roleIds: string[];
+  selectJob: (jobId: string) => Promise<void>;
 }
 
 function selectTimeValues({
@@ -45,10 +44,10 @@ export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSe
   const jobs = usableJobs.some(({ id }) => id === initialJob.id)
     ? usableJobs
     : [initialJob, ...usableJobs];
-  const roles = new Set(listRoles(job).map((name) => name ?? null));
-  if (job.id === initialJob.id) roles.add(initialValues.role);
+  const roleIds = new Set(listRoles(job).map(({ id }) => id));
+  if (job.id === initialJob.id) roleIds.add(initialValues.roleId);
 
-  function selectJob(jobId: string): void {
+  async function selectJob(jobId: string): Promise<void> {
     const selectedJob = jobs.find(({ id }) => id === jobId);
     if (!selectedJob || jobId === job.id) return;
     const values = getValues();
@@ -56,10 +55,8 @@ export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSe
     const proposal =
       jobId === initialJob.id
         ? initialValues
-        : proposeShiftFormValues(
-            database.store.getState(),
-            { job: selectedJob, date },
-            environment,
+        : await database.runQuery((records) =>
+            proposeShiftFormValues(records, { job: selectedJob, date }, environment),
           );
     updateValues({
       ...createTipOutFields(proposal.tipOutRules, [
@@ -67,7 +64,7 @@ export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSe
         ...proposal.categorySales,
       ]),
       jobId,
-      role: proposal.role,
+      roleId: proposal.roleId,
       distanceUnit: values.distance ? values.distanceUnit : proposal.distanceUnit,
     });
     if (params.mode === 'add' && areTimesEqual(values, lastProposal)) {
@@ -76,5 +73,5 @@ export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSe
     }
   }
 
-  return { jobs, roles: [...roles], selectJob };
+  return { jobs, roleIds: [...roleIds], selectJob };
 }

@@ -4,10 +4,11 @@ import { listRoles } from '@/features/jobs/domain/roles';
 import { listLatestShifts } from './shiftQueries';
 import type { ShiftsByMonth } from './shiftsByMonth';
 
-/** Returns the role of the job's last shift if the job still has it, or else its first role. */
-export function getDefaultRole(job: Job, shiftsByMonth: ShiftsByMonth): string | undefined {
-  const roles = listRoles(job);
-  if (roles.length === 1) return roles[0];
+/** Returns the role id of the job's last shift if the job still has it, or else its first role. */
+export function getDefaultRoleId(job: Job, shiftsByMonth: ShiftsByMonth): string {
+  const roleIds = listRoles(job).map(({ id }) => id);
+  const [firstRoleId = job.roles[0].id] = roleIds;
+  if (roleIds.length <= 1) return firstRoleId;
   const [lastShift] = listLatestShifts(shiftsByMonth, 1, (shift) => shift.jobId === job.id);
-  return lastShift && roles.includes(lastShift.role) ? lastShift.role : roles[0];
+  return lastShift && roleIds.includes(lastShift.roleId) ? lastShift.roleId : firstRoleId;
 }

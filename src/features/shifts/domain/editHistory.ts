@@ -34,7 +34,7 @@ function serializeRecord(record: object | undefined): string {
 /** Maps each `EditEntry.field` to its stored value: text as typed, and anything else as JSON. */
 const FIELD_SERIALIZERS = {
   jobId: ({ jobId }) => jobId,
-  role: ({ role }) => role ?? '',
+  roleId: ({ roleId }) => roleId,
   date: ({ date }) => date,
   start: ({ time }) => serializePunch(time, 'startMs'),
   end: ({ time }) => serializePunch(time, 'endMs'),
@@ -87,7 +87,8 @@ export function applyShiftEdit(shift: Shift, values: ShiftValues, editedAtMs: nu
       oldValue: serializeField(shift),
       newValue: serializeField(editedShift),
     }))
-    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+    .filter(({ oldValue, newValue }) => oldValue !== newValue)
+    .map((entry) => ({ ...entry, isCorrection: !['', '0'].includes(entry.oldValue) }));
   return {
     ...editedShift,
     updatedAtMs: entries.length > 0 ? editedAtMs : shift.updatedAtMs,

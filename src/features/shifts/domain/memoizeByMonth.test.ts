@@ -42,7 +42,7 @@ it('recalculates only the month whose array changed', () => {
 it('recalculates every month for an edited job', () => {
   const { listDates, calculate } = createWarmQuery();
 
-  listDates([{ ...job, roundingMinutes: 15 }], shiftsByMonth, YEAR);
+  listDates([{ ...job, name: 'Luna' }], shiftsByMonth, YEAR);
 
   expect(calculate).toHaveBeenCalledTimes(2);
 });

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
-import {
-  distanceUnitSchema,
-  poolMethodSchema,
-  tipOutRuleSchema,
-} from '@/features/jobs/domain/job.types';
+import { poolMethodSchema, roleIdSchema, tipOutRuleSchema } from '@/features/jobs/domain/job.types';
+import { distanceUnitSchema } from '@/features/jobs/domain/terms.types';
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { instantSchema, MINUTES_PER_DAY, utcOffsetSchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
@@ -36,7 +33,14 @@ const durationTimeSchema = z.object({
   workedMinutes: z.int().min(0).max(MINUTES_PER_DAY),
 });
 
-const shiftTimeSchema = z.discriminatedUnion('kind', [clockTimeSchema, durationTimeSchema]);
+/** An imported shift whose file gave no hours. It earns no wages and has no hourly figure. */
+const unknownTimeSchema = z.object({ kind: z.literal('unknown') });
+
+const shiftTimeSchema = z.discriminatedUnion('kind', [
+  clockTimeSchema,
+  durationTimeSchema,
+  unknownTimeSchema,
+]);
 export type ShiftTime = z.infer<typeof shiftTimeSchema>;
 
 /** A copy of a job's rule with its suggested amount, so that later rule changes leave it alone. */
@@ -65,22 +69,35 @@ export type TipPool = z.infer<typeof tipPoolSchema>;
 export const photoSchema = z.object({ id: recordIdSchema, takenAtMs: instantSchema });
 export type Photo = z.infer<typeof photoSchema>;
 
+/** From `startMs`, the rest of a shift with clock times is worked in `roleId`. */
+export const roleChangeSchema = z.object({ startMs: instantSchema, roleId: roleIdSchema });
+export type RoleChange = z.infer<typeof roleChangeSchema>;
+
 /** The fields that a user can edit. */
 const shiftValuesSchema = z.object({
   jobId: recordIdSchema,
-  role: z.string().optional(),
+  /** The role at the start. */
+  roleId: roleIdSchema,
+  /** Oldest first. */
+  roleChanges: z.array(roleChangeSchema),
   /** The local day of the unrounded start. */
   date: calendarDateSchema,
   time: shiftTimeSchema,
   isRestDay: z.boolean(),
+  /** The user says that the employer gave no such break. Absent means false. */
+  missedMealBreak: z.boolean().optional(),
+  missedRestBreak: z.boolean().optional(),
   cashTipsCents: centsSchema,
   cardTipsCents: centsSchema,
+  /** True when `cardTipsCents` is an imported total that may include cash. */
+  hasUnsplitTips: z.boolean().optional(),
   salesCents: centsSchema.optional(),
   tipOutCents: centsSchema,
   tipOutOverridden: z.boolean(),
   tipOutItems: z.array(tipOutItemSchema),
   pool: tipPoolSchema.optional(),
   serviceChargeCents: centsSchema,
+  deliveryCount: z.int().min(0).optional(),
   distance: z.object({ value: z.number().min(0), unit: distanceUnitSchema }).optional(),
   section: z.string(),
   notes: z.string(),
@@ -94,8 +111,20 @@ const editEntrySchema = z.object({
   field: z.string(),
   oldValue: z.string(),
   newValue: z.string(),
+  /** False for the first entry of a value. */
+  isCorrection: z.boolean(),
+  /** Identifies the import that made the change. */
+  importId: recordIdSchema.optional(),
 });
 export type EditEntry = z.infer<typeof editEntrySchema>;
+
+/** How the current value of a start or an end was recorded. */
+const punchSourceSchema = z.object({
+  kind: z.enum(['punch', 'lockScreen', 'manual', 'import', 'unknown']),
+  /** When a `manual` or `import` time was entered, if that is known. */
+  enteredAtMs: instantSchema.optional(),
+});
+export type PunchSource = z.infer<typeof punchSourceSchema>;
 
 /** A completed shift. */
 export const shiftSchema = shiftValuesSchema.extend({
@@ -103,6 +132,12 @@ export const shiftSchema = shiftValuesSchema.extend({
   createdAtMs: instantSchema,
   updatedAtMs: instantSchema,
   startedRetroactively: z.boolean(),
+  startSource: punchSourceSchema,
+  endSource: punchSourceSchema,
+  /** When the user first entered tips, or said that there were none. */
+  tipsEnteredAtMs: instantSchema.optional(),
+  /** The questions about this shift that Pay does not ask again. */
+  answeredQuestions: z.array(z.enum(['mealBreak', 'timeOfDay'])).optional(),
   /** Identifies the import that created the shift. */
   importId: recordIdSchema.optional(),
   history: z.array(editEntrySchema),
@@ -113,7 +148,10 @@ export type Shift = z.infer<typeof shiftSchema>;
 export const runningShiftSchema = z.object({
   id: recordIdSchema,
   jobId: recordIdSchema,
-  role: z.string().optional(),
+  /** The role at the start. */
+  roleId: roleIdSchema,
+  /** Oldest first. */
+  roleChanges: z.array(roleChangeSchema),
   startMs: instantSchema,
   timeZone: z.string(),
   startOffsetMinutes: utcOffsetSchema,
@@ -123,5 +161,6 @@ export const runningShiftSchema = z.object({
   breakStartMs: instantSchema.optional(),
   createdAtMs: instantSchema,
   startedRetroactively: z.boolean(),
+  startSource: punchSourceSchema,
 });
 export type RunningShift = z.infer<typeof runningShiftSchema>;

@@ -70,6 +70,7 @@ export function endsOnUnpaidBreak(time: ClockTime): boolean {
 
 /** Returns a likely mistake that does not prevent saving. */
 export function findTimeWarning(time: ShiftTime, nowMs: number): ShiftTimeWarning | undefined {
+  if (time.kind === 'unknown') return undefined;
   const lengthMinutes =
     time.kind === 'clock' ? countMinutesBetween(time.startMs, time.endMs) : time.workedMinutes;
   if (lengthMinutes > LONG_SHIFT_MINUTES) return 'longShift';

@@ -74,7 +74,7 @@ function addShift(totals: ShiftTotals, job: Job, shift: Shift): void {
   }
   if (shift.distance) totals.distance[shift.distance.unit] += shift.distance.value;
 
-  const workedMinutes = getWorkedMinutes(job, shift.time);
+  const workedMinutes = getWorkedMinutes(job, shift);
   // Tips with no worked time would inflate the hourly rate of their weekday and section.
   if (workedMinutes === 0) return;
   const group = { shiftCount: 1, workedMinutes, netTipsCents: calculateNetTipsCents(shift) };

@@ -1,4 +1,4 @@
-import type { DistanceUnit } from '@/features/jobs/domain/job.types';
+import type { DistanceUnit } from '@/features/jobs/domain/terms.types';
 import type { Earnings } from '@/features/pay/domain/pay.types';
 import type { DateRange } from '@/utils/calendarDate';
 

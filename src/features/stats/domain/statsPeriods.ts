@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getTerms } from '@/features/jobs/domain/terms';
 import {
   addDays,
   addMonths,
@@ -26,9 +27,15 @@ interface ComparisonRanges {
 }
 
 /** Returns the workweek start that `jobs` share, or `defaultWeekday` when they differ. */
-export function getFirstWeekday(jobs: readonly Job[], defaultWeekday: number): number {
-  const weekday = jobs[0]?.workweekStartDay ?? defaultWeekday;
-  return jobs.every((job) => job.workweekStartDay === weekday) ? weekday : defaultWeekday;
+export function getFirstWeekday(
+  jobs: readonly Job[],
+  date: CalendarDate,
+  defaultWeekday: number,
+): number {
+  const [weekday = defaultWeekday, ...otherWeekdays] = new Set(
+    jobs.map((job) => getTerms(job, date).workweekStartDay),
+  );
+  return otherWeekdays.length === 0 ? weekday : defaultWeekday;
 }
 
 /** Returns the week, month or year that contains `date`. */

@@ -265,8 +265,8 @@ describe('unpaid premiums', () => {
 });
 
 it('names the earlier settings when a 6% supplement is still paid at 4%', () => {
-  const earlierSettings = [{ ...buildJob({ wageSupplementPercent: 4 }), endDate: '2026-12-31' }];
-  const job = buildJob({ wageSupplementPercent: 6, earlierSettings });
+  const termChanges = [{ effectiveFrom: '2027-01-01', wageSupplementPercent: 6 }];
+  const job = buildJob({ wageSupplementPercent: 4, termChanges });
 
   expect(
     findLikelyCause(job, buildDailyShifts(MONDAY, [8]), buildWeeklyStub(SUNDAY, 16640)),

@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 
 import {
@@ -94,7 +94,7 @@ export function findLikelyCause(
     job,
     shifts,
     range: getStubRange(stub),
-    ruleSet: getRuleSet(job.ruleSetId),
+    ruleSet: getJobRuleSet(job, stub.periodStart),
   });
   if (isWithinRounding(getDistanceCents(stub, context.expected))) return undefined;
 

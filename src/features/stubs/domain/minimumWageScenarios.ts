@@ -1,6 +1,6 @@
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
-import { getPaySettings } from '@/features/jobs/domain/paySettings';
-import { getPaidRateCents, getRate, mapRates } from '@/features/jobs/domain/rates';
+import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
+import { getTerms } from '@/features/jobs/domain/terms';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
@@ -8,7 +8,7 @@ import type { PayrollError, Scenario, ScenarioContext } from './payrollError.typ
 /** Pays every hour and every premium on the paid rate, as if no minimum existed. */
 function calculatePayWithoutMinimum({ job, ruleSet, recalculate }: ScenarioContext): PayBreakdown {
   return recalculate({
-    job: mapRates(job, (rate) => ({ ...rate, minWageCents: undefined })),
+    job: { ...job, minimums: [] },
     ruleSet: { ...ruleSet, minimums: [], tippedMinimums: [], federalMinimums: [] },
   });
 }
@@ -23,8 +23,8 @@ function findTippedWages({
   const shiftId = expected.lines.findLast((line) => line.kind === 'tipCredit')?.shiftIds.at(-1);
   const shift = shifts.find(({ id }) => id === shiftId);
   if (!shift) return undefined;
-  const rate = getRate(job, shift.role, shift.date);
-  const minimum = getMinimum(ruleSet, job, shift.date, rate);
+  const rate = getRate(job, shift.roleId, shift.date);
+  const minimum = getMinimum(ruleSet, job, shift.date, shift.roleId);
   return minimum && { cashWageCents: getPaidRateCents(rate), minWageCents: minimum.minWageCents };
 }
 
@@ -32,7 +32,7 @@ export function listMinimumWageScenarios(context: ScenarioContext): Scenario[] {
   const { job, range, expected } = context;
   const { shortfallCents } = expected;
   const withoutMinimumCents = calculatePayWithoutMinimum(context).grossCents;
-  const { wageSupplementPercent = 0 } = getPaySettings(job, range.end);
+  const { wageSupplementPercent = 0 } = getTerms(job, range.end);
   const topUpCents = shortfallCents * (1 + wageSupplementPercent / 100);
   const tippedWages = findTippedWages(context);
   const scenarios: Scenario[] = [];

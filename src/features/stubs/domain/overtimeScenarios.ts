@@ -1,4 +1,4 @@
-import { getPaySettings, overridePaySettings } from '@/features/jobs/domain/paySettings';
+import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 import type { OvertimeRules } from '@/features/regions/domain/ruleSet.types';
 import { getThresholds } from '@/features/regions/domain/thresholds';
@@ -25,13 +25,13 @@ function listAveragedScenarios({
   expected,
   recalculate,
 }: ScenarioContext): Scenario[] {
-  const { workweekStartDay } = getPaySettings(job, range.start);
-  const weekStart = getWeekRange(range.start, workweekStartDay).start;
-  const { weeklyMinutes } = getThresholds(ruleSet, job, weekStart);
+  const terms = getTerms(job, range.start);
+  const weekStart = getWeekRange(range.start, terms.workweekStartDay).start;
+  const { weeklyMinutes } = getThresholds(ruleSet, terms, weekStart);
   if (!weeklyMinutes || ruleSet.workweekDays === 14 || expected.weeks.length < 2) return [];
 
-  const contractOvertime = job.contractOvertime && {
-    ...job.contractOvertime,
+  const contractOvertime = terms.contractOvertime && {
+    ...terms.contractOvertime,
     weeklyMinutes: 2 * weeklyMinutes,
   };
   const overtime = {
@@ -43,7 +43,10 @@ function listAveragedScenarios({
   const anchors = isBiweekly ? [range.start] : [weekStart, addDays(weekStart, -7)];
   return anchors.map((periodAnchor) => {
     const pay = recalculate({
-      job: { ...overridePaySettings(job, { periodAnchor }), contractOvertime },
+      job: overrideTerms(job, {
+        paySchedule: { ...terms.paySchedule, periodAnchor },
+        contractOvertime,
+      }),
       ruleSet: { ...ruleSet, workweekDays: 14, overtime },
     });
     return createScenario('twoWeeksAveraged', expected, pay);
@@ -54,12 +57,14 @@ function listAveragedScenarios({
 function listWeeklyOnlyScenarios({
   job,
   ruleSet,
+  range,
   expected,
   recalculate,
 }: ScenarioContext): Scenario[] {
+  const terms = getTerms(job, range.start);
   const { tier2 } = ruleSet.overtime;
-  const contractOvertime = job.contractOvertime && {
-    ...job.contractOvertime,
+  const contractOvertime = terms.contractOvertime && {
+    ...terms.contractOvertime,
     dailyMinutes: undefined,
   };
   const withoutDaily: OvertimeRules = {
@@ -70,7 +75,7 @@ function listWeeklyOnlyScenarios({
   };
   return [withoutDaily, { ...withoutDaily, seventhDay: undefined }].map((overtime) => {
     const pay = recalculate({
-      job: { ...job, contractOvertime },
+      job: overrideTerms(job, { contractOvertime }),
       ruleSet: { ...ruleSet, overtime },
     });
     return createScenario('dailyOvertimeIgnored', expected, pay);

@@ -1,9 +1,9 @@
-import type { PaySettings } from '@/features/jobs/domain/job.types';
-import { overridePaySettings } from '@/features/jobs/domain/paySettings';
+import { overrideTerms } from '@/features/jobs/domain/terms';
+import type { Terms } from '@/features/jobs/domain/terms.types';
 
 import type { Scenario, ScenarioContext } from './payrollError.types';
 
-const DIFFERENTIAL_REMOVALS: Partial<PaySettings>[] = [
+const DIFFERENTIAL_REMOVALS: Partial<Terms>[] = [
   { nightDifferential: undefined, weekendDifferential: undefined, holidayDifferential: undefined },
   { nightDifferential: undefined },
   { weekendDifferential: undefined },
@@ -14,7 +14,7 @@ const DIFFERENTIAL_REMOVALS: Partial<PaySettings>[] = [
 function listDifferentialScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
   return DIFFERENTIAL_REMOVALS.map((removal) => ({
     error: { kind: 'differentialsUnpaid' },
-    pay: recalculate({ job: overridePaySettings(job, removal) }),
+    pay: recalculate({ job: overrideTerms(job, removal) }),
   }));
 }
 

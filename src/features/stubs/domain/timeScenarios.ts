@@ -1,4 +1,4 @@
-import { overridePaySettings } from '@/features/jobs/domain/paySettings';
+import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
@@ -35,6 +35,7 @@ function hasUnpaidBreak({ time }: Shift): boolean {
 
 function shortenShift(shift: Shift, minutes: number): Shift {
   const { time } = shift;
+  if (time.kind === 'unknown') return shift;
   return time.kind === 'clock'
     ? {
         ...shift,
@@ -56,7 +57,7 @@ export function listMealBreakScenarios({ job, shifts, recalculate }: ScenarioCon
     shortenedShiftTests.map((isShortened) => ({
       error: { kind: 'mealBreakRemoved', breakMinutes: minutes },
       pay: recalculate({
-        job: overridePaySettings(job, { autoMealBreak: { minutes, afterMinutes: 0 } }),
+        job: overrideTerms(job, { autoMealBreak: { minutes, afterMinutes: 0 } }),
         shifts: shifts.map((shift) => (isShortened(shift) ? shortenShift(shift, minutes) : shift)),
       }),
     })),
@@ -64,8 +65,12 @@ export function listMealBreakScenarios({ job, shifts, recalculate }: ScenarioCon
 }
 
 /** Counts workdays from midnight. That is lawful, and the job's settings should then say so. */
-export function listMidnightWorkdayScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
-  if (job.workdayStartMinute !== undefined) return [];
-  const pay = recalculate({ job: { ...job, workdayStartMinute: 0 } });
+export function listMidnightWorkdayScenarios({
+  job,
+  range,
+  recalculate,
+}: ScenarioContext): Scenario[] {
+  if (getTerms(job, range.start).workdayStartMinute !== undefined) return [];
+  const pay = recalculate({ job: overrideTerms(job, { workdayStartMinute: 0 }) });
   return [{ error: { kind: 'midnightWorkday' }, pay }];
 }

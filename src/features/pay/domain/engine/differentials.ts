@@ -1,4 +1,4 @@
-import type { Differential } from '@/features/jobs/domain/job.types';
+import type { Differential } from '@/features/jobs/domain/terms.types';
 import { SATURDAY, SUNDAY } from '@/features/regions/domain/ruleSetParts';
 import { isInTimeWindow } from '@/features/regions/domain/timeWindow';
 import { getEpochDayWeekday } from '@/utils/calendarDate';

@@ -35,7 +35,7 @@ function markSeventhDay(terms: PayTerms, week: Workweek, segments: Segment[]): S
 /** Returns the segments of `week` in time order, each in exactly one overtime tier. */
 export function markOvertime(terms: PayTerms, week: Workweek): Segment[] {
   const { tier2, excludesHolidays } = terms.ruleSet.overtime;
-  const thresholds = getThresholds(terms.ruleSet, terms.job, fromEpochDay(week.startDay));
+  const thresholds = getThresholds(terms.ruleSet, terms.overtimeTerms, fromEpochDay(week.startDay));
   const afterDaily = markDailyOvertime(terms, week, thresholds);
   const afterSeventhDay = markSeventhDay(terms, week, afterDaily);
   const afterWeekly = markMinutesAfter(afterSeventhDay, {

@@ -1,4 +1,5 @@
-import type { Differential, Job } from '@/features/jobs/domain/job.types';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { Differential, Terms } from '@/features/jobs/domain/terms.types';
 import {
   type CombinedPremium,
   getOvertimeMultiplier,
@@ -14,6 +15,8 @@ import { createWageLookup, type WageLookup } from './wages';
 /** A job and its rule set, prepared for calculation. The engine counts days since the epoch. */
 export interface PayTerms {
   job: Job;
+  /** The terms that decide overtime. */
+  overtimeTerms: Terms;
   ruleSet: RuleSet;
   getWage: WageLookup;
   premiums: Premium[];
@@ -31,7 +34,7 @@ function hasOnlyOvertimePremiums({ premiums }: RuleSet): boolean {
 }
 
 function listDifferentials(job: Job): Differential[] {
-  return [job, ...(job.earlierSettings ?? [])]
+  return job.terms
     .flatMap((settings) => [
       settings.nightDifferential,
       settings.weekendDifferential,
@@ -40,7 +43,7 @@ function listDifferentials(job: Job): Differential[] {
     .filter((differential) => differential !== undefined);
 }
 
-function listBoundaryMinutes(job: Job, ruleSet: RuleSet): number[] {
+function listBoundaryMinutes(job: Job, { workdayStartMinute }: Terms, ruleSet: RuleSet): number[] {
   const { premiums, allowances = [], overtime } = ruleSet;
   const windows = [
     ...listDifferentials(job),
@@ -50,27 +53,29 @@ function listBoundaryMinutes(job: Job, ruleSet: RuleSet): number[] {
   const minutes = windows.flatMap((window) =>
     window ? [window.startMinute, window.endMinute] : [],
   );
-  if (job.workdayStartMinute !== undefined) minutes.push(job.workdayStartMinute);
+  if (workdayStartMinute !== undefined) minutes.push(workdayStartMinute);
   if (minutes.length > 0 || !hasOnlyOvertimePremiums(ruleSet)) minutes.push(MINUTES_PER_DAY);
   return [...new Set(minutes)].sort((first, second) => first - second);
 }
 
 export function createPayTerms(job: Job, ruleSet: RuleSet): PayTerms {
+  const [overtimeTerms] = job.terms;
   const getTierPremium = (tier: 1 | 2): CombinedPremium => ({
-    multiplier: getOvertimeMultiplier(ruleSet, job, tier),
+    multiplier: getOvertimeMultiplier(ruleSet, overtimeTerms, tier),
     reasons: [],
   });
   return {
     job,
+    overtimeTerms,
     ruleSet,
     getWage: createWageLookup(job, ruleSet),
-    premiums: listJobPremiums(ruleSet, job),
+    premiums: listJobPremiums(ruleSet, overtimeTerms),
     premiumByTier: hasOnlyOvertimePremiums(ruleSet)
       ? [NO_PREMIUM, getTierPremium(1), getTierPremium(2)]
       : undefined,
     hasDifferentials: listDifferentials(job).length > 0,
     holidays: new Set(job.holidays.map(toEpochDay)),
     specialHolidays: new Set(job.specialHolidays.map(toEpochDay)),
-    boundaryMinutes: listBoundaryMinutes(job, ruleSet),
+    boundaryMinutes: listBoundaryMinutes(job, overtimeTerms, ruleSet),
   };
 }

@@ -1,3 +1,4 @@
+import { getRoleName } from '@/features/jobs/domain/roles';
 import { NO_PREMIUM } from '@/features/regions/domain/premiums';
 
 import type { PayLineKind } from '../pay.types';
@@ -31,7 +32,7 @@ export function calculateTimePay(
   let premiumCents = 0;
   segments.forEach((segment) => {
     const { fullRateCents } = segment.wage;
-    const { role } = segment.shift;
+    const role = getRoleName(terms.job, segment.shift.roleId);
     const premium = getSegmentPremium(terms, segment);
     if (premium.multiplier === 1) {
       entries.push(createHourlyEntry(segment.mark.kind, segment, fullRateCents, NO_PREMIUM, role));

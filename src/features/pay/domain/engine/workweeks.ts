@@ -1,4 +1,5 @@
-import type { PaySettings } from '@/features/jobs/domain/job.types';
+import { listDatedTerms } from '@/features/jobs/domain/terms';
+import type { Terms } from '@/features/jobs/domain/terms.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { type DateRange, fromEpochDay, getEpochDayWeekday, toEpochDay } from '@/utils/calendarDate';
 
@@ -25,19 +26,20 @@ export interface Workweek {
   previousSegments: Segment[];
 }
 
-/** A changed workweek takes effect on its first start day after the earlier settings end. */
+/** A changed workweek takes effect on its first start day from the date of the change. */
 export function getWorkweekStartDay({ job, ruleSet }: WorkweekSettings, workday: number): number {
   const dayCount = ruleSet.workweekDays;
-  const getStartDay = ({ workweekStartDay, periodAnchor }: PaySettings): number => {
+  const getStartDay = ({ workweekStartDay, paySchedule }: Terms): number => {
     const anchorDay =
-      dayCount === 7 ? workweekStartDay - getEpochDayWeekday(0) : toEpochDay(periodAnchor);
+      dayCount === 7
+        ? workweekStartDay - getEpochDayWeekday(0)
+        : toEpochDay(paySchedule.periodAnchor);
     return anchorDay + Math.floor((workday - anchorDay) / dayCount) * dayCount;
   };
-  return (job.earlierSettings ?? []).reduceRight(
-    (startDay, settings) =>
-      startDay <= toEpochDay(settings.endDate) ? getStartDay(settings) : startDay,
-    getStartDay(job),
+  const change = listDatedTerms(job).findLast(
+    ({ effectiveFrom, terms }) => getStartDay(terms) >= toEpochDay(effectiveFrom),
   );
+  return getStartDay(change?.terms ?? job.terms[0]);
 }
 
 /** The last workweek before a change ends early, on the day before the next one starts. */
@@ -69,7 +71,7 @@ function createWorkweek(
   const nearbySegments: Segment[] = [];
   nearbyShifts.forEach(({ segments }) => nearbySegments.push(...segments));
 
-  const hasFixedWorkday = terms.job.workdayStartMinute !== undefined;
+  const hasFixedWorkday = terms.overtimeTerms.workdayStartMinute !== undefined;
   const isInWeek = ({ workday }: Segment | WorkedShift): boolean =>
     workday >= startDay && workday <= endDay;
   return {
@@ -89,7 +91,8 @@ function createWorkweek(
  * as they are reached, so a long history is never in memory all at once.
  */
 export function* generateWorkweeks(terms: PayTerms, shifts: readonly Shift[]): Generator<Workweek> {
-  const marginDays = terms.job.workdayStartMinute === undefined ? 0 : MAX_WORKDAY_DISTANCE_DAYS;
+  const marginDays =
+    terms.overtimeTerms.workdayStartMinute === undefined ? 0 : MAX_WORKDAY_DISTANCE_DAYS;
   let nearbyShifts: WorkedShift[] = [];
   let previousSegments: Segment[] = [];
   let shiftIndex = 0;

@@ -1,11 +1,11 @@
-import JSZip from 'jszip';
-
-import { getPhotoUri } from '@/features/photos/application/photoUris';
 import { buildJob } from '@test/builders/jobs';
 import { buildDatedShift, buildShift } from '@test/builders/shifts';
 import { buildWeeklyStub } from '@test/builders/stubs';
 import { parseInstant } from '@test/builders/times';
 import { createReportContext, parseDocument } from '@test/operations/reportDocuments';
+import JSZip from 'jszip';
+
+import { getPhotoUri } from '@/features/photos/application/photoUris';
 
 import { createClaimPack } from './claimPack';
 import { getClaim, listCountedPeriods } from './claimQueries';
@@ -184,8 +184,8 @@ describe('the photos of a claim pack', () => {
 });
 
 it('lists both values of a meal deduction that changed inside the range', async () => {
-  const earlierSettings = [{ ...buildJob({ mealDeductionCents: 100 }), endDate: '2027-03-09' }];
-  const jobs = [buildJob({ mealDeductionCents: 200, earlierSettings })];
+  const termChanges = [{ effectiveFrom: '2027-03-10', mealDeductionCents: 200 }];
+  const jobs = [buildJob({ mealDeductionCents: 100, termChanges })];
 
   const { text } = await printClaim({ jobs, shifts: [buildShift()] });
 

@@ -1,7 +1,7 @@
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
 import { getWorkweekStartDay } from '@/features/pay/domain/engine/workweeks';
 import type { PayBreakdown, WeekSubtotal } from '@/features/pay/domain/pay.types';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
 import { findLikelyCause } from '@/features/stubs/domain/findLikelyCause';
 import type { PayrollError } from '@/features/stubs/domain/payrollError.types';
@@ -56,8 +56,8 @@ function mergeWeekParts(first: WeekSubtotal, second: WeekSubtotal): WeekSubtotal
 }
 
 /** Lists workweeks whose wages add up to those of `periods`, also where a period ends mid-week. */
-export function listWeekPay({ job }: Claim, periods: readonly PeriodPay[]): WeekSubtotal[] {
-  const settings = { job, ruleSet: getRuleSet(job.ruleSetId) };
+export function listWeekPay({ job, range }: Claim, periods: readonly PeriodPay[]): WeekSubtotal[] {
+  const settings = { job, ruleSet: getJobRuleSet(job, range.start) };
   const weeksByStartDay = new Map<number, WeekSubtotal>();
   for (const part of periods.flatMap((period) => period.pay.weeks)) {
     const startDay = getWorkweekStartDay(settings, toEpochDay(part.range.start));

@@ -1,4 +1,6 @@
-import { hasRounding } from '@/features/jobs/domain/paySettings';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getRoleName } from '@/features/jobs/domain/roles';
+import { hasRounding } from '@/features/jobs/domain/terms';
 import { getRoundedTimes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
 import { formatInterval } from '@/features/shifts/application/shiftText';
@@ -23,9 +25,10 @@ function describeBreaks({ t, formatter }: ReportContext, { time }: Shift): strin
   );
 }
 
-function describeShift(context: ReportContext, shift: Shift): string {
+function describeShift(context: ReportContext, job: Job, shift: Shift): string {
   const { t } = context;
-  const { time, role, section, notes } = shift;
+  const { time, section, notes } = shift;
+  const role = getRoleName(job, shift.roleId);
   const hasClockChange = time.kind === 'clock' && time.offsetChangeMs !== undefined;
   const details = joinParts([
     ...describeBreaks(context, shift),
@@ -68,7 +71,7 @@ export function renderDailyLog(context: ReportContext, { job, range, shifts }: C
     },
     createSumColumn(
       t('pdf.hours'),
-      (shift) => getWorkedMinutes(job, shift.time),
+      (shift) => getWorkedMinutes(job, shift),
       formatter.formatDuration,
     ),
     createSumColumn(t('pdf.netTips'), calculateNetTipsCents, (cents) =>
@@ -77,9 +80,9 @@ export function renderDailyLog(context: ReportContext, { job, range, shifts }: C
   ];
   const table = renderTable(shifts, columns, {
     totalLabel: t('pdf.total'),
-    formatDetail: (shift) => describeShift(context, shift),
+    formatDetail: (shift) => describeShift(context, job, shift),
   });
-  return html`${table} ${renderWorkdayNote(context, job)}`;
+  return html`${table} ${renderWorkdayNote(context, job, range)}`;
 }
 
 export function renderEditHistory(context: ReportContext, { job, shifts }: Claim): Html {

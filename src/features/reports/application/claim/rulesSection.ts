@@ -1,9 +1,9 @@
 import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
 import { SETTING_NAMES } from '@/features/jobForm/domain/settingChanges';
-import type { Job } from '@/features/jobs/domain/job.types';
-import { listPaySettings } from '@/features/jobs/domain/paySettings';
+import { getTerms, listDatedTerms, listTerms } from '@/features/jobs/domain/terms';
+import type { Terms } from '@/features/jobs/domain/terms.types';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
-import { type CalendarDate, isDateInRange } from '@/utils/calendarDate';
+import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { listAppliedRates } from '../../domain/claimRates';
@@ -18,7 +18,7 @@ const LISTED_SETTINGS = SETTING_NAMES.filter((name) => name !== 'paySchedule' &&
 /** A term with no value does not apply to the job. */
 type Term = readonly [label: string, value: string | false | undefined];
 
-function getWorkdayTerm({ t, formatter }: ReportContext, { workdayStartMinute }: Job): Term {
+function getWorkdayTerm({ t, formatter }: ReportContext, { workdayStartMinute }: Terms): Term {
   return [
     t('pdf.terms.workday'),
     workdayStartMinute === undefined
@@ -30,12 +30,13 @@ function getWorkdayTerm({ t, formatter }: ReportContext, { workdayStartMinute }:
 /** A setting that changed inside the claim's range has one line for each of its values. */
 function listSettingTerms({ t, formatter }: ReportContext, { job, range }: Claim): Term[] {
   const textContext = { t, formatter, currency: job.currency, date: range.end };
-  const rows = listPaySettings(job, range);
+  const rows = listTerms(job, range);
+  const changes = listDatedTerms(job).filter(({ terms }) => rows.includes(terms, 1));
   return LISTED_SETTINGS.map((name) => {
     const values = rows.map((row) => describeSetting(name, row, textContext));
-    const earlierLines = rows.slice(0, -1).flatMap((row, index) => {
-      if (!('endDate' in row) || values[index] === values[index + 1]) return [];
-      const date = formatter.formatDate(row.endDate, 'monthDayYear');
+    const earlierLines = changes.flatMap(({ effectiveFrom }, index) => {
+      if (values[index] === values[index + 1]) return [];
+      const date = formatter.formatDate(addDays(effectiveFrom, -1), 'monthDayYear');
       return t('pdf.terms.until', { date, value: values[index] ?? t('jobs.no') });
     });
     const lastValue = values.at(-1);
@@ -62,12 +63,15 @@ function listHolidayTerms({ t, formatter }: ReportContext, { job, range }: Claim
 
 function renderTermTable(context: ReportContext, claim: Claim): Html {
   const { t } = context;
-  const { job } = claim;
+  const jobTerms = getTerms(claim.job, claim.range.end);
   const terms = [
-    getWorkdayTerm(context, job),
+    getWorkdayTerm(context, jobTerms),
     ...listSettingTerms(context, claim),
     ...listHolidayTerms(context, claim),
-    ...job.options.map((option): Term => [t(`jobs.options.${option}.title`), t('history.yes')]),
+    ...jobTerms.options.map((option): Term => [
+      t(`jobs.options.${option}.title`),
+      t('history.yes'),
+    ]),
   ].flatMap(([label, value]) => (value ? { label, value } : []));
   return renderTable(terms, [
     { header: t('pdf.terms.title'), kind: 'text', formatCell: (term) => term.label },
@@ -109,7 +113,11 @@ function renderRateTable({ t, formatter }: ReportContext, { job, shifts }: Claim
 }
 
 export function renderRules(context: ReportContext, claim: Claim): Html {
-  const { name, rule, source, notCounted } = describeRuleSet(claim.job, claim.range.end, context);
+  const { name, rule, source, notCounted } = describeRuleSet(
+    getTerms(claim.job, claim.range.end),
+    claim.range.end,
+    context,
+  );
   return html`<p><b>${name}.</b> ${joinParts([rule, source], ' ')}</p>
     ${renderRateTable(context, claim)} ${renderTermTable(context, claim)}
     <p class="note">${notCounted}</p>`;

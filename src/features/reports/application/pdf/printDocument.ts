@@ -1,7 +1,7 @@
 import { getLocalNow } from '@/core/clock';
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { type DateRange, filterMonthsInRange } from '@/utils/calendarDate';
 
 import { type Html, html, type HtmlContent } from '../../domain/html';
@@ -59,7 +59,9 @@ export async function printDocument(
   document: ReportDocument,
 ): Promise<ReportFile> {
   const { files, pdfPrinter, deviceLocale } = context;
-  const [jobCountryCode] = document.jobs.map((job) => getRuleSet(job.ruleSetId).countryCode);
+  const [jobCountryCode] = document.jobs.map(
+    (job) => getJobRuleSet(job, document.range.end).countryCode,
+  );
   const layout = getPageLayout(jobCountryCode ?? deviceLocale.regionCode);
   const { markup } = renderDocument(context, document, layout);
   const uri = getTemporaryFileUri(files, document.fileName);

@@ -1,4 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getRoleName } from '@/features/jobs/domain/roles';
 import { describePayLine } from '@/features/pay/application/payLineText';
 import { getEarnings, getPayBreakdown } from '@/features/pay/application/payQueries';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
@@ -63,7 +64,7 @@ export function renderJobSummary(context: ReportContext, job: Job, range: DateRa
   );
   return html`<h2>${job.name}</h2>
     <p>${joinParts([job.employer, job.employerAddress])}</p>
-    ${totals} ${wageTable} ${renderWorkdayNote(context, job)}`;
+    ${totals} ${wageTable} ${renderWorkdayNote(context, job, range)}`;
 }
 
 export function renderShiftMonth(
@@ -97,7 +98,7 @@ export function renderShiftMonth(
     },
     createSumColumn(
       t('pdf.hours'),
-      (shift) => getWorkedMinutes(job, shift.time),
+      (shift) => getWorkedMinutes(job, shift),
       formatter.formatDuration,
     ),
     createMoneyColumn(t('history.fields.salesCents'), (shift) => shift.salesCents),
@@ -109,9 +110,9 @@ export function renderShiftMonth(
   ];
   const table = renderTable(shifts, columns, {
     totalLabel: t('pdf.total'),
-    formatDetail: ({ role, section, distance, notes }) =>
+    formatDetail: ({ roleId, section, distance, notes }) =>
       joinParts([
-        role,
+        getRoleName(job, roleId),
         section,
         distance && `${formatter.formatNumber(distance.value)} ${distance.unit}`,
         notes,
