@@ -12,8 +12,8 @@ import type { TabParamList } from './navigation.types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 /**
- * Hidden tabs skip saves through `useFocusedRecords`. `freezeOnBlur` stays off, because under Jest
- * React renders in an endless loop once two tabs are frozen.
+ * Hidden tabs skip saves through `useFocusedRecords`. `freezeOnBlur` stays off: after a quick switch
+ * it can freeze a tab before hiding it, and that tab then stays on top (react-native-screens#4518).
  */
 export function TabNavigator(): ReactElement {
   return (
