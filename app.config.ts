@@ -29,6 +29,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
+    // The widget takes its build number from here, and the App Store expects it to equal the app's.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     // Buttons in a Live Activity need 17.0, and StoreKit's Transaction.offer needs 17.2.
     deploymentTarget: '17.2',
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
@@ -59,12 +61,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Mods run in reverse order, so this one has to be listed before expo-notifications.
+    // Mods run in reverse order, so these two are listed before the plugins that they correct.
+    './plugins/withoutBackgroundFetch',
     './plugins/withoutPushEntitlement',
     './plugins/withAndroidAccentColor',
     './plugins/withAndroidBackupRules',
     './plugins/withAsyncStorageSize',
+    './plugins/withOptionalCamera',
     './plugins/withSharedSwiftSources',
+    './plugins/withSingleTopLaunchMode',
     'expo-background-task',
     // Without scene support, an app built with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -47,4 +47,5 @@ runExpo(['export', '--source-maps', ...bytecodeArgs, '--output-dir', OUTPUT_DIRE
 checkSources('ios');
 checkSources('android');
 if (CAN_COMPILE_BYTECODE) checkAndroidBytecodeSize();
-else console.log(`android: bytecode size not checked, because hermesc cannot run on ${process.arch}`);
+else
+  console.log(`android: bytecode size not checked, because hermesc cannot run on ${process.arch}`);

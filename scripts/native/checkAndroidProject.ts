@@ -57,6 +57,8 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   assertSameItems(await listPermissions(manifestPath), EXPECTED_PERMISSIONS, 'The merged manifest');
   // The push permission comes from a Maven library, whose manifest only Gradle can read.
   assertFileIncludes(manifestPath, 'c2dm.permission.RECEIVE" tools:node="remove"');
+  assertFileIncludes(manifestPath, 'android:launchMode="singleTop"');
+  assertFileIncludes(manifestPath, '"android.hardware.camera" android:required="false"');
   assertFileIncludes(path.join(directory, 'gradle.properties'), 'AsyncStorage_db_size_in_MB=');
   checkBackupRules(path.join(directory, 'app'));
 }

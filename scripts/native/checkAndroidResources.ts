@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import { XML } from 'expo/config-plugins';
 
-import { listFiles, readText } from './sourceFiles';
+import { listCaptures, listFiles, readText } from './sourceFiles';
 
 const ANDROID_DIRECTORY = 'modules/shift-activity/android/src/main';
+const WIDGET_STATUS_HEIGHT_DP = 20;
 
 /** `pattern` captures a resource's type and name. The result reads `drawable/shift_logo`. */
 function listResourceNames(filePaths: readonly string[], pattern: RegExp): string[] {
@@ -28,8 +29,27 @@ export async function checkAndroidResources(): Promise<void> {
   ];
   const undefinedNames = [
     ...listResourceNames(xmlPaths, /"@(\w+)\/(\w+)"/g),
-    ...listResourceNames(listFiles('plugins', '.ts'), /'@(color)\/(\w+)'/g),
+    ...listResourceNames(listFiles('plugins', '.js'), /'@(color)\/(\w+)'/g),
     ...listResourceNames(listFiles(ANDROID_DIRECTORY, '.kt'), /(?<![\w.])R\.(\w+)\.(\w+)/g),
   ].filter((name) => !definitions.includes(name));
   assert.deepEqual(undefinedNames, [], `Undefined Android resources: ${undefinedNames.join(', ')}`);
+}
+
+function sumCaptures(text: string, pattern: RegExp): number {
+  return listCaptures(text, pattern).reduce((sum, value) => sum + Number(value), 0);
+}
+
+/** The widget's views are stacked, and only the status line has no fixed height. */
+export function checkWidgetHeight(): void {
+  const layout = readText(ANDROID_DIRECTORY, 'res/layout/shift_widget.xml');
+  const provider = readText(ANDROID_DIRECTORY, 'res/xml/shift_widget_info.xml');
+  const minHeightDp = sumCaptures(provider, /android:minHeight="(\d+)dp"/g);
+  const contentHeightDp =
+    2 * sumCaptures(layout, /android:padding="(\d+)dp"/g) +
+    sumCaptures(layout, /android:layout_height="(\d+)dp"/g) +
+    WIDGET_STATUS_HEIGHT_DP;
+  assert.ok(
+    minHeightDp >= contentHeightDp,
+    `The widget's minHeight must be at least ${contentHeightDp}dp, received ${minHeightDp}dp`,
+  );
 }

@@ -30,9 +30,9 @@ const RECORD_SHAPES: Record<string, Record<string, z.ZodType>> = {
 };
 
 export function checkModuleInterfaces(): void {
-  for (const { directory, declarationPath } of LOCAL_MODULES) {
+  for (const { directory, declarationPath, sourceExtensions } of LOCAL_MODULES) {
     const expected = listTypeScriptMembers(parseFile(declarationPath));
-    for (const extension of ['.swift', '.kt']) {
+    for (const extension of sourceExtensions) {
       const members = listFiles(directory, extension).map(parseFile).flatMap(listNativeMembers);
       assertSameItems(members, expected, `The ${extension} definition of ${directory}`);
     }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { LANGUAGES } from '@/features/settings/domain/settings.types';
@@ -34,7 +35,7 @@ function checkInfoPlist(plistPath: string): void {
   assertFileIncludes(plistPath, '<key>UIApplicationSceneManifest</key>');
   assertFileIncludes(
     plistPath,
-    '<key>UIBackgroundModes</key><array><string>fetch</string><string>processing</string></array>',
+    '<key>UIBackgroundModes</key><array><string>processing</string></array>',
   );
   assertSameItems(
     listPlistKeys(plistPath).filter((key) => key.endsWith('UsageDescription')),
@@ -53,12 +54,19 @@ function checkPermissionTexts(supportingDirectory: string): void {
   assert.equal(new Set(texts).size, texts.length, 'Two languages have the same permission text');
 }
 
-/** An intent runs in the app's process, so the app target needs it and the code that it calls. */
-function checkAppTargetSources(projectPath: string): void {
-  assertFileIncludes(projectPath, '_shared/ShiftIntents.swift');
-  for (const filePath of listFiles(SHARED_SOURCE_DIRECTORY, '.swift')) {
-    assertFileIncludes(projectPath, `_shared/${path.basename(filePath, '.swift')}.generated.swift`);
-  }
+/** The app compiles only the intents, so that its process has one `ShiftAttributes`: the pod's. */
+function checkTargetSources(projectPath: string, widgetDirectory: string): void {
+  const appSources = listCaptures(readText(projectPath), /_shared\/([\w.]+)/g);
+  assertSameItems(appSources, ['ShiftIntents.swift'], 'The widget sources in the app target');
+  assertFileIncludes(
+    path.join(widgetDirectory, '_shared/ShiftIntents.swift'),
+    '#if canImport(ShiftActivity)\ninternal import ShiftActivity\n#endif',
+  );
+  assertSameItems(
+    readdirSync(path.join(widgetDirectory, 'generated')),
+    readdirSync(SHARED_SOURCE_DIRECTORY),
+    "The widget's copy of the shared sources",
+  );
 }
 
 /** Autolinking skips a pod whose minimum iOS version is above the app's. */
@@ -79,13 +87,16 @@ function checkWidgetColors(widgetDirectory: string): void {
   }
 }
 
-export function checkIosProject(projectDirectory: string): void {
+export function checkIosProject(projectDirectory: string, buildNumber: string): void {
   const directory = path.join(projectDirectory, 'ios');
+  const projectPath = path.join(directory, 'Shiftjar.xcodeproj/project.pbxproj');
+  const widgetDirectory = path.join(projectDirectory, 'targets/widget');
   checkEntitlements(path.join(directory, 'Shiftjar/Shiftjar.entitlements'));
   checkEntitlements(path.join(directory, '.targets/ShiftjarWidget/generated.entitlements'));
   checkInfoPlist(path.join(directory, 'Shiftjar/Info.plist'));
   checkPermissionTexts(path.join(directory, 'Shiftjar/Supporting'));
-  checkAppTargetSources(path.join(directory, 'Shiftjar.xcodeproj/project.pbxproj'));
+  checkTargetSources(projectPath, widgetDirectory);
+  assertFileIncludes(projectPath, `CURRENT_PROJECT_VERSION = ${buildNumber};`);
   checkDeploymentTarget(path.join(directory, 'Podfile.properties.json'));
-  checkWidgetColors(path.join(projectDirectory, 'targets/widget'));
+  checkWidgetColors(widgetDirectory);
 }

@@ -3,16 +3,24 @@ import { execFileSync } from 'node:child_process';
 
 export const LOCAL_MODULES = [
   {
+    name: 'DocumentSaver',
+    directory: 'modules/document-saver',
+    declarationPath: 'src/core/infrastructure/documentSaverModule.ts',
+    sourceExtensions: ['.kt'],
+  },
+  {
     name: 'ShiftActivity',
     directory: 'modules/shift-activity',
     declarationPath: 'src/features/clock/infrastructure/shiftActivityModule.ts',
+    sourceExtensions: ['.kt', '.swift'],
   },
   {
     name: 'StoreBilling',
     directory: 'modules/store-billing',
     declarationPath: 'src/features/billing/infrastructure/storeBillingModule.ts',
+    sourceExtensions: ['.kt', '.swift'],
   },
-];
+] as const;
 
 interface AppleModule {
   modules: { class: string }[];
@@ -46,8 +54,12 @@ export function checkAutolinking(): void {
     .flatMap(({ modules }) => modules)
     .map(({ classifier }) => classifier.split('.').at(-1));
 
-  for (const { name } of LOCAL_MODULES) {
-    assert.ok(swiftClasses.includes(`${name}Module`), `${name} is not autolinked on iOS`);
-    assert.ok(kotlinClasses.includes(`${name}Module`), `${name} is not autolinked on Android`);
+  const classNames = { '.kt': kotlinClasses, '.swift': swiftClasses };
+
+  for (const { name, sourceExtensions } of LOCAL_MODULES) {
+    for (const extension of sourceExtensions) {
+      const isLinked = classNames[extension].includes(`${name}Module`);
+      assert.ok(isLinked, `${name}Module${extension} is not autolinked`);
+    }
   }
 }

@@ -1,15 +1,18 @@
+import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { runExpo } from '../expoCli';
 import { checkAndroidProject } from './checkAndroidProject';
-import { checkAndroidResources } from './checkAndroidResources';
+import { checkAndroidResources, checkWidgetHeight } from './checkAndroidResources';
+import { checkAsyncStoragePatch } from './checkAsyncStoragePatch';
 import { checkModuleInterfaces, checkRecordFields } from './checkContracts';
 import { checkIosProject } from './checkIosProject';
 import { checkAutolinking } from './localModules';
-import { checkSyntax } from './sourceFiles';
+import { checkSyntax, listFiles } from './sourceFiles';
 
+const IOS_BUILD_NUMBER = '42';
 const PREBUILD_INPUTS = [
   'app.config.ts',
   'assets',
@@ -25,6 +28,7 @@ function prebuildProject(outputDirectory: string): void {
     cpSync(input, path.join(outputDirectory, input), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(outputDirectory, 'node_modules'));
+  process.env.EAS_BUILD_IOS_BUILD_NUMBER = IOS_BUILD_NUMBER;
   runExpo(['prebuild', '--no-install'], outputDirectory);
 }
 
@@ -33,13 +37,16 @@ async function checkNativeCode(): Promise<void> {
   checkModuleInterfaces();
   checkRecordFields();
   await checkAndroidResources();
+  checkWidgetHeight();
+  checkAsyncStoragePatch();
+  assert.deepEqual(listFiles('plugins', '.ts'), [], 'eas-cli cannot load a TypeScript plugin');
   console.log('sources: Swift and Kotlin parse, and match the TypeScript declarations');
 
   checkAutolinking();
   const projectDirectory = mkdtempSync(path.join(tmpdir(), 'shiftjar-prebuild-'));
   try {
     prebuildProject(projectDirectory);
-    checkIosProject(projectDirectory);
+    checkIosProject(projectDirectory, IOS_BUILD_NUMBER);
     await checkAndroidProject(projectDirectory);
   } finally {
     rmSync(projectDirectory, { recursive: true });

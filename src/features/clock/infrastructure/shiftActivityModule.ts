@@ -14,6 +14,7 @@ export declare class ShiftActivityModule extends NativeModule<{ onActionQueued: 
   acknowledgeActions(actionIds: string[]): Promise<void>;
   readSnapshot(): Promise<string | null>;
   writeSnapshot(json: string): Promise<void>;
+  isLockScreenTimerAllowed(): Promise<boolean>;
   scheduleReminder(fireAtMs: number, title: string, body: string): Promise<void>;
   cancelReminder(): Promise<void>;
 }

@@ -1,10 +1,14 @@
-import { AndroidConfig, type ConfigPlugin, withAndroidStyles } from 'expo/config-plugins';
+const { AndroidConfig, withAndroidStyles } = require('expo/config-plugins');
 
 /** A resource of modules/shift-activity, with a value for each theme. */
 const ACCENT_COLOR = '@color/shift_accent_text';
 
-/** Without `colorAccent`, Android draws its date and time pickers and text handles in teal. */
-const withAndroidAccentColor: ConfigPlugin = (config) =>
+/**
+ * Without `colorAccent`, Android draws its date and time pickers and text handles in teal.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withAndroidAccentColor = (config) =>
   withAndroidStyles(config, (modConfig) => {
     modConfig.modResults = AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
       add: true,
@@ -15,4 +19,4 @@ const withAndroidAccentColor: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-export default withAndroidAccentColor;
+module.exports = withAndroidAccentColor;

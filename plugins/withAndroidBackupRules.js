@@ -1,16 +1,12 @@
-import { cpSync } from 'node:fs';
-import path from 'node:path';
+const { cpSync } = require('node:fs');
+const path = require('node:path');
 
-import {
-  AndroidConfig,
-  type ConfigPlugin,
-  withAndroidManifest,
-  withDangerousMod,
-} from 'expo/config-plugins';
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 const RULES_DIRECTORY = 'plugins/android-backup-rules';
 
-const withRuleFiles: ConfigPlugin = (config) =>
+/** @type {import('expo/config-plugins').ConfigPlugin} */
+const withRuleFiles = (config) =>
   withDangerousMod(config, [
     'android',
     async (modConfig) => {
@@ -24,8 +20,10 @@ const withRuleFiles: ConfigPlugin = (config) =>
 /**
  * A transfer to a new phone takes the records and the photos. A cloud backup takes only the
  * records, because photos would exceed its 25 MB quota, and only if it is end-to-end encrypted.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
  */
-const withAndroidBackupRules: ConfigPlugin = (config) =>
+const withAndroidBackupRules = (config) =>
   withAndroidManifest(withRuleFiles(config), (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:fullBackupContent'] = '@xml/backup_rules';
@@ -33,4 +31,4 @@ const withAndroidBackupRules: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-export default withAndroidBackupRules;
+module.exports = withAndroidBackupRules;
