@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { Files, PickedFile } from '@/core/files.types';
+import { getPickedFileUri } from '@/core/temporaryFiles';
 
 interface FakeFiles extends Files {
   /** File contents by URI. */
@@ -33,7 +34,7 @@ export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
     return [...contents.keys()].filter((uri) => uri.startsWith(`${directoryUri}/`));
   }
 
-  return {
+  const files: FakeFiles = {
     contents,
     sharedFiles,
     savedFiles,
@@ -81,11 +82,19 @@ export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
       const paths = listUrisUnder(directoryUri).map((uri) => uri.slice(directoryUri.length + 1));
       return [...new Set(paths.flatMap((path) => path.split('/', 1)))];
     },
-    pickFile: async () => pickedFiles.shift() ?? null,
+    async pickFile() {
+      const file = pickedFiles.shift();
+      if (!file) return null;
+      // Like iOS, it returns a copy.
+      const uri = getPickedFileUri(files);
+      contents.set(uri, getBytes(file.uri));
+      return { ...file, uri };
+    },
     async saveToPickedDirectory(uri) {
       savedFiles.push({ name: getFileName(uri), bytes: getBytes(uri) });
       return true;
     },
     shareFile: async (uri, mimeType) => void sharedFiles.push({ uri, mimeType }),
   };
+  return files;
 }

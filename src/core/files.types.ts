@@ -35,7 +35,7 @@ export interface Files {
   deleteDirectory(uri: string): void;
   /** Lists the names of the files and directories directly in the directory, if it exists. */
   listDirectory(uri: string): string[];
-  /** Opens the system's file picker. Resolves to null when the user cancels. */
+  /** Opens the system's file picker. Resolves to null on cancel. Call `deletePickedFile` after use. */
   pickFile(): Promise<PickedFile | null>;
   /** Copies the file into a directory that the user picks. Resolves to false when they cancel. */
   saveToPickedDirectory(uri: string): Promise<boolean>;

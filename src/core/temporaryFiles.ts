@@ -1,6 +1,7 @@
 import type { Files } from './files.types';
 
 const TEMPORARY_DIRECTORY = 'temporary';
+const PICKED_DIRECTORY = 'picked';
 
 /** Returns a location for a file to share. It is deleted at the next launch. */
 export function getTemporaryFileUri(files: Files, fileName: string): string {
@@ -18,4 +19,14 @@ export function deleteTemporaryFiles(files: Files, subdirectory?: string): void 
   } catch {
     // The next launch retries, and the system may clear the cache directory at any time.
   }
+}
+
+/** Returns the location of the copy that a file picker made. The next pick replaces it. */
+export function getPickedFileUri(files: Files): string {
+  return getTemporaryFileUri(files, `${PICKED_DIRECTORY}/file`);
+}
+
+/** Deletes the copy that `pickFile` made, if it made one. The user's own file stays. */
+export function deletePickedFile(files: Files): void {
+  deleteTemporaryFiles(files, PICKED_DIRECTORY);
 }

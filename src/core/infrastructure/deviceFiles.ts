@@ -1,7 +1,10 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
-import type { Files } from '../files.types';
+import type { Files, PickedFile } from '../files.types';
+import { getPickedFileUri } from '../temporaryFiles';
+import { findDocumentSaverModule } from './documentSaverModule';
 
 const NAME_LOOKUP_DIRECTORY = 'picked-file';
 const MAX_NAME_LOOKUP_BYTES = 32 * 1024 * 1024;
@@ -18,16 +21,44 @@ function prepareDestination(uri: string): File {
   return file;
 }
 
+function isAndroidDocument(uri: string): boolean {
+  return uri.startsWith('content:');
+}
+
 /** An Android document's URI ends in an id such as `msf:42`. Only a copy of it gets its real name. */
 async function readDisplayName(file: File): Promise<string> {
-  if (!file.uri.startsWith('content:') || file.size > MAX_NAME_LOOKUP_BYTES) return file.name;
+  if (file.size > MAX_NAME_LOOKUP_BYTES) return file.name;
   const directory = new Directory(Paths.cache, NAME_LOOKUP_DIRECTORY);
   if (directory.exists) directory.delete();
   directory.create();
-  await file.copy(directory);
-  const [copy = file] = directory.list();
-  directory.delete();
-  return copy.name;
+  try {
+    await file.copy(directory);
+    return (directory.list()[0] ?? file).name;
+  } finally {
+    directory.delete();
+  }
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
+  if (!file) return null;
+  const { uri, name, size: sizeBytes } = file;
+  if (isAndroidDocument(uri)) return { uri, name: await readDisplayName(file), sizeBytes };
+
+  // The iOS picker leaves a copy in a directory that neither a launch nor Erase would clear.
+  const temporaryUri = getPickedFileUri(deviceFiles);
+  await deviceFiles.moveFile(uri, temporaryUri);
+  return { uri: temporaryUri, name, sizeBytes };
+}
+
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+    if (code.endsWith('_CANCELLED')) return null;
+    throw error;
+  }
 }
 
 export const deviceFiles: Files = {
@@ -48,7 +79,10 @@ export const deviceFiles: Files = {
     return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
   },
   async copyFile(sourceUri, destinationUri) {
-    await new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true });
+    const destination = prepareDestination(destinationUri);
+    // File.copy transfers as many bytes as the source reports, and a provider's pipe reports 0.
+    if (isAndroidDocument(sourceUri)) await copyAsync({ from: sourceUri, to: destination.uri });
+    else await new File(sourceUri).copy(destination, { overwrite: true });
   },
   async moveFile(sourceUri, destinationUri) {
     await new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true });
@@ -65,13 +99,12 @@ export const deviceFiles: Files = {
     const directory = new Directory(uri);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
-  async pickFile() {
-    const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
-    return file && { uri: file.uri, name: await readDisplayName(file), sizeBytes: file.size };
-  },
+  pickFile,
   async saveToPickedDirectory(uri) {
-    // The picker rejects when the user cancels.
-    const directory = await Directory.pickDirectoryAsync().catch(() => null);
+    const documentSaver = findDocumentSaverModule();
+    if (documentSaver) return documentSaver.saveDocument(uri);
+
+    const directory = await pickDirectory();
     if (directory) await new File(uri).copy(directory, { overwrite: true });
     return directory !== null;
   },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { deletePickedFile } from '@/core/temporaryFiles';
 import { showToast } from '@/core/toast';
 import { createLocale } from '@/i18n/locale';
 import { useServices } from '@/services/ServicesContext';
@@ -62,6 +63,7 @@ export function useRestoreFlow(): RestoreFlow {
     if (!pickedFile) return;
     resetFlow();
     const file = await task.runTask('validating', () => openBackup(services, pickedFile));
+    deletePickedFile(files);
     if (!file) return;
     if (file.encryption && !file.key) setLockedBackup(file);
     else await runValidation(file);

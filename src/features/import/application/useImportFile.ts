@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { deletePickedFile } from '@/core/temporaryFiles';
 import { useCancellableTask } from '@/core/useCancellableTask';
 import { useServices } from '@/services/ServicesContext';
 
@@ -31,6 +32,8 @@ export function useImportFile(): ImportFileControls {
       setFile(await runTask((options) => readImportFile(files, pickedFile, options)));
     } catch (cause) {
       setError(cause instanceof ImportFileError ? cause : new ImportFileError('readFailed'));
+    } finally {
+      deletePickedFile(files);
     }
   }
 
