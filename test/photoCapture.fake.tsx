@@ -22,13 +22,19 @@ export function createFakePhotoCapture(files) {
     return null;
   }
 
+  const decodedImage = {
+    encodeJpeg: jest.fn(async () => writeCacheFile('pixels')),
+    release: jest.fn(),
+  };
+
   return {
     createSourceImage,
+    decodedImage,
     CameraPreview,
     requestCameraPermission: jest.fn(async () => true),
     pickImages: jest.fn(async () => [createSourceImage()]),
     getPendingImages: jest.fn(async () => []),
-    encodeJpeg: jest.fn(async () => writeCacheFile('pixels')),
+    decodeImage: jest.fn(async () => decodedImage),
     getImageSource: (uri) => ({ uri }),
   };
 }

@@ -76,14 +76,19 @@ export function createBrowserPhotoCapture(files: Files): PhotoCapture {
       return file ? [{ uri: await writeCacheFile(file) }] : [];
     },
     getPendingImages: async () => [],
-    async encodeJpeg(sourceUri, { maxPixelCount, quality }) {
+    async decodeImage(sourceUri) {
       const bitmap = await createImageBitmap(
         new Blob([(await files.readBytes(sourceUri)).slice()]),
       );
-      const size = fitImageSize(bitmap, maxPixelCount);
-      const context = createCanvasContext(size);
-      context.drawImage(bitmap, 0, 0, size.width, size.height);
-      return writeCanvas(context.canvas, quality);
+      return {
+        encodeJpeg({ maxPixelCount, quality }) {
+          const size = fitImageSize(bitmap, maxPixelCount);
+          const context = createCanvasContext(size);
+          context.drawImage(bitmap, 0, 0, size.width, size.height);
+          return writeCanvas(context.canvas, quality);
+        },
+        release: () => bitmap.close(),
+      };
     },
     getImageSource: memoizeByKey((fileUri: string) => {
       const sizeBytes = files.getSizeBytes(fileUri);

@@ -15,6 +15,13 @@ export interface JpegOptions {
   quality: number;
 }
 
+export interface DecodedImage {
+  /** Writes the pixels, without metadata such as location, to a new cache file. Returns its URI. */
+  encodeJpeg(options: JpegOptions): Promise<string>;
+  /** Frees the full-size bitmap, which takes tens of megabytes. */
+  release(): void;
+}
+
 export interface CameraHandle {
   takePicture(): Promise<SourceImage>;
 }
@@ -34,7 +41,6 @@ export interface PhotoCapture {
   pickImages(maxCount: number): Promise<SourceImage[]>;
   /** Returns the images of a picker that outlived the app's screen, which happens on Android. */
   getPendingImages(): Promise<SourceImage[]>;
-  /** Writes the pixels, without metadata such as location, to a new cache file. Returns its URI. */
-  encodeJpeg(sourceUri: string, options: JpegOptions): Promise<string>;
+  decodeImage(sourceUri: string): Promise<DecodedImage>;
   getImageSource(fileUri: string): ImageURISource;
 }

@@ -1,11 +1,10 @@
-import { screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
-
 import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
 import { openNewShift, openSavedShift, saveAndReadShift } from '@test/actions/shiftEditor';
 import { buildDatedShift, buildShift } from '@test/builders/shifts';
 import { launchApp, restartApp } from '@test/renderApp';
 import { createOpenServices } from '@test/testServices';
+import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import { createFakeFiles } from '../../dev/files.fake';
 
@@ -26,6 +25,15 @@ it('stores a camera photo under its id and no other file', async () => {
   expect([...services.files.contents.keys()]).toEqual([
     services.files.getDocumentUri(`photos/1/${photos[0].id}.jpg`),
   ]);
+});
+
+it('disables the shutter when the camera cannot start', async () => {
+  const { photoCapture } = await openSavedShift();
+  await pressControl(/^Add a photo/);
+
+  await flushUpdates(screen.UNSAFE_getByType(photoCapture.CameraPreview).props.onError);
+
+  expect(screen.getByLabelText('Take photo')).toBeDisabled();
 });
 
 describe('a denied camera permission', () => {
@@ -54,7 +62,7 @@ it('adds the readable image of two and reports the other', async () => {
     photoCapture.createSourceImage(),
     photoCapture.createSourceImage(),
   ]);
-  photoCapture.encodeJpeg.mockRejectedValueOnce(new Error('not an image'));
+  photoCapture.decodeImage.mockRejectedValueOnce(new Error('not an image'));
 
   await pressControl('Choose from your photos');
 

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { logError } from '@/core/errorLog';
 import type { CameraHandle, SourceImage } from '@/services/photoCapture.types';
 import { useServices } from '@/services/ServicesContext';
 
 import { FullScreenModal } from './FullScreenModal';
 
-type CameraStatus = 'starting' | 'ready' | 'capturing' | 'failed';
+type CameraStatus = 'starting' | 'ready' | 'capturing' | 'captureFailed' | 'mountFailed';
 
 interface CameraModalProps {
   onCapture: (image: SourceImage) => void;
@@ -22,10 +23,14 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps): ReactElem
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const hasFailed = status === 'captureFailed' || status === 'mountFailed';
 
   function takePicture(): void {
     setStatus('capturing');
-    cameraRef.current?.takePicture().then(onCapture, () => setStatus('failed'));
+    cameraRef.current?.takePicture().then(onCapture, (error: unknown) => {
+      logError('takePicture', error);
+      setStatus('captureFailed');
+    });
   }
 
   return (
@@ -43,11 +48,11 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps): ReactElem
       }
       footer={
         <>
-          {status === 'failed' && <Notice tone="negative" message={t('photos.camera.failed')} />}
+          {hasFailed && <Notice tone="negative" message={t('photos.camera.failed')} />}
           <Button
             icon="camera"
             label={t('photos.camera.capture')}
-            disabled={status === 'starting'}
+            disabled={status === 'starting' || status === 'mountFailed'}
             isLoading={status === 'capturing'}
             onPress={takePicture}
           />
@@ -58,7 +63,7 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps): ReactElem
         ref={cameraRef}
         isTorchOn={isTorchOn}
         onReady={() => setStatus('ready')}
-        onError={() => setStatus('failed')}
+        onError={() => setStatus('mountFailed')}
       />
     </FullScreenModal>
   );

@@ -20,7 +20,7 @@ it('compresses again when the first result has 400 KB', async () => {
   for (const sizeBytes of [400_000, 210_000]) {
     const uri = files.getCacheUri(`${sizeBytes}.jpg`);
     files.writeBytes(uri, new Uint8Array(sizeBytes));
-    photoCapture.encodeJpeg.mockResolvedValueOnce(uri);
+    photoCapture.decodedImage.encodeJpeg.mockResolvedValueOnce(uri);
   }
 
   await storePhoto(services, photoCapture.createSourceImage());
@@ -30,13 +30,23 @@ it('compresses again when the first result has 400 KB', async () => {
 
 it('deletes the source file when it cannot be encoded', async () => {
   const services = await createTestServices();
-  services.photoCapture.encodeJpeg.mockRejectedValue(new Error('not an image'));
+  services.photoCapture.decodeImage.mockRejectedValue(new Error('not an image'));
 
   await expect(storePhoto(services, services.photoCapture.createSourceImage())).rejects.toThrow(
     'not an image',
   );
 
   expect(services.files.contents.size).toBe(0);
+});
+
+it('releases the decoded image after a failed encoding', async () => {
+  const services = await createTestServices();
+  const { createSourceImage, decodedImage } = services.photoCapture;
+  decodedImage.encodeJpeg.mockRejectedValue(new Error('ENOSPC'));
+
+  await expect(storePhoto(services, createSourceImage())).rejects.toThrow('ENOSPC');
+
+  expect(decodedImage.release).toHaveBeenCalledTimes(1);
 });
 
 it.each([

@@ -18,12 +18,17 @@ async function compressImage(
   { photoCapture, files }: Services,
   sourceUri: string,
 ): Promise<string> {
-  for (const options of PREFERRED_ENCODINGS) {
-    const uri = await photoCapture.encodeJpeg(sourceUri, options);
-    if ((files.getSizeBytes(uri) ?? Infinity) <= MAX_PHOTO_BYTES) return uri;
-    files.deleteFile(uri);
+  const image = await photoCapture.decodeImage(sourceUri);
+  try {
+    for (const options of PREFERRED_ENCODINGS) {
+      const uri = await image.encodeJpeg(options);
+      if ((files.getSizeBytes(uri) ?? Infinity) <= MAX_PHOTO_BYTES) return uri;
+      files.deleteFile(uri);
+    }
+    return await image.encodeJpeg(SMALLEST_ENCODING);
+  } finally {
+    image.release();
   }
-  return photoCapture.encodeJpeg(sourceUri, SMALLEST_ENCODING);
 }
 
 /** Stores a small copy of `image` without its metadata, and deletes the full-size file. */

@@ -37,29 +37,58 @@ it.each([
 
 describe('encoding a 12-megapixel image with a limit of 3 megapixels', () => {
   const options = { maxPixelCount: 3_000_000, quality: 0.6 };
-  let context;
+  const saveImage = jest.fn();
+  let retainedCount;
+
+  function createSharedObject(members) {
+    retainedCount += 1;
+    return { ...members, release: () => (retainedCount -= 1) };
+  }
+
+  function createContext() {
+    let size = { width: 3000, height: 4000 };
+    const context = createSharedObject({
+      resize(newSize) {
+        size = newSize;
+        return context;
+      },
+      renderAsync: async () =>
+        createSharedObject({ ...size, saveAsync: (format) => saveImage(size, format) }),
+    });
+    return context;
+  }
 
   beforeEach(() => {
-    const saveAsync = async ({ format, compress }) => ({
-      uri: `file:///quality-${compress}.${format}`,
-    });
-    context = {
-      resize: jest.fn(() => context),
-      renderAsync: async () => ({ width: 3000, height: 4000, saveAsync, release() {} }),
-      release() {},
-    };
-    ImageManipulator.manipulate.mockReturnValue(context);
+    retainedCount = 0;
+    ImageManipulator.manipulate.mockReset().mockImplementation(createContext);
+    saveImage.mockImplementation(async ({ width, height }, { format, compress }) => ({
+      uri: `file:///${width}x${height}-${compress}.${format}`,
+    }));
   });
 
-  it('resizes it to 1500 by 2000 pixels', async () => {
-    await devicePhotoCapture.encodeJpeg('file:///a.heic', options);
+  it('writes a JPEG of 1500 by 2000 pixels with the given quality', async () => {
+    const image = await devicePhotoCapture.decodeImage('file:///a.heic');
 
-    expect(context.resize.mock.calls).toEqual([[{ width: 1500, height: 2000 }]]);
+    expect(await image.encodeJpeg(options)).toBe('file:///1500x2000-0.6.jpeg');
   });
 
-  it('returns the URI of a JPEG with the given quality', async () => {
-    expect(await devicePhotoCapture.encodeJpeg('file:///a.heic', options)).toBe(
-      'file:///quality-0.6.jpeg',
-    );
+  it('reads the file once for two encodings', async () => {
+    const image = await devicePhotoCapture.decodeImage('file:///a.heic');
+
+    await image.encodeJpeg(options);
+    await image.encodeJpeg(options);
+
+    const sources = ImageManipulator.manipulate.mock.calls.flat();
+    expect(sources.filter((source) => source === 'file:///a.heic')).toHaveLength(1);
+  });
+
+  it('retains no bitmap after a failed write', async () => {
+    saveImage.mockRejectedValue(new Error('ENOSPC'));
+    const image = await devicePhotoCapture.decodeImage('file:///a.heic');
+
+    await expect(image.encodeJpeg(options)).rejects.toThrow('ENOSPC');
+    image.release();
+
+    expect(retainedCount).toBe(0);
   });
 });

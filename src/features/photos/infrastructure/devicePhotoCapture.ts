@@ -1,5 +1,10 @@
 import { Camera } from 'expo-camera';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  SaveFormat,
+} from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -15,18 +20,26 @@ function toSourceImages({ assets }: ImagePickerResult): SourceImage[] {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, exifDateTime: exif?.DateTimeOriginal }));
 }
 
+async function renderAndRelease(context: ImageManipulatorContext): Promise<ImageRef> {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
 /** The manipulator encodes from a bitmap, so no EXIF tag of the source reaches the result. */
 async function encodeJpeg(
-  sourceUri: string,
+  original: ImageRef,
   { maxPixelCount, quality }: JpegOptions,
 ): Promise<string> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  const original = await context.renderAsync();
-  const resized = await context.resize(fitImageSize(original, maxPixelCount)).renderAsync();
-  const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-  // A full-size bitmap takes tens of megabytes, so it is not left to the garbage collector.
-  for (const sharedObject of [context, original, resized]) sharedObject.release();
-  return uri;
+  const size = fitImageSize(original, maxPixelCount);
+  const resized = await renderAndRelease(ImageManipulator.manipulate(original).resize(size));
+  try {
+    return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
+  } finally {
+    resized.release();
+  }
 }
 
 export const devicePhotoCapture: PhotoCapture = {
@@ -45,6 +58,9 @@ export const devicePhotoCapture: PhotoCapture = {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? toSourceImages(result) : [];
   },
-  encodeJpeg,
+  async decodeImage(sourceUri) {
+    const image = await renderAndRelease(ImageManipulator.manipulate(sourceUri));
+    return { encodeJpeg: (options) => encodeJpeg(image, options), release: () => image.release() };
+  },
   getImageSource: (uri) => ({ uri }),
 };
