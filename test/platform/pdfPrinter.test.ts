@@ -7,9 +7,13 @@ jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///print.pdf' })),
 }));
 
-async function getPrintOptions() {
+function printPage() {
   const layout = { widthPoints: 595, heightPoints: 842, marginPoints: 40 };
-  await devicePdfPrinter.printToFile('<p>Tips</p>', layout);
+  return devicePdfPrinter.printToFile('<p>Tips</p>', layout);
+}
+
+async function getPrintOptions() {
+  await printPage();
   return printToFileAsync.mock.lastCall[0];
 }
 
@@ -32,4 +36,44 @@ it('overrides the document’s page margin on iOS only', async () => {
       android: '<p>Tips</p>',
     }),
   );
+});
+
+describe('when a print never settles', () => {
+  const hang = () => new Promise(() => {});
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    printToFileAsync.mockClear().mockImplementationOnce(hang);
+  });
+
+  afterEach(async () => {
+    await jest.runAllTimersAsync();
+    jest.useRealTimers();
+  });
+
+  it('prints again after a minute', async () => {
+    const result = printPage();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(await result).toBe('file:///print.pdf');
+  });
+
+  it('rejects when the second attempt hangs too', async () => {
+    printToFileAsync.mockImplementationOnce(hang);
+    const result = printPage().catch((error) => error.message);
+
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(await result).toBe('printToFileAsync did not settle within 60000 ms');
+  });
+
+  it('starts no other print meanwhile', async () => {
+    void printPage();
+    void printPage();
+
+    await jest.advanceTimersByTimeAsync(59_000);
+
+    expect(printToFileAsync).toHaveBeenCalledTimes(1);
+  });
 });
