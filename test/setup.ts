@@ -1,6 +1,6 @@
-import { format } from 'node:util';
-
 import 'react-native-gesture-handler/jestSetup';
+
+import { format } from 'node:util';
 
 jest.mock('react-native-reanimated', () => jest.requireActual('./reanimated.mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -18,6 +18,9 @@ Error.stackTraceLimit = 10;
 performance.now = Date.now;
 
 // Hermes lacks these APIs, so code that calls one must fail here too.
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 delete Intl.ListFormat;

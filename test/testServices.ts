@@ -71,6 +71,7 @@ export async function createTestServices({
     cipher: createSynchronousCipher(),
     secretStore: createFakeSecretStore(),
     authenticator: createFakeAuthenticator(),
+    setNativeTheme: jest.fn(),
     billing: createFakeBilling({ clock, tier }),
     shiftActivity: createFakeShiftActivity({ clock, createId: randomUUID }),
     notifier: createFakeNotifier(),

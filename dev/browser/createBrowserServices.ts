@@ -20,5 +20,9 @@ export function createBrowserServices(): ExpoServices {
     cipher: createFakeCipher(),
     secretStore: createFakeSecretStore(),
     authenticator: createBrowserAuthenticator(),
+    setNativeTheme(themeMode) {
+      document.documentElement.style.colorScheme =
+        themeMode === 'system' ? 'light dark' : themeMode;
+    },
   };
 }

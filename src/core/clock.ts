@@ -3,7 +3,7 @@ import { getZonedTime } from '@/utils/timeZone';
 
 export interface Clock {
   getNowMs(): number;
-  /** Returns the phone's current IANA time zone. */
+  /** Returns the phone's current zone: an IANA name, or a fixed offset such as `GMT+05:30`. */
   getTimeZone(): string;
   /** Calls `listener` every `intervalMs` and on return to the foreground, until unsubscribed. */
   subscribe(intervalMs: number, listener: () => void): () => void;

@@ -39,6 +39,8 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+/** With the default matcher, Android formats a pair such as `fr-US` in the phone's own locale. */
+const BASE_OPTIONS: Intl.DateTimeFormatOptions = { localeMatcher: 'lookup', timeZone: 'UTC' };
 const NO_BREAK_SPACE = '\u00a0';
 const REFERENCE_SUNDAY = '2023-01-01';
 
@@ -65,13 +67,13 @@ export function createDateFormatter(
   const locale = regionCode ? `${language}-${regionCode}` : language;
   const getDateFormat = memoizeByKey(
     (style: DateStyle) =>
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+      new Intl.DateTimeFormat(locale, { ...BASE_OPTIONS, ...DATE_STYLES[style] }),
   );
   const timeFormat = new Intl.DateTimeFormat(locale, {
+    ...BASE_OPTIONS,
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
-    timeZone: 'UTC',
   });
   const formatTime = memoizeByKey((minuteOfDay: number) =>
     timeFormat.format(minuteOfDay * MS_PER_MINUTE).replaceAll(' ', NO_BREAK_SPACE),

@@ -30,3 +30,15 @@ it.each([
 ])('maps the phone languages %j to %s', (languageCodes, expected) => {
   expect(findDeviceLanguage(languageCodes)).toBe(expected);
 });
+
+it('constructs one Intl.NumberFormat for any number of counts', () => {
+  const { t } = createTranslator('en');
+  const constructFormat = jest.spyOn(Intl, 'NumberFormat');
+
+  const texts = [1000, 2000].map((total) =>
+    t('sample', { defaultValue: '{{total, number}}', total }),
+  );
+
+  expect([texts, constructFormat.mock.calls.length]).toEqual([['1,000', '2,000'], 1]);
+  constructFormat.mockRestore();
+});

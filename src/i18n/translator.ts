@@ -36,5 +36,11 @@ export function createTranslator(language: Language): i18n {
     // React Native renders plain text. Code that builds HTML escapes the translated result.
     interpolation: { escapeValue: false },
   });
+  // The built-in `number` format constructs an Intl.NumberFormat for each distinct count.
+  let numberFormat: Intl.NumberFormat | undefined;
+  translator.services.formatter?.add('number', (value: number) => {
+    numberFormat ??= new Intl.NumberFormat(language);
+    return numberFormat.format(value);
+  });
   return translator;
 }

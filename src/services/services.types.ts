@@ -13,6 +13,7 @@ import type { Notifier } from '@/features/clock/domain/notifier.types';
 import type { ShiftActivity } from '@/features/clock/domain/shiftActivity.types';
 import type { Authenticator } from '@/features/lock/domain/authenticator.types';
 import type { PdfPrinter } from '@/features/reports/domain/pdfPrinter.types';
+import type { Settings } from '@/features/settings/domain/settings.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 import type { LocalTime } from '@/utils/localTime';
 
@@ -53,6 +54,8 @@ export interface Services extends BaseServices {
   cipher: Cipher;
   secretStore: SecretStore;
   authenticator: Authenticator;
+  /** Themes what the system draws for the app, such as pickers and the share sheet. */
+  setNativeTheme(themeMode: Settings['themeMode']): void;
   billing: Billing;
   shiftActivity: ShiftActivity;
   notifier: Notifier;

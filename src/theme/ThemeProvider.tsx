@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
@@ -24,10 +25,15 @@ const DARK_THEME: Theme = { scheme: 'dark', colors: DARK_COLORS };
 const ThemeContext = createContext(LIGHT_THEME);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { setNativeTheme } = useServices();
   const themeMode = useRecords(({ settings }) => settings.themeMode);
   const systemScheme = useColorScheme();
   const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
   const theme = isDark ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    setNativeTheme(themeMode);
+  }, [setNativeTheme, themeMode]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

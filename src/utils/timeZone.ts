@@ -3,6 +3,8 @@ import { countMinutesBetween, type LocalTime, toInstantMs, toLocalTime } from '.
 import { memoizeByKey } from './memoize';
 
 const MS_PER_WEEK = 7 * MS_PER_DAY;
+/** A phone with no named zone reports `GMT+05:30` or `GMT+0530`, and Intl rejects both. */
+const FIXED_ZONE_PATTERN = /^GMT([+-])(0\d|1[0-4]):?([0-5]\d)$/;
 
 // This is the only module that asks Intl about a time zone. Constructing a formatter is slow.
 const getZoneFormatter = memoizeByKey(
@@ -18,7 +20,21 @@ const getZoneFormatter = memoizeByKey(
     }),
 );
 
+function parseFixedOffsetMinutes(timeZone: string): number | undefined {
+  const [, sign, hours, minutes] = FIXED_ZONE_PATTERN.exec(timeZone) ?? [];
+  if (!sign) return undefined;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** Returns `GMT+05:30` for 330. */
+export function toFixedTimeZone(offsetMinutes: number): string {
+  const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
+  return `GMT${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
 export function isSupportedTimeZone(timeZone: string): boolean {
+  if (FIXED_ZONE_PATTERN.test(timeZone)) return true;
   try {
     getZoneFormatter(timeZone);
     return true;
@@ -28,6 +44,9 @@ export function isSupportedTimeZone(timeZone: string): boolean {
 }
 
 function queryUtcOffsetMinutes(instantMs: number, timeZone: string): number {
+  const fixedOffsetMinutes = parseFixedOffsetMinutes(timeZone);
+  if (fixedOffsetMinutes !== undefined) return fixedOffsetMinutes;
+
   const text = getZoneFormatter(timeZone).format(instantMs);
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = text.split(/\D+/).map(Number);
   // iOS can apply the phone's 12-hour setting despite hour12, and some engines print midnight as 24.

@@ -1,9 +1,18 @@
-import { MAX_FONT_SCALE } from '@/theme/fontScale';
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { CanOpenKeyboardContext } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
+import { MAX_FONT_SCALE } from '@/theme/fontScale';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TEXT_STYLES } from '@/theme/typography';
 
@@ -24,6 +33,7 @@ export function TextField({
   hint,
   prefix,
   suffix,
+  autoFocus,
   onBlur,
   ref,
   ...inputProps
@@ -32,6 +42,12 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const isEmpty = !inputProps.value;
+  const canOpenKeyboard = useContext(CanOpenKeyboardContext);
+  const [isFocusDeferred] = useState(autoFocus && !canOpenKeyboard);
+
+  useEffect(() => {
+    if (isFocusDeferred && canOpenKeyboard) inputRef.current?.focus();
+  }, [isFocusDeferred, canOpenKeyboard]);
 
   function focusInput(): void {
     inputRef.current?.focus();
@@ -62,6 +78,7 @@ export function TextField({
             ref={inputRef}
             aria-label={accessibilityLabel}
             accessibilityHint={error ?? hint}
+            autoFocus={autoFocus && !isFocusDeferred}
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textMuted}

@@ -9,7 +9,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
@@ -36,6 +36,9 @@ type SetLayers = Dispatch<SetStateAction<LayersById>>;
 /** Updates the nested layers of the enclosing `NativeModal`. It is null outside a modal. */
 const SetLayersContext = createContext<SetLayers | null>(null);
 
+/** False until Android shows a modal's window. A field that takes focus before then gets no keyboard. */
+export const CanOpenKeyboardContext = createContext(true);
+
 function ModalLayer({
   isTopmost,
   onClose,
@@ -58,6 +61,7 @@ function NativeModal(baseLayer: LayerProps): ReactElement | null {
   const canPresent = useCanPresentModal();
   const isCovered = useContext(CoverContext) !== null;
   const [nestedLayers, setNestedLayers] = useState<LayersById>(new Map());
+  const [canOpenKeyboard, setCanOpenKeyboard] = useState(Platform.OS !== 'android');
   const topmostLayer = [...nestedLayers.values()].at(-1) ?? baseLayer;
 
   function closeUnlessCovered(): void {
@@ -70,16 +74,19 @@ function NativeModal(baseLayer: LayerProps): ReactElement | null {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setCanOpenKeyboard(true)}
       onRequestClose={closeUnlessCovered}
     >
       <GestureHandlerRootView>
         <SetLayersContext value={setNestedLayers}>
-          <CoverHost>
-            <ModalLayer {...baseLayer} isTopmost={baseLayer === topmostLayer} />
-            {[...nestedLayers].map(([id, layer]) => (
-              <ModalLayer key={id} {...layer} isTopmost={layer === topmostLayer} />
-            ))}
-          </CoverHost>
+          <CanOpenKeyboardContext value={canOpenKeyboard}>
+            <CoverHost>
+              <ModalLayer {...baseLayer} isTopmost={baseLayer === topmostLayer} />
+              {[...nestedLayers].map(([id, layer]) => (
+                <ModalLayer key={id} {...layer} isTopmost={layer === topmostLayer} />
+              ))}
+            </CoverHost>
+          </CanOpenKeyboardContext>
         </SetLayersContext>
       </GestureHandlerRootView>
     </Modal>

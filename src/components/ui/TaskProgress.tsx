@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,8 @@ interface TaskProgressProps {
 
 export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps): ReactElement {
   const { t } = useTranslation();
+  // The system suspends the task when the screen turns off.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <>
       <AppText variant="bodyStrong" aria-live="polite">

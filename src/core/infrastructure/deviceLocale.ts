@@ -3,7 +3,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { DeviceLocale } from '../deviceLocale.types';
 
 function is24HourLocale(languageTag: string): boolean {
-  return !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+  const format = new Intl.DateTimeFormat(languageTag, { hour: 'numeric', timeZone: 'UTC' });
+  return !format.resolvedOptions().hour12;
 }
 
 export function getDeviceLocale(): DeviceLocale {

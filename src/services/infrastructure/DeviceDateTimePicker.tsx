@@ -24,6 +24,15 @@ import { useServices } from '../ServicesContext';
 /** UTC has no clock changes, so the native picker cannot alter a wall-clock value in it. */
 const WALL_CLOCK_ZONE = 'UTC';
 
+/**
+ * A calendar works in the phone's zone. With another `timeZoneName`, Android misreads `minimumDate`
+ * and `maximumDate`, and iOS can crash on a minimum on the 1st (datetimepicker#1028).
+ */
+function usePickerZone(mode: DateTimePickerProps['mode']): string {
+  const { clock } = useServices();
+  return mode === 'date' ? clock.getTimeZone() : WALL_CLOCK_ZONE;
+}
+
 function toPickerDate(localTime: LocalTime, timeZone: string): Date {
   return new Date(getZonedInstant(localTime, timeZone));
 }
@@ -41,7 +50,8 @@ function fromPickerDate(
 
 interface SharedOptions {
   mode: DateTimePickerProps['mode'];
-  timeZoneName: string;
+  /** Undefined selects the phone's zone. */
+  timeZoneName: string | undefined;
   minimumDate?: Date;
   maximumDate?: Date;
 }
@@ -52,7 +62,7 @@ function getSharedOptions(
 ): SharedOptions {
   return {
     mode,
-    timeZoneName: timeZone,
+    timeZoneName: mode === 'date' ? undefined : timeZone,
     minimumDate: minimumDate
       ? toPickerDate({ date: minimumDate, minuteOfDay: 0 }, timeZone)
       : undefined,
@@ -64,16 +74,15 @@ function getSharedOptions(
 
 function AndroidPickerDialog(props: DateTimePickerProps): null {
   const { deviceLocale } = useLocale();
-  const { clock, lifecycle } = useServices();
+  const { lifecycle } = useServices();
   const isCovered = useContext(CoverContext) !== null;
   const appStatus = useSyncExternalStore(lifecycle.subscribe, lifecycle.getStatus);
   // The dialog has its own window, which the app lock cannot cover. A dismissal in the background
   // fails to remove the dialog's fragment, and no later picker would open.
   const shouldDismiss = isCovered && appStatus === 'active';
   const { mode } = props;
+  const timeZone = usePickerZone(mode);
   const openDialog = useEffectEvent(() => {
-    // Android's calendar reads minimumDate and maximumDate in the phone's zone, not in timeZoneName.
-    const timeZone = mode === 'date' ? clock.getTimeZone() : WALL_CLOCK_ZONE;
     DateTimePickerAndroid.open({
       ...getSharedOptions(props, timeZone),
       value: toPickerDate(props.value, timeZone),
@@ -94,7 +103,8 @@ function AndroidPickerDialog(props: DateTimePickerProps): null {
 function IosPickerSheet(props: DateTimePickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const [date, setDate] = useState(() => toPickerDate(props.value, WALL_CLOCK_ZONE));
+  const timeZone = usePickerZone(props.mode);
+  const [date, setDate] = useState(() => toPickerDate(props.value, timeZone));
   return (
     <BottomSheet
       title={props.title}
@@ -102,12 +112,12 @@ function IosPickerSheet(props: DateTimePickerProps): ReactElement {
       footer={
         <Button
           label={t('common.done')}
-          onPress={() => props.onConfirm(fromPickerDate(date, WALL_CLOCK_ZONE, props))}
+          onPress={() => props.onConfirm(fromPickerDate(date, timeZone, props))}
         />
       }
     >
       <NativePicker
-        {...getSharedOptions(props, WALL_CLOCK_ZONE)}
+        {...getSharedOptions(props, timeZone)}
         value={date}
         display={props.mode === 'date' ? 'inline' : 'spinner'}
         themeVariant={scheme}

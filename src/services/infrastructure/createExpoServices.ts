@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { deviceFiles } from '@/core/infrastructure/deviceFiles';
 import { deviceCipher } from '@/features/backup/infrastructure/deviceCipher';
 import { deviceSecretStore } from '@/features/backup/infrastructure/deviceSecretStore';
@@ -17,5 +19,7 @@ export function createExpoServices(): ExpoServices {
     cipher: deviceCipher,
     secretStore: deviceSecretStore,
     authenticator: deviceAuthenticator,
+    setNativeTheme: (themeMode) =>
+      Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
   };
 }
