@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
 import { pressControl } from '@test/actions/controls';
 import { renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 
 it('check 8: adding a second job on the free tier opens the paywall', async () => {
   await renderApp({ tier: 'free' });
@@ -9,6 +8,6 @@ it('check 8: adding a second job on the free tier opens the paywall', async () =
   await pressControl('Jobs');
   await pressControl('Add a job');
 
-  expect(await screen.findByLabelText('Start free trial')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Try 7 days/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Job name', { includeHiddenElements: true })).toBeNull();
 });

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { pressControl } from '@test/actions/controls';
 import { completeOnboarding } from '@test/actions/onboarding';
 import { enterStub, openPayTab } from '@test/actions/pay';
@@ -7,6 +5,7 @@ import { addShift } from '@test/actions/shiftEditor';
 import { buildJob } from '@test/builders/jobs';
 import { buildDailyShifts } from '@test/builders/shifts';
 import { renderApp, restartApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 
 it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime hours at 30', async () => {
   await openPayTab({
@@ -15,7 +14,7 @@ it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime
     shifts: buildDailyShifts('2027-03-15', [10]),
   });
 
-  await pressControl('Start free trial');
+  await pressControl(/^Try 7 days/);
 
   expect(screen.getByLabelText('Regular, 8 h × $20.00, $160.00')).toBeOnTheScreen();
   expect(
@@ -71,7 +70,7 @@ it('shows 142.75 for 50 hours at 2.13 entered on a new install, also after a res
   }
 
   await pressControl('Pay');
-  await pressControl('Start free trial');
+  await pressControl(/^Try 7 days/);
   expect(screen.getByLabelText('Gross estimate, $142.75')).toBeOnTheScreen();
 
   await restartApp(services);

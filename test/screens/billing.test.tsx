@@ -1,5 +1,3 @@
-import { act, screen } from '@testing-library/react-native';
-
 import { openBackupScreen, pressCreateBackup } from '@test/actions/backup';
 import { flushUpdates, pressControl } from '@test/actions/controls';
 import { buildJob } from '@test/builders/jobs';
@@ -7,6 +5,7 @@ import { buildRunningShift, buildShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
 import { renderApp, restartApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/storedRecords';
+import { act, screen } from '@testing-library/react-native';
 
 const PAYWALL_TITLE = 'Know what you’re owed';
 const TWO_JOBS = [buildJob(), buildJob({ id: 'job-2', name: 'Blue Bar', employer: 'Blue LLC' })];
@@ -23,7 +22,7 @@ async function openPaywall(configureBilling = (_billing) => {}) {
 async function startTrial(behavior) {
   const services = await openPaywall();
   services.billing.setBehavior(behavior);
-  await pressControl('Start free trial');
+  await pressControl(/^Try 7 days/);
   return services;
 }
 
@@ -31,11 +30,15 @@ describe('the paywall', () => {
   it('states the trial’s length, the price after it and how to cancel', async () => {
     await openPaywall();
 
-    expect(
-      screen.getByText(
-        /^Free for 7 days, then \$2\.99 a month, renewing.* cancel in your App Store/,
-      ),
-    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Try 7 days, then $2.99 a month')).toBeOnTheScreen();
+    expect(screen.getByText(/^Renews every month until you cancel in your App/)).toBeOnTheScreen();
+  });
+
+  it('shows the billed price larger than the trial', async () => {
+    await openPaywall();
+
+    expect(screen.getByText('$2.99 a month')).toHaveStyle({ fontSize: 20 });
+    expect(screen.getByText('7 days free')).toHaveStyle({ fontSize: 13 });
   });
 
   it('offers no second trial', async () => {
@@ -89,7 +92,7 @@ describe('a slow purchase', () => {
   });
 
   it('keeps the paywall open with a spinner', () => {
-    expect(screen.getByLabelText('Start free trial')).toBeBusy();
+    expect(screen.getByLabelText(/^Try 7 days/)).toBeBusy();
   });
 
   it('ignores Restore purchases and keeps waiting', async () => {
@@ -98,7 +101,7 @@ describe('a slow purchase', () => {
     await pressControl('Restore purchases');
 
     expect(billing.restore).not.toHaveBeenCalled();
-    expect(screen.getByLabelText('Start free trial')).toBeBusy();
+    expect(screen.getByLabelText(/^Try 7 days/)).toBeBusy();
   });
 
   it('changes the tier only when the result arrives, even after the paywall is closed', async () => {
@@ -115,7 +118,7 @@ describe('an incomplete purchase', () => {
   it('shows no message when the user cancels', async () => {
     await startTrial({ status: 'cancelled' });
 
-    expect(screen.getByLabelText('Start free trial')).not.toBeBusy();
+    expect(screen.getByLabelText(/^Try 7 days/)).not.toBeBusy();
     expect(screen.queryByText(/try again|pending/)).not.toBeOnTheScreen();
   });
 
@@ -130,6 +133,18 @@ describe('an incomplete purchase', () => {
     await pressControl('Close');
 
     expect(screen.getByText('Free plan')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['App Store', /^Your payment is pending. Pro turns on once it’s approved.$/],
+    ['Google Play', /open Shiftjar within 3 days/],
+  ])('says what a pending payment needs on %s', async (name, expectedMessage) => {
+    const { billing } = await openPaywall(({ storefront }) => Object.assign(storefront, { name }));
+    billing.setBehavior({ status: 'pending' });
+
+    await pressControl(/^Try 7 days/);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('unlocks when the pending payment is approved', async () => {
@@ -150,7 +165,7 @@ describe('a locked feature that opened the paywall', () => {
   });
 
   it('runs after the purchase', async () => {
-    await pressControl('Start free trial');
+    await pressControl(/^Try 7 days/);
 
     expect(screen.queryByText(PAYWALL_TITLE)).not.toBeOnTheScreen();
     expect(screen.getByLabelText('Blue Bar. Change job')).toBeOnTheScreen();

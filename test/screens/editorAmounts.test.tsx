@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { enterText, pressControl } from '@test/actions/controls';
 import {
   fillShiftForm,
@@ -9,6 +7,7 @@ import {
 } from '@test/actions/shiftEditor';
 import { buildJob } from '@test/builders/jobs';
 import { buildTipPool } from '@test/builders/shifts';
+import { screen } from '@testing-library/react-native';
 
 describe('typed money', () => {
   it('saves 12,50 and 1.234,56 and 1,234.56 with either separator', async () => {
@@ -104,7 +103,7 @@ describe('tip-out', () => {
     await enterText('Sales', '500');
 
     await pressControl(/^Use current tip-out rules/);
-    await pressControl('Start free trial');
+    await pressControl(/^Try 7 days/);
 
     expect(screen.getByLabelText('Tip-out')).toHaveDisplayValue('15.00');
   });
@@ -151,7 +150,7 @@ describe('tip pool', () => {
 
     await pressControl(/^Tip pool, \$220\.00 of \$880\.00/);
 
-    expect(screen.getByLabelText('Start free trial')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Try 7 days/)).toBeOnTheScreen();
   });
 });
 

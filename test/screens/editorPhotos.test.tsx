@@ -88,7 +88,7 @@ it('opens the paywall instead of the camera on the free tier', async () => {
 
   await pressControl(/^Add a photo/);
 
-  expect(screen.getByLabelText('Start free trial')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Try 7 days/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,11 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
 import { selectRegion } from '@test/actions/onboarding';
 import { buildJob } from '@test/builders/jobs';
 import { buildShift } from '@test/builders/shifts';
 import { renderApp } from '@test/renderApp';
 import { readStoredJob } from '@test/storedRecords';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const RATE_LABEL = 'Hourly rate, before tips';
 const FIRST_RATE = { effectiveFrom: '2027-01-01', baseRateCents: 2000 };
@@ -158,7 +157,7 @@ describe('tip-outs', () => {
 
     await pressControl(/^Tip-outs and pool/);
     await pressControl(/^Add a tip-out/);
-    await pressControl('Start free trial');
+    await pressControl(/^Try 7 days/);
 
     expect(await screen.findByLabelText('Who gets it')).toBeOnTheScreen();
   });

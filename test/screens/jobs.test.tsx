@@ -1,10 +1,9 @@
-import { screen } from '@testing-library/react-native';
-
 import { enterText, pressControl, pressControlTwice } from '@test/actions/controls';
 import { buildJob } from '@test/builders/jobs';
 import { buildRunningShift } from '@test/builders/shifts';
 import { openScreen, renderApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
 
 const SECOND_JOB = buildJob({ id: 'job-2', name: 'Corner Café' });
 
@@ -32,7 +31,7 @@ it('opens the job form after the trial starts on the paywall', async () => {
   await openScreen('Jobs', { tier: 'free' });
 
   await pressControl('Add a job');
-  await pressControl('Start free trial');
+  await pressControl(/^Try 7 days/);
 
   expect(await screen.findByLabelText('Job name')).toBeOnTheScreen();
 });

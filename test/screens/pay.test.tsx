@@ -197,6 +197,6 @@ describe('notices', () => {
 it('shows the paywall instead of the breakdown on the free tier', async () => {
   await openPayTab({ tier: 'free', shifts: buildDailyShifts(MONDAY, [8]) });
 
-  expect(screen.getByLabelText('Start free trial')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Try 7 days/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Gross estimate/)).toBeNull();
 });

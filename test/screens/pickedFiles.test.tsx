@@ -5,7 +5,7 @@ import { getPickedFileUri } from '@/core/temporaryFiles';
 
 it.each([
   ['an import', /^Import/, /^Choose a/],
-  ['a restore', /^Backup/, /^Restore/],
+  ['a restore', /^Backup/, /^Restore a backup/],
 ])("deletes the picker's copy of a file after %s reads it", async (_, screenLabel, buttonLabel) => {
   const { files } = await openScreen('Settings');
   await pressControl(screenLabel);

@@ -1,10 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
-
 import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
 import { buildJob } from '@test/builders/jobs';
 import { buildShift } from '@test/builders/shifts';
 import { readDocument } from '@test/operations/reportDocuments';
 import { openScreen, restartApp } from '@test/renderApp';
+import { screen, within } from '@testing-library/react-native';
 
 function openReports(options) {
   return openScreen('Reports', { shifts: [buildShift({ cashTipsCents: 4000 })], ...options });
@@ -29,7 +28,7 @@ describe('Reports', () => {
     expect(screen.queryByLabelText('Share PDF')).toBeNull();
 
     await pressControl('Unlock with Shiftjar Pro');
-    await pressControl('Start free trial');
+    await pressControl(/^Try 7 days/);
 
     expect(await screen.findByLabelText('Share PDF')).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
-
-import { DARK_COLORS } from '@/theme/colors';
 import { pressControl } from '@test/actions/controls';
 import { parseInstant } from '@test/builders/times';
 import { openScreen, restartApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+
+import { DARK_COLORS } from '@/theme/colors';
 
 it('keeps the chosen language across a restart', async () => {
   const services = await openScreen('Settings');
@@ -69,7 +69,7 @@ it('removes the restore message after a purchase', async () => {
   await pressControl('Restore purchases');
 
   await pressControl('Get Shiftjar Pro');
-  await pressControl('Start free trial');
+  await pressControl(/^Try 7 days/);
 
   expect(screen.getByText('Shiftjar Pro, free trial')).toBeOnTheScreen();
   expect(screen.queryByText(/has no active Shiftjar Pro/)).not.toBeOnTheScreen();

@@ -6,21 +6,20 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
 
-const BENEFITS = ['pay', 'jobs', 'tips', 'proof'] as const;
+const BENEFITS = ['pay', 'jobs', 'proof'] as const;
 type Benefit = (typeof BENEFITS)[number];
 
 const BENEFIT_ICONS: Record<Benefit, IconName> = {
   pay: 'wallet-outline',
   jobs: 'briefcase-outline',
-  tips: 'people-outline',
   proof: 'document-text-outline',
 };
 
 const BENEFITS_BY_FEATURE: Record<PaidFeature, Benefit> = {
   pay: 'pay',
   multipleJobs: 'jobs',
-  tipOutRules: 'tips',
-  tipPool: 'tips',
+  tipOutRules: 'jobs',
+  tipPool: 'jobs',
   photos: 'proof',
   reports: 'proof',
 };

@@ -23,6 +23,9 @@ interface BillingNoticeProps {
 export function BillingNotice({ failure, actions }: BillingNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { storefront } = useServices().billing;
-  const message = t(`billing.problems.${failure}`, { store: storefront.name });
+  // Google Play refunds a purchase that the app has not acknowledged within 3 days.
+  const problem =
+    failure === 'pending' && storefront.name === 'Google Play' ? 'pendingOnPlay' : failure;
+  const message = t(`billing.problems.${problem}`, { store: storefront.name });
   return <Notice isAlert tone={FAILURE_TONES[failure]} message={message} actions={actions} />;
 }

@@ -40,17 +40,15 @@ export function PlanCard({ product, isSelected, disabled, onPress }: PlanCardPro
       <RadioIcon isSelected={isSelected} />
       <Row wrap justify="space-between" style={styles.content}>
         <View style={styles.text}>
-          <AppText variant="detailStrong" color="textMuted">
+          <AppText variant="detail" color="textMuted">
             {name}
           </AppText>
-          <AppText variant="value">{price}</AppText>
+          <AppText variant="heading">{price}</AppText>
         </View>
         {trial ? (
-          <View style={[styles.badge, { backgroundColor: colors.accentTint }]}>
-            <AppText variant="detailStrong" color="accentText">
-              {trial}
-            </AppText>
-          </View>
+          <AppText variant="detail" color="textMuted">
+            {trial}
+          </AppText>
         ) : null}
       </Row>
     </Touchable>
@@ -69,10 +67,4 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   text: { flexShrink: 1 },
-  badge: {
-    flexShrink: 1,
-    paddingHorizontal: SPACING.gap,
-    paddingVertical: 7,
-    borderRadius: RADII.card,
-  },
 });

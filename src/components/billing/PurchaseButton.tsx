@@ -17,15 +17,16 @@ export function PurchaseButton({ product, isLoading, onPress }: PurchaseButtonPr
   const { t } = useTranslation();
   const { storefront } = useServices().billing;
   const offerKind = product.trialDays ? 'trial' : product.plan;
+  const terms = { price: product.displayPrice, days: product.trialDays, store: storefront.name };
   return (
     <>
-      <Button label={t(`billing.purchase.${offerKind}`)} isLoading={isLoading} onPress={onPress} />
+      <Button
+        label={t(`billing.purchase.${offerKind}`, terms)}
+        isLoading={isLoading}
+        onPress={onPress}
+      />
       <AppText variant="detail" color="textMuted" align="center">
-        {t(`billing.disclosures.${offerKind}`, {
-          price: product.displayPrice,
-          days: product.trialDays,
-          store: storefront.name,
-        })}
+        {t(`billing.disclosures.${offerKind}`, terms)}
       </AppText>
     </>
   );
