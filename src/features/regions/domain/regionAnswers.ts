@@ -1,0 +1,44 @@
+import type { JobOption } from './overtimeSettings.types';
+import type { Region } from './region.types';
+import { type OptionQuestion, setOption } from './regionQuestions';
+import { getRuleSet } from './ruleSets';
+import { listVariants } from './variants';
+
+/** What the user has said about where she works. */
+export interface RegionAnswers extends Region {
+  options: JobOption[];
+  /** True until she has chosen her state or variant, where the rule set has any. */
+  needsRegionReview: boolean;
+}
+
+/** Returns the answers of a new job whose rule set was proposed from the phone's settings. */
+export function createRegionAnswers(ruleSetId: string): RegionAnswers {
+  const { isFederal = false } = getRuleSet(ruleSetId);
+  return {
+    ruleSetId,
+    options: [],
+    needsRegionReview: isFederal || listVariants(ruleSetId).length > 0,
+  };
+}
+
+/** True when federal rules only stand in for a state that the user has not chosen. */
+export function isRegionMissing(answers: Omit<RegionAnswers, 'options'>): boolean {
+  return answers.needsRegionReview && getRuleSet(answers.ruleSetId).isFederal === true;
+}
+
+export function selectRegion(answers: RegionAnswers, { ruleSetId, variantId }: Region): RegionAnswers {
+  const needsRegionReview = !variantId && listVariants(ruleSetId).length > 0;
+  return { ...answers, ruleSetId, variantId, needsRegionReview };
+}
+
+export function selectVariant(answers: RegionAnswers, variantId: string | undefined): RegionAnswers {
+  return { ...answers, variantId, needsRegionReview: false };
+}
+
+export function answerOptionQuestion(
+  answers: RegionAnswers,
+  { option, enablingAnswer }: OptionQuestion,
+  answer: boolean,
+): RegionAnswers {
+  return { ...answers, options: setOption(answers.options, option, answer === enablingAnswer) };
+}
