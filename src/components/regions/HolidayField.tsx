@@ -14,7 +14,9 @@ import { getYear } from '@/utils/calendarDate';
 import { HolidayList, type HolidayListProps } from './HolidayList';
 
 /** Counts this year's holidays, and opens the list of any year. */
-export function HolidayField(props: Pick<HolidayListProps, 'region' | 'value' | 'onChange'>): ReactElement {
+export function HolidayField(
+  props: Pick<HolidayListProps, 'region' | 'value' | 'onChange'>,
+): ReactElement {
   const { t } = useTranslation();
   const modal = useModalState();
   const currentYear = getYear(useToday());
@@ -38,7 +40,10 @@ export function HolidayField(props: Pick<HolidayListProps, 'region' | 'value' | 
         >
           <Stepper
             text={String(year)}
-            previous={{ label: t('regions.holidays.previousYear'), onPress: () => setYear(year - 1) }}
+            previous={{
+              label: t('regions.holidays.previousYear'),
+              onPress: () => setYear(year - 1),
+            }}
             next={{ label: t('regions.holidays.nextYear'), onPress: () => setYear(year + 1) }}
           />
           <ScrollView>

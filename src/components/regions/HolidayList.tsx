@@ -35,14 +35,21 @@ export interface HolidayListProps {
 }
 
 /** One year's holidays: a switch for each bundled date, and the dates that the user added. */
-export function HolidayList({ region, year, value, onChange, onAdd }: HolidayListProps): ReactElement {
+export function HolidayList({
+  region,
+  year,
+  value,
+  onChange,
+  onAdd,
+}: HolidayListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const { DateTimePicker } = useServices();
   const today = useToday();
   const [targetList, setTargetList] = useState<AddedHolidayList>();
   const choices = listHolidayChoices(region, value, year);
-  const lists: AddedHolidayList[] = getRuleSetUsage(getRuleSet(region.ruleSetId)).usesSpecialHolidays
+  const lists: AddedHolidayList[] = getRuleSetUsage(getRuleSet(region.ruleSetId))
+    .usesSpecialHolidays
     ? ['holidays', 'specialHolidays']
     : ['holidays'];
 
@@ -69,7 +76,11 @@ export function HolidayList({ region, year, value, onChange, onAdd }: HolidayLis
         key={choice.date}
         {...rowProps}
         trailing={
-          <IconButton icon="close" label={t('regions.holidays.remove', { date: title })} onPress={toggleChoice} />
+          <IconButton
+            icon="close"
+            label={t('regions.holidays.remove', { date: title })}
+            onPress={toggleChoice}
+          />
         }
       />
     );
@@ -84,7 +95,12 @@ export function HolidayList({ region, year, value, onChange, onAdd }: HolidayLis
       )}
       <Row wrap rowGap={0}>
         {lists.map((list) => (
-          <Chip key={list} icon="add" label={t(`regions.holidays.add.${list}`)} onPress={() => setTargetList(list)} />
+          <Chip
+            key={list}
+            icon="add"
+            label={t(`regions.holidays.add.${list}`)}
+            onPress={() => setTargetList(list)}
+          />
         ))}
       </Row>
       {choices.map(renderChoice)}
@@ -92,7 +108,10 @@ export function HolidayList({ region, year, value, onChange, onAdd }: HolidayLis
         <DateTimePicker
           mode="date"
           title={t(`regions.holidays.add.${targetList}`)}
-          value={{ date: getYear(today) === year ? today : getYearRange(year).start, minuteOfDay: 0 }}
+          value={{
+            date: getYear(today) === year ? today : getYearRange(year).start,
+            minuteOfDay: 0,
+          }}
           onConfirm={({ date }) => addDate(targetList, date)}
           onCancel={() => setTargetList(undefined)}
         />

@@ -56,7 +56,10 @@ export function RegionModal({
   const [query, setQuery] = useState('');
   const [selectedEntry, setSelectedEntry] = useState(currentEntries[0]);
   const matches = searchRegions(entries, query);
-  const defaultEntries = new Set([...currentEntries, ...entries.filter((entry) => !entry.variantId)]);
+  const defaultEntries = new Set([
+    ...currentEntries,
+    ...entries.filter((entry) => !entry.variantId),
+  ]);
 
   function previewEntry(entry: RegionEntry): void {
     Keyboard.dismiss();

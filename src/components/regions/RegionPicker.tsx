@@ -47,7 +47,10 @@ export function RegionPicker({
   const today = useToday();
   const [openModal, setOpenModal] = useState<'region' | 'variant'>();
   const terms = { ...value, tipped: isTipped };
-  const hints = [describeLegalMinimum(terms, today, locale), describeRuleSet(terms, today, locale).rule];
+  const hints = [
+    describeLegalMinimum(terms, today, locale),
+    describeRuleSet(terms, today, locale).rule,
+  ];
   const optionQuestion = findOptionQuestion(value.ruleSetId);
 
   function closeModal(): void {

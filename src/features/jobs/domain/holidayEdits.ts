@@ -30,7 +30,11 @@ export function resolveHolidays(region: Region, edits: HolidayEdits): Map<Calend
 }
 
 /** Lists the bundled and the added dates of `year`, oldest first. */
-export function listHolidayChoices(region: Region, edits: HolidayEdits, year: number): HolidayChoice[] {
+export function listHolidayChoices(
+  region: Region,
+  edits: HolidayEdits,
+  year: number,
+): HolidayChoice[] {
   const enabled = resolveHolidays(region, edits);
   const bundled = new Map(listPublicHolidays(region).map((holiday) => [holiday.date, holiday]));
   return [...new Map([...bundled, ...enabled]).values()]
@@ -51,7 +55,11 @@ function excludeDate(dates: readonly CalendarDate[], date: CalendarDate): Calend
   return dates.filter((otherDate) => otherDate !== date);
 }
 
-export function addHoliday(edits: HolidayEdits, list: AddedHolidayList, date: CalendarDate): HolidayEdits {
+export function addHoliday(
+  edits: HolidayEdits,
+  list: AddedHolidayList,
+  date: CalendarDate,
+): HolidayEdits {
   return { ...edits, [list]: includeDate(edits[list], date) };
 }
 
@@ -63,7 +71,10 @@ export function enableHoliday(edits: HolidayEdits, { date, kind }: Holiday): Hol
 }
 
 /** Turns off a bundled holiday, or deletes an added one. */
-export function removeHoliday(edits: HolidayEdits, { date, isBundled }: HolidayChoice): HolidayEdits {
+export function removeHoliday(
+  edits: HolidayEdits,
+  { date, isBundled }: HolidayChoice,
+): HolidayEdits {
   return {
     holidays: excludeDate(edits.holidays, date),
     specialHolidays: excludeDate(edits.specialHolidays, date),

@@ -34,6 +34,8 @@ export function areHolidaysConfirmed(job: Job, date: CalendarDate): boolean {
   if (lacksPublicHolidays(terms, year)) return false;
   return (
     !terms.holidayDifferential ||
-    listHolidays(job).some((holiday) => holiday.kind === 'regular' && getYear(holiday.date) === year)
+    listHolidays(job).some(
+      (holiday) => holiday.kind === 'regular' && getYear(holiday.date) === year,
+    )
   );
 }

@@ -1,60 +1,74 @@
-import type { MinimumStatus, MinimumWage, RuleSet } from '@/features/regions/domain/ruleSet.types';
+import {
+  findLegalMinimum,
+  findMinimumCoverage,
+  listLegalMinimumDates,
+} from '@/features/regions/domain/legalMinimum';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 import type { Job } from './job.types';
 import { findTypedMinimum } from './rates';
-import { getTerms } from './terms';
+import { MAIN_ROLE_ID } from './roles';
+import { getTerms, listDatedTerms } from './terms';
 
+/** Both amounts are 0 where no minimum is known. */
 export interface Minimum {
   minWageCents: number;
   /** The lowest lawful paid rate: the cash minimum where tips may count, else `minWageCents`. */
   minPaidRateCents: number;
-  /** True when the state has no figure for the date and the user has given none. */
-  isFederalFallback: boolean;
+  /** False when the law may have a figure for the date that neither the tables nor the user gave. */
+  isConfirmed: boolean;
 }
 
-function findFigure(
-  ruleSet: RuleSet,
-  isTipped: boolean,
-  date: CalendarDate,
-): MinimumWage | undefined {
-  const isInForce = (figure: MinimumWage): boolean => figure.effectiveFrom <= date;
-  const figures = (isTipped && ruleSet.tippedMinimums) || ruleSet.minimums;
-  return figures.findLast(isInForce) ?? ruleSet.federalMinimums?.findLast(isInForce);
+/** A minimum that the user typed before the tables became outdated is as stale as they are. */
+function isMinimumConfirmed(job: Job, date: CalendarDate, roleId: string): boolean {
+  const coverage = findMinimumCoverage(getTerms(job, date));
+  const typed = findTypedMinimum(job, roleId, date);
+  const isTyped = typed?.minWageCents !== undefined;
+  if (!coverage || date < coverage.effectiveFrom) return isTyped;
+  if (!coverage.outdatedFrom || date < coverage.outdatedFrom) return true;
+  return (
+    isTyped && typed.effectiveFrom !== undefined && typed.effectiveFrom >= coverage.outdatedFrom
+  );
 }
 
-/** Returns the minimum of a role on `date`, or undefined when none is known. */
-export function getMinimum(
-  ruleSet: RuleSet,
-  job: Job,
-  date: CalendarDate,
-  roleId: string,
-): Minimum | undefined {
-  const override = findTypedMinimum(job, roleId, date);
-  const { tipped } = getTerms(job, date);
-  const figure = findFigure(ruleSet, tipped, date);
-  let minWageCents = figure?.minWageCents;
-  if (override?.minWageCents !== undefined) {
-    minWageCents =
-      override.kind === 'reduced'
-        ? override.minWageCents
-        : Math.max(override.minWageCents, minWageCents ?? 0);
-  }
-  if (minWageCents === undefined) return undefined;
-
+/** Returns the minimum of a role on `date`: the bundled one, combined with any that was typed. */
+export function getMinimum(job: Job, date: CalendarDate, roleId = MAIN_ROLE_ID): Minimum {
+  const legal = findLegalMinimum(getTerms(job, date), date);
+  const typed = findTypedMinimum(job, roleId, date);
+  const legalCents = legal?.minWageCents ?? 0;
+  const typedCents = typed?.minWageCents ?? legalCents;
+  const minWageCents = typed?.kind === 'reduced' ? typedCents : Math.max(typedCents, legalCents);
   const minCashWageCents =
-    tipped && figure?.minCashWageCents !== undefined
-      ? (override?.minCashWageCents ?? figure.minCashWageCents)
-      : minWageCents;
-  const hasOwnFigure = ruleSet.minimums.some(({ effectiveFrom }) => effectiveFrom <= date);
+    legal?.minCashWageCents === undefined
+      ? minWageCents
+      : (typed?.minCashWageCents ?? legal.minCashWageCents);
   return {
     minWageCents,
     minPaidRateCents: Math.min(minCashWageCents, minWageCents),
-    isFederalFallback: !hasOwnFigure && override?.minWageCents === undefined,
+    isConfirmed: isMinimumConfirmed(job, date, roleId),
   };
 }
 
-export function getMinimumStatus(minimum: Minimum | undefined): MinimumStatus {
-  if (!minimum) return 'unknown';
-  return minimum.isFederalFallback ? 'federalFallback' : 'known';
+/** Returns a copy of `job` that has `minimum` on every date, for a what-if calculation. */
+export function overrideMinimum(job: Job, minimum: Omit<Minimum, 'isConfirmed'>): Job {
+  const ruleSetIds = job.terms.flatMap(({ ruleSetId }) => ruleSetId ?? []);
+  return {
+    ...job,
+    minimums: ruleSetIds.map((ruleSetId) => ({
+      ruleSetId,
+      kind: 'reduced',
+      minWageCents: minimum.minWageCents,
+      minCashWageCents: minimum.minPaidRateCents,
+    })),
+  };
+}
+
+/** Lists every date on which the amounts of `getMinimum` can change for `job`, oldest first. */
+export function listMinimumDates(job: Job): CalendarDate[] {
+  const changes = listDatedTerms(job);
+  const dates = [
+    ...[job.terms[0], ...changes.map(({ terms }) => terms)].flatMap(listLegalMinimumDates),
+    ...[...changes, ...job.minimums].flatMap(({ effectiveFrom }) => effectiveFrom ?? []),
+  ];
+  return [...new Set(dates)].sort();
 }

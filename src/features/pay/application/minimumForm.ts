@@ -4,8 +4,6 @@ import { moneyInput, toErrorMessage } from '@/core/inputSchemas';
 import type { Database } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
-import { MAIN_ROLE_ID } from '@/features/jobs/domain/roles';
-import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { setMissingMinimum } from '../domain/missingMinimum';
@@ -14,12 +12,7 @@ export function createMinimumFormSchema(
   job: Job,
   period: DateRange,
 ): z.ZodType<{ minWageCents: number }, { minWageCents: string }> {
-  const federalMinimum = getMinimum(
-    getJobRuleSet(job, period.start),
-    job,
-    period.start,
-    MAIN_ROLE_ID,
-  );
+  const federalMinimum = getMinimum(job, period.start);
   return z.object({
     minWageCents: moneyInput.pipe(
       z.number().min(federalMinimum?.minWageCents ?? 0, toErrorMessage('pay.minimum.belowFederal')),

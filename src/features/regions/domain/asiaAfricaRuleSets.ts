@@ -1,4 +1,3 @@
-import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { RuleSet } from './ruleSet.types';
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS } from './ruleSetParts';
 import { createTimeWindow } from './timeWindow';
@@ -32,7 +31,6 @@ export const ASIA_AFRICA_RULE_SETS: RuleSet[] = [
     countryCode: 'ZA',
     currency: 'ZAR',
     statute: 'Basic Conditions of Employment Act 75 of 1997',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.za,
     overtime: {
       daily: [{ hours: 9 }, { hours: 8, option: 'sixDayWeek' }],
       weekly: [{ hours: 45 }],

@@ -1,4 +1,3 @@
-import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { Allowance, Premium, PremiumCondition, RuleSet } from './ruleSet.types';
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS } from './ruleSetParts';
 import { createTimeWindow, type TimeWindow } from './timeWindow';
@@ -9,7 +8,6 @@ const AWARD_DEFAULTS = {
   currency: 'AUD',
   tableId: 'au',
   variantKind: 'state',
-  minimums: INTERNATIONAL_MINIMUM_WAGES.au,
   overtime: {
     daily: [{ hours: 11.5 }, { hours: 12, option: 'casual' }],
     weekly: [{ hours: 38 }],

@@ -1,4 +1,3 @@
-import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { RuleSet } from './ruleSet.types';
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS, SUNDAY } from './ruleSetParts';
 
@@ -15,7 +14,6 @@ export const CANADA_RULE_SETS: RuleSet[] = [
     ...CANADA_DEFAULTS,
     id: 'ca-on',
     statute: 'Employment Standards Act, 2000',
-    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-on'],
     overtime: { weekly: [{ hours: 44 }], excludesHolidays: true },
     holidayPay: {
       lookbackDays: 28,
@@ -29,8 +27,6 @@ export const CANADA_RULE_SETS: RuleSet[] = [
     ...CANADA_DEFAULTS,
     id: 'ca-qc',
     statute: 'Loi sur les normes du travail',
-    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-qc'],
-    tippedMinimums: INTERNATIONAL_MINIMUM_WAGES['ca-qc-tipped'],
     overtime: { weekly: [{ hours: 40 }] },
     holidayPay: { lookbackDays: 28, lookbackEnd: 'workweek', includes: 'netTips', divisor: 20 },
     premiums: [createOvertimePremium(1, 1.5)],
@@ -39,7 +35,6 @@ export const CANADA_RULE_SETS: RuleSet[] = [
     ...CANADA_DEFAULTS,
     id: 'ca-bc',
     statute: 'Employment Standards Act, RSBC 1996, c. 113',
-    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-bc'],
     overtime: {
       daily: [{ hours: 8 }],
       weekly: [{ hours: 40 }],
@@ -61,7 +56,6 @@ export const CANADA_RULE_SETS: RuleSet[] = [
     ...CANADA_DEFAULTS,
     id: 'ca-ab',
     statute: 'Employment Standards Code, RSA 2000, c. E-9',
-    minimums: INTERNATIONAL_MINIMUM_WAGES['ca-ab'],
     overtime: { daily: [{ hours: 8 }], weekly: [{ hours: 44 }], excludesHolidays: true },
     holidayPay: {
       lookbackDays: 28,

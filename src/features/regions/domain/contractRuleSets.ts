@@ -1,4 +1,3 @@
-import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { RuleSet } from './ruleSet.types';
 import { createDayPremium, RULE_SET_DEFAULTS } from './ruleSetParts';
 
@@ -13,7 +12,6 @@ export const CONTRACT_RULE_SETS: RuleSet[] = [
     currency: 'GBP',
     variantKind: 'age',
     statute: 'National Minimum Wage Act 1998',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.gb,
   },
   {
     ...CUSTOM,
@@ -22,7 +20,6 @@ export const CONTRACT_RULE_SETS: RuleSet[] = [
     currency: 'EUR',
     variantKind: 'age',
     statute: 'National Minimum Wage Act 2000',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.ie,
     notCounted: ['holidayPay'],
   },
   {
@@ -31,7 +28,6 @@ export const CONTRACT_RULE_SETS: RuleSet[] = [
     countryCode: 'NZ',
     currency: 'NZD',
     statute: 'Minimum Wage Act 1983; Holidays Act 2003',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.nz,
     premiums: [createDayPremium('holiday', 1.5)],
   },
   CUSTOM,

@@ -1,4 +1,3 @@
-import { INTERNATIONAL_MINIMUM_WAGES } from './internationalMinimumWages';
 import type { Premium, PremiumCondition, RuleSet, Threshold } from './ruleSet.types';
 import { createDayPremium, createOvertimePremium, RULE_SET_DEFAULTS, SUNDAY } from './ruleSetParts';
 import { createTimeWindow } from './timeWindow';
@@ -35,7 +34,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'MXN',
     paysOnPeriodEnd: true,
     statute: 'Ley Federal del Trabajo',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.mx,
     salary: { unit: 'day', monthlyHours: 240 },
     overtime: {
       daily: createDailyThreshold(null),
@@ -80,7 +78,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'BRL',
     usualPayPeriod: 'monthly',
     statute: 'Consolidação das Leis do Trabalho',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.br,
     salary: { unit: 'month', monthlyHours: 220 },
     overtime: {
       daily: createDailyThreshold(10),
@@ -113,7 +110,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     currency: 'ARS',
     usualPayPeriod: 'monthly',
     statute: 'Ley de Contrato de Trabajo 20.744; Ley 11.544',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.ar,
     salary: { unit: 'month', monthlyHours: 200 },
     overtime: { daily: createDailyThreshold(9), weekly: [{ hours: 48 }] },
     premiums: [
@@ -133,7 +129,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     usualPayPeriod: 'monthly',
     paysOnPeriodEnd: true,
     statute: 'Código del Trabajo; Ley 21.561',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.cl,
     salary: { unit: 'month', monthlyHours: 180 },
     overtime: {
       weekly: [
@@ -162,7 +157,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     usualPayPeriod: 'semimonthly',
     paysOnPeriodEnd: true,
     statute: 'Código Sustantivo del Trabajo; Ley 2101 de 2021; Ley 2466 de 2025',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.co,
     salary: { unit: 'month', monthlyHours: 210 },
     overtime: {
       daily: createDailyThreshold(9),
@@ -195,7 +189,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     usualPayPeriod: 'monthly',
     paysOnPeriodEnd: true,
     statute: 'Decreto Supremo 007-2002-TR; Decreto Legislativo 713',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.pe,
     salary: { unit: 'month', monthlyHours: 240 },
     overtime: {
       daily: createDailyThreshold(null),
@@ -219,7 +212,6 @@ export const LATIN_AMERICA_RULE_SETS: RuleSet[] = [
     usualPayPeriod: 'semimonthly',
     paysOnPeriodEnd: true,
     statute: 'Código de Trabajo, Ley 16-92',
-    minimums: INTERNATIONAL_MINIMUM_WAGES.do,
     salary: { unit: 'month', monthlyHours: 190.64 },
     overtime: {
       daily: createDailyThreshold(null),

@@ -26,12 +26,18 @@ export function isRegionMissing(answers: Omit<RegionAnswers, 'options'>): boolea
   return answers.needsRegionReview && getRuleSet(answers.ruleSetId).isFederal === true;
 }
 
-export function selectRegion(answers: RegionAnswers, { ruleSetId, variantId }: Region): RegionAnswers {
+export function selectRegion(
+  answers: RegionAnswers,
+  { ruleSetId, variantId }: Region,
+): RegionAnswers {
   const needsRegionReview = !variantId && listVariants(ruleSetId).length > 0;
   return { ...answers, ruleSetId, variantId, needsRegionReview };
 }
 
-export function selectVariant(answers: RegionAnswers, variantId: string | undefined): RegionAnswers {
+export function selectVariant(
+  answers: RegionAnswers,
+  variantId: string | undefined,
+): RegionAnswers {
   return { ...answers, variantId, needsRegionReview: false };
 }
 

@@ -9,13 +9,6 @@ export type OvertimeTier = 0 | 1 | 2;
 
 export type MinimumStatus = 'known' | 'federalFallback' | 'unknown';
 
-export interface MinimumWage {
-  effectiveFrom: CalendarDate;
-  minWageCents: number;
-  /** Absent where tips may not count toward the minimum. */
-  minCashWageCents?: number;
-}
-
 /** Of a threshold's cases, the last one whose `option` and `effectiveFrom` hold applies. */
 export type Threshold = readonly {
   /** `null` removes the threshold. */
@@ -157,11 +150,6 @@ export interface RuleSet {
   variantKind?: 'state' | 'age';
   /** Nearly every worker is under a state's rule set instead, so it is never a default. */
   isFederal?: boolean;
-  minimums: readonly MinimumWage[];
-  /** Replaces `minimums` for a tipped job. */
-  tippedMinimums?: readonly MinimumWage[];
-  /** Applies before the first of `minimums`. */
-  federalMinimums?: readonly MinimumWage[];
   salary?: SalaryConvention;
   overtime: OvertimeRules;
   premiums: readonly Premium[];

@@ -10,7 +10,6 @@ export const RULE_SET_DEFAULTS = {
   usualPayPeriod: 'weekly',
   workweekDays: 7,
   usesRegularRate: false,
-  minimums: [],
   premiums: [],
   notCounted: [],
 } satisfies Partial<RuleSet>;

@@ -1,7 +1,6 @@
-import type { MinimumWage, RuleSet, Threshold } from './ruleSet.types';
+import type { RuleSet, Threshold } from './ruleSet.types';
 import { US_STATE_IDS, type UsStateId } from './ruleSetIds';
 import { createOvertimePremium, MONDAY, RULE_SET_DEFAULTS, SUNDAY } from './ruleSetParts';
-import { US_MINIMUM_WAGES } from './usMinimumWages';
 
 const WEEKLY_40: Threshold = [{ hours: 40 }];
 const DAILY_8_OR_10: Threshold = [{ hours: 8 }, { hours: 10, option: 'compressedSchedule' }];
@@ -15,12 +14,9 @@ const FEDERAL: RuleSet = {
   workweekStartDay: SUNDAY,
   usesRegularRate: true,
   paysShortBreaks: true,
-  minimums: US_MINIMUM_WAGES.us,
   overtime: { weekly: WEEKLY_40 },
   premiums: [createOvertimePremium(1, 1.5), createOvertimePremium(2, 2)],
 };
-
-const STATE_MINIMUMS: Partial<Record<UsStateId, MinimumWage[]>> = US_MINIMUM_WAGES;
 
 const STATE_OVERRIDES: Partial<Record<UsStateId, Partial<RuleSet>>> = {
   'us-ak': {
@@ -80,8 +76,6 @@ function createStateRuleSet(id: UsStateId): RuleSet {
   return {
     ...FEDERAL,
     id,
-    minimums: STATE_MINIMUMS[id] ?? FEDERAL.minimums,
-    federalMinimums: FEDERAL.minimums,
     federalTableId: FEDERAL.id,
     ...STATE_OVERRIDES[id],
   };
@@ -103,8 +97,6 @@ export const US_RULE_SETS: RuleSet[] = [
     countryCode: 'PR',
     statute: 'Ley 379 de 1948; Ley 289 de 1946',
     workweekStartDay: MONDAY,
-    minimums: US_MINIMUM_WAGES['us-pr'],
-    federalMinimums: FEDERAL.minimums,
     federalTableId: FEDERAL.id,
     overtime: { daily: DAILY_8_OR_10, weekly: WEEKLY_40, seventhDay: {} },
   },

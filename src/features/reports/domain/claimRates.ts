@@ -2,7 +2,6 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum, type Minimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { getPricingRole } from '@/features/jobs/domain/roles';
-import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 
@@ -19,11 +18,11 @@ export function listAppliedRates(job: Job, shifts: readonly Shift[]): AppliedRat
   const appliedRates = new Map<string, AppliedRate>();
   for (const { roleId, date } of shifts) {
     const rate = getRate(job, roleId, date);
-    const minimum = getMinimum(getJobRuleSet(job, date), job, date, roleId);
+    const minimum = getMinimum(job, date, roleId);
     const terms = {
       role: getPricingRole(job, roleId).name,
       paidRateCents: getPaidRateCents(rate),
-      minimum,
+      minimum: minimum.minWageCents > 0 ? minimum : undefined,
     };
     const key = JSON.stringify(terms);
     const start = appliedRates.get(key)?.range.start ?? date;

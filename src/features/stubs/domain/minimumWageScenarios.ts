@@ -1,4 +1,4 @@
-import { getMinimum } from '@/features/jobs/domain/minimumWage';
+import { getMinimum, overrideMinimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { getTerms } from '@/features/jobs/domain/terms';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
@@ -6,17 +6,13 @@ import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 
 /** Pays every hour and every premium on the paid rate, as if no minimum existed. */
-function calculatePayWithoutMinimum({ job, ruleSet, recalculate }: ScenarioContext): PayBreakdown {
-  return recalculate({
-    job: { ...job, minimums: [] },
-    ruleSet: { ...ruleSet, minimums: [], tippedMinimums: [], federalMinimums: [] },
-  });
+function calculatePayWithoutMinimum({ job, recalculate }: ScenarioContext): PayBreakdown {
+  return recalculate({ job: overrideMinimum(job, { minWageCents: 0, minPaidRateCents: 0 }) });
 }
 
 /** Returns the wages of the last shift that has a tip credit, or undefined when none has. */
 function findTippedWages({
   job,
-  ruleSet,
   shifts,
   expected,
 }: ScenarioContext): { cashWageCents: number; minWageCents: number } | undefined {
@@ -24,8 +20,8 @@ function findTippedWages({
   const shift = shifts.find(({ id }) => id === shiftId);
   if (!shift) return undefined;
   const rate = getRate(job, shift.roleId, shift.date);
-  const minimum = getMinimum(ruleSet, job, shift.date, shift.roleId);
-  return minimum && { cashWageCents: getPaidRateCents(rate), minWageCents: minimum.minWageCents };
+  const minimum = getMinimum(job, shift.date, shift.roleId);
+  return { cashWageCents: getPaidRateCents(rate), minWageCents: minimum.minWageCents };
 }
 
 export function listMinimumWageScenarios(context: ScenarioContext): Scenario[] {

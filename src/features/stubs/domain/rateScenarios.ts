@@ -1,22 +1,12 @@
 import type { Rate, RateChange, Role } from '@/features/jobs/domain/job.types';
 import { getPaidRateCents, getRate, mapRates } from '@/features/jobs/domain/rates';
-import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
-import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
+import { getMinimum, overrideMinimum } from '@/features/jobs/domain/minimumWage';
+import { addDays, isDateInRange } from '@/utils/calendarDate';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 
-function removeMinimumsFrom(ruleSet: RuleSet, date: CalendarDate): RuleSet {
-  const isEarlier = ({ effectiveFrom }: Pick<RateChange, 'effectiveFrom'>): boolean =>
-    effectiveFrom < date;
-  return {
-    ...ruleSet,
-    minimums: ruleSet.minimums.filter(isEarlier),
-    tippedMinimums: ruleSet.tippedMinimums?.filter(isEarlier),
-  };
-}
-
 function listMissedRaiseScenarios(
-  { job, ruleSet, recalculate }: ScenarioContext,
+  { job, recalculate }: ScenarioContext,
   roleId: string,
   raise: RateChange,
 ): Scenario[] {
@@ -32,13 +22,14 @@ function listMissedRaiseScenarios(
     .filter((change) => change.effectiveFrom === effectiveFrom);
   const roleRaises: Rate[] = [raise];
   // A payroll that missed a raise may also have missed the new minimum that caused it.
-  const ruleSets = [ruleSet, removeMinimumsFrom(ruleSet, effectiveFrom)];
+  const oldMinimum = getMinimum(job, addDays(effectiveFrom, -1), roleId);
+  const jobs = [job, overrideMinimum(job, oldMinimum)];
   return [roleRaises, sameDayRaises].flatMap((missedRaises) => {
     const revertRate = (rate: Rate, role: Role): Rate =>
       missedRaises.includes(rate) ? getPreviousRate(role.id) : rate;
-    return ruleSets.map((staleRuleSet) => ({
+    return jobs.map((staleJob) => ({
       error,
-      pay: recalculate({ job: mapRates(job, revertRate), ruleSet: staleRuleSet }),
+      pay: recalculate({ job: mapRates(staleJob, revertRate) }),
     }));
   });
 }

@@ -68,7 +68,7 @@ export function createPayTerms(job: Job, ruleSet: RuleSet): PayTerms {
     job,
     overtimeTerms,
     ruleSet,
-    getWage: createWageLookup(job, ruleSet),
+    getWage: createWageLookup(job),
     premiums: listJobPremiums(ruleSet, overtimeTerms),
     premiumByTier: hasOnlyOvertimePremiums(ruleSet)
       ? [NO_PREMIUM, getTierPremium(1), getTierPremium(2)]

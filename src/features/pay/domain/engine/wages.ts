@@ -1,7 +1,7 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getMinimum, getMinimumStatus } from '@/features/jobs/domain/minimumWage';
+import { getMinimum, listMinimumDates } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
-import type { MinimumStatus, RuleSet } from '@/features/regions/domain/ruleSet.types';
+import type { MinimumStatus } from '@/features/regions/domain/ruleSet.types';
 import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
 
 /** The hourly figures of one role, from `startDay` until a rate or a minimum changes. */
@@ -19,33 +19,25 @@ export type WageLookup = (roleId: string, workday: number) => Wage;
 
 const EARLIEST_DATE = '0000-01-01';
 
-function createWage(job: Job, ruleSet: RuleSet, roleId: string, date: CalendarDate): Wage {
+function createWage(job: Job, roleId: string, date: CalendarDate): Wage {
   const rate = getRate(job, roleId, date);
   const paidRateCents = getPaidRateCents(rate);
-  const minimum = getMinimum(ruleSet, job, date, roleId);
-  const { minWageCents = 0, minPaidRateCents = 0 } = minimum ?? {};
+  const { minWageCents, minPaidRateCents, isConfirmed } = getMinimum(job, date, roleId);
   return {
     startDay: toEpochDay(date),
     paidRateCents,
     minWageCents,
     fullRateCents: Math.max(paidRateCents, minWageCents),
     maxTipCreditCents: Math.max(0, minWageCents - Math.max(paidRateCents, minPaidRateCents)),
-    minimumStatus: getMinimumStatus(minimum),
+    minimumStatus: isConfirmed ? 'known' : 'unknown',
   };
 }
 
 /** Resolves a role's wage once per change of rate or minimum instead of once per shift. */
-export function createWageLookup(job: Job, ruleSet: RuleSet): WageLookup {
-  const { minimums, tippedMinimums = [], federalMinimums = [] } = ruleSet;
-  const changeDates = [
-    ...job.terms,
-    ...job.roles.flatMap((role) => role.rates),
-    ...job.minimums,
-    ...minimums,
-    ...tippedMinimums,
-    ...federalMinimums,
-  ]
-    .flatMap((row) => ('effectiveFrom' in row && row.effectiveFrom) || [])
+export function createWageLookup(job: Job): WageLookup {
+  const changeDates = job.roles
+    .flatMap(({ rates: [, ...changes] }) => changes.map(({ effectiveFrom }) => effectiveFrom))
+    .concat(listMinimumDates(job))
     .sort();
   const latestByRole = new Map<string, { wage: Wage; nextChangeDay: number }>();
 
@@ -56,7 +48,7 @@ export function createWageLookup(job: Job, ruleSet: RuleSet): WageLookup {
     }
     const startDate = changeDates.findLast((date) => toEpochDay(date) <= workday);
     const nextDate = changeDates.find((date) => toEpochDay(date) > workday);
-    const wage = createWage(job, ruleSet, roleId, startDate ?? EARLIEST_DATE);
+    const wage = createWage(job, roleId, startDate ?? EARLIEST_DATE);
     latestByRole.set(roleId, { wage, nextChangeDay: nextDate ? toEpochDay(nextDate) : Infinity });
     return wage;
   };
