@@ -1,5 +1,5 @@
-import { type ShiftAction, shiftActionSchema } from '@/features/clock/domain/shiftAction.types';
-import { shiftSnapshotSchema } from '@/features/clock/domain/shiftSnapshot.types';
+import { queuedActionSchema, type ShiftAction } from '@/features/clock/domain/shiftAction.types';
+import { storedSnapshotSchema } from '@/features/clock/domain/shiftSnapshot.types';
 import type { ActivityBridge } from '@/features/clock/infrastructure/deviceShiftActivity';
 import type { ActionFile } from '@/features/clock/infrastructure/shiftActivityModule';
 import type { BaseServices } from '@/services/services.types';
@@ -17,6 +17,8 @@ export interface LockScreen {
   /** An outdated view passes the `shift` that it still shows. */
   tapEnd(shift?: ShiftReference): void;
   queueUnreadableAction(): void;
+  /** Changes the phone's setting for the lock-screen timer. */
+  setTimerAllowed(isAllowed: boolean): void;
 }
 
 /** An in-memory stand-in for the queue and the snapshot of modules/shift-activity. */
@@ -28,6 +30,7 @@ export function createFakeActivityBridge({ clock, createId }: BridgeServices): {
   let actionFiles: ActionFile[] = [];
   let snapshotJson: string | null = null;
   let queuedAtMs = 0;
+  let isTimerAllowed = true;
 
   function queueFile(createJson: (actionId: string) => string): void {
     queuedAtMs = Math.max(clock.getNowMs(), queuedAtMs + 1);
@@ -44,10 +47,10 @@ export function createFakeActivityBridge({ clock, createId }: BridgeServices): {
   function getShift(): ShiftReference | undefined {
     let shift: ShiftReference | undefined = parseJson(
       snapshotJson,
-      shiftSnapshotSchema,
+      storedSnapshotSchema,
     )?.runningShift;
     for (const { json } of actionFiles) {
-      const action = parseJson(json, shiftActionSchema);
+      const action = parseJson(json, queuedActionSchema);
       if (action?.kind === 'start') shift ??= action;
       else if (action?.shiftId === shift?.shiftId) shift = undefined;
     }
@@ -64,6 +67,7 @@ export function createFakeActivityBridge({ clock, createId }: BridgeServices): {
       async writeSnapshot(json) {
         snapshotJson = json;
       },
+      isLockScreenTimerAllowed: async () => isTimerAllowed,
       addListener(_eventName, listener) {
         listeners.add(listener);
         return { remove: () => listeners.delete(listener) };
@@ -72,12 +76,15 @@ export function createFakeActivityBridge({ clock, createId }: BridgeServices): {
     lockScreen: {
       getShift,
       tapStart() {
-        const job = parseJson(snapshotJson, shiftSnapshotSchema)?.startJob;
+        const job = parseJson(snapshotJson, storedSnapshotSchema)?.startJob;
         if (!job || getShift()) return;
         queueAction({ kind: 'start', shiftId: createId(), jobId: job.jobId, roleId: job.roleId });
       },
       tapEnd(shift = getShift()) {
         if (shift) queueAction({ kind: 'end', shiftId: shift.shiftId, jobId: shift.jobId });
+      },
+      setTimerAllowed(isAllowed) {
+        isTimerAllowed = isAllowed;
       },
       queueUnreadableAction: () => queueFile(() => '{"schemaVersion":'),
     },

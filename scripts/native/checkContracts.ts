@@ -7,8 +7,9 @@ import {
   snapshotLabelsSchema,
   snapshotShiftSchema,
 } from '@/features/clock/domain/shiftSnapshot.types';
+import { deriveRoleId } from '@/features/jobs/domain/roles';
 
-import { assertSameItems } from './assertions';
+import { assertFileIncludes, assertSameItems } from './assertions';
 import {
   findType,
   listKotlinFields,
@@ -53,5 +54,14 @@ export function checkRecordFields(): void {
     for (const keys of listKotlinJsonKeys(dataClass)) {
       assertSameItems(keys, Object.keys(shape), `The JSON of Kotlin ${typeName}`);
     }
+  }
+}
+
+/** After an update, the widget reads a version 1 snapshot until the app first runs. */
+export function checkRoleIdDerivation(): void {
+  for (const fileName of ['ShiftModels.swift', 'ShiftModels.kt']) {
+    const [filePath = fileName] = listFiles('modules', fileName);
+    assertFileIncludes(filePath, `"${deriveRoleId(undefined)}"`);
+    assertFileIncludes(filePath, `"${deriveRoleId('')}" + `);
   }
 }

@@ -7,7 +7,7 @@ import { runExpo } from '../expoCli';
 import { checkAndroidProject } from './checkAndroidProject';
 import { checkAndroidResources, checkWidgetHeight } from './checkAndroidResources';
 import { checkAsyncStoragePatch } from './checkAsyncStoragePatch';
-import { checkModuleInterfaces, checkRecordFields } from './checkContracts';
+import { checkModuleInterfaces, checkRecordFields, checkRoleIdDerivation } from './checkContracts';
 import { checkIosProject } from './checkIosProject';
 import { checkAutolinking } from './localModules';
 import { checkSyntax, listFiles } from './sourceFiles';
@@ -36,6 +36,7 @@ async function checkNativeCode(): Promise<void> {
   checkSyntax();
   checkModuleInterfaces();
   checkRecordFields();
+  checkRoleIdDerivation();
   await checkAndroidResources();
   checkWidgetHeight();
   checkAsyncStoragePatch();

@@ -10,6 +10,8 @@ export interface ShiftActivity {
   readSnapshot(): Promise<ShiftSnapshot | undefined>;
   /** Stores `snapshot` and redraws the native views. */
   writeSnapshot(snapshot: ShiftSnapshot): Promise<void>;
+  /** False when the user has turned off Live Activities on iOS, or the notification on Android. */
+  isLockScreenTimerAllowed(): Promise<boolean>;
   /** Calls `listener` when an action is queued while JavaScript runs, until unsubscribed. */
   subscribe(listener: () => void): () => void;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deriveRoleId } from '@/features/jobs/domain/roles';
 import { instantSchema } from '@/utils/localTime';
 
 export const snapshotShiftSchema = z.object({
@@ -42,3 +43,13 @@ export const shiftSnapshotSchema = z.object({
   labels: snapshotLabelsSchema,
 });
 export type ShiftSnapshot = z.infer<typeof shiftSnapshotSchema>;
+
+const version1JobSchema = snapshotJobSchema
+  .omit({ roleId: true })
+  .extend({ role: z.string().optional() })
+  .transform(({ role, ...job }): SnapshotJob => ({ ...job, roleId: deriveRoleId(role) }));
+
+/** Also reads the snapshot that an earlier release left. */
+export const storedSnapshotSchema = shiftSnapshotSchema.extend({
+  startJob: z.union([snapshotJobSchema, version1JobSchema]).optional(),
+});

@@ -2,7 +2,7 @@ import { parseJson } from '@/utils/json';
 
 import { type PendingAction, queuedActionSchema } from '../domain/shiftAction.types';
 import type { ShiftActivity } from '../domain/shiftActivity.types';
-import { shiftSnapshotSchema } from '../domain/shiftSnapshot.types';
+import { storedSnapshotSchema } from '../domain/shiftSnapshot.types';
 import {
   type ActionFile,
   loadShiftActivityModule,
@@ -11,7 +11,12 @@ import {
 
 export type ActivityBridge = Pick<
   ShiftActivityModule,
-  'listPendingActions' | 'acknowledgeActions' | 'readSnapshot' | 'writeSnapshot' | 'addListener'
+  | 'listPendingActions'
+  | 'acknowledgeActions'
+  | 'readSnapshot'
+  | 'writeSnapshot'
+  | 'isLockScreenTimerAllowed'
+  | 'addListener'
 >;
 
 function parseActionFile({ actionId, json }: ActionFile): PendingAction {
@@ -31,8 +36,9 @@ export function createDeviceShiftActivity(
       return pendingActions.sort((first, second) => first.queuedAtMs - second.queuedAtMs);
     },
     acknowledgeActions: (actionIds) => bridge.acknowledgeActions(actionIds),
-    readSnapshot: async () => parseJson(await bridge.readSnapshot(), shiftSnapshotSchema),
+    readSnapshot: async () => parseJson(await bridge.readSnapshot(), storedSnapshotSchema),
     writeSnapshot: (snapshot) => bridge.writeSnapshot(JSON.stringify(snapshot)),
+    isLockScreenTimerAllowed: () => bridge.isLockScreenTimerAllowed(),
     subscribe(listener) {
       const subscription = bridge.addListener('onActionQueued', listener);
       return () => subscription.remove();
