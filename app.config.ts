@@ -79,7 +79,7 @@ const config: ExpoConfig = {
     ],
     ['expo-image-picker', { microphonePermission: false }],
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#EF7725' }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-splash-screen',

@@ -13,12 +13,13 @@ import type { Services } from '@/services/services.types';
 import { App } from './App';
 
 const baseServices = createBaseServices();
+const expoServices = createExpoServices();
 const services: Services = {
   ...baseServices,
-  ...createExpoServices(),
+  ...expoServices,
   billing: createDeviceBilling(baseServices),
   shiftActivity: createDeviceShiftActivity(),
-  notifier: createDeviceNotifier(baseServices.storage),
+  notifier: createDeviceNotifier(expoServices.files),
 };
 
 void preventAutoHideAsync();

@@ -18,15 +18,16 @@ async function loadExpoServices(): Promise<ExpoServices> {
 
 export async function createDevEnvironment(): Promise<DevEnvironment> {
   const baseServices = createBaseServices();
+  const expoServices = await loadExpoServices();
   const { billing, actions: billingActions } = await createDevBilling(baseServices);
   const {
     shiftActivity,
     notifier,
     actions: activityActions,
-  } = await createDevActivity(baseServices);
+  } = await createDevActivity(baseServices, expoServices.files);
   const services = {
     ...baseServices,
-    ...(await loadExpoServices()),
+    ...expoServices,
     billing,
     shiftActivity,
     notifier,

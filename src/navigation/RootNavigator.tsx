@@ -11,6 +11,7 @@ import { ImportScreen } from '@/screens/import/ImportScreen';
 import { JobFormScreen } from '@/screens/jobs/JobFormScreen';
 import { JobsScreen } from '@/screens/jobs/JobsScreen';
 import { StubHistoryScreen } from '@/screens/pay/StubHistoryScreen';
+import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useRecords } from '@/services/useRecords';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Reports" component={ReportsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
             {/* A modal presentation would draw these above the app lock. */}
             <Stack.Group

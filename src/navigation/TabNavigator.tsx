@@ -8,6 +8,7 @@ import { TodayScreen } from '@/screens/today/TodayScreen';
 
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './navigation.types';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
  * it can freeze a tab before hiding it, and that tab then stays on top (react-native-screens#4518).
  */
 export function TabNavigator(): ReactElement {
+  useReminderTaps();
   return (
     <Tabs.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}

@@ -39,6 +39,7 @@ export type RootStackParamList = {
   Reports: { claimJobId: string } | undefined;
   Import: undefined;
   Settings: undefined;
+  Reminders: undefined;
   Backup: undefined;
   Paywall: { feature?: PaidFeature };
 };

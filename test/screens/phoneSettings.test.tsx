@@ -52,3 +52,41 @@ it("passes the app's theme to native dialogs", async () => {
 
   expect(setNativeTheme).toHaveBeenLastCalledWith('dark');
 });
+
+describe('with the lock-screen timer turned off', () => {
+  const MESSAGE = /^The lock-screen timer is off/;
+  let services;
+
+  function setTimerAllowed(isAllowed) {
+    services.shiftActivity.lockScreen.setTimerAllowed(isAllowed);
+    return flushUpdates(() => services.lifecycle.setStatus('active'));
+  }
+
+  beforeEach(async () => {
+    services = await renderApp();
+    await setTimerAllowed(false);
+  });
+
+  it('says nothing while no shift runs', () => {
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
+
+  it("links to the phone's settings during a shift", async () => {
+    await pressControl('Start shift');
+
+    await pressControl('Open phone settings');
+
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['allowed', () => setTimerAllowed(true)],
+    ['dismissed', () => pressControl('Got it')],
+  ])('removes the notice once it is %s', async (_, respond) => {
+    await pressControl('Start shift');
+
+    await respond();
+
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
+});

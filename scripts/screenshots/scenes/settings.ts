@@ -13,6 +13,19 @@ async function openPaywall(driver: Driver): Promise<void> {
 export const scenes: Scenes = {
   paywall: openPaywall,
   settings: openSettings,
+  reminders: async (driver) => {
+    const { page, t } = driver;
+    await openSettings(driver);
+    await driver.pressControl(t('reminders.title'));
+    await page.getByRole('switch', { name: t('reminders.tips.title') }).click();
+    await page.getByRole('group', { name: t('reminders.tips.weekdays') }).waitFor();
+  },
+  'timer-off': async ({ page, pressControl, runDevAction, t }) => {
+    await runDevAction('Turn off the lock-screen timer');
+    await runDevAction('Load one shift');
+    await pressControl(t('today.startShift'));
+    await page.getByText(t('activity.timerOff.android')).waitFor();
+  },
   'app-lock': async (driver) => {
     const { page, t } = driver;
     await openSettings(driver);

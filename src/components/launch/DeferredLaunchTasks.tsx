@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { useOrphanPhotoCleanup } from '@/features/photos/application/useOrphanPhotoCleanup';
+import { useReminderSchedule } from '@/features/reminders/application/useReminderSchedule';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 
@@ -18,6 +19,7 @@ export function DeferredLaunchTasks(): null {
 
   useEffect(() => deleteTemporaryFiles(files), [files]);
   useOrphanPhotoCleanup();
+  useReminderSchedule();
 
   return null;
 }

@@ -65,7 +65,7 @@ export function PhotoSection({ target, isBusy, onBusyChange }: PhotoSectionProps
           title={t('photos.denied.title')}
           message={t('photos.denied.message')}
           actions={[
-            { label: t('photos.denied.openSettings'), onPress: () => void openSystemSettings() },
+            { label: t('common.openPhoneSettings'), onPress: () => void openSystemSettings() },
           ]}
         />
       )}

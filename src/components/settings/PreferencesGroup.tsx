@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockSwitchRow } from '@/components/lock/LockSwitchRow';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { LANGUAGES, type Settings, THEME_MODES } from '@/features/settings/domain/settings.types';
@@ -14,6 +16,7 @@ import { ChoiceRow } from './ChoiceRow';
 
 export function PreferencesGroup(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { database } = useServices();
   const settings = useRecords((records) => records.settings);
   const { runSave } = useSave();
@@ -40,6 +43,12 @@ export function PreferencesGroup(): ReactElement {
         options={THEME_MODES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
         value={settings.themeMode}
         onChange={(themeMode) => saveSettings({ themeMode })}
+      />
+      <ListRow
+        variant="plain"
+        icon="notifications-outline"
+        title={t('reminders.title')}
+        onPress={() => navigation.navigate('Reminders')}
       />
       <LockSwitchRow />
     </ListGroup>

@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ChipProps extends ButtonAction {
-  role?: 'button' | 'radio';
+  role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
   isSelected?: boolean;
   icon?: IconName;
@@ -37,7 +37,7 @@ export function Chip({
     <Touchable
       label={accessibilityLabel}
       role={role}
-      aria-checked={role === 'radio' ? isSelected : undefined}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.target}
     >

@@ -13,6 +13,7 @@ import pay from './en/pay.json';
 import pdf from './en/pdf.json';
 import photos from './en/photos.json';
 import regions from './en/regions.json';
+import reminders from './en/reminders.json';
 import reports from './en/reports.json';
 import settings from './en/settings.json';
 import shifts from './en/shifts.json';
@@ -37,6 +38,7 @@ export const en = {
   pay,
   photos,
   regions,
+  reminders,
   reports,
   settings,
   shifts,

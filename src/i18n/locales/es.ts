@@ -13,6 +13,7 @@ import pay from './es/pay.json';
 import pdf from './es/pdf.json';
 import photos from './es/photos.json';
 import regions from './es/regions.json';
+import reminders from './es/reminders.json';
 import reports from './es/reports.json';
 import settings from './es/settings.json';
 import shifts from './es/shifts.json';
@@ -37,6 +38,7 @@ export const es = {
   pay,
   photos,
   regions,
+  reminders,
   reports,
   settings,
   shifts,

@@ -13,6 +13,7 @@ import pay from './fr/pay.json';
 import pdf from './fr/pdf.json';
 import photos from './fr/photos.json';
 import regions from './fr/regions.json';
+import reminders from './fr/reminders.json';
 import reports from './fr/reports.json';
 import settings from './fr/settings.json';
 import shifts from './fr/shifts.json';
@@ -37,6 +38,7 @@ export const fr = {
   pay,
   photos,
   regions,
+  reminders,
   reports,
   settings,
   shifts,

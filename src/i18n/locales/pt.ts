@@ -13,6 +13,7 @@ import pay from './pt/pay.json';
 import pdf from './pt/pdf.json';
 import photos from './pt/photos.json';
 import regions from './pt/regions.json';
+import reminders from './pt/reminders.json';
 import reports from './pt/reports.json';
 import settings from './pt/settings.json';
 import shifts from './pt/shifts.json';
@@ -37,6 +38,7 @@ export const pt = {
   pay,
   photos,
   regions,
+  reminders,
   reports,
   settings,
   shifts,

@@ -13,7 +13,7 @@ import { getSchedulePeriod } from './payPeriod';
 import { getTerms } from './terms';
 import type { MonthPayday, PayPeriodKind, PaySchedule } from './terms.types';
 
-const MAX_PAYDAY_OFFSET_DAYS = 60;
+export const MAX_PAYDAY_OFFSET_DAYS = 60;
 
 function resolveMonthPayday(
   { monthOffset, dayOfMonth }: MonthPayday,

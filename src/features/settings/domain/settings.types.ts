@@ -1,12 +1,21 @@
 import { z } from 'zod';
 
-import { instantSchema } from '@/utils/localTime';
+import { instantSchema, minuteOfDaySchema } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 
 export const LANGUAGES = ['en', 'es', 'fr', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
+
+const reminderSettingsSchema = z.object({
+  tipsEnabled: z.boolean(),
+  /** The workdays that get the tips reminder. 0 is Sunday. */
+  tipsWeekdays: z.array(z.int().min(0).max(6)),
+  tipsMinuteOfDay: minuteOfDaySchema,
+  paydayEnabled: z.boolean(),
+});
+export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
 export const settingsSchema = z.object({
   /** Absent: follow the phone's language. */
@@ -17,6 +26,9 @@ export const settingsSchema = z.object({
   activeJobId: recordIdSchema.optional(),
   /** The job that stays usable on the free tier when there are several. */
   freeTierJobId: recordIdSchema.optional(),
+  reminders: reminderSettingsSchema.optional(),
+  reminderOfferAnswered: z.boolean().optional(),
+  timerOffNoticeDismissed: z.boolean().optional(),
   workerName: z.string().optional(),
   workerAddress: z.string().optional(),
   lastBackupAtMs: instantSchema.optional(),
