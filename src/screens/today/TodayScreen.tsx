@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActivityNotices } from '@/components/activity/ActivityNotices';
+import { TimerOffNotice } from '@/components/activity/TimerOffNotice';
 import { BackupReminder } from '@/components/backup/BackupReminder';
 import { FreeJobNotice } from '@/components/billing/FreeJobNotice';
 import { DraftRecoveryNotice } from '@/components/editor/DraftRecoveryNotice';
 import { TabScrollView } from '@/components/layout/TabLayout';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { DamagedDataNotice } from '@/components/storage/DamagedDataNotice';
 import { PeriodSummaryCard } from '@/components/today/PeriodSummaryCard';
 import { QuickActions } from '@/components/today/QuickActions';
@@ -49,6 +51,8 @@ export function TodayScreen(): ReactElement {
         <DraftRecoveryNotice />
         <FreeJobNotice />
         <FadeIn>{renderClock()}</FadeIn>
+        <TimerOffNotice />
+        <ReminderOffer />
         {job && (
           <FadeIn index={1}>
             <PeriodSummaryCard job={job} />
