@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 
+import { OpenQuestionsCard } from '@/components/questions/OpenQuestionsCard';
 import { StubButton } from '@/components/stubs/StubButton';
 import { StubResult } from '@/components/stubs/StubResult';
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -11,7 +12,6 @@ import {
   explainGross,
   explainPayLine,
   explainRounding,
-  explainShortBreaks,
   type PayExplanation,
 } from '@/features/pay/application/payExplanations';
 import { getPeriodPay } from '@/features/pay/application/payQueries';
@@ -22,10 +22,8 @@ import { useRecords } from '@/services/useRecords';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { EmptyPeriod } from './EmptyPeriod';
-import { MinimumWageNotice } from './MinimumWageNotice';
 import { PayBreakdownCard } from './PayBreakdownCard';
 import { PayExplanationModal } from './PayExplanationModal';
-import { PayHints } from './PayHints';
 import { PaySummaryCard } from './PaySummaryCard';
 import { ShortfallNotice } from './ShortfallNotice';
 import { WeekSubtotalsCard } from './WeekSubtotalsCard';
@@ -50,7 +48,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
   if (!pay) return <LoadingState />;
 
   const { earnings, breakdown, insights, cardTipsCents, records } = pay;
-  const { grossCents, minimumStatus, weeks } = breakdown;
+  const { grossCents, weeks } = breakdown;
   const { roundingEffectCents } = insights;
   const context = { job, records, period, locale };
 
@@ -62,10 +60,8 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
       <FadeIn>
         <PaySummaryCard job={job} period={period} earnings={earnings} />
         {breakdown.shortfallCents > 0 && <ShortfallNotice job={job} breakdown={breakdown} />}
-        {minimumStatus !== 'known' && (
-          <MinimumWageNotice job={job} period={period} status={minimumStatus} />
-        )}
         {stub && <StubResult job={job} stub={stub} />}
+        <OpenQuestionsCard job={job} period={period} />
       </FadeIn>
       <FadeIn index={1}>
         <PayBreakdownCard
@@ -82,11 +78,6 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
       </FadeIn>
       <FadeIn index={2}>
         {!stub && <StubButton job={job} period={period} />}
-        <PayHints
-          job={job}
-          insights={insights}
-          onPressShortBreaks={(breaks) => setExplanation(explainShortBreaks(breaks, context))}
-        />
         {weeks.length > 1 && <WeekSubtotalsCard weeks={weeks} currency={job.currency} />}
       </FadeIn>
       {explanation && (

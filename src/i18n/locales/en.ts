@@ -12,6 +12,7 @@ import onboarding from './en/onboarding.json';
 import pay from './en/pay.json';
 import pdf from './en/pdf.json';
 import photos from './en/photos.json';
+import questions from './en/questions.json';
 import regions from './en/regions.json';
 import reminders from './en/reminders.json';
 import reports from './en/reports.json';
@@ -37,6 +38,7 @@ export const en = {
   onboarding,
   pay,
   photos,
+  questions,
   regions,
   reminders,
   reports,

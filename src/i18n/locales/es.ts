@@ -12,6 +12,7 @@ import onboarding from './es/onboarding.json';
 import pay from './es/pay.json';
 import pdf from './es/pdf.json';
 import photos from './es/photos.json';
+import questions from './es/questions.json';
 import regions from './es/regions.json';
 import reminders from './es/reminders.json';
 import reports from './es/reports.json';
@@ -37,6 +38,7 @@ export const es = {
   onboarding,
   pay,
   photos,
+  questions,
   regions,
   reminders,
   reports,

@@ -12,6 +12,7 @@ import onboarding from './fr/onboarding.json';
 import pay from './fr/pay.json';
 import pdf from './fr/pdf.json';
 import photos from './fr/photos.json';
+import questions from './fr/questions.json';
 import regions from './fr/regions.json';
 import reminders from './fr/reminders.json';
 import reports from './fr/reports.json';
@@ -37,6 +38,7 @@ export const fr = {
   onboarding,
   pay,
   photos,
+  questions,
   regions,
   reminders,
   reports,

@@ -12,6 +12,7 @@ import onboarding from './pt/onboarding.json';
 import pay from './pt/pay.json';
 import pdf from './pt/pdf.json';
 import photos from './pt/photos.json';
+import questions from './pt/questions.json';
 import regions from './pt/regions.json';
 import reminders from './pt/reminders.json';
 import reports from './pt/reports.json';
@@ -37,6 +38,7 @@ export const pt = {
   onboarding,
   pay,
   photos,
+  questions,
   regions,
   reminders,
   reports,

@@ -79,6 +79,8 @@ export const jobSchema = z.object({
   minimums: z.array(typedMinimumSchema),
   /** True until the user has been asked for the variant and options of the job's rule set. */
   needsRegionReview: z.boolean().optional(),
+  /** The user has said that a shift belongs to the day on which it starts. */
+  isWorkdayConfirmed: z.boolean().optional(),
   /** Added to the bundled holidays. */
   holidays: z.array(calendarDateSchema),
   specialHolidays: z.array(calendarDateSchema),

@@ -7,7 +7,6 @@ import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import type { PayLine, PayLineKind, PayRecords } from '../domain/pay.types';
-import type { ShortUnpaidBreaks } from '../domain/payInsights';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { describePayLine, formatMinuteArithmetic } from './payLineText';
 import { getLineMinutes, listRequiredShifts } from './payQueries';
@@ -131,19 +130,5 @@ export function explainRounding(
     shifts: listRequiredShifts(job, records, period)
       .filter((shift) => isDateInRange(shift.date, period) && getEffectMinutes(shift) !== 0)
       .map((shift) => ({ shift, share: formatSignedDuration(getEffectMinutes(shift)) })),
-  };
-}
-
-export function explainShortBreaks(
-  { valueCents, shifts }: ShortUnpaidBreaks,
-  { job, locale }: ExplanationContext,
-): PayExplanation {
-  const { t } = locale;
-  const { formatMoney, formatDuration } = locale.formatter;
-  return {
-    title: t('pay.shortBreaks.title'),
-    amount: formatMoney(valueCents, job.currency),
-    rules: [t('pay.shortBreaks.rule')],
-    shifts: shifts.map(({ shift, minutes }) => ({ shift, share: formatDuration(minutes) })),
   };
 }

@@ -30,7 +30,7 @@ export function getVariantQuestion(ruleSetId: string, t: TFunction): string {
   return t(`regions.variantQuestions.${getRuleSet(ruleSetId).variantKind ?? 'area'}`);
 }
 
-/** Lists the answer that selects no variant, then the variants by name. */
+/** Lists the answer that selects no variant, unless the variants are states, then each by name. */
 export function listVariantAnswers(ruleSetId: string, { language, t }: Locale): VariantAnswer[] {
   const variants = listVariants(ruleSetId);
   if (!variants[0]) return [];
@@ -39,10 +39,11 @@ export function listVariantAnswers(ruleSetId: string, { language, t }: Locale): 
   const answers = variants
     .map(({ id, seriesId }) => ({ variantId: id, name: t(`regions.variants.${seriesId}`) }))
     .sort((first, second) => collator.compare(first.name, second.name));
-  return [
-    { variantId: undefined, name: t(`regions.noVariant.${variants[0].tableId}`) },
-    ...answers,
-  ];
+  if (getRuleSet(ruleSetId).variantKind === 'state') return answers;
+  const name = t(`regions.noVariant.${variants[0].tableId}`, {
+    defaultValue: t('regions.names.custom'),
+  });
+  return [{ variantId: undefined, name }, ...answers];
 }
 
 /** Returns "Minimum wage $17.05, or $12.96 before tips.", or undefined where none is bundled. */

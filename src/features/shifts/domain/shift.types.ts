@@ -137,7 +137,7 @@ export const shiftSchema = shiftValuesSchema.extend({
   /** When the user first entered tips, or said that there were none. */
   tipsEnteredAtMs: instantSchema.optional(),
   /** The questions about this shift that Pay does not ask again. */
-  answeredQuestions: z.array(z.enum(['mealBreak', 'timeOfDay'])).optional(),
+  answeredQuestions: z.array(z.enum(['mealBreak', 'shortBreaks', 'timeOfDay'])).optional(),
   /** Identifies the import that created the shift. */
   importId: recordIdSchema.optional(),
   history: z.array(editEntrySchema),

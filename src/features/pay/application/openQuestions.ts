@@ -1,0 +1,65 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import { type DateRange, isDateInRange } from '@/utils/calendarDate';
+
+import { calculatePay } from '../domain/calculatePay';
+import type { PayRecords } from '../domain/pay.types';
+import {
+  listMealBreakQuestions,
+  listShortBreakQuestions,
+} from '../domain/questions/breakQuestions';
+import { listHolidayPayQuestions } from '../domain/questions/holidayPayQuestion';
+import { listHolidayQuestions } from '../domain/questions/holidayQuestion';
+import { listMinimumQuestions } from '../domain/questions/minimumQuestion';
+import type { OpenQuestion, QuestionContext } from '../domain/questions/question.types';
+import { listRegionQuestions } from '../domain/questions/regionQuestion';
+import { listTimeOfDayQuestions, listWorkdayQuestions } from '../domain/questions/timeQuestions';
+import { getEarnings, getPayBreakdown, listRequiredShifts } from './payQueries';
+
+function createQuestionContext(job: Job, records: PayRecords, period: DateRange): QuestionContext {
+  const requiredShifts = listRequiredShifts(job, records, period);
+
+  function calculateChangeCents(changedJob: Job, editedShifts: readonly Shift[] = []): number {
+    const shifts = requiredShifts.map(
+      (shift) => editedShifts.find(({ id }) => id === shift.id) ?? shift,
+    );
+    return (
+      calculatePay(changedJob, shifts, period).grossCents -
+      getPayBreakdown(job, records, period).grossCents
+    );
+  }
+
+  return {
+    job,
+    records,
+    period,
+    shifts: requiredShifts.filter(({ date }) => isDateInRange(date, period)),
+    requiredShifts,
+    getBreakdown: (range) => getPayBreakdown(job, records, range),
+    getNetTipsCents: (range) => getEarnings([job], records, range).netTipsCents,
+    calculateChangeCents,
+  };
+}
+
+/** Lists what can change the pay of `period` and that the user has not answered yet. */
+export function listOpenQuestions(
+  job: Job,
+  records: PayRecords,
+  period: DateRange,
+): OpenQuestion[] {
+  const context = createQuestionContext(job, records, period);
+  const regionQuestions = listRegionQuestions(context);
+  // The region selects the minimum and the holidays, so those questions wait for its answer.
+  const legalDataQuestions =
+    regionQuestions.length > 0
+      ? regionQuestions
+      : [...listMinimumQuestions(context), ...listHolidayQuestions(context)];
+  return [
+    ...legalDataQuestions,
+    ...listMealBreakQuestions(context),
+    ...listHolidayPayQuestions(context),
+    ...listTimeOfDayQuestions(context),
+    ...listShortBreakQuestions(context),
+    ...listWorkdayQuestions(context),
+  ];
+}

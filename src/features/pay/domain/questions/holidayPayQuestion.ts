@@ -1,0 +1,96 @@
+import { findHoliday } from '@/features/jobs/domain/holidays';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getJobRuleSet, getTerms } from '@/features/jobs/domain/terms';
+import type { HolidayPayRule } from '@/features/regions/domain/ruleSet.types';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  getWeekday,
+  getWeekRange,
+  isDateInRange,
+  listDates,
+} from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
+
+import type { PayLineKind } from '../pay.types';
+import type { HolidayPayQuestion, QuestionContext } from './question.types';
+
+/** The lines that are not wages here, unless a rule's `includes` names them. */
+const EXCLUDED_LINE_KINDS: readonly PayLineKind[] = [
+  'dailyOvertime',
+  'weeklyOvertime',
+  'doubleTime',
+  'wageSupplement',
+  'mealDeduction',
+  'deductionLimit',
+];
+
+function getPrecedingRange(date: CalendarDate, dayCount: number): DateRange {
+  return { start: addDays(date, -dayCount), end: addDays(date, -1) };
+}
+
+function getLookbackRange(job: Job, rule: HolidayPayRule, date: CalendarDate): DateRange {
+  const weekStart = getWeekRange(date, getTerms(job, date).workweekStartDay).start;
+  return getPrecedingRange(rule.lookbackEnd === 'workweek' ? weekStart : date, rule.lookbackDays);
+}
+
+function listWorkedDates({ job, records }: QuestionContext, range: DateRange): CalendarDate[] {
+  return [...new Set(listJobShifts(job.id, records.shiftsByMonth, range).map(({ date }) => date))];
+}
+
+function listPaidLeaveDates({ job, records }: QuestionContext, range: DateRange): CalendarDate[] {
+  return records.payItems
+    .filter(
+      ({ jobId, kind, date }) =>
+        jobId === job.id && kind === 'paidLeave' && isDateInRange(date, range),
+    )
+    .map(({ date }) => date);
+}
+
+function isRegularWeekday(
+  context: QuestionContext,
+  rule: HolidayPayRule,
+  date: CalendarDate,
+): boolean {
+  if (!rule.regularWeekday) return true;
+  const { minCount, weekCount } = rule.regularWeekday;
+  const workedDates = listWorkedDates(context, getPrecedingRange(date, weekCount * 7));
+  return workedDates.filter((day) => getWeekday(day) === getWeekday(date)).length >= minCount;
+}
+
+/** Returns an average day's earnings in `range`, or 0 when it has too few paid days. */
+function calculateAverageDayCents(
+  context: QuestionContext,
+  rule: HolidayPayRule,
+  range: DateRange,
+): number {
+  const paidDayCount = new Set([
+    ...listWorkedDates(context, range),
+    ...(rule.includes === 'paidLeave' ? listPaidLeaveDates(context, range) : []),
+  ]).size;
+  if (paidDayCount < (rule.minPaidDays ?? 1)) return 0;
+
+  const lines = context
+    .getBreakdown(range)
+    .lines.filter(({ kind }) => kind === rule.includes || !EXCLUDED_LINE_KINDS.includes(kind));
+  const tipsCents = rule.includes === 'netTips' ? context.getNetTipsCents(range) : 0;
+  const earningsCents = sumBy(lines, ({ amountCents }) => amountCents) + tipsCents;
+  return Math.round(earningsCents / (rule.divisor ?? paidDayCount));
+}
+
+/** Proposes pay for each holiday of the period that has no answer and no paid leave yet. */
+export function listHolidayPayQuestions(context: QuestionContext): HolidayPayQuestion[] {
+  const { job, period } = context;
+  return listDates(period).flatMap((date): HolidayPayQuestion[] => {
+    const rule = getJobRuleSet(job, date).holidayPay;
+    if (!rule || !findHoliday(job, date) || job.answeredHolidayPayDates?.includes(date)) return [];
+    const isPaid = listPaidLeaveDates(context, period).includes(date);
+    if (isPaid || !isRegularWeekday(context, rule, date)) return [];
+
+    const lookbackRange = getLookbackRange(job, rule, date);
+    const amountCents = calculateAverageDayCents(context, rule, lookbackRange);
+    return amountCents > 0 ? [{ kind: 'holidayPay', date, lookbackRange, amountCents }] : [];
+  });
+}
