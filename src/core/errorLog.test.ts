@@ -32,3 +32,20 @@ it('keeps the latest 30 entries', async () => {
   const entries = await readErrorLog(storage);
   expect([entries.length, entries[0].operation]).toEqual([30, 'operation6']);
 });
+
+it('keeps one entry for an error that repeats', async () => {
+  const storage = await connectTestLog();
+  const error = new Error();
+  for (const operation of ['readMonth', 'saveShift', 'readMonth']) logError(operation, error);
+  expect(await readErrorLog(storage)).toMatchObject([
+    { operation: 'saveShift' },
+    { operation: 'readMonth' },
+  ]);
+});
+
+it.each(['getItem', 'setItem'])('shows an entry while %s rejects', async (method) => {
+  const storage = await connectTestLog();
+  jest.spyOn(storage, method).mockRejectedValue(new Error('Database Error'));
+  logError('openDatabase', new Error());
+  expect(await readErrorLog(storage)).toMatchObject([{ operation: 'openDatabase' }]);
+});

@@ -31,6 +31,8 @@ interface ErrorLogServices {
 
 const enqueue = createTaskQueue();
 let logServices: ErrorLogServices | undefined;
+/** Entries wait here while the store fails, so that a report can still show why it does. */
+let unstoredEntries: ErrorEntry[] = [];
 
 function listFrames({ stack = '', message }: Error): string[] {
   return stack
@@ -50,12 +52,26 @@ function describeError(error: unknown): Pick<ErrorEntry, 'errorName' | 'errorCod
   };
 }
 
+function getErrorKey({ operation, errorName, errorCode, frames }: ErrorEntry): string {
+  return [operation, errorName, errorCode, ...frames].join();
+}
+
+/** Keeps only the latest of equal errors, so that one that repeats does not displace the others. */
+function limitEntries(entries: readonly ErrorEntry[]): ErrorEntry[] {
+  const keys = entries.map(getErrorKey);
+  return entries
+    .filter((entry, index) => keys.lastIndexOf(getErrorKey(entry)) === index)
+    .slice(-MAX_ENTRY_COUNT);
+}
+
 async function readEntries(storage: KeyValueStorage): Promise<ErrorEntry[]> {
-  return parseJson(await storage.getItem(STORAGE_KEY), z.array(errorEntrySchema)) ?? [];
+  const storedEntries = parseJson(await storage.getItem(STORAGE_KEY), z.array(errorEntrySchema));
+  return limitEntries([...(storedEntries ?? []), ...unstoredEntries]);
 }
 
 /** Sets where `logError` writes. Each entry point calls it before any work that can fail. */
 export function connectErrorLog(services: ErrorLogServices): void {
+  if (services !== logServices) unstoredEntries = [];
   logServices = services;
 }
 
@@ -65,14 +81,31 @@ export function logError(operation: string, error: unknown): void {
   const { storage, clock } = logServices;
   const entry = { loggedAtMs: clock.getNowMs(), operation, ...describeError(error) };
   enqueue(async () => {
-    const entries = [...(await readEntries(storage)), entry].slice(-MAX_ENTRY_COUNT);
-    await storage.setItem(STORAGE_KEY, JSON.stringify(entries));
+    unstoredEntries = limitEntries([...unstoredEntries, entry]);
+    await storage.setItem(STORAGE_KEY, JSON.stringify(await readEntries(storage)));
+    unstoredEntries = [];
   }).catch(() => {
-    // A failure of the log itself has nowhere to be recorded.
+    // The next call stores `unstoredEntries`.
   });
 }
 
-/** Resolves to the latest entries, oldest first. */
+/** Resolves to the latest entries, oldest first. It never rejects. */
 export function readErrorLog(storage: KeyValueStorage): Promise<ErrorEntry[]> {
-  return enqueue(() => readEntries(storage));
+  return enqueue(() => readEntries(storage)).catch(() => unstoredEntries);
+}
+
+export function clearErrorLog(storage: KeyValueStorage): Promise<void> {
+  return enqueue(() => {
+    unstoredEntries = [];
+    return storage.removeItem(STORAGE_KEY);
+  });
+}
+
+export function formatErrorEntry(entry: ErrorEntry): string {
+  const { loggedAtMs, operation, errorName, errorCode, frames } = entry;
+  return [
+    new Date(loggedAtMs).toISOString(),
+    `${operation}: ${errorName}${errorCode ? ` (${errorCode})` : ''}`,
+    ...frames.map((frame) => `  at ${frame}`),
+  ].join('\n');
 }

@@ -2,7 +2,8 @@ import type { ParseKeys } from 'i18next';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ValueTooLargeError } from './storage/storageErrors';
+import { logError } from './errorLog';
+import { StorageError, ValueTooLargeError } from './storage/storageErrors';
 import { showToast } from './toast';
 
 interface SaveControls {
@@ -16,7 +17,13 @@ interface SaveControls {
   saveError: string | undefined;
 }
 
-export function useSave(failureKey: ParseKeys = 'common.saveFailed'): SaveControls {
+function getFailureKey(error: unknown): ParseKeys {
+  if (error instanceof ValueTooLargeError) return 'common.monthFull';
+  return error instanceof StorageError ? 'common.saveFailed' : 'common.unexpectedSaveError';
+}
+
+/** `failureKey` replaces the message that the error's class would select. */
+export function useSave(failureKey?: ParseKeys): SaveControls {
   const { t } = useTranslation();
   const isRunningRef = useRef(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -32,7 +39,8 @@ export function useSave(failureKey: ParseKeys = 'common.saveFailed'): SaveContro
         await write();
         return true;
       } catch (error) {
-        const message = t(error instanceof ValueTooLargeError ? 'common.monthFull' : failureKey);
+        logError('runSave', error);
+        const message = t(failureKey ?? getFailureKey(error));
         setSaveError(message);
         showToast('error', message);
         return false;

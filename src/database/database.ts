@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
 
 import { type Clock, getLocalNow } from '@/core/clock';
+import { logError } from '@/core/errorLog';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
-import { shiftSchema } from '@/features/shifts/domain/shift.types';
 import { listUnloadedMonths } from '@/features/shifts/domain/shiftsByMonth';
 import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
 import { createTaskQueue, yieldToEventLoop } from '@/utils/scheduling';
@@ -19,7 +19,11 @@ import {
   writeGenerationPointer,
 } from './generations';
 import { readLaunchRecords, readMonths } from './readRecords';
-import { openRecordRepository, type RecordRepository } from './records.repository';
+import {
+  monthShiftsSchema,
+  openRecordRepository,
+  type RecordRepository,
+} from './records.repository';
 import { applyShiftChanges } from './shiftChanges';
 
 const HISTORY_BATCH_MONTH_COUNT = 6;
@@ -76,6 +80,7 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
       repository = source;
       store.setState(records);
     } catch (error) {
+      logError('openDatabase', error);
       const isUnsupported = error instanceof UnsupportedSchemaVersionError;
       store.setState({ status: isUnsupported ? 'unsupportedVersion' : 'failed' });
     }
@@ -127,7 +132,7 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     const documents = pickChangedDocuments(changes);
     // A record that fails its schema would make its whole key unreadable at the next launch.
     changedDocumentsSchema.parse(documents);
-    for (const shift of savedShifts) shiftSchema.parse(shift);
+    monthShiftsSchema.parse(savedShifts);
 
     const changedIds = [...deletedShiftIds, ...savedShifts.map((shift) => shift.id)];
     const sourceMonths = changedIds.flatMap((id) => getRepository().findShiftMonth(id) ?? []);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { logError } from '@/core/errorLog';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { readStoredValue } from '@/core/storage/storedValue';
 import { openTransactionalStorage } from '@/core/storage/transactionalStorage';
@@ -7,7 +8,6 @@ import { type Shift, shiftSchema } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import type { LoadedMonths } from '@/features/shifts/domain/shiftsByMonth';
 import type { CalendarMonth } from '@/utils/calendarDate';
-import { parseJson } from '@/utils/json';
 import { memoizeByKey } from '@/utils/memoize';
 
 import {
@@ -18,8 +18,9 @@ import {
   EMPTY_DOCUMENTS,
 } from './documents';
 import { getGenerationPrefix } from './generations';
-import { migrateStorage } from './migrations';
+import { isRecordListName, mergeRecordLists, type RecordListName } from './recordLists';
 import { removeDuplicateShifts } from './shiftChanges';
+import { decodeValue, encodeValue, guardSchemaVersion } from './versionedValue';
 
 const MONTH_KEY_PATTERN = /^shifts\/(\d{4}-\d{2})$/;
 /** No shift can be shown without its job, so the jobs are stored twice. */
@@ -41,6 +42,11 @@ export interface RecordRepository {
   write(documents: Partial<Documents>, months: LoadedMonths): Promise<void>;
 }
 
+interface DocumentResult {
+  value: unknown;
+  isDamaged: boolean;
+}
+
 function getMonthKey(month: CalendarMonth): string {
   return `shifts/${month}`;
 }
@@ -49,32 +55,63 @@ export async function openRecordRepository(
   keyValueStorage: KeyValueStorage,
   generation: number,
 ): Promise<RecordRepository> {
-  const storage = await openTransactionalStorage(keyValueStorage, getGenerationPrefix(generation));
-  await migrateStorage(storage);
+  const storage = await guardSchemaVersion(
+    await openTransactionalStorage(keyValueStorage, getGenerationPrefix(generation)),
+  );
 
   const monthsByShiftId = new Map<string, CalendarMonth>();
   const writableKeys = new Map<string, string>();
-  /** Keys of a month that became readable again. Its next write moves their shifts. */
-  const mergedKeys = new Map<CalendarMonth, string[]>();
-  /** A read error makes a month damaged, so that the other months still load. */
-  const monthStorage = {
+  /** Keys of a list that became readable again. Its next write moves their records. */
+  const mergedKeys = new Map<string, string[]>();
+  /** A read error makes a list damaged, so that the other records still load. */
+  const listStorage = {
     keys: storage.keys,
-    read: (key: string) => storage.read(key).catch(() => null),
+    read: (key: string) =>
+      storage.read(key).catch((error: unknown) => {
+        logError('readStoredList', error);
+        return null;
+      }),
   };
 
   function indexShifts(month: CalendarMonth, shifts: readonly Shift[]): void {
     for (const { id } of shifts) monthsByShiftId.set(id, month);
   }
 
-  /** Resolves to undefined when the document is damaged. */
-  async function readDocument(name: DocumentName): Promise<unknown> {
+  /** Resolves to the readable lists under `baseKey` and its successors, oldest first. */
+  async function readLists<List>(
+    baseKey: string,
+    kind: string,
+    schema: z.ZodType<List>,
+  ): Promise<{ lists: List[]; isDamaged: boolean }> {
+    const { readable, isDamaged, writableKey } = await readStoredValue(
+      listStorage,
+      baseKey,
+      (text) => decodeValue(text, kind, schema),
+    );
+    writableKeys.set(baseKey, writableKey);
+    mergedKeys.set(baseKey, readable.map(({ key }) => key).slice(0, -1));
+    return { lists: readable.map(({ value }) => value), isDamaged };
+  }
+
+  async function readRecordList(name: RecordListName): Promise<DocumentResult> {
+    const schema: z.ZodType<Documents[RecordListName][number][]> = documentsSchema.shape[name];
+    const { lists, isDamaged } = await readLists(name, name, schema);
+    const [oldest, ...successors] = lists;
+    if (!oldest) return { value: EMPTY_DOCUMENTS[name], isDamaged };
+    const value = successors.reduce((older, newer) => mergeRecordLists(name, older, newer), oldest);
+    return { value, isDamaged };
+  }
+
+  async function readDocument(name: DocumentName): Promise<DocumentResult> {
+    if (isRecordListName(name)) return readRecordList(name);
     const schema: z.ZodType = documentsSchema.shape[name];
-    const { readable, isDamaged, writableKey } = await readStoredValue(storage, name, schema);
+    const decodeText = (text: string | null): unknown => decodeValue(text, name, schema);
+    const { readable, isDamaged, writableKey } = await readStoredValue(storage, name, decodeText);
     writableKeys.set(name, writableKey);
     const latest = readable.at(-1);
-    if (latest) return latest.value;
-    if (!isDamaged) return EMPTY_DOCUMENTS[name];
-    return name === 'jobs' ? parseJson(await storage.read(JOBS_COPY_KEY), schema) : undefined;
+    if (latest) return { value: latest.value, isDamaged: false };
+    const copy = name === 'jobs' && decodeText(await storage.read(JOBS_COPY_KEY));
+    return copy ? { value: copy, isDamaged: false } : { value: EMPTY_DOCUMENTS[name], isDamaged };
   }
 
   return {
@@ -91,9 +128,9 @@ export async function openRecordRepository(
       const documents = { ...EMPTY_DOCUMENTS };
       const damagedDocuments: DocumentName[] = [];
       for (const name of DOCUMENT_NAMES) {
-        const value = await readDocument(name);
-        if (value === undefined) damagedDocuments.push(name);
-        else Object.assign(documents, { [name]: value });
+        const { value, isDamaged } = await readDocument(name);
+        if (isDamaged) damagedDocuments.push(name);
+        Object.assign(documents, { [name]: value });
       }
       // Damage must not turn the app lock off.
       if (damagedDocuments.includes('settings')) {
@@ -103,17 +140,8 @@ export async function openRecordRepository(
     },
 
     readMonth: memoizeByKey(async (month) => {
-      const { readable, isDamaged, writableKey } = await readStoredValue(
-        monthStorage,
-        getMonthKey(month),
-        monthShiftsSchema,
-      );
-      writableKeys.set(getMonthKey(month), writableKey);
-      mergedKeys.set(
-        month,
-        readable.slice(0, -1).map(({ key }) => key),
-      );
-      const shifts = removeDuplicateShifts(readable.flatMap(({ value }) => value));
+      const { lists, isDamaged } = await readLists(getMonthKey(month), 'shifts', monthShiftsSchema);
+      const shifts = removeDuplicateShifts(lists.flat());
       indexShifts(month, shifts);
       return { shifts: shifts.sort(compareShifts), isDamaged };
     }),
@@ -121,14 +149,12 @@ export async function openRecordRepository(
     async write(documents, months) {
       const values = new Map<string, string>();
       function setValue(baseKey: string, value: unknown): void {
-        values.set(writableKeys.get(baseKey) ?? baseKey, JSON.stringify(value));
+        values.set(writableKeys.get(baseKey) ?? baseKey, encodeValue(value));
+        for (const key of mergedKeys.get(baseKey) ?? []) values.set(key, encodeValue([]));
       }
       for (const [name, value] of Object.entries(documents)) setValue(name, value);
       if (documents.jobs) setValue(JOBS_COPY_KEY, documents.jobs);
-      for (const [month, shifts] of Object.entries(months)) {
-        setValue(getMonthKey(month), shifts);
-        for (const key of mergedKeys.get(month) ?? []) values.set(key, '[]');
-      }
+      for (const [month, shifts] of Object.entries(months)) setValue(getMonthKey(month), shifts);
       await storage.write(values);
       for (const [month, shifts] of Object.entries(months)) indexShifts(month, shifts);
     },

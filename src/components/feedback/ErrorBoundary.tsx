@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CenteredLayout } from '@/components/layout/CenteredLayout';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { logError } from '@/core/errorLog';
 
 function RenderFailure({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +29,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    logError('render', error);
   }
 
   override render(): ReactNode {

@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that the app uses. Only a write of one key is atomic on both phones. */
+/** The part of AsyncStorage that the app uses. `createAtomicStorage` makes each write atomic. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

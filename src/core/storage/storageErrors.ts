@@ -1,10 +1,19 @@
+/** The phone's key-value store rejected a call, as it does when the disk is full. */
+export class StorageError extends Error {
+  override name = 'StorageError';
+}
+
 export class ValueTooLargeError extends Error {
+  override name = 'ValueTooLargeError';
+
   constructor(key: string, sizeBytes: number, maxBytes: number) {
     super(`The value of key "${key}" has ${sizeBytes} bytes; the limit is ${maxBytes}`);
   }
 }
 
 export class UnsupportedSchemaVersionError extends Error {
+  override name = 'UnsupportedSchemaVersionError';
+
   constructor(schemaVersion: number, latestVersion: number) {
     super(`schemaVersion must be at most ${latestVersion}, received ${schemaVersion}`);
   }

@@ -1,7 +1,3 @@
-import type { z } from 'zod';
-
-import { parseJson } from '@/utils/json';
-
 import type { TransactionalStorage } from './transactionalStorage';
 
 /** A damaged value is never overwritten. Later writes go to its key plus this suffix. */
@@ -15,16 +11,17 @@ interface StoredValue<Value> {
   writableKey: string;
 }
 
+/** `decodeText` returns undefined for a damaged value. */
 export async function readStoredValue<Value>(
   storage: Pick<TransactionalStorage, 'keys' | 'read'>,
   baseKey: string,
-  schema: z.ZodType<Value>,
+  decodeText: (text: string | null) => Value | undefined,
 ): Promise<StoredValue<Value>> {
   const readable: StoredValue<Value>['readable'] = [];
   let isDamaged = false;
   let key = baseKey;
   while (storage.keys.has(key)) {
-    const value = parseJson(await storage.read(key), schema);
+    const value = decodeText(await storage.read(key));
     if (value === undefined) isDamaged = true;
     else readable.push({ key, value });
     key += SUCCESSOR_SUFFIX;

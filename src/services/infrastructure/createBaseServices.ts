@@ -6,19 +6,21 @@ import { Linking } from 'react-native';
 import { deviceClock } from '@/core/infrastructure/deviceClock';
 import { deviceLifecycle } from '@/core/infrastructure/deviceLifecycle';
 import { getDeviceLocale } from '@/core/infrastructure/deviceLocale';
+import { createAtomicStorage } from '@/core/storage/atomicStorage';
 import { createSystemUiTracker } from '@/core/systemUi';
 import { createDatabase } from '@/database/database';
 
 import type { BaseServices } from '../services.types';
 
 export function createBaseServices(): BaseServices {
+  const storage = createAtomicStorage(AsyncStorage);
   return {
     clock: deviceClock,
     createId: randomUUID,
     getDeviceLocale,
     lifecycle: deviceLifecycle,
-    storage: AsyncStorage,
-    database: createDatabase(AsyncStorage, deviceClock),
+    storage,
+    database: createDatabase(storage, deviceClock),
     systemUi: createSystemUiTracker(),
     playSuccessHaptic() {
       // A phone without a vibration motor rejects the call.

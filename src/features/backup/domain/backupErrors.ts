@@ -3,6 +3,7 @@ export type BackupErrorReason =
 
 /** A fault of the backup file or its password, as opposed to a failure of the phone's storage. */
 export class BackupError extends Error {
+  override name = 'BackupError';
   readonly reason: BackupErrorReason;
 
   constructor(reason: BackupErrorReason, message: string) {
