@@ -31,24 +31,34 @@ interface AndroidProject {
   modules: { classifier: string }[];
 }
 
-function resolveModules<Module>(platform: 'apple' | 'android'): Module[] {
+interface Resolution<Module> {
+  modules: Module[];
+  configuration?: { buildFromSource?: string[] };
+}
+
+function resolveModules<Module>(platform: 'apple' | 'android'): Resolution<Module> {
   const output = execFileSync(
     process.execPath,
     [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'],
     { encoding: 'utf8' },
   );
-  return JSON.parse(output).modules;
+  return JSON.parse(output);
+}
+
+/** Expo links a precompiled binary of some libraries unless they are on this list. */
+export function listIosSourceBuilds(): string[] {
+  return resolveModules('apple').configuration?.buildFromSource ?? [];
 }
 
 export function listAndroidProjects(): AndroidProject[] {
-  return resolveModules<{ projects?: AndroidProject[] }>('android').flatMap(
+  return resolveModules<{ projects?: AndroidProject[] }>('android').modules.flatMap(
     ({ projects }) => projects ?? [],
   );
 }
 
 export function checkAutolinking(): void {
   const swiftClasses = resolveModules<AppleModule>('apple')
-    .flatMap(({ modules }) => modules)
+    .modules.flatMap(({ modules }) => modules)
     .map((module) => module.class);
   const kotlinClasses = listAndroidProjects()
     .flatMap(({ modules }) => modules)
