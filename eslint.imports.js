@@ -17,6 +17,11 @@ const NO_TOOLING = {
   group: ['**/dev/**', '**/test/**', '@test/**', '**/bench/**'],
   message: 'Production code must not import dev/, test/ or bench/.',
 };
+const NO_COMMONJS_RESOLVER = {
+  group: ['@hookform/resolvers/*'],
+  message:
+    "Import zodResolver from '@/core/zodResolver'. This entry bundles react-hook-form twice.",
+};
 const NO_INFRASTRUCTURE = {
   group: ['**/infrastructure/**'],
   message: 'Reach infrastructure through the Services interface.',
@@ -79,7 +84,12 @@ function createRowRestriction(feature) {
 function restrictImports(files, patterns) {
   return {
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [NO_TOOLING, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [NO_TOOLING, NO_COMMONJS_RESOLVER, ...patterns] },
+      ],
+    },
   };
 }
 

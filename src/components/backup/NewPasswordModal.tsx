@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { FormTextField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { zodResolver } from '@/core/zodResolver';
 import { setBackupPassword } from '@/features/backup/application/backupKeyCache';
 import { newPasswordSchema } from '@/features/backup/application/passwordForms';
 import { useBackupTask } from '@/features/backup/application/useBackupTask';

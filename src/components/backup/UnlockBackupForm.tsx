@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormFields';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { zodResolver } from '@/core/zodResolver';
 import { existingPasswordSchema } from '@/features/backup/application/passwordForms';
 import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useSave } from '@/core/useSave';
+import { zodResolver } from '@/core/zodResolver';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { findTypedMinimum } from '@/features/jobs/domain/rates';
 import { getRoleName } from '@/features/jobs/domain/roles';

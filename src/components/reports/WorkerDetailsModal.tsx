@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { FormTextField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { useSave } from '@/core/useSave';
+import { zodResolver } from '@/core/zodResolver';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
 
