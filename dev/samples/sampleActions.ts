@@ -3,7 +3,7 @@ import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BaseServices } from '@/services/services.types';
 
 import type { DevAction } from '../dev.types';
-import { BARTENDER_JOB, SERVER_JOB } from './sampleJobs';
+import { BARTENDER_JOB, SERVER_JOB, UNREVIEWED_JOB } from './sampleJobs';
 import { createSampleShifts, type SampleSchedule } from './sampleShifts';
 import { createSampleStubs } from './sampleStubs';
 
@@ -57,6 +57,10 @@ export function createSampleActions(services: BaseServices): DevAction[] {
       run: () => loadSampleData(services, { ...DINNER_SCHEDULE, yearCount: 10 }),
     },
     { label: 'Load a second job', run: () => loadSampleData(services, BRUNCH_SCHEDULE) },
+    {
+      label: 'Load a job with open questions',
+      run: () => loadSampleData(services, { ...DINNER_SCHEDULE, job: UNREVIEWED_JOB }),
+    },
     { label: 'Load shifts and pay stubs', run: () => loadSampleStubs(services) },
     { label: 'Load one shift', run: () => loadSampleData(services, DINNER_SCHEDULE, 1) },
     { label: 'Load a job with no shifts', run: () => loadSampleData(services, DINNER_SCHEDULE, 0) },

@@ -35,3 +35,17 @@ export const BARTENDER_JOB: Job = {
   ],
   tipOutRules: [],
 };
+
+/** Pay asks for its city, and then for its holidays. */
+export const UNREVIEWED_JOB: Job = {
+  ...BARTENDER_JOB,
+  id: 'sample-unreviewed',
+  name: 'Grand Lake Tavern',
+  needsRegionReview: true,
+  terms: [
+    {
+      ...BARTENDER_JOB.terms[0],
+      holidayDifferential: { kind: 'pct', percent: 50, startMinute: 0, endMinute: 0 },
+    },
+  ],
+};

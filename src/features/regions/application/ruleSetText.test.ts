@@ -1,5 +1,4 @@
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
-import { buildJob } from '@test/builders/jobs';
 
 import { LANGUAGES } from '@/features/settings/domain/settings.types';
 import { createLocale } from '@/i18n/locale';
@@ -10,7 +9,7 @@ import { describeRuleSet } from './ruleSetText';
 const ENGLISH = createLocale('en', buildDeviceLocale());
 
 function describeJob(overrides, date = '2027-03-19', locale = ENGLISH) {
-  return describeRuleSet(buildJob(overrides), date, locale);
+  return describeRuleSet({ options: [], ...overrides }, date, locale);
 }
 
 it.each([

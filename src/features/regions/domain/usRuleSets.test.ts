@@ -98,9 +98,10 @@ describe('us-ca split shift', () => {
 
   it('is reduced by differentials', () => {
     const nightDifferential = { kind: 'flat', amountCents: 100, startMinute: 1080, endMinute: 360 };
+    const nightJob = buildRegionJob('us-ca', { rateCents: 1740, nightDifferential });
     const shifts = buildShifts(MONDAY, ['10:00-13:00', '18:00-21:00']);
 
-    expect(getPremiumCents(calculateAllPay({ ...job, nightDifferential }, shifts))).toBe(1440);
+    expect(getPremiumCents(calculateAllPay(nightJob, shifts))).toBe(1440);
   });
 
   it('is not paid for shifts with no clock times', () => {

@@ -1,0 +1,48 @@
+import type { Driver, Scenes } from '../driver';
+
+async function searchRegion({ pressControl, enterText, t }: Driver, query: string): Promise<void> {
+  await pressControl(t('common.continue'));
+  await enterText(t('jobs.name'), 'Harbor Grill');
+  await enterText(t('jobs.rate.beforeTips'), '12.96');
+  await pressControl(t('regions.picker.label'));
+  await enterText(t('regions.picker.search'), query);
+}
+
+async function chooseRegion(driver: Driver, name: string): Promise<void> {
+  await searchRegion(driver, name);
+  await driver.page.getByRole('radio', { name }).first().click();
+  await driver.pressControl(driver.t('regions.picker.confirm', { name }));
+}
+
+async function openQuestions({ runDevAction, pressControl, t }: Driver): Promise<void> {
+  await runDevAction('Load a job with open questions');
+  await runDevAction('Grant Pro');
+  await pressControl(t('common.tabs.Pay'));
+}
+
+async function answerOakland(driver: Driver): Promise<void> {
+  await openQuestions(driver);
+  await driver.pressControl(driver.t('questions.region.title'));
+  await driver.pressControl(driver.t('regions.variants.us-ca/oakland'));
+}
+
+export const scenes: Scenes = {
+  'region-search': async (driver) => {
+    await searchRegion(driver, 'LA');
+    await driver.pressControl(driver.t('regions.variants.us-ca/los-angeles'));
+  },
+  'region-unlisted': (driver) => searchRegion(driver, 'Houston'),
+  'region-variant': (driver) => chooseRegion(driver, driver.t('regions.names.us-il')),
+  'region-city': (driver) => chooseRegion(driver, driver.t('regions.variants.us-il/chicago')),
+  'region-option': (driver) =>
+    chooseRegion(driver, driver.t('regions.variants.us-ny/new-york-city')),
+  questions: openQuestions,
+  'questions-meal-break': async (driver) => {
+    await openQuestions(driver);
+    await driver.pressControl(driver.t('questions.mealBreak.title'));
+  },
+  'questions-minimum': async (driver) => {
+    await answerOakland(driver);
+    await driver.pressControl(driver.t('questions.minimum.title'));
+  },
+};
