@@ -7,6 +7,7 @@ import { parseMinuteOfDay } from '@test/builders/times';
 import { jobSchema } from '@/features/jobs/domain/job.types';
 import { deriveRoleId } from '@/features/jobs/domain/roles';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
+import { payItemSchema } from '@/features/payItems/domain/payItem.types';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
@@ -50,6 +51,7 @@ function toJob({ job, period }) {
   return jobSchema.parse(
     buildJob({
       ruleSetId: job.ruleSetId,
+      variantId: job.variantId,
       tipped: job.tipped ?? false,
       options: job.options ?? [],
       rates: job.rates.map(toRate),
@@ -72,6 +74,9 @@ function toJob({ job, period }) {
       holidayDifferential: toDifferential(job.holidayDiff),
       holidays: job.holidays ?? [],
       specialHolidays: job.specialHolidays ?? [],
+      removedHolidays: job.removedHolidays ?? [],
+      commission: job.commission,
+      deliveryRateCents: toCents(job.deliveryRate),
     }),
   );
 }
@@ -115,12 +120,36 @@ function toShifts({ job, shifts }) {
       createdAtMs: index,
       ...toDateAndTime(shift, job.timeZone),
       roleId: deriveRoleId(shift.role),
+      roleChanges: (shift.roleChanges ?? []).map(({ start, role }) => ({
+        startMs: Date.parse(start),
+        roleId: deriveRoleId(role),
+      })),
       isRestDay: shift.isRestDay ?? false,
+      missedMealBreak: shift.missedMealBreak,
+      missedRestBreak: shift.missedRestBreak,
+      salesCents: toCents(shift.sales),
+      deliveryCount: shift.deliveryCount,
       cashTipsCents: toCents(shift.cashTips ?? 0),
       cardTipsCents: toCents(shift.cardTips ?? 0),
       tipOutCents: toCents(shift.tipOut ?? 0),
       pool: shift.pool && toPool(shift.pool),
       serviceChargeCents: toCents(shift.serviceCharge ?? 0),
+    }),
+  );
+}
+
+function toPayItems({ payItems = [] }) {
+  return payItems.map(({ amount, hours, ...item }, index) =>
+    payItemSchema.parse({
+      id: `item-${index}`,
+      jobId: 'job-1',
+      createdAtMs: 0,
+      updatedAtMs: 0,
+      isDiscretionary: false,
+      isOnPaycheck: false,
+      ...item,
+      amountCents: toCents(amount),
+      minutes: toMinutes(hours),
     }),
   );
 }
@@ -132,7 +161,12 @@ describe.each(fileNames)('%s', (fileName) => {
     it(payCase.title, () => {
       const { expected } = payCase;
 
-      const pay = calculatePay(toJob(payCase), toShifts(payCase), payCase.period);
+      const pay = calculatePay({
+        job: toJob(payCase),
+        shifts: toShifts(payCase),
+        payItems: toPayItems(payCase),
+        range: payCase.period,
+      });
 
       expect(pay).toMatchObject({
         workedMinutes: expected.workedMinutes ?? 0,

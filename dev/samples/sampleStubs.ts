@@ -15,7 +15,12 @@ export function createSampleStubs(job: Job, shifts: readonly Shift[], today: Cal
   let period = getPayPeriod(job, today);
   while (stubs.length < STUB_COUNT) {
     period = getPreviousPayPeriod(job, period);
-    const { workedMinutes, overtimeMinutes } = calculatePay(job, shifts, period);
+    const { workedMinutes, overtimeMinutes } = calculatePay({
+      job,
+      shifts,
+      payItems: [],
+      range: period,
+    });
     const paidHours = (workedMinutes + overtimeMinutes / 2) / 60;
     stubs.push({
       id: `${job.id}-${period.start}`,

@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 
 import type { DeviceLocale } from '@/core/deviceLocale.types';
 import { memoizeByKey } from '@/utils/memoize';
-import { roundCents } from '@/utils/money';
+import { getCurrencyUnitCents, roundMoney } from '@/utils/money';
 
 export const MINUS_SIGN = '\u2212';
 const MAX_RATE_DIGIT_COUNT = 8;
 
 export interface NumberFormatter {
-  /** "$1,234.50" or "−$12.80" */
+  /** "$1,234.50", "−$12.80" or "¥8,242" */
   formatMoney(cents: number, currency: string): string;
   /** "+$5.00", "−$10.00" or "$0.00" */
   formatSignedMoney(cents: number, currency: string): string;
@@ -34,6 +34,10 @@ export interface NumberFormatter {
   formatSignedDuration(minutes: number): string;
 }
 
+function getFractionDigitCount(currency: string): number {
+  return getCurrencyUnitCents(currency) === 1 ? 2 : 0;
+}
+
 export function createNumberFormatter(
   { languageTag, decimalSeparator }: DeviceLocale,
   t: TFunction,
@@ -50,10 +54,12 @@ export function createNumberFormatter(
       maximumFractionDigits,
     });
   }
-  const getMoneyFormat = memoizeByKey((currency: string) => createCurrencyFormat(currency, 2));
+  const getMoneyFormat = memoizeByKey((currency: string) =>
+    createCurrencyFormat(currency, getFractionDigitCount(currency)),
+  );
   const getWholeMoneyFormat = memoizeByKey((currency: string) => createCurrencyFormat(currency, 0));
   const getPreciseMoneyFormat = memoizeByKey((currency: string) =>
-    createCurrencyFormat(currency, 2, MAX_RATE_DIGIT_COUNT),
+    createCurrencyFormat(currency, getFractionDigitCount(currency), MAX_RATE_DIGIT_COUNT),
   );
   const getNumberFormat = memoizeByKey(
     (maximumFractionDigits: number) =>
@@ -69,7 +75,7 @@ export function createNumberFormatter(
   }
 
   function formatMoney(cents: number, currency: string): string {
-    return formatWithMinus(getMoneyFormat(currency), roundCents(cents) / 100);
+    return formatWithMinus(getMoneyFormat(currency), roundMoney(cents, currency) / 100);
   }
 
   function formatNumber(value: number, maximumFractionDigits = 2): string {

@@ -45,3 +45,40 @@ export function roundCents(exactCents: number): number {
   const magnitude = Math.floor(Math.abs(exactCents) + 0.5 + 1e-7);
   return exactCents < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
+
+/** The ISO 4217 currencies that have no minor unit. */
+const WHOLE_UNIT_CURRENCIES = new Set(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '),
+);
+
+/** Returns the smallest amount that can be paid in `currency`: 1, or 100 with no minor unit. */
+export function getCurrencyUnitCents(currency: string): number {
+  return WHOLE_UNIT_CURRENCIES.has(currency) ? 100 : 1;
+}
+
+/** Rounds to the smallest unit of `currency`, with a half going away from zero. */
+export function roundMoney(exactCents: number, currency: string): number {
+  const unitCents = getCurrencyUnitCents(currency);
+  return roundCents(exactCents / unitCents) * unitCents;
+}
+
+/**
+ * Rounds `exactParts` so that they add up to `totalCents`. Each gets the step in the rounded running
+ * total, and the last that is not 0 also takes any difference between their sum and `totalCents`.
+ */
+export function allocateMoney(
+  totalCents: number,
+  exactParts: readonly number[],
+  currency: string,
+): number[] {
+  const lastIndex = exactParts.findLastIndex((cents) => cents !== 0);
+  let exactSumCents = 0;
+  let allocatedCents = 0;
+  return exactParts.map((cents, index) => {
+    exactSumCents += cents;
+    const runningCents = index >= lastIndex ? totalCents : roundMoney(exactSumCents, currency);
+    const partCents = runningCents - allocatedCents;
+    allocatedCents = runningCents;
+    return partCents;
+  });
+}

@@ -2,8 +2,12 @@ import { calculatePay } from '@/features/pay/domain/calculatePay';
 
 const ALL_DATES = { start: '2000-01-01', end: '2039-12-31' };
 
-export function calculateAllPay(job, shifts) {
-  return calculatePay(job, shifts, ALL_DATES);
+export function calculateRangePay(job, shifts, range, payItems = []) {
+  return calculatePay({ job, shifts, payItems, range });
+}
+
+export function calculateAllPay(job, shifts, payItems = []) {
+  return calculateRangePay(job, shifts, ALL_DATES, payItems);
 }
 
 /** Lists `[kind, amountCents]` for each line. */

@@ -22,7 +22,7 @@ export const scenes: Scenes = {
   },
   'pay-line': async (driver) => {
     await openPay(driver);
-    await driver.pressControl(driver.t('pay.lines.tipCredit'));
+    await driver.pressControl(driver.t('pay.lines.regular'));
   },
   'pay-stub-form': async (driver) => {
     await openPay(driver);

@@ -8,6 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { describePayLine } from '@/features/pay/application/payLineText';
 import type { PayBreakdown, PayLine } from '@/features/pay/domain/pay.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { joinParts } from '@/utils/text';
 
 interface PayBreakdownCardProps {
   currency: string;
@@ -39,10 +40,9 @@ export function PayBreakdownCard({
         return (
           <AmountRow
             key={index}
-            title={text.title}
-            detail={text.arithmetic}
+            title={joinParts([text.title, text.arithmetic])}
+            detail={text.rateDetail}
             amount={formatter.formatMoney(line.amountCents, currency)}
-            amountDetail={text.multipliedRate}
             onPress={() => onPressLine(line)}
           />
         );

@@ -24,7 +24,7 @@ export function ShortfallNotice({ job, breakdown }: ShortfallNoticeProps): React
     navigation.navigate('JobForm', { jobId: job.id, openSection: 'rates' });
   }
 
-  if (breakdown.lines.some((line) => line.kind === 'belowMinimum')) {
+  if (breakdown.shortfallCents > breakdown.tipDependentTopUpCents) {
     return (
       <Notice
         tone="caution"

@@ -14,18 +14,19 @@ import { listMinimumQuestions } from '../domain/questions/minimumQuestion';
 import type { OpenQuestion, QuestionContext } from '../domain/questions/question.types';
 import { listRegionQuestions } from '../domain/questions/regionQuestion';
 import { listTimeOfDayQuestions, listWorkdayQuestions } from '../domain/questions/timeQuestions';
-import { getEarnings, getPayBreakdown, listRequiredShifts } from './payQueries';
+import { getEarnings, getPayBreakdown, getPayInputs } from './payQueries';
 
 function createQuestionContext(job: Job, records: PayRecords, period: DateRange): QuestionContext {
-  const requiredShifts = listRequiredShifts(job, records, period);
+  const inputs = getPayInputs(job, records, period);
+  const requiredShifts = inputs.shifts;
 
   function calculateChangeCents(changedJob: Job, editedShifts: readonly Shift[] = []): number {
     const shifts = requiredShifts.map(
       (shift) => editedShifts.find(({ id }) => id === shift.id) ?? shift,
     );
     return (
-      calculatePay(changedJob, shifts, period).grossCents -
-      getPayBreakdown(job, records, period).grossCents
+      calculatePay({ ...inputs, job: changedJob, shifts }).grossCents -
+      calculatePay(inputs).grossCents
     );
   }
 

@@ -4,11 +4,10 @@ import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { Locale } from '@/i18n/locale';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
-import { joinParts } from '@/utils/text';
 
 import type { PayLine, PayLineKind, PayRecords } from '../domain/pay.types';
 import { getWorkedMinutes } from '../domain/workedTime';
-import { describePayLine, formatMinuteArithmetic } from './payLineText';
+import { describePayLine, formatFullArithmetic } from './payLineText';
 import { getLineMinutes, listRequiredShifts } from './payQueries';
 
 interface ExplanationContext {
@@ -26,7 +25,7 @@ export interface PayExplanation {
   rules: string[];
   /** The statute and its date, when the amount comes from the law and not from the job's terms. */
   source?: string;
-  /** Oldest first. `share` is the shift's part of the amount, as a duration or as money. */
+  /** Oldest first. `share` is the shift's part of what was counted: time, money or deliveries. */
   shifts: { shift: Shift; share: string }[];
 }
 
@@ -38,22 +37,38 @@ const OVERTIME_KINDS: readonly PayLineKind[] = [
   'extendedOvertime',
 ];
 
+/** These pay one hour for a whole workday, so no shift has minutes of its own in them. */
+const EXTRA_HOUR_KINDS: readonly PayLineKind[] = [
+  'missedMealBreak',
+  'missedRestBreak',
+  'spreadOfHours',
+];
+
 const CONTRACTUAL_KINDS: readonly PayLineKind[] = [
   'nightDifferential',
   'weekendDifferential',
   'holidayDifferential',
   'serviceCharge',
+  'deliveryPay',
+  'commission',
+  'commissionExcess',
+  'bonus',
+  'paidLeave',
   'wageSupplement',
   'mealDeduction',
   'deductionLimit',
+  'periodRounding',
 ];
 
 function formatLineShare(line: PayLine, shift: Shift, context: ExplanationContext): string {
   const { job, records, period, locale } = context;
-  const { formatDuration, formatMoney } = locale.formatter;
-  if (line.formula === 'hourly') {
+  const { formatDuration, formatMoney, formatNumber } = locale.formatter;
+  if (line.formula === 'hourly' && !EXTRA_HOUR_KINDS.includes(line.kind)) {
     return formatDuration(getLineMinutes(job, records, period, line, shift.id));
   }
+  if (line.kind === 'deliveryPay') return formatNumber(shift.deliveryCount ?? 0);
+  if (line.kind === 'commission' || line.kind === 'commissionExcess')
+    return formatMoney(shift.salesCents ?? 0, job.currency);
   if (line.kind === 'serviceCharge') return formatMoney(shift.serviceChargeCents, job.currency);
   if (line.kind === 'mealDeduction' && line.formula === 'count')
     return formatMoney(-line.rateCents, job.currency);
@@ -64,7 +79,7 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
   const { job, records, period, locale } = context;
   const { t } = locale;
   const textContext = { ...locale, currency: job.currency };
-  const { title, arithmetic } = describePayLine(line, textContext);
+  const { title } = describePayLine(line, textContext);
   const ruleSetText = describeRuleSet(getTerms(job, period.start), period.start, locale);
 
   const rules = [t(`pay.rules.${line.kind}`)];
@@ -73,12 +88,15 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
     if (line.formula === 'hourly' && line.multiplier === 1)
       rules.push(t('pay.rules.separatePremium'));
   }
+  if (line.formula === 'hourly' && line.tipCreditCents > 0) rules.push(t('pay.rules.tipCredit'));
+  if (line.formula === 'hourly' && line.belowMinimumCents > 0)
+    rules.push(t('pay.rules.belowMinimum'));
   if (line.reasons.includes('night') && getJobRuleSet(job, period.start).hasShortNightHour)
     rules.push(t('pay.rules.shortNightHour'));
   return {
     title,
     amount: locale.formatter.formatMoney(line.amountCents, job.currency),
-    arithmetic: joinParts([arithmetic, formatMinuteArithmetic(line, textContext)], '\n= '),
+    arithmetic: formatFullArithmetic(line, textContext),
     rules,
     source: CONTRACTUAL_KINDS.includes(line.kind) ? undefined : ruleSetText.source,
     shifts: listRequiredShifts(job, records, period)

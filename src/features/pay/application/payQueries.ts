@@ -1,39 +1,143 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getJobRuleSet } from '@/features/jobs/domain/terms';
-import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
-import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
+import { getNextPayPeriod, getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { listTerms } from '@/features/jobs/domain/terms';
+import type { PayItem } from '@/features/payItems/domain/payItem.types';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
-import { addDays, type DateRange, isDateInRange } from '@/utils/calendarDate';
+import { getMonthShifts } from '@/features/shifts/domain/shiftsByMonth';
+import {
+  type CalendarDate,
+  type DateRange,
+  getMonthRange,
+  isDateInRange,
+  listMonths,
+} from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
+import { type CalculatedPeriod, calculatePeriod } from '../domain/calculatedPeriod';
 import { summarizeWeeks } from '../domain/calculatePay';
-import { calculateGrossParts } from '../domain/engine/gross';
-import { sumLineAmounts } from '../domain/engine/lineTotals';
-import { clipWeeks } from '../domain/engine/weekPay';
-import { getInputRange, MAX_WORKDAY_DISTANCE_DAYS } from '../domain/engine/workweeks';
-import { sumLineMinutes } from '../domain/lineMinutes';
-import type { Earnings, HourlyPayLine, PayBreakdown, PayRecords } from '../domain/pay.types';
+import { sumEarnings } from '../domain/earnings';
+import type { WeekPay } from '../domain/engine/weekPay';
+import { getInputRange, getWorkdayRange, includePayoutRanges } from '../domain/inputRange';
+import { isEntryInLine, listRangeEntries } from '../domain/lineEntries';
+import { listOverlappingPayItems } from '../domain/overlappingPayItems';
+import type {
+  Earnings,
+  HourlyPayLine,
+  PayBreakdown,
+  PayInputs,
+  PayRecords,
+} from '../domain/pay.types';
 import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
 import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
-import { getWorkedMinutes } from '../domain/workedTime';
-import { getRangeTotals, getWeeks } from './weekPayCache';
+import {
+  calculatePayItemEarnings,
+  calculateRangeEarnings,
+  calculateShiftEarnings,
+} from '../domain/recordEarnings';
+import { memoizeByRange } from './memoizeByRange';
 
-// The workweeks behind these queries are cached, but each call returns a new object.
-
-/** Returns the start days of the shifts that the pay of `range` depends on. */
+/** Returns the start days of the shifts whose time can change the pay of `range`. */
 export function getRequiredRange(job: Job, range: DateRange): DateRange {
-  return getInputRange({ job, ruleSet: getJobRuleSet(job, range.start) }, range);
+  return getInputRange({ job }, range);
 }
 
-/** Lists the shifts of `job` that the pay of `range` depends on, oldest first. */
+/** Selects the records that the pay of `range` depends on. The shifts are oldest first. */
+export function getPayInputs(
+  job: Job,
+  records: PayRecords,
+  range: DateRange,
+): PayInputs & { shifts: Shift[] } {
+  const requiredRange = getRequiredRange(job, range);
+  const payItems = listOverlappingPayItems(job, records.payItems, requiredRange);
+  const shiftRange = includePayoutRanges(requiredRange, payItems);
+  return { job, shifts: listJobShifts(job.id, records.shiftsByMonth, shiftRange), payItems, range };
+}
+
 export function listRequiredShifts(job: Job, records: PayRecords, range: DateRange): Shift[] {
-  return listJobShifts(job.id, records.shiftsByMonth, getRequiredRange(job, range));
+  return getPayInputs(job, records, range).shifts;
 }
 
-export function getPayBreakdown(job: Job, records: PayRecords, range: DateRange): PayBreakdown {
-  return summarizeWeeks(clipWeeks(getWeeks(job, records.shiftsByMonth, range), range));
+const getCalculatedPeriod = memoizeByRange((job, records, period) =>
+  calculatePeriod(getPayInputs(job, records, period)),
+);
+
+/** Lists the pay periods that overlap `range`, oldest first. */
+function listPeriods(job: Job, records: PayRecords, range: DateRange): CalculatedPeriod[] {
+  let period = getPayPeriod(job, range.start);
+  const periods = [getCalculatedPeriod(job, records, period)];
+  while (period.end < range.end) {
+    period = getNextPayPeriod(job, period);
+    periods.push(getCalculatedPeriod(job, records, period));
+  }
+  return periods;
 }
+
+function listPeriodsAround(job: Job, records: PayRecords, date: CalendarDate): CalculatedPeriod[] {
+  return listPeriods(job, records, getWorkdayRange(job, { start: date, end: date }));
+}
+
+/** Lists, once each, the whole workweeks of the pay periods that overlap `range`. */
+function listWeeks(job: Job, records: PayRecords, range: DateRange): WeekPay[] {
+  const weeks = listPeriods(job, records, range).flatMap((period) => period.weeks);
+  return weeks.filter((week, index) => week.rules.startDay !== weeks[index - 1]?.rules.startDay);
+}
+
+/** `range` is within one month. */
+const getMonthEarnings = memoizeByRange((job, records, range) =>
+  calculateRangeEarnings(listPeriods(job, records, getWorkdayRange(job, range)), {
+    job,
+    shifts: listJobShifts(job.id, records.shiftsByMonth, range),
+    payItems: listOverlappingPayItems(job, records.payItems, range).filter(({ date }) =>
+      isDateInRange(date, range),
+    ),
+    range,
+  }),
+);
+
+/**
+ * Totals `jobs`, which must share a currency. The wages of whole pay periods are the sum of their
+ * grosses, and the totals of adjacent ranges add up to that of both.
+ */
+export function getEarnings(jobs: readonly Job[], records: PayRecords, range: DateRange): Earnings {
+  const currencies = [...new Set(jobs.map((job) => job.currency))];
+  if (currencies.length > 1) {
+    throw new Error(`jobs must share one currency, received ${currencies.join(', ')}`);
+  }
+  const months = listMonths(range);
+  // Reading every month first makes those that are missing load together.
+  months.forEach((month) => getMonthShifts(records.shiftsByMonth, month, months));
+  const monthRanges = months.map(getMonthRange).map(({ start, end }) => ({
+    start: start < range.start ? range.start : start,
+    end: end > range.end ? range.end : end,
+  }));
+  return sumEarnings(
+    jobs.flatMap((job) =>
+      monthRanges.map((monthRange) => getMonthEarnings(job, records, monthRange)),
+    ),
+  );
+}
+
+/** Returns the earnings of the whole of one stored shift. An amount per week is in its last shift. */
+export function getShiftEarnings(job: Job, records: PayRecords, shift: Shift): Earnings {
+  return calculateShiftEarnings(job, listPeriodsAround(job, records, shift.date), shift);
+}
+
+/** Returns the earnings of one stored pay item. A tip payout that shifts share has none itself. */
+export function getPayItemEarnings(job: Job, records: PayRecords, item: PayItem): Earnings {
+  return calculatePayItemEarnings(listPeriodsAround(job, records, item.date), item);
+}
+
+/** Returns the lines of any range. Its gross equals the wages from `getEarnings`. */
+export const getPayBreakdown = memoizeByRange((job, records, range): PayBreakdown => {
+  const period = getPayPeriod(job, range.start);
+  if (period.start === range.start && period.end === range.end) {
+    return getCalculatedPeriod(job, records, period).breakdown;
+  }
+  const { wagesCents } = getEarnings([job], records, range);
+  return summarizeWeeks(listWeeks(job, records, range), range, job.currency, wagesCents);
+});
 
 /** Returns the minutes that one shift has in `line`, a line of the breakdown of `range`. */
 export function getLineMinutes(
@@ -43,68 +147,22 @@ export function getLineMinutes(
   line: HourlyPayLine,
   shiftId: string,
 ): number {
-  return sumLineMinutes(
-    [...clipWeeks(getWeeks(job, records.shiftsByMonth, range), range)],
-    line,
-    shiftId,
+  const entries = listRangeEntries(listWeeks(job, records, range), range).filter(
+    (entry) => entry.recordId === shiftId && isEntryInLine(entry, line),
   );
+  return sumBy(entries, (entry) => entry.quantity);
 }
 
-/** Returns undefined outside US rules. */
+/** Returns undefined when no part of `range` is under US rules. */
 export function getQualifiedOvertime(
   job: Job,
   records: PayRecords,
   range: DateRange,
 ): QualifiedOvertime | undefined {
-  const weeks = getWeeks(job, records.shiftsByMonth, range);
-  return calculateQualifiedOvertime(getJobRuleSet(job, range.start), weeks, range);
-}
-
-const listMonthTips = memoizeByMonth((shifts) => ({
-  shiftCount: shifts.length,
-  netTipsCents: sumBy(shifts, calculateNetTipsCents),
-}));
-
-/** Totals `jobs`, which must share a currency. A job's wages equal its `getPayBreakdown` gross. */
-export function getEarnings(jobs: readonly Job[], records: PayRecords, range: DateRange): Earnings {
-  const currencies = [...new Set(jobs.map((job) => job.currency))];
-  if (currencies.length > 1) {
-    throw new Error(`jobs must share one currency, received ${currencies.join(', ')}`);
-  }
-  const monthTips = listMonthTips(jobs, records.shiftsByMonth, range);
-  const earnings: Earnings = {
-    shiftCount: sumBy(monthTips, (month) => month.shiftCount),
-    workedMinutes: 0,
-    wagesCents: 0,
-    netTipsCents: sumBy(monthTips, (month) => month.netTipsCents),
-  };
-  for (const job of jobs) {
-    const { workedMinutes, grossCents } = getRangeTotals(job, records.shiftsByMonth, range);
-    earnings.workedMinutes += workedMinutes;
-    earnings.wagesCents += grossCents;
-  }
-  return earnings;
-}
-
-/**
- * Returns the earnings of one shift in `records`. An amount of the whole week, such as a
- * minimum-wage top-up, goes to the week's last shift. Each shift is rounded by itself, so a sum of
- * shifts can differ from the gross by cents: take totals from `getEarnings`.
- */
-export function getShiftEarnings(job: Job, records: PayRecords, shift: Shift): Earnings {
-  const workdays = {
-    start: addDays(shift.date, -MAX_WORKDAY_DISTANCE_DAYS),
-    end: addDays(shift.date, MAX_WORKDAY_DISTANCE_DAYS),
-  };
-  const entries = getWeeks(job, records.shiftsByMonth, workdays).flatMap((week) =>
-    week.entries.filter((entry) => entry.shift.id === shift.id),
+  const hasUsRules = listTerms(job, range).some(
+    ({ ruleSetId }) => getRuleSet(ruleSetId).usesRegularRate,
   );
-  return {
-    shiftCount: 1,
-    workedMinutes: getWorkedMinutes(job, shift),
-    wagesCents: calculateGrossParts(sumLineAmounts(entries)).grossCents,
-    netTipsCents: calculateNetTipsCents(shift),
-  };
+  return hasUsRules ? calculateQualifiedOvertime(listWeeks(job, records, range), range) : undefined;
 }
 
 /** Returns everything that the Pay tab calculates when it opens. */
@@ -113,12 +171,12 @@ export function getPeriodPay(
   records: PayRecords,
   period: DateRange,
 ): { earnings: Earnings; breakdown: PayBreakdown; insights: PayInsights; cardTipsCents: number } {
-  const shifts = listRequiredShifts(job, records, period);
-  const periodShifts = shifts.filter((shift) => isDateInRange(shift.date, period));
+  const inputs = getPayInputs(job, records, period);
+  const periodShifts = inputs.shifts.filter((shift) => isDateInRange(shift.date, period));
   return {
     earnings: getEarnings([job], records, period),
     breakdown: getPayBreakdown(job, records, period),
-    insights: calculatePayInsights(job, shifts, period),
+    insights: calculatePayInsights(inputs),
     cardTipsCents: sumBy(periodShifts, (shift) => shift.cardTipsCents),
   };
 }

@@ -1,61 +1,67 @@
-import type { Job } from '@/features/jobs/domain/job.types';
-import { getJobRuleSet } from '@/features/jobs/domain/terms';
-import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
-import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
+import { roundMoney } from '@/utils/money';
 
 import { addEntries, type LineTotalsByRate, listLineTotals } from './engine/lineTotals';
-import { listPayLines } from './engine/payLines';
-import { createPayTerms } from './engine/payTerms';
-import { calculateWeeks, clipWeeks, type WeekPay } from './engine/weekPay';
+import { createPayContext } from './engine/payContext';
+import { listPayLines, sumLineCents } from './engine/payLines';
+import { calculateWeeks, clipWeek, type WeekPay } from './engine/weekPay';
 import {
   calculateWeekTotals,
   type ExactWeekTotals,
-  getLessCertainStatus,
   listWeekSubtotals,
 } from './engine/weekSubtotals';
-import type { PayBreakdown } from './pay.types';
+import type { PayBreakdown, PayInputs, PayLineKind } from './pay.types';
+import { toDayRange } from './workweekRange';
 
-/** Rounds and totals `weeks`, which are already clipped to a range. */
-export function summarizeWeeks(weeks: Iterable<WeekPay>): PayBreakdown {
+/**
+ * Rounds and totals the workdays of `weeks` that are in `range`. `periodWagesCents` fixes the gross
+ * of a range that is not one pay period.
+ */
+export function summarizeWeeks(
+  weeks: Iterable<WeekPay>,
+  range: DateRange,
+  currency: string,
+  periodWagesCents?: number,
+): PayBreakdown {
+  const days = toDayRange(range);
   const totalsByRate: LineTotalsByRate = new Map();
   const weekTotals: ExactWeekTotals[] = [];
-  for (const week of weeks) {
+  for (const wholeWeek of weeks) {
+    const week = clipWeek(wholeWeek, days);
     addEntries(totalsByRate, week.entries);
-    weekTotals.push(calculateWeekTotals(week));
+    if (week.entries.length > 0) weekTotals.push(calculateWeekTotals(week, days));
   }
 
-  const lines = listPayLines(listLineTotals(totalsByRate));
-  const grossCents = sumBy(lines, (line) => line.amountCents);
-  const topUpLines = lines.filter((line) => line.kind === 'minimumTopUp');
+  const lines = listPayLines(listLineTotals(totalsByRate), currency, periodWagesCents);
+  const sumKinds = (...kinds: PayLineKind[]): number =>
+    sumLineCents(lines.filter(({ kind }) => kinds.includes(kind)));
+  const grossCents = sumLineCents(lines);
+  const shortfallCents = sumKinds('minimumTopUp');
   const overtimeMinutes = sumBy(weekTotals, (week) => week.overtimeMinutes);
   const tier2OvertimeMinutes = sumBy(weekTotals, (week) => week.tier2OvertimeMinutes);
+  const rateTopUpCents = sumBy(
+    weekTotals,
+    (week) => week.shortfallCents - week.tipDependentTopUpCents,
+  );
   return {
     lines,
-    weeks: listWeekSubtotals(weekTotals, grossCents),
+    weeks: listWeekSubtotals(weekTotals, { grossCents, shortfallCents }, currency),
     grossCents,
-    shortfallCents: sumBy(topUpLines, (line) => line.amountCents),
+    shortfallCents,
     workedMinutes: sumBy(weekTotals, (week) => week.workedMinutes),
     overtimeMinutes,
     tier1OvertimeMinutes: overtimeMinutes - tier2OvertimeMinutes,
     tier2OvertimeMinutes,
-    minimumStatus: weekTotals
-      .map((week) => week.minimumStatus)
-      .reduce(getLessCertainStatus, 'known'),
+    tipDependentTopUpCents: Math.max(0, shortfallCents - roundMoney(rateTopUpCents, currency)),
+    serviceChargeCents: sumKinds('serviceCharge'),
+    mealDeductionCents: Math.abs(sumKinds('mealDeduction', 'deductionLimit')),
+    payItemCents: sumKinds('paidLeave', 'bonus'),
   };
 }
 
-/**
- * Calculates the expected pay of `job` for the workdays in `range`. `shifts` may be in any order
- * and must cover `getRequiredRange(job, range)`, because each workweek is calculated whole.
- */
-export function calculatePay(
-  job: Job,
-  shifts: readonly Shift[],
-  range: DateRange,
-  ruleSet: RuleSet = getJobRuleSet(job, range.start),
-): PayBreakdown {
-  const weeks = calculateWeeks(createPayTerms(job, ruleSet), shifts, range);
-  return summarizeWeeks(clipWeeks(weeks, range));
+/** Calculates the expected pay for the workdays in `inputs.range`, rounded as one pay period. */
+export function calculatePay(inputs: PayInputs): PayBreakdown {
+  const weeks = calculateWeeks(createPayContext(inputs), inputs);
+  return summarizeWeeks(weeks, inputs.range, inputs.job.currency);
 }

@@ -1,5 +1,7 @@
+import type { Job } from '@/features/jobs/domain/job.types';
 import type { PayItem } from '@/features/payItems/domain/payItem.types';
-import type { MinimumStatus, PremiumReason } from '@/features/regions/domain/ruleSet.types';
+import type { PremiumReason, RuleSet } from '@/features/regions/domain/ruleSet.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import type { DateRange } from '@/utils/calendarDate';
 
@@ -7,6 +9,17 @@ import type { DateRange } from '@/utils/calendarDate';
 export interface PayRecords {
   shiftsByMonth: ShiftsByMonth;
   payItems: readonly PayItem[];
+}
+
+/** Everything that the pay of one range is calculated from. Other jobs' records are ignored. */
+export interface PayInputs {
+  job: Job;
+  /** In any order. They must cover the workweeks that `range` touches, and their tip payouts. */
+  shifts: readonly Shift[];
+  payItems: readonly PayItem[];
+  range: DateRange;
+  /** Replaces the rule set of every workweek. It does not change the minimum. */
+  ruleSet?: RuleSet;
 }
 
 /** Every kind of line, in display order, with the arithmetic that gives its amount. */
@@ -23,7 +36,7 @@ export const PAY_LINE_FORMULAS = {
   /** Tier 2 overtime at any other multiplier. */
   extendedOvertime: 'hourly',
 
-  /** The premium on the week's regular rate, when that differs from the overtime line's rate. */
+  /** The premium on the week's regular rate, when that differs from the full rate. */
   overtimePremium: 'hourly',
   nightDifferential: 'hourly',
   weekendDifferential: 'hourly',
@@ -33,26 +46,44 @@ export const PAY_LINE_FORMULAS = {
   eveningAllowance: 'count',
   nightAllowance: 'count',
   splitShift: 'difference',
+  missedMealBreak: 'hourly',
+  missedRestBreak: 'hourly',
+  spreadOfHours: 'hourly',
+  paidRestDay: 'hourly',
   serviceCharge: 'amount',
-  /** Negative: the part of the full rate that tips may cover. */
-  tipCredit: 'hourly',
-  /** Negative: the part of the full rate that the paid rate lacks and tips may not cover. */
-  belowMinimum: 'hourly',
+  deliveryPay: 'count',
+  commission: 'percent',
+  /** What a `greaterOf` commission exceeds the workweek's hourly pay by. */
+  commissionExcess: 'difference',
+  bonus: 'amount',
+  paidLeave: 'amount',
   minimumTopUp: 'difference',
   wageSupplement: 'percent',
   /** Negative. */
   mealDeduction: 'count',
   /** Returns the meal deductions that would take the gross below 0. */
   deductionLimit: 'amount',
+  /** Signed: takes the lines of a range that is not one pay period to the periods' own amounts. */
+  periodRounding: 'amount',
 } as const;
 
 export type PayLineKind = keyof typeof PAY_LINE_FORMULAS;
 
+/** The paid rate is `baseRateCents` × `multiplier` − `tipCreditCents` − `belowMinimumCents`. */
+export interface RateParts {
+  baseRateCents: number;
+  multiplier: number;
+  /** The part of the minimum that tips may cover. */
+  tipCreditCents: number;
+  /** The part of the minimum that the employer's rate lacks and tips may not cover. */
+  belowMinimumCents: number;
+}
+
 /** Each formula gives the magnitude of the line's amount, before rounding. */
 export type PayFormula =
-  /** `minutes` ÷ 60 × `rateCents` × `multiplier`. `rateCents` may have a fraction. */
-  | { formula: 'hourly'; minutes: number; rateCents: number; multiplier: number }
-  /** `count` × `rateCents`, where `count` is shifts or started hours. */
+  /** `minutes` ÷ 60 × `rateCents`, the paid rate, which may have a fraction. */
+  | ({ formula: 'hourly'; minutes: number; rateCents: number } & RateParts)
+  /** `count` × `rateCents`, where `count` is shifts, deliveries or started hours. */
   | { formula: 'count'; count: number; rateCents: number }
   /** `requiredCents` − `coveredCents`. */
   | { formula: 'difference'; requiredCents: number; coveredCents: number }
@@ -62,13 +93,13 @@ export type PayFormula =
 
 export type PayLine = PayFormula & {
   kind: PayLineKind;
-  /** Signed, and rounded once. */
+  /** Signed, and rounded once to the currency's unit. */
   amountCents: number;
   /** The shifts behind the line. */
   shiftIds: string[];
   /** The statutory premiums in the multiplier, other than overtime itself. */
   reasons: readonly PremiumReason[];
-  /** The role whose worked time the line pays. */
+  /** The name of the role whose worked time the line pays. */
   role?: string;
 };
 
@@ -84,8 +115,11 @@ export interface PayTotals {
 }
 
 export interface WeekSubtotal extends PayTotals {
-  /** The part of the workweek that is inside the calculated range. */
+  /** The part of `workweek` that is inside the calculated range, which the totals cover. */
   range: DateRange;
+  workweek: DateRange;
+  /** The tip-dependent top-up of all of `workweek`. */
+  workweekTipTopUpCents: number;
 }
 
 export interface PayBreakdown extends PayTotals {
@@ -95,14 +129,32 @@ export interface PayBreakdown extends PayTotals {
   weeks: WeekSubtotal[];
   tier1OvertimeMinutes: number;
   tier2OvertimeMinutes: number;
-  /** The least certain status of any worked minute. */
-  minimumStatus: MinimumStatus;
+  /** The part of `shortfallCents` that more tips would have covered. */
+  tipDependentTopUpCents: number;
+  serviceChargeCents: number;
+  /** What meals took from the gross, as a positive amount. */
+  mealDeductionCents: number;
+  /** Paid leave and bonuses. */
+  payItemCents: number;
 }
 
-/** Wages and minutes follow the workday. The shift count and tips follow the start day. */
+/** The money of a range, a shift or a pay item. A shift counts on its start day. */
 export interface Earnings {
   shiftCount: number;
+  payItemCount: number;
   workedMinutes: number;
+  /** Includes paid leave and bonuses. In a range it follows the workday, as the gross does. */
   wagesCents: number;
+  /**
+   * Signed: `wagesCents` less the wages of the range's shifts and pay items. It is 0 unless a fixed
+   * workday divides a shift between two ranges.
+   */
+  carriedWagesCents: number;
+  /** Includes `payoutTipsCents`. */
   netTipsCents: number;
+  payoutTipsCents: number;
+  /** For distance driven. It is in no total. */
+  reimbursementCents: number;
+  /** What `workedMinutes` earned: bonuses, and the wages and tips of shifts of known length. */
+  hourlyBasisCents: number;
 }

@@ -1,9 +1,7 @@
-import type { Job } from '@/features/jobs/domain/job.types';
 import { hasRounding, overrideTerms } from '@/features/jobs/domain/terms';
-import type { Shift } from '@/features/shifts/domain/shift.types';
-import type { DateRange } from '@/utils/calendarDate';
 
 import { calculatePay } from './calculatePay';
+import type { PayInputs } from './pay.types';
 
 /** Comparisons that explain a gross. None of them is part of it. */
 export interface PayInsights {
@@ -11,16 +9,11 @@ export interface PayInsights {
   roundingEffectCents: number;
 }
 
-export function calculatePayInsights(
-  job: Job,
-  shifts: readonly Shift[],
-  range: DateRange,
-): PayInsights {
-  const calculateGrossCents = (variant: Job): number =>
-    calculatePay(variant, shifts, range).grossCents;
-  return {
-    roundingEffectCents: hasRounding(job, range)
-      ? calculateGrossCents(job) - calculateGrossCents(overrideTerms(job, { roundingMinutes: 0 }))
-      : 0,
-  };
+export function calculatePayInsights(inputs: PayInputs): PayInsights {
+  if (!hasRounding(inputs.job, inputs.range)) return { roundingEffectCents: 0 };
+  const unrounded = calculatePay({
+    ...inputs,
+    job: overrideTerms(inputs.job, { roundingMinutes: 0 }),
+  });
+  return { roundingEffectCents: calculatePay(inputs).grossCents - unrounded.grossCents };
 }

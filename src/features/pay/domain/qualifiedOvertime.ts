@@ -1,4 +1,3 @@
-import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { DateRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { roundCents } from '@/utils/money';
@@ -6,7 +5,8 @@ import { roundCents } from '@/utils/money';
 import { WEEKLY } from './engine/overtime';
 import { markMinutesAfter } from './engine/overtimeMarks';
 import { sumOvertimeMinutes, UNMARKED } from './engine/segments';
-import { clipWeeks, type WeekPay } from './engine/weekPay';
+import { clipWeek, type WeekPay } from './engine/weekPay';
+import { toDayRange } from './workweekRange';
 
 const FEDERAL_THRESHOLD = { mark: WEEKLY, thresholdMinutes: 40 * 60 };
 const FEDERAL_PREMIUM_MULTIPLIER = 0.5;
@@ -17,22 +17,22 @@ export interface QualifiedOvertime {
   premiumCents: number;
 }
 
-/** Replaces the state's marks with the federal ones: the minutes past 40 hours. */
+/** Marks the minutes past 40 hours instead. The 8/80 rule is itself federal, so its marks stay. */
 function markFederalOvertime(week: WeekPay): WeekPay {
+  if (week.rules.ruleSet.workweekDays === 14) return week;
   const segments = week.segments.map((segment) => ({ ...segment, mark: UNMARKED }));
   return { ...week, segments: markMinutesAfter(segments, FEDERAL_THRESHOLD) };
 }
 
-/** Totals the workdays of `range` in whole `weeks`. Returns undefined outside US rules. */
+/** Totals the workdays of `range` in those of the whole `weeks` that are under US rules. */
 export function calculateQualifiedOvertime(
-  ruleSet: RuleSet,
   weeks: readonly WeekPay[],
   range: DateRange,
-): QualifiedOvertime | undefined {
-  if (!ruleSet.usesRegularRate) return undefined;
-  // The 8/80 rule is itself federal, so all of its overtime qualifies.
-  const federalWeeks = ruleSet.workweekDays === 14 ? weeks : weeks.map(markFederalOvertime);
-  const clippedWeeks = [...clipWeeks(federalWeeks, range)];
+): QualifiedOvertime {
+  const days = toDayRange(range);
+  const clippedWeeks = weeks
+    .filter((week) => week.rules.ruleSet.usesRegularRate)
+    .map((week) => clipWeek(markFederalOvertime(week), days));
   const getMinutes = (week: WeekPay): number => sumOvertimeMinutes(week.segments);
   const baseCents = sumBy(clippedWeeks, (week) => (getMinutes(week) * week.regularRateCents) / 60);
   return {

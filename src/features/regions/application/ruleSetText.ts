@@ -63,7 +63,7 @@ function describeOvertime(job: JobRules, date: CalendarDate, locale: Locale): st
 
   const others = limitTexts.slice(0, -1).join(', ');
   const limits = others ? t('regions.alternatives', { others, last }) : last;
-  const multiplier = formatNumber(getOvertimeMultiplier(ruleSet, job, 1));
+  const multiplier = formatNumber(getOvertimeMultiplier(ruleSet, job, 1, date));
   const { tier2 } = ruleSet.overtime;
   if (!tier2 || thresholds.tier2Minutes === undefined)
     return t('regions.overtime', { limits, multiplier });
@@ -71,7 +71,7 @@ function describeOvertime(job: JobRules, date: CalendarDate, locale: Locale): st
   return t('regions.twoTierOvertime', {
     limits,
     multiplier,
-    tier2Multiplier: formatNumber(getOvertimeMultiplier(ruleSet, job, 2)),
+    tier2Multiplier: formatNumber(getOvertimeMultiplier(ruleSet, job, 2, date)),
     tier2Limit: t(`regions.tier2Limits.${tier2.counts}.${tier2.per}`, {
       hours: formatNumber(thresholds.tier2Minutes / 60),
     }),

@@ -119,5 +119,7 @@ it.each([
   ['ph', 1, 1.25],
   ['gb', 1, 1],
 ])('returns the plain overtime multiplier of %s in tier %i', (ruleSetId, tier, multiplier) => {
-  expect(getOvertimeMultiplier(getRuleSet(ruleSetId), { options: [] }, tier)).toBe(multiplier);
+  expect(getOvertimeMultiplier(getRuleSet(ruleSetId), { options: [] }, tier, '2027-01-11')).toBe(
+    multiplier,
+  );
 });

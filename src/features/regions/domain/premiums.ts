@@ -1,4 +1,4 @@
-import { toEpochDay } from '@/utils/calendarDate';
+import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
 
 import type { OvertimeSettings } from './overtimeSettings.types';
 import type {
@@ -84,15 +84,16 @@ export function combinePremiums(
   return { multiplier: ((highest?.value ?? 1) + addend) * factor, reasons };
 }
 
-/** Returns what overtime of `tier` pays in the daytime of an ordinary weekday. */
+/** Returns what overtime of `tier` pays in the daytime of an ordinary weekday, as of `date`. */
 export function getOvertimeMultiplier(
   ruleSet: RuleSet,
   job: OvertimeSettings,
   tier: 1 | 2,
+  date: CalendarDate,
 ): number {
   return combinePremiums(listJobPremiums(ruleSet, job), {
     tier,
-    epochDay: toEpochDay(ruleSet.rulesDate),
+    epochDay: toEpochDay(date),
     weekday: MONDAY,
     minuteOfDay: undefined,
     isHoliday: false,

@@ -7,8 +7,6 @@ import type { TimeWindow } from './timeWindow';
 /** 0 is outside overtime. */
 export type OvertimeTier = 0 | 1 | 2;
 
-export type MinimumStatus = 'known' | 'federalFallback' | 'unknown';
-
 /** Of a threshold's cases, the last one whose `option` and `effectiveFrom` hold applies. */
 export type Threshold = readonly {
   /** `null` removes the threshold. */

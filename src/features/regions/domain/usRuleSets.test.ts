@@ -1,8 +1,6 @@
 import { buildRegionJob } from '@test/builders/jobs';
 import { buildDailyShifts, buildHoursShift, buildTimedShift } from '@test/builders/shifts';
-import { calculateAllPay } from '@test/operations/payCalculation';
-
-import { calculatePay } from '@/features/pay/domain/calculatePay';
+import { calculateAllPay, calculateRangePay } from '@test/operations/payCalculation';
 
 const MONDAY = '2027-01-11';
 const SATURDAY = '2027-01-16';
@@ -40,7 +38,7 @@ describe('us-co', () => {
         buildTimedShift(NEXT_WEEK.start, times),
       ];
 
-      expect(calculatePay(buildRegionJob('us-co'), shifts, NEXT_WEEK).overtimeMinutes).toBe(
+      expect(calculateRangePay(buildRegionJob('us-co'), shifts, NEXT_WEEK).overtimeMinutes).toBe(
         overtimeMinutes,
       );
     },
@@ -56,7 +54,7 @@ describe('us-nv', () => {
       buildTimedShift(NEXT_WEEK.start, '10:00-18:00'),
     ];
 
-    expect(calculatePay(job, shifts, NEXT_WEEK).overtimeMinutes).toBe(240);
+    expect(calculateRangePay(job, shifts, NEXT_WEEK).overtimeMinutes).toBe(240);
   });
 
   it('opens the next window in the middle of a shift', () => {

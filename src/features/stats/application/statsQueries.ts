@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getEarnings } from '@/features/pay/application/payQueries';
-import { MAX_WORKDAY_DISTANCE_DAYS } from '@/features/pay/domain/engine/workweeks';
+import { MAX_WORKDAY_DISTANCE_DAYS } from '@/features/pay/domain/inputRange';
 import type { PayRecords } from '@/features/pay/domain/pay.types';
 import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
 import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';

@@ -1,32 +1,32 @@
 import { isConditionMet } from '@/features/regions/domain/premiums';
 
 import { markOvertime } from './overtime';
+import type { PayContext } from './payContext';
 import { createAmountEntry, type PayEntry } from './payEntry';
-import type { PayTerms } from './payTerms';
+import { getPremiumContext } from './premiumContext';
 import { type Segment, sumMinutes } from './segments';
-import { getPremiumContext } from './statutoryPremiums';
 import type { Workweek } from './workweeks';
 
 /** Marks the minutes of the week's last shift that a fixed workday puts in the next week. */
-function markOverflowSegments(terms: PayTerms, week: Workweek): Segment[] {
+function markOverflowSegments(context: PayContext, week: Workweek): Segment[] {
   const segments = week.shifts
     .flatMap((shift) => shift.segments)
-    .filter(({ workday }) => workday > week.endDay);
-  return markOvertime(terms, { ...week, segments });
+    .filter(({ workday }) => workday > week.rules.endDay);
+  return markOvertime(context, { ...week, segments });
 }
 
 /** Lists the fixed amounts per started hour of each shift that begins in `week`. */
 export function listAllowanceEntries(
-  terms: PayTerms,
+  context: PayContext,
   week: Workweek,
   markedSegments: Segment[],
 ): PayEntry[] {
-  const { allowances } = terms.ruleSet;
+  const { allowances } = week.rules.ruleSet;
   if (!allowances) return [];
-  const segments = [...markedSegments, ...markOverflowSegments(terms, week)];
+  const segments = [...markedSegments, ...markOverflowSegments(context, week)];
   return allowances.flatMap((allowance) => {
     const matches = segments.filter((segment) =>
-      isConditionMet(allowance, getPremiumContext(terms, segment)),
+      isConditionMet(allowance, getPremiumContext(context, week.rules.ruleSet, segment)),
     );
     return week.shifts.flatMap((workedShift) => {
       const hourCount = Math.ceil(

@@ -5,7 +5,7 @@ import { groupBy } from '@/utils/collections';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 
 import { markMinutesAfter } from './overtimeMarks';
-import type { PayTerms } from './payTerms';
+import { findHolidayKind, type PayContext } from './payContext';
 import {
   compareWorkdays,
   hasClockTimes,
@@ -31,10 +31,23 @@ function getNightLimitMinutes(
   return limit && limit.hours * 60;
 }
 
-function markWorkdays(terms: PayTerms, segments: Segment[], dailyMinutes: number): Segment[] {
-  const { excludesHolidays, nightWorkday } = terms.ruleSet.overtime;
-  const isOutsideHoliday = (segment: Segment): boolean => !terms.holidays.has(segment.calendarDay);
-  const isCounted = excludesHolidays ? isOutsideHoliday : undefined;
+export function countsTowardThresholds(
+  context: PayContext,
+  { rules }: Workweek,
+  { calendarDay, minuteOfDay }: Segment,
+): boolean {
+  const { excludesHolidays } = rules.ruleSet.overtime;
+  return !excludesHolidays || findHolidayKind(context, calendarDay, minuteOfDay) !== 'regular';
+}
+
+function markWorkdays(
+  context: PayContext,
+  week: Workweek,
+  segments: Segment[],
+  dailyMinutes: number,
+): Segment[] {
+  const { nightWorkday } = week.rules.ruleSet.overtime;
+  const isCounted = (segment: Segment): boolean => countsTowardThresholds(context, week, segment);
   const markDays = (days: Segment[], thresholdMinutes: number): Segment[] =>
     markMinutesAfter(days, { mark: DAILY, thresholdMinutes, isPerWorkday: true, isCounted });
 
@@ -79,7 +92,7 @@ function listRuns(segments: Segment[]): Segment[][] {
 function markSpans(week: Workweek, spans: Segment[][], thresholdMinutes: number): Segment[] {
   return spans
     .flatMap((span) => markMinutesAfter(span, { mark: DAILY, thresholdMinutes }))
-    .filter((segment) => segment.workday >= week.startDay);
+    .filter((segment) => segment.workday >= week.rules.startDay);
 }
 
 function listUntimedSegments(segments: Segment[]): Segment[] {
@@ -92,7 +105,7 @@ function mergeByWorkday(timed: Segment[], untimed: Segment[]): Segment[] {
 
 /** Shifts with no clock times cannot be placed in a window, so they are counted by workday. */
 function markRollingWorkdays(
-  terms: PayTerms,
+  context: PayContext,
   week: Workweek,
   dailyMinutes: number,
   exemptMultiple: number,
@@ -100,7 +113,7 @@ function markRollingWorkdays(
   const windows = listRollingWindows([...week.previousSegments, ...week.segments]);
   return mergeByWorkday(
     markSpans(week, windows, dailyMinutes),
-    markWorkdays(terms, listUntimedSegments(week.segments), dailyMinutes),
+    markWorkdays(context, week, listUntimedSegments(week.segments), dailyMinutes),
   ).map((segment) => {
     const isExempt = segment.wage.paidRateCents >= exemptMultiple * segment.wage.minWageCents;
     return isExempt ? { ...segment, mark: UNMARKED } : segment;
@@ -109,16 +122,16 @@ function markRollingWorkdays(
 
 /** Returns the segments of `week` with tier 1 daily overtime marked. */
 export function markDailyOvertime(
-  terms: PayTerms,
+  context: PayContext,
   week: Workweek,
   { dailyMinutes, consecutiveMinutes }: Thresholds,
 ): Segment[] {
   if (dailyMinutes === undefined) return week.segments;
-  const { rollingWorkday } = terms.ruleSet.overtime;
+  const { rollingWorkday } = week.rules.ruleSet.overtime;
   if (rollingWorkday) {
-    return markRollingWorkdays(terms, week, dailyMinutes, rollingWorkday.exemptMinimumMultiple);
+    return markRollingWorkdays(context, week, dailyMinutes, rollingWorkday.exemptMinimumMultiple);
   }
-  const segments = markWorkdays(terms, week.segments, dailyMinutes);
+  const segments = markWorkdays(context, week, week.segments, dailyMinutes);
   if (consecutiveMinutes === undefined) return segments;
   const runs = listRuns([...week.previousSegments, ...segments]);
   return mergeByWorkday(markSpans(week, runs, consecutiveMinutes), listUntimedSegments(segments));

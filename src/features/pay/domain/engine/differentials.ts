@@ -3,8 +3,8 @@ import { SATURDAY, SUNDAY } from '@/features/regions/domain/ruleSetParts';
 import { isInTimeWindow } from '@/features/regions/domain/timeWindow';
 import { getEpochDayWeekday } from '@/utils/calendarDate';
 
+import { findHolidayKind, type PayContext } from './payContext';
 import { createHourlyEntry, type PayEntry } from './payEntry';
-import type { PayTerms } from './payTerms';
 import type { Segment } from './segments';
 
 interface DifferentialRates {
@@ -24,35 +24,37 @@ function getRateCents(differential: Differential | undefined, segment: Segment):
   if (!differential || !isInTimeWindow(segment.minuteOfDay, differential)) return 0;
   return differential.kind === 'flat'
     ? differential.amountCents
-    : (segment.wage.fullRateCents * differential.percent) / 100;
+    : (segment.wage.paidRateCents * differential.percent) / 100;
 }
 
-function getRates({ holidays }: PayTerms, segment: Segment): DifferentialRates {
-  const { settings } = segment;
+function getRates(context: PayContext, segment: Segment): DifferentialRates {
+  const { terms } = segment;
   const weekday = getEpochDayWeekday(segment.calendarDay);
   const isWeekend = weekday === SATURDAY || weekday === SUNDAY;
-  const isHoliday = holidays.has(segment.calendarDay);
-  const weekendCents = isWeekend ? getRateCents(settings.weekendDifferential, segment) : 0;
-  const holidayCents = isHoliday ? getRateCents(settings.holidayDifferential, segment) : 0;
+  const isHoliday =
+    findHolidayKind(context, segment.calendarDay, segment.minuteOfDay) === 'regular';
+  const weekendCents = isWeekend ? getRateCents(terms.weekendDifferential, segment) : 0;
+  const holidayCents = isHoliday ? getRateCents(terms.holidayDifferential, segment) : 0;
   return {
-    nightCents: getRateCents(settings.nightDifferential, segment),
+    nightCents: getRateCents(terms.nightDifferential, segment),
     dayCents: Math.max(weekendCents, holidayCents),
     dayKind: weekendCents > holidayCents ? 'weekendDifferential' : 'holidayDifferential',
   };
 }
 
 /** Returns what the job's differentials together add to an hour of `segment`. */
-export function getDifferentialRateCents(terms: PayTerms, segment: Segment): number {
-  if (!terms.hasDifferentials) return 0;
-  const { nightCents, dayCents } = getRates(terms, segment);
+export function getDifferentialRateCents(context: PayContext, segment: Segment): number {
+  const { nightCents, dayCents } = getRates(context, segment);
   return nightCents + dayCents;
 }
 
-export function calculateDifferentialPay(terms: PayTerms, segments: Segment[]): DifferentialPay {
+export function calculateDifferentialPay(
+  context: PayContext,
+  segments: Segment[],
+): DifferentialPay {
   const pay: DifferentialPay = { entries: [], premiumPayCents: 0 };
-  if (!terms.hasDifferentials) return pay;
   for (const segment of segments) {
-    const { nightCents, dayCents, dayKind } = getRates(terms, segment);
+    const { nightCents, dayCents, dayKind } = getRates(context, segment);
     if (nightCents > 0) {
       pay.entries.push(createHourlyEntry('nightDifferential', segment, nightCents));
     }

@@ -1,9 +1,9 @@
 import { getThresholds } from '@/features/regions/domain/thresholds';
 import { fromEpochDay } from '@/utils/calendarDate';
 
-import { markDailyOvertime } from './dailyOvertime';
+import { countsTowardThresholds, markDailyOvertime } from './dailyOvertime';
 import { markMinutesAfter } from './overtimeMarks';
-import type { PayTerms } from './payTerms';
+import type { PayContext } from './payContext';
 import { type OvertimeMark, type Segment, sumMinutes } from './segments';
 import type { Workweek } from './workweeks';
 
@@ -16,13 +16,13 @@ function countWorkedDays({ segments }: Workweek): number {
   return new Set(segments.map((segment) => segment.workday)).size;
 }
 
-function markSeventhDay(terms: PayTerms, week: Workweek, segments: Segment[]): Segment[] {
-  const { seventhDay } = terms.ruleSet.overtime;
+function markSeventhDay(week: Workweek, segments: Segment[]): Segment[] {
+  const { seventhDay } = week.rules.ruleSet.overtime;
   if (!seventhDay || countWorkedDays(week) < 7) return segments;
 
   const { tier2AfterHours, onlyOverWeeklyHours = 0 } = seventhDay;
   if (sumMinutes(segments) <= onlyOverWeeklyHours * 60) return segments;
-  const isCounted = (segment: Segment): boolean => segment.workday === week.endDay;
+  const isCounted = (segment: Segment): boolean => segment.workday === week.rules.endDay;
   const afterTier1 = markMinutesAfter(segments, {
     mark: SEVENTH_DAY,
     thresholdMinutes: 0,
@@ -33,16 +33,17 @@ function markSeventhDay(terms: PayTerms, week: Workweek, segments: Segment[]): S
 }
 
 /** Returns the segments of `week` in time order, each in exactly one overtime tier. */
-export function markOvertime(terms: PayTerms, week: Workweek): Segment[] {
-  const { tier2, excludesHolidays } = terms.ruleSet.overtime;
-  const thresholds = getThresholds(terms.ruleSet, terms.overtimeTerms, fromEpochDay(week.startDay));
-  const afterDaily = markDailyOvertime(terms, week, thresholds);
-  const afterSeventhDay = markSeventhDay(terms, week, afterDaily);
+export function markOvertime(context: PayContext, week: Workweek): Segment[] {
+  const { ruleSet, terms, startDay } = week.rules;
+  const { tier2 } = ruleSet.overtime;
+  const thresholds = getThresholds(ruleSet, terms, fromEpochDay(startDay));
+  const afterDaily = markDailyOvertime(context, week, thresholds);
+  const afterSeventhDay = markSeventhDay(week, afterDaily);
   const afterWeekly = markMinutesAfter(afterSeventhDay, {
     mark: WEEKLY,
     thresholdMinutes: thresholds.weeklyMinutes,
-    isCounted: ({ mark, calendarDay }) =>
-      mark.tier === 0 && !(excludesHolidays && terms.holidays.has(calendarDay)),
+    isCounted: (segment) =>
+      segment.mark.tier === 0 && countsTowardThresholds(context, week, segment),
   });
   return markMinutesAfter(afterWeekly, {
     mark: TIER_2,

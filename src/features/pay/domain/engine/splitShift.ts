@@ -1,9 +1,10 @@
 import type { CalendarDate } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
+import { isDayInRange } from '../workweekRange';
 import { getDifferentialRateCents } from './differentials';
+import type { PayContext } from './payContext';
 import { createAmountEntry, isNegligible, type PayEntry } from './payEntry';
-import type { PayTerms } from './payTerms';
 import { hasLongGap, type Segment } from './segments';
 import type { Workweek } from './workweeks';
 
@@ -21,23 +22,24 @@ function listSplitDates(segments: Segment[]): CalendarDate[] {
   return dates;
 }
 
-function calculatePayAboveMinimumCents(terms: PayTerms, segment: Segment): number {
+function calculatePayAboveMinimumCents(context: PayContext, segment: Segment): number {
   const { paidRateCents, minWageCents } = segment.wage;
-  const excessRateCents = paidRateCents + getDifferentialRateCents(terms, segment) - minWageCents;
+  const excessRateCents = paidRateCents + getDifferentialRateCents(context, segment) - minWageCents;
   return (segment.minutes * Math.max(0, excessRateCents)) / 60;
 }
 
 /** Lists one hour at the minimum, less the pay above the minimum, for each split start day. */
-export function listSplitShiftEntries(terms: PayTerms, week: Workweek): PayEntry[] {
-  if (!terms.ruleSet.hasSplitShiftPremium) return [];
-  const segments = week.nearbySegments;
+export function listSplitShiftEntries(context: PayContext, week: Workweek): PayEntry[] {
+  const { ruleSet, terms } = week.rules;
+  if (!ruleSet.hasSplitShiftPremium || terms.options.includes('voluntarySplitShifts')) return [];
+  const segments = week.nearbyShifts.flatMap((workedShift) => workedShift.segments);
   return listSplitDates(segments).flatMap((date) => {
     const day = segments.filter((segment) => segment.shift.date === date);
     const first = day[0];
-    if (!first || first.workday < week.startDay || first.workday > week.endDay) return [];
+    if (!first || !isDayInRange(first.workday, week.rules)) return [];
 
     const { minWageCents } = first.wage;
-    const excessCents = sumBy(day, (segment) => calculatePayAboveMinimumCents(terms, segment));
+    const excessCents = sumBy(day, (segment) => calculatePayAboveMinimumCents(context, segment));
     const premiumCents = Math.max(0, minWageCents - excessCents);
     if (isNegligible(premiumCents)) return [];
     const sourceShifts = day.map((segment) => segment.shift);

@@ -1,15 +1,14 @@
-import { getRoleName } from '@/features/jobs/domain/roles';
-import { NO_PREMIUM } from '@/features/regions/domain/premiums';
+import { combinePremiums, NO_PREMIUM } from '@/features/regions/domain/premiums';
 
 import type { PayLineKind } from '../pay.types';
+import type { PayContext, WeekRules } from './payContext';
 import { createHourlyEntry, isNegligible, type PayEntry } from './payEntry';
-import type { PayTerms } from './payTerms';
+import { getPremiumContext } from './premiumContext';
 import type { OvertimeMark, Segment } from './segments';
-import { getSegmentPremium } from './statutoryPremiums';
 
 interface TimePay {
   entries: PayEntry[];
-  /** The part of `entries` that is above the full rate. */
+  /** The part of `entries` that is above the paid rate. */
   premiumCents: number;
 }
 
@@ -20,34 +19,35 @@ function getPremiumLineKind({ kind }: OvertimeMark, multiplier: number): PayLine
 }
 
 /**
- * Pays each marked segment at its full rate and multiplier. Where the premium is based on a
+ * Pays each marked segment its paid rate and its premium. Where the premium is based on a
  * `regularRateCents` that differs from the full rate, the premium becomes a separate entry.
  */
 export function calculateTimePay(
-  terms: PayTerms,
+  context: PayContext,
+  { ruleSet, premiums }: WeekRules,
   segments: Segment[],
   regularRateCents: number,
 ): TimePay {
   const entries: PayEntry[] = [];
   let premiumCents = 0;
   segments.forEach((segment) => {
-    const { fullRateCents } = segment.wage;
-    const role = getRoleName(terms.job, segment.shift.roleId);
-    const premium = getSegmentPremium(terms, segment);
+    const { wage, mark } = segment;
+    const { fullRateCents } = wage;
+    const premium = combinePremiums(premiums, getPremiumContext(context, ruleSet, segment));
     if (premium.multiplier === 1) {
-      entries.push(createHourlyEntry(segment.mark.kind, segment, fullRateCents, NO_PREMIUM, role));
+      entries.push(createHourlyEntry(mark.kind, segment, fullRateCents, NO_PREMIUM, wage));
       return;
     }
 
-    const kind = getPremiumLineKind(segment.mark, premium.multiplier);
-    const baseCents = terms.ruleSet.usesRegularRate ? regularRateCents : fullRateCents;
+    const kind = getPremiumLineKind(mark, premium.multiplier);
+    const baseCents = ruleSet.usesRegularRate ? regularRateCents : fullRateCents;
     const addedPremium = { multiplier: premium.multiplier - 1, reasons: premium.reasons };
     premiumCents += (segment.minutes * addedPremium.multiplier * baseCents) / 60;
     if (isNegligible(baseCents - fullRateCents)) {
-      entries.push(createHourlyEntry(kind, segment, fullRateCents, premium, role));
+      entries.push(createHourlyEntry(kind, segment, fullRateCents, premium, wage));
     } else {
       entries.push(
-        createHourlyEntry(kind, segment, fullRateCents, NO_PREMIUM, role),
+        createHourlyEntry(kind, segment, fullRateCents, NO_PREMIUM, wage),
         createHourlyEntry('overtimePremium', segment, baseCents, addedPremium),
       );
     }

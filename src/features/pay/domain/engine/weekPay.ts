@@ -1,112 +1,105 @@
-import type { Shift } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
-import { type DateRange, isDateInRange, toEpochDay } from '@/utils/calendarDate';
 
+import { getInputRange } from '../inputRange';
+import type { PayInputs } from '../pay.types';
+import { type DayRange, isDayInRange, toDayRange } from '../workweekRange';
 import { listAllowanceEntries } from './allowances';
-import { calculateDifferentialPay } from './differentials';
+import { calculateWeekExtraPay } from './extraPay';
 import { checkMinimum } from './minimumCheck';
 import { markOvertime } from './overtime';
-import { createAmountEntry, isNegligible, type PayEntry, sumExactCents } from './payEntry';
-import type { PayTerms } from './payTerms';
-import type { Segment } from './segments';
+import type { PayContext, WeekRules } from './payContext';
+import { createAmountEntry, listWeeklyEntries, type PayEntry } from './payEntry';
+import { type Segment, sumHourlyCents, sumMinutes } from './segments';
 import { listSplitShiftEntries } from './splitShift';
 import { calculateTimePay } from './timePay';
-import { generateWorkweeks, getInputRange, type Workweek } from './workweeks';
+import {
+  listMissedBreakEntries,
+  listPaidRestDayEntries,
+  listSpreadEntries,
+} from './unworkedTimePay';
+import { generateWorkweeks, type Workweek } from './workweeks';
+
+/** Drops floating-point error, so that weeks with the same regular rate share a line. */
+const RATE_SIGNIFICANT_DIGITS = 14;
 
 /** The unrounded pay of one workweek, before the wage supplement. */
-export interface WeekPay extends Pick<Workweek, 'startDay' | 'endDay'> {
+export interface WeekPay {
+  rules: WeekRules;
   /** In time order, with overtime marked. */
   segments: Segment[];
   entries: PayEntry[];
+  /** The entries of the tip-dependent top-up. `clipWeek` keeps all of them. */
+  tipTopUps: PayEntry[];
+  /** The average hourly pay of the week, on which US rules base premiums. */
   regularRateCents: number;
-}
-
-function listServiceChargeEntries(week: Workweek): PayEntry[] {
-  return week.shifts
-    .filter(({ shift }) => shift.serviceChargeCents > 0)
-    .map((workedShift) =>
-      createAmountEntry('serviceCharge', workedShift, workedShift.shift.serviceChargeCents),
-    );
 }
 
 function listMealDeductionEntries(week: Workweek): PayEntry[] {
   return week.shifts
-    .filter(({ settings, segments }) => settings.mealDeductionCents > 0 && segments.length > 0)
+    .filter(({ terms, segments }) => terms.mealDeductionCents > 0 && segments.length > 0)
     .map((workedShift) => {
-      const rateCents = -workedShift.settings.mealDeductionCents;
+      const rateCents = -workedShift.terms.mealDeductionCents;
       return createAmountEntry('mealDeduction', workedShift, rateCents, { quantity: 1, rateCents });
     });
 }
 
-/** Lists an amount of the whole week, dated on its last worked day, unless it is 0. */
-function listWeeklyEntries(
-  kind: PayEntry['kind'],
-  week: Workweek,
-  exactCents: number,
-  quantity?: number,
-): PayEntry[] {
-  const lastSegment = week.segments.at(-1);
-  if (!lastSegment || isNegligible(exactCents)) return [];
-  const sourceShifts = week.segments.map((segment) => segment.shift);
-  return [createAmountEntry(kind, lastSegment, exactCents, { quantity, sourceShifts })];
+function calculateRegularRateCents(segments: Segment[], addedCents: number): number {
+  const minutes = sumMinutes(segments);
+  if (minutes === 0) return 0;
+  const totalCents = sumHourlyCents(segments, ({ wage }) => wage.paidRateCents) + addedCents;
+  return Number(((totalCents * 60) / minutes).toPrecision(RATE_SIGNIFICANT_DIGITS));
 }
 
-function calculateWeekPay(terms: PayTerms, week: Workweek): WeekPay {
-  const { usesRegularRate } = terms.ruleSet;
-  const segments = markOvertime(terms, week);
-  const differentials = calculateDifferentialPay(terms, week.segments);
-  const extraEntries = differentials.entries.concat(listServiceChargeEntries(week));
-  const creditableCents = usesRegularRate ? differentials.premiumPayCents : 0;
-  const extraPayCents = usesRegularRate ? sumExactCents(extraEntries) - creditableCents : 0;
-  const minimum = checkMinimum(week, extraPayCents);
-  const { regularRateCents } = minimum;
-  const timePay = calculateTimePay(terms, segments, regularRateCents);
+function calculateWeekPay(context: PayContext, week: Workweek): WeekPay {
+  const { rules } = week;
+  const segments = markOvertime(context, week);
+  const extraPay = calculateWeekExtraPay(context, week);
+  const { rateTopUps, tipTopUps, addedCents } = checkMinimum(context, week, extraPay.countedCents);
+  const regularRateCents = calculateRegularRateCents(segments, extraPay.countedCents + addedCents);
+  const timePay = calculateTimePay(context, rules, segments, regularRateCents);
+  const creditCents = Math.min(extraPay.creditableCents, timePay.premiumCents);
 
   const entries = timePay.entries.concat(
-    extraEntries,
-    minimum.entries,
-    listWeeklyEntries('minimumTopUp', week, minimum.shortfallCents, minimum.gapCents),
-    listWeeklyEntries('overtimeCredit', week, -Math.min(creditableCents, timePay.premiumCents)),
-    listAllowanceEntries(terms, week, segments),
-    listSplitShiftEntries(terms, week),
+    extraPay.entries,
+    rateTopUps,
+    tipTopUps,
+    listWeeklyEntries('overtimeCredit', week, -creditCents),
+    listAllowanceEntries(context, week, segments),
+    listSplitShiftEntries(context, week),
+    listMissedBreakEntries(week, regularRateCents),
+    listSpreadEntries(week),
+    listPaidRestDayEntries(week, segments),
     listMealDeductionEntries(week),
   );
-  return { startDay: week.startDay, endDay: week.endDay, segments, entries, regularRateCents };
+  return { rules, segments, entries, tipTopUps, regularRateCents };
 }
 
-/** Yields each workweek that overlaps `range`, calculated whole. Other jobs' shifts are ignored. */
+/** Yields each workweek with any record that overlaps `range`, calculated whole. */
 export function* calculateWeeks(
-  terms: PayTerms,
-  shifts: readonly Shift[],
-  range: DateRange,
+  context: PayContext,
+  { shifts, payItems, range }: PayInputs,
 ): Generator<WeekPay> {
-  const inputRange = getInputRange(terms, range);
-  const inputShifts = shifts
-    .filter((shift) => shift.jobId === terms.job.id && isDateInRange(shift.date, inputRange))
-    .sort(compareShifts);
-  const firstDay = toEpochDay(range.start);
-  const lastDay = toEpochDay(range.end);
-  for (const week of generateWorkweeks(terms, inputShifts)) {
-    if (week.endDay >= firstDay && week.startDay <= lastDay) yield calculateWeekPay(terms, week);
+  const belongsToJob = ({ jobId }: { jobId: string }): boolean => jobId === context.job.id;
+  const { startDay, endDay } = toDayRange(range);
+  const weeks = generateWorkweeks(
+    context,
+    shifts.filter(belongsToJob).sort(compareShifts),
+    payItems.filter(belongsToJob),
+    { startDay: toDayRange(getInputRange(context, range)).startDay, endDay },
+  );
+  for (const week of weeks) {
+    const recordCount = week.shifts.length + week.segments.length + week.payItems.length;
+    if (week.rules.endDay >= startDay && recordCount > 0) yield calculateWeekPay(context, week);
   }
 }
 
-/** Reduces `weeks` to their workdays inside `range`, and drops those that have no pay left. */
-export function* clipWeeks(weeks: Iterable<WeekPay>, range: DateRange): Generator<WeekPay> {
-  const firstDay = toEpochDay(range.start);
-  const lastDay = toEpochDay(range.end);
-  const isInRange = ({ workday }: Segment | PayEntry): boolean =>
-    workday >= firstDay && workday <= lastDay;
-  for (const week of weeks) {
-    const isWhole = week.startDay >= firstDay && week.endDay <= lastDay;
-    const entries = isWhole ? week.entries : week.entries.filter(isInRange);
-    if (entries.length === 0) continue;
-    yield {
-      startDay: Math.max(week.startDay, firstDay),
-      endDay: Math.min(week.endDay, lastDay),
-      segments: isWhole ? week.segments : week.segments.filter(isInRange),
-      entries,
-      regularRateCents: week.regularRateCents,
-    };
-  }
+/** Reduces the segments and entries of `week` to its workdays inside `days`. */
+export function clipWeek(week: WeekPay, days: DayRange): WeekPay {
+  if (week.rules.startDay >= days.startDay && week.rules.endDay <= days.endDay) return week;
+  const isInRange = ({ workday }: Segment | PayEntry): boolean => isDayInRange(workday, days);
+  return {
+    ...week,
+    segments: week.segments.filter(isInRange),
+    entries: week.entries.filter(isInRange),
+  };
 }

@@ -1,74 +1,60 @@
-import type { MinimumStatus } from '@/features/regions/domain/ruleSet.types';
-import { fromEpochDay } from '@/utils/calendarDate';
-import { roundCents } from '@/utils/money';
+import { sumBy } from '@/utils/collections';
+import { allocateMoney, roundMoney } from '@/utils/money';
 
-import type { WeekSubtotal } from '../pay.types';
+import type { PayTotals, WeekSubtotal } from '../pay.types';
+import { type DayRange, isDayInRange, toDateRange } from '../workweekRange';
+import { getSupplementedCents, sumExactCents } from './payEntry';
+import { sumMinutes, sumOvertimeMinutes } from './segments';
 import type { WeekPay } from './weekPay';
 
-/** The totals of one week, with `grossCents` and `shortfallCents` not yet rounded. */
+/** The totals of one week, with no amount rounded yet. */
 export interface ExactWeekTotals extends WeekSubtotal {
   tier2OvertimeMinutes: number;
-  minimumStatus: MinimumStatus;
+  tipDependentTopUpCents: number;
 }
 
-const STATUS_CERTAINTY: Record<MinimumStatus, number> = {
-  unknown: 0,
-  federalFallback: 1,
-  known: 2,
-};
-
-export function getLessCertainStatus(first: MinimumStatus, second: MinimumStatus): MinimumStatus {
-  return STATUS_CERTAINTY[first] < STATUS_CERTAINTY[second] ? first : second;
-}
-
-export function calculateWeekTotals(week: WeekPay): ExactWeekTotals {
-  const totals: ExactWeekTotals = {
-    range: { start: fromEpochDay(week.startDay), end: fromEpochDay(week.endDay) },
-    workedMinutes: 0,
-    overtimeMinutes: 0,
-    tier2OvertimeMinutes: 0,
-    shortfallCents: 0,
-    grossCents: 0,
-    minimumStatus: 'known',
+/** Totals a week that is already clipped to `days`. */
+export function calculateWeekTotals(week: WeekPay, days: DayRange): ExactWeekTotals {
+  const { rules, segments, entries, tipTopUps } = week;
+  return {
+    range: toDateRange({
+      startDay: Math.max(rules.startDay, days.startDay),
+      endDay: Math.min(rules.endDay, days.endDay),
+    }),
+    workweek: toDateRange(rules),
+    workedMinutes: sumMinutes(segments),
+    overtimeMinutes: sumOvertimeMinutes(segments),
+    tier2OvertimeMinutes: sumMinutes(segments.filter(({ mark }) => mark.tier === 2)),
+    grossCents: sumBy(entries, getSupplementedCents),
+    shortfallCents: sumExactCents(entries.filter(({ kind }) => kind === 'minimumTopUp')),
+    tipDependentTopUpCents: sumExactCents(
+      tipTopUps.filter(({ workday }) => isDayInRange(workday, days)),
+    ),
+    workweekTipTopUpCents: sumExactCents(tipTopUps),
   };
-  week.segments.forEach(({ minutes, mark, wage }) => {
-    totals.workedMinutes += minutes;
-    if (mark.tier > 0) totals.overtimeMinutes += minutes;
-    if (mark.tier === 2) totals.tier2OvertimeMinutes += minutes;
-    if (wage.minimumStatus !== totals.minimumStatus) {
-      totals.minimumStatus = getLessCertainStatus(totals.minimumStatus, wage.minimumStatus);
-    }
-  });
-
-  week.entries.forEach(({ kind, exactCents, supplementPercent }) => {
-    totals.grossCents += exactCents + (exactCents * supplementPercent) / 100;
-    if (kind === 'minimumTopUp') totals.shortfallCents += exactCents;
-  });
-  return totals;
 }
 
-/**
- * Divides `grossCents` among `weeks`. Each gets the step in the rounded running total, and the last
- * also takes the cents by which the rounded lines differ from the exact total.
- */
+/** Divides the rounded amounts of `totals` among `weeks`. */
 export function listWeekSubtotals(
   weeks: readonly ExactWeekTotals[],
-  grossCents: number,
+  totals: Pick<PayTotals, 'grossCents' | 'shortfallCents'>,
+  currency: string,
 ): WeekSubtotal[] {
-  let runningGrossCents = 0;
-  let runningShortfallCents = 0;
-  return weeks.map((week, index) => {
-    const earlierGrossCents = roundCents(runningGrossCents);
-    const earlierShortfallCents = roundCents(runningShortfallCents);
-    const isLast = index === weeks.length - 1;
-    runningGrossCents = isLast ? grossCents : runningGrossCents + week.grossCents;
-    runningShortfallCents += week.shortfallCents;
-    return {
-      range: week.range,
-      workedMinutes: week.workedMinutes,
-      overtimeMinutes: week.overtimeMinutes,
-      shortfallCents: roundCents(runningShortfallCents) - earlierShortfallCents,
-      grossCents: roundCents(runningGrossCents) - earlierGrossCents,
-    };
-  });
+  const allocateTotal = (name: keyof typeof totals): number[] =>
+    allocateMoney(
+      totals[name],
+      weeks.map((week) => week[name]),
+      currency,
+    );
+  const grosses = allocateTotal('grossCents');
+  const shortfalls = allocateTotal('shortfallCents');
+  return weeks.map((week, index) => ({
+    range: week.range,
+    workweek: week.workweek,
+    workedMinutes: week.workedMinutes,
+    overtimeMinutes: week.overtimeMinutes,
+    shortfallCents: shortfalls[index] ?? 0,
+    grossCents: grosses[index] ?? 0,
+    workweekTipTopUpCents: roundMoney(week.workweekTipTopUpCents, currency),
+  }));
 }

@@ -22,6 +22,7 @@ const EXCLUDED_LINE_KINDS: readonly PayLineKind[] = [
   'dailyOvertime',
   'weeklyOvertime',
   'doubleTime',
+  'paidLeave',
   'wageSupplement',
   'mealDeduction',
   'deductionLimit',

@@ -1,7 +1,6 @@
-import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
-import { getWorkweekStartDay } from '@/features/pay/domain/engine/workweeks';
 import type { PayBreakdown, WeekSubtotal } from '@/features/pay/domain/pay.types';
+import { getWorkweekRange } from '@/features/pay/domain/workweekRange';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
 import { findLikelyCause } from '@/features/stubs/domain/findLikelyCause';
 import type { PayrollError } from '@/features/stubs/domain/payrollError.types';
@@ -47,6 +46,7 @@ export async function listPeriodPay(context: ReportContext, claim: Claim): Promi
 
 function mergeWeekParts(first: WeekSubtotal, second: WeekSubtotal): WeekSubtotal {
   return {
+    ...first,
     range: { start: first.range.start, end: second.range.end },
     workedMinutes: first.workedMinutes + second.workedMinutes,
     overtimeMinutes: first.overtimeMinutes + second.overtimeMinutes,
@@ -56,11 +56,10 @@ function mergeWeekParts(first: WeekSubtotal, second: WeekSubtotal): WeekSubtotal
 }
 
 /** Lists workweeks whose wages add up to those of `periods`, also where a period ends mid-week. */
-export function listWeekPay({ job, range }: Claim, periods: readonly PeriodPay[]): WeekSubtotal[] {
-  const settings = { job, ruleSet: getJobRuleSet(job, range.start) };
+export function listWeekPay({ job }: Claim, periods: readonly PeriodPay[]): WeekSubtotal[] {
   const weeksByStartDay = new Map<number, WeekSubtotal>();
   for (const part of periods.flatMap((period) => period.pay.weeks)) {
-    const startDay = getWorkweekStartDay(settings, toEpochDay(part.range.start));
+    const startDay = toEpochDay(getWorkweekRange(job, part.range.start).start);
     const earlierPart = weeksByStartDay.get(startDay);
     weeksByStartDay.set(startDay, earlierPart ? mergeWeekParts(earlierPart, part) : part);
   }
