@@ -2,10 +2,18 @@ import { useEffect } from 'react';
 
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
+import { getEarnings } from '@/features/pay/application/payQueries';
+import type { MonthCalculation } from '@/features/pay/application/precalculateHistory';
+import { useHistoryPrecalculation } from '@/features/pay/application/useHistoryPrecalculation';
 import { useOrphanPhotoCleanup } from '@/features/photos/application/useOrphanPhotoCleanup';
 import { useReminderSchedule } from '@/features/reminders/application/useReminderSchedule';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
+
+/** Calls each cached query that a screen runs over the whole history. */
+const calculateMonth: MonthCalculation = (job, records, monthRange) => {
+  getEarnings([job], records, monthRange);
+};
 
 /** Runs the work that the first frame does not need. */
 export function DeferredLaunchTasks(): null {
@@ -18,6 +26,7 @@ export function DeferredLaunchTasks(): null {
   }, [services, database, generation]);
 
   useEffect(() => deleteTemporaryFiles(files), [files]);
+  useHistoryPrecalculation(calculateMonth);
   useOrphanPhotoCleanup();
   useReminderSchedule();
 
