@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { createDatabase } from '@/database/database';
 import { DOCUMENT_NAMES } from '@/database/documents';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
-import { listPhotoIds } from '@/features/photos/domain/photoIds';
+import { listReferencedPhotoIds } from '@/features/photos/domain/photoIds';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import { listUnloadedMonths } from '@/features/shifts/domain/shiftsByMonth';
 
@@ -37,7 +37,7 @@ export async function readUserData(services) {
   expect(records).toMatchObject({ status: 'ready', damagedMonths: [], damagedDocuments: [] });
   const { files } = services;
   const photoHashes = {};
-  for (const id of listPhotoIds(records.shifts)) {
+  for (const id of listReferencedPhotoIds(records)) {
     const uri = getPhotoUri(files, records.generation.current, id);
     photoHashes[id] = createHash('sha256')
       .update(await files.readBytes(uri))

@@ -86,11 +86,11 @@ function buildPhotoBytes(photoId, byteCount) {
   );
 }
 
-/** Like `createTestServices`, with an open database and a file for each shift's photo. */
+/** Like `createTestServices`, with an open database and a file for each photo. */
 export async function createOpenServices({ photoBytes = 100, ...options } = {}) {
   const services = await createTestServices(options);
   const { database, files } = services;
-  for (const id of listPhotoIds(options.shifts ?? [])) {
+  for (const id of listPhotoIds([...(options.shifts ?? []), ...(options.stubs ?? [])])) {
     files.writeBytes(getPhotoUri(files, 1, id), buildPhotoBytes(id, photoBytes));
   }
   await database.open();

@@ -5,6 +5,7 @@ import { logError } from '@/core/errorLog';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
 import { listUnloadedMonths } from '@/features/shifts/domain/shiftsByMonth';
+import { mapBatches } from '@/utils/batches';
 import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
 import { createTaskQueue, yieldToEventLoop } from '@/utils/scheduling';
 
@@ -34,6 +35,7 @@ const INITIAL_RECORDS: Records = {
   ...EMPTY_DOCUMENTS,
   status: 'loading',
   generation: INITIAL_GENERATION,
+  wasEmptyAtOpen: false,
   shiftsByMonth: {},
   damagedMonths: [],
   damagedDocuments: [],
@@ -132,7 +134,7 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     const documents = pickChangedDocuments(changes);
     // A record that fails its schema would make its whole key unreadable at the next launch.
     changedDocumentsSchema.parse(documents);
-    monthShiftsSchema.parse(savedShifts);
+    await mapBatches(savedShifts, (batch) => monthShiftsSchema.parse(batch), {});
 
     const changedIds = [...deletedShiftIds, ...savedShifts.map((shift) => shift.id)];
     const sourceMonths = changedIds.flatMap((id) => getRepository().findShiftMonth(id) ?? []);

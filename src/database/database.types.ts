@@ -11,6 +11,8 @@ import type { GenerationPointer } from './generations';
 export interface Records extends Documents {
   status: 'loading' | 'ready' | 'failed' | 'unsupportedVersion';
   generation: GenerationPointer;
+  /** No job had ever been stored in the generation when it was opened. */
+  wasEmptyAtOpen: boolean;
   shiftsByMonth: ShiftsByMonth;
   /** Of the months that have been read. */
   damagedMonths: readonly CalendarMonth[];

@@ -9,11 +9,19 @@ const MARKER_KEY_PATTERN = /^shiftjar\/discardable\/(\d+)$/;
 
 const generationSchema = z.int().positive();
 
+const previousGenerationSchema = z.object({
+  generation: generationSchema,
+  replacedAtMs: instantSchema,
+  /** True when it holds the restored records, because the restore was undone. */
+  isRestored: z.boolean().optional(),
+});
+export type PreviousGeneration = z.infer<typeof previousGenerationSchema>;
+
 /** A generation is one complete set of records. Rewriting the pointer switches all of them. */
 const pointerSchema = z.object({
   current: generationSchema,
-  /** The generation that the last restore replaced. */
-  previous: z.object({ generation: generationSchema, replacedAtMs: instantSchema }).optional(),
+  /** The generation that the last restore, or its undo, replaced. */
+  previous: previousGenerationSchema.optional(),
 });
 export type GenerationPointer = z.infer<typeof pointerSchema>;
 
@@ -60,10 +68,16 @@ export function markDiscardable(storage: KeyValueStorage, generation: number): P
   return storage.setItem(getMarkerKey(generation), 'true');
 }
 
-/** Returns an unused generation. It is discardable, so an interrupted restore leaves nothing. */
-export async function reserveGeneration(storage: KeyValueStorage): Promise<number> {
-  const generation =
-    Math.max(INITIAL_GENERATION.current, ...(await listStoredGenerations(storage))) + 1;
+/**
+ * Returns a generation that has no records and is not one of `photoGenerations`, whose files can
+ * outlive a lost store. It is discardable, so an interrupted restore leaves nothing.
+ */
+export async function reserveGeneration(
+  storage: KeyValueStorage,
+  photoGenerations: readonly number[],
+): Promise<number> {
+  const usedGenerations = [...(await listStoredGenerations(storage)), ...photoGenerations];
+  const generation = Math.max(INITIAL_GENERATION.current, ...usedGenerations) + 1;
   await markDiscardable(storage, generation);
   return generation;
 }

@@ -41,6 +41,7 @@ export async function readLaunchRecords(
     ...documents,
     status: 'ready',
     generation,
+    wasEmptyAtOpen: !repository.hasDocument('jobs'),
     shiftsByMonth: Object.fromEntries(repository.listMonths().map((month) => [month, UNLOADED])),
     damagedMonths: [],
     damagedDocuments,

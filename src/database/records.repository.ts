@@ -18,6 +18,7 @@ import {
   EMPTY_DOCUMENTS,
 } from './documents';
 import { getGenerationPrefix } from './generations';
+import { forEachMonth } from './monthBatches';
 import { isRecordListName, mergeRecordLists, type RecordListName } from './recordLists';
 import { removeDuplicateShifts } from './shiftChanges';
 import { decodeValue, encodeValue, guardSchemaVersion } from './versionedValue';
@@ -35,6 +36,7 @@ export interface RecordRepository {
   listMonths(): CalendarMonth[];
   /** Returns the month in which the shift was last read or written. */
   findShiftMonth(shiftId: string): CalendarMonth | undefined;
+  hasDocument(name: DocumentName): boolean;
   readDocuments(): Promise<{ documents: Documents; damagedDocuments: DocumentName[] }>;
   /** Reads `month` once. Later calls return the same result, also after a write. */
   readMonth(month: CalendarMonth): Promise<{ shifts: Shift[]; isDamaged: boolean }>;
@@ -124,6 +126,8 @@ export async function openRecordRepository(
 
     findShiftMonth: (shiftId) => monthsByShiftId.get(shiftId),
 
+    hasDocument: (name) => storage.keys.has(name),
+
     async readDocuments() {
       const documents = { ...EMPTY_DOCUMENTS };
       const damagedDocuments: DocumentName[] = [];
@@ -154,7 +158,7 @@ export async function openRecordRepository(
       }
       for (const [name, value] of Object.entries(documents)) setValue(name, value);
       if (documents.jobs) setValue(JOBS_COPY_KEY, documents.jobs);
-      for (const [month, shifts] of Object.entries(months)) setValue(getMonthKey(month), shifts);
+      await forEachMonth(months, (month, shifts) => setValue(getMonthKey(month), shifts));
       await storage.write(values);
       for (const [month, shifts] of Object.entries(months)) indexShifts(month, shifts);
     },

@@ -1,7 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
-import { setBackupPassword } from '@/features/backup/application/backupKeyCache';
-import { addDays } from '@/utils/calendarDate';
 import {
   openBackupScreen,
   pickBackupFile,
@@ -15,19 +11,22 @@ import { createBackupBytes } from '@test/operations/backupBytes';
 import { launchApp, renderApp, restartApp } from '@test/renderApp';
 import { readStoredRecords, readStoredShifts } from '@test/storedRecords';
 import { createOpenServices, createTestServices } from '@test/testServices';
+import { screen } from '@testing-library/react-native';
+
+import { setBackupPassword, writeCachedKey } from '@/features/backup/application/backupKeyCache';
+import { addDays } from '@/utils/calendarDate';
 
 const SHIFTS = ['2027-02-10', '2027-03-15', '2027-03-16'].map((date) => buildDatedShift(date));
 
 /** Both hold the first of `SHIFTS`. */
 let plainBytes, encryptedBytes;
+let backupKey;
 
 beforeAll(async () => {
   const source = await createOpenServices({ now: '2027-03-01 12:00', shifts: [SHIFTS[0]] });
   plainBytes = await createBackupBytes(source);
-  encryptedBytes = await createBackupBytes(
-    source,
-    await setBackupPassword(source, 'closing shift'),
-  );
+  backupKey = await setBackupPassword(source, 'closing shift');
+  encryptedBytes = await createBackupBytes(source, backupKey);
 });
 
 describe('creating a backup', () => {
@@ -114,9 +113,16 @@ describe('restoring a backup', () => {
   });
 
   it('reports a picked file that the phone cannot read', async () => {
-    jest.spyOn(services.files, 'pickFile').mockRejectedValue(new Error('ENOSPC'));
+    const error = Object.assign(new Error('No space'), { code: 'ERR_UNEXPECTED' });
+    jest.spyOn(services.files, 'pickFile').mockRejectedValue(error);
     await pressControl(/^Restore a backup/);
     expect(screen.getByText(/^Your phone couldn’t read or store the backup/)).toBeOnTheScreen();
+  });
+
+  it('does not blame the free space for a programming error', async () => {
+    jest.spyOn(services.files, 'pickFile').mockRejectedValue(new TypeError());
+    await pressControl(/^Restore a backup/);
+    expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
   });
 
   it('says that a CSV file is not a backup', async () => {
@@ -178,62 +184,41 @@ describe('the reminder', () => {
   });
 });
 
-describe('a corrupted month', () => {
+describe('after a transfer to a new phone', () => {
   beforeEach(async () => {
-    await renderApp({ damagedMonth: '2027-03', shifts: SHIFTS });
-  });
-
-  it('is named on Today beside the shifts of other months', () => {
-    expect(screen.getByText(/^Affected: shifts from March 2027\./)).toBeOnTheScreen();
-    expect(screen.getByText(/Feb 10/)).toBeOnTheScreen();
-  });
-
-  it('is no longer named on Today after the notice is dismissed', async () => {
-    await pressControl('Got it');
-    expect(screen.queryByText(/^Affected:/)).toBeNull();
-  });
-
-  it('is named as missing from a new backup, also after its notice is dismissed', async () => {
-    await pressControl('Got it');
-    await openBackupScreen();
-    await pressCreateBackup();
-    expect(screen.getByText(/^Left out .*: shifts from March 2027\./)).toBeOnTheScreen();
-  });
-});
-
-it('recovers a corrupted month from a backup and keeps the newer shifts', async () => {
-  const services = await renderApp({ damagedMonth: '2027-02', shifts: SHIFTS });
-  await pressControl('Restore a backup');
-  await pickBackupFile(services, plainBytes);
-  await waitForText('Restore this backup?');
-  await pressControl('Recover only the unreadable shift');
-  await waitForText('Shifts recovered');
-  expect(await readStoredShifts(services)).toEqual(SHIFTS);
-});
-
-describe('a store that cannot be opened', () => {
-  async function launchWithSchemaVersion(text) {
     const services = await createTestServices();
-    await services.storage.setItem('shiftjar/1/schemaVersion', text);
-    return launchApp(services);
-  }
-
-  it('asks for an update when a newer version wrote it', async () => {
-    await launchWithSchemaVersion('99');
-    expect(screen.getByText('Update Shiftjar')).toBeOnTheScreen();
+    await writeCachedKey(services, backupKey);
+    services.secretStore.values.clear();
+    await launchApp(services);
+    await openBackupScreen();
   });
 
-  it('opens on a retry once it is readable', async () => {
-    const { storage } = await launchWithSchemaVersion('{');
-    await storage.setItem('shiftjar/1/schemaVersion', '1');
-    await pressControl('Try again');
-    expect(screen.getByLabelText('Start shift')).toBeOnTheScreen();
+  it('offers no backup without the password', () => {
+    expect(screen.queryByLabelText('Create a backup')).toBeNull();
   });
 
-  it('can be replaced by a backup', async () => {
-    await pickBackupFile(await launchWithSchemaVersion('{'), plainBytes);
-    await waitForText('Restore this backup?');
-    await pressControl('Restore');
-    expect(await waitForText('Start shift')).toBeOnTheScreen();
+  it('encrypts the next backup once the password is typed again', async () => {
+    await pressControl('Type your password');
+    await enterText('Password', 'closing shift');
+    await pressControl('Continue');
+    await waitForText('Create a backup');
+    await pressCreateBackup();
+    expect(screen.getByText(/You’ll need your password to open it/)).toBeOnTheScreen();
   });
+});
+
+it('counts a pay item that no backup has', async () => {
+  const bonus = {
+    id: 'bonus',
+    jobId: 'job-1',
+    kind: 'bonus',
+    date: '2027-03-18',
+    amountCents: 5000,
+    isDiscretionary: false,
+    createdAtMs: 2000,
+    updatedAtMs: 2000,
+  };
+  await renderApp({ payItems: [bonus], settings: { lastBackupAtMs: 1000 } });
+  await openBackupScreen();
+  expect(screen.getByText('1 other payment isn’t backed up')).toBeOnTheScreen();
 });

@@ -5,20 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
-import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import { useChangesSinceBackup } from '@/features/backup/application/useChangesSinceBackup';
 import { useRecords } from '@/services/useRecords';
 import { useIsLargeText } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 
+import { formatChangeCounts } from './recordCountText';
 import { useLastBackupText } from './useLastBackupText';
 
 export function BackupStatus(): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const lastBackupText = useLastBackupText();
-  const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
-  const changedCount = useChangedShiftCount(lastBackupAtMs);
-  const isUpToDate = lastBackupAtMs !== undefined && changedCount === 0;
+  const hasBackup = useRecords(({ settings }) => settings.lastBackupAtMs !== undefined);
+  const changes = useChangesSinceBackup();
+  const changeLines = changes && formatChangeCounts(changes, t);
+  const isUpToDate = hasBackup && changeLines?.length === 0;
 
   return (
     <Row gap={SPACING.gap}>
@@ -36,11 +38,11 @@ export function BackupStatus(): ReactElement {
             {t('backup.upToDate')}
           </AppText>
         )}
-        {changedCount !== undefined && changedCount > 0 && (
-          <AppText variant="detail" color="caution">
-            {t('backup.changedShifts', { count: changedCount })}
+        {changeLines?.map((line) => (
+          <AppText key={line} variant="detail" color="caution">
+            {line}
           </AppText>
-        )}
+        ))}
       </View>
     </Row>
   );

@@ -67,7 +67,7 @@ export function CreateBackupButton({ backupKey, disabled }: CreateBackupButtonPr
         <Notice
           tone="negative"
           message={t(
-            task.failure === 'overLimit' ? 'backup.errors.overLimit' : 'backup.create.failed',
+            task.failure === 'storage' ? 'backup.create.failed' : `backup.errors.${task.failure}`,
           )}
         />
       )}

@@ -8,23 +8,22 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
-import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import { useChangesSinceBackup } from '@/features/backup/application/useChangesSinceBackup';
 import { useServices } from '@/services/ServicesContext';
-import { useRecords } from '@/services/useRecords';
-import { joinParts } from '@/utils/text';
 
+import { formatChangeCounts } from './recordCountText';
 import { useLastBackupText } from './useLastBackupText';
 
 function LastBackupNotice({ onBackUp }: { onBackUp: () => void }): ReactElement {
   const { t } = useTranslation();
   const lastBackupText = useLastBackupText();
-  const lastBackupAtMs = useRecords(({ settings }) => settings.lastBackupAtMs);
-  const count = useChangedShiftCount(lastBackupAtMs);
-  if (count === undefined) return <LoadingState />;
+  const changes = useChangesSinceBackup();
+  if (!changes) return <LoadingState />;
+  const changeLines = formatChangeCounts(changes, t);
   return (
     <Notice
-      tone={count > 0 ? 'caution' : 'accent'}
-      message={joinParts([lastBackupText, count > 0 && t('backup.changedShifts', { count })], '\n')}
+      tone={changeLines.length > 0 ? 'caution' : 'accent'}
+      message={[lastBackupText, ...changeLines].join('\n')}
       actions={[{ label: t('backup.erase.backUpFirst'), onPress: onBackUp }]}
     />
   );

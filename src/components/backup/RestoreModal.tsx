@@ -1,19 +1,20 @@
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
-import { listRecoverableShifts } from '@/features/backup/application/recoverDamagedMonths';
+import { listRecoverableShifts } from '@/features/backup/application/recoverDamagedRecords';
 import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
 import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 
 import { BackupProgress } from './BackupProgress';
+import { ExistingPasswordForm } from './ExistingPasswordForm';
 import { RestorePreview } from './RestorePreview';
-import { UnlockBackupForm } from './UnlockBackupForm';
 
 interface ConfirmButtonsProps {
   backup: ValidatedBackup;
@@ -73,7 +74,16 @@ export function RestoreModal({ flow }: { flow: RestoreFlow }): ReactElement | nu
           message={`${t(`backup.errors.${task.failure}`)} ${t('backup.restore.unchanged')}`}
         />
       )}
-      {needsPassword && <UnlockBackupForm flow={flow} />}
+      {needsPassword && !task.failure && (
+        <AppText color="textMuted">{t('backup.restore.passwordPrompt')}</AppText>
+      )}
+      {needsPassword && (
+        <ExistingPasswordForm
+          task={task}
+          submitLabel={t('backup.restore.unlock')}
+          onSubmit={flow.submitPassword}
+        />
+      )}
       {backup && <RestorePreview backup={backup} />}
     </BottomSheet>
   );

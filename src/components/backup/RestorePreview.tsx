@@ -7,7 +7,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import type { Records } from '@/database/database.types';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
-import { countLostShifts, summarizeRecords } from '@/features/backup/domain/recordSummary';
+import { countLostRecords, summarizeRecords } from '@/features/backup/domain/recordSummary';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
@@ -25,25 +25,25 @@ export function RestorePreview({ backup }: { backup: ValidatedBackup }): ReactEl
   const compareWithBackup = useCallback(
     (records: Records) => {
       const { documents, shiftsByMonth, manifest } = backup;
+      const backupRecords = { ...documents, shiftsByMonth };
       return {
-        backupSummary: summarizeRecords(
-          { ...documents, shiftsByMonth },
-          manifest.omissions.photoCount,
-        ),
+        backupSummary: summarizeRecords(backupRecords, manifest.omissions.photoCount),
         currentSummary: summarizeRecords(records),
-        lostShiftCount: countLostShifts(records.shiftsByMonth, shiftsByMonth),
+        lostCounts: countLostRecords(records, backupRecords),
       };
     },
     [backup],
   );
   const comparison = useRecordQuery(compareWithBackup);
   if (!comparison) return <LoadingState />;
-  const { backupSummary, currentSummary, lostShiftCount } = comparison;
+  const { backupSummary, currentSummary, lostCounts } = comparison;
+  const { shiftCount, payItemCount } = lostCounts;
 
   const hasCurrentData = currentSummary.jobCount > 0;
   const warning = joinParts(
     [
-      lostShiftCount > 0 && t('backup.restore.lostShifts', { count: lostShiftCount }),
+      shiftCount > 0 && t('backup.restore.lostShifts', { count: shiftCount }),
+      payItemCount > 0 && t('backup.restore.lostPayItems', { count: payItemCount }),
       isShiftRunning && t('backup.restore.runningShift'),
       hasEarlierUndo && t('backup.restore.earlierUndo'),
     ],

@@ -6,55 +6,46 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
 import { showToast } from '@/core/toast';
-import { undoRestore } from '@/features/backup/application/restoreBackup';
-import { useChangedShiftCount } from '@/features/backup/application/useChangedShiftCount';
+import type { PreviousGeneration } from '@/database/generations';
+import { swapGenerations } from '@/features/backup/application/restoreBackup';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
-import { joinParts } from '@/utils/text';
 
-export function UndoRestoreRow({ replacedAtMs }: { replacedAtMs: number }): ReactElement {
+/** Undoes the last restore or, after that, switches back to the restored data. */
+export function UndoRestoreRow({ previous }: { previous: PreviousGeneration }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const time = useInstantFormatter().formatInstant(replacedAtMs);
+  const time = useInstantFormatter().formatInstant(previous.replacedAtMs);
   const confirmModal = useModalState();
   const isShiftRunning = useRecords(({ runningShift }) => runningShift !== null);
-  const changedCount = useChangedShiftCount(replacedAtMs);
-  const warning = joinParts(
-    [
-      Boolean(changedCount) && t('backup.undo.lostShifts', { count: changedCount ?? 0 }),
-      isShiftRunning && t('backup.restore.runningShift'),
-    ],
-    ' ',
-  );
+  const direction = previous.isRestored ? 'redo' : 'undo';
 
-  async function confirmUndo(): Promise<void> {
-    await undoRestore(services);
-    showToast('success', t('backup.undo.done'));
+  async function confirmSwap(): Promise<void> {
+    await swapGenerations(services);
+    showToast('success', t(`backup.${direction}.done`));
   }
 
   return (
     <>
       <ListRow
         variant="plain"
-        icon="arrow-undo-outline"
-        title={t('backup.undo.action')}
+        icon={`arrow-${direction}-outline`}
+        title={t(`backup.${direction}.action`)}
         detail={t('backup.undo.detail', { time })}
         onPress={confirmModal.open}
       />
       {confirmModal.isOpen && (
         <ConfirmSaveDialog
-          isDestructive
-          icon="arrow-undo-outline"
-          title={t('backup.undo.title')}
+          icon={`arrow-${direction}-outline`}
+          title={t(`backup.${direction}.title`)}
           message={t('backup.undo.message', { time })}
           confirmLabel={t('backup.undo.confirm')}
-          isLoading={changedCount === undefined}
           failureKey="backup.undo.failed"
-          onConfirm={confirmUndo}
+          onConfirm={confirmSwap}
           onCancel={confirmModal.close}
         >
-          {warning ? <Notice tone="caution" message={warning} /> : null}
+          {isShiftRunning && <Notice tone="caution" message={t('backup.restore.runningShift')} />}
         </ConfirmSaveDialog>
       )}
     </>

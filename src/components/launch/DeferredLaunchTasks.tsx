@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
 
+import { logError } from '@/core/errorLog';
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
+import { migrateCachedKey } from '@/features/backup/application/backupKeyCache';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { getEarnings } from '@/features/pay/application/payQueries';
 import type { MonthCalculation } from '@/features/pay/application/precalculateHistory';
 import { useHistoryPrecalculation } from '@/features/pay/application/useHistoryPrecalculation';
+import { useSafetyCopyWriter } from '@/features/backup/application/useSafetyCopyWriter';
 import { useOrphanPhotoCleanup } from '@/features/photos/application/useOrphanPhotoCleanup';
 import { useReminderSchedule } from '@/features/reminders/application/useReminderSchedule';
 import { useServices } from '@/services/ServicesContext';
@@ -25,9 +28,14 @@ export function DeferredLaunchTasks(): null {
     void database.loadHistory().then(() => deleteDiscardedData(services));
   }, [services, database, generation]);
 
+  useEffect(() => {
+    migrateCachedKey(services).catch((error: unknown) => logError('migrateCachedKey', error));
+  }, [services]);
+
   useEffect(() => deleteTemporaryFiles(files), [files]);
   useHistoryPrecalculation(calculateMonth);
   useOrphanPhotoCleanup();
+  useSafetyCopyWriter();
   useReminderSchedule();
 
   return null;

@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { StorageFailure } from '@/components/storage/StorageFailure';
+import { useIsStoreLost } from '@/features/backup/application/useIsStoreLost';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 import { FONT_ASSETS } from '@/theme/typography';
@@ -12,6 +13,7 @@ import { FONT_ASSETS } from '@/theme/typography';
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const { database } = useServices();
   const status = useRecords((records) => records.status);
+  const isStoreLost = useIsStoreLost();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const isLoading = status === 'loading' || (!areFontsLoaded && !fontError);
 
@@ -24,5 +26,5 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   }, [isLoading]);
 
   if (isLoading) return null;
-  return status === 'ready' ? children : <StorageFailure />;
+  return status === 'ready' && !isStoreLost ? children : <StorageFailure />;
 }

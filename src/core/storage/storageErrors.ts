@@ -18,3 +18,8 @@ export class UnsupportedSchemaVersionError extends Error {
     super(`schemaVersion must be at most ${latestVersion}, received ${schemaVersion}`);
   }
 }
+
+/** For work on files and the store. An error of a native file call has a `code`; a bug's has none. */
+export function isStorageFailure(error: unknown): boolean {
+  return error instanceof StorageError || (error instanceof Error && 'code' in error);
+}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { BackupStatus } from '@/components/backup/BackupStatus';
 import { CreateBackupButton } from '@/components/backup/CreateBackupButton';
 import { PasswordGroup } from '@/components/backup/PasswordGroup';
+import { ReenterPasswordButton } from '@/components/backup/ReenterPasswordButton';
 import { RestoreModal } from '@/components/backup/RestoreModal';
 import { UndoRestoreRow } from '@/components/backup/UndoRestoreRow';
 import { GradientHeader } from '@/components/layout/GradientHeader';
@@ -14,16 +15,16 @@ import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCachedKey } from '@/features/backup/application/useCachedKey';
+import { usePasswordState } from '@/features/backup/application/usePasswordState';
 import { useRestoreFlow } from '@/features/backup/application/useRestoreFlow';
 import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isLoaded, key, setKey } = useCachedKey();
+  const { isLoaded, encryption, key, setKey } = usePasswordState();
   const restoreFlow = useRestoreFlow();
-  const replacedAtMs = useRecords(({ generation }) => generation.previous?.replacedAtMs);
+  const previous = useRecords(({ generation }) => generation.previous);
 
   return (
     <StackLayout
@@ -33,11 +34,15 @@ export function BackupScreen(): ReactElement {
         <Card style={styles.card}>
           <BackupStatus />
           <AppText color="textMuted">{t('backup.contents')}</AppText>
-          <CreateBackupButton backupKey={key} disabled={!isLoaded} />
+          {encryption && !key ? (
+            <ReenterPasswordButton encryption={encryption} onKeyChange={setKey} />
+          ) : (
+            <CreateBackupButton backupKey={key} disabled={!isLoaded} />
+          )}
         </Card>
       </FadeIn>
       <FadeIn index={1}>
-        <PasswordGroup hasPassword={key !== undefined} onKeyChange={setKey} />
+        <PasswordGroup hasPassword={encryption !== undefined} onKeyChange={setKey} />
       </FadeIn>
       <FadeIn index={2}>
         <ListGroup title={t('backup.restore.group')}>
@@ -48,7 +53,7 @@ export function BackupScreen(): ReactElement {
             detail={t('backup.restore.detail')}
             onPress={restoreFlow.pickBackup}
           />
-          {replacedAtMs !== undefined && <UndoRestoreRow replacedAtMs={replacedAtMs} />}
+          {previous && <UndoRestoreRow previous={previous} />}
         </ListGroup>
       </FadeIn>
       <RestoreModal flow={restoreFlow} />

@@ -1,9 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
+import { logError } from '@/core/errorLog';
 import type { Files } from '@/core/files.types';
-import { getPhotoUri } from '@/features/photos/application/photoUris';
-import { listPhotoIds } from '@/features/photos/domain/photoIds';
-import type { Shift } from '@/features/shifts/domain/shift.types';
 import { type BatchOptions, completeStep } from '@/utils/batches';
 
 import {
@@ -92,7 +90,7 @@ export async function readBackupEntries(
       const part = key
         ? await cipher
             .decrypt(content, hexToBytes(key.keyHex), getAdditionalData(header, partIndex))
-            .catch(() => undefined)
+            .catch((error: unknown) => logError('decryptPart', error))
         : content;
       assertIntegrity(part, `Part ${partIndex} fails authentication`);
       for (const entry of await unpackPart(part)) onEntry(entry);
@@ -101,20 +99,4 @@ export async function readBackupEntries(
   } finally {
     handle.close();
   }
-}
-
-/** Writes the photos of `shifts` into the photo directory of `generation`. */
-export function extractPhotos(
-  services: BackupServices,
-  file: BackupFile,
-  { shifts, generation }: { shifts: readonly Shift[]; generation: number },
-  options: BatchOptions,
-): Promise<void> {
-  const { files } = services;
-  const photoIds = new Set(listPhotoIds(shifts));
-  function writePhoto({ kind, id, bytes }: BackupEntry): void {
-    if (kind !== 'photos' || !photoIds.has(id)) return;
-    files.writeBytes(getPhotoUri(files, generation, id), bytes);
-  }
-  return readBackupEntries(services, file, writePhoto, options);
 }

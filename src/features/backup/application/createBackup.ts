@@ -1,25 +1,16 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
-
 import { getLocalNow } from '@/core/clock';
-import type { Files } from '@/core/files.types';
 import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
-import type { Records } from '@/database/database.types';
-import { DOCUMENT_NAMES } from '@/database/documents';
-import { SCHEMA_VERSION } from '@/database/migrations';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
-import { getPhotoUri } from '@/features/photos/application/photoUris';
-import { listPhotoIds } from '@/features/photos/domain/photoIds';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { listReferencedPhotoIds } from '@/features/photos/domain/photoIds';
 import type { BatchOptions } from '@/utils/batches';
-import { getMonth } from '@/utils/calendarDate';
-import { groupBy } from '@/utils/collections';
 import { formatIsoTime, type LocalTime } from '@/utils/localTime';
 
-import type { EntryKey, EntrySource, Manifest } from '../domain/backupEntries';
+import type { Manifest } from '../domain/backupEntries';
 import type { BackupKey } from '../domain/backupKey';
 import { type RecordSummary, summarizeRecords } from '../domain/recordSummary';
 import { type BackupFile, writeBackupFile } from './backupFile';
 import type { BackupServices } from './backupServices.types';
+import { collectBackupSources } from './backupSources';
 
 export interface CreatedBackup {
   file: BackupFile;
@@ -33,28 +24,6 @@ function getBackupFileName({ date, minuteOfDay }: LocalTime): string {
   return `Shiftjar-${date}-${formatIsoTime(minuteOfDay).replace(':', '')}.shiftjar`;
 }
 
-function createJsonSource(key: EntryKey, value: unknown): EntrySource {
-  const bytes = utf8ToBytes(JSON.stringify(value));
-  return { ...key, sizeBytes: bytes.length, readBytes: async () => bytes };
-}
-
-function listRecordSources(records: Records): EntrySource[] {
-  return [
-    ...DOCUMENT_NAMES.map((id) => createJsonSource({ kind: 'documents', id }, records[id])),
-    ...[...groupBy(listAllShifts(records.shiftsByMonth), ({ date }) => getMonth(date))].map(
-      ([id, shifts]) => createJsonSource({ kind: 'shifts', id }, shifts),
-    ),
-  ];
-}
-
-/** Returns undefined when the photo's file does not exist. */
-function findPhotoSource(files: Files, generation: number, id: string): EntrySource | undefined {
-  const uri = getPhotoUri(files, generation, id);
-  const sizeBytes = files.getSizeBytes(uri);
-  if (sizeBytes === null) return undefined;
-  return { kind: 'photos', id, sizeBytes, readBytes: () => files.readBytes(uri) };
-}
-
 /** Writes every record and photo to a temporary file, encrypted when `key` is given. */
 export async function createBackup(
   services: BackupServices,
@@ -66,28 +35,14 @@ export async function createBackup(
   await database.loadHistory();
 
   const records = database.store.getState();
-  const photoIds = listPhotoIds(listAllShifts(records.shiftsByMonth));
-  const photoSources = photoIds.flatMap(
-    (id) => findPhotoSource(files, records.generation.current, id) ?? [],
-  );
-  const sources = [...listRecordSources(records), ...photoSources];
-  const manifest: Manifest = {
-    schemaVersion: SCHEMA_VERSION,
-    createdAtMs: clock.getNowMs(),
-    entryCount: sources.length,
-    omissions: {
-      months: [...records.damagedMonths],
-      documents: [...records.damagedDocuments],
-      photoCount: photoIds.length - photoSources.length,
-    },
-  };
-  const manifestSource = createJsonSource({ kind: 'backup', id: 'manifest' }, manifest);
+  const photoIds = listReferencedPhotoIds(records);
+  const { manifest, sources } = await collectBackupSources(services, records, photoIds);
 
   const directoryName = createId();
   const fileName = getBackupFileName(getLocalNow(clock));
   const file = { uri: getTemporaryFileUri(files, `${directoryName}/${fileName}`), key };
   try {
-    await writeBackupFile(services, file, [manifestSource, ...sources], options);
+    await writeBackupFile(services, file, sources, options);
   } catch (error) {
     deleteTemporaryFiles(files, directoryName);
     throw error;

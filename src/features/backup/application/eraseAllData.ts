@@ -1,3 +1,4 @@
+import { clearErrorLog } from '@/core/errorLog';
 import { deleteTemporaryFiles } from '@/core/temporaryFiles';
 import {
   isGenerationKey,
@@ -7,28 +8,39 @@ import {
 } from '@/database/generations';
 import { BILLING_KEY_PREFIX } from '@/features/billing/application/billingCaches';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
+import { listPhotoGenerations } from '@/features/photos/application/photoUris';
 
 import { deleteCachedKey } from './backupKeyCache';
 import type { BackupServices } from './backupServices.types';
 import { deleteDiscardedData } from './generationCleanup';
+import { deleteSafetyCopies, getSafetyCopyQueue } from './safetyCopyFiles';
 
 /** The records go last, so a failure leaves the user in Settings, able to try again. */
-export async function eraseAllData(services: BackupServices): Promise<void> {
+async function deleteUserData(services: BackupServices): Promise<void> {
   const { database, files, storage } = services;
   // An action left in the widget's queue would create a shift after the erase.
   await reconcileShiftActions(services);
   deleteTemporaryFiles(files);
+  await clearErrorLog(storage);
   // A purchase belongs to the store account, and must still work offline after the erase.
   for (const key of await storage.getAllKeys()) {
     if (!isGenerationKey(key) && !key.startsWith(BILLING_KEY_PREFIX)) await storage.removeItem(key);
   }
   await deleteCachedKey(services);
+  deleteSafetyCopies(files);
 
   await database.switchGeneration(async () => {
-    for (const generation of await listStoredGenerations(storage)) {
+    const photoGenerations = listPhotoGenerations(files);
+    const storedGenerations = await listStoredGenerations(storage);
+    for (const generation of new Set([...storedGenerations, ...photoGenerations])) {
       await markDiscardable(storage, generation);
     }
-    return { current: await reserveGeneration(storage) };
+    return { current: await reserveGeneration(storage, photoGenerations) };
   });
   await deleteDiscardedData(services);
+}
+
+export function eraseAllData(services: BackupServices): Promise<void> {
+  const enqueue = getSafetyCopyQueue(services.database);
+  return enqueue(() => deleteUserData(services));
 }

@@ -1,3 +1,4 @@
+import { logError } from '@/core/errorLog';
 import { getPhotoDirectoryUri } from '@/features/photos/application/photoUris';
 
 import type { BackupServices } from './backupServices.types';
@@ -8,7 +9,8 @@ export async function deleteDiscardedData({ database, files }: BackupServices): 
     await database.deleteDiscardedGenerations((generation) =>
       files.deleteDirectory(getPhotoDirectoryUri(files, generation)),
     );
-  } catch {
+  } catch (error) {
     // The markers remain, so the next launch retries.
+    logError('deleteDiscardedData', error);
   }
 }

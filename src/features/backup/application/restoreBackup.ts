@@ -1,3 +1,4 @@
+import { logError } from '@/core/errorLog';
 import type { Records } from '@/database/database.types';
 import {
   type GenerationPointer,
@@ -5,27 +6,29 @@ import {
   readGenerationPointer,
   reserveGeneration,
 } from '@/database/generations';
+import { forEachMonth } from '@/database/monthBatches';
 import { openRecordRepository } from '@/database/records.repository';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
+import { listPhotoGenerations } from '@/features/photos/application/photoUris';
+import { listReferencedPhotoIds } from '@/features/photos/domain/photoIds';
 import type { Settings } from '@/features/settings/domain/settings.types';
-import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BatchOptions } from '@/utils/batches';
 
-import { extractPhotos } from './backupFile';
-import { readCachedKey, writeCachedKey } from './backupKeyCache';
+import { readPasswordState, writeCachedKey } from './backupKeyCache';
 import type { BackupServices } from './backupServices.types';
 import { deleteDiscardedData } from './generationCleanup';
+import { restorePhotos } from './restorePhotos';
 import type { ValidatedBackup } from './validateBackup';
 
 function getRestoredSettings(
-  { documents, manifest }: ValidatedBackup,
+  { documents, manifest, isSafetyCopy }: ValidatedBackup,
   current: Settings,
 ): Settings {
   return {
     ...documents.settings,
     // Turning the lock off needs authentication, so a restore never does it.
     lockEnabled: documents.settings.lockEnabled || current.lockEnabled,
-    lastBackupAtMs: manifest.createdAtMs,
+    lastBackupAtMs: isSafetyCopy ? documents.settings.lastBackupAtMs : manifest.createdAtMs,
     dismissedDamage: undefined,
   };
 }
@@ -37,17 +40,16 @@ async function writeBackupGeneration(
   records: Records,
   options: BatchOptions,
 ): Promise<number> {
-  const { storage } = services;
-  const generation = await reserveGeneration(storage);
+  const { files, storage } = services;
+  const { documents, shiftsByMonth } = backup;
+  const generation = await reserveGeneration(storage, listPhotoGenerations(files));
   const repository = await openRecordRepository(storage, generation);
   const settings = getRestoredSettings(backup, records.settings);
-  await repository.write({ ...backup.documents, settings }, {});
+  await repository.write({ ...documents, settings }, {});
   // One key per write needs no staged copy.
-  for (const [month, shifts] of Object.entries(backup.shiftsByMonth)) {
-    await repository.write({}, { [month]: shifts });
-  }
-  const shifts = listAllShifts(backup.shiftsByMonth);
-  await extractPhotos(services, backup.file, { shifts, generation }, options);
+  await forEachMonth(shiftsByMonth, (month, shifts) => repository.write({}, { [month]: shifts }));
+  const photoIds = listReferencedPhotoIds({ ...documents, shiftsByMonth });
+  await restorePhotos(services, backup, { photoIds, generation }, options);
   return generation;
 }
 
@@ -56,7 +58,13 @@ async function findReplacedPointer(
   { storage }: BackupServices,
   { status, generation }: Records,
 ): Promise<GenerationPointer | undefined> {
-  return status === 'ready' ? generation : readGenerationPointer(storage).catch(() => undefined);
+  if (status === 'ready') return generation;
+  try {
+    return await readGenerationPointer(storage);
+  } catch (error) {
+    logError('readGenerationPointer', error);
+    return undefined;
+  }
 }
 
 /** Writes `backup` and returns its pointer. Only the generation that it replaces is kept for undo. */
@@ -76,6 +84,14 @@ async function prepareRestore(
   return { current, previous: { generation: replaced.current, replacedAtMs: clock.getNowMs() } };
 }
 
+/** Makes later backups use the password of a restored one, unless they have a password already. */
+async function adoptPassword(services: BackupServices, { file }: ValidatedBackup): Promise<void> {
+  if (!file.key) return;
+  const { encryption = file.key.encryption } = await readPasswordState(services);
+  if (encryption.keyHashHex === file.key.encryption.keyHashHex)
+    await writeCachedKey(services, file.key);
+}
+
 /** Replaces every record and photo in one step. It rejects only with nothing changed. */
 export async function restoreBackup(
   services: BackupServices,
@@ -90,17 +106,12 @@ export async function restoreBackup(
   } finally {
     await deleteDiscardedData(services);
   }
-
-  // Backups on a new phone keep the password. After a failure the Backup screen shows it as off.
-  const { key } = backup.file;
-  if (key && !(await readCachedKey(services))) {
-    await writeCachedKey(services, key).catch(() => undefined);
-  }
+  await adoptPassword(services, backup).catch((error: unknown) => logError('adoptPassword', error));
 }
 
-/** Switches to the generation that the last restore replaced, and deletes the current one. */
-export async function undoRestore(services: BackupServices): Promise<void> {
-  const { database, storage } = services;
+/** Undoes the last restore, or an undo of it. Both generations keep their records and photos. */
+export async function swapGenerations(services: BackupServices): Promise<void> {
+  const { clock, database, storage } = services;
   await reconcileShiftActions(services);
   await database.switchGeneration(async ({ generation: { current, previous }, settings }) => {
     if (!previous) throw new Error(`Generation ${current} has no previous generation`);
@@ -109,8 +120,13 @@ export async function undoRestore(services: BackupServices): Promise<void> {
       const { documents } = await repository.readDocuments();
       await repository.write({ settings: { ...documents.settings, lockEnabled: true } }, {});
     }
-    await markDiscardable(storage, current);
-    return { current: previous.generation };
+    return {
+      current: previous.generation,
+      previous: {
+        generation: current,
+        replacedAtMs: clock.getNowMs(),
+        isRestored: !previous.isRestored,
+      },
+    };
   });
-  await deleteDiscardedData(services);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { logError } from '@/core/errorLog';
 import { showToast } from '@/core/toast';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
@@ -26,7 +27,9 @@ export function useBackupDelivery(onDelivered: () => void): BackupDelivery {
 
   async function confirmDelivery({ manifest }: CreatedBackup): Promise<void> {
     // The copy exists even if its date cannot be stored, so delivery still succeeds.
-    await updateSettings(database, { lastBackupAtMs: manifest.createdAtMs }).catch(() => undefined);
+    await updateSettings(database, { lastBackupAtMs: manifest.createdAtMs }).catch(
+      (error: unknown) => logError('storeBackupDate', error),
+    );
     setStatus('idle');
     onDelivered();
     playSuccessHaptic();
@@ -44,7 +47,8 @@ export function useBackupDelivery(onDelivered: () => void): BackupDelivery {
         const isSaved = await systemUi.track(() => files.saveToPickedDirectory(backup.file.uri));
         if (isSaved) await confirmDelivery(backup);
         else setStatus('idle');
-      } catch {
+      } catch (error) {
+        logError('saveBackup', error);
         setStatus('failed');
       }
     },
@@ -53,7 +57,8 @@ export function useBackupDelivery(onDelivered: () => void): BackupDelivery {
       try {
         await systemUi.track(() => files.shareFile(backup.file.uri, MIME_TYPE));
         setStatus('unconfirmed');
-      } catch {
+      } catch (error) {
+        logError('shareBackup', error);
         setStatus('failed');
       }
     },

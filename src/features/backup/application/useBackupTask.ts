@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { logError } from '@/core/errorLog';
+import { isStorageFailure } from '@/core/storage/storageErrors';
 import { useCancellableTask } from '@/core/useCancellableTask';
 import type { BatchOptions } from '@/utils/batches';
 
@@ -12,7 +14,7 @@ export interface BackupTask {
   runningName: BackupTaskName | undefined;
   fraction: number;
   /** Why the last task failed. */
-  failure: BackupErrorReason | 'storage' | undefined;
+  failure: BackupErrorReason | 'storage' | 'unexpected' | undefined;
   /** Resolves to undefined when `task` fails or is cancelled, or an earlier one is still running. */
   runTask<Result>(
     name: BackupTaskName,
@@ -30,7 +32,9 @@ export function useBackupTask(): BackupTask {
   const [failure, setFailure] = useState<BackupTask['failure']>();
 
   function reportFailure(error: unknown): void {
-    setFailure(error instanceof BackupError ? error.reason : 'storage');
+    logError('runBackupTask', error);
+    if (error instanceof BackupError) setFailure(error.reason);
+    else setFailure(isStorageFailure(error) ? 'storage' : 'unexpected');
   }
 
   return {

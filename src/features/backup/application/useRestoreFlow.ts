@@ -7,7 +7,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { recoverBackupKey } from '../domain/backupKey';
 import type { BackupFile } from './backupFile';
-import { recoverDamagedMonths } from './recoverDamagedMonths';
+import { recoverDamagedRecords } from './recoverDamagedRecords';
 import { restoreBackup } from './restoreBackup';
 import { type BackupTask, useBackupTask } from './useBackupTask';
 import {
@@ -18,7 +18,7 @@ import {
   type ValidatedBackup,
 } from './validateBackup';
 
-const RESTORE_OPERATIONS = { restore: restoreBackup, recover: recoverDamagedMonths };
+const RESTORE_OPERATIONS = { restore: restoreBackup, recover: recoverDamagedRecords };
 type RestoreMode = keyof typeof RESTORE_OPERATIONS;
 
 export interface RestoreFlow {

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { logError } from '@/core/errorLog';
 import type { PickedFile } from '@/core/files.types';
 import { deleteTemporaryFiles, getTemporaryFileUri } from '@/core/temporaryFiles';
 import { type Documents, documentsSchema, EMPTY_DOCUMENTS } from '@/database/documents';
@@ -36,6 +37,8 @@ export interface ValidatedBackup {
   manifest: Manifest;
   documents: Documents;
   shiftsByMonth: LoadedMonths;
+  /** The app wrote the file for itself. It has no photos, and does not count as a backup. */
+  isSafetyCopy?: boolean;
 }
 
 export function deleteOpenedBackups({ files }: BackupServices): void {
@@ -69,6 +72,7 @@ function decodeEntry(entry: BackupEntry, schemaVersion = SCHEMA_VERSION): unknow
     const value: unknown = JSON.parse(new TextDecoder().decode(entry.bytes));
     return migrateValue(entry.kind === 'documents' ? entry.id : entry.kind, value, schemaVersion);
   } catch (error) {
+    logError('decodeBackupEntry', error);
     throw new BackupError('damaged', `Entry "${getEntryName(entry)}" is invalid: ${error}`);
   }
 }

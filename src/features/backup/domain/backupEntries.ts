@@ -7,7 +7,8 @@ import { recordIdSchema } from '@/utils/recordId';
 import { assertIntegrity } from './backupErrors';
 import { assertWithinLimit } from './backupLimits';
 
-const TARGET_PART_BYTES = 2_000_000;
+/** A part is packed or unpacked in one task, so its size bounds how long input waits. */
+const TARGET_PART_BYTES = 250_000;
 /** An upper bound on the zip headers of one entry. */
 const ENTRY_OVERHEAD_BYTES = 256;
 const ENTRY_NAME_PATTERN = /^(\w+)\/([^.]+)\./;

@@ -53,6 +53,8 @@ function listEntryKeys(part: Uint8Array): EntryKey[] {
 
 async function extractEntries(part: Uint8Array): Promise<BackupEntry[]> {
   const keys = listEntryKeys(part);
+  // jszip reads `length` once per byte, and the inherited getter is slow on Hermes.
+  Object.defineProperty(part, 'length', { value: part.length });
   const zip = await JSZip.loadAsync(part, { checkCRC32: true });
   const entries: BackupEntry[] = [];
   for (const key of keys) {

@@ -1,4 +1,5 @@
 import { buildShift } from '@test/builders/shifts';
+import { buildWeeklyStub } from '@test/builders/stubs';
 import { damageMonth } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 
@@ -47,6 +48,24 @@ it('keeps a photo that a damaged month may refer to', async () => {
 it('keeps the photos of another generation', async () => {
   writePhotoFile('orphan');
   const uri = writePhotoFile('orphan', 2);
+
+  expect(await listUrisAfterCleanup()).toEqual([uri]);
+});
+
+it('keeps the photo of a pay stub', async () => {
+  const stub = buildWeeklyStub('2027-03-07', 50_000, { photos: [{ id: 'stub', takenAtMs: 0 }] });
+  services = await createTestServices({ stubs: [stub] });
+  const uri = writePhotoFile('stub');
+
+  expect(await listUrisAfterCleanup()).toEqual([uri]);
+});
+
+it.each([
+  ['is empty', (values) => values.clear()],
+  ['has damaged stubs', (values) => values.set('shiftjar/1/stubs', '[{')],
+])('keeps every photo when the store %s', async (_, causeFault) => {
+  const uri = writePhotoFile('unknown');
+  causeFault(services.storage.values);
 
   expect(await listUrisAfterCleanup()).toEqual([uri]);
 });

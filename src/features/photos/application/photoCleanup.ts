@@ -1,13 +1,24 @@
+import type { Records } from '@/database/database.types';
 import { listDrafts } from '@/features/shifts/application/shiftDrafts';
-import { findShift, listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import { findShift } from '@/features/shifts/domain/shiftQueries';
 import type { Services } from '@/services/services.types';
 
-import { listPhotoIds } from '../domain/photoIds';
+import { listPhotoIds, listReferencedPhotoIds } from '../domain/photoIds';
 import { getPhotoDirectoryUri, getPhotoUri } from './photoUris';
 
 async function listDraftPhotoIds(services: Services): Promise<string[]> {
   const drafts = await listDrafts(services);
   return listPhotoIds(drafts.map(({ values }) => values));
+}
+
+/** A store that is empty or damaged may have lost records that refer to the photos. */
+function areReferencesKnown(records: Records, generation: number): boolean {
+  return (
+    records.generation.current === generation &&
+    records.jobs.length > 0 &&
+    records.damagedMonths.length === 0 &&
+    !records.damagedDocuments.includes('stubs')
+  );
 }
 
 interface EditedPhotos {
@@ -27,7 +38,7 @@ export async function deleteUnusedPhotos(
   const usedIds = new Set(await listDraftPhotoIds(services));
   const shift = await database.runQuery(({ shiftsByMonth }) => findShift(shiftsByMonth, shiftId));
   const records = database.store.getState();
-  if (records.status !== 'ready' || records.generation.current !== generation) return;
+  if (!areReferencesKnown(records, generation)) return;
 
   for (const { id } of shift?.photos ?? []) usedIds.add(id);
   for (const id of photoIds) {
@@ -35,10 +46,7 @@ export async function deleteUnusedPhotos(
   }
 }
 
-/**
- * Deletes the current generation's photo files that no shift or draft refers to. It deletes nothing
- * while a month is damaged, because that month's references are unknown.
- */
+/** Deletes the current generation's photo files that no record or draft refers to. */
 export async function deleteOrphanPhotos(services: Services): Promise<void> {
   const { database, files } = services;
   const generation = database.store.getState().generation.current;
@@ -50,9 +58,9 @@ export async function deleteOrphanPhotos(services: Services): Promise<void> {
 
   await database.loadHistory();
   const records = database.store.getState();
-  if (records.generation.current !== generation || records.damagedMonths.length > 0) return;
+  if (!areReferencesKnown(records, generation)) return;
 
-  const usedIds = [...listPhotoIds(listAllShifts(records.shiftsByMonth)), ...draftPhotoIds];
+  const usedIds = [...listReferencedPhotoIds(records), ...draftPhotoIds];
   const usedUris = new Set(usedIds.map((id) => getPhotoUri(files, generation, id)));
   for (const fileName of fileNames) {
     const uri = `${directoryUri}/${fileName}`;

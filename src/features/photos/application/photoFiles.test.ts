@@ -39,6 +39,16 @@ it('deletes the source file when it cannot be encoded', async () => {
   expect(services.files.contents.size).toBe(0);
 });
 
+it('never deletes an original that the picker returned by its content URI', async () => {
+  const services = await createTestServices();
+  const uri = 'content://com.android.providers.downloads.documents/document/42';
+  await services.files.moveFile(services.photoCapture.createSourceImage().uri, uri);
+
+  await storePhoto(services, { uri });
+
+  expect(services.files.contents.has(uri)).toBe(true);
+});
+
 it('releases the decoded image after a failed encoding', async () => {
   const services = await createTestServices();
   const { createSourceImage, decodedImage } = services.photoCapture;

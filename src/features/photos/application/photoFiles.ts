@@ -31,7 +31,7 @@ async function compressImage(
   }
 }
 
-/** Stores a small copy of `image` without its metadata, and deletes the full-size file. */
+/** Stores a small copy of `image` without its metadata, and deletes the app's full-size copy. */
 export async function storePhoto(services: Services, image: SourceImage): Promise<Photo> {
   const { files, clock, createId } = services;
   const id = createId();
@@ -41,7 +41,8 @@ export async function storePhoto(services: Services, image: SourceImage): Promis
       getCurrentPhotoUri(services, id),
     );
   } finally {
-    files.deleteFile(image.uri);
+    // For a type that it does not know, Android's picker returns the `content:` URI of the original.
+    if (image.uri.startsWith('file:')) files.deleteFile(image.uri);
   }
   const takenAtMs = parseExifDateTime(image.exifDateTime ?? '', clock.getTimeZone());
   return { id, takenAtMs: takenAtMs ?? clock.getNowMs() };

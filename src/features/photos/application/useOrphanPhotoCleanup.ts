@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { logError } from '@/core/errorLog';
 import { useServices } from '@/services/ServicesContext';
 
 import { deleteOrphanPhotos } from './photoCleanup';
@@ -9,6 +10,6 @@ export function useOrphanPhotoCleanup(): void {
   const services = useServices();
   useEffect(() => {
     // The next launch retries.
-    deleteOrphanPhotos(services).catch(() => undefined);
+    deleteOrphanPhotos(services).catch((error: unknown) => logError('deleteOrphanPhotos', error));
   }, [services]);
 }

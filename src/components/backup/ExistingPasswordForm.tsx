@@ -3,28 +3,34 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/forms/FormFields';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { zodResolver } from '@/core/zodResolver';
 import { existingPasswordSchema } from '@/features/backup/application/passwordForms';
-import type { RestoreFlow } from '@/features/backup/application/useRestoreFlow';
+import type { BackupTask } from '@/features/backup/application/useBackupTask';
 
 import { BackupProgress } from './BackupProgress';
 import { PASSWORD_INPUT_PROPS } from './passwordInputProps';
 
-export function UnlockBackupForm({ flow }: { flow: RestoreFlow }): ReactElement {
+interface ExistingPasswordFormProps {
+  task: BackupTask;
+  submitLabel: string;
+  onSubmit: (password: string) => Promise<void>;
+}
+
+export function ExistingPasswordForm({
+  task,
+  submitLabel,
+  onSubmit,
+}: ExistingPasswordFormProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(existingPasswordSchema),
     defaultValues: { password: '' },
   });
-  const submitForm = handleSubmit(({ password }) => flow.submitPassword(password));
+  const submitForm = handleSubmit(({ password }) => onSubmit(password));
 
   return (
     <>
-      {!flow.task.failure && (
-        <AppText color="textMuted">{t('backup.restore.passwordPrompt')}</AppText>
-      )}
       <FormTextField
         {...PASSWORD_INPUT_PROPS}
         autoFocus
@@ -35,10 +41,10 @@ export function UnlockBackupForm({ flow }: { flow: RestoreFlow }): ReactElement 
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      {flow.task.runningName ? (
-        <BackupProgress task={flow.task} />
+      {task.runningName ? (
+        <BackupProgress task={task} />
       ) : (
-        <Button label={t('backup.restore.unlock')} onPress={submitForm} />
+        <Button label={submitLabel} onPress={submitForm} />
       )}
     </>
   );

@@ -8,7 +8,7 @@ import {
 } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
 
-import { recoverDamagedMonths } from './recoverDamagedMonths';
+import { recoverDamagedRecords } from './recoverDamagedRecords';
 
 const JUNE_SHIFT = buildDatedShift('2025-06-10', { photoCount: 1 });
 const PHOTO_URI = 'file:///container/documents/photos/1/2025-06-10-0.jpg';
@@ -24,7 +24,7 @@ async function recoverAfterChanges(changes) {
   const database = await openDatabase(services);
   await database.commit(() => changes);
 
-  await recoverDamagedMonths({ ...services, database }, backup);
+  await recoverDamagedRecords({ ...services, database }, backup);
   const shiftIds = (await readStoredShifts(services)).map(({ id }) => id);
   return { services, shiftIds };
 }

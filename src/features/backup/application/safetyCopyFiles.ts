@@ -1,0 +1,27 @@
+import type { Files } from '@/core/files.types';
+import type { Database } from '@/database/database.types';
+import { memoizeByIdentity } from '@/utils/memoize';
+import { createTaskQueue } from '@/utils/scheduling';
+
+import { getSafetyCopyName, parseSafetyCopyName, type SafetyCopy } from '../domain/safetyCopies';
+
+const DIRECTORY = 'safety-copies';
+
+/** Serializes copies and the erase, so that no copy is finished after its records are erased. */
+export const getSafetyCopyQueue = memoizeByIdentity((_database: Database) => createTaskQueue());
+
+export function getSafetyCopyUri(files: Files, copy: SafetyCopy): string {
+  return files.getDocumentUri(`${DIRECTORY}/${getSafetyCopyName(copy)}`);
+}
+
+/** Lists the copies, newest first. */
+export function listSafetyCopies(files: Files): SafetyCopy[] {
+  return files
+    .listDirectory(files.getDocumentUri(DIRECTORY))
+    .flatMap((fileName) => parseSafetyCopyName(fileName) ?? [])
+    .sort((first, second) => second.sequence - first.sequence);
+}
+
+export function deleteSafetyCopies(files: Files): void {
+  files.deleteDirectory(files.getDocumentUri(DIRECTORY));
+}
