@@ -18,8 +18,10 @@ export function getFileName(uri: string): string {
 }
 
 /** Creates an in-memory file system whose app container is at `containerUri`. */
-export function createFakeFiles(containerUri = 'file:///container'): FakeFiles {
-  const contents = new Map<string, Uint8Array>();
+export function createFakeFiles(
+  containerUri = 'file:///container',
+  contents = new Map<string, Uint8Array>(),
+): FakeFiles {
   const sharedFiles: FakeFiles['sharedFiles'] = [];
   const savedFiles: FakeFiles['savedFiles'] = [];
   const pickedFiles: PickedFile[] = [];

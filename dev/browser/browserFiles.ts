@@ -1,6 +1,9 @@
 import type { Files } from '@/core/files.types';
 
 import { createFakeFiles, getFileName } from '../files.fake';
+import { openPersistentContents } from './persistentContents';
+
+const CONTAINER_URI = 'file:///browser';
 
 /** Opens the browser's file chooser. Resolves to undefined when the user cancels. */
 export function chooseBrowserFile(accept = ''): Promise<File | undefined> {
@@ -21,9 +24,10 @@ function openPrintDialog(htmlBytes: Uint8Array): void {
   document.body.append(frame);
 }
 
-/** Files stay in memory until the page reloads. Sharing or saving a file downloads it. */
-export function createBrowserFiles(): Files {
-  const files = createFakeFiles();
+/** The document directory survives a reload. Sharing or saving a file downloads it. */
+export async function createBrowserFiles(): Promise<Files> {
+  const contents = await openPersistentContents(`${CONTAINER_URI}/documents/`);
+  const files = createFakeFiles(CONTAINER_URI, contents);
 
   async function downloadFile(uri: string, mimeType: string): Promise<void> {
     const blob = new Blob([(await files.readBytes(uri)).slice()], { type: mimeType });

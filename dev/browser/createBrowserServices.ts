@@ -10,8 +10,8 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFiles } from './browserFiles';
 import { createBrowserPhotoCapture } from './browserPhotoCapture';
 
-export function createBrowserServices(): ExpoServices {
-  const files = createBrowserFiles();
+export async function createBrowserServices(): Promise<ExpoServices> {
+  const files = await createBrowserFiles();
   return {
     DateTimePicker: BrowserDateTimePicker,
     files,

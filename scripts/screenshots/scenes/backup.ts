@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { Driver, Scenes } from '../driver';
 
 const PASSWORD = 'closing shift';
+/** Longer than the idle time after which the app writes a safety copy. */
+const SAFETY_COPY_WAIT_MS = 8_000;
 
 async function openBackupScreen({ pressControl, t }: Driver): Promise<void> {
   await pressControl(t('settings.title'));
@@ -51,9 +53,23 @@ async function corruptValue({ page }: Driver, key: string): Promise<void> {
   await page.reload();
 }
 
+async function loadShiftsWithSafetyCopy({ page, runDevAction }: Driver): Promise<void> {
+  await runDevAction('Load a year of shifts');
+  await page.waitForTimeout(SAFETY_COPY_WAIT_MS);
+}
+
 export const scenes: Scenes = {
   backup: openBackupWithShifts,
   'backup-password': enterNewPassword,
+  'backup-password-lost': async (driver) => {
+    const { page, pressControl, t } = driver;
+    await enterNewPassword(driver);
+    await pressControl(t('backup.password.confirm'));
+    await page.getByText(t('backup.password.change')).waitFor();
+    // The browser's secret store is in memory, so a reload acts as a transfer to a new phone.
+    await page.reload();
+    await openBackupScreen(driver);
+  },
   'backup-restore': previewRestore,
   'storage-erase': async ({ pressControl, runDevAction, t }) => {
     await runDevAction('Load one shift');
@@ -64,6 +80,23 @@ export const scenes: Scenes = {
     await driver.runDevAction('Load a year of shifts');
     await corruptValue(driver, 'shifts/2027-02');
     await driver.page.getByText(driver.t('storage.damaged.title')).waitFor();
+  },
+  'storage-copy-for-month': async (driver) => {
+    await loadShiftsWithSafetyCopy(driver);
+    await corruptValue(driver, 'shifts/2027-02');
+    await driver.page.getByText(driver.t('storage.safetyCopy.discard')).waitFor();
+  },
+  'storage-copy-for-store': async (driver) => {
+    const { page, t } = driver;
+    await loadShiftsWithSafetyCopy(driver);
+    await page.evaluate(() => localStorage.clear());
+    await page.reload();
+    await page.getByText(t('storage.safetyCopy.recover'), { exact: true }).waitFor();
+  },
+  'storage-problem-report': async (driver) => {
+    await corruptValue(driver, 'goals');
+    await driver.pressControl(driver.t('settings.title'));
+    await driver.pressControl(driver.t('settings.problem.title'));
   },
   'storage-failure': async (driver) => {
     await corruptValue(driver, 'schemaVersion');

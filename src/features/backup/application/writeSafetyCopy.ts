@@ -19,17 +19,25 @@ import { getSafetyCopyQueue, getSafetyCopyUri, listSafetyCopies } from './safety
 
 const TEMPORARY_FILE_NAME = 'safety-copy';
 const FINGERPRINT_LENGTH = 16;
+const HASH_BATCH_BYTES = 16_384;
 
 /** Changes whenever a record does. Each edit of a shift sets `updatedAtMs`, so none is serialized. */
-function calculateFingerprint(records: Records): string {
+async function calculateFingerprint(records: Records): Promise<string> {
   const monthSummaries = listStoredMonths(records.shiftsByMonth).map((month) => {
     const shifts = getMonthShifts(records.shiftsByMonth, month);
     return [month, shifts.length, sumBy(shifts, ({ updatedAtMs }) => updatedAtMs)];
   });
   // Parsing orders the keys of a saved document as a later launch will.
   const documents = documentsSchema.parse(records);
-  const text = JSON.stringify([records.generation.current, documents, monthSummaries]);
-  return bytesToHex(sha256(utf8ToBytes(text))).slice(0, FINGERPRINT_LENGTH);
+  const bytes = utf8ToBytes(
+    JSON.stringify([records.generation.current, documents, monthSummaries]),
+  );
+  const hash = sha256.create();
+  for (let offset = 0; offset < bytes.length; offset += HASH_BATCH_BYTES) {
+    hash.update(bytes.subarray(offset, offset + HASH_BATCH_BYTES));
+    await yieldToEventLoop();
+  }
+  return bytesToHex(hash.digest()).slice(0, FINGERPRINT_LENGTH);
 }
 
 /** The file gets its name last, so an interruption leaves no truncated copy. */
@@ -57,7 +65,7 @@ async function copyChangedRecords(services: BackupServices): Promise<void> {
   if (records.jobs.length === 0) return;
 
   const copies = listSafetyCopies(files);
-  const fingerprint = calculateFingerprint(records);
+  const fingerprint = await calculateFingerprint(records);
   if (fingerprint === copies[0]?.fingerprint) return;
 
   const copy: SafetyCopy = {
@@ -67,7 +75,6 @@ async function copyChangedRecords(services: BackupServices): Promise<void> {
     isComplete: listUnresolvedDamage(records).length === 0,
     fingerprint,
   };
-  await yieldToEventLoop();
   await writeCopyFile(services, records, copy);
   for (const expiredCopy of listExpiredCopies([copy, ...copies])) {
     files.deleteFile(getSafetyCopyUri(files, expiredCopy));
