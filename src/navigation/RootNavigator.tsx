@@ -8,6 +8,7 @@ import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { ShiftEditorScreen } from '@/screens/editor/ShiftEditorScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
+import { JobChangesScreen } from '@/screens/jobs/JobChangesScreen';
 import { JobFormScreen } from '@/screens/jobs/JobFormScreen';
 import { JobsScreen } from '@/screens/jobs/JobsScreen';
 import { StubHistoryScreen } from '@/screens/pay/StubHistoryScreen';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Jobs" component={JobsScreen} />
             <Stack.Screen name="JobForm" component={JobFormScreen} />
+            <Stack.Screen name="JobChanges" component={JobChangesScreen} />
             <Stack.Screen name="StubHistory" component={StubHistoryScreen} />
             <Stack.Screen name="Goals" component={GoalsScreen} />
             <Stack.Screen name="Reports" component={ReportsScreen} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
+import type { JobSection } from '@/features/jobForm/application/jobSections';
 import type { ShiftListParams } from '@/features/shiftList/application/useShiftFilters';
 import type { ShiftEditorParams } from '@/features/shifts/application/shiftEditor.types';
 import type { CalendarDate } from '@/utils/calendarDate';
@@ -31,8 +32,9 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ShiftEditor: ShiftEditorParams;
   Jobs: undefined;
-  /** Without `jobId`, the form adds a job. */
-  JobForm: { jobId?: string; openSection?: 'rates' | 'workweek' | 'tipOuts' };
+  /** Without `jobId`, the form adds a job. With `changeDate`, it shows the job as of that date. */
+  JobForm: { jobId?: string; changeDate?: CalendarDate; openSection?: JobSection };
+  JobChanges: { jobId: string };
   StubHistory: { jobId: string };
   Goals: { currency: string } | undefined;
   /** `claimJobId` puts that job's claim pack first. */

@@ -9,7 +9,7 @@ async function enterFirstJob({ pressControl, enterText, t }: Driver): Promise<vo
 
 async function previewAlaska(driver: Driver): Promise<void> {
   await enterFirstJob(driver);
-  await driver.pressControl(driver.t('jobs.region.label'));
+  await driver.pressControl(driver.t('regions.picker.label'));
   await driver.pressControl(driver.t('regions.names.us-ak'));
 }
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { FeatureCard } from '@/components/onboarding/FeatureCard';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
+import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { Button } from '@/components/ui/Button';
-import { RadioGroup } from '@/components/ui/RadioGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Card } from '@/components/ui/Card';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { type Language, LANGUAGES } from '@/features/settings/domain/settings.types';
@@ -14,7 +14,6 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { findDeviceLanguage, LANGUAGE_NAMES } from '@/i18n/translator';
 import type { OnboardingScreenProps } from '@/navigation/navigation.types';
 import { useServices } from '@/services/ServicesContext';
-import { SPACING } from '@/theme/metrics';
 
 export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
@@ -42,14 +41,15 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
       }
     >
       <FeatureCard />
-      <SectionLabel title={t('onboarding.language')} />
-      <RadioGroup
-        label={t('onboarding.language')}
-        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-        value={locale.language}
-        onChange={selectLanguage}
-        gap={SPACING.small}
-      />
+      <Card>
+        <ChoiceRow
+          icon="language-outline"
+          label={t('onboarding.language')}
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          value={locale.language}
+          onChange={selectLanguage}
+        />
+      </Card>
     </OnboardingStep>
   );
 }

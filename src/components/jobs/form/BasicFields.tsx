@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { YesNoField } from '@/components/forms/YesNoField';
 import {
   useActiveRoleIndexes,
+  useJobField,
   useJobFormContext,
   useRuleSetUsage,
 } from '@/features/jobForm/application/useJobForm';
@@ -11,13 +13,13 @@ import { HourlyRateField } from './HourlyRateField';
 import { JobTextField } from './JobFields';
 import { OptionSwitch } from './OptionSwitch';
 import { RegionFields } from './RegionFields';
-import { TippedField } from './TippedField';
 
 /** The fields that every job needs. With several roles, each role's card holds its rate instead. */
 export function BasicFields(): ReactElement {
   const { t } = useTranslation();
   const { setFocus } = useJobFormContext();
   const [roleIndex = 0, ...otherRoleIndexes] = useActiveRoleIndexes();
+  const tipped = useJobField('tipped');
   const hasCasualLoading = useRuleSetUsage().options.includes('casual');
   return (
     <>
@@ -36,7 +38,7 @@ export function BasicFields(): ReactElement {
         placeholder={t('jobs.optional')}
         autoCapitalize="words"
       />
-      <TippedField />
+      <YesNoField label={t('jobs.tipped')} {...tipped} />
       {otherRoleIndexes.length === 0 && <HourlyRateField key={roleIndex} roleIndex={roleIndex} />}
       <RegionFields />
       {hasCasualLoading && <OptionSwitch option="casual" />}

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TimeField } from '@/components/forms/DateTimeFields';
 import { Columns } from '@/components/ui/Columns';
+import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useJobField } from '@/features/jobForm/application/useJobForm';
+import { useJobField, useJobFieldError } from '@/features/jobForm/application/useJobForm';
 
 import { JobMoneyField, JobNumberField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';
@@ -21,6 +22,7 @@ export function DifferentialFields({ name }: DifferentialFieldsProps): ReactElem
   const isAllDay = useJobField(`${name}.isAllDay`);
   const start = useJobField(`${name}.startMinute`);
   const end = useJobField(`${name}.endMinute`);
+  const windowError = useJobFieldError(`${name}.endMinute`);
   const title = t(`jobs.differentials.${name}`);
   const spanOptions = [
     { value: true, label: t('jobs.differentials.allDay') },
@@ -34,7 +36,7 @@ export function DifferentialFields({ name }: DifferentialFieldsProps): ReactElem
         {...kind}
       />
       {kind.value === 'flat' ? (
-        <JobMoneyField name={`${name}.amountCents`} label={t('jobs.differentials.amount')} />
+        <JobMoneyField name={`${name}.amount`} label={t('jobs.differentials.amount')} />
       ) : (
         <JobNumberField
           name={`${name}.percent`}
@@ -50,6 +52,9 @@ export function DifferentialFields({ name }: DifferentialFieldsProps): ReactElem
           <TimeField label={t('jobs.differentials.start')} {...start} />
           <TimeField label={t('jobs.differentials.end')} {...end} />
         </Columns>
+      )}
+      {windowError && !isAllDay.value && start.value === end.value && (
+        <Notice tone="negative" message={t(windowError)} />
       )}
     </OptionalGroup>
   );

@@ -10,7 +10,7 @@ import { JobNumberField } from './JobFields';
 
 export function DifferentialsSection(): ReactElement {
   const { t } = useTranslation();
-  const { usesHolidays, usesSpecialHolidays } = useRuleSetUsage();
+  const { usesHolidays } = useRuleSetUsage();
   const hasHolidayDifferential = useJobValue('holidayDifferential.isEnabled');
   return (
     <>
@@ -20,8 +20,7 @@ export function DifferentialsSection(): ReactElement {
       <DifferentialFields name="nightDifferential" />
       <DifferentialFields name="weekendDifferential" />
       <DifferentialFields name="holidayDifferential" />
-      {(usesHolidays || hasHolidayDifferential) && <HolidayListField name="holidays" />}
-      {usesSpecialHolidays && <HolidayListField name="specialHolidays" />}
+      {(usesHolidays || hasHolidayDifferential) && <HolidayListField />}
       <JobNumberField
         name="wageSupplementPercent"
         label={t('jobs.supplement.label')}

@@ -8,6 +8,7 @@ import {
   useJobFormContext,
   useJobValue,
   useRuleSetUsage,
+  useSavedJob,
 } from '@/features/jobForm/application/useJobForm';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -22,13 +23,14 @@ export function HourlyRateField({ roleIndex }: { roleIndex: number }): ReactElem
   const { formatDate, formatMoneyInput } = useFormatter();
   const today = useToday();
   const isTipped = useJobValue('tipped');
-  const hasCashWage = useJobValue(`roles.${roleIndex}.currentRate.cashWageCents`) !== '';
-  const otherRates = useJobValue(`roles.${roleIndex}.otherRates`);
+  const hasCashWage = useJobValue(`roles.${roleIndex}.cashWage`) !== '';
+  const roleId = useJobValue(`roles.${roleIndex}.roleId`);
+  const savedRole = useSavedJob()?.roles.find(({ id }) => id === roleId);
   const hasCasualLoading = useRuleSetUsage().options.includes('casual');
   const { setValue } = useJobFormContext();
-  const { salary } = getRuleSet(useJobValue('ruleSetId'));
+  const { salary } = getRuleSet(useJobValue('region.ruleSetId'));
   const salaryModal = useModalState();
-  const name = `roles.${roleIndex}.currentRate.baseRateCents` as const;
+  const name = `roles.${roleIndex}.baseRate` as const;
 
   function setRate(rateCents: number): void {
     setValue(name, formatMoneyInput(rateCents), { shouldDirty: true, shouldValidate: true });
@@ -36,10 +38,9 @@ export function HourlyRateField({ roleIndex }: { roleIndex: number }): ReactElem
   }
 
   function getHint(): string | undefined {
-    const [nextDate] = otherRates
-      .map(({ effectiveFrom }) => effectiveFrom)
-      .filter((date) => date > today)
-      .sort();
+    const nextDate = savedRole?.rates
+      .flatMap((rate) => ('effectiveFrom' in rate ? rate.effectiveFrom : []))
+      .find((date) => date > today);
     if (hasCashWage) return t('jobs.rate.cashWageApplies');
     if (nextDate) return t('jobs.rate.changesOn', { date: formatDate(nextDate, 'monthDayYear') });
     return hasCasualLoading ? t('jobs.rate.awardHint') : undefined;

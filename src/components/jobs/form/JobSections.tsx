@@ -10,7 +10,6 @@ import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import { RADII, SPACING } from '@/theme/metrics';
 
 import { DifferentialsSection } from './DifferentialsSection';
-import { EarlierSettingsSection } from './EarlierSettingsSection';
 import { ExtrasSection } from './ExtrasSection';
 import { PayPeriodFields } from './PayPeriodFields';
 import { RolesSection } from './RolesSection';
@@ -27,7 +26,6 @@ const SECTION_VIEWS: Record<JobSection, { icon: IconName; Fields: ComponentType 
   differentials: { icon: 'moon-outline', Fields: DifferentialsSection },
   timeClock: { icon: 'time-outline', Fields: TimeClockSection },
   extras: { icon: 'options-outline', Fields: ExtrasSection },
-  earlierSettings: { icon: 'albums-outline', Fields: EarlierSettingsSection },
 };
 
 export function JobSections({ isOpen, toggleSection, handleLayout }: OpenSections): ReactElement {
@@ -37,7 +35,6 @@ export function JobSections({ isOpen, toggleSection, handleLayout }: OpenSection
   const payPeriod = useJobValue('payPeriod');
   const isHidden: Partial<Record<JobSection, boolean>> = {
     tipOuts: !isTipped && !hasTipOutRules,
-    earlierSettings: useJobValue('earlierSettings') === undefined,
   };
 
   function renderSection(section: JobSection): ReactElement | null {

@@ -10,26 +10,24 @@ import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { lowerMinimumInput } from '@/features/jobForm/application/roleInputs';
 import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/useJobForm';
-import type { LowerMinimumPrompt } from '@/features/jobForm/application/useJobSave';
-import { getPaidRateCents } from '@/features/jobs/domain/rates';
+import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 export function LowerMinimumModal({
-  lowRate: { rate, minimum },
+  lowRate: { paidRateCents, minimum },
   onAnswer,
   onClose,
-}: LowerMinimumPrompt): ReactElement {
+}: Extract<JobPrompt, { kind: 'lowRate' }> & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatHourlyRate, formatMoneyInput } = useFormatter();
   const currency = useJobValue('currency');
   const hasTipCredit = useHasTipCredit();
   const [hasLowerMinimum, setHasLowerMinimum] = useState(false);
-  const paidRateCents = getPaidRateCents(rate);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(lowerMinimumInput),
     defaultValues: {
-      minWageCents: formatMoneyInput(hasTipCredit ? minimum.minWageCents : paidRateCents),
-      minCashWageCents: formatMoneyInput(hasTipCredit ? paidRateCents : undefined),
+      minWage: formatMoneyInput(hasTipCredit ? minimum.minWageCents : paidRateCents),
+      minCashWage: formatMoneyInput(hasTipCredit ? paidRateCents : undefined),
     },
   });
 
@@ -67,7 +65,7 @@ export function LowerMinimumModal({
       {hasLowerMinimum && (
         <FormMoneyField
           control={control}
-          name="minWageCents"
+          name="minWage"
           currency={currency}
           label={t('jobs.lowerMinimum.minWage')}
         />
@@ -75,7 +73,7 @@ export function LowerMinimumModal({
       {hasLowerMinimum && hasTipCredit && (
         <FormMoneyField
           control={control}
-          name="minCashWageCents"
+          name="minCashWage"
           currency={currency}
           label={t('jobs.lowerMinimum.minCashWage')}
         />

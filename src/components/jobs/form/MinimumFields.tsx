@@ -1,56 +1,67 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RatePath } from '@/features/jobForm/application/jobForm.types';
-import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/useJobForm';
-import { getMinimum } from '@/features/jobs/domain/minimumWage';
-import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { RadioGroup } from '@/components/ui/RadioGroup';
+import {
+  useHasTipCredit,
+  useJobField,
+  useJobValue,
+} from '@/features/jobForm/application/useJobForm';
+import { typedMinimumSchema } from '@/features/jobs/domain/job.types';
+import { findLegalMinimum } from '@/features/regions/domain/legalMinimum';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 
 import { JobMoneyField } from './JobFields';
 
-interface MinimumFieldsProps {
-  ratePath: RatePath;
-  showsEmptyFields?: boolean;
-}
-
-/** A rate's optional amounts. One that has a value affects pay, so it is always shown. */
-export function MinimumFields({
-  ratePath,
-  showsEmptyFields = false,
-}: MinimumFieldsProps): ReactElement {
+/** A role's own minimum and cash wage. A field that has a value affects pay, so it always shows. */
+export function MinimumFields({ roleIndex }: { roleIndex: number }): ReactElement {
   const { t } = useTranslation();
   const { formatMoneyInput } = useFormatter();
-  const today = useToday();
-  const ruleSet = getRuleSet(useJobValue('ruleSetId'));
-  const minimum = getMinimum(ruleSet, { tipped: useJobValue('tipped') }, today);
-  const showsCashFields = useHasTipCredit() && showsEmptyFields;
-  const rate = useJobValue(ratePath);
-  // A field stays while the user clears it to type another amount.
-  const [initialRate] = useState(rate);
-  const fields = [
-    { name: 'minWageCents', isRelevant: showsEmptyFields, defaultCents: minimum?.minWageCents },
-    {
-      name: 'minCashWageCents',
-      isRelevant: showsCashFields,
-      defaultCents: minimum?.minPaidRateCents,
-    },
-    { name: 'cashWageCents', isRelevant: showsCashFields, defaultCents: undefined },
-  ] as const;
+  const region = useJobValue('region');
+  const legalMinimum = findLegalMinimum({ ...region, tipped: useJobValue('tipped') }, useToday());
+  const path = `roles.${roleIndex}.minimum` as const;
+  const minimum = useJobValue(path);
+  const kind = useJobField(`${path}.kind`);
+  const cashWage = useJobValue(`roles.${roleIndex}.cashWage`);
+  // The fields stay while the user clears one to type another amount.
+  const [hadCashAmount] = useState(cashWage !== '' || minimum.minCashWage !== '');
+  const showsCashFields = useHasTipCredit() || hadCashAmount || cashWage !== '';
+
   return (
     <>
-      {fields
-        .filter(({ name, isRelevant }) => isRelevant || initialRate[name] || rate[name])
-        .map(({ name, defaultCents }) => (
+      <JobMoneyField
+        name={`${path}.minWage`}
+        label={t('jobs.minimums.minWage.label')}
+        hint={t('jobs.minimums.minWage.hint')}
+        placeholder={formatMoneyInput(legalMinimum?.minWageCents)}
+      />
+      {minimum.minWage !== '' && (
+        <RadioGroup
+          label={t('jobs.minimums.kind')}
+          options={typedMinimumSchema.shape.kind.options.map((value) => ({
+            value,
+            label: t(`jobs.minimums.kinds.${value}.title`),
+            detail: t(`jobs.minimums.kinds.${value}.detail`),
+          }))}
+          {...kind}
+        />
+      )}
+      {showsCashFields && (
+        <>
           <JobMoneyField
-            key={name}
-            name={`${ratePath}.${name}`}
-            label={t(`jobs.minimums.${name}.label`)}
-            hint={t(`jobs.minimums.${name}.hint`)}
-            placeholder={formatMoneyInput(defaultCents)}
+            name={`${path}.minCashWage`}
+            label={t('jobs.minimums.minCashWage.label')}
+            hint={t('jobs.minimums.minCashWage.hint')}
+            placeholder={formatMoneyInput(legalMinimum?.minCashWageCents)}
           />
-        ))}
+          <JobMoneyField
+            name={`roles.${roleIndex}.cashWage`}
+            label={t('jobs.minimums.cashWage.label')}
+            hint={t('jobs.minimums.cashWage.hint')}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useJobField } from '@/features/jobForm/application/useJobForm';
-import { type JobOption, jobOptionSchema } from '@/features/regions/domain/overtimeSettings.types';
+import { type JobOption } from '@/features/regions/domain/overtimeSettings.types';
+import { setOption } from '@/features/regions/domain/regionQuestions';
 
 interface OptionSwitchProps extends Pick<ListRowProps, 'variant'> {
   option: JobOption;
@@ -12,15 +13,7 @@ interface OptionSwitchProps extends Pick<ListRowProps, 'variant'> {
 
 export function OptionSwitch({ option, variant }: OptionSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const { value: options, onChange } = useJobField('options');
-
-  function handleChange(isEnabled: boolean): void {
-    onChange(
-      jobOptionSchema.options.filter((name) =>
-        name === option ? isEnabled : options.includes(name),
-      ),
-    );
-  }
+  const { value: options, onChange } = useJobField('region.options');
 
   return (
     <SwitchRow
@@ -28,7 +21,7 @@ export function OptionSwitch({ option, variant }: OptionSwitchProps): ReactEleme
       title={t(`jobs.options.${option}.title`)}
       detail={t(`jobs.options.${option}.detail`)}
       value={options.includes(option)}
-      onChange={handleChange}
+      onChange={(isEnabled) => onChange(setOption(options, option, isEnabled))}
     />
   );
 }

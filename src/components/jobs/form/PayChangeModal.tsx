@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,86 +7,77 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
-import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
-import { useJobValue } from '@/features/jobForm/application/useJobForm';
-import type { PayChangePrompt, SettingChange } from '@/features/jobForm/application/useJobSave';
-import type { RateChange } from '@/features/jobForm/domain/jobDraft';
-import { getPaidRateCents } from '@/features/jobs/domain/rates';
-import { useFormatter } from '@/i18n/LocaleProvider';
+import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
+import {
+  addRows,
+  correctValues,
+  dateValues,
+  listScheduledRows,
+  proposeFirstDay,
+  removeRow,
+} from '@/features/jobForm/domain/historyEdits';
 import { useToday } from '@/services/useClockValue';
+import type { CalendarDate } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
 
-function RateChangeText({ role, oldRate, newRate }: RateChange): ReactElement {
-  const { t } = useTranslation();
-  const { formatHourlyRate } = useFormatter();
-  const currency = useJobValue('currency');
-  const oldText = formatHourlyRate(getPaidRateCents(oldRate), currency);
-  const newText = formatHourlyRate(getPaidRateCents(newRate), currency);
+import { PayEffectNotice } from '../changes/PayEffectNotice';
+import { useRowText } from '../changes/useRowText';
 
-  return (
-    <View accessible>
-      <AppText variant="bodyStrong">{role ?? t('jobs.rate.hourly')}</AppText>
-      <AppText color="textMuted">
-        {oldText === newText
-          ? t('jobs.payChange.minimumChanged')
-          : t('jobs.payChange.rateChanged', { oldText, newText })}
-      </AppText>
-    </View>
-  );
+interface PayChangeModalProps extends Extract<JobPrompt, { kind: 'change' }> {
+  /** The date of the stored change that the form is editing, if it is editing one. */
+  changeDate: CalendarDate | undefined;
+  onClose: () => void;
 }
 
-function SettingChangeText({ name, oldSettings, newSettings }: SettingChange): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const context = { t, formatter, currency: useJobValue('currency'), date: useToday() };
+type Answer = 'dated' | 'correction' | undefined;
 
-  return (
-    <View accessible>
-      <AppText variant="bodyStrong">{getSettingLabel(name, t)}</AppText>
-      <AppText color="textMuted">
-        {t('jobs.payChange.settingChanged', {
-          oldText: describeSetting(name, oldSettings, context) ?? t('jobs.no'),
-          newText: describeSetting(name, newSettings, context) ?? t('jobs.no'),
-        })}
-      </AppText>
-    </View>
-  );
-}
-
-/** `children` is for a modal that opens above this one. */
 export function PayChangeModal({
-  rateChanges,
-  settingChanges,
+  job,
+  values,
+  changeDate,
   onAnswer,
   onClose,
-  children,
-}: PropsWithChildren<PayChangePrompt>): ReactElement {
+}: PayChangeModalProps): ReactElement {
   const { t } = useTranslation();
-  const [effectiveFrom, setEffectiveFrom] = useState(useToday());
-  const subject = rateChanges.length > 0 ? 'rate' : 'setting';
+  const today = useToday();
+  const describeRow = useRowText(job);
+  const formDate = changeDate ?? today;
+  const subject = values.some(({ kind }) => kind === 'rate') ? 'rate' : 'setting';
   // A new rate is usually a raise. A new setting is as often one that was never entered.
-  const [answer, setAnswer] = useState<'dated' | 'correction' | undefined>(
-    subject === 'rate' ? 'dated' : undefined,
-  );
+  const newValueAnswer = subject === 'rate' ? 'dated' : undefined;
+  const [answer, setAnswer] = useState<Answer>(changeDate ? 'correction' : newValueAnswer);
+  const [firstDay, setFirstDay] = useState(() => proposeFirstDay(job, values, formDate));
+  const [keepsScheduledRows, setKeepsScheduledRows] = useState<boolean>();
+
+  const isDated = answer === 'dated';
+  const rows = isDated ? dateValues(job, values, firstDay) : correctValues(job, values, formDate);
+  const scheduledRows = isDated ? listScheduledRows(job, rows, today) : [];
+  const removedRows = keepsScheduledRows === false ? scheduledRows : [];
+  const newJob = removedRows.reduce(removeRow, addRows(job, rows));
+  const isAnswered = answer && (scheduledRows.length === 0 || keepsScheduledRows !== undefined);
 
   return (
     <BottomSheet
       title={t('jobs.payChange.title')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('common.continue')}
-          disabled={!answer}
-          onPress={() => onAnswer(answer === 'dated' ? effectiveFrom : undefined)}
-        />
+        <>
+          {answer && <PayEffectNotice newJob={newJob} />}
+          <Button
+            label={t('common.continue')}
+            disabled={!isAnswered}
+            onPress={() => onAnswer(newJob, isDated ? firstDay : formDate)}
+          />
+        </>
       }
     >
-      {rateChanges.map((change) => (
-        <RateChangeText key={change.role ?? ''} {...change} />
+      {rows.map(describeRow).map(({ label, value, start }) => (
+        <View key={label} accessible>
+          <AppText variant="bodyStrong">{label}</AppText>
+          <AppText color="textMuted">{joinParts([value, answer && start])}</AppText>
+        </View>
       ))}
-      {settingChanges.map((change) => (
-        <SettingChangeText key={change.name} {...change} />
-      ))}
-      <RadioGroup<typeof answer>
+      <RadioGroup<Answer>
         label={t('jobs.payChange.title')}
         options={[
           {
@@ -103,14 +94,28 @@ export function PayChangeModal({
         value={answer}
         onChange={setAnswer}
       />
-      {answer === 'dated' && (
-        <DateField
-          label={t('jobs.payChange.firstDay')}
-          value={effectiveFrom}
-          onChange={setEffectiveFrom}
-        />
+      {isDated && (
+        <DateField label={t('jobs.payChange.firstDay')} value={firstDay} onChange={setFirstDay} />
       )}
-      {children}
+      {scheduledRows.length > 0 && (
+        <>
+          <AppText variant="bodyStrong">{t('jobs.payChange.scheduled.title')}</AppText>
+          {scheduledRows.map(describeRow).map(({ label, value, start }) => (
+            <AppText key={label + start} color="textMuted">
+              {joinParts([label, value, start])}
+            </AppText>
+          ))}
+          <RadioGroup<boolean | undefined>
+            label={t('jobs.payChange.scheduled.title')}
+            options={[
+              { value: true, label: t('jobs.payChange.scheduled.keep') },
+              { value: false, label: t('jobs.payChange.scheduled.remove') },
+            ]}
+            value={keepsScheduledRows}
+            onChange={setKeepsScheduledRows}
+          />
+        </>
+      )}
     </BottomSheet>
   );
 }

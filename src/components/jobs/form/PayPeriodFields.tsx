@@ -6,42 +6,51 @@ import { DateField } from '@/components/forms/DateTimeFields';
 import { Chip } from '@/components/ui/Chip';
 import { Columns } from '@/components/ui/Columns';
 import { getAnchorFieldName } from '@/features/jobForm/application/jobFormSchema';
-import { useJobField, useJobValue } from '@/features/jobForm/application/useJobForm';
-import { proposePaydayOffsetDays } from '@/features/jobForm/domain/jobDefaults';
-import { getPayday, getPaydayOffsetDays, getPaydayRange } from '@/features/jobs/domain/payday';
-import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import {
+  useJobField,
+  useJobFormContext,
+  useJobValue,
+} from '@/features/jobForm/application/useJobForm';
+import { createPaySchedule } from '@/features/jobForm/domain/jobDefaults';
+import { getPaydayRange, getSchedulePayday } from '@/features/jobs/domain/payday';
+import { getSchedulePeriod } from '@/features/jobs/domain/payPeriod';
 import { type PayPeriodKind, payPeriodKindSchema } from '@/features/jobs/domain/terms.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import type { CalendarDate } from '@/utils/calendarDate';
+import { type CalendarDate, countDaysBetween, getMonth } from '@/utils/calendarDate';
 
+import { MonthPaydayField } from './MonthPaydayField';
 import { PeriodPreview } from './PeriodPreview';
 
 export function PayPeriodFields(): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
-  const ruleSetId = useJobValue('ruleSetId');
+  const ruleSetId = useJobValue('region.ruleSetId');
   const payPeriod = useJobField('payPeriod');
   const anchor = useJobField(getAnchorFieldName(payPeriod.value));
-  const paydayOffset = useJobField('paydayOffsetDays');
+  const paydayOffset = useJobField('paydays.paydayOffsetDays');
+  const { setValue } = useJobFormContext();
   const [pickedStart, setPickedStart] = useState<CalendarDate>();
-  const periods = { ruleSetId, payPeriod: payPeriod.value, periodAnchor: anchor.value };
-  const schedule = {
-    ...periods,
-    paydayOffsetDays: paydayOffset.value ?? proposePaydayOffsetDays(periods),
-  };
-  const period = getPayPeriod(schedule, pickedStart ?? today);
+  const schedule = createPaySchedule(
+    { ruleSetId, kind: payPeriod.value, periodAnchor: anchor.value },
+    useJobValue('paydays'),
+  );
+  const period = getSchedulePeriod(schedule, pickedStart ?? today);
   const paydayRange = getPaydayRange(payPeriod.value, period);
 
   function selectKind(kind: PayPeriodKind): void {
-    if (kind === payPeriod.value) return;
+    setValue('hasOwnSchedule', true);
     payPeriod.onChange(kind);
-    // A payday inside the period belongs to the previous kind, whose period may be longer.
-    if (schedule.paydayOffsetDays < 0) paydayOffset.onChange(null);
+  }
+
+  function selectPayday(date: CalendarDate): void {
+    setValue('hasOwnSchedule', true);
+    paydayOffset.onChange(countDaysBetween(period.end, date));
   }
 
   function selectStart(date: CalendarDate): void {
+    setValue('hasOwnSchedule', true);
     anchor.onChange(date);
     setPickedStart(date);
   }
@@ -68,15 +77,32 @@ export function PayPeriodFields(): ReactElement {
           onChange={selectStart}
         />
       )}
-      <DateField
-        label={t('jobs.payPeriod.payday', { period: formatDateRange(period, today) })}
-        value={getPayday(schedule, period)}
-        minimumDate={paydayRange.start}
-        maximumDate={paydayRange.end}
-        onChange={(date) =>
-          paydayOffset.onChange(getPaydayOffsetDays(payPeriod.value, period, date))
-        }
-      />
+      {schedule.kind === 'semimonthly' && (
+        <>
+          <MonthPaydayField
+            name="firstHalfPayday"
+            payday={schedule.firstHalfPayday}
+            period={getSchedulePeriod(schedule, `${getMonth(today)}-01`)}
+          />
+          <MonthPaydayField
+            name="secondHalfPayday"
+            payday={schedule.secondHalfPayday}
+            period={getSchedulePeriod(schedule, `${getMonth(today)}-16`)}
+          />
+        </>
+      )}
+      {schedule.kind === 'monthly' && (
+        <MonthPaydayField name="payday" payday={schedule.payday} period={period} />
+      )}
+      {'paydayOffsetDays' in schedule && (
+        <DateField
+          label={t('jobs.payPeriod.payday', { period: formatDateRange(period, today) })}
+          value={getSchedulePayday(schedule, period.end)}
+          minimumDate={paydayRange.start}
+          maximumDate={paydayRange.end}
+          onChange={selectPayday}
+        />
+      )}
       <PeriodPreview schedule={schedule} />
     </>
   );

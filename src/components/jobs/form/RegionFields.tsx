@@ -1,62 +1,57 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
-import { useJobField, useJobValue } from '@/features/jobForm/application/useJobForm';
+import { RegionPicker } from '@/components/regions/RegionPicker';
+import { useModalState } from '@/components/ui/useModalState';
+import {
+  useJobField,
+  useJobFieldError,
+  useJobValue,
+  useSavedJob,
+} from '@/features/jobForm/application/useJobForm';
 import { useRegionField } from '@/features/jobForm/application/useRegionField';
-import { describeRuleSet } from '@/features/regions/application/ruleSetText';
+import { isRegionMissing } from '@/features/regions/domain/regionAnswers';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
-import { useLocale } from '@/i18n/LocaleProvider';
-import { useToday } from '@/services/useClockValue';
 
 import { CurrencyModal } from './CurrencyModal';
-import { RegionModal } from './RegionModal';
 
 /** A region's minimums are in its currency, so only a region without one offers a choice. */
 export function RegionFields(): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
-  const today = useToday();
-  const ruleSetId = useRegionField();
+  const region = useRegionField();
+  const errorKey = useJobFieldError('region');
   const currency = useJobField('currency');
-  const options = useJobValue('options');
-  const [openModal, setOpenModal] = useState<'region' | 'currency'>();
-  const { name, rule } = describeRuleSet({ ruleSetId: ruleSetId.value, options }, today, locale);
-
-  function closeModal(): void {
-    setOpenModal(undefined);
-  }
-
-  function selectRegion(id: string): void {
-    ruleSetId.onChange(id);
-    closeModal();
-  }
+  const isTipped = useJobValue('tipped');
+  const isNewJob = useSavedJob() === undefined;
+  const currencyModal = useModalState();
 
   function selectCurrency(code: string): void {
     currency.onChange(code);
-    closeModal();
+    currencyModal.close();
   }
 
   return (
     <>
-      <SelectField
-        label={t('jobs.region.label')}
-        valueText={name}
-        hint={ruleSetId.value === 'us' ? `${rule} ${t('jobs.region.pickState')}` : rule}
-        onPress={() => setOpenModal('region')}
+      <RegionPicker
+        {...region}
+        isTipped={isTipped}
+        isEmpty={isNewJob && isRegionMissing(region.value)}
+        error={errorKey && t(errorKey)}
       />
-      {getRuleSet(ruleSetId.value).currency === undefined && (
+      {getRuleSet(region.value.ruleSetId).currency === undefined && (
         <SelectField
           label={t('jobs.currency.label')}
           valueText={currency.value}
-          onPress={() => setOpenModal('currency')}
+          onPress={currencyModal.open}
         />
       )}
-      {openModal === 'region' && (
-        <RegionModal value={ruleSetId.value} onSelect={selectRegion} onClose={closeModal} />
-      )}
-      {openModal === 'currency' && (
-        <CurrencyModal value={currency.value} onSelect={selectCurrency} onClose={closeModal} />
+      {currencyModal.isOpen && (
+        <CurrencyModal
+          value={currency.value}
+          onSelect={selectCurrency}
+          onClose={currencyModal.close}
+        />
       )}
     </>
   );

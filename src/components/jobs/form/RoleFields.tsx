@@ -7,7 +7,6 @@ import { GroupHeader } from './GroupHeader';
 import { HourlyRateField } from './HourlyRateField';
 import { JobTextField } from './JobFields';
 import { MinimumFields } from './MinimumFields';
-import { RateHistoryFields } from './RateHistoryFields';
 
 interface RoleFieldsProps {
   roleIndex: number;
@@ -36,8 +35,7 @@ export function RoleFields({ roleIndex, isOnlyRole, onRemove }: RoleFieldsProps)
         maxLength={40}
       />
       {!isOnlyRole && <HourlyRateField roleIndex={roleIndex} />}
-      <MinimumFields ratePath={`roles.${roleIndex}.currentRate`} showsEmptyFields />
-      <RateHistoryFields roleIndex={roleIndex} />
+      <MinimumFields roleIndex={roleIndex} />
     </>
   );
 }

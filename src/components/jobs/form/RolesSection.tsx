@@ -8,14 +8,16 @@ import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import type { RoleValues } from '@/features/jobForm/application/jobForm.types';
 import { createRoleValues } from '@/features/jobForm/application/jobFormValues';
-import { useJobFormContext } from '@/features/jobForm/application/useJobForm';
-import { useToday } from '@/services/useClockValue';
+import { useJobFormContext, useSavedJob } from '@/features/jobForm/application/useJobForm';
+import { findRole } from '@/features/jobs/domain/roles';
+import { useServices } from '@/services/ServicesContext';
 
 import { RoleFields } from './RoleFields';
 
 export function RolesSection(): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const { createId } = useServices();
+  const savedJob = useSavedJob();
   const { control, getValues } = useJobFormContext();
   const { fields: roles, append, remove, update } = useFieldArray({ control, name: 'roles' });
   const isOnlyRole = roles.filter((role) => !role.archived).length === 1;
@@ -26,15 +28,21 @@ export function RolesSection(): ReactElement {
 
   /** A stored role is archived instead, because its rates may price saved shifts. */
   function removeRole(role: RoleValues, index: number): void {
-    if (role.savedRates.length > 0) setRoleArchived(index, true);
+    if (savedJob && findRole(savedJob, role.roleId)) setRoleArchived(index, true);
     else remove(index);
+  }
+
+  /** A new role starts with the first role's minimum. */
+  function addRole(): void {
+    const role = createRoleValues(createId(), getValues('roles.0.minimum'));
+    append(role, { focusName: `roles.${roles.length}.name` });
   }
 
   function renderRole(role: RoleValues, index: number): ReactElement {
     return role.archived ? (
       <ListRow
         variant="plain"
-        title={role.savedRates[0]?.role ?? t('common.mainRole')}
+        title={role.name || t('common.mainRole')}
         detail={t('jobs.roles.removed')}
         trailing={
           <Button
@@ -64,12 +72,7 @@ export function RolesSection(): ReactElement {
           <Divider />
         </Fragment>
       ))}
-      <Button
-        variant="text"
-        icon="add"
-        label={t('jobs.roles.add')}
-        onPress={() => append(createRoleValues(today), { focusName: `roles.${roles.length}.name` })}
-      />
+      <Button variant="text" icon="add" label={t('jobs.roles.add')} onPress={addRole} />
     </>
   );
 }

@@ -39,26 +39,26 @@ export function SalaryModal({ convention, onConfirm, onClose }: SalaryModalProps
     resolver: zodResolver(salaryFormSchema),
     defaultValues: {
       unit: convention.unit,
-      amountCents: '',
-      minutes: defaultHours[convention.unit],
+      amount: '',
+      hours: defaultHours[convention.unit],
     },
   });
-  const [unit, amountCents, minutes] = useWatch({
+  const [unit, amount, hours] = useWatch({
     control,
-    name: ['unit', 'amountCents', 'minutes'],
+    name: ['unit', 'amount', 'hours'],
   });
-  const rateCents = salaryFormSchema.safeParse({ unit, amountCents, minutes }).data;
+  const rateCents = salaryFormSchema.safeParse({ unit, amount, hours }).data;
 
   function selectUnit(selectedUnit: SalaryUnit): void {
     if (selectedUnit === unit) return;
     setValue('unit', selectedUnit);
-    setValue('minutes', defaultHours[selectedUnit], { shouldValidate: true });
+    setValue('hours', defaultHours[selectedUnit], { shouldValidate: true });
   }
 
   return (
     <FormSheet
       title={t('jobs.salary.title')}
-      hasChanges={amountCents !== ''}
+      hasChanges={amount !== ''}
       onClose={onClose}
       footer={
         <Button
@@ -84,14 +84,14 @@ export function SalaryModal({ convention, onConfirm, onClose }: SalaryModalProps
         <FormMoneyField
           autoFocus
           control={control}
-          name="amountCents"
+          name="amount"
           currency={currency}
           label={t(`jobs.salary.${unit}.amount`)}
         />
         <FormTextField
           selectTextOnFocus
           control={control}
-          name="minutes"
+          name="hours"
           keyboardType="numbers-and-punctuation"
           label={t(`jobs.salary.${unit}.hours`)}
         />

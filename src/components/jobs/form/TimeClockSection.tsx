@@ -5,7 +5,7 @@ import { Columns } from '@/components/ui/Columns';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useJobField } from '@/features/jobForm/application/useJobForm';
-import { jobSchema } from '@/features/jobs/domain/job.types';
+import { termsSchema } from '@/features/jobs/domain/terms.types';
 
 import { JobMoneyField, JobNumberField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';
@@ -14,11 +14,11 @@ export function TimeClockSection(): ReactElement {
   const { t } = useTranslation();
   const roundingMinutes = useJobField('roundingMinutes');
   const roundingMode = useJobField('roundingMode');
-  const intervalOptions = [...jobSchema.shape.roundingMinutes.values].map((minutes) => ({
+  const intervalOptions = [...termsSchema.shape.roundingMinutes.values].map((minutes) => ({
     value: minutes,
     label: minutes === 0 ? t('jobs.rounding.none') : t('common.minutes', { minutes }),
   }));
-  const modeOptions = jobSchema.shape.roundingMode.options.map((mode) => ({
+  const modeOptions = termsSchema.shape.roundingMode.options.map((mode) => ({
     value: mode,
     label: t(`jobs.rounding.modes.${mode}`),
   }));
@@ -45,13 +45,13 @@ export function TimeClockSection(): ReactElement {
             suffix="min"
           />
           <JobNumberField
-            name="autoMealBreak.afterMinutes"
+            name="autoMealBreak.afterHours"
             label={t('jobs.mealBreak.after')}
             suffix="h"
           />
         </Columns>
       </OptionalGroup>
-      <JobMoneyField name="mealDeductionCents" label={t('jobs.mealDeduction')} />
+      <JobMoneyField name="mealDeduction" label={t('jobs.mealDeduction')} />
     </>
   );
 }

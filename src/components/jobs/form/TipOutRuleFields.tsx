@@ -38,7 +38,7 @@ export function TipOutRuleFields({ ruleIndex, onRemove }: TipOutRuleFieldsProps)
         {...kind}
       />
       {kind.value === 'fixed' ? (
-        <JobMoneyField name={`${path}.amountCents`} label={t('jobs.tipOuts.amount')} />
+        <JobMoneyField name={`${path}.amount`} label={t('jobs.tipOuts.amount')} />
       ) : (
         <JobNumberField name={`${path}.percent`} label={t('jobs.tipOuts.percent')} suffix="%" />
       )}

@@ -13,6 +13,7 @@ import { poolMethodSchema } from '@/features/jobs/domain/job.types';
 import { useServices } from '@/services/ServicesContext';
 
 import { TipOutRuleFields } from './TipOutRuleFields';
+import { TipPaymentFields } from './TipPaymentFields';
 
 function PoolMethodField(): ReactElement {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ export function TipOutsSection(): ReactElement {
         onPress={() => runWithAccess(addRule)}
       />
       <PoolMethodField />
+      {isAllowed && <TipPaymentFields />}
     </>
   );
 }

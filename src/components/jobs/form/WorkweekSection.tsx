@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimeField } from '@/components/forms/DateTimeFields';
-import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import {
   useJobField,
   useJobValue,
   useRuleSetUsage,
-  useSavedJob,
 } from '@/features/jobForm/application/useJobForm';
+import { findOptionQuestion } from '@/features/regions/domain/regionQuestions';
 
 import { JobNumberField } from './JobFields';
 import { OptionalGroup } from './OptionalGroup';
@@ -22,12 +21,12 @@ function ContractOvertimeFields(): ReactElement {
     <OptionalGroup name="contractOvertime.isEnabled" title={t('jobs.contractOvertime.title')}>
       <Columns>
         <JobNumberField
-          name="contractOvertime.dailyMinutes"
+          name="contractOvertime.dailyHours"
           label={t('jobs.contractOvertime.daily')}
           suffix="h"
         />
         <JobNumberField
-          name="contractOvertime.weeklyMinutes"
+          name="contractOvertime.weeklyHours"
           label={t('jobs.contractOvertime.weekly')}
           suffix="h"
         />
@@ -44,21 +43,16 @@ function ContractOvertimeFields(): ReactElement {
 export function WorkweekSection(): ReactElement {
   const { t } = useTranslation();
   const usage = useRuleSetUsage();
-  const savedJob = useSavedJob();
-  const isCasual = useJobValue('options').includes('casual');
+  const regionOption = findOptionQuestion(useJobValue('region.ruleSetId'))?.option;
+  const isCasual = useJobValue('region.options').includes('casual');
   const workdayStart = useJobField('fixedWorkday.startMinute');
-  // `BasicFields` shows `casual`, and the award level affects only a casual's pay.
+  // `BasicFields` shows `casual` and `regionOption`, and the award level affects only a casual's pay.
   const options = usage.options
-    .filter((option) => option !== 'casual')
+    .filter((option) => option !== 'casual' && option !== regionOption)
     .filter((option) => option !== 'awardLevel3OrHigher' || isCasual);
   return (
     <>
       <WorkweekStartField />
-      {savedJob && (
-        <AppText variant="detail" color="textMuted">
-          {t('jobs.workweek.appliesToPast')}
-        </AppText>
-      )}
       {usage.usesContractOvertime && <ContractOvertimeFields />}
       {options.map((option) => (
         <OptionSwitch key={option} variant="plain" option={option} />

@@ -16,7 +16,7 @@ import { listWeekdays } from '@/utils/calendarDate';
 export function WorkweekStartField(): ReactElement {
   const { t } = useTranslation();
   const { formatter, deviceLocale } = useLocale();
-  const ruleSetId = useJobValue('ruleSetId');
+  const ruleSetId = useJobValue('region.ruleSetId');
   const payPeriod = useJobValue('payPeriod');
   const anchor = useJobField(getAnchorFieldName(payPeriod));
   const savedDay = useJobValue('savedWorkweekStartDay');
@@ -28,7 +28,7 @@ export function WorkweekStartField(): ReactElement {
   }
 
   const proposedDay = proposeWorkweekStartDay(
-    { ruleSetId, payPeriod, periodAnchor: anchor.value },
+    { ruleSetId, kind: payPeriod, periodAnchor: anchor.value },
     savedDay,
   );
   const options = listWeekdays(deviceLocale.firstWeekday).map((weekday) => ({

@@ -1,61 +1,55 @@
-import type { Changes, Database, Records } from '@/database/database.types';
+import type { Database, Records } from '@/database/database.types';
 import { type Job, jobSchema } from '@/features/jobs/domain/job.types';
-import { getRate } from '@/features/jobs/domain/rates';
-import type { Shift } from '@/features/shifts/domain/shift.types';
+import { getPricingRole } from '@/features/jobs/domain/roles';
+import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { listAllShifts, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
 
-import type { RoleRenames } from '../domain/jobDraft';
-
-type RoleReference = Pick<Shift, 'jobId' | 'role'>;
-
-/** Returns false only when every month has been read and the job has no shift, running or saved. */
+/** Returns false only when no month is damaged and the job has no shift or pay item. */
 export function mayHaveShifts(records: Records, jobId: string): boolean {
-  if (records.damagedMonths.length > 0 || records.runningShift?.jobId === jobId) return true;
-  return listLatestShifts(records.shiftsByMonth, 1, (shift) => shift.jobId === jobId).length > 0;
+  const { damagedMonths, payItems, shiftsByMonth } = records;
+  const isOfJob = (record: { jobId: string }): boolean => record.jobId === jobId;
+  if (damagedMonths.length > 0 || [...listOpenShifts(records), ...payItems].some(isOfJob))
+    return true;
+  return listLatestShifts(shiftsByMonth, 1, isOfJob).length > 0;
 }
 
-/** A renamed role is still the same role, so its shifts get no edit history entry. */
-function renameShiftRoles(records: Records, jobId: string, renames: RoleRenames): Changes {
-  if (renames.size === 0) return {};
-  const { runningShift, shiftsByMonth } = records;
-  const isRenamed = (shift: RoleReference): boolean =>
-    shift.jobId === jobId && renames.has(shift.role);
-  const savedShifts = listAllShifts(shiftsByMonth)
-    .filter(isRenamed)
-    .map((shift) => ({ ...shift, role: renames.get(shift.role) }));
-  return runningShift && isRenamed(runningShift)
-    ? { savedShifts, runningShift: { ...runningShift, role: renames.get(runningShift.role) } }
-    : { savedShifts };
-}
-
-/** Deletes the rates of each removed role that prices no shift. */
-function deleteUnusedRoles(records: Records, job: Job, renames: RoleRenames): Job {
-  const { shiftsByMonth, runningShift } = records;
-  if (records.damagedMonths.length > 0 || !job.rates.some((rate) => rate.archived)) return job;
-
-  const shiftRoles = new Set(
-    [...listAllShifts(shiftsByMonth), ...(runningShift ? [runningShift] : [])]
-      .filter((shift) => shift.jobId === job.id)
-      .map(({ role }) => (renames.has(role) ? renames.get(role) : role)),
+/** Lists the running shift and those that wait for their end. */
+function listOpenShifts({ runningShift, activityLog }: Records): RunningShift[] {
+  const stoppedShifts = activityLog.notices.flatMap((notice) =>
+    'shift' in notice ? notice.shift : [],
   );
-  const rates = job.rates.filter(
-    ({ archived, role, effectiveFrom }) =>
-      !archived ||
-      [...shiftRoles].some((shiftRole) => getRate(job, shiftRole, effectiveFrom).role === role),
-  );
-  return jobSchema.parse({ ...job, rates });
+  return runningShift ? [runningShift, ...stoppedShifts] : stoppedShifts;
 }
 
-/** Adds or replaces `job`, and moves its shifts to their roles' new names in the same transaction. */
-export async function saveJob(database: Database, job: Job, renames: RoleRenames): Promise<void> {
-  await database.commit((records) => {
+/** Deletes each removed role that prices no shift and that no edit history names. */
+function deleteUnusedRoles(records: Records, job: Job): Job {
+  if (records.damagedMonths.length > 0 || !job.roles.some((role) => role.archived)) return job;
+  const shifts = listAllShifts(records.shiftsByMonth).filter(({ jobId }) => jobId === job.id);
+  const roleIds = [
+    ...[...shifts, ...listOpenShifts(records)]
+      .flatMap((shift) => [shift, ...shift.roleChanges])
+      .map(({ roleId }) => roleId),
+    ...shifts
+      .flatMap(({ history }) => history)
+      .flatMap(({ field, oldValue }) => (field === 'roleId' ? oldValue : [])),
+  ];
+  const usedRoles = new Set([...new Set(roleIds)].map((roleId) => getPricingRole(job, roleId)));
+  const roles = job.roles.filter((role) => !role.archived || usedRoles.has(role));
+  const minimums = job.minimums.filter(
+    ({ roleId }) => !roleId || roles.some(({ id }) => id === roleId),
+  );
+  return jobSchema.parse({ ...job, roles, minimums });
+}
+
+/** Adds or replaces `job`. */
+export function saveJob(database: Database, job: Job): Promise<void> {
+  return database.commit((records) => {
     const { jobs } = records;
     if (!jobs.some(({ id }) => id === job.id)) return { jobs: [...jobs, job] };
     return {
       jobs: jobs.map((savedJob) =>
-        savedJob.id === job.id ? deleteUnusedRoles(records, job, renames) : savedJob,
+        savedJob.id === job.id ? deleteUnusedRoles(records, job) : savedJob,
       ),
-      ...renameShiftRoles(records, job.id, renames),
     };
   });
 }

@@ -1,15 +1,20 @@
-import type { Job, Rate, TipOutRule } from '@/features/jobs/domain/job.types';
-import { getRate, sortRatesByDate } from '@/features/jobs/domain/rates';
+import type { Job, Role, TipOutRule } from '@/features/jobs/domain/job.types';
+import { findTypedMinimum, getRate } from '@/features/jobs/domain/rates';
+import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
 import type { Differential } from '@/features/jobs/domain/terms.types';
 import { createTimeWindow } from '@/features/regions/domain/timeWindow';
 import type { Formatter, Locale } from '@/i18n/locale';
-import { addMonths, type CalendarDate, getMonth } from '@/utils/calendarDate';
+import { type CalendarDate } from '@/utils/calendarDate';
 
-import { proposePeriodAnchor, proposeWorkweekStartDay } from '../domain/jobDefaults';
+import {
+  type PaydayChoices,
+  proposePeriodAnchor,
+  proposeWorkweekStartDay,
+} from '../domain/jobDefaults';
 import type {
   DifferentialValues,
   JobFormValues,
-  RateValues,
+  MinimumValues,
   RoleValues,
   TipOutRuleValues,
 } from './jobForm.types';
@@ -17,77 +22,61 @@ import type {
 const DEFAULT_WINDOW = createTimeWindow(22, 6);
 const MILE_REGION_CODES = ['US', 'PR', 'GB'];
 
-function createRateValues(effectiveFrom: CalendarDate): RateValues {
+export const EMPTY_MINIMUM: MinimumValues = { kind: 'local', minWage: '', minCashWage: '' };
+
+export const PROPOSED_PAYDAYS: PaydayChoices = {
+  paydayOffsetDays: null,
+  firstHalfPayday: null,
+  secondHalfPayday: null,
+  payday: null,
+};
+
+export function createRoleValues(roleId: string, minimum = EMPTY_MINIMUM): RoleValues {
   return {
-    effectiveFrom,
-    baseRateCents: '',
-    cashWageCents: '',
-    minWageCents: '',
-    minCashWageCents: '',
-  };
-}
-
-/** Creates an empty rate that starts in the month before the role's earliest one. */
-export function createEarlierRateValues({ currentRate, otherRates }: RoleValues): RateValues {
-  const [earliestRate = currentRate] = sortRatesByDate([currentRate, ...otherRates]);
-  return createRateValues(`${addMonths(getMonth(earliestRate.effectiveFrom), -1)}-01`);
-}
-
-export function createRoleValues(today: CalendarDate): RoleValues {
-  const currentRate = createRateValues(today);
-  return { archived: false, savedRates: [], name: '', currentRate, otherRates: [] };
-}
-
-/**
- * An override is relative to one region's minimum, so a change of region removes it. Clearing
- * `savedRates` too means that the removal is not taken for a rate change that needs a date.
- */
-export function clearMinimumOverrides(role: RoleValues): RoleValues {
-  const emptyInputs = { minWageCents: '', minCashWageCents: '' };
-  const emptyAmounts = { minWageCents: undefined, minCashWageCents: undefined };
-  return {
-    ...role,
-    savedRates: role.savedRates.map((rate) => ({ ...rate, ...emptyAmounts })),
-    currentRate: { ...role.currentRate, ...emptyInputs },
-    otherRates: role.otherRates.map((rate) => ({ ...rate, ...emptyInputs })),
+    roleId,
+    archived: false,
+    name: '',
+    baseRate: '',
+    cashWage: '',
+    minimum,
+    otherMinimums: {},
   };
 }
 
 export function createTipOutRuleValues(id: string): TipOutRuleValues {
-  return { id, name: '', kind: 'pctSales', amountCents: '', percent: '', salesCategory: '' };
-}
-
-function toRateValues(rate: Rate, { formatMoneyInput }: Formatter): RateValues {
-  return {
-    effectiveFrom: rate.effectiveFrom,
-    baseRateCents: formatMoneyInput(rate.baseRateCents),
-    cashWageCents: formatMoneyInput(rate.cashWageCents),
-    minWageCents: formatMoneyInput(rate.minWageCents),
-    minCashWageCents: formatMoneyInput(rate.minCashWageCents),
-  };
+  return { id, name: '', kind: 'pctSales', amount: '', percent: '', salesCategory: '' };
 }
 
 function toRoleValues(
-  rates: Job['rates'],
-  today: CalendarDate,
-  formatter: Formatter,
-): RoleValues[] {
-  // A shift with an unknown role is priced as the first role, so that role has to stay first.
-  const fallbackRole = getRate({ rates }, undefined, today).role;
-  const roles = new Set([fallbackRole, ...rates.map((rate) => rate.role)]);
-  return [...roles].map((role) => {
-    const currentRate = getRate({ rates }, role, today);
-    const otherRates = sortRatesByDate(rates)
-      .filter((rate) => rate.role === role && rate !== currentRate)
-      .reverse();
+  job: Job,
+  role: Role,
+  date: CalendarDate,
+  { formatMoneyInput }: Formatter,
+): RoleValues {
+  function toMinimumValues(ruleSetId: string): MinimumValues {
+    const {
+      kind = 'local',
+      minWageCents,
+      minCashWageCents,
+    } = findTypedMinimum(overrideTerms(job, { ruleSetId }), role.id, date) ?? {};
     return {
-      archived: currentRate.archived ?? false,
-      savedRates: [currentRate, ...otherRates],
-      name: role ?? '',
-      currentRate: toRateValues(currentRate, formatter),
-      otherRates: otherRates.map((rate) => toRateValues(rate, formatter)),
+      kind,
+      minWage: formatMoneyInput(minWageCents),
+      minCashWage: formatMoneyInput(minCashWageCents),
     };
-  });
+  }
+  const rate = getRate(job, role.id, date);
+  return {
+    roleId: role.id,
+    archived: role.archived,
+    name: role.name ?? '',
+    baseRate: formatMoneyInput(rate.baseRateCents),
+    cashWage: formatMoneyInput(rate.cashWageCents),
+    minimum: toMinimumValues(getTerms(job, date).ruleSetId),
+    otherMinimums: Object.fromEntries(
+      job.minimums.map(({ ruleSetId }) => [ruleSetId, toMinimumValues(ruleSetId)]),
+    ),
+  };
 }
 
 function toDifferentialValues(
@@ -102,7 +91,7 @@ function toDifferentialValues(
   return {
     isEnabled: differential !== undefined,
     kind: differential?.kind ?? 'flat',
-    amountCents: differential?.kind === 'flat' ? formatMoneyInput(differential.amountCents) : '',
+    amount: differential?.kind === 'flat' ? formatMoneyInput(differential.amountCents) : '',
     percent: differential?.kind === 'pct' ? formatDecimalInput(differential.percent) : '',
     isAllDay,
     startMinute,
@@ -115,25 +104,43 @@ function toTipOutRuleValues(rule: TipOutRule, formatter: Formatter): TipOutRuleV
     id: rule.id,
     name: rule.name,
     kind: rule.kind,
-    amountCents: rule.kind === 'fixed' ? formatter.formatMoneyInput(rule.amountCents) : '',
+    amount: rule.kind === 'fixed' ? formatter.formatMoneyInput(rule.amountCents) : '',
     percent: rule.kind === 'fixed' ? '' : formatter.formatDecimalInput(rule.percent),
     salesCategory: rule.kind === 'pctSales' ? (rule.salesCategory ?? '') : '',
   };
 }
 
-export function toJobFormValues(job: Job, today: CalendarDate, locale: Locale): JobFormValues {
+/** Returns the values that `job` has on `date`. */
+export function toJobFormValues(job: Job, date: CalendarDate, locale: Locale): JobFormValues {
   const { formatter, deviceLocale } = locale;
-  const { rates, periodAnchor, workdayStartMinute, distanceUnit, ...fields } = job;
-  const { workweekStartDay, contractOvertime, autoMealBreak } = job;
-  const isMonthly = job.payPeriod === 'monthly';
+  const { id, name, employer, currency, tracksServiceCharge, distanceUnit } = job;
+  const { holidays, specialHolidays, removedHolidays, needsRegionReview = false } = job;
+  const terms = getTerms(job, date);
+  const { ruleSetId, variantId, options, tipped, roundingMinutes, roundingMode } = terms;
+  const { workweekStartDay, workdayStartMinute, contractOvertime, autoMealBreak } = terms;
+  const { commission, deliveryRateCents, distanceRate } = terms;
+  const { kind, periodAnchor, ...paydays } = terms.paySchedule;
+  const isMonthly = kind === 'monthly';
+  const proposedStartDay = proposeWorkweekStartDay({ ruleSetId, kind, periodAnchor });
   const defaultUnit = MILE_REGION_CODES.includes(deviceLocale.regionCode ?? '') ? 'mi' : 'km';
   return {
-    ...fields,
+    id,
+    name,
+    employer,
+    currency,
+    tracksServiceCharge,
+    tipped,
+    roundingMinutes,
+    roundingMode,
     employerAddress: job.employerAddress ?? '',
-    roles: toRoleValues(rates, today, formatter),
-    monthAnchor: isMonthly ? periodAnchor : proposePeriodAnchor('monthly', workweekStartDay, today),
-    weekAnchor: isMonthly ? proposePeriodAnchor('weekly', workweekStartDay, today) : periodAnchor,
-    workweekStartDay: workweekStartDay === proposeWorkweekStartDay(job) ? null : workweekStartDay,
+    region: { ruleSetId, variantId, options, needsRegionReview },
+    roles: job.roles.map((role) => toRoleValues(job, role, date, formatter)),
+    payPeriod: kind,
+    monthAnchor: isMonthly ? periodAnchor : proposePeriodAnchor('monthly', workweekStartDay, date),
+    weekAnchor: isMonthly ? proposePeriodAnchor('weekly', workweekStartDay, date) : periodAnchor,
+    paydays: { ...PROPOSED_PAYDAYS, ...paydays },
+    hasOwnSchedule: true,
+    workweekStartDay: workweekStartDay === proposedStartDay ? null : workweekStartDay,
     savedWorkweekStartDay: workweekStartDay,
     fixedWorkday: {
       isEnabled: workdayStartMinute !== undefined,
@@ -141,22 +148,45 @@ export function toJobFormValues(job: Job, today: CalendarDate, locale: Locale): 
     },
     contractOvertime: {
       isEnabled: contractOvertime !== undefined,
-      dailyMinutes: formatter.formatHoursInput(contractOvertime?.dailyMinutes),
-      weeklyMinutes: formatter.formatHoursInput(contractOvertime?.weeklyMinutes),
+      dailyHours: formatter.formatHoursInput(contractOvertime?.dailyMinutes),
+      weeklyHours: formatter.formatHoursInput(contractOvertime?.weeklyMinutes),
       multiplier: formatter.formatDecimalInput(contractOvertime?.multiplier ?? 1.5),
     },
-    mealDeductionCents: formatter.formatMoneyInput(job.mealDeductionCents || undefined),
+    mealDeduction: formatter.formatMoneyInput(terms.mealDeductionCents || undefined),
     autoMealBreak: {
       isEnabled: autoMealBreak !== undefined,
       minutes: formatter.formatDecimalInput(autoMealBreak?.minutes ?? 30),
-      afterMinutes: formatter.formatHoursInput(autoMealBreak?.afterMinutes ?? 360),
+      afterHours: formatter.formatHoursInput(autoMealBreak?.afterMinutes ?? 360),
     },
-    wageSupplementPercent: formatter.formatDecimalInput(job.wageSupplementPercent),
-    nightDifferential: toDifferentialValues(job.nightDifferential, 'night', formatter),
-    weekendDifferential: toDifferentialValues(job.weekendDifferential, 'allDay', formatter),
-    holidayDifferential: toDifferentialValues(job.holidayDifferential, 'allDay', formatter),
+    wageSupplementPercent: formatter.formatDecimalInput(terms.wageSupplementPercent),
+    nightDifferential: toDifferentialValues(terms.nightDifferential, 'night', formatter),
+    weekendDifferential: toDifferentialValues(terms.weekendDifferential, 'allDay', formatter),
+    holidayDifferential: toDifferentialValues(terms.holidayDifferential, 'allDay', formatter),
+    hasSavedHolidayDifferential: terms.holidayDifferential !== undefined,
+    holidayDates: { holidays, specialHolidays, removedHolidays },
+    commission: {
+      isEnabled: commission !== undefined,
+      percent: formatter.formatDecimalInput(commission?.percent),
+      mode: commission?.mode ?? 'added',
+    },
+    deliveries: {
+      isEnabled: deliveryRateCents !== undefined,
+      rate: formatter.formatMoneyInput(deliveryRateCents),
+    },
+    distance: {
+      isEnabled: distanceUnit !== undefined,
+      unit: distanceRate?.unit ?? distanceUnit ?? defaultUnit,
+      rate: distanceRate
+        ? String(Math.round(distanceRate.rateCents * 10) / 1000).replace(
+            '.',
+            deviceLocale.decimalSeparator,
+          )
+        : '',
+    },
+    tipPaymentMethod: terms.tipPaymentMethod ?? null,
+    tipOutSource: terms.tipOutSource ?? null,
+    cardFeePercent: formatter.formatDecimalInput(terms.cardFeePercent),
     tipOutRules: job.tipOutRules.map((rule) => toTipOutRuleValues(rule, formatter)),
     poolMethod: job.poolMethod ?? null,
-    distance: { isEnabled: distanceUnit !== undefined, unit: distanceUnit ?? defaultUnit },
   };
 }

@@ -9,7 +9,11 @@ import {
   toErrorMessage,
 } from '@/core/inputSchemas';
 import type { TipOutRule } from '@/features/jobs/domain/job.types';
-import type { Differential } from '@/features/jobs/domain/terms.types';
+import {
+  type Differential,
+  distanceUnitSchema,
+  termsSchema,
+} from '@/features/jobs/domain/terms.types';
 import { listSalesCategories } from '@/features/shifts/domain/tipOut';
 import { minuteOfDaySchema, MINUTES_PER_DAY } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
@@ -46,11 +50,11 @@ export const contractOvertimeInput = z.discriminatedUnion('isEnabled', [
   z
     .object({
       ...enabledShape,
-      dailyMinutes: optionalHoursInput.refine(
+      dailyHours: optionalHoursInput.refine(
         createRangeTest(1, MINUTES_PER_DAY),
         toErrorMessage('jobs.errors.dailyHoursRange'),
       ),
-      weeklyMinutes: optionalHoursInput.refine(
+      weeklyHours: optionalHoursInput.refine(
         createRangeTest(1, 7 * MINUTES_PER_DAY),
         toErrorMessage('jobs.errors.weeklyHoursRange'),
       ),
@@ -59,8 +63,13 @@ export const contractOvertimeInput = z.discriminatedUnion('isEnabled', [
         toErrorMessage('jobs.errors.multiplierRange'),
       ),
     })
+    .transform(({ dailyHours: dailyMinutes, weeklyHours: weeklyMinutes, multiplier }) => ({
+      dailyMinutes,
+      weeklyMinutes,
+      multiplier,
+    }))
     .refine(({ dailyMinutes, weeklyMinutes }) => (dailyMinutes ?? weeklyMinutes) !== undefined, {
-      path: ['weeklyMinutes'],
+      path: ['weeklyHours'],
       error: toErrorMessage('jobs.errors.thresholdRequired'),
     }),
 ]);
@@ -74,11 +83,12 @@ export const autoMealBreakInput = z.discriminatedUnion('isEnabled', [
         (minutes) => Number.isInteger(minutes) && minutes > 0,
         toErrorMessage('jobs.errors.wholeMinutes'),
       ),
-      afterMinutes: hoursInput.refine(
+      afterHours: hoursInput.refine(
         createRangeTest(1, MINUTES_PER_DAY),
         toErrorMessage('jobs.errors.dailyHoursRange'),
       ),
     })
+    .transform(({ minutes, afterHours: afterMinutes }) => ({ minutes, afterMinutes }))
     .refine(({ minutes, afterMinutes }) => minutes <= afterMinutes, {
       path: ['minutes'],
       error: toErrorMessage('jobs.errors.breakTooLong'),
@@ -96,7 +106,9 @@ export const differentialInput = z
   .discriminatedUnion('isEnabled', [
     disabledGroupInput,
     z.discriminatedUnion('kind', [
-      z.object({ ...differentialShape, kind: z.literal('flat'), amountCents: moneyInput }),
+      z
+        .object({ ...differentialShape, kind: z.literal('flat'), amount: moneyInput })
+        .transform(({ amount: amountCents, ...fields }) => ({ ...fields, amountCents })),
       z.object({
         ...differentialShape,
         kind: z.literal('pct'),
@@ -107,9 +119,37 @@ export const differentialInput = z
       }),
     ]),
   ])
+  .refine((values) => !values || values.isAllDay || values.startMinute !== values.endMinute, {
+    path: ['endMinute'],
+    error: toErrorMessage('jobs.errors.emptyWindow'),
+  })
   .transform((values): Differential | undefined =>
     values?.isAllDay ? { ...values, ...ALL_DAY } : values,
   );
+
+export const commissionInput = z.discriminatedUnion('isEnabled', [
+  disabledGroupInput,
+  termsSchema.shape.commission.unwrap().extend({ ...enabledShape, percent: percentInput }),
+]);
+
+export const deliveryRateInput = z.discriminatedUnion('isEnabled', [
+  disabledGroupInput,
+  z.object({ ...enabledShape, rate: moneyInput }).transform(({ rate: rateCents }) => rateCents),
+]);
+
+/** A rate such as 0.725 has a third decimal, which other amounts may not have. */
+const fractionalCentsInput = z
+  .string()
+  .trim()
+  .regex(/^(\d{0,6}[.,]\d{1,3}|\d{0,6})$/, toErrorMessage('jobs.errors.distanceRate'))
+  .transform((text) => Math.round(Number(text.replace(',', '.')) * 1000) / 10);
+
+export const distanceInput = z.discriminatedUnion('isEnabled', [
+  disabledGroupInput,
+  z
+    .object({ ...enabledShape, unit: distanceUnitSchema, rate: fractionalCentsInput })
+    .transform(({ unit, rate: rateCents }) => ({ unit, rateCents })),
+]);
 
 const tipOutRuleShape = { id: recordIdSchema, name: z.string().trim() };
 
@@ -121,7 +161,9 @@ const tipOutRuleInput = z.discriminatedUnion('kind', [
     salesCategory: optionalTextInput,
   }),
   z.object({ ...tipOutRuleShape, kind: z.literal('pctTips'), percent: percentInput }),
-  z.object({ ...tipOutRuleShape, kind: z.literal('fixed'), amountCents: moneyInput }),
+  z
+    .object({ ...tipOutRuleShape, kind: z.literal('fixed'), amount: moneyInput })
+    .transform(({ amount: amountCents, ...fields }) => ({ ...fields, amountCents })),
 ]);
 
 /** Gives "Drinks" and "drinks" one spelling, so that the editor asks for those sales once. */

@@ -1,61 +1,67 @@
 import { z } from 'zod';
 
 import { moneyInput, optionalMoneyInput, toErrorMessage } from '@/core/inputSchemas';
-import type { Rate } from '@/features/jobs/domain/job.types';
-import { calendarDateSchema } from '@/utils/calendarDate';
+import { roleIdSchema, typedMinimumSchema } from '@/features/jobs/domain/job.types';
+import { MAIN_ROLE_ID } from '@/features/jobs/domain/roles';
 
 import type { RoleDraft } from '../domain/jobDraft';
 import { optionalTextInput } from './payTermInputs';
 
-const rateInput = z
+export const lowerMinimumInput = z
+  .object({ minWage: moneyInput, minCashWage: optionalMoneyInput })
+  .transform(({ minWage, minCashWage }) => ({
+    minWageCents: minWage,
+    minCashWageCents: minCashWage,
+  }));
+
+const minimumInput = z
   .object({
-    effectiveFrom: calendarDateSchema,
-    baseRateCents: moneyInput,
-    cashWageCents: optionalMoneyInput,
-    minWageCents: optionalMoneyInput,
-    minCashWageCents: optionalMoneyInput,
+    kind: typedMinimumSchema.shape.kind,
+    minWage: optionalMoneyInput,
+    minCashWage: optionalMoneyInput,
   })
-  .refine(({ baseRateCents, cashWageCents = 0 }) => cashWageCents <= baseRateCents, {
-    path: ['cashWageCents'],
-    error: toErrorMessage('jobs.errors.cashWageTooHigh'),
-  });
+  .transform(({ kind, minWage, minCashWage }) => ({
+    kind,
+    minWageCents: minWage,
+    minCashWageCents: minCashWage,
+  }));
 
-export const lowerMinimumInput = z.object({
-  minWageCents: moneyInput,
-  minCashWageCents: optionalMoneyInput,
-});
-
-const savedRatesSchema = z.custom<Rate[]>();
+const roleShape = { roleId: roleIdSchema, name: optionalTextInput };
 
 const activeRoleInput = z
   .object({
+    ...roleShape,
     archived: z.literal(false),
-    savedRates: savedRatesSchema,
-    name: optionalTextInput,
-    currentRate: rateInput,
-    otherRates: z.array(rateInput),
+    baseRate: moneyInput,
+    cashWage: optionalMoneyInput,
+    minimum: minimumInput,
   })
-  .superRefine(({ currentRate, otherRates }, context) => {
-    const usedDates = new Set([currentRate.effectiveFrom]);
-    otherRates.forEach(({ effectiveFrom }, index) => {
-      if (usedDates.has(effectiveFrom)) {
-        const message = toErrorMessage('jobs.errors.duplicateRateDate');
-        context.addIssue({ code: 'custom', path: ['otherRates', index, 'effectiveFrom'], message });
-      }
-      usedDates.add(effectiveFrom);
-    });
-  });
+  .refine(({ baseRate, cashWage = 0 }) => cashWage <= baseRate, {
+    path: ['cashWage'],
+    error: toErrorMessage('jobs.errors.cashWageTooHigh'),
+  })
+  .transform(({ roleId, name, baseRate, cashWage, minimum }): RoleDraft => ({
+    id: roleId,
+    name,
+    archived: false,
+    rate: { baseRateCents: baseRate, cashWageCents: cashWage },
+    minimum,
+  }));
 
-/** Shifts refer to a role by name, so names are unique, and only the first role may have none. */
+const archivedRoleInput = z
+  .object({ ...roleShape, archived: z.literal(true) })
+  .transform(({ roleId, name }): RoleDraft => ({ id: roleId, name, archived: true }));
+
+/** Names are unique, and only the first role or the main one may have none. */
 function validateRoleNames(roles: RoleDraft[], context: z.RefinementCtx): void {
   const usedNames = new Set(
-    roles.filter((role) => role.archived).map((role) => role.savedRates[0]?.role?.toLowerCase()),
+    roles.filter((role) => role.archived).map((role) => role.name?.toLowerCase()),
   );
   roles.forEach((role, index) => {
     if (role.archived) return;
     const name = role.name?.toLowerCase();
     const path = [index, 'name'];
-    if (!name && index > 0)
+    if (!name && index > 0 && role.id !== MAIN_ROLE_ID)
       context.addIssue({ code: 'custom', path, message: toErrorMessage('common.required') });
     if (name && usedNames.has(name))
       context.addIssue({
@@ -66,8 +72,6 @@ function validateRoleNames(roles: RoleDraft[], context: z.RefinementCtx): void {
     usedNames.add(name);
   });
 }
-
-const archivedRoleInput = z.object({ archived: z.literal(true), savedRates: savedRatesSchema });
 
 export const rolesInput = z
   .array(z.discriminatedUnion('archived', [activeRoleInput, archivedRoleInput]))

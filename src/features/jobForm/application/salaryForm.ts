@@ -12,10 +12,10 @@ const MIN_MINUTES = 60;
 
 /** Parses the pay of a day or a month, and the hours that it covers, to an hourly rate in cents. */
 export const salaryFormSchema = z
-  .object({ unit: salaryUnitSchema, amountCents: moneyInput, minutes: hoursInput })
-  .superRefine(({ unit, minutes }, context) => {
+  .object({ unit: salaryUnitSchema, amount: moneyInput, hours: hoursInput })
+  .superRefine(({ unit, hours: minutes }, context) => {
     if (minutes >= MIN_MINUTES && minutes <= MAX_MINUTES[unit]) return;
     const message = toErrorMessage(`jobs.salary.${unit}.hoursRange`);
-    context.addIssue({ code: 'custom', path: ['minutes'], message });
+    context.addIssue({ code: 'custom', path: ['hours'], message });
   })
-  .transform(({ amountCents, minutes }) => roundCents((amountCents * 60) / minutes));
+  .transform(({ amount: amountCents, hours: minutes }) => roundCents((amountCents * 60) / minutes));

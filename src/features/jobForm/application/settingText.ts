@@ -1,15 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import { getPayday } from '@/features/jobs/domain/payday';
-import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getSchedulePayday } from '@/features/jobs/domain/payday';
+import { getSchedulePeriod } from '@/features/jobs/domain/payPeriod';
 import type { Differential, Terms } from '@/features/jobs/domain/terms.types';
+import { getRegionName } from '@/features/regions/application/regionText';
 import type { MoneyTextContext } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
-import type { SettingName } from '../domain/settingChanges';
+import type { SettingName } from '../domain/settings';
 
-interface SettingTextContext extends MoneyTextContext {
+export interface SettingTextContext extends MoneyTextContext {
   /** A pay schedule is described by its period that contains this date. */
   date: CalendarDate;
 }
@@ -22,6 +23,17 @@ export function getSettingLabel(name: SettingName, t: TFunction): string {
       return t('jobs.sections.payPeriod.title');
     case 'workweek':
       return t('pdf.terms.workweekStart');
+    case 'region':
+      return t('regions.picker.label');
+    case 'contractOvertime':
+    case 'commission':
+    case 'deliveryRate':
+    case 'distanceRate':
+    case 'tipPaymentMethod':
+    case 'tipOutSource':
+    case 'cardFee':
+      return t(`jobs.settings.${name}`);
+    case 'workday':
     case 'rounding':
     case 'autoMealBreak':
       return t(`pdf.terms.${name}`);
@@ -31,13 +43,13 @@ export function getSettingLabel(name: SettingName, t: TFunction): string {
 }
 
 function describeSchedule(
-  { payPeriod, periodAnchor, paydayOffsetDays }: Terms,
+  { paySchedule }: Terms,
   { t, formatter, date }: SettingTextContext,
 ): string {
-  const period = getPayPeriod({ payPeriod, periodAnchor }, date);
-  const payday = getPayday({ payPeriod, paydayOffsetDays }, period);
+  const period = getSchedulePeriod(paySchedule, date);
+  const payday = getSchedulePayday(paySchedule, period.end);
   return joinParts([
-    t(`jobs.payPeriod.kinds.${payPeriod}`),
+    t(`jobs.payPeriod.kinds.${paySchedule.kind}`),
     formatter.formatDateRange(period, date),
     t('pay.summary.payday', { date: formatter.formatDate(payday, 'monthDay') }),
   ]);
@@ -56,6 +68,19 @@ function describeDifferential(
   return joinParts([`+${amount}`, window]);
 }
 
+function describeContractOvertime(
+  { dailyMinutes, weeklyMinutes, multiplier }: NonNullable<Terms['contractOvertime']>,
+  { t, formatter }: SettingTextContext,
+): string {
+  return joinParts([
+    `× ${formatter.formatDecimalInput(multiplier)}`,
+    dailyMinutes !== undefined &&
+      `${t('jobs.contractOvertime.daily')} ${formatter.formatDuration(dailyMinutes)}`,
+    weeklyMinutes !== undefined &&
+      `${t('jobs.contractOvertime.weekly')} ${formatter.formatDuration(weeklyMinutes)}`,
+  ]);
+}
+
 /** Returns the value of one setting in the user's language, or undefined when it is off. */
 export function describeSetting(
   name: SettingName,
@@ -64,6 +89,7 @@ export function describeSetting(
 ): string | undefined {
   const { t, formatter, currency } = context;
   const { roundingMinutes, autoMealBreak, mealDeductionCents, wageSupplementPercent } = settings;
+  const { workdayStartMinute, commission, deliveryRateCents, distanceRate } = settings;
   switch (name) {
     case 'tipped':
       return t(settings.tipped ? 'jobs.yes' : 'jobs.no');
@@ -88,6 +114,39 @@ export function describeSetting(
       });
     case 'wageSupplement':
       return wageSupplementPercent ? formatter.formatPercent(wageSupplementPercent) : undefined;
+    case 'region':
+      return getRegionName(settings, t);
+    case 'workday':
+      return workdayStartMinute === undefined
+        ? t('pdf.terms.startDayWorkday')
+        : t('pdf.terms.fixedWorkday', { time: formatter.formatTime(workdayStartMinute) });
+    case 'contractOvertime':
+      return (
+        settings.contractOvertime && describeContractOvertime(settings.contractOvertime, context)
+      );
+    case 'commission':
+      return (
+        commission &&
+        joinParts([
+          formatter.formatPercent(commission.percent),
+          t(`jobs.commission.modes.${commission.mode}`),
+        ])
+      );
+    case 'deliveryRate':
+      return deliveryRateCents === undefined
+        ? undefined
+        : formatter.formatMoney(deliveryRateCents, currency);
+    case 'distanceRate':
+      return (
+        distanceRate &&
+        `${formatter.formatPreciseMoney(distanceRate.rateCents, currency)}/${distanceRate.unit}`
+      );
+    case 'tipPaymentMethod':
+      return settings.tipPaymentMethod && t(`jobs.tipPaymentMethods.${settings.tipPaymentMethod}`);
+    case 'tipOutSource':
+      return settings.tipOutSource && t(`jobs.tipOutSources.${settings.tipOutSource}`);
+    case 'cardFee':
+      return settings.cardFeePercent ? formatter.formatPercent(settings.cardFeePercent) : undefined;
     default:
       return settings[name] && describeDifferential(settings[name], context);
   }

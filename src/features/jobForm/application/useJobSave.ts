@@ -4,121 +4,99 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { Terms } from '@/features/jobs/domain/terms.types';
 import { useServices } from '@/services/ServicesContext';
-import { useToday } from '@/services/useClockValue';
 import type { CalendarDate } from '@/utils/calendarDate';
 
+import { addRows, correctValues } from '../domain/historyEdits';
 import {
-  createJobFromDraft,
-  getRoleRenames,
+  applyUndatedFields,
   type JobDraft,
-  listRateChanges,
-  type RateChange,
+  listChangedValues,
+  type MinimumDraft,
 } from '../domain/jobDraft';
+import type { JobValue } from '../domain/jobHistory';
 import {
   applyLowerMinimum,
+  findImplausibleRateCents,
   listLowRates,
-  type LowerMinimum,
-  type LowRate,
-} from '../domain/lowRates';
-import {
-  applySettingChanges,
-  listChangedSettings,
-  type SettingName,
-} from '../domain/settingChanges';
+  type RateCheck,
+} from '../domain/rateChecks';
 import { mayHaveShifts, saveJob } from './jobActions';
 
-export interface SettingChange {
-  name: SettingName;
-  oldSettings: Terms;
-  newSettings: Terms;
-}
-
-export interface PayChangePrompt {
-  rateChanges: readonly RateChange[];
-  settingChanges: readonly SettingChange[];
-  /** `effectiveFrom` is undefined when the change corrects a mistake. */
-  onAnswer: (effectiveFrom: CalendarDate | undefined) => void;
-  onClose: () => void;
-}
-
-export interface LowerMinimumPrompt {
-  lowRate: LowRate;
-  /** `lowerMinimum` is undefined when the region's minimum applies. */
-  onAnswer: (lowerMinimum: LowerMinimum | undefined) => void;
-  onClose: () => void;
-}
+/** What the form must ask before it saves. Each answer leads to the next prompt, or to the save. */
+export type JobPrompt =
+  | { kind: 'implausibleRate'; rateCents: number; onConfirm: () => void }
+  | { kind: 'currency'; onConfirm: () => void }
+  | {
+      kind: 'change';
+      job: Job;
+      values: JobValue[];
+      onAnswer: (job: Job, date: CalendarDate) => void;
+    }
+  /** `amounts` is undefined when the region's minimum applies. */
+  | {
+      kind: 'lowRate';
+      lowRate: RateCheck;
+      onAnswer: (amounts: Omit<MinimumDraft, 'kind'> | undefined) => void;
+    };
 
 interface JobSave {
-  submitDraft: (draft: JobDraft) => void;
-  payChangePrompt: PayChangePrompt | undefined;
-  lowerMinimumPrompt: LowerMinimumPrompt | undefined;
+  submitDraft: (draft: JobDraft, onSaved?: () => void) => Promise<void>;
+  prompt: JobPrompt | undefined;
+  closePrompt: () => void;
   isSaving: boolean;
-  isSaved: boolean;
 }
 
-/** Saves a draft after asking when a change of pay starts, then whether a lower minimum applies. */
-export function useJobSave(savedJob?: Job): JobSave {
+/** `formDate` is the date whose values the form shows. */
+export function useJobSave(savedJob: Job | undefined, formDate: CalendarDate): JobSave {
   const { t } = useTranslation();
   const { database, playSuccessHaptic } = useServices();
   const { runSave, isSaving } = useSave();
-  const today = useToday();
-  const [payChangePrompt, setPayChangePrompt] = useState<PayChangePrompt>();
-  const [lowerMinimumPrompt, setLowerMinimumPrompt] = useState<LowerMinimumPrompt>();
-  const [isSaved, setIsSaved] = useState(false);
+  const [prompt, setPrompt] = useState<JobPrompt>();
 
-  function closePrompts(): void {
-    setPayChangePrompt(undefined);
-    setLowerMinimumPrompt(undefined);
+  async function submitDraft(draft: JobDraft, onSaved?: () => void): Promise<void> {
+    const hasShifts =
+      savedJob && (await database.runQuery((records) => mayHaveShifts(records, savedJob.id)));
+
+    async function storeJob(job: Job): Promise<void> {
+      setPrompt(undefined);
+      if (!(await runSave(() => saveJob(database, job)))) return;
+      playSuccessHaptic();
+      showToast('success', t('jobs.saved'));
+      onSaved?.();
+    }
+
+    function askForLowerMinimum(job: Job, date: CalendarDate): void {
+      const lowRates = listLowRates(job, date, savedJob);
+      const [lowRate] = lowRates;
+      if (!lowRate) return void storeJob(job);
+      setPrompt({
+        kind: 'lowRate',
+        lowRate,
+        onAnswer: (amounts) =>
+          void storeJob(amounts ? applyLowerMinimum(job, lowRates, amounts) : job),
+      });
+    }
+
+    function askForDate(): void {
+      const job = applyUndatedFields(savedJob, draft);
+      const values = listChangedValues(job, draft, formDate);
+      // A job with no shifts has no past pay to keep, but a raise may still lie ahead.
+      const needsDate = values.some(({ kind }) => hasShifts || kind === 'rate');
+      if (needsDate) setPrompt({ kind: 'change', job, values, onAnswer: askForLowerMinimum });
+      else askForLowerMinimum(addRows(job, correctValues(job, values, formDate)), formDate);
+    }
+
+    function confirmCurrency(): void {
+      if (hasShifts && savedJob.currency !== draft.details.currency)
+        setPrompt({ kind: 'currency', onConfirm: askForDate });
+      else askForDate();
+    }
+
+    const rateCents = findImplausibleRateCents(draft, formDate, savedJob);
+    if (rateCents === undefined) confirmCurrency();
+    else setPrompt({ kind: 'implausibleRate', rateCents, onConfirm: confirmCurrency });
   }
 
-  async function storeJob(job: Job, draft: JobDraft): Promise<void> {
-    closePrompts();
-    if (!(await runSave(() => saveJob(database, job, getRoleRenames(draft))))) return;
-    playSuccessHaptic();
-    showToast('success', t('jobs.saved'));
-    setIsSaved(true);
-  }
-
-  function promptOrStoreJob(draft: JobDraft, effectiveFrom?: CalendarDate): void {
-    const editedJob = createJobFromDraft(
-      draft,
-      effectiveFrom ? { effectiveFrom, today } : undefined,
-    );
-    const job = savedJob ? applySettingChanges(savedJob, editedJob, effectiveFrom) : editedJob;
-    const lowRates = listLowRates(job, today, savedJob);
-    const [lowRate] = lowRates;
-    if (!lowRate) return void storeJob(job, draft);
-    setLowerMinimumPrompt({
-      lowRate,
-      onAnswer: (minimum) =>
-        void storeJob(minimum ? applyLowerMinimum(job, lowRates, minimum) : job, draft),
-      onClose: closePrompts,
-    });
-  }
-
-  /** A job with no shifts has no past pay to keep, so its settings need no date. */
-  function listSettingChanges(draft: JobDraft): SettingChange[] {
-    if (!savedJob || !mayHaveShifts(database.store.getState(), savedJob.id)) return [];
-    return listChangedSettings(savedJob, draft).map((name) => ({
-      name,
-      oldSettings: savedJob,
-      newSettings: draft,
-    }));
-  }
-
-  function submitDraft(draft: JobDraft): void {
-    const rateChanges = listRateChanges(draft);
-    const settingChanges = listSettingChanges(draft);
-    if (rateChanges.length === 0 && settingChanges.length === 0) return promptOrStoreJob(draft);
-    setPayChangePrompt({
-      rateChanges,
-      settingChanges,
-      onAnswer: (effectiveFrom) => promptOrStoreJob(draft, effectiveFrom),
-      onClose: closePrompts,
-    });
-  }
-
-  return { submitDraft, payChangePrompt, lowerMinimumPrompt, isSaving, isSaved };
+  return { submitDraft, prompt, closePrompt: () => setPrompt(undefined), isSaving };
 }

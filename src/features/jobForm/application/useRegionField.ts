@@ -1,35 +1,33 @@
+import type { RegionAnswers } from '@/features/regions/domain/regionAnswers';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 import { useToday } from '@/services/useClockValue';
 
 import { proposePeriodAnchor, proposeSchedule } from '../domain/jobDefaults';
-import { clearMinimumOverrides } from './jobFormValues';
-import { type ControlBinding, useJobField, useJobFormContext, useSavedJob } from './useJobForm';
+import { EMPTY_MINIMUM } from './jobFormValues';
+import { type ControlBinding, useJobField, useJobFormContext } from './useJobForm';
 
-/**
- * Binds the form's region. A change applies the region's currency and clears the minimum overrides.
- * A new job also takes the pay schedule of another country.
- */
-export function useRegionField(): ControlBinding<string> {
+/** Binds the form's region. A change applies its currency and, until the user sets one, its pay period. */
+export function useRegionField(): ControlBinding<RegionAnswers> {
   const today = useToday();
   const { getValues, setValue } = useJobFormContext();
-  const isNewJob = useSavedJob() === undefined;
-  const ruleSetId = useJobField('ruleSetId');
+  const region = useJobField('region');
   const currency = useJobField('currency');
 
-  function resetSchedule(id: string): void {
-    setValue('payPeriod', proposeSchedule(id, today).payPeriod);
-    setValue('weekAnchor', proposePeriodAnchor('weekly', getRuleSet(id).workweekStartDay, today));
-    setValue('paydayOffsetDays', null);
+  function handleChange(answers: RegionAnswers): void {
+    const { ruleSetId } = answers;
+    const ruleSet = getRuleSet(ruleSetId);
+    if (!getValues('hasOwnSchedule')) {
+      setValue('payPeriod', proposeSchedule(ruleSetId, today).kind);
+      setValue('weekAnchor', proposePeriodAnchor('weekly', ruleSet.workweekStartDay, today));
+    }
+    getValues('roles').forEach(({ minimum, otherMinimums }, index) => {
+      const minimums = { ...otherMinimums, [region.value.ruleSetId]: minimum };
+      setValue(`roles.${index}.otherMinimums`, minimums);
+      setValue(`roles.${index}.minimum`, minimums[ruleSetId] ?? EMPTY_MINIMUM);
+    });
+    region.onChange(answers);
+    currency.onChange(ruleSet.currency ?? currency.value);
   }
 
-  function selectRegion(id: string): void {
-    const isOtherCountry = getRuleSet(id).countryCode !== getRuleSet(ruleSetId.value).countryCode;
-    if (isNewJob && isOtherCountry) resetSchedule(id);
-    if (id !== ruleSetId.value)
-      setValue('roles', getValues('roles').map(clearMinimumOverrides), { shouldDirty: true });
-    ruleSetId.onChange(id);
-    currency.onChange(getRuleSet(id).currency ?? currency.value);
-  }
-
-  return { value: ruleSetId.value, onChange: selectRegion };
+  return { value: region.value, onChange: handleChange };
 }

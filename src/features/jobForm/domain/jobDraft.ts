@@ -1,100 +1,86 @@
-import { type Job, jobSchema, type Rate } from '@/features/jobs/domain/job.types';
 import {
-  haveSameAmounts,
-  insertRate,
-  removeOutdatedMinimum,
-} from '@/features/jobs/domain/rateHistory';
-import { sortRatesByDate } from '@/features/jobs/domain/rates';
+  type Job,
+  jobSchema,
+  type Rate,
+  type Role,
+  type TypedMinimum,
+} from '@/features/jobs/domain/job.types';
+import { findTypedMinimum, getRate } from '@/features/jobs/domain/rates';
+import { findRole } from '@/features/jobs/domain/roles';
+import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
+import type { Terms } from '@/features/jobs/domain/terms.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-interface ArchivedRoleDraft {
-  archived: true;
-  /** The role's stored rows, with the one in force first. Empty for a new role. */
-  savedRates: Rate[];
-}
+import { type JobValue, listTermValues } from './jobHistory';
+import { serializeSetting } from './settings';
 
-interface ActiveRoleDraft extends Pick<ArchivedRoleDraft, 'savedRates'> {
+export type MinimumDraft = Pick<TypedMinimum, 'kind' | 'minWageCents' | 'minCashWageCents'>;
+
+interface ActiveRoleDraft extends Pick<Role, 'id' | 'name'> {
   archived: false;
-  name?: string;
-  /** The row in force, as edited. */
-  currentRate: Rate;
-  otherRates: Rate[];
+  rate: Rate;
+  minimum: MinimumDraft;
 }
 
-export type RoleDraft = ActiveRoleDraft | ArchivedRoleDraft;
+export type RoleDraft = ActiveRoleDraft | (Pick<Role, 'id' | 'name'> & { archived: true });
 
-/** A validated job form, before the user has said from when a changed rate applies. */
-export interface JobDraft extends Omit<Job, 'rates'> {
+/** A validated job form: the job as it is on one date. */
+export interface JobDraft {
+  details: Omit<Job, 'terms' | 'roles' | 'minimums' | 'archived'>;
+  terms: Terms;
   roles: RoleDraft[];
 }
 
-/** Maps a role's stored name to its new name. `undefined` is the role with no name. */
-export type RoleRenames = ReadonlyMap<string | undefined, string | undefined>;
-
-export interface RateChange {
-  role: string | undefined;
-  oldRate: Rate;
-  newRate: Rate;
+function serializeMinimum(minimum: MinimumDraft | undefined): string {
+  const { kind, minWageCents, minCashWageCents } = minimum ?? {};
+  return JSON.stringify([minWageCents, minCashWageCents, minWageCents !== undefined && kind]);
 }
 
-interface RateChangeDates {
-  effectiveFrom: CalendarDate;
-  today: CalendarDate;
+function listChangedTerms(savedTerms: Terms, terms: Terms): JobValue[] {
+  return listTermValues(terms).filter((value) =>
+    value.kind === 'option'
+      ? value.isEnabled !== savedTerms.options.includes(value.option)
+      : value.kind === 'setting' &&
+        serializeSetting(terms, value.name) !== serializeSetting(savedTerms, value.name),
+  );
 }
 
-function findRateChange(role: RoleDraft): RateChange | undefined {
-  if (role.archived) return undefined;
-  const { name, savedRates, currentRate } = role;
-  // After the row in force was deleted, `currentRate` is another of the stored rows.
-  const oldRate =
-    savedRates.find((rate) => rate.effectiveFrom === currentRate.effectiveFrom) ?? savedRates[0];
-  if (!oldRate || haveSameAmounts(oldRate, currentRate)) return undefined;
-  return { role: name, oldRate, newRate: currentRate };
-}
-
-export function listRateChanges({ roles }: JobDraft): RateChange[] {
-  return roles.flatMap((role) => findRateChange(role) ?? []);
-}
-
-export function getRoleRenames({ roles }: JobDraft): RoleRenames {
-  const renames = new Map<string | undefined, string | undefined>();
-  for (const role of roles) {
-    const [savedRate] = role.savedRates;
-    if (!role.archived && savedRate && savedRate.role !== role.name)
-      renames.set(savedRate.role, role.name);
+/** Lists the values of `draft` that differ from those that `job` has on `date`. */
+export function listChangedValues(job: Job, draft: JobDraft, date: CalendarDate): JobValue[] {
+  const { ruleSetId } = draft.terms;
+  const roles = draft.roles.filter((role) => !role.archived);
+  const values: JobValue[] = [];
+  for (const { id, rate, minimum } of roles) {
+    const savedRate = getRate(job, id, date);
+    if (
+      rate.baseRateCents !== savedRate.baseRateCents ||
+      rate.cashWageCents !== savedRate.cashWageCents
+    ) {
+      values.push({ kind: 'rate', roleId: id, rate });
+    }
+    const savedMinimum = findTypedMinimum(overrideTerms(job, { ruleSetId }), id, date);
+    if (serializeMinimum(minimum) !== serializeMinimum(savedMinimum)) {
+      // The minimum of an only role is the job's, so that a role added later has it too.
+      const roleId = roles.length === 1 ? savedMinimum?.roleId : id;
+      values.push({ kind: 'minimum', minimum: { ...minimum, ruleSetId, roleId } });
+    }
   }
-  return renames;
+  return [...values, ...listChangedTerms(getTerms(job, date), draft.terms)];
 }
 
-function listActiveRoleRates(
-  job: JobDraft,
-  role: ActiveRoleDraft,
-  dates: RateChangeDates | undefined,
-): Rate[] {
-  const { currentRate, otherRates } = role;
-  const change = findRateChange(role);
-  if (!change || !dates) return sortRatesByDate([currentRate, ...otherRates]);
-
-  const oldRate = { ...change.oldRate, effectiveFrom: currentRate.effectiveFrom };
-  const newRate = { ...currentRate, effectiveFrom: dates.effectiveFrom };
-  return insertRate(
-    [oldRate, ...otherRates],
-    removeOutdatedMinimum(job, oldRate, newRate),
-    dates.today,
-  );
-}
-
-/** Without `dates`, a changed rate is a correction and replaces the stored one. */
-export function createJobFromDraft(draft: JobDraft, dates?: RateChangeDates): Job {
-  const rates = draft.roles.flatMap((role): Rate[] =>
-    role.archived
-      ? sortRatesByDate(role.savedRates).map((rate) => ({ ...rate, archived: true }))
-      : listActiveRoleRates(draft, role, dates).map((rate) => ({
-          ...rate,
-          role: role.name,
-          archived: undefined,
-        })),
-  );
-  // Parsing also removes the fields that only the form has.
-  return jobSchema.parse({ ...draft, rates });
+/** Applies the parts of `draft` that need no date: the details, role names and new roles. */
+export function applyUndatedFields(savedJob: Job | undefined, draft: JobDraft): Job {
+  return jobSchema.parse({
+    terms: [draft.terms],
+    minimums: [],
+    archived: false,
+    ...savedJob,
+    ...draft.details,
+    roles: draft.roles.map((role) => {
+      const savedRole = savedJob && findRole(savedJob, role.id);
+      return role.archived
+        ? { ...savedRole, archived: true }
+        : { ...role, rates: savedRole?.rates ?? [role.rate] };
+    }),
+  });
 }

@@ -52,7 +52,7 @@ const roleSchema = z.object({
 export type Role = z.infer<typeof roleSchema>;
 
 /** A minimum that the user typed. A row with no amounts returns to the bundled minimum. */
-const typedMinimumSchema = z.object({
+export const typedMinimumSchema = z.object({
   /** Absent: since the job began. */
   effectiveFrom: calendarDateSchema.optional(),
   /** The row applies only while the job has this rule set. */

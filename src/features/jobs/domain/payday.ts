@@ -15,7 +15,7 @@ import type { MonthPayday, PayPeriodKind, PaySchedule } from './terms.types';
 
 export const MAX_PAYDAY_OFFSET_DAYS = 60;
 
-function resolveMonthPayday(
+export function resolveMonthPayday(
   { monthOffset, dayOfMonth }: MonthPayday,
   periodStart: CalendarDate,
 ): CalendarDate {

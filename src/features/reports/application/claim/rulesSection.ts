@@ -1,5 +1,5 @@
 import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
-import { SETTING_NAMES } from '@/features/jobForm/domain/settingChanges';
+import { SETTING_NAMES } from '@/features/jobForm/domain/settings';
 import { getTerms, listDatedTerms, listTerms } from '@/features/jobs/domain/terms';
 import type { Terms } from '@/features/jobs/domain/terms.types';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
@@ -12,8 +12,10 @@ import { renderTable } from '../pdf/table';
 import type { ReportContext } from '../report.types';
 import type { Claim } from './claimQueries';
 
-/** The tables of periods and rates already show the other two settings. */
-const LISTED_SETTINGS = SETTING_NAMES.filter((name) => name !== 'paySchedule' && name !== 'tipped');
+/** The claim pack shows the other settings elsewhere. */
+const LISTED_SETTINGS = SETTING_NAMES.filter(
+  (name) => !['region', 'paySchedule', 'tipped', 'workday'].includes(name),
+);
 
 /** A term with no value does not apply to the job. */
 type Term = readonly [label: string, value: string | false | undefined];

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useJobValue } from '@/features/jobForm/application/useJobForm';
+import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import type { CalendarDate } from '@/utils/calendarDate';
+
+import { LowerMinimumModal } from './LowerMinimumModal';
+import { PayChangeModal } from './PayChangeModal';
+
+interface JobPromptModalProps {
+  prompt: JobPrompt;
+  changeDate?: CalendarDate;
+  onClose: () => void;
+}
+
+export function JobPromptModal({ prompt, changeDate, onClose }: JobPromptModalProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatHourlyRate } = useFormatter();
+  const currency = useJobValue('currency');
+  switch (prompt.kind) {
+    case 'implausibleRate':
+      return (
+        <ConfirmDialog
+          icon="help"
+          title={t('jobs.rate.check.title')}
+          message={t('jobs.rate.check.message', {
+            rate: formatHourlyRate(prompt.rateCents, currency),
+          })}
+          confirmLabel={t('jobs.rate.check.confirm')}
+          cancelLabel={t('jobs.rate.check.cancel')}
+          onConfirm={prompt.onConfirm}
+          onCancel={onClose}
+        />
+      );
+    case 'currency':
+      return (
+        <ConfirmDialog
+          icon="cash-outline"
+          title={t('jobs.currency.title')}
+          message={t('jobs.currency.changed', { currency })}
+          confirmLabel={t('common.continue')}
+          onConfirm={prompt.onConfirm}
+          onCancel={onClose}
+        />
+      );
+    case 'change':
+      return <PayChangeModal {...prompt} changeDate={changeDate} onClose={onClose} />;
+    case 'lowRate':
+      return <LowerMinimumModal {...prompt} onClose={onClose} />;
+  }
+}
