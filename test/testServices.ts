@@ -62,6 +62,7 @@ export async function createTestServices({
     database: createDatabase(storage, clock),
     systemUi: createSystemUiTracker(),
     playSuccessHaptic: jest.fn(),
+    shareText: jest.fn(async () => {}),
     openUrl: jest.fn(async () => {}),
     openSystemSettings: jest.fn(async () => {}),
     DateTimePicker: FakeDateTimePicker,

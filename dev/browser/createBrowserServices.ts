@@ -20,6 +20,7 @@ export async function createBrowserServices(): Promise<ExpoServices> {
     cipher: createFakeCipher(),
     secretStore: createFakeSecretStore(),
     authenticator: createBrowserAuthenticator(),
+    shareText: async (message) => window.alert(message),
     setNativeTheme(themeMode) {
       document.documentElement.style.colorScheme =
         themeMode === 'system' ? 'light dark' : themeMode;

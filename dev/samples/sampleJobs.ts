@@ -10,6 +10,8 @@ export const SERVER_JOB = createJob({
   terms: [
     createTerms({
       ruleSetId: 'us-tx',
+      tipPaymentMethod: 'paycheck',
+      tipOutSource: 'cardTips',
       paySchedule: { kind: 'weekly', periodAnchor: '2024-01-07', paydayOffsetDays: 6 },
     }),
   ],

@@ -11,8 +11,8 @@ export type TabParamList = {
   Today: undefined;
   /** Resets any filter that would hide the shift with `savedShiftId`. */
   Shifts: ShiftListParams | undefined;
-  /** Opens the pay period of `jobId` that contains `date`. */
-  Pay: { jobId?: string; date?: CalendarDate } | undefined;
+  /** Opens the pay period of `jobId` that contains `date`, or the exact dates of `stubId`. */
+  Pay: { jobId?: string; date?: CalendarDate; stubId?: string } | undefined;
   Stats: undefined;
 };
 

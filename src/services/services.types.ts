@@ -54,6 +54,8 @@ export interface Services extends BaseServices {
   cipher: Cipher;
   secretStore: SecretStore;
   authenticator: Authenticator;
+  /** Opens the share sheet. It resolves in the same way when the user cancels. */
+  shareText(message: string): Promise<void>;
   /** Themes what the system draws for the app, such as pickers and the share sheet. */
   setNativeTheme(themeMode: Settings['themeMode']): void;
   billing: Billing;

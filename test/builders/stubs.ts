@@ -8,6 +8,7 @@ export function buildWeeklyStub(periodStart, grossCents, overrides = {}) {
     periodStart,
     periodEnd: addDays(periodStart, 6),
     grossCents,
+    photos: [],
     createdAtMs: 0,
     ...overrides,
   };

@@ -10,12 +10,14 @@ import type { MonthCalculation } from '@/features/pay/application/precalculateHi
 import { useHistoryPrecalculation } from '@/features/pay/application/useHistoryPrecalculation';
 import { useOrphanPhotoCleanup } from '@/features/photos/application/useOrphanPhotoCleanup';
 import { useReminderSchedule } from '@/features/reminders/application/useReminderSchedule';
+import { precalculateStubs } from '@/features/stubs/application/stubQueries';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 
 /** Calls each cached query that a screen runs over the whole history. */
 const calculateMonth: MonthCalculation = (job, records, monthRange) => {
   getEarnings([job], records, monthRange);
+  precalculateStubs(job, records, monthRange);
 };
 
 /** Runs the work that the first frame does not need. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -9,29 +9,26 @@ import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { Disclaimer } from '@/components/ui/Disclaimer';
 import { Row } from '@/components/ui/Row';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { getRequiredRange } from '@/features/pay/application/payQueries';
 import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
 import { useDamagedMonths, useRecords } from '@/services/useRecords';
-import type { CalendarDate } from '@/utils/calendarDate';
+import type { CalendarDate, DateRange } from '@/utils/calendarDate';
 
 import { PeriodPay } from './PeriodPay';
 import { PeriodSelector } from './PeriodSelector';
 
 interface JobPayProps {
   job: Job;
-  /** Any date in the pay period to show. */
-  date: CalendarDate;
+  period: DateRange;
   onChangeJob: (jobId: string) => void;
   onChangeDate: (date: CalendarDate) => void;
 }
 
-export function JobPay({ job, date, onChangeJob, onChangeDate }: JobPayProps): ReactElement {
+export function JobPay({ job, period, onChangeJob, onChangeDate }: JobPayProps): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const hasSeveralJobs = useRecords(({ jobs }) => jobs.length > 1);
   const stubCount = useRecords(({ stubs }) => listJobStubs(stubs, job.id).length);
-  const period = useMemo(() => getPayPeriod(job, date), [job, date]);
   const damagedMonths = useDamagedMonths(getRequiredRange(job, period));
 
   // The total of another period and the verdict on a new stub both appear at the top.

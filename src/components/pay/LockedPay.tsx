@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BenefitList } from '@/components/billing/BenefitList';
 import { PaywallOffer } from '@/components/billing/PaywallOffer';
@@ -7,11 +6,18 @@ import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { StubHistoryRow } from '@/components/stubs/StubHistoryRow';
 import { AppText } from '@/components/ui/AppText';
 import { GradientCard } from '@/components/ui/Card';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { findRecentFact } from '@/features/pay/application/recentFact';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 
 /** The paywall in place of the Pay tab. Stubs saved on a paid tier stay visible. */
-export function LockedPay(): ReactElement {
-  const { t } = useTranslation();
+export function LockedPay({ job }: { job: Job }): ReactElement {
+  const { t, formatter } = useLocale();
+  const today = useToday();
+  const fact = useFocusedRecordQuery((records) => findRecentFact(job, records, today));
   const jobs = useRecords((records) => records.jobs);
   return (
     <TabLayout title={t('common.tabs.Pay')}>
@@ -21,12 +27,17 @@ export function LockedPay(): ReactElement {
             {t('billing.pro')}
           </AppText>
           <AppText role="heading" variant="heading" color="onAccent">
-            {t('pay.locked')}
+            {fact
+              ? t(`paycheck.facts.${fact.kind}.${fact.week}`, {
+                  duration: formatter.formatDuration(fact.minutes),
+                })
+              : t('pay.locked')}
           </AppText>
+          {fact && <AppText color="onAccent">{t('pay.locked')}</AppText>}
         </GradientCard>
         <PaywallOffer hasSubscription={false} />
-        {jobs.map((job) => (
-          <StubHistoryRow key={job.id} job={job} />
+        {jobs.map((listedJob) => (
+          <StubHistoryRow key={listedJob.id} job={listedJob} />
         ))}
         <BenefitList />
       </TabScrollView>

@@ -1,75 +1,103 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useState } from 'react';
 
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { Job } from '@/features/jobs/domain/job.types';
+import {
+  explainGross,
+  explainPayLine,
+  explainRounding,
+  type PayExplanation,
+} from '@/features/pay/application/payExplanations';
 import { describePayLine } from '@/features/pay/application/payLineText';
-import type { PayBreakdown, PayLine } from '@/features/pay/domain/pay.types';
-import { useFormatter } from '@/i18n/LocaleProvider';
+import type { PayLine, PayRecords } from '@/features/pay/domain/pay.types';
+import { describeTipLine, explainTipLine } from '@/features/stubs/application/tipLineText';
+import type { Paycheck } from '@/features/stubs/domain/paycheck.types';
+import type { TipLine } from '@/features/stubs/domain/periodTips';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { joinParts } from '@/utils/text';
 
+import { PayExplanationModal } from './PayExplanationModal';
+import { SubtotalRow } from './SubtotalRow';
+
 interface PayBreakdownCardProps {
-  currency: string;
-  breakdown: PayBreakdown;
+  job: Job;
+  paycheck: Paycheck;
+  /** The records that gave `paycheck`. */
+  records: PayRecords;
   /** Undefined when the period has no time-clock rounding. */
   roundingEffectCents: number | undefined;
-  cardTipsCents: number;
-  onPressLine: (line: PayLine) => void;
-  onPressGross: () => void;
-  onPressRounding: () => void;
 }
 
 export function PayBreakdownCard({
-  currency,
-  breakdown,
+  job,
+  paycheck: { period, wages, tips },
+  records,
   roundingEffectCents,
-  cardTipsCents,
-  onPressLine,
-  onPressGross,
-  onPressRounding,
 }: PayBreakdownCardProps): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+  const locale = useLocale();
+  const [explanation, setExplanation] = useState<PayExplanation>();
+  const { t, formatter } = locale;
+  const { currency } = job;
+  const context = { job, records, period, locale };
+
+  function renderPayLine(line: PayLine, index: number): ReactElement {
+    const { title, arithmetic, rateDetail } = describePayLine(line, { ...locale, currency });
+    return (
+      <AmountRow
+        key={index}
+        title={rateDetail ? joinParts([title, arithmetic]) : title}
+        detail={rateDetail ?? arithmetic}
+        amount={formatter.formatMoney(line.amountCents, currency)}
+        onPress={() => setExplanation(explainPayLine(line, context))}
+      />
+    );
+  }
+
+  function renderTipLine(line: TipLine): ReactElement {
+    return (
+      <AmountRow
+        key={line.kind}
+        title={t(`paycheck.tipLines.${line.kind}`)}
+        detail={describeTipLine(line, job, locale)}
+        amount={formatter.formatMoney(line.amountCents, currency)}
+        onPress={() => setExplanation(explainTipLine(line, job, locale))}
+      />
+    );
+  }
+
   return (
     <Card>
-      <SectionLabel title={t('pay.breakdown')} />
-      {breakdown.lines.map((line, index) => {
-        const text = describePayLine(line, { t, formatter, currency });
-        return (
-          <AmountRow
-            key={index}
-            title={joinParts([text.title, text.arithmetic])}
-            detail={text.rateDetail}
-            amount={formatter.formatMoney(line.amountCents, currency)}
-            onPress={() => onPressLine(line)}
-          />
-        );
-      })}
-      <Divider />
-      <AmountRow
-        isTotal
-        title={t('pay.gross')}
-        amount={formatter.formatMoney(breakdown.grossCents, currency)}
-        onPress={onPressGross}
+      <SubtotalRow
+        title={t('stubs.parts.wages')}
+        amount={formatter.formatMoney(wages.grossCents, currency)}
+        onPress={() => setExplanation(explainGross(wages.grossCents, context))}
       />
+      {wages.lines.map(renderPayLine)}
       {roundingEffectCents !== undefined && (
         <AmountRow
           title={t('pay.rounding.title')}
           detail={t('pay.rounding.included')}
           amount={formatter.formatSignedMoney(roundingEffectCents, currency)}
           amountColor="textMuted"
-          onPress={onPressRounding}
+          onPress={() =>
+            setExplanation(explainRounding(wages.grossCents, roundingEffectCents, context))
+          }
         />
       )}
-      {cardTipsCents > 0 && (
-        <AmountRow
-          title={t('editor.cardTips')}
-          detail={t('pay.cardTipsDetail')}
-          amount={formatter.formatMoney(cardTipsCents, currency)}
-          amountColor="textMuted"
-        />
+      {tips.lines.length > 0 && (
+        <>
+          <Divider />
+          <SubtotalRow
+            title={t('stubs.parts.tips')}
+            amount={formatter.formatMoney(tips.owedCents, currency)}
+          />
+          {tips.lines.map(renderTipLine)}
+        </>
+      )}
+      {explanation && (
+        <PayExplanationModal explanation={explanation} onClose={() => setExplanation(undefined)} />
       )}
     </Card>
   );

@@ -1,31 +1,24 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { OpenQuestionsCard } from '@/components/questions/OpenQuestionsCard';
 import { StubButton } from '@/components/stubs/StubButton';
 import { StubResult } from '@/components/stubs/StubResult';
+import { AppText } from '@/components/ui/AppText';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { hasRounding } from '@/features/jobs/domain/terms';
-import {
-  explainGross,
-  explainPayLine,
-  explainRounding,
-  type PayExplanation,
-} from '@/features/pay/application/payExplanations';
-import { getPeriodPay } from '@/features/pay/application/payQueries';
-import { isStubForPeriod } from '@/features/stubs/domain/stubPeriods';
+import { getPeriodPay } from '@/features/stubs/application/paycheckQueries';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
-import { useRecords } from '@/services/useRecords';
 import type { DateRange } from '@/utils/calendarDate';
 
 import { EmptyPeriod } from './EmptyPeriod';
 import { PayBreakdownCard } from './PayBreakdownCard';
-import { PayExplanationModal } from './PayExplanationModal';
 import { PaySummaryCard } from './PaySummaryCard';
 import { ShortfallNotice } from './ShortfallNotice';
+import { TipTermCard } from './TipTermCard';
 import { WeekSubtotalsCard } from './WeekSubtotalsCard';
 
 interface PeriodPayProps {
@@ -33,12 +26,9 @@ interface PeriodPayProps {
   period: DateRange;
 }
 
+/** Leads with the verdict on the period's stub, or with the expected paycheck until there is one. */
 export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
-  const locale = useLocale();
-  const stub = useRecords(({ stubs }) =>
-    stubs.find((item) => isStubForPeriod(item, job.id, period)),
-  );
-  const [explanation, setExplanation] = useState<PayExplanation>();
+  const { t, formatter } = useLocale();
   const pay = useFocusedRecordQuery(
     useCallback(
       (records: Records) => ({ ...getPeriodPay(job, records, period), records }),
@@ -47,42 +37,55 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
   );
   if (!pay) return <LoadingState />;
 
-  const { earnings, breakdown, insights, cardTipsCents, records } = pay;
-  const { grossCents, weeks } = breakdown;
-  const { roundingEffectCents } = insights;
-  const context = { job, records, period, locale };
+  const { paycheck, takeHome, stub, roundingEffectCents, records } = pay;
+  const { wages, tips, payday } = paycheck;
 
-  if (earnings.shiftCount === 0 && earnings.workedMinutes === 0 && !stub) {
-    return <EmptyPeriod job={job} period={period} />;
+  if (paycheck.isEmpty && !stub) {
+    return (
+      <>
+        <OpenQuestionsCard job={job} period={period} />
+        <EmptyPeriod job={job} period={period} />
+      </>
+    );
   }
   return (
     <>
       <FadeIn>
-        <PaySummaryCard job={job} period={period} earnings={earnings} />
-        {breakdown.shortfallCents > 0 && <ShortfallNotice job={job} breakdown={breakdown} />}
-        {stub && <StubResult job={job} stub={stub} />}
+        {stub ? (
+          <StubResult hasClaimPackButton job={job} stub={stub} />
+        ) : (
+          <PaySummaryCard job={job} paycheck={paycheck} takeHome={takeHome} />
+        )}
+        {!stub && tips.missingTerm && (
+          <TipTermCard job={job} period={period} termName={tips.missingTerm} />
+        )}
         <OpenQuestionsCard job={job} period={period} />
       </FadeIn>
       <FadeIn index={1}>
+        {stub && (
+          <SectionLabel
+            title={t('paycheck.expected', { date: formatter.formatDate(payday, 'monthDay') })}
+          />
+        )}
+        {!stub && wages.shortfallCents > 0 && <ShortfallNotice job={job} breakdown={wages} />}
         <PayBreakdownCard
-          currency={job.currency}
-          breakdown={breakdown}
-          roundingEffectCents={hasRounding(job, period) ? roundingEffectCents : undefined}
-          cardTipsCents={cardTipsCents}
-          onPressLine={(line) => setExplanation(explainPayLine(line, context))}
-          onPressGross={() => setExplanation(explainGross(grossCents, context))}
-          onPressRounding={() =>
-            setExplanation(explainRounding(grossCents, roundingEffectCents, context))
-          }
+          job={job}
+          paycheck={paycheck}
+          records={records}
+          roundingEffectCents={roundingEffectCents}
         />
+        {tips.takenHomeCents > 0 && (
+          <AppText variant="detail" color="textMuted" align="center">
+            {t('paycheck.takenHome', {
+              amount: formatter.formatMoney(tips.takenHomeCents, job.currency),
+            })}
+          </AppText>
+        )}
+        {!stub && <StubButton job={job} paycheck={paycheck} />}
+        {wages.weeks.length > 1 && (
+          <WeekSubtotalsCard weeks={wages.weeks} currency={job.currency} />
+        )}
       </FadeIn>
-      <FadeIn index={2}>
-        {!stub && <StubButton job={job} period={period} />}
-        {weeks.length > 1 && <WeekSubtotalsCard weeks={weeks} currency={job.currency} />}
-      </FadeIn>
-      {explanation && (
-        <PayExplanationModal explanation={explanation} onClose={() => setExplanation(undefined)} />
-      )}
     </>
   );
 }

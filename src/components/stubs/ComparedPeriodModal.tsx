@@ -29,7 +29,7 @@ export function ComparedPeriodModal({
 
   function showPayPeriod(): void {
     onClose();
-    const params = { jobId: job.id, date: range.start };
+    const params = { jobId: job.id, date: range.start, stubId: stub.id };
     navigation.navigate('Tabs', { screen: 'Pay', params }, { pop: true });
   }
 
@@ -39,7 +39,7 @@ export function ComparedPeriodModal({
       onClose={onClose}
       footer={<Button label={t('stubs.history.showPeriod')} onPress={showPayPeriod} />}
     >
-      <StubResult job={job} stub={stub} />
+      <StubResult job={job} stub={stub} hasClaimPackButton={false} />
     </BottomSheet>
   );
 }

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AmountRow } from '@/components/ui/AmountRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { describeAmounts } from '@/features/stubs/application/comparisonText';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
-import { useFormatter } from '@/i18n/LocaleProvider';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { RADII, SPACING } from '@/theme/metrics';
+import { TONES } from '@/theme/tones';
 import type { CalendarDate } from '@/utils/calendarDate';
+
+import { OUTCOME_TONES } from './outcomeTones';
 
 interface ComparedPeriodRowProps {
   period: ComparedPeriod;
@@ -23,23 +26,19 @@ export function ComparedPeriodRow({
   today,
   onPress,
 }: ComparedPeriodRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDateRange, formatMoney, formatSignedMoney } = useFormatter();
-  const { outcome, grossCents } = comparison;
-  const isMatch = outcome === 'match' || outcome === 'rounding';
-  const differenceColor = outcome === 'short' ? 'negative' : 'textPrimary';
+  const { t, formatter } = useLocale();
+  const { outcome, parts, unpaidCents, overpaidCents } = comparison;
+  const verdict =
+    outcome === 'short' || outcome === 'over'
+      ? formatter.formatSignedMoney(-unpaidCents || overpaidCents, currency)
+      : t(`stubs.history.outcomes.${outcome}`);
   return (
     <Card style={styles.card}>
       <AmountRow
-        title={formatDateRange(range, today)}
-        detail={t('stubs.table.figures', {
-          stub: formatMoney(grossCents.stub, currency),
-          expected: formatMoney(grossCents.expected, currency),
-        })}
-        amount={
-          isMatch ? t('stubs.history.matches') : formatSignedMoney(grossCents.difference, currency)
-        }
-        amountColor={isMatch ? 'positive' : differenceColor}
+        title={formatter.formatDateRange(range, today)}
+        detail={describeAmounts(parts, { t, formatter, currency })}
+        amount={verdict}
+        amountColor={TONES[OUTCOME_TONES[outcome]].foreground}
         onPress={onPress}
       />
       {!isCounted && (

@@ -13,8 +13,8 @@ export function StubButton(formProps: StubFormProps): ReactElement {
   return (
     <>
       <Button
-        variant={formProps.stub ? 'text' : 'secondary'}
-        icon={formProps.stub ? 'create-outline' : 'git-compare-outline'}
+        variant={formProps.stub ? 'secondary' : 'primary'}
+        icon={formProps.stub ? undefined : 'git-compare-outline'}
         label={t(formProps.stub ? 'stubs.edit' : 'stubs.compare')}
         onPress={modal.open}
       />

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,26 +11,28 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
+import { zodResolver } from '@/core/zodResolver';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { saveStub } from '@/features/stubs/application/stubActions';
 import { createStubFormSchema, toStubFormValues } from '@/features/stubs/application/stubForm';
+import type { Paycheck } from '@/features/stubs/domain/paycheck.types';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/useClockValue';
-import type { DateRange } from '@/utils/calendarDate';
 
 import { RemoveStubButton } from './RemoveStubButton';
+import { IncludedAmountFields, RemainingWagesRow } from './StubAmountFields';
 
 export interface StubFormProps {
   job: Job;
-  period: DateRange;
+  paycheck: Paycheck;
   stub?: Stub;
 }
 
 export function StubFormModal({
   job,
-  period,
+  paycheck,
   stub,
   onClose,
 }: StubFormProps & { onClose: () => void }): ReactElement {
@@ -40,10 +41,12 @@ export function StubFormModal({
   const formatter = useFormatter();
   const today = useToday();
   const { runSave, isSaving, saveError } = useSave();
+  const { period } = paycheck;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createStubFormSchema(period)),
+    resolver: zodResolver(createStubFormSchema(period, stub)),
     defaultValues: toStubFormValues(stub, formatter),
   });
+  const fieldProps = { control, job, paycheck, stub };
 
   const submitForm = handleSubmit(async (amounts) => {
     if (!(await runSave(() => saveStub(services, job.id, period, amounts)))) return;
@@ -58,7 +61,12 @@ export function StubFormModal({
       hasChanges={formState.isDirty}
       error={saveError}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
+      footer={
+        <>
+          <RemainingWagesRow {...fieldProps} />
+          <Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />
+        </>
+      }
     >
       <AppText color="textMuted">
         {t('stubs.form.period', { dates: formatter.formatDateRange(period, today) })}
@@ -66,35 +74,23 @@ export function StubFormModal({
       {period.end > today && <Notice tone="caution" message={t('stubs.form.openPeriod')} />}
       <FormMoneyField
         control={control}
-        name="grossCents"
+        name="gross"
         autoFocus={!stub}
         currency={job.currency}
         label={t('stubs.form.gross')}
       />
-      <SectionLabel title={t('stubs.form.optional')} />
-      <FormMoneyField
-        control={control}
-        name="includedTipsCents"
-        currency={job.currency}
-        label={t('stubs.form.tips')}
-      />
-      <FormMoneyField
-        control={control}
-        name="otherPayCents"
-        currency={job.currency}
-        label={t('stubs.form.otherPay')}
-        hint={t('stubs.form.otherPayHint')}
-      />
+      <IncludedAmountFields {...fieldProps} />
+      <SectionLabel title={t('stubs.form.more')} detail={t('stubs.form.optional')} />
       <Columns>
         <FormTextField
           control={control}
-          name="workedMinutes"
+          name="hours"
           keyboardType="numbers-and-punctuation"
           label={t('stubs.form.hours')}
         />
         <FormTextField
           control={control}
-          name="overtimeMinutes"
+          name="overtimeHours"
           keyboardType="numbers-and-punctuation"
           label={t('stubs.form.overtime')}
         />
@@ -102,6 +98,13 @@ export function StubFormModal({
       <AppText variant="detail" color="textMuted">
         {t('stubs.form.hoursHint')}
       </AppText>
+      <FormMoneyField
+        control={control}
+        name="net"
+        currency={job.currency}
+        label={t('stubs.form.net')}
+        hint={t('stubs.form.netHint')}
+      />
       {stub && <RemoveStubButton stubId={stub.id} />}
     </FormSheet>
   );

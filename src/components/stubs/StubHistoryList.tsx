@@ -25,7 +25,7 @@ export function StubHistoryList({ job }: { job: Job }): ReactElement {
   const today = useToday();
   const damagedMonths = useRecords((records) => records.damagedMonths);
   const history = useRecordQuery(
-    useCallback((records: Records) => getStubHistory(job, records, records.stubs), [job]),
+    useCallback((records: Records) => getStubHistory(job, records), [job]),
   );
   const [selectedStubId, setSelectedStubId] = useState<string>();
   if (!history) return <LoadingState />;

@@ -1,56 +1,67 @@
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
+import { TipTermCard } from '@/components/pay/TipTermCard';
+import { Columns } from '@/components/ui/Columns';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Notice } from '@/components/ui/Notice';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Records } from '@/database/database.types';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { analyzeStub } from '@/features/stubs/application/stubQueries';
-import { getStubVerdict } from '@/features/stubs/application/stubVerdict';
-import { getStubRange } from '@/features/stubs/domain/compareStub';
+import { analyzeStub } from '@/features/stubs/application/stubCauses';
 import type { Stub } from '@/features/stubs/domain/stub.types';
-import { useLocale } from '@/i18n/LocaleProvider';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 
+import { AskPayrollButton } from './AskPayrollButton';
+import { ClaimPackButton } from './ClaimPackButton';
+import { ComparedPartCard } from './ComparedPartCard';
 import { RemoveStubButton } from './RemoveStubButton';
 import { StubButton } from './StubButton';
-import { StubDifferences } from './StubDifferences';
+import { StubHoursCard } from './StubHoursCard';
+import { StubAnswerRow, StubQuestionCard } from './StubQuestionCard';
+import { StubVerdictCard } from './StubVerdictCard';
 
 interface StubResultProps {
   job: Job;
   stub: Stub;
+  /** False inside a sheet, which would cover the screen that the button opens. */
+  hasClaimPackButton: boolean;
 }
 
-/** The verdict on a saved stub, with its likely cause and its differences. */
-export function StubResult({ job, stub }: StubResultProps): ReactElement {
-  const { t } = useTranslation();
-  const locale = useLocale();
+/** The verdict on a saved stub, with its differences, their likely causes and what to do next. */
+export function StubResult({ job, stub, hasClaimPackButton }: StubResultProps): ReactElement {
   const isEditable = useIsFeatureAllowed('pay');
   const analysis = useFocusedRecordQuery(
     useCallback((records: Records) => analyzeStub(job, records, stub), [job, stub]),
   );
   if (!analysis) return <LoadingState />;
-  const { comparison, likelyCause } = analysis;
+  const { comparison, paycheck } = analysis;
+  const { period, tips } = paycheck;
+  const isShort = comparison.outcome === 'short';
+  const nextQuestion = comparison.questions.find(({ answer }) => answer === undefined);
+  const answeredQuestions = comparison.questions.filter(({ answer }) => answer !== undefined);
 
   return (
     <>
-      <Notice {...getStubVerdict(job, comparison, likelyCause, locale)} />
-      <Card>
-        <SectionLabel title={t('stubs.table.title')} detail={t('stubs.table.difference')} />
-        <StubDifferences
-          comparison={comparison}
-          hasOtherPay={Boolean(stub.otherPayCents)}
-          currency={job.currency}
-        />
+      <StubVerdictCard comparison={comparison} currency={job.currency} />
+      {tips.missingTerm && <TipTermCard job={job} period={period} termName={tips.missingTerm} />}
+      {!tips.missingTerm && nextQuestion && (
+        <StubQuestionCard stub={stub} question={nextQuestion} currency={job.currency} />
+      )}
+      {comparison.parts.map((part) => (
+        <ComparedPartCard key={part.kind} job={job} part={part} analysis={analysis} />
+      ))}
+      <StubHoursCard comparison={comparison} />
+      {answeredQuestions.map((question) => (
+        <StubAnswerRow key={question.kind} stub={stub} question={question} />
+      ))}
+      {isShort && <AskPayrollButton analysis={analysis} currency={job.currency} />}
+      <Columns>
         {isEditable ? (
-          <StubButton job={job} period={getStubRange(stub)} stub={stub} />
+          <StubButton job={job} paycheck={paycheck} stub={stub} />
         ) : (
           <RemoveStubButton stubId={stub.id} />
         )}
-      </Card>
+        {isShort && hasClaimPackButton && <ClaimPackButton jobId={job.id} variant="secondary" />}
+      </Columns>
     </>
   );
 }

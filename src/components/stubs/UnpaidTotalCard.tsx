@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useFeatureAccess } from '@/features/billing/application/useFeatureAccess';
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { StubHistory } from '@/features/stubs/application/stubQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
+
+import { ClaimPackButton } from './ClaimPackButton';
 
 interface UnpaidTotalCardProps {
   job: Job;
@@ -18,17 +17,19 @@ interface UnpaidTotalCardProps {
 
 export function UnpaidTotalCard({ job, history }: UnpaidTotalCardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatMoney } = useFormatter();
-  const { runWithAccess } = useFeatureAccess('reports');
   const countedPeriods = history.periods.filter((period) => period.isCounted);
   const shortPeriods = countedPeriods.filter(({ comparison }) => comparison.outcome === 'short');
   const hasShortPeriod = shortPeriods.length > 0;
+  const uncheckedCount = countedPeriods.filter(
+    ({ comparison }) => comparison.uncheckedReasons.length > 0,
+  ).length;
+  const zeroColor = uncheckedCount > 0 ? 'textPrimary' : 'positive';
 
   return (
     <Card>
       <SectionLabel title={t('stubs.history.unpaid')} />
-      <AppText variant="amount" color={hasShortPeriod ? 'negative' : 'positive'}>
+      <AppText variant="amount" color={hasShortPeriod ? 'negative' : zeroColor}>
         {formatMoney(history.unpaidCents, job.currency)}
       </AppText>
       <AppText color="textMuted">
@@ -39,15 +40,12 @@ export function UnpaidTotalCard({ job, history }: UnpaidTotalCardProps): ReactEl
             })
           : t('stubs.history.noneShort')}
       </AppText>
-      {hasShortPeriod && (
-        <Button
-          icon="document-text-outline"
-          label={t('stubs.history.claimPack')}
-          onPress={() =>
-            runWithAccess(() => navigation.navigate('Reports', { claimJobId: job.id }))
-          }
-        />
+      {uncheckedCount > 0 && (
+        <AppText color="caution">
+          {t('stubs.history.uncheckedCount', { count: uncheckedCount })}
+        </AppText>
       )}
+      {hasShortPeriod && <ClaimPackButton jobId={job.id} variant="primary" />}
     </Card>
   );
 }

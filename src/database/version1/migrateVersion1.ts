@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { migrateJob } from './migrateJob';
 import { migrateRunningShift, migrateShift } from './migrateShift';
+import { migrateStub } from './migrateStub';
 
 const listSchema = z.array(z.unknown());
 const activityLogSchema = z.looseObject({ notices: z.array(z.looseObject({})) });
@@ -21,6 +22,8 @@ export function migrateVersion1(kind: string, value: unknown): unknown {
       return listSchema.parse(value).map(migrateJob);
     case 'shifts':
       return listSchema.parse(value).map(migrateShift);
+    case 'stubs':
+      return listSchema.parse(value).map(migrateStub);
     case 'runningShift':
       return value === null ? null : migrateRunningShift(value);
     case 'activityLog':

@@ -1,6 +1,7 @@
 import activity from './en/activity.json';
 import backup from './en/backup.json';
 import billing from './en/billing.json';
+import causes from './en/causes.json';
 import common from './en/common.json';
 import editor from './en/editor.json';
 import goals from './en/goals.json';
@@ -10,6 +11,7 @@ import jobs from './en/jobs.json';
 import lock from './en/lock.json';
 import onboarding from './en/onboarding.json';
 import pay from './en/pay.json';
+import paycheck from './en/paycheck.json';
 import pdf from './en/pdf.json';
 import photos from './en/photos.json';
 import questions from './en/questions.json';
@@ -27,6 +29,7 @@ export const en = {
   activity,
   backup,
   billing,
+  causes,
   common,
   pdf,
   editor,
@@ -37,6 +40,7 @@ export const en = {
   lock,
   onboarding,
   pay,
+  paycheck,
   photos,
   questions,
   regions,

@@ -1,6 +1,7 @@
 import activity from './es/activity.json';
 import backup from './es/backup.json';
 import billing from './es/billing.json';
+import causes from './es/causes.json';
 import common from './es/common.json';
 import editor from './es/editor.json';
 import goals from './es/goals.json';
@@ -10,6 +11,7 @@ import jobs from './es/jobs.json';
 import lock from './es/lock.json';
 import onboarding from './es/onboarding.json';
 import pay from './es/pay.json';
+import paycheck from './es/paycheck.json';
 import pdf from './es/pdf.json';
 import photos from './es/photos.json';
 import questions from './es/questions.json';
@@ -27,6 +29,7 @@ export const es = {
   activity,
   backup,
   billing,
+  causes,
   common,
   pdf,
   editor,
@@ -37,6 +40,7 @@ export const es = {
   lock,
   onboarding,
   pay,
+  paycheck,
   photos,
   questions,
   regions,

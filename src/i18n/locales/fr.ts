@@ -1,6 +1,7 @@
 import activity from './fr/activity.json';
 import backup from './fr/backup.json';
 import billing from './fr/billing.json';
+import causes from './fr/causes.json';
 import common from './fr/common.json';
 import editor from './fr/editor.json';
 import goals from './fr/goals.json';
@@ -10,6 +11,7 @@ import jobs from './fr/jobs.json';
 import lock from './fr/lock.json';
 import onboarding from './fr/onboarding.json';
 import pay from './fr/pay.json';
+import paycheck from './fr/paycheck.json';
 import pdf from './fr/pdf.json';
 import photos from './fr/photos.json';
 import questions from './fr/questions.json';
@@ -27,6 +29,7 @@ export const fr = {
   activity,
   backup,
   billing,
+  causes,
   common,
   pdf,
   editor,
@@ -37,6 +40,7 @@ export const fr = {
   lock,
   onboarding,
   pay,
+  paycheck,
   photos,
   questions,
   regions,

@@ -1,6 +1,7 @@
 import activity from './pt/activity.json';
 import backup from './pt/backup.json';
 import billing from './pt/billing.json';
+import causes from './pt/causes.json';
 import common from './pt/common.json';
 import editor from './pt/editor.json';
 import goals from './pt/goals.json';
@@ -10,6 +11,7 @@ import jobs from './pt/jobs.json';
 import lock from './pt/lock.json';
 import onboarding from './pt/onboarding.json';
 import pay from './pt/pay.json';
+import paycheck from './pt/paycheck.json';
 import pdf from './pt/pdf.json';
 import photos from './pt/photos.json';
 import questions from './pt/questions.json';
@@ -27,6 +29,7 @@ export const pt = {
   activity,
   backup,
   billing,
+  causes,
   common,
   pdf,
   editor,
@@ -37,6 +40,7 @@ export const pt = {
   lock,
   onboarding,
   pay,
+  paycheck,
   photos,
   questions,
   regions,

@@ -1,33 +1,61 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { JobPay } from '@/components/pay/JobPay';
 import { LockedPay } from '@/components/pay/LockedPay';
+import { LoadingState } from '@/components/ui/LoadingState';
+import type { Records } from '@/database/database.types';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { useActiveJob } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { findJobOrFirst } from '@/features/jobs/domain/usableJobs';
+import { getDefaultPeriod } from '@/features/stubs/application/paycheckQueries';
+import { getStubRange, listJobStubs } from '@/features/stubs/domain/stubPeriods';
 import type { TabParamList } from '@/navigation/navigation.types';
 import { useToday } from '@/services/useClockValue';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
+import type { DateRange } from '@/utils/calendarDate';
 
-/** The route params hold the selection. They default to the active job and today. */
+/** The result keeps its identity while its dates do. It is undefined while shifts are loading. */
+function useSelectedPeriod(
+  job: Job | undefined,
+  { date, stubId }: TabParamList['Pay'] = {},
+): DateRange | undefined {
+  const today = useToday();
+  const selectPeriod = useCallback(
+    (records: Records) => {
+      if (!job) return undefined;
+      const stub = stubId && listJobStubs(records.stubs, job.id).find(({ id }) => id === stubId);
+      if (stub) return getStubRange(stub);
+      return date ? getPayPeriod(job, date) : getDefaultPeriod(job, records, today);
+    },
+    [job, date, stubId, today],
+  );
+  const { start, end } = useFocusedRecordQuery(selectPeriod) ?? {};
+  return useMemo(() => (start && end ? { start, end } : undefined), [start, end]);
+}
+
+/** The route params hold the selection. They default to the active job and its next paycheck. */
 export function PayScreen({
   navigation,
   route: { params },
 }: BottomTabScreenProps<TabParamList, 'Pay'>): ReactElement | null {
   const isAllowed = useIsFeatureAllowed('pay');
-  const today = useToday();
   const activeJob = useActiveJob();
   const job = useRecords(({ jobs }) => findJobOrFirst(jobs, params?.jobId ?? activeJob?.id));
+  const period = useSelectedPeriod(isAllowed ? job : undefined, params);
 
-  if (!isAllowed) return <LockedPay />;
   if (!job) return null;
+  if (!isAllowed) return <LockedPay job={job} />;
+  if (!period) return <LoadingState />;
   return (
     <JobPay
       job={job}
-      date={params?.date ?? today}
-      onChangeJob={(jobId) => navigation.setParams({ jobId })}
-      onChangeDate={(date) => navigation.setParams({ date })}
+      period={period}
+      onChangeJob={(jobId) => navigation.setParams({ jobId, stubId: undefined })}
+      onChangeDate={(date) => navigation.setParams({ date, stubId: undefined })}
     />
   );
 }

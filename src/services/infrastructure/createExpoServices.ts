@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import { deviceFiles } from '@/core/infrastructure/deviceFiles';
 import { deviceCipher } from '@/features/backup/infrastructure/deviceCipher';
@@ -19,6 +19,9 @@ export function createExpoServices(): ExpoServices {
     cipher: deviceCipher,
     secretStore: deviceSecretStore,
     authenticator: deviceAuthenticator,
+    async shareText(message) {
+      await Share.share({ message });
+    },
     setNativeTheme: (themeMode) =>
       Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
   };

@@ -4,7 +4,7 @@ import { getEarnings, getShiftEarnings } from '@/features/pay/application/payQue
 import type { Earnings, PayRecords } from '@/features/pay/domain/pay.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
-import { isWithinRounding } from '@/features/stubs/domain/compareStub';
+import { isWithinRounding } from '@/features/stubs/domain/tolerance';
 import { sumBy } from '@/utils/collections';
 
 /**
@@ -21,6 +21,6 @@ export function getRowEarnings(job: Job, records: PayRecords, shift: Shift): Ear
     getEarnings([job], records, period).wagesCents -
     sumBy(periodShifts, (other) => getShiftEarnings(job, records, other).wagesCents);
   // A larger difference is the part of a shift that a fixed workday moves to another period.
-  if (!isWithinRounding(differenceCents)) return earnings;
+  if (!isWithinRounding(differenceCents, job.currency)) return earnings;
   return { ...earnings, wagesCents: earnings.wagesCents + differenceCents };
 }

@@ -1,24 +1,29 @@
+import { saveJobAnswer } from '@/features/pay/application/questionActions';
 import type { Services } from '@/services/services.types';
 import type { DateRange } from '@/utils/calendarDate';
 
-import type { Stub, StubAmounts } from '../domain/stub.types';
-import { isStubForPeriod } from '../domain/stubPeriods';
+import type { StubQuestion } from '../domain/comparison.types';
+import type { Stub } from '../domain/stub.types';
+import { findPeriodStub } from '../domain/stubPeriods';
+import type { StubFormOutput } from './stubForm';
 
-/** Stores the stub of one pay period, replacing the amounts of an earlier one. */
+/** Stores the stub of one pay period. An earlier one keeps its id, photos and answers. */
 export function saveStub(
   { database, clock, createId }: Pick<Services, 'database' | 'clock' | 'createId'>,
   jobId: string,
   period: DateRange,
-  amounts: StubAmounts,
+  amounts: StubFormOutput,
 ): Promise<void> {
   return database.commit(({ stubs }) => {
-    const previousStub = stubs.find((stub) => isStubForPeriod(stub, jobId, period));
+    const previousStub = findPeriodStub(stubs, jobId, period);
     const savedStub: Stub = {
-      id: previousStub?.id ?? createId(),
+      id: createId(),
       jobId,
       periodStart: period.start,
       periodEnd: period.end,
-      createdAtMs: previousStub?.createdAtMs ?? clock.getNowMs(),
+      photos: [],
+      createdAtMs: clock.getNowMs(),
+      ...previousStub,
       ...amounts,
     };
     return { stubs: [...stubs.filter((stub) => stub !== previousStub), savedStub] };
@@ -30,4 +35,19 @@ export function deleteStub(
   stubId: string,
 ): Promise<void> {
   return database.commit(({ stubs }) => ({ stubs: stubs.filter((stub) => stub.id !== stubId) }));
+}
+
+/** Stores `answer`. Undefined withdraws it, so that the question is asked again. */
+export function answerStubQuestion(
+  services: Services,
+  { id, jobId }: Stub,
+  kind: StubQuestion['kind'],
+  answer: boolean | undefined,
+): Promise<void> {
+  if (kind === 'isMealDeductionListed') {
+    return saveJobAnswer(services, jobId, (job) => ({ ...job, isMealDeductionListed: answer }));
+  }
+  return services.database.commit(({ stubs }) => ({
+    stubs: stubs.map((stub) => (stub.id === id ? { ...stub, [kind]: answer } : stub)),
+  }));
 }

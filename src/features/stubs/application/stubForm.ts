@@ -10,53 +10,80 @@ import type { Formatter } from '@/i18n/locale';
 import { countDaysBetween, type DateRange } from '@/utils/calendarDate';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 
+import { getStubWagesCents } from '../domain/splitStub';
 import type { Stub, StubAmounts } from '../domain/stub.types';
 
+const grossFieldsSchema = z.object({
+  gross: moneyInput,
+  tipsOwed: optionalMoneyInput,
+  tipsReceived: optionalMoneyInput,
+  otherPay: optionalMoneyInput,
+});
+
 /** Each amount as the user types it. */
-type StubFormValues = Record<keyof StubAmounts, string>;
+export type StubFormValues = z.input<typeof grossFieldsSchema> &
+  Record<'hours' | 'overtimeHours' | 'net', string>;
+export type StubFormOutput = StubAmounts & Pick<Stub, 'unclassifiedTipsCents'>;
 
 export function toStubFormValues(stub: Stub | undefined, formatter: Formatter): StubFormValues {
   return {
-    grossCents: formatter.formatMoneyInput(stub?.grossCents),
-    includedTipsCents: formatter.formatMoneyInput(stub?.includedTipsCents),
-    otherPayCents: formatter.formatMoneyInput(stub?.otherPayCents),
-    workedMinutes: formatter.formatHoursInput(stub?.workedMinutes),
-    overtimeMinutes: formatter.formatHoursInput(stub?.overtimeMinutes),
+    gross: formatter.formatMoneyInput(stub?.grossCents),
+    tipsOwed: formatter.formatMoneyInput(stub?.tipsOwedCents),
+    tipsReceived: formatter.formatMoneyInput(stub?.tipsReceivedCents),
+    otherPay: formatter.formatMoneyInput(stub?.otherPayCents),
+    hours: formatter.formatHoursInput(stub?.workedMinutes),
+    overtimeHours: formatter.formatHoursInput(stub?.overtimeMinutes),
+    net: formatter.formatMoneyInput(stub?.netCents),
   };
 }
 
-export function createStubFormSchema(period: DateRange): z.ZodType<StubAmounts, StubFormValues> {
+/** The unclassified tips of `editedStub` stay until either kind of tips is typed. */
+function toGrossAmounts(
+  { gross, tipsOwed, tipsReceived, otherPay }: z.output<typeof grossFieldsSchema>,
+  editedStub: Stub | undefined,
+): StubFormOutput {
+  const hasTypedTips = tipsOwed !== undefined || tipsReceived !== undefined;
+  return {
+    grossCents: gross,
+    tipsOwedCents: tipsOwed,
+    tipsReceivedCents: tipsReceived,
+    otherPayCents: otherPay,
+    unclassifiedTipsCents: hasTypedTips ? undefined : editedStub?.unclassifiedTipsCents,
+  };
+}
+
+/** Returns the typed gross and its parts, or undefined while one of them is invalid. */
+export function parseGrossAmounts(
+  values: Partial<StubFormValues>,
+  editedStub: Stub | undefined,
+): StubFormOutput | undefined {
+  const { data } = grossFieldsSchema.safeParse(values);
+  return data && toGrossAmounts(data, editedStub);
+}
+
+export function createStubFormSchema(
+  period: DateRange,
+  editedStub?: Stub,
+): z.ZodType<StubFormOutput, StubFormValues> {
   const periodMinutes = (countDaysBetween(period.start, period.end) + 1) * MINUTES_PER_DAY;
   const periodHoursInput = optionalHoursInput.refine(
     (minutes = 0) => minutes <= periodMinutes,
     toErrorMessage('stubs.errors.hoursOverPeriod'),
   );
-  return z
-    .object({
-      grossCents: moneyInput,
-      includedTipsCents: optionalMoneyInput,
-      otherPayCents: optionalMoneyInput,
-      workedMinutes: periodHoursInput,
-      overtimeMinutes: periodHoursInput,
+  return grossFieldsSchema
+    .extend({ hours: periodHoursInput, overtimeHours: periodHoursInput, net: optionalMoneyInput })
+    .refine((fields) => getStubWagesCents(toGrossAmounts(fields, editedStub)) >= 0, {
+      path: ['gross'],
+      error: toErrorMessage('stubs.errors.grossBelowParts'),
     })
-    .refine(({ grossCents, includedTipsCents = 0 }) => includedTipsCents <= grossCents, {
-      path: ['includedTipsCents'],
-      error: toErrorMessage('stubs.errors.tipsOverGross'),
-      abort: true,
+    .refine(({ hours = Infinity, overtimeHours = 0 }) => overtimeHours <= hours, {
+      path: ['overtimeHours'],
+      error: toErrorMessage('stubs.errors.overtimeOverTotal'),
     })
-    .refine(
-      ({ grossCents, includedTipsCents = 0, otherPayCents = 0 }) =>
-        includedTipsCents + otherPayCents <= grossCents,
-      {
-        path: ['otherPayCents'],
-        error: toErrorMessage('stubs.errors.otherPayOverGross'),
-      },
-    )
-    .refine(
-      ({ workedMinutes = Infinity, overtimeMinutes = 0 }) => overtimeMinutes <= workedMinutes,
-      {
-        path: ['overtimeMinutes'],
-        error: toErrorMessage('stubs.errors.overtimeOverTotal'),
-      },
-    );
+    .transform((fields) => ({
+      ...toGrossAmounts(fields, editedStub),
+      workedMinutes: fields.hours,
+      overtimeMinutes: fields.overtimeHours,
+      netCents: fields.net,
+    }));
 }

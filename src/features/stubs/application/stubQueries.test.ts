@@ -1,6 +1,8 @@
 import { buildJob } from '@test/builders/jobs';
-import { buildDailyShifts, buildPayRecords } from '@test/builders/shifts';
+import { buildBonus } from '@test/builders/payItems';
+import { buildDailyShifts } from '@test/builders/shifts';
 import { buildWeeklyStub } from '@test/builders/stubs';
+import { buildStubRecords } from '@test/operations/stubCheck';
 
 import { getStubHistory } from './stubQueries';
 
@@ -8,7 +10,7 @@ import { getStubHistory } from './stubQueries';
 function getHistory(stubs) {
   const mondays = ['2027-03-01', '2027-03-08', '2027-03-15'];
   const shifts = mondays.flatMap((date) => buildDailyShifts(date, [8]));
-  return getStubHistory(buildJob(), buildPayRecords(shifts), stubs);
+  return getStubHistory(buildJob(), buildStubRecords(shifts, stubs));
 }
 
 it('lists the periods of the job, newest first', () => {
@@ -38,4 +40,31 @@ it('counts only the newer of two stubs that share days', () => {
   ]);
 
   expect(unpaidCents).toBe(2500);
+});
+
+describe('a cached comparison', () => {
+  const job = buildJob();
+  const records = buildStubRecords(buildDailyShifts('2027-03-15', [8]), [
+    buildWeeklyStub('2027-03-14', 16000),
+  ]);
+  const getComparison = (changes) =>
+    getStubHistory(job, { ...records, ...changes }).periods[0].comparison;
+
+  it('is reused after a change to a later month', () => {
+    const shiftsByMonth = {
+      ...records.shiftsByMonth,
+      '2027-06': buildDailyShifts('2027-06-01', [8]),
+    };
+
+    expect(getComparison({ shiftsByMonth })).toBe(getComparison());
+  });
+
+  it.each([
+    ['shift', { shiftsByMonth: { '2027-03': buildDailyShifts('2027-03-15', [9]) } }],
+    ['pay item', { payItems: [buildBonus('2027-03-15', 2000)] }],
+  ])('is replaced after a change to a %s of its period', (_name, changes) => {
+    getComparison();
+
+    expect(getComparison(changes).unpaidCents).toBe(2000);
+  });
 });

@@ -1,14 +1,16 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
-import type { PayRecords } from '@/features/pay/domain/pay.types';
-import type { DateRange } from '@/utils/calendarDate';
+import { type DateRange, listDates } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
-import { compareStub, getStubRange, type StubComparison } from '../domain/compareStub';
-import { findLikelyCause } from '../domain/findLikelyCause';
-import type { PayrollError } from '../domain/payrollError.types';
+import type { StubComparison } from '../domain/comparison.types';
 import type { Stub } from '../domain/stub.types';
-import { listCountedStubs, listJobStubs } from '../domain/stubPeriods';
+import {
+  getStubRange,
+  isStubCounted,
+  listJobStubs,
+  listStubsEndingOn,
+} from '../domain/stubPeriods';
+import { getStubComparison, type StubRecords } from './stubComparisons';
 
 export interface ComparedPeriod {
   stub: Stub;
@@ -21,36 +23,25 @@ export interface ComparedPeriod {
 export interface StubHistory {
   /** Newest first. */
   periods: ComparedPeriod[];
-  /** The sum over the counted periods. An overpaid period does not offset a short one. */
+  /** Unpaid wages and tips over the counted periods. An overpaid period offsets nothing. */
   unpaidCents: number;
 }
 
-interface StubAnalysis {
-  comparison: StubComparison;
-  likelyCause: PayrollError | undefined;
-}
-
-export function analyzeStub(job: Job, records: PayRecords, stub: Stub): StubAnalysis {
-  const range = getStubRange(stub);
-  const shifts = listRequiredShifts(job, records, range);
-  return {
-    comparison: compareStub(job, shifts, stub, getPayBreakdown(job, records, range)),
-    likelyCause: findLikelyCause(job, shifts, stub),
-  };
-}
-
-/** Compares each of `stubs` that belongs to `job`. */
-export function getStubHistory(job: Job, records: PayRecords, stubs: readonly Stub[]): StubHistory {
-  const jobStubs = listJobStubs(stubs, job.id).sort(
-    (first, second) => Date.parse(second.periodStart) - Date.parse(first.periodStart),
-  );
-  const countedStubs = new Set(listCountedStubs(jobStubs));
-  const periods = jobStubs.map((stub) => {
-    const range = getStubRange(stub);
-    const shifts = listRequiredShifts(job, records, range);
-    const comparison = compareStub(job, shifts, stub, getPayBreakdown(job, records, range));
-    return { stub, range, comparison, isCounted: countedStubs.has(stub) };
-  });
+/** Compares each stub of `job`. */
+export function getStubHistory(job: Job, records: StubRecords): StubHistory {
+  const periods = listJobStubs(records.stubs, job.id).map((stub) => ({
+    stub,
+    range: getStubRange(stub),
+    comparison: getStubComparison(job, records, stub),
+    isCounted: isStubCounted(records.stubs, stub),
+  }));
   const countedPeriods = periods.filter((period) => period.isCounted);
   return { periods, unpaidCents: sumBy(countedPeriods, (period) => period.comparison.unpaidCents) };
+}
+
+/** Fills the cache of comparisons for the stubs of `job` that end in `range`. */
+export function precalculateStubs(job: Job, records: StubRecords, range: DateRange): void {
+  listDates(range)
+    .flatMap((date) => listStubsEndingOn(records.stubs, job.id, date))
+    .forEach((stub) => getStubComparison(job, records, stub));
 }

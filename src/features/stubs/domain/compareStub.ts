@@ -1,95 +1,122 @@
-import type { Job } from '@/features/jobs/domain/job.types';
-import { calculatePay } from '@/features/pay/domain/calculatePay';
-import type { Shift } from '@/features/shifts/domain/shift.types';
-import { type DateRange, isDateInRange } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
 
-import { findClosestLoggedTips, type TipBasis } from './loggedTips';
-import type { Stub } from './stub.types';
+import {
+  addAdjustment,
+  getBalanceCents,
+  getOverpaidCents,
+  getUnpaidCents,
+  isPartChecked,
+} from './comparedPart';
+import type {
+  ComparedPart,
+  StubComparison,
+  StubQuestion,
+  UncheckedReason,
+} from './comparison.types';
+import { getStubTipsCents, listWageQuestions, splitStub, type StubInputs } from './splitStub';
+import { compareTime, getClockDifferenceCents, hasDifferentHours } from './stubHours';
+import { isWithinRounding } from './tolerance';
 
-const ROUNDING_LIMIT_CENTS = 50;
-/** A stub that shows tenths of an hour is off by up to 3 minutes. */
-const HOURS_TOLERANCE_MINUTES = 3;
-
-/** A saved stub, or the form's values before they are saved. */
-export type StubFigures = Omit<Stub, 'id' | 'jobId' | 'createdAtMs'>;
-
-/** The field that holds a comparison names its unit. */
-export interface FigureComparison {
-  stub: number;
-  expected: number;
-  /** `stub` less `expected`: negative when the stub is short. */
-  difference: number;
+export interface ComparisonInputs extends StubInputs {
+  /** Wages overpaid on the stub just before, up to the top-up of the workweek that both share. */
+  earlierTopUpCents: number;
+  hasOpenQuestion: boolean;
 }
 
-export interface StubComparison {
-  /** Classifies the difference in `grossCents`. */
-  outcome: 'match' | 'rounding' | 'short' | 'over';
-  /** The amount that looks unpaid: 0 unless `outcome` is `short`. */
-  unpaidCents: number;
-  /** Wages only: the stub's gross less the tips and other pay that it includes. */
-  grossCents: FigureComparison;
-  workedMinutes?: FigureComparison;
-  overtimeMinutes?: FigureComparison;
-  tipsCents?: FigureComparison & { basis: TipBasis };
+/** Adjusts `wages` toward a balance of 0 by the pay for a clock difference in that direction. */
+function applyClockDifference(wages: ComparedPart, inputs: StubInputs): ComparedPart {
+  const clockCents = getClockDifferenceCents(inputs);
+  const amountCents =
+    clockCents > 0
+      ? Math.min(clockCents, getUnpaidCents(wages))
+      : Math.max(clockCents, -getOverpaidCents(wages));
+  return addAdjustment(wages, 'clockDifference', amountCents);
 }
 
-export function getStubRange(stub: Pick<Stub, 'periodStart' | 'periodEnd'>): DateRange {
-  return { start: stub.periodStart, end: stub.periodEnd };
+function applyRounding(part: ComparedPart, currency: string): ComparedPart {
+  const balanceCents = getBalanceCents(part);
+  if (part.certainty === 'unknown' || !isWithinRounding(balanceCents, currency)) return part;
+  return addAdjustment(part, 'rounding', -balanceCents);
 }
 
-export function getStubWagesCents(stub: StubFigures): number {
-  return stub.grossCents - (stub.includedTipsCents ?? 0) - (stub.otherPayCents ?? 0);
-}
+/** Reduces unpaid `wages` by what already covers the period's tip-dependent top-up. */
+function applyTopUpCredits(
+  wages: ComparedPart,
+  { job, stub, paycheck, earlierTopUpCents }: ComparisonInputs,
+): { wages: ComparedPart; questions: StubQuestion[] } {
+  const limitCents = Math.min(getUnpaidCents(wages), paycheck.wages.tipDependentTopUpCents);
+  const earlierCents = Math.min(limitCents, earlierTopUpCents);
+  const creditedWages = addAdjustment(wages, 'earlierTopUp', earlierCents);
 
-export function isWithinRounding(differenceCents: number): boolean {
-  return Math.abs(differenceCents) < ROUNDING_LIMIT_CENTS;
-}
-
-export function isShort(differenceCents: number): boolean {
-  return differenceCents <= -ROUNDING_LIMIT_CENTS;
-}
-
-/** Hours that were not entered agree with any `minutes`. */
-export function areMinutesEqual(stubMinutes: number | undefined, minutes: number): boolean {
-  return stubMinutes === undefined || Math.abs(stubMinutes - minutes) <= HOURS_TOLERANCE_MINUTES;
-}
-
-export function listPeriodShifts(job: Job, shifts: readonly Shift[], range: DateRange): Shift[] {
-  return shifts.filter((shift) => shift.jobId === job.id && isDateInRange(shift.date, range));
-}
-
-function compareFigures(stub: number, expected: number): FigureComparison {
-  return { stub, expected, difference: stub - expected };
-}
-
-function getOutcome(differenceCents: number): StubComparison['outcome'] {
-  if (differenceCents === 0) return 'match';
-  if (isWithinRounding(differenceCents)) return 'rounding';
-  return isShort(differenceCents) ? 'short' : 'over';
-}
-
-/** Compares each figure that `stub` has. `shifts` must cover the period's required range. */
-export function compareStub(
-  job: Job,
-  shifts: readonly Shift[],
-  stub: StubFigures,
-  pay = calculatePay(job, shifts, getStubRange(stub)),
-): StubComparison {
-  const grossCents = compareFigures(getStubWagesCents(stub), pay.grossCents);
-  const outcome = getOutcome(grossCents.difference);
-  const unpaidCents = outcome === 'short' ? -grossCents.difference : 0;
-
-  const comparison: StubComparison = { outcome, unpaidCents, grossCents };
-  if (stub.workedMinutes !== undefined) {
-    comparison.workedMinutes = compareFigures(stub.workedMinutes, pay.workedMinutes);
+  const tipsMovedToWagesCents = sumBy(wages.adjustments, ({ amountCents }) => amountCents);
+  const unloggedCents = getStubTipsCents(stub) - tipsMovedToWagesCents - paycheck.tips.loggedCents;
+  const coveredCents = Math.min(limitCents - earlierCents, unloggedCents);
+  if (coveredCents <= 0 || isWithinRounding(getUnpaidCents(creditedWages), job.currency)) {
+    return { wages: creditedWages, questions: [] };
   }
-  if (stub.overtimeMinutes !== undefined) {
-    comparison.overtimeMinutes = compareFigures(stub.overtimeMinutes, pay.overtimeMinutes);
-  }
-  if (stub.includedTipsCents) {
-    const periodShifts = listPeriodShifts(job, shifts, getStubRange(stub));
-    const { basis, tipsCents } = findClosestLoggedTips(periodShifts, stub.includedTipsCents);
-    comparison.tipsCents = { ...compareFigures(stub.includedTipsCents, tipsCents), basis };
-  }
-  return comparison;
+  return {
+    wages: addAdjustment(creditedWages, 'unloggedTips', stub.disputesTips ? 0 : coveredCents),
+    questions: [{ kind: 'disputesTips', amountCents: unloggedCents, answer: stub.disputesTips }],
+  };
+}
+
+function isUnanswered({ answer }: StubQuestion): boolean {
+  return answer === undefined;
+}
+
+function listUncheckedReasons(
+  inputs: ComparisonInputs,
+  wages: ComparedPart,
+  questions: readonly StubQuestion[],
+): UncheckedReason[] {
+  const { unclassifiedTipsCents, tipsReceivedCents } = inputs.stub;
+  const { tips } = inputs.paycheck;
+  const mayHideTipsReceived =
+    tipsReceivedCents === undefined && !unclassifiedTipsCents && tips.takenHomeCents > 0;
+  const conditions: [UncheckedReason, boolean][] = [
+    ['damagedRecords', inputs.hasDamagedRecords],
+    ['unknownHours', inputs.hasUnknownHours],
+    ['unsplitTips', tips.hasUnsplitTips],
+    ['missingTipTerm', tips.missingTerm !== undefined],
+    [
+      'unclassifiedTips',
+      unclassifiedTipsCents !== undefined && unclassifiedTipsCents + tips.owedCents > 0,
+    ],
+    ['blankTipsReceived', mayHideTipsReceived && getOverpaidCents(wages) > 0],
+    ['differentHours', getBalanceCents(wages) === 0 && hasDifferentHours(inputs)],
+    ['stubQuestion', questions.some(isUnanswered)],
+    ['openQuestion', inputs.hasOpenQuestion],
+  ];
+  return conditions.filter(([, applies]) => applies).map(([reason]) => reason);
+}
+
+function getOutcome(comparison: Omit<StubComparison, 'outcome'>): StubComparison['outcome'] {
+  const [wages] = comparison.parts;
+  if (comparison.unpaidCents > 0) return 'short';
+  if (!isPartChecked(wages) || comparison.questions.some(isUnanswered)) return 'inconclusive';
+  if (comparison.uncheckedReasons.includes('blankTipsReceived')) return 'inconclusive';
+  if (comparison.overpaidCents > 0) return 'over';
+  return comparison.uncheckedReasons.length > 0 ? 'matchSoFar' : 'match';
+}
+
+/** Compares a stub with the expected paycheck. docs/pay-rules.md gives the steps. */
+export function compareStub(inputs: ComparisonInputs): StubComparison {
+  const { job, stub, paycheck } = inputs;
+  const split = splitStub(inputs);
+  const credited = applyTopUpCredits(split.wages, inputs);
+  const wages = applyRounding(applyClockDifference(credited.wages, inputs), job.currency);
+  const parts: StubComparison['parts'] = split.tips
+    ? [wages, applyRounding(split.tips, job.currency)]
+    : [wages];
+  const questions = [...listWageQuestions(inputs), ...credited.questions];
+  const comparison = {
+    parts,
+    unpaidCents: sumBy(parts, getUnpaidCents),
+    overpaidCents: sumBy(parts, getOverpaidCents),
+    workedTime: compareTime(stub.workedMinutes, paycheck.wages.workedMinutes),
+    overtime: compareTime(stub.overtimeMinutes, paycheck.wages.overtimeMinutes),
+    questions,
+    uncheckedReasons: listUncheckedReasons(inputs, wages, questions),
+  };
+  return { ...comparison, outcome: getOutcome(comparison) };
 }

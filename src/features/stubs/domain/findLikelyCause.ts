@@ -1,78 +1,72 @@
-import type { Job } from '@/features/jobs/domain/job.types';
 import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { calculatePay } from '@/features/pay/domain/calculatePay';
-import type { PayBreakdown } from '@/features/pay/domain/pay.types';
-import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { PayBreakdown, PayInputs } from '@/features/pay/domain/pay.types';
+import { getCurrencyUnitCents } from '@/utils/money';
 
-import {
-  areMinutesEqual,
-  getStubRange,
-  getStubWagesCents,
-  isWithinRounding,
-  listPeriodShifts,
-  type StubFigures,
-} from './compareStub';
-import { findClosestLoggedTips } from './loggedTips';
 import { listMinimumWageScenarios } from './minimumWageScenarios';
 import { listOvertimeScenarios } from './overtimeScenarios';
-import type { PayInputs, PayrollError, Scenario, ScenarioContext } from './payrollError.types';
+import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
+import type { PeriodTips } from './periodTips';
 import { listPremiumScenarios } from './premiumScenarios';
 import { listOldRateScenarios, listOldSettingsScenarios } from './rateScenarios';
+import { areMinutesEqual } from './stubHours';
 import {
   listMealBreakScenarios,
   listMidnightWorkdayScenarios,
   listMissingShiftScenarios,
 } from './timeScenarios';
+import { isWithinRounding } from './tolerance';
+import { listWrongMinimumScenarios } from './wrongMinimumScenarios';
 
 const TENTH_HOUR_MINUTES = 6;
 const HUNDREDTH_HOUR_MINUTES = 0.6;
 const MAX_RATE_ERROR_CENTS = 0.5;
 
+/** What a stub says about wages. */
+interface StubWages {
+  /** Comparable with the gross from `calculatePay`. */
+  wagesCents: number;
+  workedMinutes: number | undefined;
+  overtimeMinutes: number | undefined;
+  /** Present when `wagesCents` is the stub's total less these expected tips. */
+  combinedTips: PeriodTips | undefined;
+}
+
 function createContext(inputs: PayInputs): ScenarioContext {
-  function recalculate(changes: Partial<PayInputs>): PayBreakdown {
-    const { job, shifts, range, ruleSet } = { ...inputs, ...changes };
-    return calculatePay(job, shifts, range, ruleSet);
-  }
-  return { ...inputs, expected: recalculate({}), recalculate };
+  const recalculate = (changes: Partial<PayInputs>): PayBreakdown =>
+    calculatePay({ ...inputs, ...changes });
+  const ruleSet = getJobRuleSet(inputs.job, inputs.range.start);
+  return { ...inputs, ruleSet, expected: recalculate({}), recalculate };
 }
 
-function listTipsInGrossScenarios(
-  { job, shifts, range, expected }: ScenarioContext,
-  stub: StubFigures,
-): Scenario[] {
-  if (stub.includedTipsCents) return [];
-  const excessCents = getStubWagesCents(stub) - expected.grossCents;
-  const tips = findClosestLoggedTips(listPeriodShifts(job, shifts, range), excessCents);
-  if (tips.tipsCents <= 0) return [];
-  const grossCents = expected.grossCents + tips.tipsCents;
-  return [{ error: { kind: 'tipsInGross', ...tips }, pay: { ...expected, grossCents } }];
-}
-
-function getDistanceCents(stub: StubFigures, pay: Scenario['pay']): number {
-  return Math.abs(pay.grossCents - getStubWagesCents(stub));
+function getDistanceCents(stub: StubWages, pay: Scenario['pay']): number {
+  return Math.abs(pay.grossCents - stub.wagesCents);
 }
 
 /**
  * Returns how far a payroll's rounding may have moved the hours of `stub`. A gross alone has
  * nothing to confirm it, so it gets the least: each added minute lets more errors match by chance.
  */
-function getToleranceMinutes({ workedMinutes }: StubFigures): number {
+function getToleranceMinutes({ workedMinutes }: StubWages): number {
   if (workedMinutes === undefined) return HUNDREDTH_HOUR_MINUTES;
   return workedMinutes % TENTH_HOUR_MINUTES === 0 ? TENTH_HOUR_MINUTES / 2 : 1;
 }
 
 /** Allows for a payroll that rounds its hours, its overtime rate and its total. */
-function hasStubGross(stub: StubFigures, pay: Scenario['pay']): boolean {
+function hasStubGross(stub: StubWages, pay: Scenario['pay'], currency: string): boolean {
   const centsPerMinute = pay.workedMinutes > 0 ? pay.grossCents / pay.workedMinutes : 0;
   const hoursErrorCents = getToleranceMinutes(stub) * centsPerMinute;
   const rateErrorCents = (pay.overtimeMinutes / 60) * MAX_RATE_ERROR_CENTS;
-  const limitCents = Math.ceil(hoursErrorCents + rateErrorCents);
+  const limitCents = Math.max(
+    Math.ceil(hoursErrorCents + rateErrorCents),
+    getCurrencyUnitCents(currency),
+  );
   const distanceCents = getDistanceCents(stub, pay);
-  return isWithinRounding(distanceCents) && distanceCents <= limitCents;
+  return isWithinRounding(distanceCents, currency) && distanceCents <= limitCents;
 }
 
 /** A stub's hours are either the total or only those outside overtime. */
-function hasStubHours(stub: StubFigures, pay: Scenario['pay']): boolean {
+function hasStubHours(stub: StubWages, pay: Scenario['pay']): boolean {
   const { workedMinutes } = stub;
   if (workedMinutes === undefined) return true;
   return [pay.workedMinutes, pay.workedMinutes - pay.overtimeMinutes].some(
@@ -85,30 +79,22 @@ function hasStubHours(stub: StubFigures, pay: Scenario['pay']): boolean {
  * the stub is right or no single error does. Of several, one with the stub's overtime hours is
  * preferred, and then the one with the closest gross.
  */
-export function findLikelyCause(
-  job: Job,
-  shifts: readonly Shift[],
-  stub: StubFigures,
-): PayrollError | undefined {
-  const context = createContext({
-    job,
-    shifts,
-    range: getStubRange(stub),
-    ruleSet: getJobRuleSet(job, stub.periodStart),
-  });
-  if (isWithinRounding(getDistanceCents(stub, context.expected))) return undefined;
+export function findLikelyCause(inputs: PayInputs, stub: StubWages): PayrollError | undefined {
+  const { currency } = inputs.job;
+  const context = createContext(inputs);
+  if (isWithinRounding(getDistanceCents(stub, context.expected), currency)) return undefined;
 
   const matches = [
+    ...listOldRateScenarios(context),
+    ...listWrongMinimumScenarios(context),
     ...listMinimumWageScenarios(context),
     ...listOvertimeScenarios(context),
     ...listPremiumScenarios(context),
-    ...listOldRateScenarios(context),
     ...listOldSettingsScenarios(context),
-    ...listMissingShiftScenarios(context),
+    ...listMissingShiftScenarios(context, stub.combinedTips),
     ...listMealBreakScenarios(context),
-    ...listTipsInGrossScenarios(context, stub),
     ...listMidnightWorkdayScenarios(context),
-  ].filter(({ pay }) => hasStubGross(stub, pay) && hasStubHours(stub, pay));
+  ].filter(({ pay }) => hasStubGross(stub, pay, currency) && hasStubHours(stub, pay));
   const overtimeMatches = matches.filter(({ pay }) =>
     areMinutesEqual(stub.overtimeMinutes, pay.overtimeMinutes),
   );

@@ -16,7 +16,9 @@ function findTippedWages({
   shifts,
   expected,
 }: ScenarioContext): { cashWageCents: number; minWageCents: number } | undefined {
-  const shiftId = expected.lines.findLast((line) => line.kind === 'tipCredit')?.shiftIds.at(-1);
+  const shiftId = expected.lines
+    .findLast((line) => line.formula === 'hourly' && line.tipCreditCents > 0)
+    ?.shiftIds.at(-1);
   const shift = shifts.find(({ id }) => id === shiftId);
   if (!shift) return undefined;
   const rate = getRate(job, shift.roleId, shift.date);
@@ -42,7 +44,7 @@ export function listMinimumWageScenarios(context: ScenarioContext): Scenario[] {
     if (topUpCents > 0) addScenario({ kind: 'cashWageOnly', ...tippedWages }, withoutMinimumCents);
   }
   if (topUpCents > 0) {
-    const error: PayrollError = { kind: 'noMinimumTopUp', shortfallCents };
+    const error: PayrollError = { kind: 'noMinimumTopUp', amountCents: shortfallCents };
     addScenario(error, expected.grossCents - topUpCents);
     // With no tip credit, a rate below the minimum is one error that also lowers the overtime.
     if (!tippedWages) addScenario(error, withoutMinimumCents);

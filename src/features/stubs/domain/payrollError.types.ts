@@ -1,12 +1,32 @@
-import type { Job } from '@/features/jobs/domain/job.types';
-import type { PayBreakdown, PayTotals } from '@/features/pay/domain/pay.types';
+import type {
+  PayBreakdown,
+  PayInputs,
+  PayLineKind,
+  PayTotals,
+} from '@/features/pay/domain/pay.types';
 import type { PremiumReason, RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import type { CalendarDate, DateRange } from '@/utils/calendarDate';
+import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { LoggedTips } from './loggedTips';
+/** The lines that a payroll can leave out whole. */
+export const OMISSIBLE_LINE_KINDS = [
+  'splitShift',
+  'missedMealBreak',
+  'missedRestBreak',
+  'spreadOfHours',
+  'paidRestDay',
+  'eveningAllowance',
+  'nightAllowance',
+  'serviceCharge',
+  'deliveryPay',
+  'commission',
+  'commissionExcess',
+  'paidLeave',
+  'bonus',
+  'wageSupplement',
+] as const satisfies PayLineKind[];
 
-/** A common payroll error, with the figures that explain it to the user. */
+/** A common payroll error, with the values that explain it to the user. */
 export type PayrollError =
   /** `cashWageOnly` also leaves out the minimum-wage top-up. */
   | { kind: 'overtimeOnCashWage' | 'cashWageOnly'; cashWageCents: number; minWageCents: number }
@@ -14,25 +34,20 @@ export type PayrollError =
       kind: 'noOvertimePremium' | 'twoWeeksAveraged' | 'dailyOvertimeIgnored';
       unpaidOvertimeMinutes: number;
     }
-  | { kind: 'differentialsUnpaid' | 'splitShiftUnpaid' | 'midnightWorkday' }
+  | { kind: 'differentialsUnpaid' | 'midnightWorkday' | 'topUpPaidEarly' | 'allTipsMissing' }
+  | { kind: 'lineUnpaid'; lineKind: (typeof OMISSIBLE_LINE_KINDS)[number] }
+  | { kind: 'oldMinimum' | 'stateMinimum'; usedMinWageCents: number; minWageCents: number }
   | { kind: 'premiumUnpaid'; reason: PremiumReason }
   | { kind: 'oldSettings'; effectiveFrom: CalendarDate }
   | { kind: 'oldRate'; oldRateCents: number; newRateCents: number; effectiveFrom: CalendarDate }
   /** Any one of `shifts` fits. There are several when they earned the same. */
-  | { kind: 'shiftMissing'; shifts: Shift[] }
+  | { kind: 'shiftMissing' | 'shiftTipsMissing' | 'shiftNetTipsMissing'; shifts: Shift[] }
   | { kind: 'mealBreakRemoved'; breakMinutes: number }
-  | { kind: 'noMinimumTopUp'; shortfallCents: number }
-  | ({ kind: 'tipsInGross' } & LoggedTips);
-
-/** The arguments of `calculatePay`. */
-export interface PayInputs {
-  job: Job;
-  shifts: readonly Shift[];
-  range: DateRange;
-  ruleSet: RuleSet;
-}
+  | { kind: 'noMinimumTopUp' | 'tipsInGross' | 'tipOutTakenTwice'; amountCents: number }
+  | { kind: 'cardFee'; percent: number; isForbidden: boolean };
 
 export interface ScenarioContext extends PayInputs {
+  ruleSet: RuleSet;
   expected: PayBreakdown;
   recalculate: (changes: Partial<PayInputs>) => PayBreakdown;
 }

@@ -1,7 +1,8 @@
-import { overrideTerms } from '@/features/jobs/domain/terms';
+import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
 import type { Terms } from '@/features/jobs/domain/terms.types';
+import { sumBy } from '@/utils/collections';
 
-import type { Scenario, ScenarioContext } from './payrollError.types';
+import { OMISSIBLE_LINE_KINDS, type Scenario, type ScenarioContext } from './payrollError.types';
 
 const DIFFERENTIAL_REMOVALS: Partial<Terms>[] = [
   { nightDifferential: undefined, weekendDifferential: undefined, holidayDifferential: undefined },
@@ -30,16 +31,22 @@ function listStatutoryScenarios({ ruleSet, expected, recalculate }: ScenarioCont
   });
 }
 
-function listSplitShiftScenarios({ ruleSet, recalculate }: ScenarioContext): Scenario[] {
-  if (!ruleSet.hasSplitShiftPremium) return [];
-  const pay = recalculate({ ruleSet: { ...ruleSet, hasSplitShiftPremium: false } });
-  return [{ error: { kind: 'splitShiftUnpaid' }, pay }];
+/** Leaves out each kind of line that the period earned, with the wage supplement on it. */
+function listOmittedLineScenarios({ job, range, expected }: ScenarioContext): Scenario[] {
+  const { wageSupplementPercent = 0 } = getTerms(job, range.end);
+  return OMISSIBLE_LINE_KINDS.flatMap((lineKind) => {
+    const cents = sumBy(expected.lines, (line) => (line.kind === lineKind ? line.amountCents : 0));
+    if (cents === 0) return [];
+    const factor = lineKind === 'wageSupplement' ? 1 : 1 + wageSupplementPercent / 100;
+    const grossCents = expected.grossCents - cents * factor;
+    return { error: { kind: 'lineUnpaid', lineKind }, pay: { ...expected, grossCents } };
+  });
 }
 
 export function listPremiumScenarios(context: ScenarioContext): Scenario[] {
   return [
     ...listDifferentialScenarios(context),
     ...listStatutoryScenarios(context),
-    ...listSplitShiftScenarios(context),
+    ...listOmittedLineScenarios(context),
   ];
 }

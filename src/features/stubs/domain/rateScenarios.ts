@@ -1,9 +1,11 @@
 import type { Rate, RateChange, Role } from '@/features/jobs/domain/job.types';
-import { getPaidRateCents, getRate, mapRates } from '@/features/jobs/domain/rates';
 import { getMinimum, overrideMinimum } from '@/features/jobs/domain/minimumWage';
+import { getPaidRateCents, getRate, mapRates } from '@/features/jobs/domain/rates';
 import { addDays, isDateInRange } from '@/utils/calendarDate';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
+
+const MAX_REVERTED_CHANGE_COUNT = 3;
 
 function listMissedRaiseScenarios(
   { job, recalculate }: ScenarioContext,
@@ -47,13 +49,15 @@ export function listOldRateScenarios(context: ScenarioContext): Scenario[] {
   );
 }
 
-/** Reverts the last change of settings that took effect by the end of the period. */
+/** Reverts, one at a time, the last changes of terms that took effect by the end of the period. */
 export function listOldSettingsScenarios({ job, range, recalculate }: ScenarioContext): Scenario[] {
   const [firstTerms, ...changes] = job.terms;
-  const lastChange = changes.findLast(({ effectiveFrom }) => effectiveFrom <= range.end);
-  if (!lastChange) return [];
-  const { effectiveFrom } = lastChange;
-  const earlierChanges = changes.filter((change) => change.effectiveFrom < effectiveFrom);
-  const pay = recalculate({ job: { ...job, terms: [firstTerms, ...earlierChanges] } });
-  return [{ error: { kind: 'oldSettings', effectiveFrom }, pay }];
+  const pastChanges = changes.filter(({ effectiveFrom }) => effectiveFrom <= range.end);
+  return pastChanges.slice(-MAX_REVERTED_CHANGE_COUNT).map((missedChange) => {
+    const otherChanges = changes.filter((change) => change !== missedChange);
+    return {
+      error: { kind: 'oldSettings', effectiveFrom: missedChange.effectiveFrom },
+      pay: recalculate({ job: { ...job, terms: [firstTerms, ...otherChanges] } }),
+    };
+  });
 }

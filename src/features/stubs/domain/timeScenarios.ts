@@ -1,22 +1,26 @@
 import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { isDateInRange } from '@/utils/calendarDate';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
-import { listPeriodShifts } from './compareStub';
 import type { Scenario, ScenarioContext } from './payrollError.types';
+import { getShiftTipsOwedCents, type PeriodTips } from './periodTips';
 
 const COMMON_MEAL_BREAK_MINUTES = [30, 60, 45, 20, 15];
 
-/** Leaves out each shift in turn. Shifts whose absence gives the same stub share a scenario. */
-export function listMissingShiftScenarios({
-  job,
-  shifts,
-  range,
-  recalculate,
-}: ScenarioContext): Scenario[] {
+/**
+ * Leaves out each shift in turn, with its part of `combinedTips`. Shifts whose absence gives the
+ * same stub share a scenario.
+ */
+export function listMissingShiftScenarios(
+  { shifts, range, recalculate }: ScenarioContext,
+  combinedTips: PeriodTips | undefined,
+): Scenario[] {
   const scenariosByPay = new Map<string, { pay: Scenario['pay']; shifts: Shift[] }>();
-  for (const missingShift of listPeriodShifts(job, shifts, range)) {
-    const pay = recalculate({ shifts: shifts.filter((shift) => shift !== missingShift) });
+  for (const missingShift of shifts.filter((shift) => isDateInRange(shift.date, range))) {
+    const wages = recalculate({ shifts: shifts.filter((shift) => shift !== missingShift) });
+    const tipsCents = combinedTips ? getShiftTipsOwedCents(combinedTips, missingShift) : 0;
+    const pay = { ...wages, grossCents: wages.grossCents - tipsCents };
     const key = `${pay.grossCents} ${pay.workedMinutes}`;
     scenariosByPay.set(key, {
       pay,

@@ -43,7 +43,7 @@ async function printClaim(options) {
 describe('the pay tables of a claim pack', () => {
   const shifts = ['2027-03-01', '2027-03-08', '2027-03-15'].map((date) => buildDatedShift(date));
   const stubs = [
-    buildWeeklyStub('2027-02-28', 25_000, { includedTipsCents: 10_000 }),
+    buildWeeklyStub('2027-02-28', 25_000, { tipsReceivedCents: 10_000 }),
     buildWeeklyStub('2027-03-07', 16_500),
   ];
 

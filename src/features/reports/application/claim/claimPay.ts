@@ -1,8 +1,8 @@
-import { getPayBreakdown, listRequiredShifts } from '@/features/pay/application/payQueries';
+import { getPayBreakdown } from '@/features/pay/application/payQueries';
 import type { PayBreakdown, WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { getWorkweekRange } from '@/features/pay/domain/workweekRange';
+import { analyzeStub } from '@/features/stubs/application/stubCauses';
 import type { ComparedPeriod } from '@/features/stubs/application/stubQueries';
-import { findLikelyCause } from '@/features/stubs/domain/findLikelyCause';
 import type { PayrollError } from '@/features/stubs/domain/payrollError.types';
 import { completeStep } from '@/utils/batches';
 import { type DateRange, toEpochDay } from '@/utils/calendarDate';
@@ -18,8 +18,8 @@ export interface PeriodPay {
   pay: PayBreakdown;
   /** Undefined when the period has no stub. */
   compared: ComparedPeriod | undefined;
-  /** Present only for a short stub. */
-  likelyCause?: PayrollError;
+  /** Empty unless the stub is short. */
+  likelyCauses: PayrollError[];
 }
 
 /** Calculates each pay period of `claim` that has pay or a stub, oldest first. */
@@ -33,10 +33,10 @@ export async function listPeriodPay(context: ReportContext, claim: Claim): Promi
     const pay = getPayBreakdown(job, records, range);
     const compared = comparedPeriods.find((period) => period.range.start === range.start);
     const isShort = compared?.comparison.outcome === 'short';
-    const likelyCause = isShort
-      ? findLikelyCause(job, listRequiredShifts(job, records, range), compared.stub)
-      : undefined;
-    if (compared || pay.weeks.length > 0) periods.push({ range, pay, compared, likelyCause });
+    const likelyCauses = isShort
+      ? Object.values(analyzeStub(job, records, compared.stub).causes)
+      : [];
+    if (compared || pay.weeks.length > 0) periods.push({ range, pay, compared, likelyCauses });
     // Finding a cause recalculates the period many times, so a short period is a step by itself.
     if (isShort || index % PERIODS_PER_STEP === 0)
       await completeStep(context, index / ranges.length);

@@ -21,11 +21,8 @@ export interface Claim {
 }
 
 /** Lists the job's compared periods that count toward an unpaid total, oldest first. */
-export function listCountedPeriods(
-  job: Job,
-  records: Pick<Records, 'shiftsByMonth' | 'payItems' | 'stubs'>,
-): ComparedPeriod[] {
-  const { periods } = getStubHistory(job, records, records.stubs);
+export function listCountedPeriods(job: Job, records: Records): ComparedPeriod[] {
+  const { periods } = getStubHistory(job, records);
   return periods.filter((period) => period.isCounted).reverse();
 }
 

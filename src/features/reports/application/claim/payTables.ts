@@ -2,7 +2,8 @@ import { describePayLine } from '@/features/pay/application/payLineText';
 import type { WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
-import { describePayrollError } from '@/features/stubs/application/stubVerdict';
+import { describePayrollError } from '@/features/stubs/application/causeText';
+import { getStubTipsCents } from '@/features/stubs/domain/splitStub';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
@@ -14,12 +15,12 @@ import { listWeekPay, type PeriodPay } from './claimPay';
 import type { Claim } from './claimQueries';
 
 function describeStub({ t, formatter }: ReportContext, stub: Stub, currency: string): string {
-  const { grossCents, includedTipsCents, otherPayCents, workedMinutes, overtimeMinutes } = stub;
+  const { grossCents, otherPayCents, workedMinutes, overtimeMinutes } = stub;
+  const tipsCents = getStubTipsCents(stub);
   const formatCents = (cents: number): string => formatter.formatMoney(cents, currency);
   return joinParts([
     t('pdf.claim.stubGross', { amount: formatCents(grossCents) }),
-    includedTipsCents !== undefined &&
-      t('pdf.claim.stubTips', { amount: formatCents(includedTipsCents) }),
+    tipsCents > 0 && t('pdf.claim.stubTips', { amount: formatCents(tipsCents) }),
     otherPayCents !== undefined &&
       t('pdf.claim.stubOtherPay', { amount: formatCents(otherPayCents) }),
     workedMinutes !== undefined && formatter.formatDuration(workedMinutes),
@@ -32,7 +33,7 @@ function describeStub({ t, formatter }: ReportContext, stub: Stub, currency: str
 function describePeriod(context: ReportContext, { job }: Claim, period: PeriodPay): string {
   const { t, formatter } = context;
   const { currency } = job;
-  const { compared, pay, likelyCause } = period;
+  const { compared, pay, likelyCauses } = period;
   if (!compared) return '';
   const stubText = describeStub(context, compared.stub, currency);
   if (compared.comparison.unpaidCents === 0) return stubText;
@@ -41,8 +42,10 @@ function describePeriod(context: ReportContext, { job }: Claim, period: PeriodPa
     const amount = formatter.formatMoney(line.amountCents, currency);
     return `${joinParts([title, arithmetic])} = ${amount}`;
   });
-  const causeText = likelyCause && describePayrollError(likelyCause, currency, context);
-  return joinParts([...lineTexts, stubText, causeText], '\n');
+  const causeTexts = likelyCauses.map((error) =>
+    t('causes.sentence', { cause: describePayrollError(error, { t, formatter, currency }) }),
+  );
+  return joinParts([...lineTexts, stubText, ...causeTexts], '\n');
 }
 
 export function renderPeriodTable(
@@ -53,7 +56,9 @@ export function renderPeriodTable(
   const { t, formatter } = context;
   const formatCents = (cents: number): string => formatter.formatMoney(cents, claim.job.currency);
   const getPaidCents = ({ compared }: PeriodPay): number | undefined =>
-    compared?.comparison.grossCents.stub;
+    compared && sumBy(compared.comparison.parts, (part) => part.stubCents);
+  const getEarnedCents = ({ compared, pay }: PeriodPay): number =>
+    compared ? sumBy(compared.comparison.parts, (part) => part.expectedCents) : pay.grossCents;
   const getOwedCents = ({ compared }: PeriodPay): number | undefined =>
     compared?.comparison.unpaidCents;
   const columns: Column<PeriodPay>[] = [
@@ -63,7 +68,7 @@ export function renderPeriodTable(
       formatCell: ({ range }) => formatter.formatDateRange(range),
     },
     createSumColumn(t('pdf.hours'), ({ pay }) => pay.workedMinutes, formatter.formatDuration),
-    createSumColumn(t('pdf.claim.earned'), ({ pay }) => pay.grossCents, formatCents),
+    createSumColumn(t('pdf.claim.earned'), getEarnedCents, formatCents),
     {
       ...createSumColumn(t('pdf.claim.paid'), getPaidCents, formatCents),
       emptyText: t('pdf.claim.noStub'),

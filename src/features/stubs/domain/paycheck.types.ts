@@ -1,0 +1,19 @@
+import type { PayBreakdown } from '@/features/pay/domain/pay.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { CalendarDate, DateRange } from '@/utils/calendarDate';
+
+import type { PeriodTips } from './periodTips';
+
+/** What one job should pay for one pay period. */
+export interface Paycheck {
+  period: DateRange;
+  payday: CalendarDate;
+  /** The shifts that started in `period`, oldest first. */
+  shifts: readonly Shift[];
+  wages: PayBreakdown;
+  tips: PeriodTips;
+  /** The gross wages and the tips owed. */
+  beforeTaxCents: number;
+  /** True when the period has no shift, worked time or pay item. */
+  isEmpty: boolean;
+}

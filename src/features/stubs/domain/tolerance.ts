@@ -1,0 +1,58 @@
+const DEFAULT_TOLERANCE_CENTS = 50;
+
+/** About half a US dollar in whole units, for currencies whose unit is worth much less than one. */
+const TOLERANCE_UNITS: Readonly<Record<string, number>> = {
+  AED: 2,
+  ARS: 500,
+  BOB: 3,
+  BRL: 2,
+  CLP: 500,
+  CNY: 3,
+  COP: 2000,
+  CRC: 250,
+  CZK: 10,
+  DKK: 3,
+  DOP: 30,
+  EGP: 20,
+  GTQ: 4,
+  HKD: 4,
+  HNL: 10,
+  HUF: 150,
+  IDR: 8000,
+  ILS: 2,
+  INR: 40,
+  ISK: 60,
+  JMD: 75,
+  JPY: 75,
+  KES: 60,
+  KRW: 700,
+  MAD: 5,
+  MXN: 10,
+  MYR: 2,
+  NGN: 700,
+  NIO: 15,
+  NOK: 5,
+  PEN: 2,
+  PHP: 25,
+  PKR: 140,
+  PLN: 2,
+  PYG: 3500,
+  QAR: 2,
+  RON: 2,
+  SAR: 2,
+  SEK: 5,
+  THB: 15,
+  TRY: 20,
+  TWD: 15,
+  UAH: 20,
+  UYU: 20,
+  VND: 12000,
+  XAF: 300,
+  XOF: 300,
+  ZAR: 10,
+};
+
+export function isWithinRounding(differenceCents: number, currency: string): boolean {
+  const units = TOLERANCE_UNITS[currency];
+  return Math.abs(differenceCents) < (units ? units * 100 : DEFAULT_TOLERANCE_CENTS);
+}
