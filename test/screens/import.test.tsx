@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
-
 import { flushUpdates, pressControl, pressControlTwice } from '@test/actions/controls';
 import { buildJob } from '@test/builders/jobs';
-import { buildHoursShift } from '@test/builders/shifts';
+import { buildHoursShift, buildTimedShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
+import { buildWorkbook } from '@test/builders/workbook';
 import { openScreen } from '@test/renderApp';
 import { readStoredShifts } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
 
 const TWO_SHIFTS = 'Date,Hours,Tips\n2026-03-13,6.5,142.50\n2026-04-14,7.25,210';
 
@@ -15,15 +15,16 @@ async function openImport(options) {
   return services;
 }
 
-/** The preview starts in an effect, after the press has been flushed. */
+/** The preview, and then its plan, each start in an effect after the previous flush. */
 async function pressAndAwaitPreview(label) {
   await pressControl(label);
+  await flushUpdates();
   await flushUpdates();
 }
 
 async function pickFile(services, content) {
   services.files.setNextPickedFile('tips.csv', new Uint8Array(Buffer.from(content)));
-  await pressAndAwaitPreview('Choose a CSV file');
+  await pressAndAwaitPreview('Choose a file');
 }
 
 async function renderPreview(content, options = {}) {
@@ -43,7 +44,7 @@ it('previews 2 shifts with their dates, 13 h 45 min and 352.50 in tips', async (
 it('says that a single tips column counts as card tips', async () => {
   await renderPreview(TWO_SHIFTS);
 
-  expect(screen.getByText(/^These tips count as card tips/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Tips not marked as cash count as card tips/)).toBeOnTheScreen();
 });
 
 it('stores nothing during the preview', async () => {
@@ -54,6 +55,8 @@ it('stores nothing during the preview', async () => {
 
 it('names the line, the column and the text of an unreadable cell', async () => {
   await renderPreview(`${TWO_SHIFTS}\n2026-04-15,6,lots`);
+
+  await pressControl('1 line can’t be imported');
 
   expect(screen.getByText('Line 4 · Total tips')).toBeOnTheScreen();
   expect(screen.getByText('“lots” isn’t an amount like 12.50.')).toBeOnTheScreen();
@@ -73,7 +76,7 @@ it('offers nothing to import when the same file is picked again', async () => {
 
   await pickFile(services, TWO_SHIFTS);
 
-  expect(screen.getByText('2 shifts are already in Shiftjar and are skipped.')).toBeOnTheScreen();
+  expect(screen.getByText('2 shifts you already have')).toBeOnTheScreen();
   expect(screen.getByLabelText('Import')).toBeDisabled();
 });
 
@@ -88,7 +91,7 @@ it('undoes an import from before the launch', async () => {
   });
 
   await pressControl('Undo this import');
-  await pressControl('Remove');
+  await pressControl('Undo');
 
   expect(await readStoredShifts(services)).toEqual([]);
 });
@@ -124,20 +127,102 @@ it('imports into the job that the user picks', async () => {
   expect(await readStoredShifts(services)).toMatchObject([{ jobId: 'job-2' }, { jobId: 'job-2' }]);
 });
 
-it('keeps shifts out of a job that the free tier has locked', async () => {
+it('matches a job that the free tier has locked, and adds no shift to it', async () => {
   const jobs = [buildJob(), buildJob({ id: 'job-2', name: 'Pizza' })];
-
   await renderPreview('Date,Job,Hours\n2026-03-13,Pizza,6', { jobs });
 
-  expect(screen.getByLabelText('Import “Pizza” into, Harbor Grill')).toBeOnTheScreen();
+  await pressControl('1 line skipped');
+
+  expect(screen.getByText('New shifts at this job need Shiftjar Pro.')).toBeOnTheScreen();
 });
 
-it('lists the fourth unreadable row after Show all', async () => {
-  await renderPreview(`Date,Hours\n${'2026-03-13,long\n'.repeat(4)}`);
+it('remembers the date column for the next file with the same headers', async () => {
+  const services = await renderPreview('When,Hours\n2026-03-13,6');
+  await pressControl('When, Don’t import');
+  await pressAndAwaitPreview('Date');
+  await pressControl('Import 1 shift');
 
-  await pressControl('Show all');
+  await pickFile(services, 'When,Hours\n2026-03-14,6\n2026-03-15,6');
 
-  expect(screen.getByText('Line 5 · Hours')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Import 2 shifts')).toBeEnabled();
+});
+
+it('imports only the rows of the person that the user picks', async () => {
+  const services = await renderPreview('Employee,Date,Hours\nSam,2026-03-13,6\nAlex,2026-03-14,6');
+
+  await pressAndAwaitPreview('Alex');
+  await pressControl('Import 1 shift');
+
+  expect(await readStoredShifts(services)).toMatchObject([{ date: '2026-03-14' }]);
+});
+
+it('imports a duration of 330 as minutes once the user says so', async () => {
+  const services = await renderPreview('date,duration\n2026-03-13,330');
+
+  await pressAndAwaitPreview('Minutes');
+  await pressControl('Import 1 shift');
+
+  expect(await readStoredShifts(services)).toMatchObject([{ time: { workedMinutes: 330 } }]);
+});
+
+it('imports the sheet that the user picks', async () => {
+  const buildRows = (date) => [
+    ['Date', 'Hours'],
+    [date, 6],
+  ];
+  const services = await renderPreview(
+    buildWorkbook({ March: buildRows('2026-03-13'), April: buildRows('2026-04-14') }),
+  );
+
+  await pressAndAwaitPreview('April');
+  await pressControl('Import 1 shift');
+
+  expect(await readStoredShifts(services)).toMatchObject([{ date: '2026-04-14' }]);
+});
+
+describe("an employer's export that ends three shifts at 21:56 instead of 23:00", () => {
+  const DATES = ['2026-03-13', '2026-03-14', '2026-03-15'];
+  const TEXT = ['Date,In,Out', ...DATES.map((date) => `${date},17:00,21:56`)].join('\n');
+  const shifts = DATES.map((date) => buildTimedShift(date, '17:00-23:00'));
+
+  async function listHistoryLengths(services) {
+    return (await readStoredShifts(services)).map(({ history }) => history.length);
+  }
+
+  it('totals the difference, and keeps the stored shifts by default', async () => {
+    await renderPreview(TEXT, { shifts });
+
+    expect(screen.getByText('The file has 3 h 12 min less than your log.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Import')).toBeDisabled();
+  });
+
+  it('shows both ends side by side', async () => {
+    await renderPreview(TEXT, { shifts });
+
+    await pressControl('Compare one by one');
+
+    expect(screen.getAllByLabelText(/^End, Your log 11:00\sPM, The file 9:56\sPM$/)).toHaveLength(
+      3,
+    );
+  });
+
+  it("uses the file's for all at once", async () => {
+    const services = await renderPreview(TEXT, { shifts });
+
+    await pressAndAwaitPreview('Use the file’s for all');
+    await pressControl('Import 3 shifts');
+
+    expect(await listHistoryLengths(services)).toEqual([1, 1, 1]);
+  });
+
+  it("uses the file's for a single conflict", async () => {
+    const services = await renderPreview(TEXT, { shifts: shifts.slice(0, 1) });
+
+    await pressAndAwaitPreview('Use the file’s');
+    await pressControl('Import 3 shifts');
+
+    expect(await listHistoryLengths(services)).toEqual([1, 0, 0]);
+  });
 });
 
 it('opens the imported shifts in the Shifts tab', async () => {
@@ -149,19 +234,19 @@ it('opens the imported shifts in the Shifts tab', async () => {
   expect(screen.getByText('Apr 12 – Apr 18, 2026')).toBeOnTheScreen();
 });
 
-it('says how to save a workbook as CSV', async () => {
-  await renderPreview([0x50, 0x4b, 3, 4, 0xff]);
+it('suggests the workbook itself for a CSV that is not UTF-8', async () => {
+  await renderPreview(Buffer.from('Date,Durée', 'latin1'));
 
-  expect(screen.getByText(/In Excel, use Save As and pick “CSV UTF-8”/)).toBeOnTheScreen();
+  expect(screen.getByText(/Choose the workbook itself/)).toBeOnTheScreen();
 });
 
 it('returns to the start when a preview in progress is cancelled', async () => {
   const services = await openImport();
   services.files.setNextPickedFile('tips.csv', new TextEncoder().encode(TWO_SHIFTS));
-  await pressControl('Choose a CSV file');
+  await pressControl('Choose a file');
   expect(screen.getByLabelText('Checking each row…')).toBeOnTheScreen();
 
   await pressControl('Cancel');
 
-  expect(screen.getByLabelText('Choose a CSV file')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Choose a file')).toBeOnTheScreen();
 });

@@ -22,17 +22,43 @@ async function openImport(driver: Driver): Promise<void> {
   await driver.pressControl(driver.t('settings.import'));
 }
 
-async function pickFile(driver: Driver, content: string | Uint8Array): Promise<void> {
-  await openImport(driver);
+async function chooseFile(driver: Driver, content: string | Uint8Array): Promise<void> {
   const fileChooser = driver.page.waitForEvent('filechooser');
   await driver.pressControl(driver.t('importer.chooseFile'));
   const file = { name: 'Tips 2025.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
   await (await fileChooser).setFiles(file);
 }
 
+async function openPreview(driver: Driver, content: string): Promise<void> {
+  await openImport(driver);
+  await chooseFile(driver, content);
+}
+
+/** Imports a log of `count` shifts, and then previews an employer's export with shorter ones. */
+async function openConflicts(driver: Driver, count: number): Promise<void> {
+  const dates = Array.from({ length: count }, (_, index) => addDays('2025-06-02', index));
+  const buildCsv = (cells: string): string =>
+    ['Date,In,Out,Card tips', ...dates.map((date) => `${date},${cells}`)].join('\n');
+  await openPreview(driver, buildCsv('15:52,23:14,148.50'));
+  await driver.pressControl(driver.t('importer.confirm', { count }));
+  await chooseFile(driver, buildCsv('16:00,23:00,144'));
+}
+
 export const scenes: Scenes = {
   import: openImport,
-  'import-preview': (driver) => pickFile(driver, SPREADSHEET),
+  'import-preview': (driver) => openPreview(driver, SPREADSHEET),
+  async 'import-unreadable'(driver) {
+    await openPreview(driver, SPREADSHEET);
+    await driver.pressControl(driver.t('importer.groups.unreadableRows', { count: 3 }));
+  },
   'import-questions': (driver) =>
-    pickFile(driver, 'Date,Job,Hours,Tips\n03/04/2026,Pizza,6,100\n05/04/2026,Catering,7,120'),
+    openPreview(
+      driver,
+      'Employee,Date,In,Out\nSam Ortiz,03/04/2026,11:00,3:00\nAlex Kim,05/04/2026,10:00,14:30',
+    ),
+  'import-conflicts': (driver) => openConflicts(driver, 2),
+  async 'import-conflict-list'(driver) {
+    await openConflicts(driver, 9);
+    await driver.pressControl(driver.t('importer.conflicts.compare'));
+  },
 };

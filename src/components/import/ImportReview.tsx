@@ -3,58 +3,70 @@ import { useTranslation } from 'react-i18next';
 
 import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { TaskProgress } from '@/components/ui/TaskProgress';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { commitImport } from '@/features/import/application/importActions';
-import type { ImportFile } from '@/features/import/application/readImportFile';
+import type { ImportSheet } from '@/features/import/application/readImportFile';
 import { useImportPreview } from '@/features/import/application/useImportPreview';
-import { truncateCell } from '@/features/import/domain/cellText';
-import { hasAnyField } from '@/features/import/domain/columnMapping';
-import { TIP_FIELDS } from '@/features/import/domain/importFields';
-import type { ImportChoices } from '@/features/import/domain/previewImport';
+import type { ImportChoices } from '@/features/import/domain/importQuestions';
+import type { PlanRequest } from '@/features/import/domain/planImport';
+import { findSavedChoices } from '@/features/import/domain/savedLayouts';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getTerms } from '@/features/jobs/domain/terms';
 import { useServices } from '@/services/ServicesContext';
+import { useRecords } from '@/services/useRecords';
 
 import { ColumnList } from './ColumnList';
-import { ImportQuestions } from './ImportQuestions';
+import { ColumnNotice } from './ColumnNotice';
+import { ColumnQuestions } from './ColumnQuestions';
+import { ConflictsCard } from './ConflictsCard';
+import { FormatQuestions } from './FormatQuestions';
 import { ImportSummaryCard } from './ImportSummaryCard';
 import { JobAssignmentFields } from './JobAssignmentFields';
-import { UnreadableRowsCard } from './UnreadableRowsCard';
+import { LineGroups } from './LineGroups';
+import { NameQuestions } from './NameQuestions';
+import { SampleShifts } from './SampleShifts';
 
 interface ImportReviewProps {
   header: ReactNode;
-  file: ImportFile;
+  /** Shown above the other questions. */
+  sheetQuestion: ReactNode;
+  fileName: string;
+  sheet: ImportSheet;
   defaultJob: Job;
   onClose: () => void;
 }
 
 export function ImportReview({
   header,
-  file,
+  sheetQuestion,
+  fileName,
+  sheet: { table, detectedMapping },
   defaultJob,
   onClose,
 }: ImportReviewProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { runSave, isSaving } = useSave();
-  const [choices, setChoices] = useState<ImportChoices>({ mapping: file.detectedMapping });
-  const { preview, progress } = useImportPreview(file.table, choices, defaultJob);
-  const plan = preview?.plan;
-  const newRows = plan?.newRows ?? [];
-  const count = newRows.length;
-  const hasUnsplitTips =
-    hasAnyField(choices.mapping, ['tips', 'netTips']) &&
-    !hasAnyField(choices.mapping, ['cashTips', 'cardTips']);
+  const layouts = useRecords(({ settings }) => settings.importLayouts);
+  const [choices, setChoices] = useState<ImportChoices>(
+    () => findSavedChoices(layouts ?? [], table.headers) ?? { mapping: detectedMapping },
+  );
+  const [conflictActions, setConflictActions] = useState<PlanRequest['conflictActions']>(new Map());
+  const { preview, plan, progress } = useImportPreview(table, choices, conflictActions, defaultJob);
+  const count = plan ? plan.newRows.length + plan.replacements.length : 0;
 
   const updateChoices = useCallback((changes: Partial<ImportChoices>) => {
     setChoices((current) => ({ ...current, ...changes }));
   }, []);
 
-  async function confirmImport(): Promise<void> {
-    if (!(await runSave(() => commitImport(services, file.name, newRows)))) return;
+  async function saveImport(): Promise<void> {
+    const isSaved =
+      plan && (await commitImport(services, { fileName, headers: table.headers, choices, plan }));
+    if (!isSaved) {
+      showToast('error', t('importer.outdated'));
+      return;
+    }
     services.playSuccessHaptic();
     showToast('success', t('importer.imported', { count }));
     onClose();
@@ -69,48 +81,43 @@ export function ImportReview({
           label={count > 0 ? t('importer.confirm', { count }) : t('importer.title')}
           disabled={count === 0}
           isLoading={isSaving}
-          onPress={confirmImport}
+          onPress={() => runSave(saveImport)}
         />
         <Button variant="text" label={t('common.cancel')} disabled={isSaving} onPress={onClose} />
       </>
     );
+  const questionProps = preview && { preview, choices, defaultJob, onChange: updateChoices };
 
   return (
     <StackLayout header={header} footer={footer}>
-      {preview && (
+      {sheetQuestion}
+      {questionProps && (
         <>
-          <ImportQuestions
-            preview={preview}
-            choices={choices}
-            defaultJob={defaultJob}
-            onChange={updateChoices}
-          />
+          <NameQuestions {...questionProps} />
+          <FormatQuestions {...questionProps} />
+          <ColumnQuestions {...questionProps} />
           <JobAssignmentFields
-            assignments={preview.assignments}
+            assignments={questionProps.preview.assignments}
             onChange={(key, jobId) =>
               updateChoices({ jobIds: new Map(choices.jobIds).set(key, jobId) })
             }
           />
         </>
       )}
-      {plan && <ImportSummaryCard plan={plan} />}
-      {!hasAnyField(choices.mapping, TIP_FIELDS) &&
-        newRows.some(({ job, values }) => getTerms(job, values.date).tipped) && (
-          <Notice tone="caution" message={t('importer.summary.noTips')} />
-        )}
-      {hasUnsplitTips && count > 0 && (
-        <Notice tone="accent" message={t('importer.summary.unsplitTips')} />
+      {plan && (
+        <>
+          {(plan.newRows.length > 0 || plan.conflicts.length === 0) && (
+            <ImportSummaryCard plan={plan} />
+          )}
+          {plan.conflicts.length > 0 && (
+            <ConflictsCard plan={plan} actions={conflictActions} onChange={setConflictActions} />
+          )}
+          <ColumnNotice plan={plan} mapping={choices.mapping} />
+          <LineGroups plan={plan} />
+          <SampleShifts plan={plan} />
+        </>
       )}
-      {plan && plan.ignoredHeaders.length > 0 && (
-        <Notice
-          tone="caution"
-          message={t('importer.summary.ignoredColumns', {
-            headers: plan.ignoredHeaders.map(truncateCell).join(', '),
-          })}
-        />
-      )}
-      {plan && plan.unreadableRows.length > 0 && <UnreadableRowsCard rows={plan.unreadableRows} />}
-      <ColumnList table={file.table} mapping={choices.mapping} onChange={updateChoices} />
+      <ColumnList table={table} mapping={choices.mapping} onChange={updateChoices} />
     </StackLayout>
   );
 }

@@ -7,7 +7,7 @@ import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { calculateImportTotals } from '@/features/import/domain/importTotals';
-import type { ImportPlan } from '@/features/import/domain/previewImport';
+import type { ImportPlan } from '@/features/import/domain/planImport';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 export const ImportSummaryCard = memo(function ImportSummaryCard({
@@ -20,8 +20,10 @@ export const ImportSummaryCard = memo(function ImportSummaryCard({
   const { newRows } = plan;
   const { range, workedMinutes, netTips } = calculateImportTotals(newRows);
   const footnotes = [
-    { name: 'duplicates', count: plan.duplicateCount },
-    { name: 'daysOff', count: plan.dayOffCount },
+    {
+      name: 'unknownHours',
+      count: newRows.filter((row) => row.values.time.kind === 'unknown').length,
+    },
     { name: 'timesInNotes', count: newRows.filter((row) => row.hasTimesInNotes).length },
   ] as const;
 
@@ -57,6 +59,11 @@ export const ImportSummaryCard = memo(function ImportSummaryCard({
             {t(`importer.summary.${name}`, { count })}
           </AppText>
         ))}
+      {newRows.some((row) => row.values.hasUnsplitTips) && (
+        <AppText variant="detail" color="textMuted">
+          {t('importer.summary.unsplitTips')}
+        </AppText>
+      )}
     </Card>
   );
 });

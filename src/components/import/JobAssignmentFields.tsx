@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/forms/SelectField';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { formatJobName } from '@/features/csvExport/domain/jobNames';
-import { useImportJobs } from '@/features/import/application/useImportJobs';
 import { truncateCell } from '@/features/import/domain/cellText';
 import type { JobAssignment } from '@/features/import/domain/jobAssignments';
+import { useRecords } from '@/services/useRecords';
 
 /** A column with more names than this holds something other than jobs, such as clients. */
 const MAX_FIELD_COUNT = 20;
@@ -21,7 +21,7 @@ export function JobAssignmentFields({
   onChange,
 }: JobAssignmentFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const jobs = useImportJobs();
+  const jobs = useRecords((records) => records.jobs);
   const [openAssignment, setOpenAssignment] = useState<JobAssignment>();
   const jobOptions = jobs.map((job) => ({ value: job.id, label: formatJobName(job, jobs) }));
   const skipOption = { value: null, label: t('importer.notImported') };

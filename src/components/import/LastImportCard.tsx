@@ -9,20 +9,22 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModalState } from '@/components/ui/useModalState';
 import { showToast } from '@/core/toast';
-import { listUndoableShifts, undoLastImport } from '@/features/import/application/importActions';
+import { getLastImportChanges, undoLastImport } from '@/features/import/application/importActions';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { useServices } from '@/services/ServicesContext';
 import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
+import { joinParts } from '@/utils/text';
 
 export function LastImportCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { database } = useServices();
+  const services = useServices();
   const { formatInstant } = useInstantFormatter();
   const confirmModal = useModalState();
   const lastImport = useRecords((records) => records.lastImport);
-  const shifts = useRecordQuery(listUndoableShifts) ?? [];
+  const { addedShifts = [], changedShifts = [] } = useRecordQuery(getLastImportChanges) ?? {};
+  const shifts = [...changedShifts, ...addedShifts];
   const shiftCount = shifts.length;
   if (!lastImport || shiftCount === 0) return null;
 
@@ -32,7 +34,7 @@ export function LastImportCard(): ReactElement | null {
   }
 
   async function undoImport(): Promise<void> {
-    await undoLastImport(database);
+    await undoLastImport(services);
     showToast('success', t('importer.undo.done'));
   }
 
@@ -55,8 +57,16 @@ export function LastImportCard(): ReactElement | null {
         <ConfirmSaveDialog
           isDestructive
           icon="arrow-undo-outline"
-          title={t('importer.undo.title', { count: shiftCount })}
-          message={t('importer.undo.message')}
+          title={t('importer.undo.title')}
+          message={joinParts(
+            [
+              addedShifts.length > 0 && t('importer.undo.removes', { count: addedShifts.length }),
+              changedShifts.length > 0 &&
+                t('importer.undo.restores', { count: changedShifts.length }),
+              t('importer.undo.message'),
+            ],
+            ' ',
+          )}
           confirmLabel={t('importer.undo.confirm')}
           onConfirm={undoImport}
           onCancel={confirmModal.close}

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { truncateCell } from '@/features/import/domain/cellText';
 import type { AmbiguousTotal } from '@/features/import/domain/columnChecks';
-import { assignColumn } from '@/features/import/domain/columnMapping';
-import type { ImportChoices } from '@/features/import/domain/previewImport';
+import type { ImportChoices } from '@/features/import/domain/importQuestions';
 
 import { QuestionCard } from './QuestionCard';
 
@@ -23,7 +22,9 @@ export function TotalQuestionCard({
   onChange,
 }: TotalQuestionCardProps): ReactElement {
   const { t } = useTranslation();
-  const separateMapping = assignColumn(choices.mapping, columnIndex, separateField);
+  const separateMapping = choices.mapping.map((field) =>
+    field === choices.mapping[columnIndex] ? separateField : field,
+  );
   return (
     <QuestionCard<boolean | undefined>
       label={t('importer.questions.total', {

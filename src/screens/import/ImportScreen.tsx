@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileErrorNotice } from '@/components/import/FileErrorNotice';
-import { ImportReview } from '@/components/import/ImportReview';
+import { FileReview } from '@/components/import/FileReview';
 import { ImportSourcesCard } from '@/components/import/ImportSourcesCard';
 import { LastImportCard } from '@/components/import/LastImportCard';
 import { GradientHeader } from '@/components/layout/GradientHeader';
@@ -36,7 +36,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
     );
   }
   if (file) {
-    return <ImportReview header={header} file={file} defaultJob={activeJob} onClose={closeFile} />;
+    return <FileReview header={header} file={file} defaultJob={activeJob} onClose={closeFile} />;
   }
 
   const footer =

@@ -1,3 +1,5 @@
+import type { Job } from '@/features/jobs/domain/job.types';
+
 /** Every export has these columns, in this order. */
 export const STANDARD_COLUMNS = [
   'date',
@@ -19,12 +21,23 @@ export const STANDARD_COLUMNS = [
   'notes',
 ] as const;
 
-/** Each of these follows the standard columns when at least one shift has a value for it. */
+/** Each of these follows the standard columns when at least one row has a value for it. */
 export const OPTIONAL_COLUMNS = [
+  'entryKind',
+  'entryAmount',
+  'leaveHours',
+  'payoutStart',
+  'payoutShare',
+  'roleChanges',
   'paidBreaks',
+  'missedMealBreak',
+  'missedRestBreak',
+  'unsplitTips',
   'serviceCharge',
+  'deliveries',
   'miles',
   'kilometers',
+  'reimbursement',
   'restDay',
   'tipOutRecipients',
   'poolShare',
@@ -41,3 +54,14 @@ export const OPTIONAL_COLUMNS = [
 
 export type ExportColumn = (typeof STANDARD_COLUMNS | typeof OPTIONAL_COLUMNS)[number];
 export type ExportRow = Partial<Record<ExportColumn, string>>;
+
+/** Undefined gives an empty cell. */
+export interface CellFormat {
+  formatCents: (cents: number | undefined) => string;
+  formatDecimal: (value: number | undefined) => string;
+  formatHours: (minutes: number) => string;
+  formatTime: (minuteOfDay: number) => string;
+  formatText: (text: string) => string;
+  formatJobName: (job: Job) => string;
+  trueText: string;
+}

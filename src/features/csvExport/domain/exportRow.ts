@@ -1,72 +1,79 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getRoleName } from '@/features/jobs/domain/roles';
-import { calculateTotalCents } from '@/features/pay/domain/earnings';
+import { calculateTotalCents, NO_EARNINGS } from '@/features/pay/domain/earnings';
 import type { Earnings } from '@/features/pay/domain/pay.types';
-import type { Shift, TipPool } from '@/features/shifts/domain/shift.types';
-import { joinParts } from '@/utils/text';
+import type { PayItem } from '@/features/payItems/domain/payItem.types';
+import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { CalendarDate } from '@/utils/calendarDate';
 
-import type { ExportRow } from './exportColumns';
-import { formatTimeCells } from './formatTimeCells';
-import { escapeFormula } from './formulaEscape';
+import type { CellFormat, ExportRow } from './exportColumns';
+import { formatShiftCells } from './formatShiftCells';
 
-/** Numbers have no digit grouping, and undefined gives an empty cell. */
-export interface CellFormat {
-  formatCents: (cents: number | undefined) => string;
-  formatDecimal: (value: number | undefined) => string;
-  formatJobName: (job: Job) => string;
-  trueText: string;
+type EntryKind = PayItem['kind'] | 'carriedWages';
+
+export interface RowFormat extends CellFormat {
+  formatEntryKind: (kind: EntryKind) => string;
 }
 
-/** Four decimals keep a spreadsheet's sum of many rows right to the minute. */
-function toDecimalHours(minutes: number): number {
-  return Number((minutes / 60).toFixed(4));
-}
-
-function formatPoolCells(pool: TipPool, format: CellFormat): ExportRow {
-  const ownUnits = format.formatDecimal(pool.ownUnits);
-  const teamUnits = format.formatDecimal(pool.teamUnits);
+function formatEarningsCells(earnings: Earnings, { formatCents }: CellFormat): ExportRow {
   return {
-    poolShare: format.formatCents(pool.shareCents),
-    poolTotal: format.formatCents(pool.totalCents),
-    poolIncludesOwnTips: pool.includesOwnTips ? format.trueText : '',
-    ...(pool.method === 'hours'
-      ? { poolOwnHours: ownUnits, poolTeamHours: teamUnits }
-      : { poolOwnPoints: ownUnits, poolTeamPoints: teamUnits }),
+    wages: formatCents(earnings.wagesCents),
+    netTips: formatCents(earnings.netTipsCents),
+    totalEarnings: formatCents(calculateTotalCents(earnings)),
+    payoutShare: formatCents(earnings.payoutTipsCents || undefined),
+    reimbursement: formatCents(earnings.reimbursementCents || undefined),
   };
 }
 
-export function formatExportRow(
+export function formatShiftRow(
   job: Job,
   shift: Shift,
   earnings: Earnings,
   format: CellFormat,
 ): ExportRow {
-  const { formatCents, formatDecimal } = format;
-  const { time, pool, distance } = shift;
-  const recipients = shift.tipOutItems.map(({ rule, amountCents }) =>
-    joinParts([rule.name, formatCents(amountCents)], ': '),
-  );
+  return Object.assign(formatShiftCells(job, shift, format), formatEarningsCells(earnings, format));
+}
+
+/** Formats a row that is not a shift. Import skips every row that has an `entryKind`. */
+function formatEntryRow(
+  job: Job,
+  { kind, date }: { kind: EntryKind; date: CalendarDate },
+  earnings: Earnings,
+  format: RowFormat,
+): ExportRow {
   return {
-    date: shift.date,
-    job: escapeFormula(format.formatJobName(job)),
-    role: escapeFormula(getRoleName(job, shift.roleId) ?? ''),
-    hours: formatDecimal(toDecimalHours(earnings.workedMinutes)),
-    wages: formatCents(earnings.wagesCents),
-    cashTips: formatCents(shift.cashTipsCents),
-    cardTips: formatCents(shift.cardTipsCents),
-    tipOut: formatCents(shift.tipOutCents),
-    netTips: formatCents(earnings.netTipsCents),
-    totalEarnings: formatCents(calculateTotalCents(earnings)),
-    sales: formatCents(shift.salesCents),
+    ...formatEarningsCells(earnings, format),
+    date,
+    job: format.formatText(format.formatJobName(job)),
     currency: job.currency,
-    section: escapeFormula(shift.section),
-    notes: escapeFormula(shift.notes),
-    serviceCharge: shift.serviceChargeCents > 0 ? formatCents(shift.serviceChargeCents) : '',
-    miles: distance?.unit === 'mi' ? formatDecimal(distance.value) : '',
-    kilometers: distance?.unit === 'km' ? formatDecimal(distance.value) : '',
-    restDay: shift.isRestDay ? format.trueText : '',
-    tipOutRecipients: escapeFormula(recipients.join(' | ')),
-    ...(time.kind === 'clock' && formatTimeCells(time)),
-    ...(pool && formatPoolCells(pool, format)),
+    entryKind: format.formatEntryKind(kind),
   };
+}
+
+export function formatPayItemRow(
+  job: Job,
+  item: PayItem,
+  earnings: Earnings,
+  format: RowFormat,
+): ExportRow {
+  return {
+    ...formatEntryRow(job, item, earnings, format),
+    entryAmount: format.formatCents(item.amountCents),
+    leaveHours: item.kind === 'paidLeave' && item.minutes ? format.formatHours(item.minutes) : '',
+    payoutStart: item.kind === 'tipPayout' ? item.start : '',
+  };
+}
+
+/** Formats the signed wages that a set workday moves across the ends of the exported range. */
+export function formatCarriedWagesRow(
+  job: Job,
+  date: CalendarDate,
+  wagesCents: number,
+  format: RowFormat,
+): ExportRow {
+  return formatEntryRow(
+    job,
+    { kind: 'carriedWages', date },
+    { ...NO_EARNINGS, wagesCents },
+    format,
+  );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { logError } from '@/core/errorLog';
 import { deletePickedFile } from '@/core/temporaryFiles';
 import { useCancellableTask } from '@/core/useCancellableTask';
 import { useServices } from '@/services/ServicesContext';
@@ -31,6 +32,7 @@ export function useImportFile(): ImportFileControls {
       setError(undefined);
       setFile(await runTask((options) => readImportFile(files, pickedFile, options)));
     } catch (cause) {
+      if (!(cause instanceof ImportFileError)) logError('readImportFile', cause);
       setError(cause instanceof ImportFileError ? cause : new ImportFileError('readFailed'));
     } finally {
       deletePickedFile(files);

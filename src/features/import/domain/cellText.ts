@@ -2,7 +2,7 @@ import { normalizeText } from '@/utils/searchText';
 
 const MAX_EXCERPT_LENGTH = 60;
 const PLACEHOLDER_PATTERN =
-  /^(\$?\s*[-–—]*|no data|n\/[ad]|na|no|non|n[aã]o|none|null|s\/o|(day )?off|libre|descanso|repos|cong[eé]|folga)$/i;
+  /^(\$?\s*[-–—]*|no data|n\/[ad]|na|no|non|n[aã]o|none|null|missed|waived|s\/o|(day )?off|libre|descanso|repos|cong[eé]|folga)$/i;
 
 /** Removes letter case, accents, full-width forms and the differences between kinds of space. */
 export function normalizeCell(text: string): string {

@@ -43,7 +43,6 @@ describe('a column with no field', () => {
   it.each([
     'Venmo tips',
     'Tip share',
-    'Gratuity',
     'Débit',
     'Busser',
     'Comida',

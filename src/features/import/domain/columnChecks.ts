@@ -1,14 +1,21 @@
+import { MAX_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
+
 import { hasNonZeroDigit } from './cellText';
-import { listColumnIndexes, toHeaderKey } from './columnMapping';
+import { isColumnOf, listColumnIndexes, toHeaderKey } from './columnMapping';
 import type { ColumnMapping, CsvTable } from './import.types';
 import type { ImportField } from './importFields';
+import { parseHoursCell } from './numberCells';
+import { parseIntervalsCell, parseTimeCell } from './timeCells';
 
-/** Header keys whose figures cannot change a shift's hours or tips: ratios, wages and labels. */
+/** Header keys whose figures cannot change a shift's hours or tips: ratios, wages, labels and repeats. */
 const IRRELEVANT_HEADER_PATTERNS = [
   /%|per(h|cent)|avg|average|running|ytd|(tips|propinas|pourboires|gorjetas)(por)?h(rs?|our|ora|eure)?$/,
   /hourly|wage|salai?r|sueldo|rate$|^(daily|total)?(earnings|income)$|^adjustments$|timeadjustment/,
   /^(day|week|month|year|dia|semana|mes|ano|jour|semaine|mois|annee|id|type|tipo|tags|covers)$/,
+  /^(job|employee|shift)(external)?((gu)?id|code|number)$|^location$/,
+  /^(regular|overtime|total)pay$|laborcost$|^(totalhours|paidbreaktime|breakduration|break(start|end)date)$/,
 ];
+const TIME_HEADER_PATTERN = /time|tiempo|temps|tempo|min|dur/;
 const TOTAL_HEADER_PATTERN = /tota|gross|paid|payable/;
 
 /** A column that may or may not include another, as "Tips" beside "Cash tips". */
@@ -65,11 +72,28 @@ export function findAmbiguousOvertime(
   });
 }
 
+function isIgnoredColumn(table: CsvTable, mapping: ColumnMapping, index: number): boolean {
+  const key = toHeaderKey(table.headers[index] ?? '');
+  const isIrrelevant = IRRELEVANT_HEADER_PATTERNS.some((pattern) => pattern.test(key));
+  return !mapping[index] && !isIrrelevant && hasNumbers(table, index);
+}
+
 /** Lists the headers of the columns that have figures but no field. */
 export function listIgnoredHeaders(table: CsvTable, mapping: ColumnMapping): string[] {
-  return table.headers.filter((header, index) => {
-    const key = toHeaderKey(header);
-    const isIrrelevant = IRRELEVANT_HEADER_PATTERNS.some((pattern) => pattern.test(key));
-    return header !== '' && !mapping[index] && !isIrrelevant && hasNumbers(table, index);
-  });
+  return table.headers.filter((header, index) => header && isIgnoredColumn(table, mapping, index));
+}
+
+function canBeTime(text: string): boolean {
+  const isLength = (parseHoursCell(text) ?? Infinity) <= MAX_SHIFT_MINUTES;
+  const isClockTime = /\D/.test(text) && Boolean(parseTimeCell(text) ?? parseIntervalsCell(text));
+  return isLength || isClockTime;
+}
+
+/** Returns whether a column with no field could hold hours, minutes or clock times. */
+export function hasPossibleTimeColumn(table: CsvTable, mapping: ColumnMapping): boolean {
+  return table.headers.some(
+    (header, index) =>
+      isIgnoredColumn(table, mapping, index) &&
+      (TIME_HEADER_PATTERN.test(toHeaderKey(header)) || isColumnOf(table, index, canBeTime)),
+  );
 }

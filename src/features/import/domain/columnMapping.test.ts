@@ -24,6 +24,16 @@ it.each([
   ['Date of shift,# of hours,Total paid hours', 'date,,hours'],
   ['Date,In,Out,In,Out', 'date,start,breakStart,breakEnd,end'],
   ['Date,Bar tip out,Tipout (busser),Tip out %', 'date,tipOut,tipOut,'],
+  [
+    'Date,Lunch hours,Lunch tips,Dinner hours,Dinner tips,Total tips',
+    'date,hours,tips,hours,tips,',
+  ],
+  ['Date,Lunch in,Lunch out,Dinner in,Dinner out', 'date,start,breakStart,breakEnd,end'],
+  ['Date,In,Out,Tips,In,Out,Tips', 'date,start,end,tips,start,end,tips'],
+  ['Date,Duration (h),Duration (decimal)', 'date,hours,'],
+  ['Date,Hours,Hours', 'date,hours,'],
+  ['Date,Month,Year,Hours', 'date,,,hours'],
+  ['Date,First name,Last name,Hours', 'date,worker,worker,hours'],
   ['Date,Bar tip out,Total tip out', 'date,,tipOut'],
 ])('maps %s to %s', async (headers, expectedFields) => {
   const { detectedMapping } = await readCsv(`${headers}\n2026-03-13,1`);

@@ -42,16 +42,23 @@ export function hasAnyField(mapping: ColumnMapping, fields: readonly ImportField
   return fields.some((field) => mapping.includes(field));
 }
 
+/** Returns the index of the column that dates a row. */
+export function getDateIndex(mapping: ColumnMapping): number {
+  return mapping.indexOf(mapping.includes('date') ? 'date' : 'start');
+}
+
 /** Returns whether most of a column's first cells with figures pass `isValidCell`. */
 export function isColumnOf(
   { rows }: CsvTable,
   columnIndex: number,
   isValidCell: (text: string) => boolean,
 ): boolean {
-  const texts = rows
-    .map(({ cells }) => cells[columnIndex] ?? '')
-    .filter(hasNonZeroDigit)
-    .slice(0, SAMPLE_CELL_COUNT);
+  const texts: string[] = [];
+  for (const { cells } of rows) {
+    const text = cells[columnIndex];
+    if (text && hasNonZeroDigit(text)) texts.push(text);
+    if (texts.length === SAMPLE_CELL_COUNT) break;
+  }
   return texts.filter(isValidCell).length > texts.length / 2;
 }
 

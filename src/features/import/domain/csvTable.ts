@@ -61,27 +61,37 @@ function findHeaderRow(rows: readonly CsvRow[], headerIndex: HeaderIndex): CsvRo
   return findMaxBy(candidates, ({ cells }) => getHeaderScore(cells, headerIndex));
 }
 
-/** Rejects with an `ImportFileError` when `fileText` is empty, too large or wrongly quoted. */
-export async function parseCsvTable(
-  fileText: string,
-  headerIndex: HeaderIndex,
-  options: BatchOptions,
-): Promise<CsvTable> {
-  const text = fileText.replace(/\r\n?/g, '\n');
-  const allRows = await parseCsvRows(text, {
-    ...options,
-    delimiter: detectDelimiter(text, headerIndex),
-    maxRowCount: MAX_ROW_COUNT + SAMPLE_ROW_COUNT,
-  });
+/** Splits `allRows` at their header. Throws an `ImportFileError` when they pass a limit. */
+export function createTable(allRows: readonly CsvRow[], headerIndex: HeaderIndex): CsvTable {
   const sampleRows = allRows.slice(0, SAMPLE_ROW_COUNT);
   if (sampleRows.some(({ cells }) => cells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT)) {
     throw new ImportFileError('tooManyColumns');
   }
   const headerRow = findHeaderRow(sampleRows, headerIndex);
-  const rows = headerRow ? allRows.slice(allRows.indexOf(headerRow) + 1) : allRows;
-  if (rows.length === 0) throw new ImportFileError('empty');
+  const headerRowIndex = headerRow ? allRows.indexOf(headerRow) : -1;
+  const rows = allRows.slice(headerRowIndex + 1);
   if (rows.length > MAX_ROW_COUNT) throw new ImportFileError('tooManyRows');
 
-  const columnCount = Math.max(...sampleRows.map(({ cells }) => cells.length));
-  return { headers: headerRow?.cells ?? Array<string>(columnCount).fill(''), rows };
+  const columnCount = Math.max(0, ...sampleRows.map(({ cells }) => cells.length));
+  return {
+    headers: headerRow?.cells ?? Array<string>(columnCount).fill(''),
+    titleRows: allRows.slice(0, Math.max(0, headerRowIndex)),
+    rows,
+  };
+}
+
+/** Rejects with an `ImportFileError` when `fileText` is too large or wrongly quoted. */
+export async function parseCsvTable(
+  fileText: string,
+  headerIndex: HeaderIndex,
+  options: BatchOptions,
+): Promise<CsvTable> {
+  // Papa Parse drops a byte-order mark that starts a slice, which would move its cursor.
+  const text = fileText.replace(/\r\n?/g, '\n').replaceAll(Papa.BYTE_ORDER_MARK, '');
+  const allRows = await parseCsvRows(text, {
+    ...options,
+    delimiter: detectDelimiter(text, headerIndex),
+    maxRowCount: MAX_ROW_COUNT + SAMPLE_ROW_COUNT,
+  });
+  return createTable(allRows, headerIndex);
 }

@@ -1,13 +1,25 @@
+import { groupBy } from '@/utils/collections';
+
 import { normalizeCell } from './cellText';
-import { hasAnyField, type HeaderIndex, isColumnOf, toHeaderKey } from './columnMapping';
+import {
+  assignColumn,
+  hasAnyField,
+  type HeaderIndex,
+  isColumnOf,
+  toHeaderKey,
+} from './columnMapping';
 import { containsDate, isYearlessDate } from './dateCells';
 import type { ColumnMapping, CsvTable } from './import.types';
 import { ADDITIVE_FIELDS, type ImportField, PUNCH_FIELDS, TIP_FIELDS } from './importFields';
 import { parseIntervalsCell } from './timeCells';
 
-/** Names one half of a split shift, as in "AM in" or "Début soir". */
+/** Names one part of a day, as in "AM in", "Lunch tips" or "Début soir". */
 const DAY_PART_PATTERN =
-  /\b(am|pm|morning|afternoon|evening|manana|tarde|noche|matin|midi|soir|manha|noite)\b/;
+  /\b(am|pm|morning|afternoon|evening|night|lunch|dinner|comida|cena|almoco|jantar|manana|tarde|noche|matin|midi|soir|manha|noite)\b/;
+
+const DATE_PART_FIELDS: readonly ImportField[] = ['dayOfMonth', 'month', 'year'];
+const GRATUITY_PATTERN = /^(total)?gratuit(y|ies)$/;
+const DAY_PATTERN = /^(day|dia|jour)$/;
 
 /** A header that names `field` only in a file with none of `conflictingFields`. */
 interface FallbackRule {
@@ -21,7 +33,7 @@ const FALLBACK_RULES: readonly FallbackRule[] = [
   // "Day" often holds weekdays.
   {
     field: 'date',
-    keyPattern: /^(day|dia|jour)$/,
+    keyPattern: DAY_PATTERN,
     conflictingFields: ['date'],
     isValidColumn: (table, columnIndex) =>
       isColumnOf(table, columnIndex, (text) => containsDate(text) || isYearlessDate(text)),
@@ -34,6 +46,31 @@ const FALLBACK_RULES: readonly FallbackRule[] = [
     conflictingFields: ['start', 'timeRange'],
     isValidColumn: (table, columnIndex) =>
       isColumnOf(table, columnIndex, (text) => parseIntervalsCell(text) !== undefined),
+  },
+  // Beside tips, a gratuity is the one that the restaurant adds to the bill.
+  {
+    field: 'tips',
+    keyPattern: GRATUITY_PATTERN,
+    conflictingFields: ['tips', 'cardTips', 'netTips'],
+  },
+  { field: 'gratuity', keyPattern: GRATUITY_PATTERN, conflictingFields: ['gratuity'] },
+  {
+    field: 'worker',
+    keyPattern: /^((first|last)name|surname|apellidos?|prenom|sobrenome)$/,
+    conflictingFields: [],
+  },
+  // "Bartender" can also be the amount that was tipped out to one.
+  {
+    field: 'worker',
+    keyPattern: /^(server|bartender|barista|driver|stylist|waiter|person|mesero|serveur|garcom)$/,
+    conflictingFields: ['worker'],
+    isValidColumn: (table, columnIndex) =>
+      !isColumnOf(table, columnIndex, (text) => !/[a-z]{3}/i.test(text)),
+  },
+  {
+    field: 'worker',
+    keyPattern: /^(employee|staff|worker|user)(id|number)$/,
+    conflictingFields: ['worker'],
   },
   // ServerLife's second column. Further right, "Amount" is as likely to be hours times a rate.
   {
@@ -52,23 +89,54 @@ const FALLBACK_RULES: readonly FallbackRule[] = [
   },
 ];
 
-/** Maps the columns In, Out, In, Out, and no column of any other file. */
-function mapSplitShift(headers: readonly string[], headerIndex: HeaderIndex): ColumnMapping {
-  const fields = headers.map(
-    (header) =>
-      headerIndex.get(toHeaderKey(normalizeCell(header).replace(DAY_PART_PATTERN, '')))?.field,
+interface Column {
+  field: ImportField;
+  index: number;
+  hasDayPart: boolean;
+}
+
+/** Lists the columns whose header occurs again, apart from the part of the day that it names. */
+function listRepeatedColumns(headers: readonly string[], headerIndex: HeaderIndex): Column[] {
+  const texts = headers.map((header) => normalizeCell(header.replace(/_/g, ' ')));
+  // "Lunch in" ends a break, unless a "Dinner in" makes it the start of a shift.
+  const hasDinner = texts.some((text) => /\b(dinner|cena|jantar)\b/.test(text));
+  const columns = texts.flatMap((text, index) => {
+    const isKnown = headerIndex.has(toHeaderKey(text));
+    const baseText = isKnown && !hasDinner ? text : text.replace(DAY_PART_PATTERN, '');
+    const field = headerIndex.get(toHeaderKey(baseText))?.field;
+    const name = baseText.replace(/[^a-z]/g, '');
+    return field ? [{ field, index, name, hasDayPart: baseText !== text }] : [];
+  });
+  const groups = groupBy(columns, ({ field, name }) =>
+    PUNCH_FIELDS.includes(field) ? field : name,
   );
-  const punchIndexes = fields.flatMap((field, index) =>
-    field === 'start' || field === 'end' ? [index] : [],
+  return [...groups.values()]
+    .flatMap((group) => (group.length > 1 ? group : []))
+    .sort((first, second) => first.index - second.index);
+}
+
+/** Maps In, Out, In, Out as one shift with a break, and Hours, Tips, Hours, Tips as two shifts. */
+function mapRepeatedColumns(headers: readonly string[], headerIndex: HeaderIndex): ColumnMapping {
+  const columns = listRepeatedColumns(headers, headerIndex);
+  const fields = columns.map(({ field }) => field);
+  const isSplitShift = fields.join() === 'start,end,start,end';
+  const hasTotal = headers.some(
+    (header) => headerIndex.get(toHeaderKey(header))?.field === fields[0],
   );
-  const isSplitShift = punchIndexes.map((index) => fields[index]).join() === 'start,end,start,end';
-  return headers.map((_, index) =>
-    isSplitShift ? PUNCH_FIELDS[punchIndexes.indexOf(index)] : undefined,
-  );
+  // One header that occurs twice can be the same value in two formats.
+  const isRepeatedGroup =
+    new Set(fields).size > 1 || (columns.every(({ hasDayPart }) => hasDayPart) && !hasTotal);
+
+  const mapping = Array<ImportField | undefined>(headers.length).fill(undefined);
+  if (!isRepeatedGroup) return mapping;
+  columns.forEach(({ field, index }, position) => {
+    mapping[index] = isSplitShift ? PUNCH_FIELDS[position] : field;
+  });
+  return mapping;
 }
 
 function mapKnownHeaders(headers: readonly string[], headerIndex: HeaderIndex): ColumnMapping {
-  const mapping = [...mapSplitShift(headers, headerIndex)];
+  const mapping = [...mapRepeatedColumns(headers, headerIndex)];
   const matches = headers.flatMap((header, index) => {
     const match = headerIndex.get(toHeaderKey(header));
     return match ? [{ ...match, index }] : [];
@@ -80,16 +148,34 @@ function mapKnownHeaders(headers: readonly string[], headerIndex: HeaderIndex): 
   return mapping;
 }
 
+/** Month and Year are parts of the date only beside a column of day numbers. */
+function mapDateParts(table: CsvTable, mapping: ColumnMapping): ColumnMapping {
+  const dayIndex = table.headers.findIndex(
+    (header, index) =>
+      (mapping.includes('date')
+        ? mapping[index] === 'date'
+        : DAY_PATTERN.test(toHeaderKey(header))) &&
+      isColumnOf(table, index, (text) => /^\d{1,2}$/.test(text)),
+  );
+  const hasDateParts = dayIndex >= 0 && mapping.includes('month');
+  if (hasDateParts) return assignColumn(mapping, dayIndex, 'dayOfMonth');
+  if (mapping.includes('dayOfMonth') && !mapping.includes('date')) return mapping;
+  return mapping.map((field) => (field && DATE_PART_FIELDS.includes(field) ? undefined : field));
+}
+
 export function detectColumnMapping(table: CsvTable, headerIndex: HeaderIndex): ColumnMapping {
   const keys = table.headers.map(toHeaderKey);
   const mapping = [...mapKnownHeaders(table.headers, headerIndex)];
+  const assignedIndexes = new Set<number>();
   for (const { field, keyPattern, conflictingFields, isValidColumn } of FALLBACK_RULES) {
     if (hasAnyField(mapping, conflictingFields)) continue;
     for (const [index, key] of keys.entries()) {
-      if (!keyPattern.test(key) || isValidColumn?.(table, index) === false) continue;
+      if (assignedIndexes.has(index) || !keyPattern.test(key)) continue;
+      if (isValidColumn?.(table, index) === false) continue;
       mapping[index] = field;
+      assignedIndexes.add(index);
       if (!ADDITIVE_FIELDS.includes(field)) break;
     }
   }
-  return mapping;
+  return mapDateParts(table, mapping);
 }

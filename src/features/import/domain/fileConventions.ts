@@ -1,25 +1,27 @@
 import { STANDARD_COLUMNS } from '@/features/csvExport/domain/exportColumns';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { getYear } from '@/utils/calendarDate';
+import { groupBy, sumBy } from '@/utils/collections';
 
-import { listColumnIndexes } from './columnMapping';
-import { type DateCandidate, listDateCandidates } from './dateCells';
-import type { ColumnMapping, CsvTable, DateOrder } from './import.types';
-import { CLOCK_TIME_FIELDS, IMPORT_FIELDS, type ImportField, TIP_FIELDS } from './importFields';
+import { getDateIndex, listColumnIndexes } from './columnMapping';
+import { type DateCandidate, listDateCandidates, splitDateTime } from './dateCells';
+import type { ColumnMapping, CsvRow, CsvTable, DateOrder } from './import.types';
+import { HOURS_FIELDS, IMPORT_FIELDS, type ImportField, TIP_FIELDS } from './importFields';
 import { getHundredths, parseAmountCell, parseDecimalCell } from './numberCells';
-import { parseIntervalsCell, parseTimeCell, type TimeCell } from './timeCells';
 
 const DATE_ORDERS: readonly DateOrder[] = ['monthFirst', 'dayFirst', 'yearFirst'];
 const QUARTER_HOUR_FRACTIONS = [0, 25, 50];
 const OWN_EXPORT_FIELDS = IMPORT_FIELDS.filter((field) =>
   STANDARD_COLUMNS.some((column) => column === field),
 );
-const HOURS_FIELDS: readonly ImportField[] = ['hours', 'regularHours', 'overtimeHours'];
+const HOURS_PER_DAY = 24;
+const HOURS_HEADER_PATTERN = /hour|hrs|hora|heure/i;
 const AMOUNT_FIELDS: readonly ImportField[] = [
   ...TIP_FIELDS,
   'tipOut',
   'sales',
   'serviceCharge',
+  'gratuity',
   'poolTotal',
 ];
 
@@ -32,6 +34,10 @@ export interface AmbiguousAmount {
   text: string;
   /** The amount if its separator groups thousands. */
   thousandsCents: number;
+}
+
+export function isOwnExport(mapping: ColumnMapping): boolean {
+  return OWN_EXPORT_FIELDS.every((field) => mapping.includes(field));
 }
 
 /** Lists each text that the columns of `fields` hold, once. */
@@ -107,32 +113,24 @@ export function findAmbiguousHours(table: CsvTable, mapping: ColumnMapping): str
   const texts = listDistinctCells(table, mapping, HOURS_FIELDS);
   const getFraction = (text: string): number => getHundredths(parseDecimalCell(text) ?? 0);
   const canBeMinutes = texts.map(getFraction).every((value) => value < 60 && value % 5 === 0);
-  const isOwnExport = OWN_EXPORT_FIELDS.every((field) => mapping.includes(field));
-  if (!canBeMinutes || isOwnExport) return undefined;
+  if (!canBeMinutes || isOwnExport(mapping)) return undefined;
   return texts.find((text) => !QUARTER_HOUR_FRACTIONS.includes(getFraction(text)));
 }
 
-function listTimes(text: string): TimeCell[] {
-  const time = parseTimeCell(text);
-  return time ? [time] : (parseIntervalsCell(text) ?? []).flatMap(({ start, end }) => [start, end]);
-}
-
-function hasEndBeforeStart({ rows }: CsvTable, mapping: ColumnMapping): boolean {
-  const columnIndexes = CLOCK_TIME_FIELDS.flatMap((field) => listColumnIndexes(mapping, field));
-  return rows.some(({ cells }) => {
-    const times = columnIndexes.flatMap((index) => listTimes(cells[index] ?? ''));
-    const [start, end] = [times[0], times.at(-1)];
-    return start && end && end.minuteOfDay < start.minuteOfDay;
+/** Finds a number in the Hours column that could be minutes, because its day passes 24 hours. */
+export function findAmbiguousDuration(table: CsvTable, mapping: ColumnMapping): string | undefined {
+  const hoursIndex = mapping.indexOf('hours');
+  const dateIndex = getDateIndex(mapping);
+  if (hoursIndex < 0 || isOwnExport(mapping)) return undefined;
+  const getHours = ({ cells }: CsvRow): number => parseDecimalCell(cells[hoursIndex] ?? '') ?? 0;
+  const rowsByDay = groupBy(table.rows, ({ cells }) => {
+    const text = cells[dateIndex] ?? '';
+    return splitDateTime(text.toLowerCase())?.dateText ?? text;
   });
-}
-
-/** Leading zeros alone do not decide for a file with `11:00` to `03:00`, which can be 4 hours. */
-export function detect24HourClock(table: CsvTable, mapping: ColumnMapping): boolean {
-  if (mapping.includes('utcOffset')) return true;
-  const texts = listDistinctCells(table, mapping, CLOCK_TIME_FIELDS).filter(
-    (text) => !/m\.?$/i.test(text),
-  );
-  const hasClock = (clock: TimeCell['clock']): boolean =>
-    texts.some((text) => listTimes(text).some((time) => time.clock === clock));
-  return hasClock('24Hour') || (hasClock('zeroPadded') && !hasEndBeforeStart(table, mapping));
+  rowsByDay.delete('');
+  const longDays = [...rowsByDay.values()].filter((rows) => sumBy(rows, getHours) > HOURS_PER_DAY);
+  // Under a header that names the unit, a few such days are typing errors.
+  const namesHours = HOURS_HEADER_PATTERN.test(table.headers[hoursIndex] ?? '');
+  if (namesHours && longDays.length <= Math.max(1, rowsByDay.size / 2)) return undefined;
+  return longDays[0]?.find(getHours)?.cells[hoursIndex];
 }

@@ -3,14 +3,18 @@ import type { RowErrorReason, UnreadableRow } from './import.types';
 type FileErrorReason =
   | 'readFailed'
   | 'tooLarge'
+  | 'workbookTooLarge'
   | 'tooManyRows'
   | 'tooManyColumns'
   | 'notText'
+  | 'invalidWorkbook'
   | 'unclosedQuote'
   | 'empty';
 
 /** The whole file is refused. */
 export class ImportFileError extends Error {
+  override name = 'ImportFileError';
+
   constructor(
     readonly reason: FileErrorReason,
     readonly lineNumber?: number,
@@ -21,6 +25,8 @@ export class ImportFileError extends Error {
 
 /** One row is left out. */
 export class ImportRowError extends Error {
+  override name = 'ImportRowError';
+
   constructor(
     readonly reason: RowErrorReason,
     readonly cell?: UnreadableRow['cell'],

@@ -8,12 +8,14 @@ export const SELECTABLE_FIELDS = [
   'cashTips',
   'cardTips',
   'tipOut',
+  'tipIn',
   'netTips',
   'sales',
   'notes',
   'section',
   'job',
   'role',
+  'worker',
   'timeRange',
   'regularHours',
   'overtimeHours',
@@ -22,9 +24,15 @@ export const SELECTABLE_FIELDS = [
   'breakMinutes',
   'breakStart',
   'breakEnd',
+  'breakName',
   'endDate',
+  'dayOfMonth',
+  'month',
+  'year',
   'poolShare',
   'serviceCharge',
+  'gratuity',
+  'deliveries',
   'miles',
   'kilometers',
 ] as const;
@@ -32,6 +40,12 @@ export const SELECTABLE_FIELDS = [
 /** Fields that only Shiftjar's own export has. */
 const EXPORT_ONLY_FIELDS = [
   'currency',
+  'entryKind',
+  'payoutShare',
+  'roleChanges',
+  'missedMealBreak',
+  'missedRestBreak',
+  'unsplitTips',
   'paidBreaks',
   'restDay',
   'tipOutRecipients',
@@ -48,8 +62,31 @@ const EXPORT_ONLY_FIELDS = [
 export const IMPORT_FIELDS = [...SELECTABLE_FIELDS, ...EXPORT_ONLY_FIELDS];
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
-/** Several columns can have one of these fields. Their amounts are added. */
-export const ADDITIVE_FIELDS: readonly ImportField[] = ['cashTips', 'cardTips', 'tipOut', 'sales'];
+/** Several columns can have one of these fields. Amounts are added, and names are joined. */
+export const ADDITIVE_FIELDS: readonly ImportField[] = [
+  'tips',
+  'cashTips',
+  'cardTips',
+  'tipOut',
+  'tipIn',
+  'netTips',
+  'sales',
+  'worker',
+];
+
+export const HOURS_FIELDS: readonly ImportField[] = ['hours', 'regularHours', 'overtimeHours'];
+
+/** One of these columns gives a shift its length. `end` needs `start`. */
+export const LENGTH_FIELDS: readonly ImportField[] = [
+  'end',
+  'timeRange',
+  'hours',
+  'regularHours',
+  'minutes',
+];
+
+/** These describe a whole line, so every shift on the line gets them. */
+export const LABEL_FIELDS: readonly ImportField[] = ['job', 'role', 'worker', 'section', 'notes'];
 
 /** In the order of a day. */
 export const PUNCH_FIELDS: readonly ImportField[] = ['start', 'breakStart', 'breakEnd', 'end'];
@@ -60,6 +97,7 @@ export const TIP_FIELDS: readonly ImportField[] = [
   'tips',
   'cashTips',
   'cardTips',
+  'tipIn',
   'netTips',
   'poolShare',
 ];

@@ -1,9 +1,8 @@
-import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { calculateNetTipsCents, type CurrencyAmount } from '@/features/shifts/domain/netTips';
 import type { DateRange } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
 
-import type { ShiftRow } from './import.types';
+import type { NewRow } from './planImport';
 
 interface ImportTotals {
   /** Absent when there are no rows. */
@@ -12,12 +11,12 @@ interface ImportTotals {
   netTips: CurrencyAmount[];
 }
 
-export function calculateImportTotals(rows: readonly ShiftRow[]): ImportTotals {
+export function calculateImportTotals(rows: readonly NewRow[]): ImportTotals {
   const dates = rows.map(({ values }) => values.date).sort();
   const [start, end] = [dates[0], dates.at(-1)];
   return {
     range: start && end ? { start, end } : undefined,
-    workedMinutes: sumBy(rows, ({ job, values }) => getWorkedMinutes(job, values)),
+    workedMinutes: sumBy(rows, (row) => row.workedMinutes),
     netTips: [...groupBy(rows, ({ job }) => job.currency)].map(([currency, currencyRows]) => ({
       currency,
       cents: sumBy(currencyRows, ({ values }) => calculateNetTipsCents(values)),

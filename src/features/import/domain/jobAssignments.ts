@@ -6,6 +6,7 @@ import { memoizeByKey } from '@/utils/memoize';
 
 import { normalizeCell } from './cellText';
 import type { ColumnMapping, CsvTable } from './import.types';
+import { findNamedRole } from './roleAssignments';
 
 /** Where the rows with one job name go. A file with no job column has one empty name. */
 export interface JobAssignment {
@@ -49,7 +50,9 @@ export function assignJobs(
 
   return groups.map(([key, [name = '']]) => {
     const namedJob = findNamedJob([defaultJob, ...jobs], name);
-    const isUnknown = hasSeveralNames && key !== '' && !namedJob;
+    // A time clock's Job column holds roles.
+    const isUnknown =
+      hasSeveralNames && key !== '' && !namedJob && !findNamedRole(defaultJob, name);
     const fallbackJob = isUnknown && choices.unknownJobAction !== 'merge' ? undefined : defaultJob;
     const chosenId = choices.jobIds?.get(key);
     const job =

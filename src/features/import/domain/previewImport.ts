@@ -1,164 +1,75 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { Shift } from '@/features/shifts/domain/shift.types';
-import { type BatchOptions, scaleProgress } from '@/utils/batches';
-import { addDays, type CalendarDate } from '@/utils/calendarDate';
+import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import type { ExistingShifts } from '@/features/shifts/domain/shiftValidation';
+import { type BatchOptions, completeStep, scaleProgress } from '@/utils/batches';
+import { memoizeByKey } from '@/utils/memoize';
+import { getZonedTime } from '@/utils/timeZone';
 
+import { detectClockFormat } from './clockFormat';
+import { findAmbiguousOvertime, findAmbiguousTips, listIgnoredHeaders } from './columnChecks';
+import { compareRows, type RowComparison } from './compareRows';
 import {
-  type AmbiguousTotal,
-  findAmbiguousOvertime,
-  findAmbiguousTips,
-  listIgnoredHeaders,
-} from './columnChecks';
-import { hasAnyField, isColumnOf } from './columnMapping';
-import { containsDate } from './dateCells';
-import {
-  type AmbiguousAmount,
-  type AmbiguousDate,
-  detect24HourClock,
   detectDateOrder,
   findAmbiguousAmount,
+  findAmbiguousDuration,
   findAmbiguousHours,
+  isOwnExport,
 } from './fileConventions';
 import type {
-  ColumnMapping,
   CsvTable,
   DateOrder,
   FileConventions,
-  HoursFraction,
-  SeparatorRole,
-  ShiftRow,
+  SkippedRow,
   UnreadableRow,
 } from './import.types';
-import { assignJobs, type JobAssignment, type JobChoices, toJobKey } from './jobAssignments';
+import {
+  type Ambiguities,
+  findColumnQuestion,
+  findOpenQuestion,
+  type ImportChoices,
+  type ImportQuestion,
+} from './importQuestions';
+import { assignJobs, toJobKey } from './jobAssignments';
+import { normalizeTable } from './normalizeTable';
 import { readShiftRows } from './readShiftRows';
-import { selectNewRows } from './selectNewRows';
-import { removeSummaryRows } from './summaryRows';
+import { createRoleResolver } from './roleAssignments';
+import { selectShiftLines } from './selectShiftLines';
+import { selectWorkerRows } from './selectWorkerRows';
 import { appendYears, findYearlessDate } from './yearlessDates';
-
-/** The detected columns, with the user's corrections and answers. */
-export interface ImportChoices extends JobChoices {
-  mapping: ColumnMapping;
-  /** The year of the first row, in a file whose dates have none. */
-  firstYear?: number;
-  dateOrder?: DateOrder;
-  separatorRole?: SeparatorRole;
-  hoursFraction?: HoursFraction;
-  isTipTotalConfirmed?: boolean;
-  isHoursTotalConfirmed?: boolean;
-}
 
 export interface PreviewRequest {
   table: CsvTable;
   choices: ImportChoices;
+  /** Every job on the phone, also those that can take no new shift. */
   jobs: readonly Job[];
   defaultJob: Job;
-  storedShifts: readonly Shift[];
+  /** Every month must be loaded. */
+  existingShifts: ExistingShifts;
   timeZone: string;
-  today: CalendarDate;
+  nowMs: number;
 }
 
-export interface ImportPlan {
-  newRows: ShiftRow[];
-  /** In line order. */
+/** Every line of a file, compared with `existingShifts`. */
+export interface FileComparison extends RowComparison {
+  existingShifts: ExistingShifts;
+  skippedRows: SkippedRow[];
   unreadableRows: UnreadableRow[];
-  duplicateCount: number;
-  dayOffCount: number;
   ignoredHeaders: string[];
 }
 
-/** Has either the first unanswered `question` or the `plan`. */
-export interface ImportPreview {
-  question?:
-    | 'dateColumn'
-    | 'timeColumn'
-    | 'firstYear'
-    | 'dateOrder'
-    | 'separatorRole'
-    | 'hoursFraction'
-    | 'tipTotal'
-    | 'hoursTotal'
-    | 'unknownJobs';
-  plan?: ImportPlan;
-  assignments: JobAssignment[];
-  yearlessDate?: string;
-  ambiguousDate?: AmbiguousDate;
-  ambiguousAmount?: AmbiguousAmount;
-  ambiguousHours?: string;
-  ambiguousTips?: AmbiguousTotal;
-  ambiguousOvertime?: AmbiguousTotal;
+/** Has either the first unanswered `question` or the `comparison`. */
+export interface ImportPreview extends Ambiguities {
+  question?: ImportQuestion;
+  comparison?: FileComparison;
 }
 
-function findColumnQuestion(table: CsvTable, mapping: ColumnMapping): ImportPreview['question'] {
-  const hasDates =
-    mapping.includes('date') || isColumnOf(table, mapping.indexOf('start'), containsDate);
-  if (!hasDates) return 'dateColumn';
-  const hasClockTimes = mapping.includes('start') && mapping.includes('end');
-  const hasLength = hasAnyField(mapping, ['timeRange', 'hours', 'regularHours', 'minutes']);
-  return hasClockTimes || hasLength ? undefined : 'timeColumn';
-}
-
-function findOpenQuestion(
-  preview: ImportPreview,
-  choices: ImportChoices,
-): ImportPreview['question'] {
-  if (preview.yearlessDate && !choices.firstYear) return 'firstYear';
-  if (preview.ambiguousDate && !choices.dateOrder) return 'dateOrder';
-  if (preview.ambiguousAmount && !choices.separatorRole) return 'separatorRole';
-  if (preview.ambiguousHours && !choices.hoursFraction) return 'hoursFraction';
-  if (preview.ambiguousTips && !choices.isTipTotalConfirmed) return 'tipTotal';
-  if (preview.ambiguousOvertime && !choices.isHoursTotalConfirmed) return 'hoursTotal';
-  const hasUnassignedJob = preview.assignments.some(
-    ({ key, isUnknown }) => isUnknown && !choices.jobIds?.has(key),
-  );
-  return hasUnassignedJob && !choices.unknownJobAction ? 'unknownJobs' : undefined;
-}
-
-async function createPlan(
+/** Decides what no single cell can tell, from the whole table or else from the user's answers. */
+async function inspectTable(
   request: PreviewRequest,
-  assignments: readonly JobAssignment[],
-  conventions: FileConventions,
   options: BatchOptions,
-): Promise<ImportPlan> {
-  const { table } = request;
-  const { mapping } = request.choices;
-  const jobsByKey = new Map(assignments.map(({ key, job }) => [key, job]));
-  const { shiftRows, unreadableRows, dayOffCount } = await readShiftRows(
-    table,
-    {
-      mapping,
-      conventions,
-      findJob: (jobName) => jobsByKey.get(toJobKey(jobName)),
-      timeZone: request.timeZone,
-      // A shift from a time zone further east can be dated tomorrow.
-      latestDate: addDays(request.today, 1),
-    },
-    scaleProgress(options, 0.2, 0.85),
-  );
-  const { newRows, overlappingRows } = await selectNewRows(
-    shiftRows,
-    request.storedShifts,
-    scaleProgress(options, 0.85, 1),
-  );
-  for (const { lineNumber } of overlappingRows) {
-    unreadableRows.push({ lineNumber, reason: 'overlap' });
-  }
-  unreadableRows.sort((first, second) => first.lineNumber - second.lineNumber);
-  const duplicateCount = shiftRows.length - newRows.length - overlappingRows.length;
-  const ignoredHeaders = listIgnoredHeaders(table, mapping);
-  return { newRows, unreadableRows, duplicateCount, dayOffCount, ignoredHeaders };
-}
-
-/** Calculates the result of an import without storing it. Rejects once `options.signal` is aborted. */
-export async function previewImport(
-  request: PreviewRequest,
-  options: BatchOptions = {},
-): Promise<ImportPreview> {
-  const { choices } = request;
+): Promise<{ ambiguities: Ambiguities; conventions: FileConventions; datedTable: CsvTable }> {
+  const { table, choices } = request;
   const { mapping, firstYear } = choices;
-  const columnQuestion = findColumnQuestion(request.table, mapping);
-  if (columnQuestion) return { question: columnQuestion, assignments: [] };
-
-  const table = removeSummaryRows(request.table, mapping);
   const yearlessDate = findYearlessDate(table, mapping);
 
   /** Detecting the date order needs years, and finding where the year changes needs the order. */
@@ -166,27 +77,82 @@ export async function previewImport(
     return yearlessDate && firstYear ? appendYears(table, mapping, firstYear, dateOrder) : table;
   }
 
-  const dates = await detectDateOrder(getDatedTable(), mapping, scaleProgress(options, 0, 0.2));
-  const preview: ImportPreview = {
-    assignments: assignJobs(table, mapping, request, choices),
-    yearlessDate,
-    ambiguousDate: dates.ambiguousDate,
-    ambiguousAmount: findAmbiguousAmount(table, mapping),
-    ambiguousHours: findAmbiguousHours(table, mapping),
-    ambiguousTips: findAmbiguousTips(table, mapping),
-    ambiguousOvertime: findAmbiguousOvertime(table, mapping),
-  };
-  const question = findOpenQuestion(preview, choices);
-  if (question) return { ...preview, question };
-
+  await completeStep(options, 0);
+  const dates = await detectDateOrder(getDatedTable(), mapping, scaleProgress(options, 0, 0.5));
+  await completeStep(options, 0.5);
+  const clock = await detectClockFormat(table, mapping, scaleProgress(options, 0.5, 0.9));
+  await completeStep(options, 0.9);
+  const ambiguousAmount = findAmbiguousAmount(table, mapping);
+  await completeStep(options, 1);
+  const ambiguousHours = findAmbiguousHours(table, mapping);
   const dateOrder = dates.dateOrder ?? choices.dateOrder;
-  const conventions: FileConventions = {
-    dateOrder,
-    separatorRole: choices.separatorRole ?? 'thousands',
-    hoursFraction: (preview.ambiguousHours && choices.hoursFraction) || 'decimal',
-    uses24HourClock: detect24HourClock(table, mapping),
+  return {
+    ambiguities: {
+      assignments: assignJobs(table, mapping, request, choices),
+      yearlessDate,
+      ambiguousDate: dates.ambiguousDate,
+      ambiguousDuration: findAmbiguousDuration(table, mapping),
+      ambiguousTimes: clock.ambiguousTimes,
+      ambiguousAmount,
+      ambiguousHours,
+      ambiguousTips: findAmbiguousTips(table, mapping),
+      ambiguousOvertime: findAmbiguousOvertime(table, mapping),
+    },
+    conventions: {
+      dateOrder,
+      separatorRole: choices.separatorRole ?? 'thousands',
+      hoursFraction: (ambiguousHours && choices.hoursFraction) || 'decimal',
+      clockFormat: clock.clockFormat ?? choices.clockFormat ?? '12Hour',
+      isOwnExport: isOwnExport(mapping),
+    },
+    datedTable: getDatedTable(dateOrder),
   };
-  const datedRequest = { ...request, table: getDatedTable(dateOrder) };
-  const plan = await createPlan(datedRequest, preview.assignments, conventions, options);
-  return { ...preview, plan };
+}
+
+/** Reads a file and compares it with the stored shifts. Rejects once `options.signal` is aborted. */
+export async function previewImport(
+  request: PreviewRequest,
+  options: BatchOptions = {},
+): Promise<ImportPreview> {
+  const { existingShifts, timeZone, nowMs } = request;
+  const { table, mapping } = normalizeTable(request.table, request.choices.mapping);
+  const choices = { ...request.choices, mapping };
+  const columnQuestion = findColumnQuestion(table, choices);
+  if (columnQuestion) return { question: columnQuestion, assignments: [] };
+
+  const lines = await selectShiftLines(table, mapping, scaleProgress(options, 0, 0.05));
+  const worker = selectWorkerRows(lines.rows, mapping, choices.workerName);
+  const { ambiguities, conventions, datedTable } = await inspectTable(
+    { ...request, table: { ...table, rows: worker.rows }, choices },
+    scaleProgress(options, 0.05, 0.2),
+  );
+  if (worker.workerNames.length > 1) ambiguities.workerNames = worker.workerNames;
+  const fileQuestion = findOpenQuestion(ambiguities, choices);
+  if (fileQuestion) return { ...ambiguities, question: fileQuestion };
+
+  const jobsByKey = new Map(ambiguities.assignments.map(({ key, job }) => [key, job]));
+  const findJob = memoizeByKey((jobName: string) => jobsByKey.get(toJobKey(jobName)));
+  const roles = createRoleResolver(choices.roleIds);
+  const today = getZonedTime(nowMs, timeZone).date;
+  const { shiftRows, unreadableRows, skippedRows } = await readShiftRows(
+    datedTable,
+    { mapping, conventions, findJob, roles, timeZone, nowMs, today },
+    scaleProgress(options, 0.2, 0.7),
+  );
+  ambiguities.unknownRoles = roles.listUnknownRoles();
+  const roleQuestion = findOpenQuestion(ambiguities, choices);
+  if (roleQuestion) return { ...ambiguities, question: roleQuestion };
+
+  await completeStep(options, 0.7);
+  const storedShifts = listAllShifts(existingShifts.shiftsByMonth);
+  const comparison: FileComparison = {
+    ...(await compareRows(shiftRows, storedShifts, scaleProgress(options, 0.7, 1))),
+    existingShifts,
+    skippedRows: [...lines.skippedRows, ...worker.skippedRows, ...skippedRows],
+    unreadableRows,
+    ignoredHeaders: conventions.isOwnExport
+      ? []
+      : listIgnoredHeaders(request.table, request.choices.mapping),
+  };
+  return { ...ambiguities, comparison };
 }

@@ -8,14 +8,9 @@ import { getZonedInstant, isSupportedTimeZone } from '@/utils/timeZone';
 import { containsDate, parseDateCell } from './dateCells';
 import { ImportRowError } from './importErrors';
 import type { ImportField } from './importFields';
-import type { Punches } from './readPunches';
+import type { BreakCells, Punches } from './readPunches';
 import type { RowReader } from './rowReader';
-import {
-  parseIntervalsCell,
-  parseOffsetCell,
-  type TimeCell,
-  type TimeCellInterval,
-} from './timeCells';
+import { parseOffsetCell, type TimeCell } from './timeCells';
 
 /** Reads the date in `timeField`, as in `8/21/26 4:40 PM`, or else the one in `dateField`. */
 export function readDate(
@@ -57,12 +52,8 @@ export function readClockTime(
     return instantMs >= startMs ? instantMs : getInstant(cell, addDays(date, 1));
   }
 
-  function createBreaks(intervals: readonly TimeCellInterval[], paid: boolean): Break[] {
-    return intervals.map(({ start, end }) => ({
-      startMs: getInstantFromStart(start),
-      endMs: getInstantFromStart(end),
-      paid,
-    }));
+  function toBreak({ start, end, paid }: BreakCells): Break {
+    return { startMs: getInstantFromStart(start), endMs: getInstantFromStart(end), paid };
   }
 
   const endDate = readDate(row, 'end', 'endDate');
@@ -74,10 +65,9 @@ export function readClockTime(
     throw new ImportRowError('invalidLength');
   }
 
-  const breaks = [
-    ...createBreaks(punches.unpaidBreaks, false),
-    ...createBreaks(parseIntervalsCell(row.getText('paidBreaks')) ?? [], true),
-  ].sort((first, second) => first.startMs - second.startMs);
+  const breaks = punches.breaks
+    .map(toBreak)
+    .sort((first, second) => first.startMs - second.startMs);
   const areBreaksValid = breaks.every(
     (current, index) =>
       current.startMs <= current.endMs && current.endMs <= (breaks[index + 1]?.startMs ?? endMs),

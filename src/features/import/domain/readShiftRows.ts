@@ -1,13 +1,14 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { deriveRoleId, listRoles, MAIN_ROLE_ID } from '@/features/jobs/domain/roles';
+import { findRole } from '@/features/jobs/domain/roles';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import type { ShiftValues } from '@/features/shifts/domain/shift.types';
 import { MAX_NOTES_LENGTH, MAX_SECTION_LENGTH } from '@/features/shifts/domain/shiftLimits';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
-import { type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
+import { addDays, type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
+import { MAX_CENTS } from '@/utils/money';
 import { joinParts } from '@/utils/text';
 
-import { hasNonZeroDigit, isBlankCell, normalizeCell } from './cellText';
+import { hasNonZeroDigit, isBlankCell } from './cellText';
 import { parseDateCell } from './dateCells';
 import type {
   ColumnMapping,
@@ -15,23 +16,32 @@ import type {
   CsvTable,
   FileConventions,
   ShiftRow,
+  SkippedRow,
+  SkipReason,
   UnreadableRow,
 } from './import.types';
 import { catchRowError, ImportRowError } from './importErrors';
-import { CLOCK_TIME_FIELDS } from './importFields';
+import { CLOCK_TIME_FIELDS, type ImportField } from './importFields';
 import { parseDecimalCell } from './numberCells';
 import { readDate } from './readClockTime';
-import { readShiftTime } from './readShiftTime';
-import { readTipAmounts, readTipOutDetails } from './readTips';
+import { readRoleChanges, readRoleId } from './readRoles';
+import { readStatedTime, toShiftTime } from './readShiftTime';
+import { readTips } from './readTips';
+import type { RoleResolver } from './roleAssignments';
 import { createRowReader, indexColumns, type RowReader } from './rowReader';
+
+const PAID_BREAK_FIELDS: readonly ImportField[] = ['paidBreaks', 'breakName'];
+const UNPAID_BREAK_FIELDS: readonly ImportField[] = ['unpaidBreaks', 'breakMinutes', 'breakStart'];
 
 interface RowContext {
   mapping: ColumnMapping;
   conventions: FileConventions;
   /** Returns undefined for a job name whose rows are left out. */
   findJob: (jobName: string) => Job | undefined;
+  roles: RoleResolver;
   timeZone: string;
-  latestDate: CalendarDate;
+  nowMs: number;
+  today: CalendarDate;
 }
 
 function readShiftDate(row: RowReader): CalendarDate {
@@ -44,13 +54,6 @@ function readShiftDate(row: RowReader): CalendarDate {
   return date;
 }
 
-function readRoleId(row: RowReader, job: Job): string {
-  const text = row.getText('role');
-  if (isBlankCell(text)) return MAIN_ROLE_ID;
-  const role = listRoles(job).find(({ name = '' }) => normalizeCell(name) === normalizeCell(text));
-  return role?.id ?? deriveRoleId(text);
-}
-
 function readDistance(row: RowReader): ShiftValues['distance'] {
   const miles = row.readValue('miles', parseDecimalCell, 'invalidValue');
   if (miles !== undefined) return { value: miles, unit: 'mi' };
@@ -58,81 +61,144 @@ function readDistance(row: RowReader): ShiftValues['distance'] {
   return kilometers === undefined ? undefined : { value: kilometers, unit: 'km' };
 }
 
-/** Returns undefined for a day off: a row with no hours and no tips. */
-function readShift(
-  row: RowReader,
-  job: Job,
-  context: RowContext,
-): Pick<ShiftRow, 'values' | 'hasTimesInNotes'> | undefined {
-  const date = readShiftDate(row);
-  const time = readShiftTime(row, job, date, context.timeZone);
-  const tips = readTipAmounts(row);
-  const timeTexts = CLOCK_TIME_FIELDS.map(row.getText).filter((text) => !isBlankCell(text));
-  // Several equal times, as in 0:00 to 0:00, are placeholders.
-  const hasTimes = timeTexts.length === 1 || new Set(timeTexts).size > 1;
-  const hasHours = time
-    ? time.kind === 'clock' || (time.kind === 'duration' && time.workedMinutes > 0)
-    : hasNonZeroDigit(row.getText('overtimeHours'));
-  if (!hasHours && !hasTimes && !Object.values(tips).some(Boolean)) return undefined;
-  if (!time) throw new ImportRowError('missingTime');
-  if (date > context.latestDate) throw new ImportRowError('futureDate');
+function parseCount(text: string): number | undefined {
+  const count = parseDecimalCell(text);
+  return Number.isSafeInteger(count) ? count : undefined;
+}
 
+function readServiceChargeCents(row: RowReader): number | undefined {
+  const chargeCents = row.readCents('serviceCharge');
+  const gratuityCents = row.readCents('gratuity');
+  if (gratuityCents === undefined) return chargeCents;
+  const cents = gratuityCents + (chargeCents ?? 0);
+  if (cents > MAX_CENTS) throw row.createError('invalidAmount', 'gratuity');
+  return cents;
+}
+
+/** Reads the values that depend on neither the time nor the tips. */
+function readDetails(row: RowReader, job: Job): Partial<ShiftValues> {
   const currency = row.getText('currency').toUpperCase();
   if (/^[A-Z]{3}$/.test(currency) && currency !== job.currency) {
     throw row.createError('otherCurrency', 'currency');
   }
-  const hasTimesInNotes = hasTimes && time.kind === 'duration';
-  const notes = joinParts([row.getText('notes'), hasTimesInNotes && timeTexts.join(' – ')], '\n');
-  if (notes.length > MAX_NOTES_LENGTH) throw row.createError('textTooLong', 'notes');
   const section = row.getText('section');
   if (section.length > MAX_SECTION_LENGTH) throw row.createError('textTooLong', 'section');
-
-  const values: ShiftValues = {
-    ...tips,
-    ...readTipOutDetails(row, job, tips.tipOutCents),
-    jobId: job.id,
-    roleId: readRoleId(row, job),
-    roleChanges: [],
-    date: time.kind === 'clock' ? getStartDate(time) : date,
-    time,
+  return {
     isRestDay: row.readBoolean('restDay'),
+    missedMealBreak: row.readBoolean('missedMealBreak'),
+    missedRestBreak: row.readBoolean('missedRestBreak'),
     salesCents: row.readCents('sales'),
-    serviceChargeCents: row.readCents('serviceCharge') ?? 0,
+    serviceChargeCents: readServiceChargeCents(row),
+    deliveryCount: row.readValue('deliveries', parseCount, 'invalidValue'),
     distance: readDistance(row),
-    section,
-    notes,
-    photos: [],
+    section: section || undefined,
+    notes: row.getText('notes') || undefined,
   };
-  return { values, hasTimesInNotes };
+}
+
+function readShift(row: RowReader, context: RowContext): Omit<ShiftRow, 'lineNumber'> | SkipReason {
+  const { conventions, roles, today } = context;
+  const job = context.findJob(row.getText('job'));
+  if (!job) return 'otherJob';
+  if (row.getText('entryKind')) return 'notShift';
+  const date = readShiftDate(row);
+  // An export holds only logged shifts, and one from a time zone further east can be dated tomorrow.
+  if (date > today && (!conventions.isOwnExport || date > addDays(today, 1))) return 'scheduled';
+
+  const statedTime = readStatedTime(row, date, context.timeZone);
+  const time = toShiftTime(job, statedTime);
+  const tips = readTips(row, job);
+  const details = readDetails(row, job);
+  const { cashTipsCents, cardTipsCents, tipOutCents, pool } = tips.values;
+  const hasTips = [
+    cashTipsCents,
+    cardTipsCents,
+    tipOutCents,
+    pool?.shareCents,
+    details.serviceChargeCents,
+  ].some(Boolean);
+  if (time.kind === 'unknown' && hasNonZeroDigit(row.getText('overtimeHours'))) {
+    throw new ImportRowError('missingTime');
+  }
+  if (!conventions.isOwnExport) {
+    if (time.kind === 'unknown' && !hasTips) return 'dayOff';
+    const { punchedTime } = statedTime;
+    const hasEnded = punchedTime ? punchedTime.endMs <= context.nowMs : date < today || hasTips;
+    if (!hasEnded) return 'scheduled';
+  }
+
+  const timeTexts = CLOCK_TIME_FIELDS.map(row.getText).filter((text) => !isBlankCell(text));
+  // Several equal times, as in 0:00 to 0:00, are placeholders.
+  const hasTimes = timeTexts.length === 1 || new Set(timeTexts).size > 1;
+  const hasTimesInNotes = hasTimes && time.kind === 'duration';
+  const notes = joinParts([details.notes, hasTimesInNotes && timeTexts.join(' – ')], '\n');
+  if (notes.length > MAX_NOTES_LENGTH) throw row.createError('textTooLong', 'notes');
+  const roleId = readRoleId(row, job, roles);
+  const roleChanges = readRoleChanges(row, job, time, roles);
+
+  return {
+    ...statedTime,
+    job,
+    values: {
+      ...tips.values,
+      jobId: job.id,
+      roleId: roleId ?? roles.getRoleId(job, ''),
+      roleChanges: roleChanges ?? [],
+      date: time.kind === 'clock' ? getStartDate(time) : date,
+      time,
+      isRestDay: details.isRestDay ?? false,
+      missedMealBreak: details.missedMealBreak || undefined,
+      missedRestBreak: details.missedRestBreak || undefined,
+      salesCents: details.salesCents,
+      serviceChargeCents: details.serviceChargeCents ?? 0,
+      deliveryCount: details.deliveryCount,
+      distance: details.distance,
+      section: details.section ?? '',
+      notes,
+      photos: [],
+    },
+    statedValues: {
+      ...details,
+      ...tips.statedValues,
+      // A name that is not one of the job's roles says nothing about the role of a stored shift.
+      roleId: roleId && findRole(job, roleId)?.id,
+      roleChanges,
+    },
+    tipTotal: tips.tipTotal,
+    listsBreaks: {
+      paid: PAID_BREAK_FIELDS.some(row.hasColumn),
+      unpaid: time.kind === 'clock' && UNPAID_BREAK_FIELDS.some(row.hasColumn),
+    },
+    hasTimesInNotes,
+  };
 }
 
 export async function readShiftRows(
   { headers, rows }: CsvTable,
   context: RowContext,
   options: BatchOptions,
-): Promise<{ shiftRows: ShiftRow[]; unreadableRows: UnreadableRow[]; dayOffCount: number }> {
+): Promise<{ shiftRows: ShiftRow[]; unreadableRows: UnreadableRow[]; skippedRows: SkippedRow[] }> {
   const columnIndexes = indexColumns(context.mapping);
   const shiftRows: ShiftRow[] = [];
   const unreadableRows: UnreadableRow[] = [];
-  let dayOffCount = 0;
+  const skippedRows: SkippedRow[] = [];
 
-  function appendRow({ lineNumber, cells }: CsvRow): void {
-    const row = createRowReader(cells, columnIndexes, context.conventions);
-    const job = context.findJob(row.getText('job'));
-    if (!job) return;
+  function appendRow(csvRow: CsvRow): void {
+    const { lineNumber, cells } = csvRow;
+    const row = createRowReader(csvRow, columnIndexes, context.conventions);
     const hasExtraCells = cells.slice(headers.length).some(Boolean);
     const result = hasExtraCells
       ? new ImportRowError('extraCells')
-      : catchRowError(() => readShift(row, job, context));
+      : catchRowError(() => readShift(row, context));
     if (result instanceof ImportRowError) {
       unreadableRows.push({ lineNumber, reason: result.reason, cell: result.cell });
-    } else if (result) {
-      shiftRows.push({ ...result, lineNumber, job });
+    } else if (typeof result === 'string') {
+      skippedRows.push({ lineNumber, reason: result });
     } else {
-      dayOffCount += 1;
+      shiftRows.push({ ...result, lineNumber });
     }
   }
 
   await mapBatches(rows, (batch) => batch.forEach(appendRow), options);
-  return { shiftRows, unreadableRows, dayOffCount };
+  return { shiftRows, unreadableRows, skippedRows };
 }

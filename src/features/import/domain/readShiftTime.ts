@@ -1,11 +1,11 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPunchedMinutes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
-import type { ShiftTime } from '@/features/shifts/domain/shift.types';
+import type { ClockTime, ShiftTime } from '@/features/shifts/domain/shift.types';
 import { MAX_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
-import { MINUTES_PER_DAY } from '@/utils/localTime';
 
+import type { StatedTime } from './import.types';
 import { catchRowError, ImportRowError } from './importErrors';
 import {
   parseBreakLengthCell,
@@ -14,14 +14,13 @@ import {
   parseMinutesCell,
 } from './numberCells';
 import { readClockTime, readDate } from './readClockTime';
-import { type Punches, readPunches } from './readPunches';
+import { countHalfDayMinutes, readPunches } from './readPunches';
 import type { RowReader } from './rowReader';
-import type { TimeCell, TimeCellInterval } from './timeCells';
+import { lacksDayPeriod } from './timeCells';
 
 /** Hours written with one decimal differ from the clock times by up to this much. */
 const TOLERANCE_MINUTES = 3;
 const HOURS_PER_DAY = 24;
-const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
 /** Without AM and PM, a shorter shift could also be a double that is 12 hours longer. */
 const MIN_UNAMBIGUOUS_MINUTES = 3 * 60;
 
@@ -57,70 +56,76 @@ function readBreakMinutes(row: RowReader): number {
   );
 }
 
-/** Returns the length of `interval` on a 12-hour clock: 5:00 to 1:00 is 8 hours. */
-function countHalfDayMinutes({ start, end }: TimeCellInterval): number {
-  const minutes = (end.minuteOfDay - start.minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_HALF_DAY;
-  return minutes || MINUTES_PER_HALF_DAY;
-}
-
-function lacksDayPeriod({ clock }: TimeCell): boolean {
-  return clock === 'unknown' || clock === 'zeroPadded';
-}
-
-function subtractBreaks(minutes: number, breakMinutes: number): ShiftTime {
+function subtractBreaks(minutes: number, breakMinutes: number): number {
   if (breakMinutes >= minutes) throw new ImportRowError('invalidBreak');
-  return { kind: 'duration', workedMinutes: minutes - breakMinutes };
+  return minutes - breakMinutes;
 }
 
-function calculateHalfDayDuration(punches: Punches, breakMinutes: number): ShiftTime {
-  const minutes = countHalfDayMinutes(punches);
-  if (minutes < MIN_UNAMBIGUOUS_MINUTES) throw new ImportRowError('missingDayPeriod');
-  return subtractBreaks(minutes, breakMinutes + sumBy(punches.unpaidBreaks, countHalfDayMinutes));
-}
-
-/** Gives hours alone where clock times would need a guess: AM or PM, or when a break was taken. */
-function readStartAndEnd(
-  row: RowReader,
-  date: CalendarDate,
-  timeZone: string,
-): ShiftTime | undefined {
+/** Gives `statedMinutes` where clock times would need a guess: AM or PM, or when a break was. */
+function readStartAndEnd(row: RowReader, date: CalendarDate, timeZone: string): StatedTime {
   const punches = readPunches(row);
-  if (!punches) return undefined;
+  if (!punches) return {};
 
-  const { start, end, unpaidBreaks } = punches;
-  const breakMinutes = unpaidBreaks.length > 0 ? 0 : readBreakMinutes(row);
-  if (!row.conventions.uses24HourClock && [start, end].some(lacksDayPeriod)) {
-    return calculateHalfDayDuration(punches, breakMinutes);
+  const { start, end, breaks } = punches;
+  const breakMinutes = breaks.length > 0 ? 0 : readBreakMinutes(row);
+  if (row.conventions.clockFormat === '12Hour' && [start, end].some(lacksDayPeriod)) {
+    const minutes = countHalfDayMinutes(punches);
+    if (minutes < MIN_UNAMBIGUOUS_MINUTES) throw new ImportRowError('missingDayPeriod');
+    const unpaidMinutes = sumBy(
+      breaks.filter(({ paid }) => !paid),
+      countHalfDayMinutes,
+    );
+    return { statedMinutes: subtractBreaks(minutes, breakMinutes + unpaidMinutes) };
   }
   const isPlaceholder = start.minuteOfDay === end.minuteOfDay && !readDate(row, 'end', 'endDate');
-  if (isPlaceholder) return undefined;
-  const time = readClockTime(row, date, punches, timeZone);
-  return breakMinutes > 0 ? subtractBreaks(getPunchedMinutes(time), breakMinutes) : time;
+  if (isPlaceholder) return {};
+  const punchedTime = readClockTime(row, date, punches, timeZone);
+  if (breakMinutes === 0) return { punchedTime };
+  return {
+    punchedTime,
+    statedMinutes: subtractBreaks(getPunchedMinutes(punchedTime), breakMinutes),
+  };
 }
 
-/** Hours win over clock times that disagree or are unreadable. Returns undefined with neither. */
-export function readShiftTime(
-  row: RowReader,
-  job: Job,
-  date: CalendarDate,
-  timeZone: string,
-): ShiftTime | undefined {
-  const workedMinutes = readStatedMinutes(row);
-  if (workedMinutes === undefined) return readStartAndEnd(row, date, timeZone);
-
-  const duration: ShiftTime = { kind: 'duration', workedMinutes };
-  const time = catchRowError(() => readStartAndEnd(row, date, timeZone));
-  if (time instanceof ImportRowError || !time) return duration;
-  const punchedMinutes =
-    time.kind === 'clock' ? getPunchedMinutes(time) : getWorkedMinutes(job, { time });
-  // A spreadsheet's unformatted end less start is in days: 0.25 is 6 hours.
-  const isInDays = Math.abs(punchedMinutes / HOURS_PER_DAY - workedMinutes) < 1;
-  if (isInDays && workedMinutes > 0) return time;
-  if (time.kind !== 'clock') return duration;
+/** Reads the hours and the clock times. Either may be unreadable when the other gives a length. */
+export function readStatedTime(row: RowReader, date: CalendarDate, timeZone: string): StatedTime {
+  const minutes = catchRowError(() => readStatedMinutes(row));
+  const times = catchRowError(() => readStartAndEnd(row, date, timeZone));
+  if (times instanceof ImportRowError) {
+    if (typeof minutes === 'number' && minutes > 0) return { statedMinutes: minutes };
+    throw times;
+  }
+  const { punchedTime } = times;
+  const timedMinutes = times.statedMinutes ?? (punchedTime && getPunchedMinutes(punchedTime));
+  if (minutes instanceof ImportRowError) {
+    if (timedMinutes === undefined) throw minutes;
+    return times;
+  }
+  // Other apps write 0 for hours that were not entered.
+  if (minutes === undefined || (minutes === 0 && !row.conventions.isOwnExport)) return times;
   // Shiftjar's export has exact times, and hours that the job's settings derive from them.
-  if (row.getText('utcOffset')) return time;
-  const isConsistent = [punchedMinutes, getWorkedMinutes(job, { time })].some(
-    (minutes) => Math.abs(minutes - workedMinutes) <= TOLERANCE_MINUTES,
+  if (punchedTime && row.getText('utcOffset')) return times;
+  // A spreadsheet's unformatted end less start is in days: 0.25 is 6 hours.
+  const isInDays =
+    timedMinutes !== undefined && Math.abs(timedMinutes / HOURS_PER_DAY - minutes) < 1;
+  return isInDays ? times : { punchedTime, statedMinutes: minutes };
+}
+
+/** Returns whether `minutes` is the length of `time`, as punched or as the job counts it. */
+export function hasLength(
+  job: Job,
+  time: ClockTime,
+  minutes: number,
+  toleranceMinutes = TOLERANCE_MINUTES,
+): boolean {
+  return [getPunchedMinutes(time), getWorkedMinutes(job, { time })].some(
+    (lengthMinutes) => Math.abs(lengthMinutes - minutes) <= toleranceMinutes,
   );
-  return isConsistent ? time : duration;
+}
+
+/** Hours win over clock times that disagree with them. */
+export function toShiftTime(job: Job, { punchedTime, statedMinutes }: StatedTime): ShiftTime {
+  if (statedMinutes === undefined) return punchedTime ?? { kind: 'unknown' };
+  if (punchedTime && hasLength(job, punchedTime, statedMinutes)) return punchedTime;
+  return { kind: 'duration', workedMinutes: statedMinutes };
 }

@@ -4,7 +4,7 @@ import { MAX_CENTS } from '@/utils/money';
 
 import { isBlankCell, normalizeCell } from './cellText';
 import { listColumnIndexes } from './columnMapping';
-import type { ColumnMapping, FileConventions, RowErrorReason } from './import.types';
+import type { ColumnMapping, CsvRow, FileConventions, RowErrorReason } from './import.types';
 import { ImportRowError } from './importErrors';
 import { IMPORT_FIELDS, type ImportField } from './importFields';
 import { parseAmountCell } from './numberCells';
@@ -16,6 +16,9 @@ type ColumnIndexes = ReadonlyMap<ImportField, readonly number[]>;
 /** Reads one row by field. A blank cell is undefined, and an invalid one throws `ImportRowError`. */
 export interface RowReader {
   conventions: FileConventions;
+  /** Readers of the lines below that hold only another break of this shift. */
+  breakLines: RowReader[];
+  hasColumn(field: ImportField): boolean;
   getText(field: ImportField): string;
   createError(reason: RowErrorReason, field: ImportField): ImportRowError;
   readValue<Value>(
@@ -25,7 +28,8 @@ export interface RowReader {
   ): Value | undefined;
   /** Adds the columns of `field`. Only net tips can be negative, and a tip-out has either sign. */
   readCents(field: ImportField): number | undefined;
-  readBoolean(field: ImportField): boolean;
+  /** A blank cell is false. Returns undefined only when the file has no such column. */
+  readBoolean(field: ImportField): boolean | undefined;
 }
 
 export function indexColumns(mapping: ColumnMapping): ColumnIndexes {
@@ -33,10 +37,14 @@ export function indexColumns(mapping: ColumnMapping): ColumnIndexes {
 }
 
 export function createRowReader(
-  cells: readonly string[],
+  { cells, breakLines = [] }: Pick<CsvRow, 'cells' | 'breakLines'>,
   columnIndexes: ColumnIndexes,
   conventions: FileConventions,
 ): RowReader {
+  function hasColumn(field: ImportField): boolean {
+    return columnIndexes.get(field)?.[0] !== undefined;
+  }
+
   function getText(field: ImportField): string {
     const index = columnIndexes.get(field)?.[0];
     return index === undefined ? '' : unescapeFormula(cells[index] ?? '');
@@ -58,6 +66,10 @@ export function createRowReader(
 
   return {
     conventions,
+    breakLines: breakLines.map((line) =>
+      createRowReader({ cells: line }, columnIndexes, conventions),
+    ),
+    hasColumn,
     getText,
     createError,
     readValue(field, parse, reason) {
@@ -76,6 +88,7 @@ export function createRowReader(
       if (cents > MAX_CENTS) throw createError('invalidAmount', field);
       return cents;
     },
-    readBoolean: (field) => TRUE_PATTERN.test(normalizeCell(getText(field))),
+    readBoolean: (field) =>
+      hasColumn(field) ? TRUE_PATTERN.test(normalizeCell(getText(field))) : undefined,
   };
 }

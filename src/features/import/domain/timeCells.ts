@@ -3,14 +3,17 @@ import { MINUTES_PER_DAY } from '@/utils/localTime';
 import { normalizeCell } from './cellText';
 import { splitDateTime } from './dateCells';
 
-const OFFSET_PATTERN = /(?:z|(?:utc|gmt)?([+-])(0\d|1[0-4]):?([0-5]\d))$/;
+const OFFSET_PATTERN = /(?:z|utc|gmt|(?:utc|gmt)?([+-])(1[0-4]|0?\d)(?::?([0-5]\d))?)$/;
+/** An abbreviation such as CST names several zones, so the time before it is read as local. */
+const ZONE_NAME_PATTERN =
+  / \(?(?!gmt)([a-z]{1,3}[sd]t|[ecmp]t|[cew]et|brt|art|clt|cot|pet|pht)\)?$/;
 const TIME_PATTERN =
   /^(\d{1,2}) ?([:h])? ?([0-5]\d)?(?::[0-5]\d(?:\.\d+)?)? ?(?:([ap])\.? ?(?:m\.?)?|h|hrs?)?$/;
 const NOON_PATTERN = /^(noon|mediodia|midi|meio.dia)$/;
 const MIDNIGHT_PATTERN = /^(midnight|medianoche|minuit|meia.noite)$/;
 const INTERVAL_PREFIX_PATTERN = /^(from|de|das) /;
 const LIST_SEPARATOR_PATTERN = /[|;/\n]|, | (?:and|y|et|e) /i;
-const INTERVAL_SEPARATOR_PATTERN = /–|—| to | a | as |(?<!utc)-/;
+const INTERVAL_SEPARATOR_PATTERN = /–|—| to | a | as |(?<!utc|gmt)-/;
 
 export interface TimeCell {
   minuteOfDay: number;
@@ -24,6 +27,10 @@ export interface TimeCellInterval {
   end: TimeCell;
 }
 
+export function lacksDayPeriod({ clock }: TimeCell): boolean {
+  return clock === 'unknown' || clock === 'zeroPadded';
+}
+
 /** Parses the `UTC-05:00`, `-0500` or `Z` at the end of `cell`. */
 export function parseOffsetCell(cell: string): number | undefined {
   const match = OFFSET_PATTERN.exec(cell.toLowerCase());
@@ -35,12 +42,13 @@ export function parseOffsetCell(cell: string): number | undefined {
 /** Parses `17:30`, `17h30`, `1730`, `5:30 PM` or `5p`, also after a date. */
 export function parseTimeCell(cell: string): TimeCell | undefined {
   const normalizedText = normalizeCell(cell)
+    .replace(ZONE_NAME_PATTERN, '')
     .replace(NOON_PATTERN, '12 pm')
     .replace(MIDNIGHT_PATTERN, '12 am');
   const dateTime = splitDateTime(normalizedText);
   const text = dateTime?.timeText ?? normalizedText;
   // Without a date or "UTC", the end of `09:00-13:00` is a second time.
-  const offsetMinutes = dateTime || text.includes('utc') ? parseOffsetCell(text) : undefined;
+  const offsetMinutes = dateTime || /utc|gmt/.test(text) ? parseOffsetCell(text) : undefined;
   const timeText = offsetMinutes === undefined ? text : text.replace(OFFSET_PATTERN, '').trim();
   const [, hourText, separator, minuteText = 0, dayPeriod] = TIME_PATTERN.exec(timeText) ?? [];
   if (hourText === undefined) return undefined;

@@ -9,6 +9,7 @@ import type { ColumnMapping, CsvTable, DateOrder } from './import.types';
 const DAYS_PER_LEAP_YEAR = 366;
 /** A row that is out of order by up to this much was entered late, and starts no new year. */
 const MAX_OUT_OF_ORDER_DAYS = 45;
+const MAX_LATE_ROW_COUNT = 3;
 
 /** Returns the first date of a file whose dates have no year, such as `9/23` or `07-Sep`. */
 export function findYearlessDate(table: CsvTable, mapping: ColumnMapping): string | undefined {
@@ -30,38 +31,47 @@ function listDaySteps(texts: readonly string[], dateOrder: DateOrder | undefined
   });
 }
 
+/** Returns whether the rows from `rowIndex` return to the previous date, as in 1/2, 12/31, 1/3. */
+function isLateEntry(daySteps: readonly number[], rowIndex: number, direction: number): boolean {
+  const nextSteps = daySteps.slice(rowIndex, rowIndex + MAX_LATE_ROW_COUNT + 1);
+  const daysAhead = sumBy(nextSteps, (days) => days * direction);
+  return daysAhead >= 0 && daysAhead <= MAX_OUT_OF_ORDER_DAYS;
+}
+
 /**
  * Appends `firstYear` to the first date. The year changes where a date jumps against the direction
  * of the file, which lists either its oldest or its newest shift first.
  */
 export function appendYears(
-  { headers, rows }: CsvTable,
+  table: CsvTable,
   mapping: ColumnMapping,
   firstYear: number,
   dateOrder?: DateOrder,
 ): CsvTable {
+  const { rows } = table;
   const dateIndex = mapping.indexOf('date');
   const daySteps = listDaySteps(
     rows.map(({ cells }) => cells[dateIndex] ?? ''),
     dateOrder,
   );
-  // December 31 to January 1 is -365 days, but a step forward.
+  // A step of over half a year could go either way, as December 31 to January 1 does.
   const netForwardSteps = sumBy(daySteps, (days) =>
-    Math.sign(Math.abs(days) > DAYS_PER_LEAP_YEAR / 2 ? -days : days),
+    Math.abs(days) > DAYS_PER_LEAP_YEAR / 2 ? 0 : Math.sign(days),
   );
   const direction = netForwardSteps < 0 ? -1 : 1;
   const needsYear = memoizeByKey(isYearlessDate);
   let year = firstYear;
-  const datedRows = rows.map(({ lineNumber, cells }, rowIndex) => {
+  const datedRows = rows.map((row, rowIndex) => {
     const daysAhead = (daySteps[rowIndex] ?? 0) * direction;
     if (daysAhead < -MAX_OUT_OF_ORDER_DAYS) year += direction;
-    if (daysAhead > DAYS_PER_LEAP_YEAR - MAX_OUT_OF_ORDER_DAYS) year -= direction;
+    const isNearlyOneYear = daysAhead > DAYS_PER_LEAP_YEAR - MAX_OUT_OF_ORDER_DAYS;
+    if (isNearlyOneYear && isLateEntry(daySteps, rowIndex, direction)) year -= direction;
     return {
-      lineNumber,
-      cells: cells.map((cell, index) =>
+      ...row,
+      cells: row.cells.map((cell, index) =>
         index === dateIndex && needsYear(cell) ? appendYear(cell, year) : cell,
       ),
     };
   });
-  return { headers, rows: datedRows };
+  return { ...table, rows: datedRows };
 }

@@ -17,6 +17,15 @@ const reminderSettingsSchema = z.object({
 });
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
+/** The column choices of an import, for the next file with the same headers. */
+const importLayoutSchema = z.object({
+  headersKey: z.string(),
+  /** The field of each column. Null: not imported. */
+  fields: z.array(z.string().nullable()),
+  answers: z.record(z.string(), z.boolean().optional()),
+});
+export type ImportLayout = z.infer<typeof importLayoutSchema>;
+
 export const settingsSchema = z.object({
   /** Absent: follow the phone's language. */
   language: z.enum(LANGUAGES).optional(),
@@ -29,6 +38,8 @@ export const settingsSchema = z.object({
   reminders: reminderSettingsSchema.optional(),
   reminderOfferAnswered: z.boolean().optional(),
   timerOffNoticeDismissed: z.boolean().optional(),
+  /** Latest first. */
+  importLayouts: z.array(importLayoutSchema).optional(),
   workerName: z.string().optional(),
   workerAddress: z.string().optional(),
   lastBackupAtMs: instantSchema.optional(),

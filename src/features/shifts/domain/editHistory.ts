@@ -3,7 +3,14 @@ import type { LocalTime } from '@/utils/localTime';
 import { getZonedTime } from '@/utils/timeZone';
 
 import { getMinuteOfDay, getShiftLocalTime } from './clockTime';
-import type { EditEntry, PunchKey, Shift, ShiftTime, ShiftValues } from './shift.types';
+import type {
+  EditEntry,
+  PunchKey,
+  PunchSource,
+  Shift,
+  ShiftTime,
+  ShiftValues,
+} from './shift.types';
 import { listCategorySales } from './tipOut';
 
 function serializeValue(value: unknown): string {
@@ -77,11 +84,25 @@ export function hasOriginalValues(
   );
 }
 
-/** Returns `shift` with `values`, and one more history entry for each field that differs. */
-export function applyShiftEdit(shift: Shift, values: ShiftValues, editedAtMs: number): Shift {
+/** Returns whether the user has changed `shift`. A change by an import does not count. */
+export function hasEdits({ history }: Pick<Shift, 'history'>): boolean {
+  return history.some(({ importId }) => !importId);
+}
+
+/**
+ * Returns `shift` with `values`, and one more history entry for each field that differs. `importId`
+ * identifies the import that makes the edit, if the user does not.
+ */
+export function applyShiftEdit(
+  shift: Shift,
+  values: ShiftValues,
+  editedAtMs: number,
+  importId?: string,
+): Shift {
   const editedShift = { ...shift, ...values };
   const entries: EditEntry[] = Object.entries(FIELD_SERIALIZERS)
     .map(([field, serializeField]) => ({
+      ...(importId && { importId }),
       editedAtMs,
       field,
       oldValue: serializeField(shift),
@@ -89,8 +110,12 @@ export function applyShiftEdit(shift: Shift, values: ShiftValues, editedAtMs: nu
     }))
     .filter(({ oldValue, newValue }) => oldValue !== newValue)
     .map((entry) => ({ ...entry, isCorrection: !['', '0'].includes(entry.oldValue) }));
+  const importSource: PunchSource = { kind: 'import', enteredAtMs: editedAtMs };
+  const importedFields = importId ? entries.map(({ field }) => field) : [];
   return {
     ...editedShift,
+    ...(importedFields.includes('start') && { startSource: importSource }),
+    ...(importedFields.includes('end') && { endSource: importSource }),
     updatedAtMs: entries.length > 0 ? editedAtMs : shift.updatedAtMs,
     history: [...shift.history, ...entries],
   };

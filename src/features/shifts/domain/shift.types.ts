@@ -126,6 +126,13 @@ const punchSourceSchema = z.object({
 });
 export type PunchSource = z.infer<typeof punchSourceSchema>;
 
+/** Everything that an import can change in a stored shift. */
+export const importSnapshotSchema = shiftValuesSchema.omit({ photos: true }).extend({
+  startSource: punchSourceSchema,
+  endSource: punchSourceSchema,
+  tipsEnteredAtMs: instantSchema.optional(),
+});
+
 /** A completed shift. */
 export const shiftSchema = shiftValuesSchema.extend({
   id: recordIdSchema,
@@ -140,6 +147,8 @@ export const shiftSchema = shiftValuesSchema.extend({
   answeredQuestions: z.array(z.enum(['mealBreak', 'shortBreaks', 'timeOfDay'])).optional(),
   /** Identifies the import that created the shift. */
   importId: recordIdSchema.optional(),
+  /** What the latest import that changed the shift replaced, for its undo. */
+  beforeImport: importSnapshotSchema.optional(),
   history: z.array(editEntrySchema),
 });
 export type Shift = z.infer<typeof shiftSchema>;

@@ -1,52 +1,41 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
 import { truncateCell } from '@/features/import/domain/cellText';
+import type { ImportChoices } from '@/features/import/domain/importQuestions';
 import { parseHoursAndMinutesCell, parseHoursCell } from '@/features/import/domain/numberCells';
-import type { ImportChoices, ImportPreview } from '@/features/import/domain/previewImport';
-import type { Job } from '@/features/jobs/domain/job.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { getYear } from '@/utils/calendarDate';
+import { formatIsoTime } from '@/utils/localTime';
 
 import { QuestionCard } from './QuestionCard';
-import { TotalQuestionCard } from './TotalQuestionCard';
+import type { QuestionsProps } from './questions.types';
 
 const YEAR_OPTION_COUNT = 6;
+const CLOCK_FORMATS = ['12Hour', '24Hour'] as const;
 
-interface ImportQuestionsProps {
-  preview: ImportPreview;
-  choices: ImportChoices;
-  defaultJob: Job;
-  onChange: (changes: Partial<ImportChoices>) => void;
-}
-
-/** An answered question stays on the screen, so that the answer can be changed. */
-export function ImportQuestions({
+/** Asks how the file writes its dates, times and numbers. */
+export function FormatQuestions({
   preview,
   choices,
   defaultJob,
   onChange,
-}: ImportQuestionsProps): ReactElement {
+}: QuestionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatMoney } = useFormatter();
   const currentYear = getYear(useToday());
   const years = Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => currentYear - index);
-  const { question, yearlessDate, ambiguousDate, ambiguousAmount, ambiguousHours, assignments } =
-    preview;
-  const unknownNames = assignments.filter(({ isUnknown }) => isUnknown).map(({ name }) => name);
+  const {
+    yearlessDate,
+    ambiguousDate,
+    ambiguousTimes,
+    ambiguousAmount,
+    ambiguousHours,
+    assignments,
+  } = preview;
   const { currency } = assignments[0]?.job ?? defaultJob;
 
-  if (question === 'dateColumn' || question === 'timeColumn') {
-    return (
-      <Notice
-        tone="caution"
-        title={t(`importer.questions.${question}.title`)}
-        message={t(`importer.questions.${question}.message`)}
-      />
-    );
-  }
   return (
     <>
       {yearlessDate !== undefined && (
@@ -97,34 +86,20 @@ export function ImportQuestions({
           onChange={(hoursFraction) => onChange({ hoursFraction })}
         />
       )}
-      {preview.ambiguousTips && (
-        <TotalQuestionCard
-          total={preview.ambiguousTips}
-          choiceKey="isTipTotalConfirmed"
-          choices={choices}
-          onChange={onChange}
-        />
-      )}
-      {preview.ambiguousOvertime && (
-        <TotalQuestionCard
-          total={preview.ambiguousOvertime}
-          choiceKey="isHoursTotalConfirmed"
-          choices={choices}
-          onChange={onChange}
-        />
-      )}
-      {unknownNames.length > 0 && (
-        <QuestionCard<ImportChoices['unknownJobAction']>
-          label={t('importer.questions.unknownJobs')}
-          detail={t('importer.questions.unknownJobsDetail', {
-            names: truncateCell(unknownNames.join(', ')),
+      {ambiguousTimes && (
+        <QuestionCard<ImportChoices['clockFormat']>
+          label={t('importer.questions.clockFormat', {
+            text: [ambiguousTimes.start, ambiguousTimes.end]
+              .map(({ minuteOfDay }) => formatIsoTime(minuteOfDay).replace(/^0/, ''))
+              .join('–'),
           })}
-          options={[
-            { value: 'merge', label: t('importer.questions.merge', { job: defaultJob.name }) },
-            { value: 'skip', label: t('importer.questions.skip') },
-          ]}
-          value={choices.unknownJobAction}
-          onChange={(unknownJobAction) => onChange({ unknownJobAction })}
+          options={CLOCK_FORMATS.map((value) => ({
+            value,
+            label: t(`importer.questions.${value}`),
+            detail: t(`importer.questions.${value}Detail`),
+          }))}
+          value={choices.clockFormat}
+          onChange={(clockFormat) => onChange({ clockFormat })}
         />
       )}
     </>

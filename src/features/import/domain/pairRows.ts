@@ -1,0 +1,184 @@
+import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { getOriginalValue, hasOriginalValues } from '@/features/shifts/domain/editHistory';
+import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
+import type { Shift, TimeInterval } from '@/features/shifts/domain/shift.types';
+import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftOverlap';
+import { type BatchOptions, mapBatches, scaleProgress } from '@/utils/batches';
+import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
+import { groupBy } from '@/utils/collections';
+
+import type { ShiftRow } from './import.types';
+import { listChangedColumns, mergeRow } from './mergeRow';
+import { haveSamePunches } from './mergeTime';
+
+const PUNCH_HISTORY_FIELDS = ['start', 'end'] as const;
+const AMOUNT_HISTORY_FIELDS = ['workedMinutes', 'cashTipsCents', 'cardTipsCents'] as const;
+const NEARBY_DAY_OFFSETS = [-1, 0, 1];
+
+export interface Pair {
+  row: ShiftRow;
+  shift: Shift;
+  /** Further rows that overlap `shift`, as when a time clock starts a row after each break. */
+  otherRows: ShiftRow[];
+  /** Further stored shifts that `row` overlaps. */
+  otherShifts: Shift[];
+}
+
+interface Candidate {
+  row: ShiftRow;
+  shift: Shift;
+  /** Compared item by item. The lowest pairs first. */
+  costs: number[];
+}
+
+function compareCandidates(first: Candidate, second: Candidate): number {
+  return first.costs.map((cost, index) => cost - (second.costs[index] ?? 0)).find(Boolean) ?? 0;
+}
+
+function toDayKey(jobId: string, date: CalendarDate, dayOffset = 0): string {
+  return `${jobId}/${toEpochDay(date) + dayOffset}`;
+}
+
+function isOverlapping({ punchedTime }: ShiftRow, interval: TimeInterval | undefined): boolean {
+  return Boolean(punchedTime && interval && areIntervalsOverlapping(punchedTime, interval));
+}
+
+/** Pairs each row with at most one stored shift. A row is new when none is left for it. */
+export async function pairRows(
+  rows: readonly ShiftRow[],
+  storedShifts: readonly Shift[],
+  options: BatchOptions,
+): Promise<{ pairs: Pair[]; newRows: ShiftRow[] }> {
+  const shiftsByDay = groupBy(storedShifts, ({ jobId, date }) => toDayKey(jobId, date));
+  const shiftsByOriginalDay = groupBy(
+    storedShifts.filter(({ history }) => history[0]),
+    (shift) => toDayKey(getOriginalValue(shift, 'jobId'), getOriginalValue(shift, 'date')),
+  );
+  const pairsByShift = new Map<Shift, Pair>();
+  const pairedRows = new Set<ShiftRow>();
+  const isUnpaired = (shift: Shift): boolean => !pairsByShift.has(shift);
+  const listUnpairedRows = (): ShiftRow[] => rows.filter((row) => !pairedRows.has(row));
+
+  function listDayShifts({ values }: ShiftRow, index = shiftsByDay, dayOffset = 0): Shift[] {
+    return index.get(toDayKey(values.jobId, values.date, dayOffset)) ?? [];
+  }
+
+  function listOverlappingShifts(row: ShiftRow): Shift[] {
+    if (!row.punchedTime) return [];
+    return NEARBY_DAY_OFFSETS.flatMap((dayOffset) =>
+      listDayShifts(row, shiftsByDay, dayOffset),
+    ).filter(({ time }) => time.kind === 'clock' && isOverlapping(row, time));
+  }
+
+  /** Equal times go first, then a shift that was edited from the row, then the nearest start. */
+  function listClockCandidates(row: ShiftRow): Candidate[] {
+    const { punchedTime, values } = row;
+    if (!punchedTime) return [];
+    const equalShifts = listDayShifts(row).filter(
+      ({ time }) => time.kind === 'clock' && haveSamePunches(time, punchedTime),
+    );
+    const editedShifts = listDayShifts(row, shiftsByOriginalDay).filter(
+      (shift) =>
+        values.time.kind === 'clock' && hasOriginalValues(shift, values, PUNCH_HISTORY_FIELDS),
+    );
+    return [equalShifts, editedShifts, listOverlappingShifts(row)].flatMap((shifts, rank) =>
+      shifts.map((shift) => {
+        const startMs = shift.time.kind === 'clock' ? shift.time.startMs : 0;
+        return { row, shift, costs: [rank, Math.abs(startMs - punchedTime.startMs)] };
+      }),
+    );
+  }
+
+  /** Lists the day's unpaired shifts, except those whose clock times the row's own rule out. */
+  function listUntimedMatches(row: ShiftRow, index = shiftsByDay): Shift[] {
+    return listDayShifts(row, index).filter(
+      (shift) => isUnpaired(shift) && (!row.punchedTime || shift.time.kind !== 'clock'),
+    );
+  }
+
+  /** The same hours and tips go first, then a shift edited from the row, then the closest hours. */
+  function listUntimedCandidates(row: ShiftRow): Candidate[] {
+    const { job, values } = row;
+    const shifts = new Set([
+      ...listUntimedMatches(row),
+      ...listUntimedMatches(row, shiftsByOriginalDay),
+    ]);
+    return [...shifts].map((shift) => {
+      const minutes = Math.abs(getWorkedMinutes(job, shift) - getWorkedMinutes(job, values));
+      const cents = Math.abs(calculateNetTipsCents(shift) - calculateNetTipsCents(values));
+      const isMoved = shift.date !== values.date || shift.jobId !== values.jobId;
+      const isDifferent = isMoved || minutes > 0 || cents > 0;
+      const isOrigin = hasOriginalValues(shift, values, AMOUNT_HISTORY_FIELDS);
+      const hasHours = values.time.kind !== 'unknown' && shift.time.kind !== 'unknown';
+      return {
+        row,
+        shift,
+        costs: [isDifferent, !isOrigin, isMoved, hasHours && minutes, cents].map(Number),
+      };
+    });
+  }
+
+  function addPair({ row, shift }: Pick<Pair, 'row' | 'shift'>): void {
+    if (pairedRows.has(row) || !isUnpaired(shift)) return;
+    pairedRows.add(row);
+    pairsByShift.set(shift, { row, shift, otherRows: [], otherShifts: [] });
+  }
+
+  function pairWithEqualShift(row: ShiftRow): void {
+    const shift = listUntimedMatches(row).find(
+      (stored) => listChangedColumns(row.job, stored, mergeRow(stored, row)).length === 0,
+    );
+    if (shift) addPair({ row, shift });
+  }
+
+  /** A row that also overlaps a row of the pair repeats it, so it stays unpaired. */
+  function addToOverlappingPair(row: ShiftRow): void {
+    const [pair] = listOverlappingShifts(row).flatMap((shift) => pairsByShift.get(shift) ?? []);
+    if (
+      !pair ||
+      [pair.row, ...pair.otherRows].some((other) => isOverlapping(row, other.punchedTime))
+    )
+      return;
+    pair.otherRows.push(row);
+    pairedRows.add(row);
+  }
+
+  function addOverlappingShifts(pair: Pair): void {
+    pair.otherShifts = listOverlappingShifts(pair.row).filter(isUnpaired);
+    for (const shift of pair.otherShifts) pairsByShift.set(shift, pair);
+  }
+
+  async function pairByCost(
+    listCandidates: (row: ShiftRow) => Candidate[],
+    stepOptions: BatchOptions,
+  ): Promise<void> {
+    const batches = await mapBatches(
+      listUnpairedRows(),
+      (batch) => batch.flatMap(listCandidates),
+      stepOptions,
+    );
+    batches.flat().sort(compareCandidates).forEach(addPair);
+  }
+
+  await pairByCost(listClockCandidates, scaleProgress(options, 0, 0.4));
+  await mapBatches(
+    listUnpairedRows(),
+    (batch) => batch.forEach(addToOverlappingPair),
+    scaleProgress(options, 0.4, 0.5),
+  );
+  await mapBatches(
+    [...pairsByShift.values()],
+    (batch) => batch.forEach(addOverlappingShifts),
+    scaleProgress(options, 0.5, 0.6),
+  );
+  await mapBatches(
+    listUnpairedRows(),
+    (batch) => batch.forEach(pairWithEqualShift),
+    scaleProgress(options, 0.6, 0.9),
+  );
+  await pairByCost(listUntimedCandidates, scaleProgress(options, 0.9, 1));
+
+  const pairs = [...new Set(pairsByShift.values())];
+  pairs.sort((first, second) => first.row.lineNumber - second.row.lineNumber);
+  return { pairs, newRows: listUnpairedRows() };
+}

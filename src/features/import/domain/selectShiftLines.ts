@@ -1,0 +1,120 @@
+import { type BatchOptions, mapBatches } from '@/utils/batches';
+
+import { hasNonZeroDigit, normalizeCell } from './cellText';
+import { getDateIndex } from './columnMapping';
+import type { ColumnMapping, CsvRow, CsvTable, SkippedRow, SkipReason } from './import.types';
+import { type ImportField, LABEL_FIELDS, TIP_FIELDS } from './importFields';
+import { parseAmountCell, parseHoursCell } from './numberCells';
+
+const MAX_SUMMED_ROW_COUNT = 62;
+const BREAK_LINE_FIELDS: readonly ImportField[] = [
+  ...LABEL_FIELDS,
+  'date',
+  'breakName',
+  'breakStart',
+  'breakEnd',
+  'unpaidBreaks',
+  'breakMinutes',
+];
+const PERIOD =
+  '(daily|day|week(ly)?|month(ly)?|period|grand|d[ií]a|jour|semana|semaine|m[eê]s|mois)';
+/** A whole cell such as "Subtotal:", "Weekly total" or "Total de la semaine". */
+const TOTAL_LABEL_PATTERN = new RegExp(
+  `^(sub-?|sous-|${PERIOD} )?tota(l|ls|les|is|ux)( (d[aeou]l? )?(la )?${PERIOD})? ?:?$`,
+  'i',
+);
+const SUMMARY_PATTERN =
+  /\b((sub)?tota(l|ls|les|is|ux)|sum|suma|somme|soma|average|avg|promedio|moyenne|media)\b/;
+
+/** Returns whether the tips, or else the hours, of `row` add up two or more rows just above it. */
+function isSumOfPreviousRows(
+  row: CsvRow,
+  previousRows: readonly CsvRow[],
+  mapping: ColumnMapping,
+): boolean {
+  const tipIndex = mapping.findIndex((field) => field && TIP_FIELDS.includes(field));
+  const getValue = ({ cells }: CsvRow): number | undefined =>
+    row.cells[tipIndex]
+      ? parseAmountCell(cells[tipIndex] ?? '', 'thousands')
+      : parseHoursCell(cells[mapping.indexOf('hours')] ?? '');
+  const total = getValue(row);
+  let sum = 0;
+  return previousRows
+    .slice(-MAX_SUMMED_ROW_COUNT)
+    .reverse()
+    .some((previousRow, index) => {
+      sum += getValue(previousRow) ?? 0;
+      return index > 0 && sum > 0 && sum === total;
+    });
+}
+
+/**
+ * Removes repeated headers, headings, unused template rows, and rows of totals or averages, and
+ * attaches each line that holds only a break to the row above it.
+ */
+export async function selectShiftLines(
+  { headers, titleRows, rows: allRows }: CsvTable,
+  mapping: ColumnMapping,
+  options: BatchOptions,
+): Promise<{ rows: CsvRow[]; skippedRows: SkippedRow[] }> {
+  const dateIndex = getDateIndex(mapping);
+  const lastMappedIndex = mapping.findLastIndex(Boolean);
+  const rows: CsvRow[] = [];
+  const skippedRows = titleRows.map(({ lineNumber }): SkippedRow => ({
+    lineNumber,
+    reason: 'heading',
+  }));
+
+  /** A summary to the right of the table shares its rows with shifts. */
+  function isSideSummary(cells: readonly string[], index: number): boolean {
+    return index > lastMappedIndex && (!headers[index] || Boolean(cells[index + 1]));
+  }
+
+  function isTotal(row: CsvRow): boolean {
+    const { cells } = row;
+    const dateText = cells[dateIndex] ?? '';
+    const labelIndex = cells.findIndex(
+      (cell, index) => TOTAL_LABEL_PATTERN.test(cell) && !isSideSummary(cells, index),
+    );
+    if (labelIndex >= 0) {
+      // A shift's own text, such as the note "day total", can look like a label.
+      const isShiftText =
+        hasNonZeroDigit(dateText) && LABEL_FIELDS.some((field) => field === mapping[labelIndex]);
+      return !isShiftText || isSumOfPreviousRows(row, rows, mapping);
+    }
+    if (/^\d/.test(dateText)) return false;
+    return SUMMARY_PATTERN.test(normalizeCell(dateText || (cells.find(Boolean) ?? '')));
+  }
+
+  function isBreakLine({ cells }: CsvRow): boolean {
+    const previousRow = rows.at(-1);
+    const breakText = cells[mapping.indexOf('breakStart')] || cells[mapping.indexOf('breakName')];
+    if (!previousRow || !breakText) return false;
+    const isSameDay = !cells[dateIndex] || cells[dateIndex] === previousRow.cells[dateIndex];
+    return (
+      isSameDay &&
+      mapping.every(
+        (field, index) =>
+          !field || BREAK_LINE_FIELDS.includes(field) || !hasNonZeroDigit(cells[index] ?? ''),
+      )
+    );
+  }
+
+  function findSkipReason(row: CsvRow): SkipReason | undefined {
+    const { cells } = row;
+    const isHeader = cells.every((cell, index) => cell === headers[index]);
+    if (isHeader || !cells.some(hasNonZeroDigit)) return 'heading';
+    if (isTotal(row)) return 'total';
+    return isBreakLine(row) ? 'breakLine' : undefined;
+  }
+
+  function appendRow(row: CsvRow): void {
+    const reason = findSkipReason(row);
+    if (reason) skippedRows.push({ lineNumber: row.lineNumber, reason });
+    else rows.push({ ...row, breakLines: [] });
+    if (reason === 'breakLine') rows.at(-1)?.breakLines?.push(row.cells);
+  }
+
+  await mapBatches(allRows, (batch) => batch.forEach(appendRow), options);
+  return { rows, skippedRows };
+}
