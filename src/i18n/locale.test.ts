@@ -16,6 +16,8 @@ const week = { start: '2027-03-14', end: '2027-03-20' };
 
 it.each([
   ['−$12.80', american.formatMoney(-1280, 'USD')],
+  ['¥8,242', american.formatMoney(824167, 'JPY')],
+  ['CLP 3,075.29', american.formatPreciseMoney(307529, 'CLP')],
   ['+$5.00', american.formatSignedMoney(500, 'USD')],
   ['1 234,50 €', french.formatMoney(123450, 'EUR')],
   ['1234,50', french.formatMoneyInput(123450)],

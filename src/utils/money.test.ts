@@ -1,4 +1,4 @@
-import { parseMoneyInput, roundCents } from './money';
+import { allocateMoney, parseMoneyInput, roundCents } from './money';
 
 describe('parseMoneyInput', () => {
   it.each([
@@ -36,5 +36,15 @@ describe('roundCents', () => {
     [-0.2, 0],
   ])('rounds %d to %i', (exactCents, expected) => {
     expect(roundCents(exactCents)).toBe(expected);
+  });
+});
+
+describe('allocateMoney', () => {
+  it.each([
+    ['alternates half cents', 22425, [11212.5, 11212.5], 'USD', [11213, 11212]],
+    ['gives a difference to the last part that is not 0', 301, [100, 200, 0], 'USD', [100, 201, 0]],
+    ['uses whole units of yen', 1000, [333.3, 333.3, 333.4], 'JPY', [300, 400, 300]],
+  ])('%s', (_description, totalCents, exactParts, currency, expected) => {
+    expect(allocateMoney(totalCents, exactParts, currency)).toEqual(expected);
   });
 });

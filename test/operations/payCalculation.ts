@@ -1,6 +1,6 @@
 import { calculatePay } from '@/features/pay/domain/calculatePay';
 
-const ALL_DATES = { start: '2000-01-01', end: '2039-12-31' };
+const ALL_DATES = { start: '2020-01-01', end: '2032-12-31' };
 
 export function calculateRangePay(job, shifts, range, payItems = []) {
   return calculatePay({ job, shifts, payItems, range });
@@ -15,10 +15,12 @@ export function listAmounts({ lines }) {
   return lines.map(({ kind, amountCents }) => [kind, amountCents]);
 }
 
-/** Returns the hours that the hourly lines pay at each multiplier, rounded to 4 decimals. */
+/** Returns the worked hours at each multiplier, rounded to 4 decimals. */
 export function getHoursByMultiplier({ lines }) {
   const hoursByMultiplier = {};
-  for (const { multiplier, minutes } of lines.filter(({ formula }) => formula === 'hourly')) {
+  for (const { multiplier, minutes } of lines.filter(
+    ({ formula, kind }) => formula === 'hourly' && kind !== 'paidRestDay',
+  )) {
     const key = Number(multiplier.toFixed(4));
     hoursByMultiplier[key] = (hoursByMultiplier[key] ?? 0) + minutes / 60;
   }

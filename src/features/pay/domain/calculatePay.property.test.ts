@@ -1,4 +1,5 @@
 import { buildJob } from '@test/builders/jobs';
+import { calculateRangePay } from '@test/operations/payCalculation';
 import fc from 'fast-check';
 
 import { listRuleSets } from '@/features/regions/domain/ruleSets';
@@ -9,7 +10,6 @@ import { sumBy } from '@/utils/collections';
 import { MS_PER_MINUTE, toLocalTime } from '@/utils/localTime';
 import { roundCents } from '@/utils/money';
 
-import { calculatePay } from './calculatePay';
 import { getWorkedMinutes } from './workedTime';
 
 const SEED = 20270107;
@@ -32,6 +32,18 @@ const differentialArbitrary = makeOptional(
     fc.record({ ...windowFields, kind: fc.constant('flat'), amountCents: makeInteger(0, 900) }),
     fc.record({ ...windowFields, kind: fc.constant('pct'), percent: makeInteger(0, 100) }),
   ),
+);
+
+/** At most one change, among the shifts, of the terms that decide overtime. */
+const termChangesArbitrary = fc.array(
+  fc.record({
+    effectiveFrom: makeInteger(0, 10).map((dayCount) => addDays('2026-12-27', dayCount)),
+    ruleSetId: makeOptional(fc.constantFrom('us-ca', 'us-nv', 'us-8-80')),
+    workweekStartDay: makeOptional(makeInteger(0, 6)),
+    workdayStartMinute: makeOptional(makeInteger(0, 1439)),
+    removedTerms: fc.subarray(['workdayStartMinute']),
+  }),
+  { maxLength: 1 },
 );
 
 function makeJobArbitrary(ruleSet) {
@@ -60,6 +72,7 @@ function makeJobArbitrary(ruleSet) {
       nightDifferential: differentialArbitrary,
       weekendDifferential: differentialArbitrary,
       holidayDifferential: differentialArbitrary,
+      termChanges: termChangesArbitrary,
       holidays: fc.subarray(['2027-01-01', '2027-01-03']),
       specialHolidays: fc.subarray(['2026-12-31']),
     })
@@ -113,7 +126,7 @@ const shiftsArbitrary = fc
 function evaluateFormula(line) {
   switch (line.formula) {
     case 'hourly':
-      return (line.minutes / 60) * line.rateCents * line.multiplier;
+      return (line.minutes / 60) * line.rateCents;
     case 'count':
       return line.count * line.rateCents;
     case 'difference':
@@ -146,7 +159,7 @@ describe.each(listRuleSets().map((ruleSet, index) => [ruleSet.id, ruleSet, SEED 
       results = samples.map(({ job, shifts }) => ({
         job,
         shifts,
-        pay: calculatePay(job, shifts, RANGE),
+        pay: calculateRangePay(job, shifts, RANGE),
       }));
     });
 
@@ -183,15 +196,17 @@ describe.each(listRuleSets().map((ruleSet, index) => [ruleSet.id, ruleSet, SEED 
           { seed, numRuns: 1 },
         );
 
-        expect(JSON.stringify(calculatePay(job, shuffledShifts, RANGE))).toBe(JSON.stringify(pay));
+        expect(JSON.stringify(calculateRangePay(job, shuffledShifts, RANGE))).toBe(
+          JSON.stringify(pay),
+        );
       }
     });
 
     it('has adjacent periods that add up to the whole, within rounding', () => {
       for (const { job, shifts, pay } of results) {
         const splitDate = shifts[Math.floor(shifts.length / 2)].date;
-        const first = calculatePay(job, shifts, { ...RANGE, end: splitDate });
-        const second = calculatePay(job, shifts, { ...RANGE, start: addDays(splitDate, 1) });
+        const first = calculateRangePay(job, shifts, { ...RANGE, end: splitDate });
+        const second = calculateRangePay(job, shifts, { ...RANGE, start: addDays(splitDate, 1) });
         const lineCount = pay.lines.length + first.lines.length + second.lines.length;
 
         expect(first.workedMinutes + second.workedMinutes).toBe(pay.workedMinutes);

@@ -10,6 +10,11 @@ it('returns the pay that rounding removes as a negative effect', () => {
   const shifts = [buildTimedShift(DATE, '08:54-17:06')];
 
   expect(
-    calculatePayInsights(buildJob({ roundingMinutes: 15 }), shifts, WEEK).roundingEffectCents,
+    calculatePayInsights({
+      job: buildJob({ roundingMinutes: 15 }),
+      shifts,
+      payItems: [],
+      range: WEEK,
+    }).roundingEffectCents,
   ).toBe(-400);
 });

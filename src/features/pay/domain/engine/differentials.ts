@@ -20,6 +20,10 @@ interface DifferentialPay {
   premiumPayCents: number;
 }
 
+function hasDifferentials({ terms }: Segment): boolean {
+  return Boolean(terms.nightDifferential ?? terms.weekendDifferential ?? terms.holidayDifferential);
+}
+
 function getRateCents(differential: Differential | undefined, segment: Segment): number {
   if (!differential || !isInTimeWindow(segment.minuteOfDay, differential)) return 0;
   return differential.kind === 'flat'
@@ -44,6 +48,7 @@ function getRates(context: PayContext, segment: Segment): DifferentialRates {
 
 /** Returns what the job's differentials together add to an hour of `segment`. */
 export function getDifferentialRateCents(context: PayContext, segment: Segment): number {
+  if (!hasDifferentials(segment)) return 0;
   const { nightCents, dayCents } = getRates(context, segment);
   return nightCents + dayCents;
 }
@@ -53,7 +58,7 @@ export function calculateDifferentialPay(
   segments: Segment[],
 ): DifferentialPay {
   const pay: DifferentialPay = { entries: [], premiumPayCents: 0 };
-  for (const segment of segments) {
+  for (const segment of segments.filter(hasDifferentials)) {
     const { nightCents, dayCents, dayKind } = getRates(context, segment);
     if (nightCents > 0) {
       pay.entries.push(createHourlyEntry('nightDifferential', segment, nightCents));

@@ -17,21 +17,30 @@ export interface ExtraPay {
   creditableCents: number;
 }
 
+function createUnitEntry(
+  kind: PayEntry['kind'],
+  workedShift: WorkedShift,
+  quantity: number,
+  rateCents: number,
+): PayEntry {
+  return createAmountEntry(kind, workedShift, quantity * rateCents, { quantity, rateCents });
+}
+
 function listShiftEntries(workedShift: WorkedShift): PayEntry[] {
   const { time, serviceChargeCents, deliveryCount, salesCents } = workedShift.shift;
   const { deliveryRateCents, commission } = workedShift.terms;
-  const entries: PayEntry[] = [];
-  function addEntry(kind: PayEntry['kind'], quantity = 0, rateCents = 0): void {
-    if (quantity === 0 || rateCents === 0) return;
-    entries.push(
-      createAmountEntry(kind, workedShift, quantity * rateCents, { quantity, rateCents }),
-    );
-  }
-
-  addEntry('serviceCharge', serviceChargeCents, 1);
+  const entries =
+    serviceChargeCents > 0
+      ? [createAmountEntry('serviceCharge', workedShift, serviceChargeCents)]
+      : [];
   if (time.kind === 'unknown') return entries;
-  addEntry('deliveryPay', deliveryCount, deliveryRateCents);
-  if (commission?.mode === 'added') addEntry('commission', salesCents, commission.percent / 100);
+
+  if (deliveryCount && deliveryRateCents) {
+    entries.push(createUnitEntry('deliveryPay', workedShift, deliveryCount, deliveryRateCents));
+  }
+  if (salesCents && commission?.mode === 'added' && commission.percent > 0) {
+    entries.push(createUnitEntry('commission', workedShift, salesCents, commission.percent / 100));
+  }
   return entries;
 }
 

@@ -11,6 +11,7 @@ export interface LineTotal extends LineTerms, Pick<PayEntry, 'quantity' | 'exact
 export type LineTotalsByRate = Map<number, LineTotal[]>;
 
 function areWagesEqual(first: Wage | undefined, second: Wage | undefined): boolean {
+  if (first === second) return true;
   return (
     first?.roleName === second?.roleName &&
     first?.paidRateCents === second?.paidRateCents &&

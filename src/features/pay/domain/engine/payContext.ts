@@ -31,8 +31,12 @@ export interface PayContext extends JobRules {
   getWeekRules: (workday: number) => WeekRules;
   hasFixedWorkday: boolean;
   holidaysByDay: ReadonlyMap<number, Holiday>;
-  /** The times of day at which pay can change under any of the job's terms, ascending to 1440. */
+  /** The times of day at which pay can change under any terms, ascending. Midnight is 1440. */
   boundaryMinutes: number[];
+}
+
+function dependsOnDate({ reason, weekdays, effectiveFrom }: Premium): boolean {
+  return Boolean(reason ?? weekdays ?? effectiveFrom);
 }
 
 function listBoundaryMinutes(terms: Terms, ruleSet: RuleSet): number[] {
@@ -44,9 +48,10 @@ function listBoundaryMinutes(terms: Terms, ruleSet: RuleSet): number[] {
     overtime.nightWorkday?.window,
     ...[...premiums, ...allowances].map(({ window }) => window),
   ];
-  return windows
+  const minutes = windows
     .flatMap((window) => (window ? [window.startMinute, window.endMinute] : []))
     .concat(terms.workdayStartMinute ?? []);
+  return minutes.length > 0 || premiums.some(dependsOnDate) ? [...minutes, MINUTES_PER_DAY] : [];
 }
 
 function listAllTerms(job: Job): Terms[] {
@@ -72,7 +77,6 @@ export function createPayContext(rules: JobRules): PayContext {
       listBoundaryMinutes(terms, resolveRuleSet(rules, terms)),
     ),
     ...holidays.map(({ startMinute }) => startMinute),
-    MINUTES_PER_DAY,
   ]);
   return {
     job,

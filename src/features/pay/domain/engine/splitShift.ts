@@ -5,7 +5,7 @@ import { isDayInRange } from '../workweekRange';
 import { getDifferentialRateCents } from './differentials';
 import type { PayContext } from './payContext';
 import { createAmountEntry, isNegligible, type PayEntry } from './payEntry';
-import { hasLongGap, type Segment } from './segments';
+import { hasLongGap, listSegments, type Segment } from './segments';
 import type { Workweek } from './workweeks';
 
 /** Lists the start days that have a gap of over 60 minutes between worked minutes. */
@@ -32,7 +32,7 @@ function calculatePayAboveMinimumCents(context: PayContext, segment: Segment): n
 export function listSplitShiftEntries(context: PayContext, week: Workweek): PayEntry[] {
   const { ruleSet, terms } = week.rules;
   if (!ruleSet.hasSplitShiftPremium || terms.options.includes('voluntarySplitShifts')) return [];
-  const segments = week.nearbyShifts.flatMap((workedShift) => workedShift.segments);
+  const segments = listSegments(week.nearbyShifts);
   return listSplitDates(segments).flatMap((date) => {
     const day = segments.filter((segment) => segment.shift.date === date);
     const first = day[0];

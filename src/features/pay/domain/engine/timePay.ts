@@ -28,12 +28,16 @@ export function calculateTimePay(
   segments: Segment[],
   regularRateCents: number,
 ): TimePay {
+  const hasOnlyOvertimePremiums = premiums.every(({ tiers }) => tiers && !tiers.includes(0));
   const entries: PayEntry[] = [];
   let premiumCents = 0;
   segments.forEach((segment) => {
     const { wage, mark } = segment;
     const { fullRateCents } = wage;
-    const premium = combinePremiums(premiums, getPremiumContext(context, ruleSet, segment));
+    const premium =
+      mark.tier === 0 && hasOnlyOvertimePremiums
+        ? NO_PREMIUM
+        : combinePremiums(premiums, getPremiumContext(context, ruleSet, segment));
     if (premium.multiplier === 1) {
       entries.push(createHourlyEntry(mark.kind, segment, fullRateCents, NO_PREMIUM, wage));
       return;

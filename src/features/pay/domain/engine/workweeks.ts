@@ -7,7 +7,7 @@ import { MAX_WORKDAY_DISTANCE_DAYS } from '../inputRange';
 import { calculatePayoutShares, type PayoutShares } from '../tipPayouts';
 import { type DayRange, isDayInRange } from '../workweekRange';
 import type { PayContext, WeekRules } from './payContext';
-import { compareWorkdays, type Segment, type WorkedShift } from './segments';
+import { compareWorkdays, listSegments, type Segment, type WorkedShift } from './segments';
 import { segmentShift } from './segmentShift';
 
 /** The unit of calculation: 7 workdays, or 14 under the 8/80 rule. */
@@ -60,12 +60,13 @@ export function* generateWorkweeks(
       nextShift = readShift();
     }
     const isInWeek = ({ workday }: Segment | WorkedShift): boolean => isDayInRange(workday, rules);
-    const segments = nearbyShifts.flatMap((shift) => shift.segments).filter(isInWeek);
+    const segments = listSegments(nearbyShifts).filter(isInWeek);
+    if (context.hasFixedWorkday) segments.sort(compareWorkdays);
     yield {
       rules,
       shifts: nearbyShifts.filter(isInWeek),
       nearbyShifts,
-      segments: segments.sort(compareWorkdays),
+      segments,
       previousSegments,
       payItems: payItemsByWeek.get(rules.startDay) ?? [],
       payoutShares,
