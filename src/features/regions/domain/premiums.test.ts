@@ -20,6 +20,7 @@ function calculateShiftPay(ruleSetId, day, times, flags) {
     options: flags.filter((flag) => !DAY_FLAGS.includes(flag)),
     holidays: flags.includes('holiday') ? [date] : [],
     specialHolidays: flags.includes('specialHoliday') ? [date] : [],
+    removedHolidays: [date],
   });
   return calculateAllPay(job, [
     buildTimedShift(date, times, { isRestDay: flags.includes('restDay') }),
