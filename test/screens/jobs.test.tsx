@@ -24,7 +24,7 @@ it('proposes the region of the latest job for a new one', async () => {
 
   await pressControl('Add a job');
 
-  expect(screen.getByLabelText('Overtime rules, California')).toBeOnTheScreen();
+  expect(screen.getByLabelText('City, state or country, California')).toBeOnTheScreen();
 });
 
 it('opens the job form after the trial starts on the paywall', async () => {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
+import { zodResolver } from '@/core/zodResolver';
 import { lowerMinimumInput } from '@/features/jobForm/application/roleInputs';
 import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/useJobForm';
 import type { JobPrompt } from '@/features/jobForm/application/useJobSave';

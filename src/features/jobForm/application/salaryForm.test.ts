@@ -1,3 +1,4 @@
+import { findLegalMinimum } from '@/features/regions/domain/legalMinimum';
 import { getRuleSet } from '@/features/regions/domain/ruleSets';
 
 import { salaryFormSchema } from './salaryForm';
@@ -5,8 +6,8 @@ import { salaryFormSchema } from './salaryForm';
 it.each([
   ['315.04', '8', 3938],
   ['66,00', '7:20', 900],
-])('converts %s a day of %s hours to %i cents an hour', (amountCents, minutes, expected) => {
-  expect(salaryFormSchema.parse({ unit: 'day', amountCents, minutes })).toBe(expected);
+])('converts %s a day of %s hours to %i cents an hour', (amount, hours, expected) => {
+  expect(salaryFormSchema.parse({ unit: 'day', amount, hours })).toBe(expected);
 });
 
 it.each([
@@ -15,22 +16,21 @@ it.each([
   ['co', '1750905'],
   ['pe', '1230'],
   ['do', '17701.25'],
-])(
-  'converts the monthly minimum of %s to no less than its hourly one',
-  (ruleSetId, amountCents) => {
-    const { salary, minimums } = getRuleSet(ruleSetId);
-    const values = { unit: 'month', amountCents, minutes: String(salary.monthlyHours) };
+])('converts the monthly minimum of %s to no less than its hourly one', (ruleSetId, amount) => {
+  const { salary } = getRuleSet(ruleSetId);
+  const values = { unit: 'month', amount, hours: String(salary.monthlyHours) };
 
-    expect(salaryFormSchema.parse(values)).toBeGreaterThanOrEqual(minimums[0].minWageCents);
-  },
-);
+  expect(salaryFormSchema.parse(values)).toBeGreaterThanOrEqual(
+    findLegalMinimum({ ruleSetId, options: [], tipped: false }, '2026-12-01').minWageCents,
+  );
+});
 
 it.each([
   ['day', '0'],
   ['day', '220'],
   ['month', '2200'],
-])('rejects a %s of %s hours', (unit, minutes) => {
-  const { error } = salaryFormSchema.safeParse({ unit, amountCents: '100', minutes });
+])('rejects a %s of %s hours', (unit, hours) => {
+  const { error } = salaryFormSchema.safeParse({ unit, amount: '100', hours });
 
   expect(error.issues).toMatchObject([{ message: `jobs.salary.${unit}.hoursRange` }]);
 });

@@ -1,7 +1,9 @@
-import { getPayday } from '@/features/jobs/domain/payday';
-import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import { getPayday, getSchedulePayday } from '@/features/jobs/domain/payday';
+import { getPayPeriod, getSchedulePeriod } from '@/features/jobs/domain/payPeriod';
+import { createRegionAnswers } from '@/features/regions/domain/regionAnswers';
+import { proposeRegion } from '@/features/regions/domain/regionDefaults';
 
-import { proposeJob, proposePaydayOffsetDays, proposeRegion } from './jobDefaults';
+import { createPaySchedule, proposeJob } from './jobDefaults';
 
 it.each([
   ['US', 'America/New_York', 'en', 'us', 'USD'],
@@ -23,18 +25,19 @@ it.each([
 );
 
 it.each(['us', 'gb'])('proposes the Friday after the week as the payday under %s', (ruleSetId) => {
-  const job = proposeJob('job-1', { ruleSetId, currency: 'USD' }, '2027-03-17');
+  const job = proposeJob('job-1', createRegionAnswers(ruleSetId), 'USD', '2027-03-17');
   expect(getPayday(job, getPayPeriod(job, '2027-03-17'))).toBe('2027-03-26');
 });
 
 it.each([
-  ['mx', 'semimonthly', 0],
-  ['br', 'monthly', 5],
-  ['us-ca', 'biweekly', 5],
+  ['mx', 'semimonthly', '2027-03-15'],
+  ['br', 'monthly', '2027-04-05'],
+  ['us-ca', 'biweekly', '2027-03-19'],
 ])(
-  'proposes that %s %s periods from Monday, March 1 are paid %i days after their end',
+  'proposes that %s %s periods from Monday, March 1 are paid on %s',
   (ruleSetId, payPeriod, expected) => {
-    expect(proposePaydayOffsetDays({ ruleSetId, payPeriod, periodAnchor: '2027-03-01' })).toBe(
+    const schedule = createPaySchedule({ ruleSetId, kind: payPeriod, periodAnchor: '2027-03-01' });
+    expect(getSchedulePayday(schedule, getSchedulePeriod(schedule, '2027-03-01').end)).toBe(
       expected,
     );
   },

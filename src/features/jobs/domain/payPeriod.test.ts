@@ -1,3 +1,5 @@
+import { buildJob } from '@test/builders/jobs';
+
 import { getNextPayPeriod, getPayPeriod } from './payPeriod';
 
 it.each([
@@ -9,16 +11,16 @@ it.each([
 ])(
   'finds the %s period anchored on %s that contains %s',
   (payPeriod, periodAnchor, date, start, end) => {
-    expect(getPayPeriod({ payPeriod, periodAnchor }, date)).toEqual({ start, end });
+    expect(getPayPeriod(buildJob({ payPeriod, periodAnchor }), date)).toEqual({ start, end });
   },
 );
 
 it('leaves no gap or overlap around February for monthly periods anchored on January 31', () => {
-  const schedule = { payPeriod: 'monthly', periodAnchor: '2027-01-31' };
-  const first = getPayPeriod(schedule, '2027-01-31');
-  const second = getNextPayPeriod(schedule, first);
+  const job = buildJob({ payPeriod: 'monthly', periodAnchor: '2027-01-31' });
+  const first = getPayPeriod(job, '2027-01-31');
+  const second = getNextPayPeriod(job, first);
 
-  expect([first, second, getNextPayPeriod(schedule, second)]).toEqual([
+  expect([first, second, getNextPayPeriod(job, second)]).toEqual([
     { start: '2027-01-31', end: '2027-02-27' },
     { start: '2027-02-28', end: '2027-03-30' },
     { start: '2027-03-31', end: '2027-04-29' },
