@@ -4,6 +4,8 @@ import { buildShift } from '@test/builders/shifts';
 import { readStoredJob } from '@test/storedRecords';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { StorageError } from '@/core/storage/storageErrors';
+
 const FIRST_RATE = { effectiveFrom: '2027-01-01', baseRateCents: 2000 };
 const RAISED_RATE = { effectiveFrom: '2027-03-10', baseRateCents: 2200 };
 const SERVER_RATE = { ...FIRST_RATE, role: 'Server' };
@@ -164,7 +166,7 @@ it('opens a collapsed section that has an error', async () => {
 
 it('keeps the form and shows the reason when the write fails', async () => {
   const { storage } = await openJobForm();
-  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new StorageError());
 
   await enterText('Job name', 'Harbor Bar');
   await pressControl('Save job');

@@ -8,7 +8,12 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
 import { getMinuteOfDay } from '@/features/shifts/domain/clockTime';
-import { setBreakEnd, setBreaks, setBreakStart } from '@/features/shifts/domain/clockTimeEdits';
+import {
+  moveBreak,
+  setBreakEnd,
+  setBreaks,
+  setBreakStart,
+} from '@/features/shifts/domain/clockTimeEdits';
 import { proposeBreak } from '@/features/shifts/domain/proposedTimes';
 import type { Break } from '@/features/shifts/domain/shift.types';
 import { findBreakError } from '@/features/shifts/domain/shiftValidation';
@@ -32,10 +37,17 @@ export function BreakModal({
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const [changedBreak, setChangedBreak] = useState<Break>();
+  // The proposed end of a new break follows its start.
+  const [isEndChosen, setIsEndChosen] = useState(editedBreak !== undefined);
   const shiftBreak = changedBreak ?? editedBreak ?? proposeBreak(time);
   const otherBreaks = time.breaks.filter((other) => other !== editedBreak);
   const error = findBreakError(setBreaks(time, otherBreaks), shiftBreak);
   const duration = formatDuration(countMinutesBetween(shiftBreak.startMs, shiftBreak.endMs));
+
+  function selectEnd(minuteOfDay: number): void {
+    setIsEndChosen(true);
+    setChangedBreak(setBreakEnd(time, shiftBreak, minuteOfDay));
+  }
 
   function confirmBreaks(breaks: Break[]): void {
     onChange(setBreaks(time, breaks));
@@ -68,12 +80,16 @@ export function BreakModal({
         <TimeField
           label={t('editor.break.start')}
           value={getMinuteOfDay(time, shiftBreak.startMs)}
-          onChange={(minuteOfDay) => setChangedBreak(setBreakStart(time, shiftBreak, minuteOfDay))}
+          onChange={(minuteOfDay) =>
+            setChangedBreak(
+              (isEndChosen ? setBreakStart : moveBreak)(time, shiftBreak, minuteOfDay),
+            )
+          }
         />
         <TimeField
           label={t('editor.break.end')}
           value={getMinuteOfDay(time, shiftBreak.endMs)}
-          onChange={(minuteOfDay) => setChangedBreak(setBreakEnd(time, shiftBreak, minuteOfDay))}
+          onChange={selectEnd}
         />
       </Columns>
       {error ? (

@@ -43,7 +43,10 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
   const date = useShiftFormValue(({ clockTime }) => getStartDate(clockTime));
   const role = useShiftFormValue((values) => getRoleName(job, values.roleId) ?? '');
   const time = useShiftFormValue(parseShiftTime);
-  const duration = formatter.formatDuration(getWorkedMinutes(job, { time }));
+  const missedMealBreak = useShiftFormValue((values) => values.missedMealBreak);
+  const duration =
+    time.kind !== 'unknown' &&
+    formatter.formatDuration(getWorkedMinutes(job, { time, missedMealBreak }));
   // The keyboard covers a new shift's proposed times, so the header repeats them.
   const clockTimes = savedShift ? undefined : formatClockTimes(time, formatter);
   const isCurrentYear = getYear(useToday()) === getYear(date);

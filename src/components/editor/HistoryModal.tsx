@@ -7,18 +7,32 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
-import { getHistoryLocalTime } from '@/features/shifts/domain/editHistory';
+import { getHistoryLocalTime, hasCorrections } from '@/features/shifts/domain/editHistory';
 import type { EditEntry, Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 import { groupBy } from '@/utils/collections';
 
-function EditRow({ entry, currency }: { entry: EditEntry; currency: string }): ReactElement {
+function EditRow({
+  entry,
+  jobId,
+  currency,
+}: {
+  entry: EditEntry;
+  jobId: string;
+  currency: string;
+}): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const jobs = useRecords((records) => records.jobs);
-  const { label, oldText, newText } = describeEditEntry(entry, { t, formatter, currency, jobs });
+  const { label, oldText, newText } = describeEditEntry(entry, {
+    t,
+    formatter,
+    currency,
+    jobs,
+    jobId,
+  });
   return (
     <View accessible aria-label={t('history.change', { label, oldText, newText })}>
       <AppText variant="detail" color="textMuted">
@@ -51,9 +65,12 @@ export function HistoryModal({ shift, currency, onClose }: HistoryModalProps): R
       {saves.length === 0 && <AppText color="textMuted">{t('history.noEdits')}</AppText>}
       {saves.map(([editedAtMs, entries]) => (
         <Card key={editedAtMs}>
-          <SectionLabel title={t('history.edited')} detail={formatInstant(editedAtMs)} />
+          <SectionLabel
+            title={t(hasCorrections({ history: entries }) ? 'history.edited' : 'history.added')}
+            detail={formatInstant(editedAtMs)}
+          />
           {entries.map((entry, index) => (
-            <EditRow key={index} entry={entry} currency={currency} />
+            <EditRow key={index} entry={entry} jobId={shift.jobId} currency={currency} />
           ))}
         </Card>
       ))}

@@ -10,6 +10,8 @@ import type { EditorTarget } from '@/features/shifts/application/useEditorTarget
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import { useShiftJobSelection } from '@/features/shifts/application/useShiftJobSelection';
 
+import { RoleChangeFields } from './RoleChangeFields';
+
 interface JobRoleSectionProps {
   job: Job;
   target: EditorTarget;
@@ -21,6 +23,11 @@ export function JobRoleSection({ job, target }: JobRoleSectionProps): ReactEleme
   const { updateValues } = useShiftForm();
   const roleId = useShiftFormValue((values) => values.roleId);
   const { jobs, roleIds, selectJob } = useShiftJobSelection(job, target);
+  const hasClockTimes = useShiftFormValue(({ timeKind }) => timeKind === 'clock');
+  const roleOptions = roleIds.map((value) => ({
+    value,
+    label: getRoleName(job, value) ?? t('common.mainRole'),
+  }));
 
   return (
     <>
@@ -40,13 +47,11 @@ export function JobRoleSection({ job, target }: JobRoleSectionProps): ReactEleme
           <SectionLabel title={t('common.role')} />
           <ChipGroup
             label={t('common.role')}
-            options={roleIds.map((value) => ({
-              value,
-              label: getRoleName(job, value) ?? t('common.mainRole'),
-            }))}
+            options={roleOptions}
             value={roleId}
             onChange={(value) => updateValues({ roleId: value })}
           />
+          {hasClockTimes && <RoleChangeFields roleOptions={roleOptions} />}
         </View>
       )}
     </>

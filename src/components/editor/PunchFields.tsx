@@ -27,11 +27,16 @@ export interface ClockTimeProps {
   onChange: (time: ClockTime) => void;
 }
 
-interface PunchProps extends ClockTimeProps {
+interface PunchFieldsProps extends ClockTimeProps {
+  /** Otherwise a small correction of the start may cross midnight. */
+  keepsDate: boolean;
+}
+
+interface PunchProps extends PunchFieldsProps {
   punchKey: PunchKey;
 }
 
-function PunchField({ time, punchKey, onChange }: PunchProps): ReactElement {
+function PunchField({ time, punchKey, keepsDate, onChange }: PunchProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { date, minuteOfDay } = getShiftLocalTime(time, time[punchKey]);
@@ -40,7 +45,7 @@ function PunchField({ time, punchKey, onChange }: PunchProps): ReactElement {
       label={`${t(`editor.punches.${punchKey}.label`)} · ${formatDate(date, 'monthDay')}`}
       accessibilityLabel={t(`editor.punches.${punchKey}.accessibilityLabel`)}
       value={minuteOfDay}
-      onChange={(pickedMinute) => onChange(PUNCH_SETTERS[punchKey](time, pickedMinute))}
+      onChange={(pickedMinute) => onChange(PUNCH_SETTERS[punchKey](time, pickedMinute, keepsDate))}
     />
   );
 }
@@ -63,7 +68,7 @@ function RepeatedTimeSwitch({ time, punchKey, onChange }: PunchProps): ReactElem
   );
 }
 
-export function PunchFields(props: ClockTimeProps): ReactElement {
+export function PunchFields(props: PunchFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { startMs, startOffsetMinutes } = props.time;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,17 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { StackLayout } from '@/components/layout/StackLayout';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useModalState } from '@/components/ui/useModalState';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
+import { zodResolver } from '@/core/zodResolver';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { getTerms } from '@/features/jobs/domain/terms';
-import { parseShiftTime, parseShiftValues } from '@/features/shifts/application/parseShiftForm';
+import {
+  parseShiftTime,
+  parseShiftValues,
+  parseTipAmounts,
+} from '@/features/shifts/application/parseShiftForm';
 import { saveShift } from '@/features/shifts/application/shiftActions';
 import {
   shiftFormSchema,
@@ -21,6 +26,7 @@ import {
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import { findTimeWarning } from '@/features/shifts/domain/shiftValidation';
+import { isTipOutImplausible } from '@/features/shifts/domain/tipOut';
 import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
@@ -30,6 +36,7 @@ import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { JobRoleSection } from './JobRoleSection';
 import { TimeSection } from './TimeSection';
+import { TipOutCheckModal } from './TipOutCheckModal';
 import { TipPoolRow } from './TipPoolRow';
 import { TipsSection } from './TipsSection';
 import { UnsavedShiftGuard } from './UnsavedShiftGuard';
@@ -56,11 +63,12 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
   const [isFinished, setIsFinished] = useState(false);
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const [initialSection] = useState(() => getInitialSection(target, services.clock.getNowMs()));
+  const tipOutModal = useModalState();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const timeSectionOffsetRef = useRef<number>(undefined);
-  const form = useForm<ShiftFormValues>({
+  const form = useForm<ShiftFormValues, unknown, object>({
     defaultValues: target.initialValues,
-    resolver: zodResolver(shiftFormSchema, undefined, { raw: true }),
+    resolver: zodResolver(shiftFormSchema),
     mode: 'onTouched',
   });
   const job = useJob(useWatch({ control: form.control, name: 'jobId' })) ?? target.initialJob;
@@ -76,7 +84,8 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
     if (isFirstLayout && initialSection === 'time') scrollToTimeSection();
   }
 
-  async function saveValues(values: ShiftFormValues): Promise<void> {
+  async function saveValues(): Promise<void> {
+    const values = form.getValues();
     const error = await saveShift(services, target, parseShiftValues(values));
     Keyboard.dismiss();
     if (error) {
@@ -89,8 +98,20 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
     setIsFinished(true);
   }
 
+  async function confirmOrSave(): Promise<void> {
+    const tips = parseTipAmounts(form.getValues());
+    if (isTipOutImplausible(tips) && tips.tipOutCents !== savedShift?.tipOutCents)
+      tipOutModal.open();
+    else await saveValues();
+  }
+
   function handleSave(): void {
-    if (!isFinished) void runSave(form.handleSubmit(saveValues));
+    if (!isFinished) void runSave(form.handleSubmit(confirmOrSave));
+  }
+
+  function saveAnyway(): void {
+    tipOutModal.close();
+    void runSave(saveValues);
   }
 
   return (
@@ -120,11 +141,18 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
         <SectionLabel title={t('editor.sections.more')} />
         <TipPoolRow job={job} />
         <PhotoSection target={target} isBusy={isAddingPhotos} onBusyChange={setIsAddingPhotos} />
-        <DetailFields job={job} />
+        <DetailFields key={job.id} job={job} />
         {savedShift && (
           <DeleteShiftButton shiftId={shiftId} onDeleted={() => setIsFinished(true)} />
         )}
       </StackLayout>
+      {tipOutModal.isOpen && (
+        <TipOutCheckModal
+          currency={job.currency}
+          onConfirm={saveAnyway}
+          onCancel={tipOutModal.close}
+        />
+      )}
       <UnsavedShiftGuard target={target} isFinished={isFinished} />
     </FormProvider>
   );

@@ -7,23 +7,24 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
-import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
+import { parseShiftValues } from '@/features/shifts/application/parseShiftForm';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { useShiftDateSelection } from '@/features/shifts/application/useShiftDateSelection';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
-import { getStartDate } from '@/features/shifts/domain/clockTime';
+import { createClockTime, getStartDate } from '@/features/shifts/domain/clockTime';
 import type { ClockTime } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
+import { MS_PER_MINUTE } from '@/utils/localTime';
 
 import { AddBreakButton } from './AddBreakButton';
 import { BreakRow } from './BreakRow';
 import { PunchFields } from './PunchFields';
+import { ShiftSwitches } from './ShiftSwitches';
 import { TimeNotice } from './TimeNotice';
+import { UsualBreakChip } from './UsualBreakChip';
 
 interface TimeSectionProps {
   job: Job;
@@ -34,23 +35,35 @@ export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatHoursInput } = useFormatter();
   const today = useToday();
-  const { control, updateValues } = useShiftForm();
+  const { control, getValues, updateValues } = useShiftForm();
   const time = useShiftFormValue(({ clockTime }) => clockTime);
   const hasClockTimes = useShiftFormValue(({ timeKind }) => timeKind === 'clock');
-  const isRestDay = useShiftFormValue((values) => values.isRestDay);
   const selectDate = useShiftDateSelection(job, target);
   const date = getStartDate(time);
 
   function setTime(clockTime: ClockTime): void {
-    updateValues({ clockTime });
+    updateValues({ clockTime, hours: '' });
   }
 
-  function toggleTimeKind(): void {
-    updateValues(
-      hasClockTimes
-        ? { timeKind: 'duration', hours: formatHoursInput(getWorkedMinutes(job, { time })) }
-        : { timeKind: 'clock', hours: '' },
-    );
+  /** The hours stay in the form until the times change, so that switching back restores them. */
+  function switchToHours(): void {
+    const workedMinutes = getWorkedMinutes(job, parseShiftValues(getValues()));
+    updateValues({
+      timeKind: 'duration',
+      hours: getValues('hours') || formatHoursInput(workedMinutes),
+    });
+  }
+
+  function switchToClockTimes(): void {
+    const shift = parseShiftValues(getValues());
+    const minutes = getWorkedMinutes(job, shift);
+    const keepsTimes = minutes === 0 || minutes === getWorkedMinutes(job, { ...shift, time });
+    const resizedTime = createClockTime({
+      ...time,
+      endMs: time.startMs + minutes * MS_PER_MINUTE,
+      breaks: [],
+    });
+    updateValues({ timeKind: 'clock', clockTime: keepsTimes ? time : resizedTime });
   }
 
   return (
@@ -73,29 +86,26 @@ export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
           />
         )}
       </Columns>
-      {hasClockTimes && <PunchFields time={time} onChange={setTime} />}
+      {hasClockTimes && (
+        <PunchFields keepsDate={date !== target.savedShift?.date} time={time} onChange={setTime} />
+      )}
       <TimeNotice shiftId={target.shiftId} jobId={job.id} date={date} />
       {hasClockTimes &&
         time.breaks.map((shiftBreak, index) => (
           <BreakRow key={index} time={time} shiftBreak={shiftBreak} onChange={setTime} />
         ))}
+      {hasClockTimes && !target.savedShift && time.breaks.length === 0 && (
+        <UsualBreakChip jobId={job.id} time={time} onChange={setTime} />
+      )}
       <Row wrap justify="space-between">
         {hasClockTimes && <AddBreakButton time={time} onChange={setTime} />}
         <Button
           variant="text"
           label={t(hasClockTimes ? 'editor.useHours' : 'editor.useClockTimes')}
-          onPress={toggleTimeKind}
+          onPress={hasClockTimes ? switchToHours : switchToClockTimes}
         />
       </Row>
-      {getRuleSetUsage(getJobRuleSet(job, date)).usesRestDays && (
-        <SwitchRow
-          icon="bed-outline"
-          title={t('editor.restDay.title')}
-          detail={t('editor.restDay.detail')}
-          value={isRestDay}
-          onChange={(value) => updateValues({ isRestDay: value })}
-        />
-      )}
+      <ShiftSwitches job={job} date={date} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,6 +10,7 @@ import { describeTipPool } from '@/features/shifts/application/editHistoryText';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import type { TipPool } from '@/features/shifts/domain/shift.types';
+import { hasOwnMinutes, setOwnMinutes } from '@/features/shifts/domain/tipPool';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { TipPoolModal } from './TipPoolModal';
@@ -18,12 +19,26 @@ export function TipPoolRow({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { isAllowed, runWithAccess } = useFeatureAccess('tipPool');
-  const { getValues, updateValues } = useShiftForm();
+  const { updateValues } = useShiftForm();
   const pool = useShiftFormValue((values) => values.pool);
   const modal = useModalState();
+  const shift = useShiftFormValue((values) => ({
+    time: parseShiftTime(values),
+    missedMealBreak: values.missedMealBreak,
+  }));
+  const workedMinutes = getWorkedMinutes(job, shift);
+
+  // Hours that came from the shift follow it. Those that the user typed stay.
+  const [followsShift, setFollowsShift] = useState(() => hasOwnMinutes(pool, workedMinutes));
+  const updateOwnHours = useEffectEvent(() => {
+    if (pool && followsShift && !hasOwnMinutes(pool, workedMinutes))
+      updateValues({ pool: setOwnMinutes(pool, workedMinutes) });
+  });
+  useEffect(() => updateOwnHours(), [workedMinutes]);
 
   function confirmPool(confirmedPool: TipPool | null): void {
     updateValues({ pool: confirmedPool });
+    setFollowsShift(hasOwnMinutes(confirmedPool, workedMinutes));
     modal.close();
   }
 
@@ -40,7 +55,7 @@ export function TipPoolRow({ job }: { job: Job }): ReactElement {
         <TipPoolModal
           job={job}
           pool={pool}
-          workedMinutes={getWorkedMinutes(job, { time: parseShiftTime(getValues()) })}
+          workedMinutes={workedMinutes}
           onConfirm={confirmPool}
           onClose={modal.close}
         />

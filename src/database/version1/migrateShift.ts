@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { deriveRoleId } from '@/features/jobs/domain/roles';
+import { isCorrection } from '@/features/shifts/domain/corrections';
 import type { EditEntry, PunchSource } from '@/features/shifts/domain/shift.types';
 import { parseJson } from '@/utils/json';
 
@@ -35,22 +36,13 @@ type Version1Shift = z.infer<typeof shiftSchema>;
 const punchValueSchema = z.object({ instantMs: z.number() });
 
 const TIP_FIELDS = ['cashTipsCents', 'cardTipsCents', 'pool'];
-/** A shift has a value for each of these from its creation. */
-const ALWAYS_ENTERED_FIELDS = ['jobId', 'role', 'date', 'start', 'end', 'workedMinutes', 'breaks'];
-const UNSET_VALUES = ['', '0', 'false'];
-
-function isCorrection({ field, oldValue, newValue }: Version1Entry): boolean {
-  if (field === 'photos') return !newValue.startsWith(oldValue.slice(0, -1));
-  if (field === 'categorySales') return oldValue.includes('"salesCents"');
-  return ALWAYS_ENTERED_FIELDS.includes(field) || !UNSET_VALUES.includes(oldValue);
-}
-
 function migrateEntry(entry: Version1Entry): EditEntry {
   const migratedEntry = { ...entry, isCorrection: isCorrection(entry) };
   if (entry.field !== 'role') return migratedEntry;
   return {
     ...migratedEntry,
     field: 'roleId',
+    isCorrection: true,
     oldValue: deriveRoleId(entry.oldValue || undefined),
     newValue: deriveRoleId(entry.newValue || undefined),
   };

@@ -1,3 +1,4 @@
+import { hasEdits } from '@/features/shifts/domain/editHistory';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { getMonthShifts, type ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { getMonth } from '@/utils/calendarDate';
@@ -27,7 +28,7 @@ export function findShiftWithoutTips(
   shiftsByMonth: ShiftsByMonth,
 ): Shift | undefined {
   return getMonthShifts(shiftsByMonth, getMonth(notice.date)).find(
-    (shift) => shift.id === notice.shiftId && shift.history.length === 0,
+    (shift) => shift.id === notice.shiftId && !hasEdits(shift),
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ExportColumn } from '@/features/csvExport/domain/exportColumns';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { createShift } from '@/features/shifts/domain/createShift';
-import { isDayTooLong } from '@/features/shifts/domain/dayLength';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import { getMonthShifts, type ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
@@ -30,6 +29,8 @@ const ROW_ERROR_REASONS: Record<ShiftTimeError, RowErrorReason> = {
   runningOverlap: 'runningOverlap',
   breakOutsideShift: 'invalidBreak',
   breakOverlap: 'invalidBreak',
+  dayTooLong: 'dayTooLong',
+  roleChangeOutsideShift: 'invalidRoleChange',
 };
 
 export interface PlanRequest {
@@ -105,8 +106,7 @@ export async function planImport(
       { shiftsByMonth, runningShift: existingShifts.runningShift },
       shift,
     );
-    if (error) return ROW_ERROR_REASONS[error];
-    return isDayTooLong(shiftsByMonth, shift) ? 'dayTooLong' : undefined;
+    return error && ROW_ERROR_REASONS[error];
   }
 
   /** A stored shift that breaks a rule still accepts the file's amounts. */

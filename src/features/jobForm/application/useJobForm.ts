@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ParseKeys } from 'i18next';
 import { useState } from 'react';
 import {
@@ -11,6 +10,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 
+import { zodResolver } from '@/core/zodResolver';
 import { useJob } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { MAIN_ROLE_ID } from '@/features/jobs/domain/roles';

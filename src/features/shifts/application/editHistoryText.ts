@@ -13,6 +13,8 @@ import { type EditField, isEditField } from '../domain/editHistory';
 import { type EditEntry, shiftSchema, type TipPool, tipPoolSchema } from '../domain/shift.types';
 
 interface EditTextContext extends MoneyTextContext {
+  /** The shift's job. A role id is looked up there first, because two jobs can share one. */
+  jobId: string;
   jobs: readonly Pick<Job, 'id' | 'name' | 'roles'>[];
 }
 
@@ -83,13 +85,47 @@ export function describeTipPool(
   });
 }
 
+const formatBoolean = createJsonFormatter(z.boolean(), (value, { t }) =>
+  t(value ? 'history.yes' : 'history.no'),
+);
+
+function formatRole(roleId: string, { t, jobs, jobId }: EditTextContext): string {
+  const roleJobs = jobs.filter((job) => findRole(job, roleId));
+  return (
+    getRoleName(roleJobs.find(({ id }) => id === jobId) ?? roleJobs[0], roleId) ??
+    t('common.mainRole')
+  );
+}
+
+const photoIdsSchema = z.array(z.string());
+
+/** The counts alone would hide a replaced photo. */
+function describeRemovedPhotos(
+  { oldValue, newValue }: EditEntry,
+  { t }: EditTextContext,
+): string | undefined {
+  const oldIds = parseJson(oldValue, photoIdsSchema) ?? [];
+  const newIds = parseJson(newValue, photoIdsSchema) ?? [];
+  const count = oldIds.filter((id) => !newIds.includes(id)).length;
+  const hasNewPhoto = newIds.some((id) => !oldIds.includes(id));
+  return count > 0 && hasNewPhoto ? t('history.replacedPhotoCount', { count }) : undefined;
+}
+
 const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
   jobId: (jobId, { t, jobs }) => jobs.find(({ id }) => id === jobId)?.name ?? t('history.otherJob'),
-  roleId: (roleId, { t, jobs }) =>
-    getRoleName(
-      jobs.find((job) => findRole(job, roleId)),
-      roleId,
-    ) ?? t('common.mainRole'),
+  roleId: formatRole,
+  roleChanges: createJsonFormatter(
+    z.array(z.object({ startMinute: minuteOfDaySchema, roleId: z.string() })),
+    (changes, context) =>
+      changes
+        .map(({ startMinute, roleId }) =>
+          context.t('editor.roleChange.summary', {
+            role: formatRole(roleId, context),
+            time: context.formatter.formatTime(startMinute),
+          }),
+        )
+        .join(', '),
+  ),
   date: (date, { formatter }) =>
     calendarDateSchema.safeParse(date).success
       ? formatter.formatDate(date, 'monthDayYear')
@@ -100,9 +136,10 @@ const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
     formatter.formatDuration(minutes),
   ),
   breaks: formatBreaks,
-  isRestDay: createJsonFormatter(z.boolean(), (isRestDay, { t }) =>
-    t(isRestDay ? 'history.yes' : 'history.no'),
-  ),
+  isRestDay: formatBoolean,
+  missedMealBreak: formatBoolean,
+  missedRestBreak: formatBoolean,
+  deliveryCount: formatText,
   cashTipsCents: formatCents,
   cardTipsCents: formatCents,
   salesCents: formatCents,
@@ -116,7 +153,7 @@ const VALUE_FORMATTERS: Record<EditField, ValueFormatter> = {
   ),
   section: formatText,
   notes: formatText,
-  photos: createJsonFormatter(z.array(z.string()), (photoIds, { t }) =>
+  photos: createJsonFormatter(photoIdsSchema, (photoIds, { t }) =>
     t('history.photoCount', { count: photoIds.length }),
   ),
 };
@@ -128,13 +165,14 @@ function formatStoredValue(field: string, storedValue: string, context: EditText
 }
 
 /** Returns plain text in the user's language and formats. It may contain text that the user typed. */
-export function describeEditEntry(
-  { field, oldValue, newValue }: EditEntry,
-  context: EditTextContext,
-): EditText {
+export function describeEditEntry(entry: EditEntry, context: EditTextContext): EditText {
+  const { field, oldValue, newValue } = entry;
   return {
     label: context.t(isEditField(field) ? `history.fields.${field}` : 'history.otherField'),
     oldText: formatStoredValue(field, oldValue, context),
-    newText: formatStoredValue(field, newValue, context),
+    newText: joinParts([
+      formatStoredValue(field, newValue, context),
+      field === 'photos' && describeRemovedPhotos(entry, context),
+    ]),
   };
 }

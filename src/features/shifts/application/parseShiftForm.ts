@@ -1,10 +1,11 @@
 import { optionalDecimalInput, optionalMoneyInput } from '@/core/inputSchemas';
 
 import { getStartDate } from '../domain/clockTime';
+import { getShiftInstant } from '../domain/clockTimeEdits';
 import type { TipAmounts } from '../domain/netTips';
-import type { ShiftTime, ShiftValues } from '../domain/shift.types';
+import type { RoleChange, ShiftTime, ShiftValues } from '../domain/shift.types';
 import { calculateTipOut, type TipOutBasis } from '../domain/tipOut';
-import { type ShiftFormValues, workedHoursInput } from './shiftFormSchema';
+import { deliveriesInput, type ShiftFormValues, workedHoursInput } from './shiftFormSchema';
 
 // Invalid text counts as empty in this module, so that totals can follow a form while it is typed.
 
@@ -17,6 +18,7 @@ function parseTipOutBasis(values: ShiftFormValues): TipOutBasis {
     cashTipsCents: parseOptionalCents(values.cashTips) ?? 0,
     cardTipsCents: parseOptionalCents(values.cardTips) ?? 0,
     salesCents: parseOptionalCents(values.sales),
+    pool: values.pool ?? undefined,
     categorySales: values.categorySales.map(({ category, sales }) => ({
       category,
       salesCents: parseOptionalCents(sales),
@@ -47,7 +49,18 @@ export function parseTipAmounts(values: ShiftFormValues): TipAmounts {
 
 export function parseShiftTime({ timeKind, clockTime, hours }: ShiftFormValues): ShiftTime {
   if (timeKind === 'clock') return clockTime;
+  if (timeKind === 'unknown' && hours === '') return { kind: 'unknown' };
   return { kind: 'duration', workedMinutes: workedHoursInput.safeParse(hours).data ?? 0 };
+}
+
+function parseRoleChanges({ timeKind, clockTime, roleChanges }: ShiftFormValues): RoleChange[] {
+  if (timeKind !== 'clock') return [];
+  return roleChanges
+    .map(({ startMinute, roleId }) => ({
+      startMs: getShiftInstant(clockTime, startMinute),
+      roleId,
+    }))
+    .sort((first, second) => first.startMs - second.startMs);
 }
 
 function parseDistance({ distance, distanceUnit }: ShiftFormValues): ShiftValues['distance'] {
@@ -60,10 +73,15 @@ export function parseShiftValues(values: ShiftFormValues): ShiftValues {
     ...parseTipAmounts(values),
     jobId: values.jobId,
     roleId: values.roleId,
-    roleChanges: values.roleChanges,
+    roleChanges: parseRoleChanges(values),
     date: getStartDate(values.clockTime),
     time: parseShiftTime(values),
     isRestDay: values.isRestDay,
+    missedMealBreak: values.missedMealBreak || undefined,
+    missedRestBreak: values.missedRestBreak || undefined,
+    // Any cash amount, even 0, says how the tips are split.
+    hasUnsplitTips: (values.hasUnsplitTips && values.cashTips === '') || undefined,
+    deliveryCount: deliveriesInput.safeParse(values.deliveries).data,
     salesCents: parseOptionalCents(values.sales),
     tipOutOverridden: values.isTipOutTyped && values.tipOutRules.length > 0,
     tipOutItems: suggestTipOut(values).items,

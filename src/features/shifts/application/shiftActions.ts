@@ -1,4 +1,4 @@
-import type { Records } from '@/database/database.types';
+import type { Changes, Database, RecordQuery, Records } from '@/database/database.types';
 import { findRole } from '@/features/jobs/domain/roles';
 import type { Services } from '@/services/services.types';
 
@@ -7,7 +7,7 @@ import { getDefaultRoleId } from '../domain/defaultRole';
 import { applyShiftEdit } from '../domain/editHistory';
 import type { Shift, ShiftValues } from '../domain/shift.types';
 import { findShift } from '../domain/shiftQueries';
-import { findTimeError, type ShiftTimeError } from '../domain/shiftValidation';
+import { findShiftError, type ShiftTimeError } from '../domain/shiftValidation';
 
 export interface ShiftReference {
   shiftId: string;
@@ -26,22 +26,38 @@ function replaceOutdatedRole(
   return getDefaultRoleId(job, shiftsByMonth);
 }
 
+/**
+ * Like `database.commit`, and validates the saved shifts inside it, so that no other write can come
+ * between. Resolves to the reason for a refusal, if any, and nothing is then stored.
+ */
+export async function commitShifts(
+  database: Database,
+  getChanges: RecordQuery<Changes>,
+): Promise<ShiftTimeError | undefined> {
+  let error: ShiftTimeError | undefined;
+  await database.commit((records) => {
+    const changes = getChanges(records);
+    error = changes.savedShifts?.map((shift) => findShiftError(records, shift)).find(Boolean);
+    return error ? {} : changes;
+  });
+  return error;
+}
+
 /** Creates or edits the shift. Resolves to the reason for a refusal, if any. */
-export async function saveShift(
+export function saveShift(
   { database, clock }: Services,
   { shiftId, savedShift }: ShiftReference,
   formValues: ShiftValues,
 ): Promise<ShiftTimeError | undefined> {
-  const { shift, error } = await database.runQuery((records) => {
+  const nowMs = clock.getNowMs();
+  return commitShifts(database, (records) => {
     const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
     const values = { ...formValues, roleId: replaceOutdatedRole(records, formValues, storedShift) };
-    const candidate = storedShift
-      ? applyShiftEdit(storedShift, values, clock.getNowMs())
-      : createShift({ ...values, id: shiftId, createdAtMs: clock.getNowMs() });
-    return { shift: candidate, error: findTimeError(records, candidate) };
+    const shift = storedShift
+      ? applyShiftEdit(storedShift, values, nowMs)
+      : createShift({ ...values, id: shiftId, createdAtMs: nowMs });
+    return { savedShifts: [shift] };
   });
-  if (!error) await database.commit(() => ({ savedShifts: [shift] }));
-  return error;
 }
 
 export function deleteShift({ database }: Services, shiftId: string): Promise<void> {

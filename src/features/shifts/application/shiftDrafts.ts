@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { logError } from '@/core/errorLog';
 import { getGenerationPrefix } from '@/database/generations';
+import { deriveRoleId } from '@/features/jobs/domain/roles';
 import type { Services } from '@/services/services.types';
-import { calendarDateSchema } from '@/utils/calendarDate';
 import { parseJson } from '@/utils/json';
 import { recordIdSchema } from '@/utils/recordId';
 
@@ -12,12 +13,30 @@ import { type ShiftFormValues, shiftFormValuesSchema } from './shiftFormSchema';
 
 /** An editor's state, stored only while the system might end the app. */
 const shiftDraftSchema = z.object({
+  schemaVersion: z.literal(2),
   shiftId: recordIdSchema,
-  /** The date of the stored shift. Absent for a new shift. */
-  savedDate: calendarDateSchema.optional(),
   values: shiftFormValuesSchema,
 });
 export type ShiftDraft = z.infer<typeof shiftDraftSchema>;
+
+const version1DraftSchema = z
+  .object({ shiftId: recordIdSchema, values: z.looseObject({ role: z.string().nullable() }) })
+  .transform(({ shiftId, values }): unknown => ({
+    schemaVersion: 2,
+    shiftId,
+    values: {
+      ...values,
+      roleId: deriveRoleId(values.role ?? undefined),
+      roleChanges: [],
+      missedMealBreak: false,
+      missedRestBreak: false,
+      hasUnsplitTips: false,
+      deliveries: '',
+    },
+  }))
+  .pipe(shiftDraftSchema);
+
+const storedDraftSchema = z.union([shiftDraftSchema, version1DraftSchema]);
 
 /** A draft belongs to one generation, so that it is never applied to restored records. */
 function getDraftPrefix({ database }: Services): string {
@@ -27,10 +46,10 @@ function getDraftPrefix({ database }: Services): string {
 /** Never rejects: without its draft, the open form still works. */
 export async function writeDraft(
   services: Services,
-  { shiftId, savedShift }: ShiftReference,
+  { shiftId }: ShiftReference,
   values: ShiftFormValues,
 ): Promise<void> {
-  const draft: ShiftDraft = { shiftId, savedDate: savedShift?.date, values };
+  const draft: ShiftDraft = { schemaVersion: 2, shiftId, values };
   await services.storage
     .setItem(getDraftPrefix(services) + shiftId, JSON.stringify(draft))
     .catch(() => undefined);
@@ -41,6 +60,22 @@ export async function deleteDraft(services: Services, shiftId: string): Promise<
   await services.storage.removeItem(getDraftPrefix(services) + shiftId).catch(() => undefined);
 }
 
+/** Never rejects: without its draft, the saved shift still opens. */
+export async function findDraft(
+  services: Services,
+  shiftId: string,
+): Promise<ShiftDraft | undefined> {
+  try {
+    return parseJson(
+      await services.storage.getItem(getDraftPrefix(services) + shiftId),
+      storedDraftSchema,
+    );
+  } catch (error) {
+    logError('findDraft', error);
+    return undefined;
+  }
+}
+
 /** Lists the drafts that an editor can open: those that are readable and whose job exists. */
 export async function listDrafts(services: Services): Promise<ShiftDraft[]> {
   const { storage, database } = services;
@@ -49,6 +84,6 @@ export async function listDrafts(services: Services): Promise<ShiftDraft[]> {
   const texts = await Promise.all(keys.map((key) => storage.getItem(key)));
   const { jobs } = database.store.getState();
   return texts
-    .flatMap((text) => parseJson(text, shiftDraftSchema) ?? [])
+    .flatMap((text) => parseJson(text, storedDraftSchema) ?? [])
     .filter(({ values }) => belongsToJobs(values, jobs));
 }

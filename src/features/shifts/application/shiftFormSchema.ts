@@ -8,26 +8,27 @@ import {
 } from '@/core/inputSchemas';
 import { roleIdSchema, tipOutRuleSchema } from '@/features/jobs/domain/job.types';
 import { distanceUnitSchema } from '@/features/jobs/domain/terms.types';
+import { minuteOfDaySchema } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 
-import {
-  clockTimeSchema,
-  photoSchema,
-  roleChangeSchema,
-  tipPoolSchema,
-} from '../domain/shift.types';
+import { clockTimeSchema, photoSchema, tipPoolSchema } from '../domain/shift.types';
 import { MAX_SHIFT_MINUTES } from '../domain/shiftLimits';
 
 /** The editor's state, with amounts as typed. It accepts any text, so that a draft can hold it. */
 export const shiftFormValuesSchema = z.object({
   jobId: recordIdSchema,
   roleId: roleIdSchema,
-  roleChanges: z.array(roleChangeSchema),
-  timeKind: z.enum(['clock', 'duration']),
-  /** When `timeKind` is `duration`, only the date of its start is used. */
+  /** By time of day, so that they follow the shift to another date. */
+  roleChanges: z.array(z.object({ startMinute: minuteOfDaySchema, roleId: roleIdSchema })),
+  /** `unknown` is like `duration`, but `hours` may stay empty. */
+  timeKind: z.enum(['clock', 'duration', 'unknown']),
+  /** Unless `timeKind` is `clock`, only the date of its start is used. */
   clockTime: clockTimeSchema,
   hours: z.string(),
   isRestDay: z.boolean(),
+  missedMealBreak: z.boolean(),
+  missedRestBreak: z.boolean(),
+  hasUnsplitTips: z.boolean(),
   cashTips: z.string(),
   cardTips: z.string(),
   sales: z.string(),
@@ -38,6 +39,7 @@ export const shiftFormValuesSchema = z.object({
   tipOut: z.string(),
   pool: tipPoolSchema.nullable(),
   serviceCharge: z.string(),
+  deliveries: z.string(),
   distance: z.string(),
   distanceUnit: distanceUnitSchema.nullable(),
   section: z.string(),
@@ -51,6 +53,11 @@ export const workedHoursInput = hoursInput.refine(
   toErrorMessage('editor.errors.tooLong'),
 );
 
+export const deliveriesInput = optionalDecimalInput.refine(
+  (count = 0) => Number.isInteger(count),
+  toErrorMessage('editor.errors.wholeNumber'),
+);
+
 const amountsSchema = shiftFormValuesSchema.extend({
   cashTips: optionalMoneyInput,
   cardTips: optionalMoneyInput,
@@ -58,6 +65,7 @@ const amountsSchema = shiftFormValuesSchema.extend({
   categorySales: z.array(z.object({ category: z.string(), sales: optionalMoneyInput })),
   tipOut: optionalMoneyInput,
   serviceCharge: optionalMoneyInput,
+  deliveries: deliveriesInput,
   distance: optionalDecimalInput,
 });
 
@@ -67,5 +75,9 @@ export const shiftFormSchema: z.ZodType<object, ShiftFormValues> = z.discriminat
   [
     amountsSchema.extend({ timeKind: z.literal('clock') }),
     amountsSchema.extend({ timeKind: z.literal('duration'), hours: workedHoursInput }),
+    amountsSchema.extend({
+      timeKind: z.literal('unknown'),
+      hours: z.union([z.literal(''), workedHoursInput], toErrorMessage('common.invalidHours')),
+    }),
   ],
 );

@@ -3,11 +3,11 @@ import type { Job, TipOutRule } from '@/features/jobs/domain/job.types';
 import type { Formatter } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import { getStartDate } from '../domain/clockTime';
+import { getMinuteOfDay, getStartDate } from '../domain/clockTime';
 import { createShift } from '../domain/createShift';
 import { getDefaultRoleId } from '../domain/defaultRole';
 import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTimes';
-import type { ShiftValues } from '../domain/shift.types';
+import type { Shift } from '../domain/shift.types';
 import { listLatestShifts } from '../domain/shiftQueries';
 import type { ExistingShifts } from '../domain/shiftValidation';
 import { listCategorySales, listSalesCategories } from '../domain/tipOut';
@@ -37,15 +37,20 @@ export function createTipOutFields(
   return { tipOutRules, categorySales };
 }
 
-/** A shift keeps the rules that it was saved with. One with no amounts yet takes the job's. */
-function selectTipOutRules(shift: ShiftValues, jobRules: TipOutRule[]): TipOutRule[] {
+/** A shift keeps the rules that it was saved with. One with no amounts yet, or only the tips of the running clock, takes the job's. */
+function selectTipOutRules(shift: Shift, jobRules: TipOutRule[]): TipOutRule[] {
   const { cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool, tipOutItems } = shift;
   const hasAmounts = [cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool].some(Boolean);
-  return hasAmounts || tipOutItems.length > 0 ? tipOutItems.map(({ rule }) => rule) : jobRules;
+  const isFromClock =
+    shift.updatedAtMs > shift.createdAtMs &&
+    shift.history.every(({ editedAtMs }) => editedAtMs < shift.updatedAtMs);
+  return (hasAmounts && !isFromClock) || tipOutItems.length > 0
+    ? tipOutItems.map(({ rule }) => rule)
+    : jobRules;
 }
 
 export function toShiftFormValues(
-  shift: ShiftValues,
+  shift: Shift,
   job: Job,
   { clock, formatter, allowsTipOutRules }: ShiftFormEnvironment,
 ): ShiftFormValues {
@@ -66,12 +71,22 @@ export function toShiftFormValues(
     ),
     jobId: shift.jobId,
     roleId: shift.roleId,
-    roleChanges: shift.roleChanges,
-    timeKind: time.kind === 'clock' ? 'clock' : 'duration',
+    roleChanges:
+      time.kind === 'clock'
+        ? shift.roleChanges.map(({ startMs, roleId }) => ({
+            startMinute: getMinuteOfDay(time, startMs),
+            roleId,
+          }))
+        : [],
+    timeKind: time.kind,
     clockTime:
       time.kind === 'clock' ? time : createDefaultClockTime(shift.date, clock.getTimeZone()),
     hours: time.kind === 'duration' ? formatter.formatHoursInput(time.workedMinutes) : '',
     isRestDay: shift.isRestDay,
+    missedMealBreak: shift.missedMealBreak ?? false,
+    missedRestBreak: shift.missedRestBreak ?? false,
+    hasUnsplitTips: shift.hasUnsplitTips ?? false,
+    deliveries: formatter.formatDecimalInput(shift.deliveryCount),
     cashTips: formatNonZeroCents(shift.cashTipsCents),
     cardTips: formatNonZeroCents(shift.cardTipsCents),
     sales: formatMoneyInput(shift.salesCents),
@@ -92,7 +107,7 @@ export function toShiftFormValues(
     : values;
 }
 
-/** Proposes a new shift with the role, times and breaks of the job's last one, and no amounts. */
+/** Proposes a new shift with the role and times of the job's last one, and no amounts. */
 export function proposeShiftFormValues(
   existingShifts: ExistingShifts,
   { job, date }: { job: Job; date?: CalendarDate },

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { attemptQuery } from '@/database/attemptQuery';
 import type { Records } from '@/database/database.types';
 import { useActiveJob, useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -8,6 +7,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { findShift } from '../domain/shiftQueries';
 import type { ShiftReference } from './shiftActions';
+import { findDraft } from './shiftDrafts';
 import type { ShiftEditorParams } from './shiftEditor.types';
 import type { ShiftFormValues } from './shiftFormSchema';
 import { proposeShiftFormValues, toShiftFormValues } from './shiftFormValues';
@@ -20,16 +20,17 @@ export interface EditorTarget extends ShiftReference {
 }
 
 /**
- * Resolves `params` once, when the editor opens. It is undefined while shifts are loading, and null
+ * Resolves `routeParams` once, when the editor opens. It is undefined while shifts are loading, and null
  * without such a shift or job.
  */
-export function useEditorTarget(params: ShiftEditorParams): EditorTarget | null | undefined {
-  const { database, createId } = useServices();
+export function useEditorTarget(routeParams: ShiftEditorParams): EditorTarget | null | undefined {
+  const services = useServices();
+  const { database, createId } = services;
   const environment = useShiftFormEnvironment();
   const usableJobs = useUsableJobs();
   const activeJob = useActiveJob();
 
-  function resolveTarget(records: Records): EditorTarget | null {
+  function resolveTarget(records: Records, params: ShiftEditorParams): EditorTarget | null {
     switch (params.mode) {
       case 'add': {
         const job = usableJobs.find(({ id }) => id === params.jobId) ?? activeJob;
@@ -64,10 +65,17 @@ export function useEditorTarget(params: ShiftEditorParams): EditorTarget | null 
     }
   }
 
-  const [query] = useState(() => resolveTarget);
-  const [target, setTarget] = useState(() => attemptQuery(query, database.store.getState()).result);
-  useEffect(() => {
-    if (target === undefined) void database.runQuery(query).then(setTarget);
-  }, [database, query, target]);
+  /** A shift that has a draft opens with it. */
+  const loadTarget = useEffectEvent(async (): Promise<EditorTarget | null> => {
+    const draft = routeParams.mode === 'edit' && (await findDraft(services, routeParams.shiftId));
+    return database.runQuery(
+      (records) =>
+        (draft && resolveTarget(records, { ...routeParams, mode: 'recover', draft })) ||
+        resolveTarget(records, routeParams),
+    );
+  });
+
+  const [target, setTarget] = useState<EditorTarget | null>();
+  useEffect(() => void loadTarget().then(setTarget), []);
   return target;
 }

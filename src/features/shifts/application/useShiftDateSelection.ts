@@ -19,13 +19,15 @@ export function useShiftDateSelection(
   const environment = useShiftFormEnvironment();
   const { getValues, updateValues } = useShiftForm();
 
-  return function selectDate(date) {
+  return async function selectDate(date) {
     const time = getValues('clockTime');
     const movedTime = setStartDate(time, date);
     const isUnchangedProposal =
       params.mode === 'add' && JSON.stringify(time) === JSON.stringify(initialValues.clockTime);
     const proposedTime = isUnchangedProposal
-      ? proposeShiftFormValues(database.store.getState(), { job, date }, environment).clockTime
+      ? await database.runQuery(
+          (records) => proposeShiftFormValues(records, { job, date }, environment).clockTime,
+        )
       : undefined;
     // A proposal with another start would conceal that the shift overlaps a saved one.
     updateValues({

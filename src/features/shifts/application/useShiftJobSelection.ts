@@ -5,6 +5,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
 import { useServices } from '@/services/ServicesContext';
 
+import { parseTipAmounts } from './parseShiftForm';
 import type { ShiftFormValues } from './shiftFormSchema';
 import { createTipOutFields, proposeShiftFormValues } from './shiftFormValues';
 import type { EditorTarget } from './useEditorTarget';
@@ -45,7 +46,9 @@ export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSe
     ? usableJobs
     : [initialJob, ...usableJobs];
   const roleIds = new Set(listRoles(job).map(({ id }) => id));
-  if (job.id === initialJob.id) roleIds.add(initialValues.roleId);
+  if (job.id === initialJob.id) {
+    for (const { roleId } of [initialValues, ...initialValues.roleChanges]) roleIds.add(roleId);
+  }
 
   async function selectJob(jobId: string): Promise<void> {
     const selectedJob = jobs.find(({ id }) => id === jobId);
@@ -65,8 +68,17 @@ export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSe
       ]),
       jobId,
       roleId: proposal.roleId,
+      roleChanges: proposal.roleChanges,
       distanceUnit: values.distance ? values.distanceUnit : proposal.distanceUnit,
     });
+    const { tipOutCents } = parseTipAmounts(values);
+    // A saved tip-out was paid, whatever the rules of the new job.
+    if (target.savedShift && tipOutCents > 0 && jobId !== initialJob.id) {
+      updateValues({
+        isTipOutTyped: true,
+        tipOut: environment.formatter.formatMoneyInput(tipOutCents),
+      });
+    }
     if (params.mode === 'add' && areTimesEqual(values, lastProposal)) {
       updateValues(selectTimeValues(proposal));
       setLastProposal(proposal);

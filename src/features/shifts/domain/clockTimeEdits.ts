@@ -40,21 +40,22 @@ export function setStartDate(time: ClockTime, date: CalendarDate): ClockTime {
   return date === getStartDate(time) ? time : copyToDate(time, date, time.timeZone);
 }
 
-function resolveStartMs(time: ClockTime, minuteOfDay: number): number {
+function resolveStartMs(time: ClockTime, minuteOfDay: number, keepsDate: boolean): number {
   const { startMs, timeZone } = time;
   const correctedMs = [
     getLatestOccurrence(minuteOfDay, startMs, timeZone),
     getNextOccurrence(minuteOfDay, startMs, timeZone),
   ].find(
-    (instantMs) => Math.abs(countMinutesBetween(startMs, instantMs)) <= MAX_CORRECTION_MINUTES,
+    (instantMs) =>
+      !keepsDate && Math.abs(countMinutesBetween(startMs, instantMs)) <= MAX_CORRECTION_MINUTES,
   );
   return correctedMs ?? getZonedInstant({ date: getStartDate(time), minuteOfDay }, timeZone);
 }
 
 /** The end and the breaks keep their instants while those are in the 24 hours after the start. */
-export function setStartTime(time: ClockTime, minuteOfDay: number): ClockTime {
+export function setStartTime(time: ClockTime, minuteOfDay: number, keepsDate = false): ClockTime {
   if (minuteOfDay === getMinuteOfDay(time, time.startMs)) return time;
-  const startMs = resolveStartMs(time, minuteOfDay);
+  const startMs = resolveStartMs(time, minuteOfDay, keepsDate);
 
   function resolveInstant(instantMs: number): number {
     const elapsedMinutes = countMinutesBetween(startMs, instantMs);
@@ -87,20 +88,35 @@ export function listPunchInstants(time: ClockTime, key: PunchKey): [number, ...n
   return listZonedInstants(getShiftLocalTime(time, time[key]), time.timeZone);
 }
 
-/** Moves the break and keeps its length. */
+/** `paid` follows the new length, unless the user had changed it from its default. */
+function resizeBreak({ startMs, endMs, paid }: Break, newStartMs: number, newEndMs: number): Break {
+  const resizedBreak = createBreak(newStartMs, newEndMs);
+  return paid === createBreak(startMs, endMs).paid ? resizedBreak : { ...resizedBreak, paid };
+}
+
+/** The end stays, unless the start passes it. The break then moves and keeps its length. */
 export function setBreakStart(time: ClockTime, shiftBreak: Break, minuteOfDay: number): Break {
   if (minuteOfDay === getMinuteOfDay(time, shiftBreak.startMs)) return shiftBreak;
-  const startMs = getOccurrenceFrom(minuteOfDay, time.startMs, time.timeZone);
+  const startMs = getShiftInstant(time, minuteOfDay);
+  if (startMs < shiftBreak.endMs) return resizeBreak(shiftBreak, startMs, shiftBreak.endMs);
+  return moveBreak(time, shiftBreak, minuteOfDay);
+}
+
+export function moveBreak(time: ClockTime, shiftBreak: Break, minuteOfDay: number): Break {
+  const startMs = getShiftInstant(time, minuteOfDay);
   const lengthMinutes = countMinutesBetween(shiftBreak.startMs, shiftBreak.endMs);
   return { ...shiftBreak, startMs, endMs: startMs + lengthMinutes * MS_PER_MINUTE };
 }
 
-/** `paid` follows the new length, unless the user had changed it from its default. */
 export function setBreakEnd(time: ClockTime, shiftBreak: Break, minuteOfDay: number): Break {
-  const { startMs, endMs, paid } = shiftBreak;
+  const { startMs, endMs } = shiftBreak;
   if (minuteOfDay === getMinuteOfDay(time, endMs)) return shiftBreak;
-  const resizedBreak = createBreak(startMs, getNextOccurrence(minuteOfDay, startMs, time.timeZone));
-  return paid === createBreak(startMs, endMs).paid ? resizedBreak : { ...resizedBreak, paid };
+  return resizeBreak(shiftBreak, startMs, getNextOccurrence(minuteOfDay, startMs, time.timeZone));
+}
+
+/** Returns the first instant of the shift at which its clock shows `minuteOfDay`. */
+export function getShiftInstant(time: ClockTime, minuteOfDay: number): number {
+  return getOccurrenceFrom(minuteOfDay, time.startMs, time.timeZone);
 }
 
 export function setBreaks(time: ClockTime, breaks: readonly Break[]): ClockTime {

@@ -1,5 +1,6 @@
 import { MAIN_ROLE_ID } from '@/features/jobs/domain/roles';
 
+import { hasTips } from './netTips';
 import type { PunchSource, Shift } from './shift.types';
 
 type RequiredFields = Pick<Shift, 'id' | 'jobId' | 'date' | 'time' | 'createdAtMs'>;
@@ -27,6 +28,7 @@ export function createShift(fields: RequiredFields & Partial<Shift>): Shift {
     startedRetroactively: false,
     startSource: source,
     endSource: source,
+    tipsEnteredAtMs: hasTips(fields) ? fields.createdAtMs : undefined,
     history: [],
     ...fields,
   };

@@ -3,10 +3,13 @@ import type { LocalTime } from '@/utils/localTime';
 import { getZonedTime } from '@/utils/timeZone';
 
 import { getMinuteOfDay, getShiftLocalTime } from './clockTime';
+import { isCorrection } from './corrections';
+import { hasTips } from './netTips';
 import type {
   EditEntry,
   PunchKey,
   PunchSource,
+  RoleChange,
   Shift,
   ShiftTime,
   ShiftValues,
@@ -34,20 +37,61 @@ function serializeBreaks(time: ShiftTime): string {
   );
 }
 
+function serializeRoleChanges(time: ShiftTime, roleChanges: readonly RoleChange[]): string {
+  if (time.kind !== 'clock') return '';
+  return serializeValue(
+    roleChanges.map(({ startMs, roleId }) => ({
+      startMinute: getMinuteOfDay(time, startMs),
+      roleId,
+    })),
+  );
+}
+
 function serializeRecord(record: object | undefined): string {
   return record ? stringifyFlatRecord(record) : '';
 }
 
+/** The fields of a shift that have no entry of their own. A new field must be here or serialized. */
+type UnrecordedField =
+  // Recorded in parts, or through the amounts that they describe.
+  | 'time'
+  | 'tipOutItems'
+  | 'tipOutOverridden'
+  | 'hasUnsplitTips'
+  // Facts about the record, which the user cannot edit.
+  | 'id'
+  | 'createdAtMs'
+  | 'updatedAtMs'
+  | 'startedRetroactively'
+  | 'startSource'
+  | 'endSource'
+  | 'tipsEnteredAtMs'
+  | 'answeredQuestions'
+  | 'importId'
+  | 'beforeImport'
+  | 'history';
+
+export type EditField =
+  | Exclude<keyof Shift, UnrecordedField>
+  | 'start'
+  | 'end'
+  | 'workedMinutes'
+  | 'breaks'
+  | 'categorySales';
+
 /** Maps each `EditEntry.field` to its stored value: text as typed, and anything else as JSON. */
-const FIELD_SERIALIZERS = {
+const FIELD_SERIALIZERS: Record<EditField, (values: ShiftValues) => string> = {
   jobId: ({ jobId }) => jobId,
   roleId: ({ roleId }) => roleId,
+  roleChanges: ({ time, roleChanges }) => serializeRoleChanges(time, roleChanges),
   date: ({ date }) => date,
   start: ({ time }) => serializePunch(time, 'startMs'),
   end: ({ time }) => serializePunch(time, 'endMs'),
   workedMinutes: ({ time }) => (time.kind === 'duration' ? serializeValue(time.workedMinutes) : ''),
   breaks: ({ time }) => serializeBreaks(time),
   isRestDay: ({ isRestDay }) => serializeValue(isRestDay),
+  missedMealBreak: ({ missedMealBreak = false }) => serializeValue(missedMealBreak),
+  missedRestBreak: ({ missedRestBreak = false }) => serializeValue(missedRestBreak),
   cashTipsCents: ({ cashTipsCents }) => serializeValue(cashTipsCents),
   cardTipsCents: ({ cardTipsCents }) => serializeValue(cardTipsCents),
   salesCents: ({ salesCents }) => serializeValue(salesCents),
@@ -55,13 +99,12 @@ const FIELD_SERIALIZERS = {
   tipOutCents: ({ tipOutCents }) => serializeValue(tipOutCents),
   pool: ({ pool }) => serializeRecord(pool),
   serviceChargeCents: ({ serviceChargeCents }) => serializeValue(serviceChargeCents),
+  deliveryCount: ({ deliveryCount }) => serializeValue(deliveryCount),
   distance: ({ distance }) => serializeRecord(distance),
   section: ({ section }) => section,
   notes: ({ notes }) => notes,
   photos: ({ photos }) => serializeValue(photos.map(({ id }) => id)),
-} satisfies Record<string, (values: ShiftValues) => string>;
-
-export type EditField = keyof typeof FIELD_SERIALIZERS;
+};
 
 export function isEditField(field: string): field is EditField {
   return Object.keys(FIELD_SERIALIZERS).includes(field);
@@ -89,6 +132,28 @@ export function hasEdits({ history }: Pick<Shift, 'history'>): boolean {
   return history.some(({ importId }) => !importId);
 }
 
+/** Returns whether a value of `shift` was changed after it had been entered. */
+export function hasCorrections({ history }: Pick<Shift, 'history'>): boolean {
+  return history.some((entry) => entry.isCorrection);
+}
+
+/** Lists one entry for each field that differs. */
+export function listEditEntries(
+  oldValues: ShiftValues,
+  newValues: ShiftValues,
+  editedAtMs: number,
+): EditEntry[] {
+  return Object.entries(FIELD_SERIALIZERS)
+    .map(([field, serializeField]) => ({
+      editedAtMs,
+      field,
+      oldValue: serializeField(oldValues),
+      newValue: serializeField(newValues),
+    }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue)
+    .map((entry) => ({ ...entry, isCorrection: isCorrection(entry) }));
+}
+
 /**
  * Returns `shift` with `values`, and one more history entry for each field that differs. `importId`
  * identifies the import that makes the edit, if the user does not.
@@ -100,22 +165,18 @@ export function applyShiftEdit(
   importId?: string,
 ): Shift {
   const editedShift = { ...shift, ...values };
-  const entries: EditEntry[] = Object.entries(FIELD_SERIALIZERS)
-    .map(([field, serializeField]) => ({
-      ...(importId && { importId }),
-      editedAtMs,
-      field,
-      oldValue: serializeField(shift),
-      newValue: serializeField(editedShift),
-    }))
-    .filter(({ oldValue, newValue }) => oldValue !== newValue)
-    .map((entry) => ({ ...entry, isCorrection: !['', '0'].includes(entry.oldValue) }));
-  const importSource: PunchSource = { kind: 'import', enteredAtMs: editedAtMs };
-  const importedFields = importId ? entries.map(({ field }) => field) : [];
+  const entries = listEditEntries(shift, editedShift, editedAtMs).map((entry) => ({
+    ...entry,
+    ...(importId && { importId }),
+  }));
+  const isEdited = (...fields: EditField[]): boolean =>
+    fields.some((field) => entries.some((entry) => entry.field === field));
+  const source: PunchSource = { kind: importId ? 'import' : 'manual', enteredAtMs: editedAtMs };
   return {
     ...editedShift,
-    ...(importedFields.includes('start') && { startSource: importSource }),
-    ...(importedFields.includes('end') && { endSource: importSource }),
+    startSource: isEdited('start', 'workedMinutes') ? source : shift.startSource,
+    endSource: isEdited('end', 'workedMinutes') ? source : shift.endSource,
+    tipsEnteredAtMs: shift.tipsEnteredAtMs ?? (hasTips(values) ? editedAtMs : undefined),
     updatedAtMs: entries.length > 0 ? editedAtMs : shift.updatedAtMs,
     history: [...shift.history, ...entries],
   };

@@ -6,6 +6,10 @@ import { belongsToJobs } from './shiftQueries';
 
 export type TipAmounts = Pick<Shift, 'cashTipsCents' | 'cardTipsCents' | 'tipOutCents' | 'pool'>;
 
+export function hasTips({ cashTipsCents, cardTipsCents, pool }: Partial<TipAmounts>): boolean {
+  return Boolean(cashTipsCents || cardTipsCents || pool);
+}
+
 /** Returns the user's own tips that went into the pool. */
 export function calculatePooledTipsCents(tips: TipAmounts): number {
   return tips.pool?.includesOwnTips ? tips.cashTipsCents + tips.cardTipsCents : 0;

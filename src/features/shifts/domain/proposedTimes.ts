@@ -3,10 +3,16 @@ import { countMinutesBetween, MS_PER_MINUTE } from '@/utils/localTime';
 import { getZonedInstant, getZonedTime } from '@/utils/timeZone';
 
 import { createBreak, createClockTime, getMinuteOfDay, getStartDate } from './clockTime';
-import { copyToDate } from './clockTimeEdits';
+import { copyToDate, moveBreak } from './clockTimeEdits';
 import type { Break, ClockTime, ShiftTime } from './shift.types';
-import { listJobShifts } from './shiftQueries';
-import { endsOnUnpaidBreak, type ExistingShifts, findTimeError } from './shiftValidation';
+import { listJobShifts, listLatestShifts } from './shiftQueries';
+import type { ShiftsByMonth } from './shiftsByMonth';
+import {
+  endsOnUnpaidBreak,
+  type ExistingShifts,
+  findBreakError,
+  findTimeError,
+} from './shiftValidation';
 
 const DEFAULT_START_HOUR = 9;
 const DEFAULT_SHIFT_MINUTES = 8 * 60;
@@ -14,6 +20,7 @@ const SHORT_SHIFT_MINUTES = 4 * 60;
 const LATEST_SHORT_SHIFT_HOUR = 20;
 const MIN_TEMPLATE_MINUTES = 15;
 const SEARCHED_DAY_COUNT = 45;
+const USUAL_BREAK_SHIFT_COUNT = 3;
 const BREAK_MINUTES = 30;
 const BREAK_ALIGNMENT_MS = 15 * MS_PER_MINUTE;
 
@@ -35,17 +42,16 @@ export function createDefaultClockTime(
   return createClockTime({ startMs, endMs, timeZone, breaks: [] });
 }
 
-/** Repeats `template` on `date`. A shift that is more than half over ends at `nowMs`. */
+/** Repeats `template` on `date`, with no breaks. A shift that is more than half over ends at `nowMs`. */
 function repeatTime(
   { nowMs, timeZone }: ProposalContext,
   template: ClockTime,
   date: CalendarDate,
 ): ClockTime {
-  const time = copyToDate(template, date, timeZone);
+  const time = copyToDate({ ...template, breaks: [] }, date, timeZone);
   if (nowMs >= time.endMs || nowMs <= (time.startMs + time.endMs) / 2) return time;
   const endMs = nowMs - (nowMs % MS_PER_MINUTE);
-  const breaks = time.breaks.filter((shiftBreak) => shiftBreak.endMs <= endMs);
-  return createClockTime({ ...time, endMs, breaks });
+  return createClockTime({ ...time, endMs });
 }
 
 function isTimeAvailable(context: ProposalContext, time: ClockTime): boolean {
@@ -134,4 +140,21 @@ export function proposeBreak(time: ClockTime): Break {
   const middleMs = (earliestMs + time.endMs) / 2;
   const startMs = Math.max(earliestMs, middleMs - (middleMs % BREAK_ALIGNMENT_MS));
   return createBreak(startMs, startMs + BREAK_MINUTES * MS_PER_MINUTE);
+}
+
+/** Returns the first break of the job's latest shifts, at the same time in `time`, if it fits. */
+export function findUsualBreak(
+  shiftsByMonth: ShiftsByMonth,
+  jobId: string,
+  time: ClockTime,
+): Break | undefined {
+  return listLatestShifts(shiftsByMonth, USUAL_BREAK_SHIFT_COUNT, (shift) => shift.jobId === jobId)
+    .map((shift) => shift.time)
+    .filter(isUsableTemplate)
+    .flatMap((template) =>
+      template.breaks.map((shiftBreak) =>
+        moveBreak(time, shiftBreak, getMinuteOfDay(template, shiftBreak.startMs)),
+      ),
+    )
+    .find((shiftBreak) => !findBreakError(time, shiftBreak));
 }

@@ -3,6 +3,7 @@ import { sumBy } from '@/utils/collections';
 import { stringifyFlatRecord } from '@/utils/json';
 import { roundCents } from '@/utils/money';
 
+import { calculateNetTipsCents, hasTips, type TipAmounts } from './netTips';
 import type { Shift, TipOutItem } from './shift.types';
 
 interface CategorySales {
@@ -11,7 +12,10 @@ interface CategorySales {
 }
 
 /** The amounts that tip-out rules take a percentage of. */
-export interface TipOutBasis extends Pick<Shift, 'cashTipsCents' | 'cardTipsCents' | 'salesCents'> {
+export interface TipOutBasis extends Pick<
+  Shift,
+  'cashTipsCents' | 'cardTipsCents' | 'salesCents' | 'pool'
+> {
   categorySales: readonly CategorySales[];
 }
 
@@ -48,7 +52,7 @@ function calculatePercentCents(percent: number, basisCents = 0): number {
 function calculateTipOutItem(rule: TipOutRule, basis: TipOutBasis): TipOutItem {
   if (rule.kind === 'fixed') return { rule, amountCents: rule.amountCents };
   if (rule.kind === 'pctTips') {
-    const tipsCents = basis.cashTipsCents + basis.cardTipsCents;
+    const tipsCents = calculateNetTipsCents({ ...basis, tipOutCents: 0 });
     return { rule, amountCents: calculatePercentCents(rule.percent, tipsCents) };
   }
   if (rule.salesCategory === undefined)
@@ -68,4 +72,9 @@ export function calculateTipOut(
 ): { items: TipOutItem[]; totalCents: number } {
   const items = rules.map((rule) => calculateTipOutItem(rule, basis));
   return { items, totalCents: sumBy(items, ({ amountCents }) => amountCents) };
+}
+
+/** A tip-out of over twice the tips is probably mistyped. With no tips, they may be paid later. */
+export function isTipOutImplausible(tips: TipAmounts): boolean {
+  return hasTips(tips) && tips.tipOutCents > 2 * calculateNetTipsCents({ ...tips, tipOutCents: 0 });
 }

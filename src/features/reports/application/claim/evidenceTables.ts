@@ -4,6 +4,7 @@ import { hasRounding } from '@/features/jobs/domain/terms';
 import { getRoundedTimes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
 import { formatInterval } from '@/features/shifts/application/shiftText';
+import { hasCorrections } from '@/features/shifts/domain/editHistory';
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { joinParts } from '@/utils/text';
@@ -36,7 +37,7 @@ function describeShift(context: ReportContext, job: Job, shift: Shift): string {
     shift.isRestDay && t('history.fields.isRestDay'),
     shift.startedRetroactively && t('pdf.claim.backdated'),
     shift.importId !== undefined && t('history.imported'),
-    shift.history.length > 0 && t('history.edited'),
+    hasCorrections(shift) && t('history.edited'),
     role,
     section,
   ]);
@@ -90,7 +91,7 @@ export function renderEditHistory(context: ReportContext, { job, shifts }: Claim
   const textContext = { t, formatter, currency: job.currency, jobs: records.jobs };
   const edits = shifts.flatMap((shift) =>
     shift.history.map((entry) => ({
-      ...describeEditEntry(entry, textContext),
+      ...describeEditEntry(entry, { ...textContext, jobId: shift.jobId }),
       shiftLabel: formatShiftLabel(context, shift),
       timestamp: formatTimestamp(context, shift, entry.editedAtMs),
     })),
