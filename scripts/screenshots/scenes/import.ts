@@ -51,11 +51,13 @@ export const scenes: Scenes = {
     await openPreview(driver, SPREADSHEET);
     await driver.pressControl(driver.t('importer.groups.unreadableRows', { count: 3 }));
   },
-  'import-questions': (driver) =>
-    openPreview(
+  async 'import-questions'(driver) {
+    await openPreview(
       driver,
-      'Employee,Date,In,Out\nSam Ortiz,03/04/2026,11:00,3:00\nAlex Kim,05/04/2026,10:00,14:30',
-    ),
+      'Employee,Date,In,Out\nSam Ortiz,03/04/2026,11:00,3:00\nSam Ortiz,05/04/2026,10:00,14:30\nAlex Kim,05/04/2026,10:00,14:30',
+    );
+    await driver.pressControl('Sam Ortiz');
+  },
   'import-conflicts': (driver) => openConflicts(driver, 2),
   async 'import-conflict-list'(driver) {
     await openConflicts(driver, 9);

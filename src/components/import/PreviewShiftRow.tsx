@@ -8,6 +8,7 @@ import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useRecords } from '@/services/useRecords';
+import { getMonth } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 interface PreviewShiftRowProps {
@@ -23,17 +24,14 @@ export function PreviewShiftRow({
   shiftsByMonth,
 }: PreviewShiftRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatMonth } = useFormatter();
   const payItems = useRecords((records) => records.payItems);
   return (
     <ShiftRowView
       job={job}
       shift={shift}
       earnings={getShiftEarnings(job, { shiftsByMonth, payItems }, shift)}
-      excerpt={joinParts([
-        formatDate(shift.date, 'monthDayYear'),
-        t('importer.line', { lineNumber }),
-      ])}
+      excerpt={joinParts([formatMonth(getMonth(shift.date)), t('importer.line', { lineNumber })])}
     />
   );
 }

@@ -142,6 +142,15 @@ describe("using the file's end and sales for a punched shift", () => {
     ]);
   });
 
+  it('is not undone where the earlier end would overlap a shift added since', async () => {
+    const laterShift = buildShift({ start: '2027-03-15 16:45', end: '2027-03-15 20:00' });
+    await services.database.commit(() => ({ savedShifts: [laterShift] }));
+
+    await undoLastImport(services);
+
+    expect((await readStoredShifts(services))[0].salesCents).toBe(80_000);
+  });
+
   it('is not undone after a later edit', async () => {
     await editFirstShift(services);
 

@@ -1,11 +1,13 @@
-import type { Records } from '@/database/database.types';
+import type { Changes, Database, RecordQuery, Records } from '@/database/database.types';
 import { createShift } from '@/features/shifts/domain/createShift';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
+import type { ExistingShifts } from '@/features/shifts/domain/shiftValidation';
 import type { Services } from '@/services/services.types';
 import { mapBatches } from '@/utils/batches';
+import { yieldToEventLoop } from '@/utils/scheduling';
 
 import type { ColumnChoices } from '../domain/importQuestions';
-import { applyImportEdit, listUndoableChanges, undoImportEdit } from '../domain/importUndo';
+import { applyImportEdit, listUndoableChanges, planUndo } from '../domain/importUndo';
 import type { ImportPlan } from '../domain/planImport';
 import { addLayout } from '../domain/savedLayouts';
 
@@ -14,6 +16,26 @@ export interface ImportRequest {
   headers: readonly string[];
   choices: ColumnChoices;
   plan: ImportPlan;
+}
+
+/**
+ * Thousands of shifts are too many to validate in a commit's one task. So they are validated in
+ * batches against `existingShifts`, and the commit checks only that those are still the stored ones.
+ */
+async function commitIfUnchanged(
+  database: Database,
+  existingShifts: ExistingShifts,
+  getChanges: RecordQuery<Changes>,
+): Promise<boolean> {
+  let isUnchanged = false;
+  await yieldToEventLoop();
+  await database.commit((records) => {
+    isUnchanged =
+      records.shiftsByMonth === existingShifts.shiftsByMonth &&
+      records.runningShift === existingShifts.runningShift;
+    return isUnchanged ? getChanges(records) : {};
+  });
+  return isUnchanged;
 }
 
 /**
@@ -43,23 +65,14 @@ export async function commitImport(
     {},
   );
 
-  let isCurrent = false;
-  await database.commit(({ shiftsByMonth, runningShift, settings }) => {
-    const { existingShifts } = plan;
-    isCurrent =
-      shiftsByMonth === existingShifts.shiftsByMonth &&
-      runningShift === existingShifts.runningShift;
-    if (!isCurrent) return {};
-    return {
-      lastImport: { id: importId, fileName, importedAtMs: nowMs },
-      settings: {
-        ...settings,
-        importLayouts: addLayout(settings.importLayouts ?? [], headers, choices),
-      },
-      savedShifts: [...addedBatches, ...changedBatches].flat(),
-    };
-  });
-  return isCurrent;
+  return commitIfUnchanged(database, plan.existingShifts, ({ settings }) => ({
+    lastImport: { id: importId, fileName, importedAtMs: nowMs },
+    settings: {
+      ...settings,
+      importLayouts: addLayout(settings.importLayouts ?? [], headers, choices),
+    },
+    savedShifts: [...addedBatches, ...changedBatches].flat(),
+  }));
 }
 
 export function getLastImportChanges({
@@ -70,18 +83,19 @@ export function getLastImportChanges({
   return listUndoableChanges(listAllShifts(shiftsByMonth), lastImport.id);
 }
 
-export function undoLastImport({
-  database,
-  clock,
-}: Pick<Services, 'database' | 'clock'>): Promise<void> {
-  return database.commit((records) => {
-    const importId = records.lastImport?.id;
-    if (!importId) return {};
-    const { addedShifts, changedShifts } = getLastImportChanges(records);
-    return {
-      lastImport: null,
-      deletedShiftIds: addedShifts.map(({ id }) => id),
-      savedShifts: changedShifts.map((shift) => undoImportEdit(shift, clock.getNowMs(), importId)),
-    };
-  });
+export async function undoLastImport(
+  services: Pick<Services, 'database' | 'clock'>,
+): Promise<void> {
+  const { database, clock } = services;
+  const { records, shifts } = await database.runQuery((current) => ({
+    records: current,
+    shifts: listAllShifts(current.shiftsByMonth),
+  }));
+  if (!records.lastImport) return;
+  const changes = await planUndo(shifts, records.lastImport.id, clock.getNowMs());
+  const isSaved = await commitIfUnchanged(database, records, () => ({
+    ...changes,
+    lastImport: null,
+  }));
+  if (!isSaved) await undoLastImport(services);
 }

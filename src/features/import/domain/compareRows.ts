@@ -3,7 +3,7 @@ import { getPunchedMinutes, getWorkedMinutes } from '@/features/pay/domain/worke
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift, ShiftValues } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftOverlap';
-import { type BatchOptions, mapBatches, scaleProgress } from '@/utils/batches';
+import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { sumBy } from '@/utils/collections';
 
 import type { ShiftRow } from './import.types';
@@ -85,7 +85,7 @@ export async function compareRows(
   storedShifts: readonly Shift[],
   options: BatchOptions,
 ): Promise<RowComparison> {
-  const { pairs, newRows } = await pairRows(rows, storedShifts, scaleProgress(options, 0, 0.6));
+  const { pairs, newRows } = await pairRows(rows, storedShifts, options);
   const samePairs: Pair[] = [];
   const conflicts: Conflict[] = [];
 
@@ -95,6 +95,6 @@ export async function compareRows(
     else samePairs.push(pair);
   }
 
-  await mapBatches(pairs, (batch) => batch.forEach(classifyPair), scaleProgress(options, 0.6, 1));
+  await mapBatches(pairs, (batch) => batch.forEach(classifyPair), options);
   return { newRows, samePairs, conflicts };
 }

@@ -4,6 +4,16 @@ import {
   type Shift,
   type ShiftValues,
 } from '@/features/shifts/domain/shift.types';
+import { findOverlappingShift } from '@/features/shifts/domain/shiftOverlap';
+import { mapBatches } from '@/utils/batches';
+import { getMonth } from '@/utils/calendarDate';
+import { groupBy } from '@/utils/collections';
+import { yieldToEventLoop } from '@/utils/scheduling';
+
+/** A stored snapshot has no key for a value that was unset, so an undo clears those first. */
+const UNSET_VALUES = Object.fromEntries(
+  Object.keys(importSnapshotSchema.shape).map((field) => [field, undefined]),
+);
 
 /** Returns `shift` with the file's `values` in its history, and what `undoImportEdit` needs. */
 export function applyImportEdit(
@@ -19,12 +29,10 @@ export function applyImportEdit(
 }
 
 /** Restores the values from before the import. The history keeps both changes. */
-export function undoImportEdit(shift: Shift, nowMs: number, importId: string): Shift {
+function undoImportEdit(shift: Shift, nowMs: number, importId: string): Shift {
   const { beforeImport } = shift;
   if (!beforeImport) return shift;
-  // A snapshot has no key for a value that was unset, so those are cleared first.
-  const unsetEntries = importSnapshotSchema.keyof().options.map((field) => [field, undefined]);
-  const restoredShift: Shift = { ...shift, ...Object.fromEntries(unsetEntries), ...beforeImport };
+  const restoredShift: Shift = { ...shift, ...UNSET_VALUES, ...beforeImport };
   const { history, updatedAtMs } = applyShiftEdit(shift, restoredShift, nowMs, importId);
   return { ...restoredShift, history, updatedAtMs, beforeImport: undefined };
 }
@@ -40,4 +48,26 @@ export function listUndoableChanges(
       ({ beforeImport, history }) => beforeImport && history.at(-1)?.importId === importId,
     ),
   };
+}
+
+/** A changed shift stays as it is if its earlier times would overlap a shift that remains. */
+export async function planUndo(
+  shifts: readonly Shift[],
+  importId: string,
+  nowMs: number,
+): Promise<{ deletedShiftIds: string[]; savedShifts: Shift[] }> {
+  const { addedShifts, changedShifts } = listUndoableChanges(shifts, importId);
+  const undoneShifts = new Set([...addedShifts, ...changedShifts]);
+  const otherShifts = shifts.filter((shift) => !undoneShifts.has(shift));
+  const otherShiftsByMonth = Object.fromEntries(groupBy(otherShifts, ({ date }) => getMonth(date)));
+  await yieldToEventLoop();
+  const batches = await mapBatches(
+    changedShifts,
+    (batch) =>
+      batch
+        .map((shift) => undoImportEdit(shift, nowMs, importId))
+        .filter((shift) => !findOverlappingShift(otherShiftsByMonth, shift)),
+    {},
+  );
+  return { deletedShiftIds: addedShifts.map(({ id }) => id), savedShifts: batches.flat() };
 }

@@ -3,9 +3,10 @@ import { getOriginalValue, hasOriginalValues } from '@/features/shifts/domain/ed
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift, TimeInterval } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftOverlap';
-import { type BatchOptions, mapBatches, scaleProgress } from '@/utils/batches';
+import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
+import { yieldToEventLoop } from '@/utils/scheduling';
 
 import type { ShiftRow } from './import.types';
 import { listChangedColumns, mergeRow } from './mergeRow';
@@ -47,7 +48,7 @@ function isOverlapping({ punchedTime }: ShiftRow, interval: TimeInterval | undef
 export async function pairRows(
   rows: readonly ShiftRow[],
   storedShifts: readonly Shift[],
-  options: BatchOptions,
+  { signal }: BatchOptions,
 ): Promise<{ pairs: Pair[]; newRows: ShiftRow[] }> {
   const shiftsByDay = groupBy(storedShifts, ({ jobId, date }) => toDayKey(jobId, date));
   const shiftsByOriginalDay = groupBy(
@@ -148,35 +149,26 @@ export async function pairRows(
     for (const shift of pair.otherShifts) pairsByShift.set(shift, pair);
   }
 
-  async function pairByCost(
-    listCandidates: (row: ShiftRow) => Candidate[],
-    stepOptions: BatchOptions,
-  ): Promise<void> {
-    const batches = await mapBatches(
-      listUnpairedRows(),
-      (batch) => batch.flatMap(listCandidates),
-      stepOptions,
-    );
-    batches.flat().sort(compareCandidates).forEach(addPair);
+  async function runPass<Item, Result>(
+    items: readonly Item[],
+    mapItem: (item: Item) => Result,
+  ): Promise<Result[]> {
+    await yieldToEventLoop();
+    const batches = await mapBatches(items, (batch) => batch.map(mapItem), { signal });
+    await yieldToEventLoop();
+    return batches.flat();
   }
 
-  await pairByCost(listClockCandidates, scaleProgress(options, 0, 0.4));
-  await mapBatches(
-    listUnpairedRows(),
-    (batch) => batch.forEach(addToOverlappingPair),
-    scaleProgress(options, 0.4, 0.5),
-  );
-  await mapBatches(
-    [...pairsByShift.values()],
-    (batch) => batch.forEach(addOverlappingShifts),
-    scaleProgress(options, 0.5, 0.6),
-  );
-  await mapBatches(
-    listUnpairedRows(),
-    (batch) => batch.forEach(pairWithEqualShift),
-    scaleProgress(options, 0.6, 0.9),
-  );
-  await pairByCost(listUntimedCandidates, scaleProgress(options, 0.9, 1));
+  async function pairByCost(listCandidates: (row: ShiftRow) => Candidate[]): Promise<void> {
+    const candidates = await runPass(listUnpairedRows(), listCandidates);
+    await runPass(candidates.flat().sort(compareCandidates), addPair);
+  }
+
+  await pairByCost(listClockCandidates);
+  await runPass(listUnpairedRows(), addToOverlappingPair);
+  await runPass([...pairsByShift.values()], addOverlappingShifts);
+  await runPass(listUnpairedRows(), pairWithEqualShift);
+  await pairByCost(listUntimedCandidates);
 
   const pairs = [...new Set(pairsByShift.values())];
   pairs.sort((first, second) => first.row.lineNumber - second.row.lineNumber);

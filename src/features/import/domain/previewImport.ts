@@ -122,11 +122,16 @@ export async function previewImport(
 
   const lines = await selectShiftLines(table, mapping, scaleProgress(options, 0, 0.05));
   const worker = selectWorkerRows(lines.rows, mapping, choices.workerName);
+  const workerNames = worker.workerNames.length > 1 ? worker.workerNames : undefined;
+  // Other people's rows would raise questions that the user's own do not.
+  const workerQuestion = findOpenQuestion({ workerNames, assignments: [] }, choices);
+  if (workerQuestion) return { question: workerQuestion, workerNames, assignments: [] };
+
   const { ambiguities, conventions, datedTable } = await inspectTable(
     { ...request, table: { ...table, rows: worker.rows }, choices },
     scaleProgress(options, 0.05, 0.2),
   );
-  if (worker.workerNames.length > 1) ambiguities.workerNames = worker.workerNames;
+  ambiguities.workerNames = workerNames;
   const fileQuestion = findOpenQuestion(ambiguities, choices);
   if (fileQuestion) return { ...ambiguities, question: fileQuestion };
 
