@@ -15,7 +15,7 @@ export async function createFaultyPhone(platform, { overrides = {}, ...options }
   const disk = new Map();
   const storage = createAtomicStorage(openAsyncStorage(platform, disk));
   const services = await createOpenServices({ ...options, overrides: { ...overrides, storage } });
-  const { files } = services;
+  const { files, shiftActivity } = services;
   let injection;
 
   function runWrite(write) {
@@ -34,6 +34,10 @@ export async function createFaultyPhone(platform, { overrides = {}, ...options }
       const processServices = {
         ...services,
         storage: createAtomicStorage(openAsyncStorage(platform, disk, runWrite)),
+        shiftActivity: {
+ ...shiftActivity,
+ acknowledgeActions: async (ids) => runWrite(() => shiftActivity.acknowledgeActions(ids)),
+ },
         files: {
           ...files,
           writeBytes: (uri, bytes) => runWrite(() => files.writeBytes(uri, bytes)),
@@ -43,14 +47,17 @@ export async function createFaultyPhone(platform, { overrides = {}, ...options }
       return { ...processServices, database: await openDatabase(processServices) };
     },
 
+    loseStore: () => disk.clear(),
+
     /** Runs `operation` with `fault` at write `faultIndex`, counted over the store and the files. */
     async runWithFault(fault, faultIndex, operation) {
       injection = { fault, faultIndex, writeCount: 0 };
       const [{ status, reason }] = await Promise.allSettled([operation()]);
-      const wasInjected = injection.writeCount > faultIndex;
+      const { writeCount } = injection;
+      const wasInjected = writeCount > faultIndex;
       injection = undefined;
       if (status === 'rejected' && !wasInjected) throw reason;
-      return { wasInjected, isConfirmed: status === 'fulfilled' };
+      return { wasInjected, writeCount, isConfirmed: status === 'fulfilled' };
     },
   };
 }
