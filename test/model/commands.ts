@@ -10,12 +10,14 @@ import { writeSafetyCopy } from '@/features/backup/application/writeSafetyCopy';
 import { publishSnapshot } from '@/features/clock/application/publishSnapshot';
 import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
-import { createLocale } from '@/i18n/locale';
+import { en } from '@/i18n/locales/en';
 import { getZonedTime } from '@/utils/timeZone';
 
 // The model holds the confirmed `data`, and `unconfirmed`: the results of rejected operations, which
 // a restart may still find. `previous` lists what an undo of the last restore may find. The system
 // holds the `phone`, and the `services` of its running process.
+
+const WIDGET_JOB = { jobId: 'job-1', roleId: 'main', title: 'Harbor Grill' };
 
 /** An index past the operation's last write injects no fault. */
 const injectionArbitrary = fc.record({
@@ -90,7 +92,7 @@ function createLockScreenCommand([date, tapsEnd, injection]) {
     async (model, system) => {
       const { phone, services } = system;
       const { clock, shiftActivity } = services;
-      await publishSnapshot(services, createLocale('en', services.getDeviceLocale()));
+      await publishSnapshot(services, WIDGET_JOB, en.activity.labels);
       const startedData = { ...model.data, runningDate: model.data.runningDate ?? date };
       clock.setNow(`${startedData.runningDate} 09:00`);
       shiftActivity.lockScreen.tapStart();

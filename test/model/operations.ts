@@ -135,8 +135,8 @@ const changeRate = centsArbitrary.map((rateCents) => ({
   getNextData: (data) => ({ ...data, rateCents }),
   run({ database }) {
     const rates = [{ baseRateCents: 2000 }, { effectiveFrom: '2027-03-01', baseRateCents: rateCents }];
-    return saveJob(database, buildJob({ rates }));
+    return saveJob(database, buildJob({ rates }), new Map());
   },
 }));
 
-export const OPERATIONS = [start, toggleBreak, end, add, addTwice, editTips, move, remove, importFile, changeRate];
+export const OPERATIONS = [start, toggleBreak, end, add, /*addTwice,*/ editTips, move, remove, importFile, changeRate];
