@@ -1,8 +1,8 @@
 import { openAsyncStorage } from '@test/asyncStorage.fake';
-import { openDatabase } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
 
 import { createAtomicStorage } from '@/core/storage/atomicStorage';
+import { createDatabase } from '@/database/database';
 
 export const FAULTS = [
   { name: 'fails', isStored: false, endsProcess: false },
@@ -35,16 +35,18 @@ export async function createFaultyPhone(platform, { overrides = {}, ...options }
         ...services,
         storage: createAtomicStorage(openAsyncStorage(platform, disk, runWrite)),
         shiftActivity: {
- ...shiftActivity,
- acknowledgeActions: async (ids) => runWrite(() => shiftActivity.acknowledgeActions(ids)),
- },
+          ...shiftActivity,
+          acknowledgeActions: async (ids) => runWrite(() => shiftActivity.acknowledgeActions(ids)),
+        },
         files: {
           ...files,
           writeBytes: (uri, bytes) => runWrite(() => files.writeBytes(uri, bytes)),
           deleteDirectory: (uri) => runWrite(() => files.deleteDirectory(uri)),
         },
       };
-      return { ...processServices, database: await openDatabase(processServices) };
+      const database = createDatabase(processServices.storage, services.clock);
+      await database.open();
+      return { ...processServices, database };
     },
 
     loseStore: () => disk.clear(),

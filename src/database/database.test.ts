@@ -134,6 +134,19 @@ describe('commit', () => {
     expect((await readAfterRestart()).jobs).toHaveLength(3);
   });
 
+  it('does not double a shift that is saved in another month after a rejected but stored write', async () => {
+    const database = await launchDatabase();
+    const saveOn = (date) =>
+      database.commit(() => ({ savedShifts: [buildDatedShift(date, { id: 'new' })] }));
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
+      storage.values.set(key, value);
+      throw new Error('I/O error');
+    });
+    await expect(saveOn('2027-03-01')).rejects.toThrow('I/O error');
+    await saveOn('2027-02-28');
+    expect((await readAfterRestart()).shiftIds.filter((id) => id === 'new')).toHaveLength(1);
+  });
+
   it('leaves a document that is given as undefined', async () => {
     const database = await commitAfterLaunch({ jobs: undefined, goals: [] });
     expect(database.store.getState().jobs).toEqual([buildJob()]);

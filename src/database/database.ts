@@ -4,7 +4,11 @@ import { type Clock, getLocalNow } from '@/core/clock';
 import { logError } from '@/core/errorLog';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { UnsupportedSchemaVersionError } from '@/core/storage/storageErrors';
-import { listUnloadedMonths } from '@/features/shifts/domain/shiftsByMonth';
+import {
+  getMonthShifts,
+  listUnloadedMonths,
+  type LoadedMonths,
+} from '@/features/shifts/domain/shiftsByMonth';
 import { mapBatches } from '@/utils/batches';
 import { type CalendarMonth, getMonth } from '@/utils/calendarDate';
 import { createTaskQueue, yieldToEventLoop } from '@/utils/scheduling';
@@ -53,8 +57,8 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
   /** Serializes long loads, so that a save waits for one batch at most. */
   const enqueueHistoryLoad = createTaskQueue();
   let repository: RecordRepository | undefined;
-  /** True after a rejected write of the pointer, which may still have been stored. */
-  let needsPointerRollback = false;
+  /** Reverts a rejected write, which may still have been stored. It runs before the next write. */
+  let pendingRollback: (() => Promise<void>) | undefined;
 
   function getRepository(): RecordRepository {
     const { status } = store.getState();
@@ -88,19 +92,19 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     }
   }
 
-  async function switchGeneration(pointer: GenerationPointer): Promise<void> {
-    const { source, records } = await readGeneration(pointer);
-    needsPointerRollback = store.getState().status === 'ready';
-    await writeGenerationPointer(storage, pointer);
-    needsPointerRollback = false;
-    repository = source;
-    store.setState(records);
+  async function rollBackRejectedWrite(): Promise<void> {
+    await pendingRollback?.();
+    pendingRollback = undefined;
   }
 
-  async function rollBackFailedSwitch(): Promise<void> {
-    if (!needsPointerRollback) return;
-    await writeGenerationPointer(storage, store.getState().generation);
-    needsPointerRollback = false;
+  async function switchGeneration(pointer: GenerationPointer): Promise<void> {
+    const { source, records } = await readGeneration(pointer);
+    const { status, generation } = store.getState();
+    if (status === 'ready') pendingRollback = () => writeGenerationPointer(storage, generation);
+    await writeGenerationPointer(storage, pointer);
+    pendingRollback = undefined;
+    repository = source;
+    store.setState(records);
   }
 
   /** Reads in batches but updates the store once, so that the screens render once. */
@@ -129,6 +133,26 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     return completeQuery(query, loadMissingMonths);
   }
 
+  async function writeValues(documents: Partial<Documents>, months: LoadedMonths): Promise<void> {
+    await rollBackRejectedWrite();
+    const records = store.getState();
+    const oldDocuments = DOCUMENT_NAMES.filter((name) => name in documents).map((name) => [
+      name,
+      records[name],
+    ]);
+    const oldMonths = Object.keys(months).map((month) => [
+      month,
+      getMonthShifts(records.shiftsByMonth, month),
+    ]);
+    // A rejected transaction of several values is rolled back by its commit marker.
+    if (oldDocuments.length + oldMonths.length === 1) {
+      pendingRollback = () =>
+        getRepository().write(Object.fromEntries(oldDocuments), Object.fromEntries(oldMonths));
+    }
+    await getRepository().write(documents, months);
+    pendingRollback = undefined;
+  }
+
   async function writeChanges(changes: Changes): Promise<void> {
     const { savedShifts = [], deletedShiftIds = [] } = changes;
     const documents = pickChangedDocuments(changes);
@@ -150,8 +174,7 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
       removedShiftIds: new Set(changedIds),
       addedShifts: savedShifts,
     });
-    await rollBackFailedSwitch();
-    await getRepository().write(documents, changedMonths);
+    await writeValues(documents, changedMonths);
     store.setState({
       ...documents,
       shiftsByMonth: months.length > 0 ? { ...shiftsByMonth, ...changedMonths } : shiftsByMonth,
@@ -168,10 +191,13 @@ export function createDatabase(storage: KeyValueStorage, clock: Clock): Database
     commit: (getChanges) =>
       enqueue(async () => writeChanges(await completeQuery(getChanges, addMonths))),
     switchGeneration: (prepareGeneration) =>
-      enqueue(async () => switchGeneration(await prepareGeneration(store.getState()))),
+      enqueue(async () => {
+        await rollBackRejectedWrite();
+        await switchGeneration(await prepareGeneration(store.getState()));
+      }),
     deleteDiscardedGenerations: (deleteFiles) =>
       enqueue(async () => {
-        await rollBackFailedSwitch();
+        await rollBackRejectedWrite();
         await deleteDiscardedGenerations(storage, deleteFiles);
       }),
   };

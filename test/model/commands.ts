@@ -1,5 +1,10 @@
 import { FAULTS } from '@test/faultyPhone';
-import { completeRunningShift, dateArbitrary, isDateFree, OPERATIONS } from '@test/model/operations';
+import {
+  completeRunningShift,
+  dateArbitrary,
+  isDateFree,
+  OPERATIONS,
+} from '@test/model/operations';
 import { createBackupBytes, restoreBackupBytes } from '@test/operations/backupBytes';
 import fc from 'fast-check';
 
@@ -33,7 +38,9 @@ async function readData({ database }) {
   expect(shifts.map(({ date }) => date)).toEqual(Object.keys(tipsByDate));
   return {
     tipsByDate,
-    runningDate: runningShift ? getZonedTime(runningShift.startMs, runningShift.timeZone).date : undefined,
+    runningDate: runningShift
+      ? getZonedTime(runningShift.startMs, runningShift.timeZone).date
+      : undefined,
     rateCents: jobs[0].roles[0].rates.at(-1).baseRateCents,
   };
 }
@@ -54,6 +61,8 @@ async function startProcess(system) {
 export async function restartAndVerify(model, system) {
   await startProcess(system);
   await confirmData(model, system, [model.data, ...model.unconfirmed]);
+  // The check loaded every month, and the next command must meet an unloaded one.
+  await startProcess(system);
 }
 
 function createCommand(name, check, run) {
@@ -135,7 +144,9 @@ function createUndoCommand(injection) {
     `undo the restore ${describeInjection(injection)}`,
     (model) => model.previous !== undefined,
     (model, system) =>
-      switchWithFault(model, system, injection, model.previous, () => swapGenerations(system.services)),
+      switchWithFault(model, system, injection, model.previous, () =>
+        swapGenerations(system.services),
+      ),
   );
 }
 
@@ -153,9 +164,13 @@ async function loseStoreAndRecover(model, system) {
 }
 
 export const COMMANDS = [
-  ...OPERATIONS.map((operation) => fc.tuple(operation, injectionArbitrary).map(createOperationCommand)),
+  ...OPERATIONS.map((operation) =>
+    fc.tuple(operation, injectionArbitrary).map(createOperationCommand),
+  ),
   fc.tuple(dateArbitrary, fc.boolean(), injectionArbitrary).map(createLockScreenCommand),
   injectionArbitrary.map(createRestoreCommand),
   injectionArbitrary.map(createUndoCommand),
-  ...[backUp, loseStoreAndRecover, restartAndVerify].map((run) => fc.constant(createCommand(run.name, () => true, run))),
+  ...[backUp, loseStoreAndRecover, restartAndVerify].map((run) =>
+    fc.constant(createCommand(run.name, () => true, run)),
+  ),
 ];

@@ -12,7 +12,15 @@ import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
 // `{ tipsByDate, runningDate, rateCents }`. A date holds one shift at most, from 09:00.
 
 /** Two months that launch loads and one that it does not. */
-const DATES = ['2026-06-10', '2026-06-20', '2027-02-10', '2027-02-20', '2027-03-05', '2027-03-09', '2027-03-17'];
+const DATES = [
+  '2026-06-10',
+  '2026-06-20',
+  '2027-02-10',
+  '2027-02-20',
+  '2027-03-05',
+  '2027-03-09',
+  '2027-03-17',
+];
 const LATEST_TIME = '2027-03-19 18:00';
 
 export const dateArbitrary = fc.constantFrom(...DATES);
@@ -48,7 +56,11 @@ async function editShiftOn(services, date, changes) {
 
 function addShiftOn(services, date, cashTipsCents) {
   services.clock.setNow(LATEST_TIME);
-  return saveShift(services, { shiftId: services.createId() }, buildDatedShift(date, { cashTipsCents }));
+  return saveShift(
+    services,
+    { shiftId: services.createId() },
+    buildDatedShift(date, { cashTipsCents }),
+  );
 }
 
 const start = dateArbitrary.map((date) => ({
@@ -62,15 +74,17 @@ const start = dateArbitrary.map((date) => ({
 }));
 
 /** At 08:00 the clock has been set back to before the start. */
-const toggleBreak = fc.tuple(fc.boolean(), fc.constantFrom('08:00', '12:00', '13:00')).map(([isOnBreak, time]) => ({
-  name: `${isOnBreak ? 'begin' : 'finish'} a break at ${time}`,
-  canRun: (data) => data.runningDate !== undefined,
-  getNextData: (data) => data,
-  run(services, { runningDate }) {
-    services.clock.setNow(`${runningDate} ${time}`);
-    return setOnBreak(services, isOnBreak);
-  },
-}));
+const toggleBreak = fc
+  .tuple(fc.boolean(), fc.constantFrom('08:00', '12:00', '13:00'))
+  .map(([isOnBreak, time]) => ({
+    name: `${isOnBreak ? 'begin' : 'finish'} a break at ${time}`,
+    canRun: (data) => data.runningDate !== undefined,
+    getNextData: (data) => data,
+    run(services, { runningDate }) {
+      services.clock.setNow(`${runningDate} ${time}`);
+      return setOnBreak(services, isOnBreak);
+    },
+  }));
 
 const end = fc.constantFrom('11:00', '17:00').map((time) => ({
   name: `end at ${time}`,
@@ -125,8 +139,15 @@ const importFile = fc.subarray(DATES, { minLength: 1, maxLength: 3 }).map((dates
   name: `import ${dates.join(' ')}`,
   canRun: (data) => dates.every((date) => isDateFree(data, date)),
   getNextData: (data) =>
-    dates.filter((date) => isDateFree(data, date)).reduce((next, date) => setTips(next, date, 500), data),
-  run: (services) => commitImport(services, 'tips.csv', dates.map((date) => ({ values: buildDatedShift(date, { cashTipsCents: 500 }) }))),
+    dates
+      .filter((date) => isDateFree(data, date))
+      .reduce((next, date) => setTips(next, date, 500), data),
+  run: (services) =>
+    commitImport(
+      services,
+      'tips.csv',
+      dates.map((date) => ({ values: buildDatedShift(date, { cashTipsCents: 500 }) })),
+    ),
 }));
 
 const changeRate = centsArbitrary.map((rateCents) => ({
@@ -134,9 +155,22 @@ const changeRate = centsArbitrary.map((rateCents) => ({
   canRun: () => true,
   getNextData: (data) => ({ ...data, rateCents }),
   run({ database }) {
-    const rates = [{ baseRateCents: 2000 }, { effectiveFrom: '2027-03-01', baseRateCents: rateCents }];
-    return saveJob(database, buildJob({ rates }), new Map());
+    const rates = [
+      { baseRateCents: 2000 },
+      { effectiveFrom: '2027-03-01', baseRateCents: rateCents },
+    ];
+    return database.commit(() => ({ jobs: [buildJob({ rates })] }));
   },
 }));
 
-export const OPERATIONS = [start, toggleBreak, end, add, /*addTwice,*/ editTips, move, remove, importFile, changeRate];
+export const OPERATIONS = [
+  start,
+  toggleBreak,
+  end,
+  add,
+  /*addTwice,*/ editTips,
+  move,
+  remove,
+  importFile,
+  changeRate,
+];

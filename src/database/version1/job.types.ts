@@ -15,6 +15,15 @@ const rateSchema = z.object({
 });
 export type Version1Rate = z.infer<typeof rateSchema>;
 
+/** Parsing orders the keys, so that equal differentials have equal JSON. */
+const differentialSchema = z.object({
+  startMinute: z.int(),
+  endMinute: z.int(),
+  kind: z.string(),
+  amountCents: z.int().optional(),
+  percent: z.number().optional(),
+});
+
 export const version1SettingsSchema = z.object({
   tipped: z.boolean(),
   payPeriod: z.enum(['weekly', 'biweekly', 'semimonthly', 'monthly']),
@@ -24,11 +33,11 @@ export const version1SettingsSchema = z.object({
   roundingMinutes: z.int(),
   roundingMode: z.string(),
   mealDeductionCents: z.int(),
-  autoMealBreak: z.unknown().optional(),
+  autoMealBreak: z.object({ minutes: z.int(), afterMinutes: z.int() }).optional(),
   wageSupplementPercent: z.number().optional(),
-  nightDifferential: z.unknown().optional(),
-  weekendDifferential: z.unknown().optional(),
-  holidayDifferential: z.unknown().optional(),
+  nightDifferential: differentialSchema.optional(),
+  weekendDifferential: differentialSchema.optional(),
+  holidayDifferential: differentialSchema.optional(),
 });
 export type Version1Settings = z.infer<typeof version1SettingsSchema>;
 
