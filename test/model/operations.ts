@@ -159,7 +159,7 @@ const changeRate = centsArbitrary.map((rateCents) => ({
       { baseRateCents: 2000 },
       { effectiveFrom: '2027-03-01', baseRateCents: rateCents },
     ];
-    return database.commit(() => ({ jobs: [buildJob({ rates })] }));
+    return saveJob(database, buildJob({ rates }));
   },
 }));
 
@@ -168,7 +168,7 @@ export const OPERATIONS = [
   toggleBreak,
   end,
   add,
-  /*addTwice,*/ editTips,
+  addTwice, editTips,
   move,
   remove,
   importFile,

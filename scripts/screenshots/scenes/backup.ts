@@ -94,6 +94,7 @@ export const scenes: Scenes = {
     await page.getByText(t('storage.safetyCopy.recover'), { exact: true }).waitFor();
   },
   'storage-problem-report': async (driver) => {
+    await driver.runDevAction('Load one shift');
     await corruptValue(driver, 'goals');
     await driver.pressControl(driver.t('settings.title'));
     await driver.pressControl(driver.t('settings.problem.title'));

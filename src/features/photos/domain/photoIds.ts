@@ -3,8 +3,7 @@ import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 
 interface PhotoOwner {
-  id?: string;
-  photos?: readonly Photo[];
+  photos: readonly Photo[];
 }
 
 interface RecordsWithPhotos {
@@ -14,7 +13,7 @@ interface RecordsWithPhotos {
 
 /** Lists the id of each photo of `owners`, once. */
 export function listPhotoIds(owners: readonly PhotoOwner[]): string[] {
-  return [...new Set(owners.flatMap(({ photos = [] }) => photos.map(({ id }) => id)))];
+  return [...new Set(owners.flatMap(({ photos }) => photos.map(({ id }) => id)))];
 }
 
 /** Lists every photo that a record refers to: what a backup holds, and what cleanup keeps. */
