@@ -41,5 +41,20 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['src/**'],
+    // Pure code has no log, and catches only what it expects. The log cannot log its own failure.
+    ignores: [...TEST_FILES, 'src/utils/**', 'src/features/*/domain/**', 'src/core/errorLog.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CatchClause[param=null], CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+          message: 'Pass the error to logError, or rethrow it.',
+        },
+      ],
+    },
+  },
   ...importRestrictions.map((config) => ({ ...config, ignores: TEST_FILES })),
 ]);

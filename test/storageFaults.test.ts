@@ -3,6 +3,7 @@ import { buildJob } from '@test/builders/jobs';
 import { buildDatedShift, buildRunningShift } from '@test/builders/shifts';
 import { createFaultyPhone, FAULTS } from '@test/faultyPhone';
 import { createBackupBytes, restoreBackupBytes } from '@test/operations/backupBytes';
+import { importCsv } from '@test/operations/csvImport';
 import { readUserData } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
 
@@ -11,7 +12,6 @@ import { eraseAllData } from '@/features/backup/application/eraseAllData';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { swapGenerations } from '@/features/backup/application/restoreBackup';
 import { endShift } from '@/features/clock/application/clockActions';
-import { commitImport } from '@/features/import/application/importActions';
 import { deleteShift, saveShift } from '@/features/shifts/application/shiftActions';
 
 const FEBRUARY_SHIFT = buildDatedShift('2027-02-10');
@@ -20,9 +20,7 @@ const MARCH_SHIFT = buildDatedShift('2027-03-15', { photoCount: 1 });
 const OTHER_MARCH_SHIFT = buildDatedShift('2027-03-16');
 const LATER_SHIFT = buildDatedShift('2027-03-01');
 const RUNNING_SHIFT = buildRunningShift();
-const IMPORT_ROWS = ['2025-03-13', '2027-02-14', '2027-03-02'].map((date) => ({
-  values: buildDatedShift(date),
-}));
+const IMPORT_CSV = 'Date,Hours\n2025-03-13,8\n2027-02-14,8\n2027-03-02,8';
 
 let backupBytes;
 
@@ -48,7 +46,7 @@ const OPERATIONS = [
   { name: 'the end of a shift', run: (services) => endShift(services, RUNNING_SHIFT) },
   {
     name: 'an import',
-    run: (services) => commitImport(services, 'tips.csv', IMPORT_ROWS),
+    run: (services) => importCsv(services, IMPORT_CSV),
   },
   { name: 'a restore', run: restoreOtherData },
   { name: 'the undo of a restore', prepare: restoreOtherData, run: swapGenerations },

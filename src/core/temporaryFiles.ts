@@ -1,3 +1,4 @@
+import { logError } from './errorLog';
 import type { Files } from './files.types';
 
 const TEMPORARY_DIRECTORY = 'temporary';
@@ -16,8 +17,9 @@ export function deleteTemporaryFiles(files: Files, subdirectory?: string): void 
   const path = subdirectory ? `${TEMPORARY_DIRECTORY}/${subdirectory}` : TEMPORARY_DIRECTORY;
   try {
     files.deleteDirectory(files.getCacheUri(path));
-  } catch {
+  } catch (error) {
     // The next launch retries, and the system may clear the cache directory at any time.
+    logError('deleteTemporaryFiles', error);
   }
 }
 

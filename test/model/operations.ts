@@ -1,9 +1,9 @@
 import { buildJob } from '@test/builders/jobs';
 import { buildDatedShift } from '@test/builders/shifts';
+import { importCsv } from '@test/operations/csvImport';
 import fc from 'fast-check';
 
 import { endShift, setOnBreak, startShift } from '@/features/clock/application/clockActions';
-import { commitImport } from '@/features/import/application/importActions';
 import { saveJob } from '@/features/jobForm/application/jobActions';
 import { deleteShift, saveShift } from '@/features/shifts/application/shiftActions';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
@@ -137,17 +137,15 @@ const remove = dateArbitrary.map((date) => ({
 
 const importFile = fc.subarray(DATES, { minLength: 1, maxLength: 3 }).map((dates) => ({
   name: `import ${dates.join(' ')}`,
-  canRun: (data) => dates.every((date) => isDateFree(data, date)),
+  canRun: () => true,
   getNextData: (data) =>
     dates
       .filter((date) => isDateFree(data, date))
       .reduce((next, date) => setTips(next, date, 500), data),
-  run: (services) =>
-    commitImport(
-      services,
-      'tips.csv',
-      dates.map((date) => ({ values: buildDatedShift(date, { cashTipsCents: 500 }) })),
-    ),
+  run(services) {
+    const rows = dates.map((date) => `${date},09:00,17:00,5.00`);
+    return importCsv(services, ['Date,Start,End,Cash tips', ...rows].join('\n'));
+  },
 }));
 
 const changeRate = centsArbitrary.map((rateCents) => ({
@@ -168,7 +166,8 @@ export const OPERATIONS = [
   toggleBreak,
   end,
   add,
-  addTwice, editTips,
+  addTwice,
+  editTips,
   move,
   remove,
   importFile,

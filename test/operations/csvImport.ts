@@ -4,6 +4,7 @@ import { buildPayRecords, buildShift, groupShiftsByMonth } from '@test/builders/
 import { parseInstant, TEST_TIME_ZONE } from '@test/builders/times';
 
 import { exportShiftsCsv } from '@/features/csvExport/application/exportShiftsCsv';
+import { commitImport } from '@/features/import/application/importActions';
 import { readImportFile } from '@/features/import/application/readImportFile';
 import { calculateImportTotals } from '@/features/import/domain/importTotals';
 import { planImport } from '@/features/import/domain/planImport';
@@ -72,6 +73,23 @@ export async function previewCsv(
     comparison.conflicts.map((conflict) => [conflict, conflictAction]),
   );
   return { ...preview, plan: await planImport({ comparison, conflictActions, lockedJobIds }) };
+}
+
+/** Imports `content` into the database of `services`, and keeps the stored shift in a conflict. */
+export async function importCsv(services, content) {
+  await services.database.loadHistory();
+  const { jobs, shiftsByMonth, runningShift } = services.database.store.getState();
+  const { table, detectedMapping } = await readCsv(content);
+  const { plan } = await previewCsv(content, {
+    jobs,
+    existingShifts: { shiftsByMonth, runningShift },
+  });
+  await commitImport(services, {
+    fileName: 'tips.csv',
+    headers: table.headers,
+    choices: { mapping: detectedMapping },
+    plan,
+  });
 }
 
 /** Returns the values of the shifts that importing `content` would add. */

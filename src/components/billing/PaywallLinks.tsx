@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Policy, PolicyModal } from '@/components/settings/PolicyModal';
 import { Button } from '@/components/ui/Button';
+import { logError } from '@/core/errorLog';
 import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
@@ -20,8 +21,11 @@ export function PaywallLinks({ isRestoring, onRestore }: PaywallLinksProps): Rea
   /** Shows the in-app summary when the build has no URL for `policy` or it cannot be opened. */
   function openPolicy(policy: Policy): void {
     const url = billing.storefront[`${policy}Url`];
-    if (url) openUrl(url).catch(() => setSummaryPolicy(policy));
-    else setSummaryPolicy(policy);
+    if (!url) return setSummaryPolicy(policy);
+    openUrl(url).catch((error: unknown) => {
+      logError('openPolicyUrl', error);
+      setSummaryPolicy(policy);
+    });
   }
 
   return (

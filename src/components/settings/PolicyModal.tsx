@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { logError } from '@/core/errorLog';
 import { useServices } from '@/services/ServicesContext';
 
 const PARAGRAPH_KEYS = {
@@ -40,7 +41,12 @@ export function PolicyModal({ policy, onClose }: PolicyModalProps): ReactElement
           variant="secondary"
           icon="open-outline"
           label={t('settings.readFullText')}
-          onPress={() => void openUrl(url).catch(() => setHasLinkFailed(true))}
+          onPress={() =>
+            void openUrl(url).catch((error: unknown) => {
+              logError('openPolicyUrl', error);
+              setHasLinkFailed(true);
+            })
+          }
         />
       ) : null}
     </BottomSheet>

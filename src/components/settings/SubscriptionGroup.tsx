@@ -8,6 +8,7 @@ import { PlanStatusRow } from '@/components/billing/PlanStatusRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { logError } from '@/core/errorLog';
 import { showToast } from '@/core/toast';
 import { useEntitlement } from '@/features/billing/application/EntitlementProvider';
 import { useBillingActions } from '@/features/billing/application/useBillingActions';
@@ -24,9 +25,10 @@ export function SubscriptionGroup(): ReactElement {
   const { name: store, manageUrl } = billing.storefront;
 
   function openSubscriptions(): void {
-    openUrl(manageUrl).catch(() =>
-      showToast('error', t('settings.linkFailed', { url: manageUrl })),
-    );
+    openUrl(manageUrl).catch((error: unknown) => {
+      logError('openManageUrl', error);
+      showToast('error', t('settings.linkFailed', { url: manageUrl }));
+    });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { logError } from '../errorLog';
 import type { KeyValueStorage } from './storage.types';
 import { ValueTooLargeError } from './storageErrors';
 
@@ -64,7 +65,7 @@ export async function openTransactionalStorage(
     await storage.setItem(prefix + COMMIT_MARKER_KEY, 'true');
     isCommitted = true;
     // The values are durable now. If applying them fails, the next write retries first.
-    await finishTransaction().catch(() => undefined);
+    await finishTransaction().catch((error: unknown) => logError('finishTransaction', error));
   }
 
   async function write(values: ReadonlyMap<string, string>): Promise<void> {

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Linking } from 'react-native';
 
+import { logError } from '@/core/errorLog';
 import { deviceClock } from '@/core/infrastructure/deviceClock';
 import { deviceLifecycle } from '@/core/infrastructure/deviceLifecycle';
 import { getDeviceLocale } from '@/core/infrastructure/deviceLocale';
@@ -24,7 +25,9 @@ export function createBaseServices(): BaseServices {
     systemUi: createSystemUiTracker(),
     playSuccessHaptic() {
       // A phone without a vibration motor rejects the call.
-      notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+      notificationAsync(NotificationFeedbackType.Success).catch((error: unknown) =>
+        logError('playSuccessHaptic', error),
+      );
     },
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),

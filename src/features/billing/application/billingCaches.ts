@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { logError } from '@/core/errorLog';
 import type { KeyValueStorage } from '@/core/storage/storage.types';
 import { parseJson } from '@/utils/json';
 
@@ -17,8 +18,18 @@ interface BillingCache<Value> {
 function createCache<Value>(name: string, schema: z.ZodType<Value>): BillingCache<Value> {
   const key = BILLING_KEY_PREFIX + name;
   return {
-    read: async (storage) => parseJson(await storage.getItem(key).catch(() => null), schema),
-    write: (storage, value) => storage.setItem(key, JSON.stringify(value)).catch(() => undefined),
+    async read(storage) {
+      try {
+        return parseJson(await storage.getItem(key), schema);
+      } catch (error) {
+        logError('readBillingCache', error);
+        return undefined;
+      }
+    },
+    write: (storage, value) =>
+      storage
+        .setItem(key, JSON.stringify(value))
+        .catch((error: unknown) => logError('writeBillingCache', error)),
   };
 }
 

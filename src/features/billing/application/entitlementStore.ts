@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { logError } from '@/core/errorLog';
 import type { Services } from '@/services/services.types';
 
 import { type Entitlement, FREE_ENTITLEMENT } from '../domain/billing.types';
@@ -44,7 +45,9 @@ export function createEntitlementStore({
       },
       async refreshEntitlement() {
         const requestId = ++lastRequestId;
-        const entitlement = await billing.getEntitlement().catch(() => undefined);
+        const entitlement = await billing
+          .getEntitlement()
+          .catch((error: unknown) => logError('getEntitlement', error));
         if (entitlement) applyUnlessStale(requestId, entitlement);
       },
       applyEntitlement: (entitlement) => applyUnlessStale(++lastRequestId, entitlement),

@@ -1,3 +1,4 @@
+import { logError } from '@/core/errorLog';
 import type { BaseServices } from '@/services/services.types';
 import { MS_PER_DAY } from '@/utils/calendarDate';
 
@@ -11,6 +12,11 @@ import { readStoreConfig } from './storeConfig';
 
 const UNREACHABLE: BillingResult = { status: 'unreachable' };
 
+function reportUnreachable(error: unknown): BillingResult {
+  logError('callStore', error);
+  return UNREACHABLE;
+}
+
 export function createDeviceBilling({ clock, storage }: BaseServices): Billing {
   const nativeModule = loadStoreBillingModule();
   const { productIds, storefront } = readStoreConfig();
@@ -21,7 +27,10 @@ export function createDeviceBilling({ clock, storage }: BaseServices): Billing {
   function acknowledgePurchases(purchases: readonly StorePurchase[]): void {
     for (const { isPaid, isAcknowledged, token } of purchases) {
       // The purchase stays unacknowledged after a failure, so the next refresh retries.
-      if (isPaid && !isAcknowledged) nativeModule.acknowledgePurchase(token).catch(() => undefined);
+      if (isPaid && !isAcknowledged)
+        nativeModule
+          .acknowledgePurchase(token)
+          .catch((error: unknown) => logError('acknowledgePurchase', error));
     }
   }
 
@@ -34,7 +43,10 @@ export function createDeviceBilling({ clock, storage }: BaseServices): Billing {
   /** `newPurchase` counts even if the store's list omits it or cannot be read. */
   async function listPurchasesIncluding(newPurchase?: StorePurchase): Promise<StorePurchase[]> {
     if (!newPurchase) return nativeModule.getPurchases();
-    const listedPurchases = await nativeModule.getPurchases().catch(() => []);
+    const listedPurchases = await nativeModule.getPurchases().catch((error: unknown) => {
+      logError('getPurchases', error);
+      return [];
+    });
     return [newPurchase, ...listedPurchases.filter(({ token }) => token !== newPurchase.token)];
   }
 
@@ -77,9 +89,9 @@ export function createDeviceBilling({ clock, storage }: BaseServices): Billing {
     },
     async purchase(productId) {
       const offer = displayedOffers.find(({ product }) => product.id === productId);
-      return offer ? purchaseOffer(offer).catch(() => UNREACHABLE) : { status: 'refused' };
+      return offer ? purchaseOffer(offer).catch(reportUnreachable) : { status: 'refused' };
     },
-    restore: () => restorePurchases().catch(() => UNREACHABLE),
+    restore: () => restorePurchases().catch(reportUnreachable),
     subscribe(listener) {
       const subscription = nativeModule.addListener('onPurchasesChanged', listener);
       return () => subscription.remove();

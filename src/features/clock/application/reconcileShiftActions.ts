@@ -1,3 +1,4 @@
+import { logError } from '@/core/errorLog';
 import type { Services } from '@/services/services.types';
 
 import { applyPendingActions } from '../domain/applyPendingActions';
@@ -38,7 +39,8 @@ export async function reconcileShiftActions(services: ReconcileServices): Promis
   try {
     await enqueueActivityTask(() => drainActionQueue(services));
     return true;
-  } catch {
+  } catch (error) {
+    logError('reconcileShiftActions', error);
     return false;
   }
 }

@@ -1,3 +1,4 @@
+import { logError } from '@/core/errorLog';
 import type { Files, PickedFile } from '@/core/files.types';
 import { TRANSLATIONS } from '@/i18n/translator';
 import type { BatchOptions } from '@/utils/batches';
@@ -27,7 +28,8 @@ export interface ImportFile {
 function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+  } catch (error) {
+    logError('decodeImportText', error);
     throw new ImportFileError('notText');
   }
 }

@@ -13,6 +13,8 @@ import {
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import { logError } from '@/core/errorLog';
+
 import type {
   AuthenticationPrompt,
   AuthenticationResult,
@@ -44,9 +46,13 @@ function setScreenProtection(isEnabled: boolean): Promise<void> {
 }
 
 export const deviceAuthenticator: Authenticator = {
-  authenticate: (prompt) => showPrompt(prompt).catch(() => 'failed'),
+  authenticate: (prompt) =>
+    showPrompt(prompt).catch((error: unknown) => {
+      logError('authenticate', error);
+      return 'failed';
+    }),
   setAppSwitcherHidden(isHidden) {
     // Android rejects the call when the activity is destroyed, and there is then no preview.
-    setScreenProtection(isHidden).catch(() => undefined);
+    setScreenProtection(isHidden).catch((error: unknown) => logError('setScreenProtection', error));
   },
 };

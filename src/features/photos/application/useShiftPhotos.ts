@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { logError } from '@/core/errorLog';
 import { deleteDraft, writeDraft } from '@/features/shifts/application/shiftDrafts';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
@@ -39,6 +40,11 @@ export function useShiftPhotos(
     () => new Set(listPhotoIds(savedShift ? [initialValues, savedShift] : [initialValues])),
   );
 
+  function reportFailure(error: unknown): void {
+    logError('addPhoto', error);
+    setHasFailed(true);
+  }
+
   async function addImage(image: SourceImage): Promise<void> {
     const photo = await storePhoto(services, image);
     trackedPhotoIds.add(photo.id);
@@ -50,7 +56,7 @@ export function useShiftPhotos(
     setHasFailed(false);
     onBusyChange(true);
     await enqueue(async () => {
-      for (const image of images) await addImage(image).catch(() => setHasFailed(true));
+      for (const image of images) await addImage(image).catch(reportFailure);
     });
     onBusyChange(false);
   }
@@ -66,8 +72,8 @@ export function useShiftPhotos(
         return photoCapture.pickImages(MAX_PHOTO_COUNT - values.photos.length);
       });
       await addImages(images);
-    } catch {
-      setHasFailed(true);
+    } catch (error) {
+      reportFailure(error);
     }
     await deleteDraft(services, shiftId);
     isPickingRef.current = false;
@@ -87,7 +93,7 @@ export function useShiftPhotos(
       // After a failure, the next launch deletes the files as orphans.
       enqueue(() =>
         deleteUnusedPhotos(services, { generation, shiftId, photoIds: [...trackedPhotoIds] }),
-      ).catch(() => undefined);
+      ).catch((error: unknown) => logError('deleteUnusedPhotos', error));
     };
   }, [services, shiftId, trackedPhotoIds, enqueue]);
 

@@ -52,12 +52,14 @@ export async function writeDraft(
   const draft: ShiftDraft = { schemaVersion: 2, shiftId, values };
   await services.storage
     .setItem(getDraftPrefix(services) + shiftId, JSON.stringify(draft))
-    .catch(() => undefined);
+    .catch((error: unknown) => logError('writeDraft', error));
 }
 
 /** Never rejects: a draft that remains is offered again, and can be discarded then. */
 export async function deleteDraft(services: Services, shiftId: string): Promise<void> {
-  await services.storage.removeItem(getDraftPrefix(services) + shiftId).catch(() => undefined);
+  await services.storage
+    .removeItem(getDraftPrefix(services) + shiftId)
+    .catch((error: unknown) => logError('deleteDraft', error));
 }
 
 /** Never rejects: without its draft, the saved shift still opens. */
