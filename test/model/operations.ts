@@ -11,19 +11,14 @@ import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
 // Each operation has `run` for the app, and `getNextData` for the model's plain data:
 // `{ tipsByDate, runningDate, rateCents }`. A date holds one shift at most, from 09:00.
 
-/** Two months that launch loads and one that it does not. */
-const DATES = [
-  '2026-06-10',
-  '2026-06-20',
-  '2027-02-10',
-  '2027-02-20',
-  '2027-03-05',
-  '2027-03-09',
-  '2027-03-17',
-];
+/** In two months that launch loads, and one that it does not. */
+const ENTERED_DATES = ['2026-06-10', '2027-02-10', '2027-02-20', '2027-03-05', '2027-03-17'];
+/** No shift moves from these dates, because an import also recognizes a shift by its old date. */
+const IMPORTED_DATES = ['2026-06-20', '2027-02-15', '2027-03-09'];
 const LATEST_TIME = '2027-03-19 18:00';
 
-export const dateArbitrary = fc.constantFrom(...DATES);
+export const dateArbitrary = fc.constantFrom(...ENTERED_DATES);
+const anyDateArbitrary = fc.constantFrom(...ENTERED_DATES, ...IMPORTED_DATES);
 const centsArbitrary = fc.integer({ min: 1000, max: 9000 });
 
 export function isDateFree({ tipsByDate, runningDate }, date) {
@@ -114,7 +109,7 @@ const addTwice = fc.tuple(dateArbitrary, centsArbitrary).map(([date, cents]) => 
   },
 }));
 
-const editTips = fc.tuple(dateArbitrary, centsArbitrary).map(([date, cents]) => ({
+const editTips = fc.tuple(anyDateArbitrary, centsArbitrary).map(([date, cents]) => ({
   name: `set the tips of ${date} to ${cents}`,
   canRun: (data) => date in data.tipsByDate,
   getNextData: (data) => setTips(data, date, cents),
@@ -128,14 +123,14 @@ const move = fc.tuple(dateArbitrary, dateArbitrary).map(([oldDate, date]) => ({
   run: (services) => editShiftOn(services, oldDate, { date, time: buildDatedShift(date).time }),
 }));
 
-const remove = dateArbitrary.map((date) => ({
+const remove = anyDateArbitrary.map((date) => ({
   name: `delete ${date}`,
   canRun: (data) => date in data.tipsByDate,
   getNextData: (data) => removeShift(data, date),
   run: async (services) => deleteShift(services, (await findShiftOn(services, date)).id),
 }));
 
-const importFile = fc.subarray(DATES, { minLength: 1, maxLength: 3 }).map((dates) => ({
+const importFile = fc.subarray(IMPORTED_DATES, { minLength: 1 }).map((dates) => ({
   name: `import ${dates.join(' ')}`,
   canRun: () => true,
   getNextData: (data) =>
