@@ -8,7 +8,7 @@ import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 import type { PayLine, PayLineKind, PayRecords } from '../domain/pay.types';
 import { getWorkedMinutes } from '../domain/workedTime';
 import { describePayLine, formatFullArithmetic } from './payLineText';
-import { getLineMinutes, listRequiredShifts } from './payQueries';
+import { getLineMinutes, getPayInputs } from './payQueries';
 
 interface ExplanationContext {
   job: Job;
@@ -99,8 +99,8 @@ export function explainPayLine(line: PayLine, context: ExplanationContext): PayE
     arithmetic: formatFullArithmetic(line, textContext),
     rules,
     source: CONTRACTUAL_KINDS.includes(line.kind) ? undefined : ruleSetText.source,
-    shifts: listRequiredShifts(job, records, period)
-      .filter((shift) => line.shiftIds.includes(shift.id))
+    shifts: getPayInputs(job, records, period)
+      .shifts.filter((shift) => line.shiftIds.includes(shift.id))
       .map((shift) => ({ shift, share: formatLineShare(line, shift, context) })),
   };
 }
@@ -145,8 +145,8 @@ export function explainRounding(
     amount: formatSignedMoney(roundingEffectCents, job.currency),
     arithmetic: `${formatMoney(grossCents, job.currency)} − ${formatMoney(unroundedCents, job.currency)}`,
     rules: [t('pay.rounding.rule'), ...new Set(roundingRules)],
-    shifts: listRequiredShifts(job, records, period)
-      .filter((shift) => isDateInRange(shift.date, period) && getEffectMinutes(shift) !== 0)
+    shifts: getPayInputs(job, records, period)
+      .shifts.filter((shift) => isDateInRange(shift.date, period) && getEffectMinutes(shift) !== 0)
       .map((shift) => ({ shift, share: formatSignedDuration(getEffectMinutes(shift)) })),
   };
 }

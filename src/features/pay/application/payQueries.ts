@@ -29,7 +29,6 @@ import type {
   PayInputs,
   PayRecords,
 } from '../domain/pay.types';
-import { calculatePayInsights, type PayInsights } from '../domain/payInsights';
 import { calculateQualifiedOvertime, type QualifiedOvertime } from '../domain/qualifiedOvertime';
 import {
   calculatePayItemEarnings,
@@ -44,19 +43,11 @@ export function getRequiredRange(job: Job, range: DateRange): DateRange {
 }
 
 /** Selects the records that the pay of `range` depends on. The shifts are oldest first. */
-export function getPayInputs(
-  job: Job,
-  records: PayRecords,
-  range: DateRange,
-): PayInputs & { shifts: Shift[] } {
+export function getPayInputs(job: Job, records: PayRecords, range: DateRange): PayInputs {
   const requiredRange = getRequiredRange(job, range);
   const payItems = listOverlappingPayItems(job, records.payItems, requiredRange);
   const shiftRange = includePayoutRanges(requiredRange, payItems);
   return { job, shifts: listJobShifts(job.id, records.shiftsByMonth, shiftRange), payItems, range };
-}
-
-export function listRequiredShifts(job: Job, records: PayRecords, range: DateRange): Shift[] {
-  return getPayInputs(job, records, range).shifts;
 }
 
 const getCalculatedPeriod = memoizeByRange((job, records, period) =>
@@ -163,20 +154,4 @@ export function getQualifiedOvertime(
     ({ ruleSetId }) => getRuleSet(ruleSetId).usesRegularRate,
   );
   return hasUsRules ? calculateQualifiedOvertime(listWeeks(job, records, range), range) : undefined;
-}
-
-/** Returns everything that the Pay tab calculates when it opens. */
-export function getPeriodPay(
-  job: Job,
-  records: PayRecords,
-  period: DateRange,
-): { earnings: Earnings; breakdown: PayBreakdown; insights: PayInsights; cardTipsCents: number } {
-  const inputs = getPayInputs(job, records, period);
-  const periodShifts = inputs.shifts.filter((shift) => isDateInRange(shift.date, period));
-  return {
-    earnings: getEarnings([job], records, period),
-    breakdown: getPayBreakdown(job, records, period),
-    insights: calculatePayInsights(inputs),
-    cardTipsCents: sumBy(periodShifts, (shift) => shift.cardTipsCents),
-  };
 }

@@ -38,6 +38,12 @@ interface StatsQuery {
 
 const listMonthTotals = memoizeByMonth(calculateShiftTotals);
 
+/** Fills the caches that `getStats` reads for one job and calendar month. */
+export function precalculateStats(job: Job, records: PayRecords, monthRange: DateRange): void {
+  getEarnings([job], records, monthRange);
+  listMonthTotals([job], records.shiftsByMonth, monthRange);
+}
+
 function getShiftTotals({ jobs, records }: StatsQuery, range: DateRange): ShiftTotals {
   return mergeShiftTotals(listMonthTotals(jobs, records.shiftsByMonth, range));
 }

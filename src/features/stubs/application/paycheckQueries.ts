@@ -3,7 +3,7 @@ import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import { hasRounding } from '@/features/jobs/domain/terms';
 import { getPayInputs } from '@/features/pay/application/payQueries';
 import type { PayRecords } from '@/features/pay/domain/pay.types';
-import { calculatePayInsights } from '@/features/pay/domain/payInsights';
+import { calculateRoundingEffectCents } from '@/features/pay/domain/roundingEffect';
 import type { CalendarDate, DateRange } from '@/utils/calendarDate';
 
 import type { StubComparison } from '../domain/comparison.types';
@@ -86,7 +86,7 @@ export function getPeriodPay(job: Job, records: StubRecords, period: DateRange):
     takeHome: getTakeHome(job, records, paycheck),
     stub: findPeriodStub(records.stubs, job.id, period),
     roundingEffectCents: hasRounding(job, period)
-      ? calculatePayInsights(getPayInputs(job, records, period)).roundingEffectCents
+      ? calculateRoundingEffectCents(getPayInputs(job, records, period))
       : undefined,
   };
 }
