@@ -1,4 +1,4 @@
-import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildRegionJob } from '@test/builders/jobs';
 import { buildBonus, buildPaidLeave, buildTipPayout } from '@test/builders/payItems';
 import { buildDailyShifts, buildPayRecords, buildTimedShift } from '@test/builders/shifts';
 
