@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { ShiftEditorScreen } from '@/screens/editor/ShiftEditorScreen';
@@ -17,10 +16,10 @@ import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useRecords } from '@/services/useRecords';
 import { useTheme } from '@/theme/ThemeProvider';
-
 import type { RootStackParamList } from './navigation.types';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { TabNavigator } from './TabNavigator';
+import { PayItemEditorScreen } from '@/screens/payItems/PayItemEditorScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -59,6 +58,7 @@ export function RootNavigator(): ReactElement {
               }}
             >
               <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+              <Stack.Screen name="PayItemEditor" component={PayItemEditorScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
             </Stack.Group>
           </>

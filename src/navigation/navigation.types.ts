@@ -1,15 +1,19 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
 import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
 import type { JobSection } from '@/features/jobForm/application/jobSections';
 import type { ShiftListParams } from '@/features/shiftList/application/useShiftFilters';
 import type { ShiftEditorParams } from '@/features/shifts/application/shiftEditor.types';
 import type { CalendarDate } from '@/utils/calendarDate';
+import type { PayItemOrigin } from '@/features/payItems/application/payItemForm';
+import type { PaySchedule } from '@/features/jobs/domain/terms.types';
+import type { Settings } from '@/features/settings/domain/settings.types';
+import type { Stats } from '@/features/stats/domain/stats.types';
+import type { StubHistory } from '@/features/stubs/application/stubQueries';
 
 export type TabParamList = {
   Today: undefined;
-  /** Resets any filter that would hide the shift with `savedShiftId`. */
+  /** Resets any filter that would hide the saved shift or pay item. */
   Shifts: ShiftListParams | undefined;
   /** Opens the pay period of `jobId` that contains `date`, or the exact dates of `stubId`. */
   Pay: { jobId?: string; date?: CalendarDate; stubId?: string } | undefined;
@@ -31,6 +35,7 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ShiftEditor: ShiftEditorParams;
+  PayItemEditor: { payItemId: string } | PayItemOrigin;
   Jobs: undefined;
   /** Without `jobId`, the form adds a job. With `changeDate`, it shows the job as of that date. */
   JobForm: { jobId?: string; changeDate?: CalendarDate; openSection?: JobSection };

@@ -1,19 +1,16 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { ListRow } from '@/components/ui/ListRow';
-import type { Job } from '@/features/jobs/domain/job.types';
-import { getTerms } from '@/features/jobs/domain/terms';
-import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
+import { DateTile } from './DateTile';
 import type { Earnings } from '@/features/pay/domain/pay.types';
-import { formatClockTimes } from '@/features/shifts/application/shiftText';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { ListRow } from '@/components/ui/ListRow';
+import type { ReactElement } from 'react';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { useFormatter } from '@/i18n/LocaleProvider';
-import { useIsNarrowerThan } from '@/theme/fontScale';
+import { calculateTotalCents } from '@/features/pay/domain/earnings';
+import { formatClockTimes } from '@/features/shifts/application/shiftText';
+import { getRoleName } from '@/features/jobs/domain/roles';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { joinParts } from '@/utils/text';
-
-/** Below this window width at the default text size, the text needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 350;
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { useTranslation } from 'react-i18next';
 
 export interface ShiftRowViewProps {
   shift: Shift;
@@ -25,41 +22,46 @@ export interface ShiftRowViewProps {
   onPress?: () => void;
 }
 
+/** Returns "Server, Bartender", or an empty string when no role of `shift` has a name. */
+function formatRoleNames(job: Job, shift: Shift): string {
+  const roleIds = new Set([shift.roleId, ...shift.roleChanges.map(({ roleId }) => roleId)]);
+  return [...roleIds].flatMap((roleId) => getRoleName(job, roleId) ?? []).join(', ');
+}
+
+function hasTipAmounts(shift: Shift, { payoutTipsCents }: Earnings): boolean {
+  const amounts = [shift.cashTipsCents, shift.cardTipsCents, shift.tipOutCents, payoutTipsCents];
+  return shift.pool !== undefined || amounts.some((cents) => cents > 0);
+}
+
 /** Draws a shift from its props alone, so that the shift need not be stored. */
-export function ShiftRowView({
-  shift,
-  job,
-  earnings,
-  showsJob = false,
-  excerpt,
-  onPress,
-}: ShiftRowViewProps): ReactElement {
+export function ShiftRowView({ shift, job, earnings, showsJob = false, excerpt, onPress }: ShiftRowViewProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_ICON);
-  const hourlyCents = calculateRealHourlyCents(earnings);
-  const lacksTips = getTerms(job, shift.date).tipped && earnings.netTipsCents === 0;
+  const formatAmount = (cents: number): string => formatter.formatMoney(cents, job.currency);
+  const hasTips = hasTipAmounts(shift, earnings);
+  const lacksTips = !hasTips && getTerms(job, shift.date).tipped;
 
-  const title = formatter.formatDate(shift.date, 'weekdayMonthDay');
-  const total = formatter.formatMoney(calculateTotalCents(earnings), job.currency);
-  const hourlyRate =
-    hourlyCents === undefined ? undefined : formatter.formatHourlyRate(hourlyCents, job.currency);
-  const clockTimes = formatClockTimes(shift.time, formatter);
-  const timeText =
-    shift.time.kind === 'unknown'
-      ? t('shifts.unknownHours')
-      : joinParts([clockTimes, formatter.formatDuration(earnings.workedMinutes)]);
-  const detailLines = [showsJob && job.name, timeText, excerpt].filter(Boolean);
+  const jobAndRoles = joinParts([showsJob ? job.name : undefined, formatRoleNames(job, shift)]);
+  const total = formatAmount(calculateTotalCents(earnings));
+  const tipsText = hasTips ? t('shifts.tips', { amount: formatAmount(earnings.netTipsCents) }) : undefined;
+  const detailLines = [
+    shift.time.kind !== 'unknown' &&
+      joinParts([formatClockTimes(shift.time, formatter), formatter.formatDuration(earnings.workedMinutes)]),
+    earnings.reimbursementCents > 0 &&
+      t('shifts.reimbursement', { amount: formatAmount(earnings.reimbursementCents) }),
+    excerpt,
+  ].filter(Boolean);
+  const dateText = formatter.formatDate(shift.date, 'weekdayMonthDay');
 
   return (
     <ListRow
-      icon={isNarrow ? undefined : 'time-outline'}
-      title={title}
+      leading={<DateTile date={shift.date} jobId={job.id} />}
+      title={jobAndRoles || job.name}
       detail={detailLines.join('\n')}
-      accessibilityLabel={[title, ...detailLines, total].join(', ')}
+      accessibilityLabel={[dateText, jobAndRoles, ...detailLines, total].filter(Boolean).join(', ')}
       onPress={onPress}
       amount={total}
-      amountDetail={lacksTips ? t('shifts.noTips') : hourlyRate}
+      amountDetail={lacksTips ? t('shifts.noTips') : tipsText}
       amountDetailColor={lacksTips ? 'accentText' : undefined}
     />
   );

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Role, StyleSheet, View } from 'react-native';
-
 import type { ColorName } from '@/theme/colors';
 import { useIsLargeText } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Tone } from '@/theme/tones';
-
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -19,6 +17,8 @@ export interface ListRowProps {
   detail?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Replaces the icon, and stays with large text. */
+  leading?: ReactNode;
   /** Replaces the chevron. With large text it moves below `detail`. */
   amount?: string;
   amountDetail?: string;
@@ -41,6 +41,7 @@ export function ListRow({
   detail,
   icon,
   tone,
+  leading,
   amount,
   amountDetail,
   amountDetailColor = 'textMuted',
@@ -76,7 +77,7 @@ export function ListRow({
   const hasChevron = onPress !== undefined && amount === undefined;
   const content = (
     <>
-      {icon && !isLargeText && <IconBadge name={icon} tone={tone} />}
+      {leading ?? (icon && !isLargeText && <IconBadge name={icon} tone={tone} />)}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {detail ? (
@@ -97,6 +98,7 @@ export function ListRow({
     <Touchable
       label={accessibilityLabel ?? (detail ? `${title}, ${detail}` : title)}
       accessibilityHint={isLocked ? t('common.proFeature') : undefined}
+      aria-valuetext={amountDetail}
       role={role}
       aria-checked={isChecked}
       aria-expanded={isExpanded}

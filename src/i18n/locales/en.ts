@@ -12,6 +12,7 @@ import lock from './en/lock.json';
 import onboarding from './en/onboarding.json';
 import pay from './en/pay.json';
 import paycheck from './en/paycheck.json';
+import payItems from './en/payItems.json';
 import pdf from './en/pdf.json';
 import photos from './en/photos.json';
 import questions from './en/questions.json';
@@ -31,6 +32,7 @@ export const en = {
   billing,
   causes,
   common,
+  payItems,
   pdf,
   editor,
   goals,

@@ -12,6 +12,7 @@ import lock from './es/lock.json';
 import onboarding from './es/onboarding.json';
 import pay from './es/pay.json';
 import paycheck from './es/paycheck.json';
+import payItems from './es/payItems.json';
 import pdf from './es/pdf.json';
 import photos from './es/photos.json';
 import questions from './es/questions.json';
@@ -31,6 +32,7 @@ export const es = {
   billing,
   causes,
   common,
+  payItems,
   pdf,
   editor,
   goals,

@@ -12,6 +12,7 @@ import lock from './fr/lock.json';
 import onboarding from './fr/onboarding.json';
 import pay from './fr/pay.json';
 import paycheck from './fr/paycheck.json';
+import payItems from './fr/payItems.json';
 import pdf from './fr/pdf.json';
 import photos from './fr/photos.json';
 import questions from './fr/questions.json';
@@ -31,6 +32,7 @@ export const fr = {
   billing,
   causes,
   common,
+  payItems,
   pdf,
   editor,
   goals,

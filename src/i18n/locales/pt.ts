@@ -12,6 +12,7 @@ import lock from './pt/lock.json';
 import onboarding from './pt/onboarding.json';
 import pay from './pt/pay.json';
 import paycheck from './pt/paycheck.json';
+import payItems from './pt/payItems.json';
 import pdf from './pt/pdf.json';
 import photos from './pt/photos.json';
 import questions from './pt/questions.json';
@@ -31,6 +32,7 @@ export const pt = {
   billing,
   causes,
   common,
+  payItems,
   pdf,
   editor,
   goals,

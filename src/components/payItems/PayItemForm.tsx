@@ -1,0 +1,95 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { BonusFields, PaidLeaveFields, TipPayoutFields } from './PayItemFields';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DeletePayItemButton } from './DeletePayItemButton';
+import { GradientHeader } from '@/components/layout/GradientHeader';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { Keyboard, View } from 'react-native';
+import { PAY_ITEM_KINDS, type PayItem, type PayItemValues } from '@/features/payItems/domain/payItem.types';
+import { type PayItemOrigin, getPayItemFormValues, payItemFormSchema } from '@/features/payItems/application/payItemForm';
+import { type ReactElement, useState } from 'react';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { StackLayout } from '@/components/layout/StackLayout';
+import { UnsavedChangesGuard } from '@/components/forms/UnsavedChangesGuard';
+import { getTerms } from '@/features/jobs/domain/terms';
+import { savePayItem } from '@/features/payItems/application/payItemActions';
+import { showToast } from '@/core/toast';
+import { useForm, useWatch } from 'react-hook-form';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { useJob, useUsableJobs } from '@/features/jobs/application/useJobs';
+import { useRecords } from '@/services/useRecords';
+import { useSave } from '@/core/useSave';
+import { useServices } from '@/services/ServicesContext';
+import { useTranslation } from 'react-i18next';
+import { zodResolver } from '@/core/zodResolver';
+
+const KIND_FIELDS = { paidLeave: PaidLeaveFields, bonus: BonusFields, tipPayout: TipPayoutFields };
+
+interface PayItemFormProps {
+  source: PayItem | PayItemOrigin;
+  initialJob: Job;
+}
+
+export function PayItemForm({ source, initialJob }: PayItemFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const formatter = useFormatter();
+  const { runSave, isSaving } = useSave();
+  const payItems = useRecords((records) => records.payItems);
+  const savedItem = 'id' in source ? source : undefined;
+  const [itemId] = useState(() => savedItem?.id ?? services.createId());
+  const [defaultValues] = useState(() => getPayItemFormValues(source, payItems, formatter));
+  const [isFinished, setIsFinished] = useState(false);
+  const form = useForm({ defaultValues, resolver: zodResolver(payItemFormSchema) });
+  const [kind, jobId, date] = useWatch({ control: form.control, name: ['kind', 'jobId', 'date'] });
+  const jobs = [...new Set([...useUsableJobs(), initialJob])];
+  const job = useJob(jobId) ?? initialJob;
+  const allowsPayout = kind === 'tipPayout' || getTerms(job, date).tipped;
+  const kinds = PAY_ITEM_KINDS.filter((value) => value !== 'tipPayout' || allowsPayout);
+  const KindFields = KIND_FIELDS[kind];
+
+  function selectKind(newKind: PayItem['kind']): void {
+    if (newKind === kind) return;
+    // An invalid value in a hidden field would block the save.
+    form.resetField('hours');
+    form.setValue('kind', newKind, { shouldDirty: savedItem !== undefined });
+  }
+
+  async function saveValues(values: PayItemValues): Promise<void> {
+    await savePayItem(services, itemId, values);
+    Keyboard.dismiss();
+    services.playSuccessHaptic();
+    showToast('success', t('shifts.saved.total', { amount: formatter.formatMoney(values.amountCents, job.currency) }));
+    setIsFinished(true);
+  }
+
+  function handleSave(): void {
+    if (!isFinished) void runSave(form.handleSubmit(saveValues));
+  }
+
+  function closeEditor(): void {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts', params: { savedPayItemId: itemId } }));
+  }
+
+  return (
+    <>
+      <StackLayout
+        header={<GradientHeader title={t(`payItems.kinds.${kind}`)} subtitle={job.name} dismissKind="close" />}
+        footer={<Button label={t('common.save')} isLoading={isSaving} onPress={handleSave} />}
+      >
+        <ChipGroup label={t('payItems.kind')} options={kinds.map((value) => ({ value, label: t(`payItems.kinds.${value}`) }))} value={kind} onChange={selectKind} />
+        <KindFields form={form} job={job} />
+        {jobs.length > 1 && (
+          <View>
+            <SectionLabel title={t('common.job')} />
+            <ChipGroup label={t('common.job')} options={jobs.map(({ id, name }) => ({ value: id, label: name }))} value={job.id} onChange={(value) => form.setValue('jobId', value, { shouldDirty: true })} />
+          </View>
+        )}
+        {savedItem && <DeletePayItemButton item={savedItem} onDeleted={() => setIsFinished(true)} />}
+      </StackLayout>
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} isFinished={isFinished} onFinish={closeEditor} />
+    </>
+  );
+}
