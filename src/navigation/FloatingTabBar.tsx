@@ -1,6 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -13,6 +13,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import type { TabParamList } from './navigation.types';
 import { TabButton } from './TabButton';
+import { ShownJobIdsContext } from './useShownJob';
 
 /** A 60 px button inside a 4 px ring. */
 const ADD_BUTTON_SIZE = 68;
@@ -26,9 +27,15 @@ export function FloatingTabBar({
   const { colors } = useTheme();
   const isPayAllowed = useIsFeatureAllowed('pay');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const shownJobIds = useContext(ShownJobIdsContext);
+  const activeTabName = state.routes[state.index]?.name ?? 'Today';
+
+  function addShift(): void {
+    navigation.navigate('ShiftEditor', { mode: 'add', jobId: shownJobIds?.get(activeTabName) });
+  }
 
   function renderTab(name: keyof TabParamList): ReactElement {
-    const isActive = state.routes[state.index]?.name === name;
+    const isActive = activeTabName === name;
     // A tab keeps its params while the user is away. Pressing it again resets them.
     return (
       <TabButton
@@ -62,7 +69,7 @@ export function FloatingTabBar({
       </View>
       <Touchable
         label={t('common.addShift')}
-        onPress={() => navigation.navigate('ShiftEditor', { mode: 'add' })}
+        onPress={addShift}
         style={[
           styles.addButton,
           { backgroundColor: colors.accent, borderColor: colors.background },

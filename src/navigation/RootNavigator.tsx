@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { ShiftEditorScreen } from '@/screens/editor/ShiftEditorScreen';
@@ -11,15 +12,16 @@ import { JobChangesScreen } from '@/screens/jobs/JobChangesScreen';
 import { JobFormScreen } from '@/screens/jobs/JobFormScreen';
 import { JobsScreen } from '@/screens/jobs/JobsScreen';
 import { StubHistoryScreen } from '@/screens/pay/StubHistoryScreen';
+import { PayItemEditorScreen } from '@/screens/payItems/PayItemEditorScreen';
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useRecords } from '@/services/useRecords';
 import { useTheme } from '@/theme/ThemeProvider';
+
 import type { RootStackParamList } from './navigation.types';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { TabNavigator } from './TabNavigator';
-import { PayItemEditorScreen } from '@/screens/payItems/PayItemEditorScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -23,11 +23,23 @@ export const LIGHT_COLORS = {
 };
 
 /** One for each job, in order. They mark tiles and bars, and never colour text. */
-export const JOB_COLORS = ['#EF7725', '#2F9E8F', '#6C7AE0', '#D9538F', '#C79A12', '#3B9AD9'] as const;
+export const JOB_COLORS = [
+  '#EF7725',
+  '#2F9E8F',
+  '#6C7AE0',
+  '#D9538F',
+  '#C79A12',
+  '#3B9AD9',
+] as const;
 
 /** Returns the `#RRGGBB` colour `hexColor` with an `opacity` from 0 to 1. */
 export function applyOpacity(hexColor: string, opacity: number): string {
-  return hexColor + Math.round(opacity * 255).toString(16).padStart(2, '0');
+  return (
+    hexColor +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
 }
 
 export type ThemeColors = typeof LIGHT_COLORS;

@@ -1,13 +1,13 @@
+import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
+import { buildJob } from '@test/builders/jobs';
+import { buildHoursShift, buildShift, buildTimedShift } from '@test/builders/shifts';
+import { launchApp, openScreen, renderApp, restartApp } from '@test/renderApp';
+import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import * as shiftListQueries from '@/features/shiftList/application/shiftListQueries';
 import { addDays } from '@/utils/calendarDate';
-import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
-import { buildJob } from '@test/builders/jobs';
-import { buildHoursShift } from '@test/builders/shifts';
-import { launchApp, openScreen, renderApp } from '@test/renderApp';
-import { createTestServices } from '@test/testServices';
 
 const EMPTY_TEXT = 'No shifts yet — start one on Today.';
 const SEARCH_LABEL = 'Search notes and sections';
@@ -28,6 +28,32 @@ describe('list', () => {
     });
 
     expect(screen.getAllByText('No tips')).toHaveLength(1);
+  });
+
+  it('shows $0.00 for tips of 20.00 and a tip-out of 20.00', async () => {
+    await openScreen('Shifts', {
+      shifts: [buildHoursShift('2027-03-15', { cashTipsCents: 2000, tipOutCents: 2000 })],
+    });
+
+    expect(screen.getByText('$0.00 tips')).toBeOnTheScreen();
+  });
+
+  it('shows no hours for a shift of unknown length', async () => {
+    await openScreen('Shifts', {
+      shifts: [buildShift({ time: { kind: 'unknown' }, cashTipsCents: 4000 })],
+    });
+
+    expect(screen.getByLabelText('Mon, Mar 15, $40.00')).toBeOnTheScreen();
+  });
+
+  it('has a header for a period with only carried wages', async () => {
+    await openScreen('Shifts', {
+      jobs: [buildJob({ workdayStartMinute: 0 })],
+      shifts: [buildTimedShift('2027-03-13', '20:00-04:00')],
+    });
+
+    expect(screen.getByText('Mar 14 – 20')).toBeOnTheScreen();
+    expect(screen.getByText('+$80.00')).toBeOnTheScreen();
   });
 
   it('updates the period total as soon as a shift is saved', async () => {
@@ -87,7 +113,7 @@ describe('list', () => {
     await pressControl('Old Diner, Archived');
 
     expect(screen.getByLabelText('Tue, Mar 16, Old Diner, 5 h, $100.00')).toBeOnTheScreen();
-    expect(screen.queryByText('Mon, Mar 15')).toBeNull();
+    expect(screen.queryByLabelText(/^Mon, Mar 15/)).toBeNull();
   });
 
   it('names a damaged month instead of showing the empty state', async () => {
@@ -112,7 +138,7 @@ describe('search', () => {
     await enterText(SEARCH_LABEL, 'FETE');
 
     expect(screen.getByLabelText('Mon, Jun 2, 5 h, Fête privée, $100.00')).toBeOnTheScreen();
-    expect(screen.queryByText('Mon, Mar 15')).toBeNull();
+    expect(screen.queryByLabelText(/^Mon, Mar 15/)).toBeNull();
   });
 
   it('is cleared by saving a shift that it would hide', async () => {
@@ -134,7 +160,7 @@ describe('search', () => {
     await enterText(SEARCH_LABEL, 'slow');
 
     expect(screen.getByText('Loading your shifts…')).toBeOnTheScreen();
-    expect(screen.queryByText('Mon, Mar 15')).toBeNull();
+    expect(screen.queryByLabelText(/^Mon, Mar 15/)).toBeNull();
   });
 });
 
@@ -148,10 +174,10 @@ describe('calendar', () => {
     });
     await pressControl('Calendar');
 
-    await pressControl('Monday, March 15, 1 shift · $102.00 net tips');
+    await pressControl('Monday, March 15, 1 shift · $202.00 earned');
 
-    expect(screen.getByText('Mon, Mar 15')).toBeOnTheScreen();
-    expect(screen.queryByText('Tue, Mar 16')).toBeNull();
+    expect(screen.getByLabelText(/^Mon, Mar 15/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Tue, Mar 16/)).toBeNull();
   });
 
   it('adds a shift on a tapped empty day', async () => {
@@ -163,8 +189,18 @@ describe('calendar', () => {
     await pressControl('Save shift');
 
     expect(
-      screen.getByLabelText('Wednesday, March 10, 1 shift · $40.00 net tips'),
+      screen.getByLabelText('Wednesday, March 10, 1 shift · $140.00 earned'),
     ).toBeOnTheScreen();
+  });
+
+  it('stays the chosen view after a restart', async () => {
+    const services = await openScreen('Shifts');
+    await pressControl('Calendar');
+
+    await restartApp(services);
+    await pressControl('Shifts');
+
+    expect(screen.getByText('March 2027')).toBeOnTheScreen();
   });
 
   it('does not step into a future month, where no shift can be added', async () => {

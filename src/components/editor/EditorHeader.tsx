@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PayItemChip } from '@/components/payItems/PayItemChip';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -68,6 +69,7 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
           {joinParts([job.name, role, clockTimes, duration])}
         </AppText>
       </View>
+      {!savedShift && <PayItemChip jobId={job.id} date={date} />}
       {savedShift && (
         <HistoryButton icon="time-outline" label={t('history.title')} onPress={historyModal.open} />
       )}

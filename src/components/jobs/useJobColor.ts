@@ -1,5 +1,5 @@
-import { JOB_COLORS } from '@/theme/colors';
 import { useRecords } from '@/services/useRecords';
+import { JOB_COLORS } from '@/theme/colors';
 
 /** Returns a function from a job's id to its colour. A job that is not stored gets the next one. */
 export function useJobColor(): (jobId: string) => string {

@@ -1,11 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/ui/Button';
 import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
-import type { PayItem } from '@/features/payItems/domain/payItem.types';
-import type { ReactElement } from 'react';
-import { deletePayItem } from '@/features/payItems/application/payItemActions';
 import { useModalState } from '@/components/ui/useModalState';
+import { deletePayItem } from '@/features/payItems/application/payItemActions';
+import type { PayItem } from '@/features/payItems/domain/payItem.types';
 import { useServices } from '@/services/ServicesContext';
-import { useTranslation } from 'react-i18next';
 
 interface DeletePayItemButtonProps {
   item: PayItem;
@@ -28,7 +29,15 @@ export function DeletePayItemButton({ item, onDeleted }: DeletePayItemButtonProp
     <>
       <Button variant="dangerText" icon="trash-outline" label={label} onPress={confirmModal.open} />
       {confirmModal.isOpen && (
-        <ConfirmSaveDialog isDestructive icon="trash-outline" title={label} message={t('payItems.delete.message')} confirmLabel={t('payItems.delete.confirm')} onConfirm={confirmDeletion} onCancel={confirmModal.close} />
+        <ConfirmSaveDialog
+          isDestructive
+          icon="trash-outline"
+          title={label}
+          message={t('payItems.delete.message')}
+          confirmLabel={t('payItems.delete.confirm')}
+          onConfirm={confirmDeletion}
+          onCancel={confirmModal.close}
+        />
       )}
     </>
   );

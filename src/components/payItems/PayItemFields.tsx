@@ -1,19 +1,20 @@
 import type { ParseKeys } from 'i18next';
-import { Columns } from '@/components/ui/Columns';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import { DateField } from '@/components/forms/DateTimeFields';
 import { FormMoneyField, FormTextField } from '@/components/forms/FormFields';
-import type { Job } from '@/features/jobs/domain/job.types';
+import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
-import type { PayItemFormState } from '@/features/payItems/application/payItemForm';
 import { RadioGroup } from '@/components/ui/RadioGroup';
-import { type ReactElement, useEffect, useRef } from 'react';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { parseHoursInput } from '@/utils/hoursInput';
+import type { Job } from '@/features/jobs/domain/job.types';
+import type { PayItemFormState } from '@/features/payItems/application/payItemForm';
 import { proposeLeaveCents } from '@/features/payItems/domain/proposals';
-import { useController, useWatch } from 'react-hook-form';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useTranslation } from 'react-i18next';
+import { parseHoursInput } from '@/utils/hoursInput';
 
 interface PayItemFieldsProps {
   form: PayItemFormState;
@@ -28,14 +29,33 @@ interface ItemDateFieldProps {
 
 function ItemDateField({ form, name, label }: ItemDateFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name, rules: { deps: 'start' } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: { deps: 'start' },
+  });
   const errorKey = fieldState.error?.message as ParseKeys | undefined;
-  return <DateField label={label} value={field.value} error={errorKey && t(errorKey)} onChange={field.onChange} />;
+  return (
+    <DateField
+      label={label}
+      value={field.value}
+      error={errorKey && t(errorKey)}
+      onChange={field.onChange}
+    />
+  );
 }
 
 function AmountField({ form, job, hint }: PayItemFieldsProps & { hint?: string }): ReactElement {
   const { t } = useTranslation();
-  return <FormMoneyField control={form.control} name="amount" currency={job.currency} label={t('payItems.amount')} hint={hint} />;
+  return (
+    <FormMoneyField
+      control={form.control}
+      name="amount"
+      currency={job.currency}
+      label={t('payItems.amount')}
+      hint={hint}
+    />
+  );
 }
 
 export function PaidLeaveFields({ form, job }: PayItemFieldsProps): ReactElement {
@@ -44,7 +64,9 @@ export function PaidLeaveFields({ form, job }: PayItemFieldsProps): ReactElement
   const { control, getValues, setValue } = form;
   const [hours, date] = useWatch({ control, name: ['hours', 'date'] });
   const minutes = parseHoursInput(hours.trim());
-  const proposedAmount = formatMoneyInput(minutes ? proposeLeaveCents(job, date, minutes) : undefined);
+  const proposedAmount = formatMoneyInput(
+    minutes ? proposeLeaveCents(job, date, minutes) : undefined,
+  );
   const previousProposalRef = useRef(proposedAmount);
 
   // The amount follows the proposal until the user types another.
@@ -60,7 +82,12 @@ export function PaidLeaveFields({ form, job }: PayItemFieldsProps): ReactElement
     <>
       <Columns>
         <ItemDateField form={form} name="date" label={t('payItems.date')} />
-        <FormTextField control={control} name="hours" label={t('payItems.hours')} keyboardType="numbers-and-punctuation" />
+        <FormTextField
+          control={control}
+          name="hours"
+          label={t('payItems.hours')}
+          keyboardType="numbers-and-punctuation"
+        />
       </Columns>
       <AmountField form={form} job={job} hint={t('payItems.leaveHint', { rate })} />
     </>
@@ -76,7 +103,12 @@ export function BonusFields({ form, job }: PayItemFieldsProps): ReactElement {
         <ItemDateField form={form} name="date" label={t('payItems.date')} />
         <AmountField form={form} job={job} />
       </Columns>
-      <SwitchRow title={t('payItems.isGift')} detail={t('payItems.giftHint')} value={field.value} onChange={field.onChange} />
+      <SwitchRow
+        title={t('payItems.isGift')}
+        detail={t('payItems.giftHint')}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </>
   );
 }

@@ -1,28 +1,38 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { BonusFields, PaidLeaveFields, TipPayoutFields } from './PayItemFields';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { UnsavedChangesGuard } from '@/components/forms/UnsavedChangesGuard';
+import { GradientHeader } from '@/components/layout/GradientHeader';
+import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { DeletePayItemButton } from './DeletePayItemButton';
-import { GradientHeader } from '@/components/layout/GradientHeader';
-import type { Job } from '@/features/jobs/domain/job.types';
-import { Keyboard, View } from 'react-native';
-import { PAY_ITEM_KINDS, type PayItem, type PayItemValues } from '@/features/payItems/domain/payItem.types';
-import { type PayItemOrigin, getPayItemFormValues, payItemFormSchema } from '@/features/payItems/application/payItemForm';
-import { type ReactElement, useState } from 'react';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { StackLayout } from '@/components/layout/StackLayout';
-import { UnsavedChangesGuard } from '@/components/forms/UnsavedChangesGuard';
+import { showToast } from '@/core/toast';
+import { useSave } from '@/core/useSave';
+import { zodResolver } from '@/core/zodResolver';
+import { useJob, useUsableJobs } from '@/features/jobs/application/useJobs';
+import type { Job } from '@/features/jobs/domain/job.types';
 import { getTerms } from '@/features/jobs/domain/terms';
 import { savePayItem } from '@/features/payItems/application/payItemActions';
-import { showToast } from '@/core/toast';
-import { useForm, useWatch } from 'react-hook-form';
+import {
+  getPayItemFormValues,
+  payItemFormSchema,
+  type PayItemOrigin,
+} from '@/features/payItems/application/payItemForm';
+import {
+  PAY_ITEM_KINDS,
+  type PayItem,
+  type PayItemValues,
+} from '@/features/payItems/domain/payItem.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useJob, useUsableJobs } from '@/features/jobs/application/useJobs';
-import { useRecords } from '@/services/useRecords';
-import { useSave } from '@/core/useSave';
 import { useServices } from '@/services/ServicesContext';
-import { useTranslation } from 'react-i18next';
-import { zodResolver } from '@/core/zodResolver';
+import { useRecords } from '@/services/useRecords';
+
+import { DeletePayItemButton } from './DeletePayItemButton';
+import { BonusFields, PaidLeaveFields, TipPayoutFields } from './PayItemFields';
 
 const KIND_FIELDS = { paidLeave: PaidLeaveFields, bonus: BonusFields, tipPayout: TipPayoutFields };
 
@@ -61,7 +71,10 @@ export function PayItemForm({ source, initialJob }: PayItemFormProps): ReactElem
     await savePayItem(services, itemId, values);
     Keyboard.dismiss();
     services.playSuccessHaptic();
-    showToast('success', t('shifts.saved.total', { amount: formatter.formatMoney(values.amountCents, job.currency) }));
+    showToast(
+      'success',
+      t('shifts.saved.total', { amount: formatter.formatMoney(values.amountCents, job.currency) }),
+    );
     setIsFinished(true);
   }
 
@@ -70,26 +83,50 @@ export function PayItemForm({ source, initialJob }: PayItemFormProps): ReactElem
   }
 
   function closeEditor(): void {
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Shifts', params: { savedPayItemId: itemId } }));
+    navigation.dispatch(
+      StackActions.popTo('Tabs', { screen: 'Shifts', params: { savedPayItemId: itemId } }),
+    );
   }
 
   return (
     <>
       <StackLayout
-        header={<GradientHeader title={t(`payItems.kinds.${kind}`)} subtitle={job.name} dismissKind="close" />}
+        header={
+          <GradientHeader
+            title={t(`payItems.kinds.${kind}`)}
+            subtitle={job.name}
+            dismissKind="close"
+          />
+        }
         footer={<Button label={t('common.save')} isLoading={isSaving} onPress={handleSave} />}
       >
-        <ChipGroup label={t('payItems.kind')} options={kinds.map((value) => ({ value, label: t(`payItems.kinds.${value}`) }))} value={kind} onChange={selectKind} />
+        <ChipGroup
+          label={t('payItems.kind')}
+          options={kinds.map((value) => ({ value, label: t(`payItems.kinds.${value}`) }))}
+          value={kind}
+          onChange={selectKind}
+        />
         <KindFields form={form} job={job} />
         {jobs.length > 1 && (
           <View>
             <SectionLabel title={t('common.job')} />
-            <ChipGroup label={t('common.job')} options={jobs.map(({ id, name }) => ({ value: id, label: name }))} value={job.id} onChange={(value) => form.setValue('jobId', value, { shouldDirty: true })} />
+            <ChipGroup
+              label={t('common.job')}
+              options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
+              value={job.id}
+              onChange={(value) => form.setValue('jobId', value, { shouldDirty: true })}
+            />
           </View>
         )}
-        {savedItem && <DeletePayItemButton item={savedItem} onDeleted={() => setIsFinished(true)} />}
+        {savedItem && (
+          <DeletePayItemButton item={savedItem} onDeleted={() => setIsFinished(true)} />
+        )}
       </StackLayout>
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} isFinished={isFinished} onFinish={closeEditor} />
+      <UnsavedChangesGuard
+        hasChanges={form.formState.isDirty}
+        isFinished={isFinished}
+        onFinish={closeEditor}
+      />
     </>
   );
 }

@@ -1,24 +1,31 @@
-import { DateTile } from '@/components/shifts/DateTile';
-import type { Job } from '@/features/jobs/domain/job.types';
-import { ListRow } from '@/components/ui/ListRow';
-import type { PayItem } from '@/features/payItems/domain/payItem.types';
-import { type ReactElement, memo } from 'react';
-import { calculateTotalCents } from '@/features/pay/domain/earnings';
-import { getPayItemEarnings } from '@/features/pay/application/payQueries';
-import { joinParts } from '@/utils/text';
-import { useFocusedRecordQuery } from '@/services/useRecordQuery';
-import { useFormatter } from '@/i18n/LocaleProvider';
 import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { DateTile } from '@/components/shifts/DateTile';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayItemEarnings } from '@/features/pay/application/payQueries';
+import { calculateTotalCents } from '@/features/pay/domain/earnings';
+import type { PayItem } from '@/features/payItems/domain/payItem.types';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
+import { joinParts } from '@/utils/text';
 
 interface PayItemRowProps {
   item: PayItem;
   job: Job;
   showsJob: boolean;
+  excerpt?: string;
 }
 
 /** A payout that shifts share has its amount in their rows, so the amounts of a period add up. */
-export const PayItemRow = memo(function PayItemRow({ item, job, showsJob }: PayItemRowProps): ReactElement | null {
+export const PayItemRow = memo(function PayItemRow({
+  item,
+  job,
+  showsJob,
+  excerpt,
+}: PayItemRowProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDateRange, formatDuration, formatMoney } = useFormatter();
@@ -35,6 +42,7 @@ export const PayItemRow = memo(function PayItemRow({ item, job, showsJob }: PayI
     item.kind === 'paidLeave' && item.minutes !== undefined && formatDuration(item.minutes),
     item.kind === 'tipPayout' && formatDateRange({ start: item.start, end: item.date }, item.date),
     isShared && t('payItems.shared', { amount: formatMoney(item.amountCents, job.currency) }),
+    excerpt,
   ]);
 
   return (
@@ -43,7 +51,10 @@ export const PayItemRow = memo(function PayItemRow({ item, job, showsJob }: PayI
       title={title}
       detail={detail}
       amount={amount}
-      accessibilityLabel={joinParts([formatDate(item.date, 'weekdayMonthDay'), title, detail, amount], ', ')}
+      accessibilityLabel={joinParts(
+        [formatDate(item.date, 'weekdayMonthDay'), title, detail, amount],
+        ', ',
+      )}
       onPress={() => navigation.navigate('PayItemEditor', { payItemId: item.id })}
     />
   );

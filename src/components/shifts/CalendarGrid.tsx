@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { Job } from '@/features/jobs/domain/job.types';
+import type { CalendarContent } from '@/features/shiftList/application/calendarQueries';
 import { listCalendarWeeks } from '@/features/shiftList/domain/calendarGrid';
-import { sumNetTipsByCurrency } from '@/features/shifts/domain/netTips';
-import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { SPACING } from '@/theme/metrics';
@@ -15,44 +13,36 @@ import {
   getMonth,
   listWeekdays,
 } from '@/utils/calendarDate';
-import { groupBy } from '@/utils/collections';
 
 import { CALENDAR_MAX_FONT_SCALE, CalendarDay } from './CalendarDay';
-import { useTipsSummary } from './useTipsSummary';
+import { useTotalsText } from './useTotalsText';
 
 interface CalendarGridProps {
   month: CalendarMonth;
-  jobs: readonly Job[];
-  /** The shifts of `jobs` in `month`. */
-  shifts: readonly Shift[];
+  content: CalendarContent;
   selectedDate: CalendarDate | undefined;
   onPressDate: (date: CalendarDate) => void;
 }
 
 export function CalendarGrid({
   month,
-  jobs,
-  shifts,
+  content: { monthTotals, totalsByDate },
   selectedDate,
   onPressDate,
 }: CalendarGridProps): ReactElement {
   const { formatter, deviceLocale } = useLocale();
   const today = useToday();
-  const shiftsByDate = groupBy(shifts, (shift) => shift.date);
-  const monthNetTips = sumNetTipsByCurrency(jobs, shifts);
-  const monthSummary = useTipsSummary(shifts.length, monthNetTips);
+  const monthSummary = useTotalsText(monthTotals);
 
   function renderDay(date: CalendarDate): ReactElement {
     if (getMonth(date) !== month) return <View key={date} style={styles.cell} />;
-    const dayShifts = shiftsByDate.get(date) ?? [];
     return (
       <CalendarDay
         key={date}
         date={date}
         today={today}
-        shiftCount={dayShifts.length}
-        netTips={sumNetTipsByCurrency(jobs, dayShifts)}
-        showsCurrency={monthNetTips.length > 1}
+        totals={totalsByDate.get(date)}
+        showsCurrency={monthTotals.amounts.length > 1}
         isSelected={date === selectedDate}
         onPress={() => onPressDate(date)}
       />
@@ -80,7 +70,7 @@ export function CalendarGrid({
           {dates.map(renderDay)}
         </View>
       ))}
-      {shifts.length > 0 && (
+      {monthSummary !== undefined && (
         <AppText variant="detailStrong" color="textMuted" align="center" style={styles.summary}>
           {monthSummary}
         </AppText>

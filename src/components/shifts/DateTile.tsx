@@ -1,10 +1,11 @@
-import { AppText } from '@/components/ui/AppText';
-import { type CalendarDate, getDayOfMonth } from '@/utils/calendarDate';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity } from '@/theme/colors';
-import { useFormatter } from '@/i18n/LocaleProvider';
+
 import { useJobColor } from '@/components/jobs/useJobColor';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { applyOpacity } from '@/theme/colors';
+import { type CalendarDate, getDayOfMonth } from '@/utils/calendarDate';
 
 const TINT_OPACITY = 0.16;
 
@@ -14,17 +15,31 @@ export function DateTile({ date, jobId }: { date: CalendarDate; jobId: string })
   const getJobColor = useJobColor();
   const color = getJobColor(jobId);
   return (
-    <View style={[styles.tile, { backgroundColor: applyOpacity(color, TINT_OPACITY), borderColor: color }]}>
+    <View
+      style={[
+        styles.tile,
+        { backgroundColor: applyOpacity(color, TINT_OPACITY), borderColor: color },
+      ]}
+    >
       <AppText variant="caption" style={styles.weekday}>
         {formatDate(date, 'shortWeekday').replace('.', '')}
       </AppText>
-      <AppText variant="value" style={styles.day}>{getDayOfMonth(date)}</AppText>
+      <AppText variant="value" style={styles.day}>
+        {getDayOfMonth(date)}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: 42, alignItems: 'center', paddingTop: 4, paddingHorizontal: 4, borderRadius: 10, borderBottomWidth: 3 },
+  tile: {
+    minWidth: 42,
+    alignItems: 'center',
+    paddingTop: 4,
+    paddingHorizontal: 4,
+    borderRadius: 10,
+    borderBottomWidth: 3,
+  },
   weekday: { textTransform: 'uppercase' },
   day: { marginTop: -2 },
 });

@@ -11,6 +11,9 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { SPACING } from '@/theme/metrics';
 import type { CalendarDate } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
+
+import { CarriedWagesRow } from './CarriedWagesRow';
 
 interface PeriodHeaderProps {
   group: PeriodGroup;
@@ -21,7 +24,7 @@ interface PeriodHeaderProps {
 }
 
 export function PeriodHeader({
-  group: { job, period, shifts },
+  group: { job, period, entries },
   today,
   showsJob,
   isSearchResult,
@@ -31,7 +34,17 @@ export function PeriodHeader({
   const earnings = useFocusedRecordQuery((records) => getEarnings([job], records, period));
   if (!earnings) return null;
   const dates = formatDateRange(period, today);
-  const total = formatMoney(calculateTotalCents(earnings), job.currency);
+  const formatAmount = (cents: number): string => formatMoney(cents, job.currency);
+  const total = formatAmount(calculateTotalCents(earnings));
+  const split = joinParts([
+    earnings.netTipsCents !== 0 &&
+      t('shifts.periodSplit', {
+        wages: formatAmount(earnings.wagesCents),
+        tips: formatAmount(earnings.netTipsCents),
+      }),
+    earnings.reimbursementCents > 0 &&
+      t('shifts.reimbursement', { amount: formatAmount(earnings.reimbursementCents) }),
+  ]);
 
   return (
     <View accessible role="heading" style={styles.header}>
@@ -41,17 +54,20 @@ export function PeriodHeader({
         </AppText>
         <AppText variant="detailStrong">
           {isSearchResult
-            ? t('common.shiftCount', { count: shifts.length })
-            : `${formatDuration(earnings.workedMinutes)} · ${total}`}
+            ? t('common.shiftCount', { count: entries.length })
+            : joinParts([
+                earnings.workedMinutes > 0 && formatDuration(earnings.workedMinutes),
+                total,
+              ])}
         </AppText>
       </Row>
-      {!isSearchResult && earnings.netTipsCents !== 0 && (
+      {!isSearchResult && split !== '' && (
         <AppText variant="detail" color="textMuted">
-          {t('shifts.periodSplit', {
-            wages: formatMoney(earnings.wagesCents, job.currency),
-            tips: formatMoney(earnings.netTipsCents, job.currency),
-          })}
+          {split}
         </AppText>
+      )}
+      {!isSearchResult && earnings.carriedWagesCents !== 0 && (
+        <CarriedWagesRow cents={earnings.carriedWagesCents} currency={job.currency} />
       )}
     </View>
   );

@@ -2,21 +2,24 @@ import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { useTabContentStyle } from '@/components/layout/useTabContentStyle';
-import type { PeriodGroup } from '@/features/shiftList/domain/periodGroups';
+import {
+  isPayItem,
+  type ListEntry,
+  type PeriodGroup,
+} from '@/features/shiftList/domain/periodGroups';
 import { getSearchExcerpt } from '@/features/shiftList/domain/shiftSearch';
-import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useToday } from '@/services/useClockValue';
 import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
 
+import { EntryRow } from './EntryRow';
 import { PeriodHeader } from './PeriodHeader';
-import { ShiftRow } from './ShiftRow';
 
-/** An item with no `shift` is the header of its group. */
+/** An item with no `entry` is the header of its group. */
 export interface PeriodListItem {
   key: string;
   group: PeriodGroup;
-  shift?: Shift;
+  entry?: ListEntry;
 }
 
 interface PeriodListProps extends Omit<FlatListProps<PeriodListItem>, 'data' | 'renderItem'> {
@@ -28,7 +31,7 @@ interface PeriodListProps extends Omit<FlatListProps<PeriodListItem>, 'data' | '
 function listGroupItems(group: PeriodGroup): PeriodListItem[] {
   return [
     { key: `${group.job.id}/${group.period.start}`, group },
-    ...group.shifts.map((shift) => ({ key: shift.id, group, shift })),
+    ...group.entries.map((entry) => ({ key: entry.id, group, entry })),
   ];
 }
 
@@ -42,8 +45,8 @@ export function PeriodList({
   const showsJob = useRecords(({ jobs }) => jobs.length > 1);
   const isSearchResult = searchTerms.length > 0;
 
-  function renderItem({ group, shift }: PeriodListItem): ReactElement {
-    if (!shift) {
+  function renderItem({ group, entry }: PeriodListItem): ReactElement {
+    if (!entry) {
       return (
         <PeriodHeader
           group={group}
@@ -53,8 +56,9 @@ export function PeriodList({
         />
       );
     }
-    const excerpt = isSearchResult ? getSearchExcerpt(shift, searchTerms) : undefined;
-    return <ShiftRow shift={shift} job={group.job} showsJob={showsJob} excerpt={excerpt} />;
+    const excerpt =
+      isSearchResult && !isPayItem(entry) ? getSearchExcerpt(entry, searchTerms) : undefined;
+    return <EntryRow entry={entry} job={group.job} excerpt={excerpt} />;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
@@ -8,12 +8,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Stepper } from '@/components/ui/Stepper';
-import { useUsableJobs } from '@/features/jobs/application/useJobs';
+import { useActiveJob, useUsableJobs } from '@/features/jobs/application/useJobs';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { listMonthGroups } from '@/features/shiftList/application/shiftListQueries';
+import { getCalendarContent } from '@/features/shiftList/application/calendarQueries';
 import type { CalendarSelection } from '@/features/shiftList/domain/shiftFilters';
-import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
-import { getMonthShifts, listStoredMonths } from '@/features/shifts/domain/shiftsByMonth';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
@@ -22,7 +20,7 @@ import { SPACING } from '@/theme/metrics';
 import { addMonths, type CalendarDate, getMonth, getMonthRange } from '@/utils/calendarDate';
 
 import { CalendarGrid } from './CalendarGrid';
-import { DayShifts } from './DayShifts';
+import { DayEntries } from './DayEntries';
 import { PeriodList, type PeriodListItem } from './PeriodList';
 
 interface ShiftCalendarProps {
@@ -31,40 +29,52 @@ interface ShiftCalendarProps {
   onChange: (selection: CalendarSelection) => void;
 }
 
-/** Shows a month, above its pay periods or the shifts of its selected day. */
+/** Shows a month, above its pay periods or the entries of its selected day. */
 export function ShiftCalendar({ jobs, selection, onChange }: ShiftCalendarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormatter();
-  const filteredJob = useUsableJobs().find((job) => jobs.length === 1 && jobs.includes(job));
+  const activeJob = useActiveJob();
+  const targetJob =
+    useUsableJobs().find((job) => jobs.length === 1 && jobs.includes(job)) ?? activeJob;
   const listRef = useRef<FlatList<PeriodListItem>>(null);
 
   const currentMonth = getMonth(useToday());
   const month = selection.month ?? currentMonth;
   const damagedMonths = useDamagedMonths(getMonthRange(month));
-  const content = useFocusedRecordQuery(({ shiftsByMonth }) => ({
-    hasLaterMonth: listStoredMonths(shiftsByMonth).some((storedMonth) => storedMonth > month),
-    shifts: getMonthShifts(shiftsByMonth, month).filter((shift) => belongsToJobs(shift, jobs)),
-    groups: listMonthGroups(jobs, shiftsByMonth, month),
-  }));
-  const { hasLaterMonth, shifts = [], groups = [] } = content ?? {};
-  // The selection ends when its day has no shift left or leaves the screen.
-  const selectedDate = shifts.find((shift) => shift.date === selection.date)?.date;
+  const content = useFocusedRecordQuery(
+    useCallback((records) => getCalendarContent(jobs, records, month), [jobs, month]),
+  );
+  const groups = content?.groups ?? [];
+  // The selection ends when its day has no entry left or leaves the screen.
+  const selectedDate =
+    selection.date && content?.totalsByDate.has(selection.date) ? selection.date : undefined;
 
   function addShift(date: CalendarDate): void {
-    navigation.navigate('ShiftEditor', { mode: 'add', date, jobId: filteredJob?.id });
+    navigation.navigate('ShiftEditor', { mode: 'add', date, jobId: targetJob?.id });
   }
 
   function handlePressDate(date: CalendarDate): void {
     onChange({ ...selection, date: date === selectedDate ? undefined : date });
-    if (!shifts.some((shift) => shift.date === date)) addShift(date);
+    if (!content?.totalsByDate.has(date)) addShift(date);
   }
 
   function renderFooter(): ReactElement | null {
     if (selectedDate) {
-      return <DayShifts date={selectedDate} groups={groups} onAdd={() => addShift(selectedDate)} />;
+      return (
+        <DayEntries
+          date={selectedDate}
+          groups={groups}
+          onAddShift={() => addShift(selectedDate)}
+          onAddPayItem={
+            targetJob &&
+            (() =>
+              navigation.navigate('PayItemEditor', { jobId: targetJob.id, date: selectedDate }))
+          }
+        />
+      );
     }
-    if (!content || shifts.length > 0 || damagedMonths.length > 0) return null;
+    if (!content || groups.length > 0 || damagedMonths.length > 0) return null;
     return (
       <AppText color="textMuted" align="center" style={styles.emptyText}>
         {t('shifts.calendar.empty')}
@@ -85,15 +95,14 @@ export function ShiftCalendar({ jobs, selection, onChange }: ShiftCalendarProps)
           }}
           next={{
             label: t('shifts.calendar.next'),
-            disabled: month >= currentMonth && !hasLaterMonth,
+            disabled: month >= currentMonth && !content?.hasLaterMonth,
             onPress: () => onChange({ month: addMonths(month, 1) }),
           }}
         />
         {content ? (
           <CalendarGrid
             month={month}
-            jobs={jobs}
-            shifts={shifts}
+            content={content}
             selectedDate={selectedDate}
             onPressDate={handlePressDate}
           />

@@ -16,7 +16,7 @@ import { parseSearchTerms } from '@/utils/searchText';
 
 import { PeriodList, type PeriodListItem } from './PeriodList';
 
-const PAGE_SHIFT_COUNT = 30;
+const PAGE_ENTRY_COUNT = 30;
 
 interface ShiftHistoryListProps {
   jobs: readonly Job[];
@@ -54,22 +54,22 @@ export const ShiftHistoryList = memo(function ShiftHistoryList({
   query,
 }: ShiftHistoryListProps): ReactElement {
   const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
-  const [shiftLimit, setShiftLimit] = useState(PAGE_SHIFT_COUNT);
+  const [entryLimit, setEntryLimit] = useState(PAGE_ENTRY_COUNT);
   const listRef = useRef<FlatList<PeriodListItem>>(null);
   const searchTerms = parseSearchTerms(query);
-  const groups = useFocusedRecordQuery(({ shiftsByMonth }) =>
-    listLatestGroups(jobs, shiftsByMonth, shiftLimit, searchTerms),
+  const groups = useFocusedRecordQuery((records) =>
+    listLatestGroups(jobs, records, entryLimit, searchTerms),
   );
-  const latestShift = groups?.[0]?.shifts[0];
+  const latestEntry = groups?.find(({ entries }) => entries.length > 0)?.entries[0];
 
-  // A new latest shift is above the visible rows of a scrolled list.
+  // A new latest entry is above the visible rows of a scrolled list.
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [latestShift?.id]);
+  }, [latestEntry?.id]);
 
   if (!groups) return <LoadingState />;
 
-  const listedShiftCount = sumBy(groups, (group) => group.shifts.length);
+  const listedEntryCount = sumBy(groups, (group) => group.entries.length);
   const isDamaged = damagedMonths.length > 0;
   return (
     <PeriodList
@@ -77,7 +77,7 @@ export const ShiftHistoryList = memo(function ShiftHistoryList({
       testID="shift-history"
       groups={groups}
       searchTerms={searchTerms}
-      onEndReached={() => setShiftLimit(listedShiftCount + PAGE_SHIFT_COUNT)}
+      onEndReached={() => setEntryLimit(listedEntryCount + PAGE_ENTRY_COUNT)}
       onEndReachedThreshold={1}
       ListHeaderComponent={isDamaged ? <MissingShiftsNotice months={damagedMonths} /> : null}
       ListEmptyComponent={isDamaged ? null : <NoShiftsState query={query} />}

@@ -1,16 +1,18 @@
-import { DateTile } from './DateTile';
-import type { Earnings } from '@/features/pay/domain/pay.types';
-import type { Job } from '@/features/jobs/domain/job.types';
-import { ListRow } from '@/components/ui/ListRow';
 import type { ReactElement } from 'react';
-import type { Shift } from '@/features/shifts/domain/shift.types';
-import { calculateTotalCents } from '@/features/pay/domain/earnings';
-import { formatClockTimes } from '@/features/shifts/application/shiftText';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import type { Job } from '@/features/jobs/domain/job.types';
 import { getRoleName } from '@/features/jobs/domain/roles';
 import { getTerms } from '@/features/jobs/domain/terms';
-import { joinParts } from '@/utils/text';
+import { calculateTotalCents } from '@/features/pay/domain/earnings';
+import type { Earnings } from '@/features/pay/domain/pay.types';
+import { formatClockTimes } from '@/features/shifts/application/shiftText';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useTranslation } from 'react-i18next';
+import { joinParts } from '@/utils/text';
+
+import { DateTile } from './DateTile';
 
 export interface ShiftRowViewProps {
   shift: Shift;
@@ -34,7 +36,14 @@ function hasTipAmounts(shift: Shift, { payoutTipsCents }: Earnings): boolean {
 }
 
 /** Draws a shift from its props alone, so that the shift need not be stored. */
-export function ShiftRowView({ shift, job, earnings, showsJob = false, excerpt, onPress }: ShiftRowViewProps): ReactElement {
+export function ShiftRowView({
+  shift,
+  job,
+  earnings,
+  showsJob = false,
+  excerpt,
+  onPress,
+}: ShiftRowViewProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const formatAmount = (cents: number): string => formatter.formatMoney(cents, job.currency);
@@ -43,10 +52,15 @@ export function ShiftRowView({ shift, job, earnings, showsJob = false, excerpt, 
 
   const jobAndRoles = joinParts([showsJob ? job.name : undefined, formatRoleNames(job, shift)]);
   const total = formatAmount(calculateTotalCents(earnings));
-  const tipsText = hasTips ? t('shifts.tips', { amount: formatAmount(earnings.netTipsCents) }) : undefined;
+  const tipsText = hasTips
+    ? t('shifts.tips', { amount: formatAmount(earnings.netTipsCents) })
+    : undefined;
   const detailLines = [
     shift.time.kind !== 'unknown' &&
-      joinParts([formatClockTimes(shift.time, formatter), formatter.formatDuration(earnings.workedMinutes)]),
+      joinParts([
+        formatClockTimes(shift.time, formatter),
+        formatter.formatDuration(earnings.workedMinutes),
+      ]),
     earnings.reimbursementCents > 0 &&
       t('shifts.reimbursement', { amount: formatAmount(earnings.reimbursementCents) }),
     excerpt,

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Role, StyleSheet, View } from 'react-native';
+
 import type { ColorName } from '@/theme/colors';
 import { useIsLargeText } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Tone } from '@/theme/tones';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';

@@ -13,6 +13,7 @@ import { findJobOrFirst } from '@/features/jobs/domain/usableJobs';
 import { getDefaultPeriod } from '@/features/stubs/application/paycheckQueries';
 import { getStubRange, listJobStubs } from '@/features/stubs/domain/stubPeriods';
 import type { TabParamList } from '@/navigation/navigation.types';
+import { useShownJob } from '@/navigation/useShownJob';
 import { useToday } from '@/services/useClockValue';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
@@ -45,6 +46,7 @@ export function PayScreen({
   const isAllowed = useIsFeatureAllowed('pay');
   const activeJob = useActiveJob();
   const job = useRecords(({ jobs }) => findJobOrFirst(jobs, params?.jobId ?? activeJob?.id));
+  useShownJob(job?.id);
   const period = useSelectedPeriod(isAllowed ? job : undefined, params);
 
   if (!job) return null;

@@ -10,15 +10,18 @@ import { ShiftCalendar } from '@/components/shifts/ShiftCalendar';
 import { ShiftHistoryList } from '@/components/shifts/ShiftHistoryList';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { logError } from '@/core/errorLog';
 import { useJob } from '@/features/jobs/application/useJobs';
+import { updateSettings } from '@/features/settings/application/updateSettings';
+import { SHIFTS_VIEWS } from '@/features/settings/domain/settings.types';
 import { useHasShifts } from '@/features/shiftList/application/useHasShifts';
 import { useShiftFilters } from '@/features/shiftList/application/useShiftFilters';
 import type { TabParamList } from '@/navigation/navigation.types';
+import { useShownJob } from '@/navigation/useShownJob';
 import { useTodayOnResume } from '@/navigation/useTodayOnResume';
+import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
-
-const VIEWS = ['list', 'calendar'] as const;
 
 export function ShiftsScreen({
   route,
@@ -26,16 +29,21 @@ export function ShiftsScreen({
   const { t } = useTranslation();
   const allJobs = useRecords((records) => records.jobs);
   const hasShifts = useHasShifts();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const { database } = useServices();
+  const [view, setView] = useState(() => database.store.getState().settings.shiftsView ?? 'list');
   const { filters, updateFilters } = useShiftFilters(route.params);
   const query = useDeferredValue(filters.searchText.trim());
   const job = useJob(filters.jobId);
   const jobs = useMemo(() => (job ? [job] : allJobs), [job, allJobs]);
   useTodayOnResume();
+  useShownJob(job?.id);
 
   function changeView(nextView: typeof view): void {
     setView(nextView);
     updateFilters({ calendar: {} });
+    updateSettings(database, { shiftsView: nextView }).catch((error: unknown) =>
+      logError('saveShiftsView', error),
+    );
   }
 
   return (
@@ -44,7 +52,7 @@ export function ShiftsScreen({
       headerAccessory={
         <SegmentedControl
           label={t('shifts.view')}
-          options={VIEWS.map((value) => ({ value, label: t(`shifts.views.${value}`) }))}
+          options={SHIFTS_VIEWS.map((value) => ({ value, label: t(`shifts.views.${value}`) }))}
           value={view}
           onChange={changeView}
         />

@@ -1,10 +1,15 @@
 import type { BaseServices } from '@/services/services.types';
+
 import type { PayItemValues } from '../domain/payItem.types';
 
 type PayItemServices = Pick<BaseServices, 'database' | 'clock'>;
 
 /** Creates the pay item `id`, or replaces its values. */
-export function savePayItem({ database, clock }: PayItemServices, id: string, values: PayItemValues): Promise<void> {
+export function savePayItem(
+  { database, clock }: PayItemServices,
+  id: string,
+  values: PayItemValues,
+): Promise<void> {
   const nowMs = clock.getNowMs();
   return database.commit(({ payItems }) => {
     const createdAtMs = payItems.find((item) => item.id === id)?.createdAtMs ?? nowMs;
@@ -14,5 +19,7 @@ export function savePayItem({ database, clock }: PayItemServices, id: string, va
 }
 
 export function deletePayItem({ database }: PayItemServices, id: string): Promise<void> {
-  return database.commit(({ payItems }) => ({ payItems: payItems.filter((item) => item.id !== id) }));
+  return database.commit(({ payItems }) => ({
+    payItems: payItems.filter((item) => item.id !== id),
+  }));
 }

@@ -1,12 +1,14 @@
 import type { ParseKeys } from 'i18next';
-import { MINUTES_PER_DAY } from '@/utils/localTime';
-import type { NumberFormatter } from '@/i18n/numberFormatter';
-import { PAY_ITEM_KINDS, type PayItem, type PayItemValues } from '../domain/payItem.types';
 import type { UseFormReturn } from 'react-hook-form';
-import { addDays } from '@/utils/calendarDate';
-import { moneyInput, optionalHoursInput, toErrorMessage } from '@/core/inputSchemas';
-import { proposePayout } from '../domain/proposals';
 import { z } from 'zod';
+
+import { moneyInput, optionalHoursInput, toErrorMessage } from '@/core/inputSchemas';
+import type { NumberFormatter } from '@/i18n/numberFormatter';
+import { addDays } from '@/utils/calendarDate';
+import { MINUTES_PER_DAY } from '@/utils/localTime';
+
+import { PAY_ITEM_KINDS, type PayItem, type PayItemValues } from '../domain/payItem.types';
+import { proposePayout } from '../domain/proposals';
 
 /** Every pay period of a payout reads all the shifts that share it. */
 const MAX_PAYOUT_DAY_COUNT = 366;
@@ -17,14 +19,20 @@ const fieldsSchema = z.object({
   jobId: z.string(),
   date: z.string(),
   amount: moneyInput.pipe(z.number().positive(toErrorMessage('payItems.errors.notPositive'))),
-  hours: optionalHoursInput.refine((minutes = 0) => minutes <= MINUTES_PER_DAY, toErrorMessage('payItems.errors.tooManyHours')),
+  hours: optionalHoursInput.refine(
+    (minutes = 0) => minutes <= MINUTES_PER_DAY,
+    toErrorMessage('payItems.errors.tooManyHours'),
+  ),
   isDiscretionary: z.boolean(),
   start: z.string(),
   /** Null until the user has answered. */
   isOnPaycheck: z.boolean().nullable(),
 });
 
-function toPayItemValues(fields: z.output<typeof fieldsSchema>, context: z.RefinementCtx): PayItemValues {
+function toPayItemValues(
+  fields: z.output<typeof fieldsSchema>,
+  context: z.RefinementCtx,
+): PayItemValues {
   const { kind, jobId, date, start, isOnPaycheck } = fields;
   const values = { jobId, date, amountCents: fields.amount };
 
@@ -36,7 +44,8 @@ function toPayItemValues(fields: z.output<typeof fieldsSchema>, context: z.Refin
   if (kind === 'paidLeave') return { ...values, kind, minutes: fields.hours };
   if (kind === 'bonus') return { ...values, kind, isDiscretionary: fields.isDiscretionary };
   if (start > date) return rejectField('start', 'payItems.errors.startAfterEnd');
-  if (addDays(start, MAX_PAYOUT_DAY_COUNT) <= date) return rejectField('start', 'payItems.errors.rangeTooLong');
+  if (addDays(start, MAX_PAYOUT_DAY_COUNT) <= date)
+    return rejectField('start', 'payItems.errors.rangeTooLong');
   if (isOnPaycheck === null) return rejectField('isOnPaycheck', 'payItems.errors.unanswered');
   return { ...values, kind, start, isOnPaycheck };
 }
@@ -48,10 +57,15 @@ export type PayItemFormState = UseFormReturn<PayItemFormValues, unknown, PayItem
 /** Where a new pay item starts. */
 export type PayItemOrigin = Pick<PayItem, 'jobId' | 'date'>;
 
-export function getPayItemFormValues(source: PayItem | PayItemOrigin, payItems: readonly PayItem[], formatter: NumberFormatter): PayItemFormValues {
+export function getPayItemFormValues(
+  source: PayItem | PayItemOrigin,
+  payItems: readonly PayItem[],
+  formatter: NumberFormatter,
+): PayItemFormValues {
   const { jobId, date } = source;
   const item = 'kind' in source ? source : undefined;
-  const { start, isOnPaycheck } = item?.kind === 'tipPayout' ? item : proposePayout(payItems, jobId, date);
+  const { start, isOnPaycheck } =
+    item?.kind === 'tipPayout' ? item : proposePayout(payItems, jobId, date);
   return {
     kind: item?.kind ?? 'paidLeave',
     jobId,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { calendarDateSchema } from '@/utils/calendarDate';
 import { instantSchema } from '@/utils/localTime';
 import { centsSchema } from '@/utils/money';
@@ -34,6 +35,8 @@ export type PayItem = z.infer<typeof payItemSchema>;
 
 export const PAY_ITEM_KINDS = ['paidLeave', 'bonus', 'tipPayout'] as const;
 
-type EditableFields<Item> = Item extends PayItem ? Omit<Item, 'id' | 'createdAtMs' | 'updatedAtMs'> : never;
+type EditableFields<Item> = Item extends PayItem
+  ? Omit<Item, 'id' | 'createdAtMs' | 'updatedAtMs'>
+  : never;
 /** The fields that a user can edit. */
 export type PayItemValues = EditableFields<PayItem>;

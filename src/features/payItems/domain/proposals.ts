@@ -1,11 +1,12 @@
-import { type CalendarDate, addDays } from '@/utils/calendarDate';
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { PayItem } from './payItem.types';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
-import { listLatestPayItems } from './payItemQueries';
 import { listRoles } from '@/features/jobs/domain/roles';
+import { addDays, type CalendarDate } from '@/utils/calendarDate';
 import { roundMoney } from '@/utils/money';
+
+import type { PayItem } from './payItem.types';
+import { listLatestPayItems } from './payItemQueries';
 
 const DEFAULT_PAYOUT_DAY_COUNT = 7;
 /** A payout from longer ago says nothing about where the next one starts. */
@@ -20,10 +21,21 @@ export function proposeLeaveCents(job: Job, date: CalendarDate, minutes: number)
 }
 
 /** Proposes the days since the job's previous payout, or else one week, paid in the same way. */
-export function proposePayout(payItems: readonly PayItem[], jobId: string, date: CalendarDate): { start: CalendarDate; isOnPaycheck: boolean | null } {
+export function proposePayout(
+  payItems: readonly PayItem[],
+  jobId: string,
+  date: CalendarDate,
+): { start: CalendarDate; isOnPaycheck: boolean | null } {
   const weekStart = addDays(date, 1 - DEFAULT_PAYOUT_DAY_COUNT);
-  const [previous] = listLatestPayItems(payItems, 1, (item) => item.kind === 'tipPayout' && item.jobId === jobId && item.date < date);
+  const [previous] = listLatestPayItems(
+    payItems,
+    1,
+    (item) => item.kind === 'tipPayout' && item.jobId === jobId && item.date < date,
+  );
   if (previous?.kind !== 'tipPayout') return { start: weekStart, isOnPaycheck: null };
   const isRecent = addDays(previous.date, MAX_PROPOSED_DAY_COUNT) >= date;
-  return { start: isRecent ? addDays(previous.date, 1) : weekStart, isOnPaycheck: previous.isOnPaycheck };
+  return {
+    start: isRecent ? addDays(previous.date, 1) : weekStart,
+    isOnPaycheck: previous.isOnPaycheck,
+  };
 }

@@ -6,6 +6,8 @@ import { recordIdSchema } from '@/utils/recordId';
 export const LANGUAGES = ['en', 'es', 'fr', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const SHIFTS_VIEWS = ['list', 'calendar'] as const;
+
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 
 const reminderSettingsSchema = z.object({
@@ -35,6 +37,8 @@ export const settingsSchema = z.object({
   activeJobId: recordIdSchema.optional(),
   /** The job that stays usable on the free tier when there are several. */
   freeTierJobId: recordIdSchema.optional(),
+  /** The view that the Shifts tab opens in. Absent: the list. */
+  shiftsView: z.enum(SHIFTS_VIEWS).optional(),
   reminders: reminderSettingsSchema.optional(),
   reminderOfferAnswered: z.boolean().optional(),
   timerOffNoticeDismissed: z.boolean().optional(),

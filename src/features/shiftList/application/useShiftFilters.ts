@@ -1,13 +1,25 @@
 import { useState } from 'react';
 
 import { attemptQuery } from '@/database/attemptQuery';
+import type { PayRecords } from '@/features/pay/domain/pay.types';
 import { findShift } from '@/features/shifts/domain/shiftQueries';
 import { useServices } from '@/services/ServicesContext';
 
-import { includeShift, type ShiftFilters } from '../domain/shiftFilters';
+import type { ListEntry } from '../domain/periodGroups';
+import { includeEntry, type ShiftFilters } from '../domain/shiftFilters';
 
 export interface ShiftListParams {
   savedShiftId?: string;
+  savedPayItemId?: string;
+}
+
+function findSavedEntry(
+  records: PayRecords,
+  { savedShiftId, savedPayItemId }: ShiftListParams,
+): ListEntry | undefined {
+  return savedShiftId
+    ? findShift(records.shiftsByMonth, savedShiftId)
+    : records.payItems.find(({ id }) => id === savedPayItemId);
 }
 
 interface ShiftFilterState {
@@ -21,14 +33,13 @@ export function useShiftFilters(params: ShiftListParams | undefined): ShiftFilte
   const [filters, setFilters] = useState<ShiftFilters>({ searchText: '', calendar: {} });
   const [previousParams, setPreviousParams] = useState(params);
 
-  if (params?.savedShiftId && params !== previousParams) {
+  if (params && params !== previousParams) {
     setPreviousParams(params);
-    const { savedShiftId } = params;
-    const { result: shift } = attemptQuery(
-      ({ shiftsByMonth }) => findShift(shiftsByMonth, savedShiftId),
+    const { result: entry } = attemptQuery(
+      (records) => findSavedEntry(records, params),
       database.store.getState(),
     );
-    if (shift) setFilters(includeShift(filters, shift));
+    if (entry) setFilters(includeEntry(filters, entry));
   }
 
   return { filters, updateFilters: (changes) => setFilters({ ...filters, ...changes }) };

@@ -1,37 +1,25 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
+import type { PayItem } from '@/features/payItems/domain/payItem.types';
+import { compareNewestFirst } from '@/features/payItems/domain/payItemQueries';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
-import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import type { DateRange } from '@/utils/calendarDate';
+
+/** A record that has a row in the list. */
+export type ListEntry = Shift | PayItem;
 
 /** One pay period of one job. */
 export interface PeriodGroup {
   job: Job;
   period: DateRange;
-  /** Newest first. */
-  shifts: Shift[];
+  /** Newest first. It is empty for a period that has only carried wages. */
+  entries: ListEntry[];
 }
 
-/**
- * Lists the pay periods that contain `seedShifts`, in their order, each with all of its shifts that
- * satisfy `isMatch`. Appending to `seedShifts` therefore only appends groups.
- */
-export function listPeriodGroups(
-  jobs: readonly Job[],
-  shiftsByMonth: ShiftsByMonth,
-  seedShifts: readonly Shift[],
-  isMatch: (shift: Shift) => boolean = () => true,
-): PeriodGroup[] {
-  const groups: PeriodGroup[] = [];
-  const groupedShifts = new Set<Shift>();
-  for (const seedShift of seedShifts) {
-    const job = jobs.find(({ id }) => id === seedShift.jobId);
-    if (!job || groupedShifts.has(seedShift)) continue;
-    const period = getPayPeriod(job, seedShift.date);
-    const shifts = listJobShifts(job.id, shiftsByMonth, period).filter(isMatch).reverse();
-    for (const shift of shifts) groupedShifts.add(shift);
-    groups.push({ job, period, shifts });
-  }
-  return groups;
+export function isPayItem(entry: ListEntry): entry is PayItem {
+  return 'kind' in entry;
+}
+
+/** Merges two lists that are newest first. A day's pay items precede its shifts. */
+export function mergeEntries(shifts: readonly Shift[], payItems: readonly PayItem[]): ListEntry[] {
+  return [...payItems, ...shifts].sort(compareNewestFirst);
 }

@@ -1,11 +1,11 @@
 import { buildHoursShift } from '@test/builders/shifts';
 
-import { includeShift } from './shiftFilters';
+import { includeEntry } from './shiftFilters';
 
-describe('includeShift', () => {
+describe('includeEntry', () => {
   const shift = buildHoursShift('2027-03-15', { jobId: 'job-1', notes: 'Slow night' });
   const adjustFilters = (filters) =>
-    includeShift({ searchText: '', calendar: {}, ...filters }, shift);
+    includeEntry({ searchText: '', calendar: {}, ...filters }, shift);
 
   it('clears the filter of another job', () => {
     expect(adjustFilters({ jobId: 'job-2' }).jobId).toBeUndefined();

@@ -1,7 +1,7 @@
-import type { Shift } from '@/features/shifts/domain/shift.types';
 import { type CalendarDate, type CalendarMonth, getMonth } from '@/utils/calendarDate';
 import { parseSearchTerms } from '@/utils/searchText';
 
+import { isPayItem, type ListEntry } from './periodGroups';
 import { matchesSearchTerms } from './shiftSearch';
 
 export interface CalendarSelection {
@@ -17,12 +17,15 @@ export interface ShiftFilters {
   calendar: CalendarSelection;
 }
 
-/** Changes only the filters that exclude `shift`. */
-export function includeShift(filters: ShiftFilters, shift: Shift): ShiftFilters {
+/** Changes only the filters that exclude `entry`. */
+export function includeEntry(filters: ShiftFilters, entry: ListEntry): ShiftFilters {
   const { jobId, searchText, calendar } = filters;
   return {
-    jobId: jobId === shift.jobId ? jobId : undefined,
-    searchText: matchesSearchTerms(shift, parseSearchTerms(searchText)) ? searchText : '',
-    calendar: { month: getMonth(shift.date), date: calendar.date ? shift.date : undefined },
+    jobId: jobId === entry.jobId ? jobId : undefined,
+    searchText:
+      !isPayItem(entry) && matchesSearchTerms(entry, parseSearchTerms(searchText))
+        ? searchText
+        : '',
+    calendar: { month: getMonth(entry.date), date: calendar.date ? entry.date : undefined },
   };
 }

@@ -1,8 +1,4 @@
-import type { Job } from '@/features/jobs/domain/job.types';
-import { groupBy, sumBy } from '@/utils/collections';
-
 import type { Shift } from './shift.types';
-import { belongsToJobs } from './shiftQueries';
 
 export type TipAmounts = Pick<Shift, 'cashTipsCents' | 'cardTipsCents' | 'tipOutCents' | 'pool'>;
 
@@ -29,16 +25,4 @@ export function calculateNetTipsCents(tips: TipAmounts): number {
 export interface CurrencyAmount {
   currency: string;
   cents: number;
-}
-
-/** Returns one total for each currency in which `shifts` were worked. */
-export function sumNetTipsByCurrency(
-  jobs: readonly Job[],
-  shifts: readonly Shift[],
-): CurrencyAmount[] {
-  return [...groupBy(jobs, (job) => job.currency)].flatMap(([currency, currencyJobs]) => {
-    const currencyShifts = shifts.filter((shift) => belongsToJobs(shift, currencyJobs));
-    if (currencyShifts.length === 0) return [];
-    return { currency, cents: sumBy(currencyShifts, calculateNetTipsCents) };
-  });
 }
