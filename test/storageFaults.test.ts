@@ -11,7 +11,7 @@ import { listStoredGenerations } from '@/database/generations';
 import { eraseAllData } from '@/features/backup/application/eraseAllData';
 import { deleteDiscardedData } from '@/features/backup/application/generationCleanup';
 import { swapGenerations } from '@/features/backup/application/restoreBackup';
-import { endShift } from '@/features/clock/application/clockActions';
+import { endShift } from '@/features/clock/application/endActions';
 import { deleteShift, saveShift } from '@/features/shifts/application/shiftActions';
 
 const FEBRUARY_SHIFT = buildDatedShift('2027-02-10');

@@ -1,4 +1,5 @@
 import { addDays } from './calendarDate';
+import { MS_PER_HOUR } from './localTime';
 import { getZonedTime, listZonedInstants } from './timeZone';
 
 function listNearbyOccurrences(
@@ -30,4 +31,13 @@ export function getNextOccurrence(
 ): number {
   const occurrences = listNearbyOccurrences(minuteOfDay, referenceMs, timeZone);
   return Math.min(...occurrences.filter((instantMs) => instantMs > referenceMs));
+}
+
+/** Returns the occurrence of `minuteOfDay` within 12 hours of `referenceMs`, before or after. */
+export function getNearestOccurrence(
+  minuteOfDay: number,
+  referenceMs: number,
+  timeZone: string,
+): number {
+  return getLatestOccurrence(minuteOfDay, referenceMs + 12 * MS_PER_HOUR, timeZone);
 }

@@ -3,7 +3,8 @@ import { buildDatedShift } from '@test/builders/shifts';
 import { importCsv } from '@test/operations/csvImport';
 import fc from 'fast-check';
 
-import { endShift, setOnBreak, startShift } from '@/features/clock/application/clockActions';
+import { setOnBreak, startShift } from '@/features/clock/application/clockActions';
+import { endShift } from '@/features/clock/application/endActions';
 import { saveJob } from '@/features/jobForm/application/jobActions';
 import { deleteShift, saveShift } from '@/features/shifts/application/shiftActions';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
@@ -68,8 +69,9 @@ const start = dateArbitrary.map((date) => ({
   },
 }));
 
+/** At 08:00 the clock has been set back to before the start. */
 const toggleBreak = fc
-  .tuple(fc.boolean(), fc.constantFrom('12:00', '13:00'))
+  .tuple(fc.boolean(), fc.constantFrom('08:00', '12:00', '13:00'))
   .map(([isOnBreak, time]) => ({
     name: `${isOnBreak ? 'begin' : 'finish'} a break at ${time}`,
     canRun: (data) => data.runningDate !== undefined,
@@ -95,6 +97,17 @@ const add = fc.tuple(dateArbitrary, centsArbitrary).map(([date, cents]) => ({
   canRun: () => true,
   getNextData: (data) => (isDateFree(data, date) ? setTips(data, date, cents) : data),
   run: (services) => addShiftOn(services, date, cents),
+}));
+
+const addTwice = fc.tuple(dateArbitrary, centsArbitrary).map(([date, cents]) => ({
+  name: `add two shifts at once on ${date}`,
+  canRun: (data) => isDateFree(data, date),
+  getNextData: (data) => setTips(data, date, cents),
+  async run(services) {
+    const saves = [addShiftOn(services, date, cents), addShiftOn(services, date, cents)];
+    await Promise.allSettled(saves);
+    await Promise.any(saves);
+  },
 }));
 
 const editTips = fc.tuple(anyDateArbitrary, centsArbitrary).map(([date, cents]) => ({
@@ -149,6 +162,7 @@ export const OPERATIONS = [
   toggleBreak,
   end,
   add,
+  addTwice,
   editTips,
   move,
   remove,

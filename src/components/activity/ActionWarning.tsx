@@ -7,6 +7,7 @@ import { dismissNotice } from '@/features/clock/application/noticeActions';
 import type {
   ActivityNotice,
   EndUnconfirmedNotice,
+  LongShiftNotice,
   TipsMissingNotice,
 } from '@/features/clock/domain/activityLog.types';
 import { useJob } from '@/features/jobs/application/useJobs';
@@ -14,7 +15,7 @@ import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { useServices } from '@/services/ServicesContext';
 
 interface ActionWarningProps {
-  notice: Exclude<ActivityNotice, TipsMissingNotice | EndUnconfirmedNotice>;
+  notice: Exclude<ActivityNotice, LongShiftNotice | TipsMissingNotice | EndUnconfirmedNotice>;
 }
 
 export function ActionWarning({ notice }: ActionWarningProps): ReactElement {

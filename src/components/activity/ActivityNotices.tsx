@@ -6,6 +6,7 @@ import { useRecordQuery } from '@/services/useRecordQuery';
 
 import { ActionWarning } from './ActionWarning';
 import { EndTimePrompt } from './EndTimePrompt';
+import { LongShiftPrompt } from './LongShiftPrompt';
 import { TipsPrompt } from './TipsPrompt';
 
 /** What the taps on the lock screen and the widget left to ask or tell. */
@@ -22,6 +23,8 @@ export function ActivityNotices(): ReactElement {
     switch (notice.kind) {
       case 'tipsMissing':
         return notice === latestTipsNotice ? <TipsPrompt key={key} notice={notice} /> : null;
+      case 'longShift':
+        return <LongShiftPrompt key={key} notice={notice} />;
       case 'endUnconfirmed':
         return <EndTimePrompt key={key} notice={notice} />;
       default:

@@ -1,15 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardShiftModal } from '@/components/today/DiscardShiftModal';
-import { EndTimeModal } from '@/components/today/EndTimeModal';
 import { useEndShift } from '@/components/today/useEndShift';
 import { Notice } from '@/components/ui/Notice';
-import { confirmShiftEnd, dismissNotice } from '@/features/clock/application/noticeActions';
+import { dismissNotice } from '@/features/clock/application/noticeActions';
 import type { EndUnconfirmedNotice } from '@/features/clock/domain/activityLog.types';
-import { getLocalStart } from '@/features/clock/domain/runningShift';
+import { findPlannedShift } from '@/features/clock/domain/clockValidation';
+import { completeShift, getLocalStart } from '@/features/clock/domain/runningShift';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
+import { useRecordQuery } from '@/services/useRecordQuery';
 import { getZonedTime } from '@/utils/timeZone';
 
 export function EndTimePrompt({ notice }: { notice: EndUnconfirmedNotice }): ReactElement {
@@ -17,8 +17,14 @@ export function EndTimePrompt({ notice }: { notice: EndUnconfirmedNotice }): Rea
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const services = useServices();
-  const { runEnd, errorMessage } = useEndShift(shift.id);
-  const [openModal, setOpenModal] = useState<'endTime' | 'discard'>();
+  const { askForEndTime, askToDiscard, runEnd, modal } = useEndShift(
+    shift,
+    () => dismissNotice(services, notice),
+    stoppedAtMs,
+  );
+  const plannedShift = useRecordQuery(({ shiftsByMonth }) =>
+    findPlannedShift(shiftsByMonth, completeShift(shift, stoppedAtMs)),
+  );
 
   return (
     <>
@@ -30,25 +36,12 @@ export function EndTimePrompt({ notice }: { notice: EndUnconfirmedNotice }): Rea
           stop: formatDateTime(getZonedTime(stoppedAtMs, shift.timeZone), 'monthDay'),
         })}
         actions={[
-          { label: t('today.endedAt'), onPress: () => setOpenModal('endTime') },
-          { label: t('today.discard.button'), onPress: () => setOpenModal('discard') },
+          ...(plannedShift ? [{ label: t('today.join.confirm'), onPress: runEnd }] : []),
+          { label: t('today.endedAt'), onPress: askForEndTime },
+          { label: t('today.discard.button'), onPress: askToDiscard },
         ]}
       />
-      {openModal === 'endTime' && (
-        <EndTimeModal
-          shift={shift}
-          stoppedAtMs={stoppedAtMs}
-          error={errorMessage}
-          onConfirm={(endMs) => runEnd(() => confirmShiftEnd(services, notice, endMs))}
-          onClose={() => setOpenModal(undefined)}
-        />
-      )}
-      {openModal === 'discard' && (
-        <DiscardShiftModal
-          onDiscard={() => dismissNotice(services, notice)}
-          onClose={() => setOpenModal(undefined)}
-        />
-      )}
+      {modal}
     </>
   );
 }

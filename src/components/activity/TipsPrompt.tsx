@@ -10,11 +10,12 @@ import { Columns } from '@/components/ui/Columns';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
 import { useSave } from '@/core/useSave';
-import { dismissNotice } from '@/features/clock/application/noticeActions';
+import { confirmTips } from '@/features/clock/application/noticeActions';
 import type { TipsMissingNotice } from '@/features/clock/domain/activityLog.types';
 import { findShiftWithoutTips } from '@/features/clock/domain/activityNotices';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { getShiftLocalTime } from '@/features/shifts/domain/clockTime';
+import { hasTips } from '@/features/shifts/domain/netTips';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { useRecordQuery } from '@/services/useRecordQuery';
@@ -49,8 +50,8 @@ export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElem
       <Columns>
         <Button
           variant="secondary"
-          label={t('activity.tipsMissing.skip')}
-          onPress={() => void runSave(() => dismissNotice(services, notice))}
+          label={t(hasTips(shift) ? 'common.done' : 'activity.tipsMissing.skip')}
+          onPress={() => void runSave(() => confirmTips(services, notice))}
         />
         <Button label={t('activity.tipsMissing.add')} onPress={openEditor} />
       </Columns>

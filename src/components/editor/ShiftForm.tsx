@@ -30,6 +30,7 @@ import { isTipOutImplausible } from '@/features/shifts/domain/tipOut';
 import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/metrics';
 
+import { ClockedShiftNotice } from './ClockedShiftNotice';
 import { DeleteShiftButton } from './DeleteShiftButton';
 import { DetailFields } from './DetailFields';
 import { EditorFooter } from './EditorFooter';
@@ -74,6 +75,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
   const job = useJob(useWatch({ control: form.control, name: 'jobId' })) ?? target.initialJob;
 
   function scrollToTimeSection(): void {
+    Keyboard.dismiss();
     const offset = timeSectionOffsetRef.current;
     if (offset !== undefined) scrollRef.current?.scrollTo({ y: offset - SCROLL_MARGIN });
   }
@@ -127,6 +129,13 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
           />
         }
       >
+        {savedShift && (
+          <ClockedShiftNotice
+            shift={savedShift}
+            onShowTimes={scrollToTimeSection}
+            onDeleted={() => setIsFinished(true)}
+          />
+        )}
         <TipsSection
           job={job}
           autoFocus={

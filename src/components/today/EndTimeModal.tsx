@@ -18,6 +18,7 @@ interface EndTimeModalProps {
   /** When the clock stopped, if it has. The proposed end is no later. */
   stoppedAtMs?: number;
   error: string | undefined;
+  onChange: () => void;
   onConfirm: (endMs: number) => void;
   onClose: () => void;
 }
@@ -27,6 +28,7 @@ export function EndTimeModal({
   shift,
   stoppedAtMs,
   error,
+  onChange,
   onConfirm,
   onClose,
 }: EndTimeModalProps): ReactElement {
@@ -53,9 +55,10 @@ export function EndTimeModal({
         hint={`${formatDate(localEnd.date, 'longWeekdayMonthDay')} · ${duration}`}
         error={error}
         value={localEnd.minuteOfDay}
-        onChange={(minuteOfDay) =>
-          setEndMs(getNextOccurrence(minuteOfDay, shift.startMs, shift.timeZone))
-        }
+        onChange={(minuteOfDay) => {
+          setEndMs(getNextOccurrence(minuteOfDay, shift.startMs, shift.timeZone));
+          onChange();
+        }}
       />
     </BottomSheet>
   );

@@ -1,81 +1,89 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
-import { discardRunningShift, endShift } from '@/features/clock/application/clockActions';
-import { getClockStatus } from '@/features/clock/domain/runningShift';
+import { useModalState } from '@/components/ui/useModalState';
+import { discardRunningShift } from '@/features/clock/application/clockActions';
+import { endShift } from '@/features/clock/application/endActions';
+import { getClockStatus, getLocalStart } from '@/features/clock/domain/runningShift';
+import { useJob } from '@/features/jobs/application/useJobs';
+import { getTerms } from '@/features/jobs/domain/terms';
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { useServices } from '@/services/ServicesContext';
 import { useClockValue } from '@/services/useClockValue';
+import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { AddTipModal } from './AddTipModal';
 import { BreakButton } from './BreakButton';
 import { ClockButton } from './ClockButton';
-import { DiscardShiftModal } from './DiscardShiftModal';
-import { EndTimeModal } from './EndTimeModal';
 import { RunningShiftSummary } from './RunningShiftSummary';
-import { StartTimeModal } from './StartTimeModal';
 import { useEndShift } from './useEndShift';
 
 export function RunningShiftCard({ shift }: { shift: RunningShift }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const services = useServices();
-  const { runEnd, refusalMessage, errorMessage } = useEndShift(shift.id);
+  const job = useJob(shift.jobId);
+  const { runEnd, refusalMessage, askForEndTime, askToDiscard, modal } = useEndShift(shift, () =>
+    discardRunningShift(services, shift),
+  );
   const status = useClockValue((clock) => getClockStatus(shift, clock.getNowMs()));
-  const [openModal, setOpenModal] = useState<'startTime' | 'endTime' | 'discard'>();
+  const tipModal = useModalState();
   const isOnBreak = shift.breakStartMs !== undefined;
-  const needsConfirmation = status !== 'current';
-
-  function handleEnd(endMs?: number): void {
-    runEnd(() => endShift(services, shift, endMs));
-  }
-
-  function closeModal(): void {
-    setOpenModal(undefined);
-  }
+  const isTipped = job && getTerms(job, getLocalStart(shift).date).tipped;
+  const warning = refusalMessage ?? (status === 'current' ? undefined : t('today.stillWorking'));
 
   return (
     <Card style={{ borderColor: colors.accent }}>
-      <RunningShiftSummary shift={shift} onEdit={() => setOpenModal('startTime')} />
-      {(needsConfirmation || refusalMessage !== undefined) && (
+      {job && <RunningShiftSummary shift={shift} job={job} />}
+      {warning && (
         <Notice
           tone="caution"
-          title={needsConfirmation ? t('activity.labels.openToConfirm') : undefined}
-          message={refusalMessage ?? t('today.stillWorking')}
+          message={warning}
           actions={[
-            { label: t('today.endedAt'), onPress: () => setOpenModal('endTime') },
-            { label: t('today.discard.button'), onPress: () => setOpenModal('discard') },
+            { label: t('today.endedAt'), onPress: askForEndTime },
+            { label: t('today.discard.button'), onPress: askToDiscard },
           ]}
         />
       )}
       {status !== 'expired' && (
         <>
+          <Columns>
+            {isTipped && (
+              <Button
+                variant="secondary"
+                icon="add-circle-outline"
+                label={t('today.tip.add')}
+                onPress={tipModal.open}
+              />
+            )}
+            <BreakButton isOnBreak={isOnBreak} />
+          </Columns>
           <ClockButton
             kind="end"
             label={t('today.endShift')}
             isMuted={isOnBreak}
-            onPress={handleEnd}
+            onPress={runEnd}
           />
-          <BreakButton isOnBreak={isOnBreak} />
         </>
       )}
-      {openModal === 'startTime' && <StartTimeModal shift={shift} onClose={closeModal} />}
-      {openModal === 'endTime' && (
-        <EndTimeModal
-          shift={shift}
-          error={errorMessage}
-          onConfirm={handleEnd}
-          onClose={closeModal}
+      {!warning && (
+        <Button
+          variant="text"
+          label={t('today.endedAt')}
+          onPress={askForEndTime}
+          style={styles.endedAt}
         />
       )}
-      {openModal === 'discard' && (
-        <DiscardShiftModal
-          onDiscard={() => discardRunningShift(services, shift)}
-          onClose={closeModal}
-        />
-      )}
+      {modal}
+      {tipModal.isOpen && <AddTipModal shift={shift} onClose={tipModal.close} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ endedAt: { marginVertical: -SPACING.small } });

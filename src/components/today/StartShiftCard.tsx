@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Row } from '@/components/ui/Row';
 import { useModalState } from '@/components/ui/useModalState';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { startShift } from '@/features/clock/application/clockActions';
+import { describeClockError } from '@/features/clock/application/clockErrorText';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listRoles } from '@/features/jobs/domain/roles';
 import { getDefaultRoleId } from '@/features/shifts/domain/defaultRole';
@@ -17,6 +19,7 @@ import { useRecordQuery } from '@/services/useRecordQuery';
 
 import { BackdatedStartPicker } from './BackdatedStartPicker';
 import { ClockButton } from './ClockButton';
+import { ResumeButton } from './ResumeButton';
 
 export function StartShiftCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
@@ -32,16 +35,13 @@ export function StartShiftCard({ job }: { job: Job }): ReactElement {
     pickerModal.close();
     void runSave(async () => {
       const error = await startShift(services, { job, roleId, startMs });
-      if (error) showToast('error', t(`today.errors.${error}`));
+      if (error) showToast('error', describeClockError(error, t));
       else services.playSuccessHaptic();
     });
   }
 
   return (
-    <Card>
-      <AppText color="textMuted" align="center">
-        {t('today.noShiftRunning')}
-      </AppText>
+    <View style={styles.card}>
       <ClockButton kind="start" label={t('today.startShift')} onPress={handleStart} />
       {roles.length > 1 && (
         <ChipGroup
@@ -54,10 +54,16 @@ export function StartShiftCard({ job }: { job: Job }): ReactElement {
           onChange={setSelectedRoleId}
         />
       )}
-      <Button variant="text" label={t('today.startedAt')} onPress={pickerModal.open} />
+      <Row wrap justify="space-between" rowGap={0} style={styles.status}>
+        <AppText color="textMuted">{t('today.noShiftRunning')}</AppText>
+        <Button variant="text" label={t('today.startedAt')} onPress={pickerModal.open} />
+      </Row>
+      <ResumeButton />
       {pickerModal.isOpen && (
         <BackdatedStartPicker onConfirm={handleStart} onCancel={pickerModal.close} />
       )}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 4 }, status: { paddingHorizontal: 6 } });

@@ -3,7 +3,8 @@ import { parseInstant } from '@test/builders/times';
 import { readStoredRecords, readStoredShifts } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
 
-import { correctShiftStart, endShift } from './clockActions';
+import { correctShiftStart } from './clockActions';
+import { endShift } from './endActions';
 
 const runningShift = buildRunningShift({
   start: '2027-03-19 17:00',

@@ -1,16 +1,16 @@
+import { commitUnlessRefused } from '@/database/commitUnlessRefused';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getDefaultRoleId } from '@/features/shifts/domain/defaultRole';
-import type { RunningShift } from '@/features/shifts/domain/shift.types';
+import type { RunningShift, RunningTip } from '@/features/shifts/domain/shift.types';
 import type { Services } from '@/services/services.types';
-import { countMinutesBetween } from '@/utils/localTime';
 
-import { type ClockError, findEndError, findStartError } from '../domain/clockValidation';
+import { type ClockError, findRunningShiftError } from '../domain/clockValidation';
 import {
   beginBreak,
-  completeShift,
   createRunningShift,
   finishBreak,
-  moveStart,
+  recordCorrection,
+  switchRole,
 } from '../domain/runningShift';
 import { reconcileShiftActions } from './reconcileShiftActions';
 
@@ -30,70 +30,40 @@ export async function startShift(
   const { database, clock, createId } = services;
   const nowMs = clock.getNowMs();
   await reconcileShiftActions(services);
-  const shift = createRunningShift({
-    jobId: request.job.id,
-    roleId:
-      request.roleId ??
-      (await database.runQuery(({ shiftsByMonth }) =>
-        getDefaultRoleId(request.job, shiftsByMonth),
-      )),
-    id: createId(),
-    startMs: request.startMs ?? nowMs,
-    timeZone: clock.getTimeZone(),
-    createdAtMs: nowMs,
-    startedRetroactively: request.startMs !== undefined,
-    startSource:
-      request.startMs === undefined ? { kind: 'punch' } : { kind: 'manual', enteredAtMs: nowMs },
+  const { job, roleId, startMs } = request;
+  const id = createId();
+  return commitUnlessRefused<ClockError>(database, ({ runningShift, shiftsByMonth }) => {
+    if (runningShift) return {};
+    const shift = createRunningShift({
+      id,
+      jobId: job.id,
+      roleId: roleId ?? getDefaultRoleId(job, shiftsByMonth),
+      startMs: startMs ?? nowMs,
+      timeZone: clock.getTimeZone(),
+      createdAtMs: nowMs,
+      startedRetroactively: startMs !== undefined,
+      startSource:
+        startMs === undefined ? { kind: 'punch' } : { kind: 'manual', enteredAtMs: nowMs },
+    });
+    return findRunningShiftError(shiftsByMonth, shift, nowMs) ?? { runningShift: shift };
   });
-  const error = await database.runQuery(({ shiftsByMonth }) =>
-    findStartError(shiftsByMonth, shift, nowMs),
-  );
-  if (!error)
-    await database.commit(({ runningShift }) => (runningShift ? {} : { runningShift: shift }));
-  return error;
 }
 
-/** Ends `shift` at `endMs`, or now. Resolves to the reason for a refusal, if any. */
-export async function endShift(
-  services: Services,
-  shift: RunningShift,
-  endMs?: number,
-): Promise<ClockError | undefined> {
-  const { database, clock } = services;
-  // End must still work after the phone's clock was set back to before the start.
-  const nowMs = Math.max(clock.getNowMs(), shift.startMs + 1);
-  await reconcileShiftActions(services);
-  if (database.store.getState().runningShift?.id !== shift.id) return 'alreadyEnded';
-
-  const error = await database.runQuery(({ shiftsByMonth }) =>
-    findEndError(shiftsByMonth, shift, endMs ?? nowMs, nowMs),
-  );
-  if (error) return error;
-
-  await database.commit(({ runningShift }) =>
-    runningShift?.id === shift.id
-      ? { runningShift: null, savedShifts: [completeShift(runningShift, endMs ?? nowMs, nowMs)] }
-      : {},
-  );
-  return undefined;
-}
-
-/** Moves the start of `shift` to `startMs`. Resolves to the reason for a refusal, if any. */
-export async function correctShiftStart(
+/** Stores the running `shift` with corrected times. Resolves to the reason for a refusal, if any. */
+export function correctRunningShift(
   { database, clock }: Services,
   shift: RunningShift,
-  startMs: number,
 ): Promise<ClockError | undefined> {
-  if (countMinutesBetween(shift.startMs, startMs) === 0) return undefined;
-  const error = await database.runQuery(({ shiftsByMonth }) =>
-    findStartError(shiftsByMonth, moveStart(shift, startMs), clock.getNowMs()),
-  );
-  if (error) return error;
-
-  await database.commit(({ runningShift }) =>
-    runningShift?.id === shift.id ? { runningShift: moveStart(runningShift, startMs) } : {},
-  );
-  return undefined;
+  const nowMs = clock.getNowMs();
+  return commitUnlessRefused<ClockError>(database, ({ runningShift, shiftsByMonth }) => {
+    if (runningShift?.id !== shift.id) return 'alreadyEnded';
+    const correctedShift = recordCorrection(runningShift, shift, nowMs);
+    return (
+      findRunningShiftError(shiftsByMonth, correctedShift, nowMs) ?? {
+        runningShift: correctedShift,
+      }
+    );
+  });
 }
 
 export function discardRunningShift({ database }: Services, shift: RunningShift): Promise<void> {
@@ -102,10 +72,38 @@ export function discardRunningShift({ database }: Services, shift: RunningShift)
   );
 }
 
-export function setOnBreak({ database, clock }: Services, isOnBreak: boolean): Promise<void> {
+function updateRunningShift(
+  { database, clock }: Services,
+  updateShift: (shift: RunningShift, nowMs: number) => RunningShift,
+): Promise<void> {
   const nowMs = clock.getNowMs();
-  const updateShift = isOnBreak ? beginBreak : finishBreak;
   return database.commit(({ runningShift }) =>
     runningShift ? { runningShift: updateShift(runningShift, nowMs) } : {},
   );
+}
+
+export function setOnBreak(services: Services, isOnBreak: boolean): Promise<void> {
+  return updateRunningShift(services, isOnBreak ? beginBreak : finishBreak);
+}
+
+export function setRunningRole(services: Services, roleId: string): Promise<void> {
+  return updateRunningShift(services, (shift, nowMs) => switchRole(shift, roleId, nowMs));
+}
+
+export function addRunningTip(
+  services: Services,
+  tip: Pick<RunningTip, 'kind' | 'amountCents'>,
+): Promise<void> {
+  const id = services.createId();
+  return updateRunningShift(services, (shift, enteredAtMs) => ({
+    ...shift,
+    tips: [...(shift.tips ?? []), { ...tip, id, enteredAtMs }],
+  }));
+}
+
+export function removeRunningTip(services: Services, tipId: string): Promise<void> {
+  return updateRunningShift(services, (shift) => ({
+    ...shift,
+    tips: shift.tips?.filter(({ id }) => id !== tipId),
+  }));
 }

@@ -6,7 +6,8 @@ import { createOpenServices } from '@test/testServices';
 
 import { en } from '@/i18n/locales/en';
 
-import { endShift, startShift } from './clockActions';
+import { startShift } from './clockActions';
+import { endShift } from './endActions';
 import { publishSnapshot } from './publishSnapshot';
 import { reconcileShiftActions } from './reconcileShiftActions';
 

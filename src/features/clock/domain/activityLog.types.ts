@@ -13,6 +13,10 @@ const tipsMissingSchema = z.object({
 });
 export type TipsMissingNotice = z.infer<typeof tipsMissingSchema>;
 
+/** The clock ran so long that its End may have been late. The shift is saved all the same. */
+const longShiftSchema = tipsMissingSchema.extend({ kind: z.literal('longShift') });
+export type LongShiftNotice = z.infer<typeof longShiftSchema>;
+
 /** The clock stopped with no usable end time. This is the only copy of `shift` until one is given. */
 const endUnconfirmedSchema = z.object({
   kind: z.literal('endUnconfirmed'),
@@ -35,6 +39,7 @@ const actionUnreadableSchema = z.object({
 
 const activityNoticeSchema = z.discriminatedUnion('kind', [
   tipsMissingSchema,
+  longShiftSchema,
   endUnconfirmedSchema,
   jobUnavailableSchema,
   actionUnreadableSchema,
@@ -46,6 +51,8 @@ export const activityLogSchema = z.object({
   appliedActionIds: z.array(z.string()),
   /** The unresolved notices that Today shows, oldest first. */
   notices: z.array(activityNoticeSchema),
+  /** The clock as it was at the latest End, which Resume restores. */
+  lastEnd: z.object({ shift: runningShiftSchema, endedAtMs: instantSchema }).optional(),
 });
 export type ActivityLog = z.infer<typeof activityLogSchema>;
 

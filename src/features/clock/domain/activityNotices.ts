@@ -1,9 +1,16 @@
 import { hasEdits } from '@/features/shifts/domain/editHistory';
 import type { Shift } from '@/features/shifts/domain/shift.types';
+import { STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { getMonthShifts, type ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { getMonth } from '@/utils/calendarDate';
+import { countMinutesBetween } from '@/utils/localTime';
 
-import type { ActivityLog, ActivityNotice, TipsMissingNotice } from './activityLog.types';
+import type {
+  ActivityLog,
+  ActivityNotice,
+  LongShiftNotice,
+  TipsMissingNotice,
+} from './activityLog.types';
 
 export function getNoticeKey(notice: ActivityNotice): string {
   switch (notice.kind) {
@@ -32,11 +39,30 @@ export function findShiftWithoutTips(
   );
 }
 
+/** Returns the notice's shift, unless the user has since corrected its times or deleted it. */
+export function findLongShift(
+  notice: LongShiftNotice,
+  shiftsByMonth: ShiftsByMonth,
+): Shift | undefined {
+  return getMonthShifts(shiftsByMonth, getMonth(notice.date)).find(
+    (shift) => shift.id === notice.shiftId && mayHaveLateEnd(shift),
+  );
+}
+
+export function mayHaveLateEnd({ time, endSource }: Shift): boolean {
+  return (
+    time.kind === 'clock' &&
+    endSource.kind !== 'manual' &&
+    countMinutesBetween(time.startMs, time.endMs) >= STALE_SHIFT_MINUTES
+  );
+}
+
 export function listUnresolvedNotices(
   notices: readonly ActivityNotice[],
   shiftsByMonth: ShiftsByMonth,
 ): ActivityNotice[] {
-  return notices.filter(
-    (notice) => notice.kind !== 'tipsMissing' || findShiftWithoutTips(notice, shiftsByMonth),
-  );
+  return notices.filter((notice) => {
+    if (notice.kind === 'tipsMissing') return findShiftWithoutTips(notice, shiftsByMonth);
+    return notice.kind !== 'longShift' || findLongShift(notice, shiftsByMonth);
+  });
 }

@@ -2,13 +2,16 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getTerms } from '@/features/jobs/domain/terms';
 import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
+import { findShiftError } from '@/features/shifts/domain/shiftValidation';
+import { getMonth } from '@/utils/calendarDate';
+import { groupBy } from '@/utils/collections';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
 import type { ActivityLog, ActivityNotice } from './activityLog.types';
 import { listUnresolvedNotices } from './activityNotices';
-import { findEndError } from './clockValidation';
 import { completeShift, createRunningShift } from './runningShift';
 import type { PendingAction, ShiftAction } from './shiftAction.types';
+import { recordEnd } from './shiftEnd';
 
 /** A Start this close to the running shift's start is a repeated tap. */
 const REPEATED_START_WINDOW_MS = 5 * MS_PER_MINUTE;
@@ -26,16 +29,13 @@ interface ClockChanges {
   activityLog: ActivityLog;
 }
 
-interface ClockState extends Omit<ClockChanges, 'activityLog'> {
-  notices: ActivityNotice[];
-}
-
-function addNotice(state: ClockState, notice: ActivityNotice): ClockState {
-  return { ...state, notices: [...state.notices, notice] };
+function addNotice(state: ClockChanges, notice: ActivityNotice): ClockChanges {
+  const notices = [...state.activityLog.notices, notice];
+  return { ...state, activityLog: { ...state.activityLog, notices } };
 }
 
 /** Moves the running shift into a notice that asks for its end, so that later actions still apply. */
-function deferEnd(state: ClockState, stoppedAtMs: number): ClockState {
+function deferEnd(state: ClockChanges, stoppedAtMs: number): ClockChanges {
   const { runningShift: shift } = state;
   if (!shift) return state;
   return addNotice(
@@ -55,7 +55,11 @@ function isRepeatedStart(shift: RunningShift | null, action: ShiftAction): boole
   return shift !== null && Math.abs(action.occurredAtMs - shift.startMs) < REPEATED_START_WINDOW_MS;
 }
 
-function applyStart(state: ClockState, action: ShiftAction, { jobs }: ClockRecords): ClockState {
+function applyStart(
+  state: ClockChanges,
+  action: ShiftAction,
+  { jobs }: ClockRecords,
+): ClockChanges {
   if (isRepeatedStart(state.runningShift, action)) return state;
 
   const job = findStartJob(jobs, action.jobId);
@@ -76,17 +80,25 @@ function applyStart(state: ClockState, action: ShiftAction, { jobs }: ClockRecor
   return addNotice(startedState, { kind, shiftId: action.shiftId, jobId: job.id });
 }
 
-function applyEnd(state: ClockState, action: ShiftAction, records: ClockRecords): ClockState {
+function applyEnd(state: ClockChanges, action: ShiftAction, records: ClockRecords): ClockChanges {
   const { runningShift } = state;
   // An outdated view still shows a shift that has already ended.
   if (runningShift?.id !== action.shiftId) return state;
 
   const endMs = action.occurredAtMs;
-  if (findEndError(records.shiftsByMonth, runningShift, endMs, endMs))
-    return deferEnd(state, endMs);
+  const shift = completeShift(runningShift, endMs, { kind: 'lockScreen' });
+  // It must also agree with the shifts that earlier actions of the queue completed.
+  const queuedMonths = Object.fromEntries(groupBy(state.savedShifts, ({ date }) => getMonth(date)));
+  const isRefused = [records.shiftsByMonth, queuedMonths].some((shiftsByMonth) =>
+    findShiftError({ shiftsByMonth, runningShift: null }, shift),
+  );
+  if (isRefused) return deferEnd(state, endMs);
 
-  const shift = completeShift(runningShift, endMs, endMs, { kind: 'lockScreen' });
-  const endedState = { ...state, runningShift: null, savedShifts: [...state.savedShifts, shift] };
+  const endedState = {
+    runningShift: null,
+    savedShifts: [...state.savedShifts, shift],
+    activityLog: recordEnd(state.activityLog, runningShift, shift),
+  };
   const isTipped = records.jobs.some(
     (job) => job.id === shift.jobId && getTerms(job, shift.date).tipped,
   );
@@ -94,7 +106,11 @@ function applyEnd(state: ClockState, action: ShiftAction, records: ClockRecords)
   return addNotice(endedState, { kind: 'tipsMissing', shiftId: shift.id, date: shift.date });
 }
 
-function applyAction(state: ClockState, pending: PendingAction, records: ClockRecords): ClockState {
+function applyAction(
+  state: ClockChanges,
+  pending: PendingAction,
+  records: ClockRecords,
+): ClockChanges {
   const { action, queuedAtMs } = pending;
   if (!action) return addNotice(state, { kind: 'actionUnreadable', queuedAtMs });
   return action.kind === 'start'
@@ -108,14 +124,16 @@ export function applyPendingActions(
   pendingActions: readonly PendingAction[],
 ): ClockChanges {
   const { activityLog, shiftsByMonth } = records;
-  const initialState: ClockState = {
+  const initialState: ClockChanges = {
     runningShift: records.runningShift,
     savedShifts: [],
-    notices: listUnresolvedNotices(activityLog.notices, shiftsByMonth),
+    activityLog: {
+      ...activityLog,
+      appliedActionIds: pendingActions.map(({ actionId }) => actionId),
+      notices: listUnresolvedNotices(activityLog.notices, shiftsByMonth),
+    },
   };
-  const { runningShift, savedShifts, notices } = pendingActions
+  return pendingActions
     .filter(({ actionId }) => !activityLog.appliedActionIds.includes(actionId))
     .reduce((state, pending) => applyAction(state, pending, records), initialState);
-  const appliedActionIds = pendingActions.map(({ actionId }) => actionId);
-  return { runningShift, savedShifts, activityLog: { appliedActionIds, notices } };
 }

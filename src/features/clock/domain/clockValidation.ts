@@ -1,40 +1,40 @@
-import type { RunningShift } from '@/features/shifts/domain/shift.types';
-import { findOverlappingShift } from '@/features/shifts/domain/shiftOverlap';
+import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
+import { type CandidateShift, findOverlappingShift } from '@/features/shifts/domain/shiftOverlap';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
+import { findTimeError, type ShiftTimeError } from '@/features/shifts/domain/shiftValidation';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 
-import { completeShift, getClockStatus } from './runningShift';
+import { completeShift, getLastPunchMs } from './runningShift';
 
-export type ClockError =
-  'overlap' | 'endBeforeStart' | 'inFuture' | 'tooLong' | 'startAfterBreak' | 'alreadyEnded';
+export type ClockError = ShiftTimeError | 'inFuture' | 'startAfterPunch' | 'alreadyEnded';
 
-function findOverlapError(
+/** Finds the shift that `shift` overlaps, if the user saved that one before it had ended. */
+export function findPlannedShift(
   shiftsByMonth: ShiftsByMonth,
-  shift: RunningShift,
-  endMs: number,
-): ClockError | undefined {
-  return findOverlappingShift(shiftsByMonth, completeShift(shift, endMs, endMs)) && 'overlap';
+  shift: CandidateShift,
+): Shift | undefined {
+  const otherShift = findOverlappingShift(shiftsByMonth, shift);
+  if (otherShift?.time.kind !== 'clock') return undefined;
+  const { enteredAtMs = Infinity } = otherShift.endSource;
+  return enteredAtMs < otherShift.time.endMs ? otherShift : undefined;
 }
 
-export function findStartError(
+/** Validates a shift that is starting, or has been corrected, as if it ended now. */
+export function findRunningShiftError(
   shiftsByMonth: ShiftsByMonth,
   shift: RunningShift,
   nowMs: number,
 ): ClockError | undefined {
-  if (shift.startMs > nowMs) return 'inFuture';
-  const firstBreakMs = shift.breaks[0]?.startMs ?? shift.breakStartMs;
-  if (firstBreakMs !== undefined && shift.startMs > firstBreakMs) return 'startAfterBreak';
-  return findOverlapError(shiftsByMonth, shift, nowMs + MS_PER_MINUTE);
-}
-
-export function findEndError(
-  shiftsByMonth: ShiftsByMonth,
-  shift: RunningShift,
-  endMs: number,
-  nowMs: number,
-): ClockError | undefined {
-  if (endMs <= shift.startMs) return 'endBeforeStart';
-  if (endMs > nowMs) return 'inFuture';
-  if (getClockStatus(shift, endMs) === 'expired') return 'tooLong';
-  return findOverlapError(shiftsByMonth, shift, endMs);
+  if (getLastPunchMs(shift) > nowMs) return 'inFuture';
+  const punchTimes = [shift.breaks[0]?.startMs, shift.breakStartMs, shift.roleChanges[0]?.startMs];
+  if (punchTimes.some((punchMs) => punchMs !== undefined && punchMs < shift.startMs))
+    return 'startAfterPunch';
+  if (shift.breaks.some(({ startMs, endMs }) => endMs < startMs)) return 'endBeforeStart';
+  const completedShift = completeShift(shift, nowMs + MS_PER_MINUTE);
+  // End joins it with a planned shift that is still under way.
+  const plannedTime = findPlannedShift(shiftsByMonth, completedShift)?.time;
+  if (plannedTime?.kind === 'clock' && plannedTime.endMs > nowMs) return undefined;
+  const error = findTimeError({ shiftsByMonth, runningShift: null }, completedShift);
+  // Its real end may be earlier than now.
+  return error === 'tooLong' ? undefined : error;
 }

@@ -1,10 +1,21 @@
 import { createBreak, createClockTime } from '@/features/shifts/domain/clockTime';
 import { createShift } from '@/features/shifts/domain/createShift';
-import type { PunchSource, RunningShift, Shift } from '@/features/shifts/domain/shift.types';
+import { listEditEntries } from '@/features/shifts/domain/editHistory';
+import type {
+  PunchSource,
+  RunningShift,
+  RunningTip,
+  Shift,
+} from '@/features/shifts/domain/shift.types';
 import { MAX_SHIFT_MINUTES, STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { sumBy } from '@/utils/collections';
-import { countMinutesBetween, type LocalTime, MS_PER_HOUR, toLocalTime } from '@/utils/localTime';
-import { getLatestOccurrence } from '@/utils/timeOccurrences';
+import {
+  countMinutesBetween,
+  type LocalTime,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  toLocalTime,
+} from '@/utils/localTime';
 import { getUtcOffsetMinutes } from '@/utils/timeZone';
 
 const PROPOSED_SHIFT_MS = 8 * MS_PER_HOUR;
@@ -30,20 +41,77 @@ export function getLocalStart(shift: RunningShift): LocalTime {
   return toLocalTime(shift.startMs, shift.startOffsetMinutes);
 }
 
-/** Returns the occurrence of `minuteOfDay` within 12 hours of the shift's start, before or after. */
-export function getNearestStartMs(shift: RunningShift, minuteOfDay: number): number {
-  return getLatestOccurrence(minuteOfDay, shift.startMs + 12 * MS_PER_HOUR, shift.timeZone);
+/** Returns the time of the latest punch: the start, a break's start or end, or a change of role. */
+export function getLastPunchMs({
+  startMs,
+  breaks,
+  breakStartMs,
+  roleChanges,
+}: RunningShift): number {
+  return Math.max(
+    startMs,
+    breaks.at(-1)?.endMs ?? 0,
+    breakStartMs ?? 0,
+    roleChanges.at(-1)?.startMs ?? 0,
+  );
 }
 
-/** Proposes the end of a shift that was not ended on time, no later than `latestEndMs`. */
-export function proposeEndMs({ startMs }: RunningShift, latestEndMs: number): number {
-  return Math.max(startMs, Math.min(startMs + PROPOSED_SHIFT_MS, latestEndMs));
+/** Proposes an end after the last punch of a shift that was not ended on time, up to `latestEndMs`. */
+export function proposeEndMs(shift: RunningShift, latestEndMs: number): number {
+  const usualEndMs = Math.max(
+    shift.startMs + PROPOSED_SHIFT_MS,
+    getLastPunchMs(shift) + MS_PER_HOUR,
+  );
+  const maxEndMs = shift.startMs + MAX_SHIFT_MINUTES * MS_PER_MINUTE;
+  return Math.max(shift.startMs, Math.min(usualEndMs, latestEndMs, maxEndMs));
 }
 
 /** A start that the user typed is marked, because it is weaker evidence than a tap. */
-export function moveStart(shift: RunningShift, startMs: number): RunningShift {
+export function moveStart(shift: RunningShift, startMs: number, nowMs: number): RunningShift {
   const startOffsetMinutes = getUtcOffsetMinutes(startMs, shift.timeZone);
-  return { ...shift, startMs, startOffsetMinutes, startedRetroactively: true };
+  const startSource: PunchSource = { kind: 'manual', enteredAtMs: nowMs };
+  return { ...shift, startMs, startOffsetMinutes, startSource, startedRetroactively: true };
+}
+
+/** Returns `correctedShift` with a history entry for each time that differs from `shift`. */
+export function recordCorrection(
+  shift: RunningShift,
+  correctedShift: RunningShift,
+  nowMs: number,
+): RunningShift {
+  // One minute ahead, so that a break that has just begun has a length.
+  const endMs = nowMs + MS_PER_MINUTE;
+  const entries = listEditEntries(
+    completeShift(shift, endMs),
+    completeShift(correctedShift, endMs),
+    nowMs,
+  );
+  const history = [
+    ...(shift.history ?? []),
+    ...entries.map((entry) => ({ ...entry, isWhileRunning: true })),
+  ];
+  return { ...correctedShift, history };
+}
+
+export function getCurrentRoleId({ roleId, roleChanges }: RunningShift): string {
+  return roleChanges.at(-1)?.roleId ?? roleId;
+}
+
+/** A switch in the minute of the previous one, or of the start, replaces that one's role. */
+export function switchRole(shift: RunningShift, roleId: string, nowMs: number): RunningShift {
+  const startMs = Math.max(nowMs, getLastPunchMs(shift));
+  if (countMinutesBetween(shift.startMs, startMs) === 0) return { ...shift, roleId };
+  const roleChanges = shift.roleChanges.filter(
+    (change) => countMinutesBetween(change.startMs, startMs) > 0,
+  );
+  const earlierShift = { ...shift, roleChanges };
+  if (getCurrentRoleId(earlierShift) === roleId) return earlierShift;
+  return { ...shift, roleChanges: [...roleChanges, { startMs, roleId }] };
+}
+
+/** Totals the running tips of one `kind`, or of both. */
+export function sumRunningTips({ tips = [] }: RunningShift, kind?: RunningTip['kind']): number {
+  return sumBy(tips, (tip) => (!kind || tip.kind === kind ? tip.amountCents : 0));
 }
 
 export function getClockStatus(shift: RunningShift, nowMs: number): ClockStatus {
@@ -52,8 +120,9 @@ export function getClockStatus(shift: RunningShift, nowMs: number): ClockStatus 
   return elapsedMinutes >= STALE_SHIFT_MINUTES ? 'stale' : 'current';
 }
 
+/** A break begins no earlier than the last punch, even after the phone's clock was set back. */
 export function beginBreak(shift: RunningShift, startMs: number): RunningShift {
-  return { ...shift, breakStartMs: shift.breakStartMs ?? startMs };
+  return { ...shift, breakStartMs: shift.breakStartMs ?? Math.max(startMs, getLastPunchMs(shift)) };
 }
 
 /** A break that ends in the minute it began is an accidental tap, and is dropped. */
@@ -73,19 +142,18 @@ export function sumBreakMinutes(shift: RunningShift, nowMs: number): number {
   return sumBy(breaks, ({ startMs, endMs }) => countMinutesBetween(startMs, endMs));
 }
 
-/** Ends the shift and any open break at `endMs`. Break time after `endMs` is cut off. */
+/** Ends the shift and any open break at `endMs`. Break time outside the shift is cut off. */
 export function completeShift(
   shift: RunningShift,
   endMs: number,
-  nowMs: number,
-  endSource: PunchSource = endMs === nowMs
-    ? { kind: 'punch' }
-    : { kind: 'manual', enteredAtMs: nowMs },
+  endSource: PunchSource = { kind: 'punch' },
 ): Shift {
   const { id, jobId, roleId, startMs, timeZone, createdAtMs, startedRetroactively } = shift;
   const breaks = finishBreak(shift, endMs)
-    .breaks.filter((shiftBreak) => countMinutesBetween(shiftBreak.startMs, endMs) > 0)
-    .map((shiftBreak) => createBreak(shiftBreak.startMs, Math.min(shiftBreak.endMs, endMs)));
+    .breaks.map((shiftBreak) =>
+      createBreak(Math.max(shiftBreak.startMs, startMs), Math.min(shiftBreak.endMs, endMs)),
+    )
+    .filter((shiftBreak) => countMinutesBetween(shiftBreak.startMs, shiftBreak.endMs) > 0);
   return createShift({
     id,
     jobId,
@@ -95,7 +163,14 @@ export function completeShift(
     date: getLocalStart(shift).date,
     time: createClockTime({ startMs, endMs, timeZone, breaks }),
     createdAtMs,
-    updatedAtMs: nowMs,
+    updatedAtMs: endSource.enteredAtMs ?? endMs,
+    roleChanges: shift.roleChanges.filter(
+      (change) => countMinutesBetween(change.startMs, endMs) > 0,
+    ),
+    cashTipsCents: sumRunningTips(shift, 'cash'),
+    cardTipsCents: sumRunningTips(shift, 'card'),
+    tipsEnteredAtMs: shift.tips?.[0]?.enteredAtMs,
+    history: shift.history ?? [],
     startedRetroactively,
   });
 }

@@ -5,6 +5,7 @@ import { STALE_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { MS_PER_MINUTE } from '@/utils/localTime';
 import { joinParts } from '@/utils/text';
 
+import { getCurrentRoleId } from './runningShift';
 import type { SnapshotJob, SnapshotShift } from './shiftSnapshot.types';
 
 export const STALE_AFTER_MS = STALE_SHIFT_MINUTES * MS_PER_MINUTE;
@@ -22,7 +23,7 @@ export function toSnapshotShift(
   return {
     shiftId: shift.id,
     jobId: shift.jobId,
-    title: joinParts([job?.name, getRoleName(job, shift.roleId)]),
+    title: joinParts([job?.name, getRoleName(job, getCurrentRoleId(shift))]),
     startMs: shift.startMs,
     isOnBreak: shift.breakStartMs !== undefined,
   };

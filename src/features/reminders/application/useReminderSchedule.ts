@@ -37,12 +37,13 @@ function startScheduling(services: Services, payJobs: readonly Job[], locale: Lo
   const { clock, database, lifecycle, notifier } = services;
   let scheduledJson: string | undefined;
 
-  function queryReminders({ settings, shiftsByMonth, stubs }: Records): Reminder[] {
+  function queryReminders({ settings, shiftsByMonth, runningShift, stubs }: Records): Reminder[] {
     if (!settings.reminders) return [];
     return listUpcomingReminders({
       settings: settings.reminders,
       payJobs,
       shiftsByMonth,
+      runningShift,
       stubs,
       nowMs: clock.getNowMs(),
       timeZone: clock.getTimeZone(),

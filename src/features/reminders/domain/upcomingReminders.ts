@@ -1,9 +1,10 @@
 import { MAX_REMINDER_COUNT } from '@/features/clock/domain/notifier.types';
+import { getLocalStart } from '@/features/clock/domain/runningShift';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getPayday, MAX_PAYDAY_OFFSET_DAYS } from '@/features/jobs/domain/payday';
 import { getNextPayPeriod, getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import type { ReminderSettings } from '@/features/settings/domain/settings.types';
-import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
 import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
 import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import {
@@ -27,6 +28,7 @@ interface ReminderInputs {
   /** The jobs whose pay the user can check. */
   payJobs: readonly Job[];
   shiftsByMonth: ShiftsByMonth;
+  runningShift: RunningShift | null;
   /** The periods that the user has already checked. */
   stubs: readonly { jobId: string; periodStart: CalendarDate }[];
   nowMs: number;
@@ -44,13 +46,14 @@ export function hasLoggedTips(shift: Shift): boolean {
 }
 
 function listTipsReminders(
-  { settings, shiftsByMonth, timeZone }: ReminderInputs,
+  { settings, shiftsByMonth, runningShift, timeZone }: ReminderInputs,
   range: DateRange,
 ): Reminder[] {
   const { tipsWeekdays, tipsMinuteOfDay: minuteOfDay } = settings;
   const loggedDates = listShiftsInRange(shiftsByMonth, range)
     .filter(hasLoggedTips)
     .map(({ date }) => date);
+  if (runningShift?.tips?.length) loggedDates.push(getLocalStart(runningShift).date);
   return listDates(range)
     .filter((date) => tipsWeekdays.includes(getWeekday(date)) && !loggedDates.includes(date))
     .map((date) => {

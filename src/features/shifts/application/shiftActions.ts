@@ -1,4 +1,5 @@
-import type { Changes, Database, RecordQuery, Records } from '@/database/database.types';
+import { commitUnlessRefused } from '@/database/commitUnlessRefused';
+import type { Records } from '@/database/database.types';
 import { findRole } from '@/features/jobs/domain/roles';
 import type { Services } from '@/services/services.types';
 
@@ -26,23 +27,6 @@ function replaceOutdatedRole(
   return getDefaultRoleId(job, shiftsByMonth);
 }
 
-/**
- * Like `database.commit`, and validates the saved shifts inside it, so that no other write can come
- * between. Resolves to the reason for a refusal, if any, and nothing is then stored.
- */
-export async function commitShifts(
-  database: Database,
-  getChanges: RecordQuery<Changes>,
-): Promise<ShiftTimeError | undefined> {
-  let error: ShiftTimeError | undefined;
-  await database.commit((records) => {
-    const changes = getChanges(records);
-    error = changes.savedShifts?.map((shift) => findShiftError(records, shift)).find(Boolean);
-    return error ? {} : changes;
-  });
-  return error;
-}
-
 /** Creates or edits the shift. Resolves to the reason for a refusal, if any. */
 export function saveShift(
   { database, clock }: Services,
@@ -50,13 +34,13 @@ export function saveShift(
   formValues: ShiftValues,
 ): Promise<ShiftTimeError | undefined> {
   const nowMs = clock.getNowMs();
-  return commitShifts(database, (records) => {
+  return commitUnlessRefused<ShiftTimeError>(database, (records) => {
     const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
     const values = { ...formValues, roleId: replaceOutdatedRole(records, formValues, storedShift) };
     const shift = storedShift
       ? applyShiftEdit(storedShift, values, nowMs)
       : createShift({ ...values, id: shiftId, createdAtMs: nowMs });
-    return { savedShifts: [shift] };
+    return findShiftError(records, shift) ?? { savedShifts: [shift] };
   });
 }
 

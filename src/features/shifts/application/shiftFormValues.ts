@@ -6,6 +6,7 @@ import type { CalendarDate } from '@/utils/calendarDate';
 import { getMinuteOfDay, getStartDate } from '../domain/clockTime';
 import { createShift } from '../domain/createShift';
 import { getDefaultRoleId } from '../domain/defaultRole';
+import { hasEdits } from '../domain/editHistory';
 import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTimes';
 import type { Shift } from '../domain/shift.types';
 import { listLatestShifts } from '../domain/shiftQueries';
@@ -41,9 +42,7 @@ export function createTipOutFields(
 function selectTipOutRules(shift: Shift, jobRules: TipOutRule[]): TipOutRule[] {
   const { cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool, tipOutItems } = shift;
   const hasAmounts = [cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool].some(Boolean);
-  const isFromClock =
-    shift.updatedAtMs > shift.createdAtMs &&
-    shift.history.every(({ editedAtMs }) => editedAtMs < shift.updatedAtMs);
+  const isFromClock = shift.updatedAtMs > shift.createdAtMs && !shift.importId && !hasEdits(shift);
   return (hasAmounts && !isFromClock) || tipOutItems.length > 0
     ? tipOutItems.map(({ rule }) => rule)
     : jobRules;

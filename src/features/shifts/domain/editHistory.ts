@@ -127,9 +127,9 @@ export function hasOriginalValues(
   );
 }
 
-/** Returns whether the user has changed `shift`. A change by an import does not count. */
+/** Returns whether the user has changed the saved `shift`. A change by an import does not count. */
 export function hasEdits({ history }: Pick<Shift, 'history'>): boolean {
-  return history.some(({ importId }) => !importId);
+  return history.some(({ importId, isWhileRunning }) => !importId && !isWhileRunning);
 }
 
 /** Returns whether a value of `shift` was changed after it had been entered. */

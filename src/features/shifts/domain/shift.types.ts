@@ -113,6 +113,8 @@ const editEntrySchema = z.object({
   newValue: z.string(),
   /** False for the first entry of a value. */
   isCorrection: z.boolean(),
+  /** True for a change made before the shift ended. */
+  isWhileRunning: z.boolean().optional(),
   /** Identifies the import that made the change. */
   importId: recordIdSchema.optional(),
 });
@@ -153,6 +155,14 @@ export const shiftSchema = shiftValuesSchema.extend({
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
+const runningTipSchema = z.object({
+  id: recordIdSchema,
+  kind: z.enum(['cash', 'card']),
+  amountCents: centsSchema,
+  enteredAtMs: instantSchema,
+});
+export type RunningTip = z.infer<typeof runningTipSchema>;
+
 /** The shift on the clock. Ending it creates a `Shift` with the same id. */
 export const runningShiftSchema = z.object({
   id: recordIdSchema,
@@ -168,6 +178,10 @@ export const runningShiftSchema = z.object({
   breaks: z.array(breakSchema),
   /** Present while the user is on a break. */
   breakStartMs: instantSchema.optional(),
+  /** Oldest first. */
+  tips: z.array(runningTipSchema).optional(),
+  /** Corrections made while it runs. The completed shift's history starts with them. */
+  history: z.array(editEntrySchema).optional(),
   createdAtMs: instantSchema,
   startedRetroactively: z.boolean(),
   startSource: punchSourceSchema,
