@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   openBackupScreen,
   pickBackupFile,
@@ -11,6 +9,7 @@ import { buildDatedShift } from '@test/builders/shifts';
 import { launchApp, renderApp } from '@test/renderApp';
 import { readUserData } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeFiles } from '../../dev/files.fake';
 
@@ -45,13 +44,13 @@ async function confirmRestore(newInstall) {
   return readUserData(newInstall);
 }
 
-it('check 10: a plain backup returns every shift and photo to a new install', async () => {
+it('a plain backup returns every shift and photo to a new install', async () => {
   const restoredData = await confirmRestore(await saveBackupAndPickInNewInstall());
   expect(restoredData.shifts).toEqual(SHIFTS);
   expect(restoredData).toEqual(await readUserData(oldInstall));
 });
 
-it('check 10: an encrypted backup returns every shift and photo with its password', async () => {
+it('an encrypted backup returns every shift and photo with its password', async () => {
   await pressControl(/^Use a password/);
   await enterText('Password', PASSWORD);
   await enterText('Type it again', PASSWORD);

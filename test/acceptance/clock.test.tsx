@@ -1,12 +1,11 @@
-import { screen } from '@testing-library/react-native';
-
 import { flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
 import { completeOnboarding } from '@test/actions/onboarding';
 import { parseInstant } from '@test/builders/times';
 import { renderApp, restartApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
 
-it('check 1: onboarding, Start and End a minute later give one 1-minute shift', async () => {
+it('onboarding, Start and End a minute later give one 1-minute shift', async () => {
   const services = await renderApp({ jobs: [], tier: 'free', now: '2027-03-19 18:00' });
   const startMs = parseInstant('2027-03-19 18:00');
 
@@ -23,7 +22,7 @@ it('check 1: onboarding, Start and End a minute later give one 1-minute shift', 
   });
 });
 
-it('check 3: a start backdated by 2 hours shows 2:00 and is marked as retroactive', async () => {
+it('a start backdated by 2 hours shows 2:00 and is marked as retroactive', async () => {
   const services = await renderApp({ now: '2027-03-19 18:00' });
 
   await pickDateOrTime('I started at…', '16:00');
@@ -32,7 +31,7 @@ it('check 3: a start backdated by 2 hours shows 2:00 and is marked as retroactiv
   expect((await readStoredRecords(services)).runningShift.startedRetroactively).toBe(true);
 });
 
-it('check 9: End on the lock screen at 23:00 with the app closed completes the shift at 23:00', async () => {
+it('End on the lock screen at 23:00 with the app closed completes the shift at 23:00', async () => {
   const services = await renderApp({ now: '2027-03-19 17:00' });
   await pressControl('Start shift');
 

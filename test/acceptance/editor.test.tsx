@@ -1,12 +1,11 @@
-import { screen } from '@testing-library/react-native';
-
 import { enterText, pressControl } from '@test/actions/controls';
 import { addShift } from '@test/actions/shiftEditor';
 import { buildJob } from '@test/builders/jobs';
 import { renderApp, restartApp } from '@test/renderApp';
 import { readStoredShifts } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
 
-it('check 2: sales of 500 at 3% suggest a tip-out of 15.00, and an override of 12 is saved', async () => {
+it('sales of 500 at 3% suggest a tip-out of 15.00, and an override of 12 is saved', async () => {
   const tipOutRules = [{ id: 'bar', name: 'Bar', kind: 'pctSales', percent: 3 }];
   const services = await renderApp({ jobs: [buildJob({ tipOutRules })] });
   await pressControl('Add a shift');
@@ -21,7 +20,7 @@ it('check 2: sales of 500 at 3% suggest a tip-out of 15.00, and an override of 1
   ]);
 });
 
-it('check 7: editing cash tips from 40 to 55 shows 40 → 55 in the history with a timestamp', async () => {
+it('editing cash tips from 40 to 55 shows 40 → 55 in the history with a timestamp', async () => {
   const services = await renderApp({ now: '2027-03-19 18:00' });
   await addShift({ date: '2027-03-15', start: '11:00', end: '19:00', cashTips: '40' });
   await restartApp(services, () => services.clock.setNow('2027-03-20 09:30'));

@@ -2,7 +2,7 @@ import { pressControl } from '@test/actions/controls';
 import { renderApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
-it('check 8: adding a second job on the free tier opens the paywall', async () => {
+it('adding a second job on the free tier opens the paywall', async () => {
   await renderApp({ tier: 'free' });
 
   await pressControl('Jobs');

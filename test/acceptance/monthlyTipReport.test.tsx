@@ -7,7 +7,7 @@ function buildTippedShift(start, end, cashTipsCents, cardTipsCents, tipOutCents)
   return buildShift({ start, end, cashTipsCents, cardTipsCents, tipOutCents });
 }
 
-it('check 11: the monthly tip report is a PDF whose totals are the sum of March tips', async () => {
+it('the monthly tip report is a PDF whose totals are the sum of March tips', async () => {
   const services = await renderApp({
     now: '2027-04-05 10:00',
     shifts: [

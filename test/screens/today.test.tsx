@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   flushUpdates,
   pickDateOrTime,
@@ -11,6 +9,7 @@ import { buildRunningShift, buildShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
 import { renderApp, restartApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
 
 it('keeps a running shift across a restart', async () => {
   const services = await renderApp({ now: '2027-03-19 17:00' });
@@ -44,7 +43,7 @@ it('starts in the chosen role', async () => {
   await pressControl('Bar');
   await pressControl('Start shift');
 
-  expect((await readStoredRecords(services)).runningShift.role).toBe('Bar');
+  expect((await readStoredRecords(services)).runningShift.roleId).toBe('name:Bar');
 });
 
 it('counts a break that has run for 12 minutes', async () => {
@@ -116,12 +115,12 @@ it('shows a Los Angeles shift at its own date and time on a phone in New York', 
   expect(screen.getByLabelText(/^Sun, Jan 31, 10:00 PM – 2:00 AM/)).toBeOnTheScreen();
 });
 
-it('shows "Open to confirm." once the clock has run for 12 hours', async () => {
+it('asks about a forgotten End once the clock has run for 12 hours', async () => {
   const runningShift = buildRunningShift({ start: '2027-03-19 17:00' });
 
   await renderApp({ now: '2027-03-20 05:00', runningShift });
 
-  expect(screen.getByText('Open to confirm.')).toBeOnTheScreen();
+  expect(screen.getByText(/Did you forget to end this shift/)).toBeOnTheScreen();
 });
 
 describe('a clock left running from Monday to Wednesday', () => {

@@ -36,7 +36,14 @@ export function EndTimePrompt({ notice }: { notice: EndUnconfirmedNotice }): Rea
           stop: formatDateTime(getZonedTime(stoppedAtMs, shift.timeZone), 'monthDay'),
         })}
         actions={[
-          ...(plannedShift ? [{ label: t('today.join.confirm'), onPress: runEnd }] : []),
+          ...(plannedShift
+            ? [
+                {
+                  label: t('today.join.confirm'),
+                  onPress: () => runEnd({ joinsPlannedShift: true }),
+                },
+              ]
+            : []),
           { label: t('today.endedAt'), onPress: askForEndTime },
           { label: t('today.discard.button'), onPress: askToDiscard },
         ]}

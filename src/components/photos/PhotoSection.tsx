@@ -56,8 +56,9 @@ export function PhotoSection({ target, isBusy, onBusyChange }: PhotoSectionProps
 
   return (
     <>
-      {renderControls()}
+      {/* First, so that a new photo appears where the user just tapped. */}
       {photos.length > 0 && <PhotoThumbnails photos={photos} onDelete={removePhoto} />}
+      {renderControls()}
       {hasFailed && <Notice tone="negative" message={t('photos.addFailed')} />}
       {cameraState === 'denied' && (
         <Notice

@@ -185,7 +185,7 @@ it("starts in the widget's role", async () => {
 
   await reconcileShiftActions(services);
 
-  expect((await readStoredRecords(services)).runningShift.role).toBe('Bar');
+  expect((await readStoredRecords(services)).runningShift.roleId).toBe('name:Bar');
 });
 
 it('stores the time zone of the tap after the phone has moved', async () => {
@@ -259,4 +259,23 @@ it('applies a queued End before an End in the app', async () => {
   expect(await readStoredShifts(services)).toMatchObject([
     buildExpectedShift('2027-03-19 17:00', '2027-03-19 23:00'),
   ]);
+});
+
+it('asks for the end of a queued shift that overlaps an earlier queued one', async () => {
+  const services = await createServices();
+  const { clock, shiftActivity } = services;
+  for (const [start, end] of [
+    ['12:00', '16:00'],
+    ['14:00', '18:00'],
+  ]) {
+    clock.setNow(`2027-03-19 ${start}`);
+    shiftActivity.lockScreen.tapStart();
+    clock.setNow(`2027-03-19 ${end}`);
+    shiftActivity.lockScreen.tapEnd();
+  }
+
+  await reconcileShiftActions(services);
+
+  const { shifts, activityLog } = await readStoredRecords(services);
+  expect([shifts.length, activityLog.notices.at(-1).kind]).toEqual([1, 'endUnconfirmed']);
 });

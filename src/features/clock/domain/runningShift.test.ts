@@ -1,8 +1,10 @@
-import { createBreak } from '@/features/shifts/domain/clockTime';
 import { buildRunningShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
 
-import { completeShift, getClockStatus, getNearestStartMs, proposeEndMs } from './runningShift';
+import { createBreak } from '@/features/shifts/domain/clockTime';
+import { getNearestOccurrence } from '@/utils/timeOccurrences';
+
+import { completeShift, getClockStatus, proposeEndMs } from './runningShift';
 
 it.each([
   [20, true],
@@ -23,7 +25,9 @@ it.each([
 
 it('resolves 23:50 to the day before for a shift that started at 00:10', () => {
   const shift = buildRunningShift({ start: '2027-03-20 00:10' });
-  expect(getNearestStartMs(shift, 23 * 60 + 50)).toBe(parseInstant('2027-03-19 23:50'));
+  expect(getNearestOccurrence(23 * 60 + 50, shift.startMs, shift.timeZone)).toBe(
+    parseInstant('2027-03-19 23:50'),
+  );
 });
 
 it('drops a break that began after a backdated end', () => {
@@ -31,11 +35,7 @@ it('drops a break that began after a backdated end', () => {
     breaks: [createBreak(parseInstant('2027-03-19 22:00'), parseInstant('2027-03-19 22:30'))],
   });
 
-  const { time } = completeShift(
-    shift,
-    parseInstant('2027-03-19 21:00'),
-    parseInstant('2027-03-20 09:00'),
-  );
+  const { time } = completeShift(shift, parseInstant('2027-03-19 21:00'));
 
   expect(time.breaks).toEqual([]);
 });

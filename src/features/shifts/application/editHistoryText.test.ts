@@ -57,3 +57,9 @@ it.each([
     expectedText,
   );
 });
+
+it('says that a photo was replaced', () => {
+  expect(formatEntry({ field: 'photos', oldValue: '["a"]', newValue: '["b"]' })).toBe(
+    'Photos: 1 photo → 1 photo · 1 replaced',
+  );
+});

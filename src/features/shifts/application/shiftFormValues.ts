@@ -99,8 +99,10 @@ export function toShiftFormValues(
     notes: shift.notes,
     photos: shift.photos,
   };
+  const hasSavedTipOut = shift.tipOutCents > 0 || shift.tipOutItems.length > 0;
   const isTipOutTyped =
-    shift.tipOutOverridden || shift.tipOutCents !== suggestTipOut(values).totalCents;
+    shift.tipOutOverridden ||
+    (hasSavedTipOut && shift.tipOutCents !== suggestTipOut(values).totalCents);
   return isTipOutTyped
     ? { ...values, isTipOutTyped, tipOut: formatMoneyInput(shift.tipOutCents) }
     : values;

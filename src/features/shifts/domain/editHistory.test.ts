@@ -10,8 +10,14 @@ it('appends one entry for each changed field', () => {
 
   expect(edited.history).toEqual([
     earlierEntry,
-    { editedAtMs: 2, field: 'cashTipsCents', oldValue: '4000', newValue: '5500' },
-    { editedAtMs: 2, field: 'section', oldValue: '', newValue: 'Patio' },
+    {
+      editedAtMs: 2,
+      field: 'cashTipsCents',
+      oldValue: '4000',
+      newValue: '5500',
+      isCorrection: true,
+    },
+    { editedAtMs: 2, field: 'section', oldValue: '', newValue: 'Patio', isCorrection: false },
   ]);
 });
 
@@ -21,4 +27,21 @@ it('keeps the history and updatedAtMs when the values are equal', () => {
   expect(applyShiftEdit(shift, { ...shift, distance: { unit: 'mi', value: 12 } }, 2)).toEqual(
     shift,
   );
+});
+
+it('keeps the time at which tips were first entered', () => {
+  const shift = buildShift();
+  const tippedShift = applyShiftEdit(shift, { ...shift, cashTipsCents: 4000 }, 5);
+  expect(
+    applyShiftEdit(tippedShift, { ...tippedShift, cashTipsCents: 5500 }, 9).tipsEnteredAtMs,
+  ).toBe(5);
+});
+
+it('marks only the edited punch as entered by hand', () => {
+  const shift = buildShift({ startSource: { kind: 'punch' }, endSource: { kind: 'punch' } });
+  const { time } = buildShift({ end: '2027-03-15 18:00' });
+  expect(applyShiftEdit(shift, { ...shift, time }, 7)).toMatchObject({
+    startSource: { kind: 'punch' },
+    endSource: { kind: 'manual', enteredAtMs: 7 },
+  });
 });
