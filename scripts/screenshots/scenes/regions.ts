@@ -24,6 +24,7 @@ async function answerOakland(driver: Driver): Promise<void> {
   await openQuestions(driver);
   await driver.pressControl(driver.t('questions.region.title'));
   await driver.pressControl(driver.t('regions.variants.us-ca/oakland'));
+  await driver.pressControl(driver.t('common.done'));
 }
 
 export const scenes: Scenes = {
@@ -36,6 +37,18 @@ export const scenes: Scenes = {
   'region-city': (driver) => chooseRegion(driver, driver.t('regions.variants.us-il/chicago')),
   'region-option': (driver) =>
     chooseRegion(driver, driver.t('regions.variants.us-ny/new-york-city')),
+  'region-holidays': async ({ runDevAction, pressControl, enterText, t }) => {
+    const name = t('regions.names.ca-qc');
+    await runDevAction('Load a job with no shifts');
+    await pressControl(t('today.quickActions.Jobs'));
+    await pressControl(`${t('jobs.list.edit')}, Harbor Grill`);
+    await pressControl(t('regions.picker.label'));
+    await enterText(t('regions.picker.search'), name);
+    await pressControl(name);
+    await pressControl(t('regions.picker.confirm', { name }));
+    await pressControl(t('jobs.sections.differentials.title'));
+    await pressControl(t('regions.holidays.title'));
+  },
   questions: openQuestions,
   'questions-meal-break': async (driver) => {
     await openQuestions(driver);

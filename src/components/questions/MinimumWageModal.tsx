@@ -86,6 +86,7 @@ export function MinimumWageModal({
         name="minWage"
         currency={job.currency}
         label={t('questions.minimum.label')}
+        placeholder={formatMoneyInput(minWageCents)}
         hint={typedMinimum?.roleId && getRoleName(job, roleId)}
       />
       {minPaidRateCents < minWageCents && (

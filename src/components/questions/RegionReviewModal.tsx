@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RegionModal } from '@/components/regions/RegionModal';
 import { VariantModal } from '@/components/regions/VariantModal';
-import { AppText } from '@/components/ui/AppText';
 import { useSave } from '@/core/useSave';
 import { getTerms } from '@/features/jobs/domain/terms';
 import { saveJobAnswer } from '@/features/pay/application/questionActions';
@@ -20,7 +18,7 @@ import {
 import { findOptionQuestion } from '@/features/regions/domain/regionQuestions';
 import { useServices } from '@/services/ServicesContext';
 
-import { AnswerSheet } from './AnswerSheet';
+import { OptionQuestionModal } from './OptionQuestionModal';
 import type { QuestionModalProps } from './questionModal.types';
 
 /** Asks in turn for the state, the variant and the option that the job lacks, then saves them. */
@@ -29,7 +27,6 @@ export function RegionReviewModal({
   question,
   onClose,
 }: QuestionModalProps<JobQuestion>): ReactElement {
-  const { t } = useTranslation();
   const services = useServices();
   const { runSave } = useSave();
   const { ruleSetId, options, tipped } = getTerms(job, question.date);
@@ -74,15 +71,10 @@ export function RegionReviewModal({
     );
   }
   return (
-    <AnswerSheet
-      title={t(`regions.optionQuestions.${optionQuestion.option}`)}
+    <OptionQuestionModal
+      question={optionQuestion}
+      onSave={(answer) => saveAnswers(answerOptionQuestion(answers, optionQuestion, answer))}
       onClose={onClose}
-      answers={[true, false].map((answer) => ({
-        label: t(answer ? 'jobs.yes' : 'jobs.no'),
-        save: () => saveAnswers(answerOptionQuestion(answers, optionQuestion, answer)),
-      }))}
-    >
-      <AppText>{t(`questions.region.explanations.${optionQuestion.option}`)}</AppText>
-    </AnswerSheet>
+    />
   );
 }

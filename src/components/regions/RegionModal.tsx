@@ -57,9 +57,14 @@ export function RegionModal({
   const [selectedEntry, setSelectedEntry] = useState(currentEntries[0]);
   const matches = searchRegions(entries, query);
   const defaultEntries = new Set([
-    ...currentEntries,
+    ...(query === '' ? currentEntries : []),
     ...entries.filter((entry) => !entry.variantId),
   ]);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    setSelectedEntry(undefined);
+  }
 
   function previewEntry(entry: RegionEntry): void {
     Keyboard.dismiss();
@@ -96,7 +101,7 @@ export function RegionModal({
         )
       }
     >
-      <SearchField label={t('regions.picker.search')} value={query} onChange={setQuery} />
+      <SearchField label={t('regions.picker.search')} value={query} onChange={changeQuery} />
       {query.trim() !== '' && matches.length === 0 && (
         <Notice tone="accent" message={t('regions.picker.notListed', { query: query.trim() })} />
       )}

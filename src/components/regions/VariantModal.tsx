@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { ListRow } from '@/components/ui/ListRow';
+import { Button } from '@/components/ui/Button';
+import { RadioGroup } from '@/components/ui/RadioGroup';
 import {
   describeLegalMinimum,
   getVariantQuestion,
@@ -17,7 +18,10 @@ interface VariantModalProps {
   onClose: () => void;
 }
 
-/** Asks for the city, state or age band inside a rule set, with the minimum that each gives. */
+/**
+ * Asks for the city, state or age band inside a rule set, with the minimum that each gives. Its
+ * button starts disabled, so a double tap on the previous sheet's button answers nothing.
+ */
 export function VariantModal({ terms, onSelect, onClose }: VariantModalProps): ReactElement {
   const locale = useLocale();
   const today = useToday();
@@ -26,16 +30,31 @@ export function VariantModal({ terms, onSelect, onClose }: VariantModalProps): R
     minimum: describeLegalMinimum({ ...terms, variantId: answer.variantId }, today, locale),
   }));
   const hasDistinctMinimums = answers.some(({ minimum }) => minimum !== answers[0]?.minimum);
+  const [selectedName, setSelectedName] = useState<string>();
+  const selectedAnswer = answers.find(({ name }) => name === selectedName);
+  const question = getVariantQuestion(terms.ruleSetId, locale.t);
   return (
-    <BottomSheet title={getVariantQuestion(terms.ruleSetId, locale.t)} onClose={onClose}>
-      {answers.map(({ variantId, name, minimum }) => (
-        <ListRow
-          key={name}
-          title={name}
-          detail={hasDistinctMinimums ? minimum : undefined}
-          onPress={() => onSelect(variantId)}
+    <BottomSheet
+      title={question}
+      onClose={onClose}
+      footer={
+        <Button
+          label={locale.t('common.done')}
+          disabled={!selectedAnswer}
+          onPress={() => onSelect(selectedAnswer?.variantId)}
         />
-      ))}
+      }
+    >
+      <RadioGroup<string | undefined>
+        label={question}
+        options={answers.map(({ name, minimum }) => ({
+          value: name,
+          label: name,
+          detail: hasDistinctMinimums ? minimum : undefined,
+        }))}
+        value={selectedName}
+        onChange={setSelectedName}
+      />
     </BottomSheet>
   );
 }

@@ -64,6 +64,15 @@ describe('Ontario', () => {
   });
 
   it.each([
+    [false, 1500],
+    [true, 1000],
+  ])('with a bonus of 100.00 and isDiscretionary %s, proposes %i', (isDiscretionary, expected) => {
+    const bonus = { ...buildPaidLeave('2027-05-18', 10000), kind: 'bonus', isDiscretionary };
+
+    expect(findProposedCents(job, buildWeeks([[10]]), [bonus])).toBe(expected);
+  });
+
+  it.each([
     ['was declined', { answeredHolidayPayDates: [HOLIDAY] }, []],
     ['was removed', { removedHolidays: [HOLIDAY] }, []],
     ['already has paid leave', {}, [buildPaidLeave(HOLIDAY, 5000)]],

@@ -11,43 +11,44 @@ import {
 import { listHolidayPayQuestions } from '../domain/questions/holidayPayQuestion';
 import { listHolidayQuestions } from '../domain/questions/holidayQuestion';
 import { listMinimumQuestions } from '../domain/questions/minimumQuestion';
-import type { OpenQuestion, QuestionContext } from '../domain/questions/question.types';
+import type { OpenQuestion, PayContext, QuestionContext } from '../domain/questions/question.types';
 import { listRegionQuestions } from '../domain/questions/regionQuestion';
 import { listTimeOfDayQuestions, listWorkdayQuestions } from '../domain/questions/timeQuestions';
+import { memoizeByRange } from './memoizeByRange';
 import { getEarnings, getPayBreakdown, getPayInputs } from './payQueries';
+
+function createPayContext(job: Job, records: PayRecords, period: DateRange): PayContext {
+  return {
+    job,
+    records,
+    period,
+    getBreakdown: (range) => getPayBreakdown(job, records, range),
+    getNetTipsCents: (range) => getEarnings([job], records, range).netTipsCents,
+  };
+}
 
 function createQuestionContext(job: Job, records: PayRecords, period: DateRange): QuestionContext {
   const inputs = getPayInputs(job, records, period);
   const requiredShifts = inputs.shifts;
+  let grossCents: number | undefined;
 
   function calculateChangeCents(changedJob: Job, editedShifts: readonly Shift[] = []): number {
     const shifts = requiredShifts.map(
       (shift) => editedShifts.find(({ id }) => id === shift.id) ?? shift,
     );
-    return (
-      calculatePay({ ...inputs, job: changedJob, shifts }).grossCents -
-      calculatePay(inputs).grossCents
-    );
+    grossCents ??= calculatePay(inputs).grossCents;
+    return calculatePay({ ...inputs, job: changedJob, shifts }).grossCents - grossCents;
   }
 
   return {
-    job,
-    records,
-    period,
+    ...createPayContext(job, records, period),
     shifts: requiredShifts.filter(({ date }) => isDateInRange(date, period)),
     requiredShifts,
-    getBreakdown: (range) => getPayBreakdown(job, records, range),
-    getNetTipsCents: (range) => getEarnings([job], records, range).netTipsCents,
     calculateChangeCents,
   };
 }
 
-/** Lists what can change the pay of `period` and that the user has not answered yet. */
-export function listOpenQuestions(
-  job: Job,
-  records: PayRecords,
-  period: DateRange,
-): OpenQuestion[] {
+const listPeriodQuestions = memoizeByRange((job, records, period): OpenQuestion[] => {
   const context = createQuestionContext(job, records, period);
   const regionQuestions = listRegionQuestions(context);
   // The region selects the minimum and the holidays, so those questions wait for its answer.
@@ -58,9 +59,21 @@ export function listOpenQuestions(
   return [
     ...legalDataQuestions,
     ...listMealBreakQuestions(context),
-    ...listHolidayPayQuestions(context),
     ...listTimeOfDayQuestions(context),
     ...listShortBreakQuestions(context),
     ...listWorkdayQuestions(context),
+  ];
+});
+
+/** Lists what can change the pay of `period` and that the user has not answered yet. */
+export function listOpenQuestions(
+  job: Job,
+  records: PayRecords,
+  period: DateRange,
+): OpenQuestion[] {
+  return [
+    ...listPeriodQuestions(job, records, period),
+    // Holiday pay reads earlier weeks, which the cache of `period` does not track.
+    ...listHolidayPayQuestions(createPayContext(job, records, period)),
   ];
 }

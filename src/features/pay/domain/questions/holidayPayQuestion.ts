@@ -9,13 +9,13 @@ import {
   type DateRange,
   getWeekday,
   getWeekRange,
-  isDateInRange,
   listDates,
 } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
+import { listOverlappingPayItems } from '../overlappingPayItems';
 import type { PayLineKind } from '../pay.types';
-import type { HolidayPayQuestion, QuestionContext } from './question.types';
+import type { HolidayPayQuestion, PayContext } from './question.types';
 
 /** The lines that are not wages here, unless a rule's `includes` names them. */
 const EXCLUDED_LINE_KINDS: readonly PayLineKind[] = [
@@ -37,24 +37,24 @@ function getLookbackRange(job: Job, rule: HolidayPayRule, date: CalendarDate): D
   return getPrecedingRange(rule.lookbackEnd === 'workweek' ? weekStart : date, rule.lookbackDays);
 }
 
-function listWorkedDates({ job, records }: QuestionContext, range: DateRange): CalendarDate[] {
+function listWorkedDates({ job, records }: PayContext, range: DateRange): CalendarDate[] {
   return [...new Set(listJobShifts(job.id, records.shiftsByMonth, range).map(({ date }) => date))];
 }
 
-function listPaidLeaveDates({ job, records }: QuestionContext, range: DateRange): CalendarDate[] {
-  return records.payItems
-    .filter(
-      ({ jobId, kind, date }) =>
-        jobId === job.id && kind === 'paidLeave' && isDateInRange(date, range),
-    )
+function listPaidLeaveDates({ job, records }: PayContext, range: DateRange): CalendarDate[] {
+  return listOverlappingPayItems(job, records.payItems, range)
+    .filter(({ kind }) => kind === 'paidLeave')
     .map(({ date }) => date);
 }
 
-function isRegularWeekday(
-  context: QuestionContext,
-  rule: HolidayPayRule,
-  date: CalendarDate,
-): boolean {
+/** A gift shares its line with the other bonuses, but is not wages. */
+function sumGiftCents({ job, records }: PayContext, range: DateRange): number {
+  return sumBy(listOverlappingPayItems(job, records.payItems, range), (item) =>
+    item.kind === 'bonus' && item.isDiscretionary ? item.amountCents : 0,
+  );
+}
+
+function isRegularWeekday(context: PayContext, rule: HolidayPayRule, date: CalendarDate): boolean {
   if (!rule.regularWeekday) return true;
   const { minCount, weekCount } = rule.regularWeekday;
   const workedDates = listWorkedDates(context, getPrecedingRange(date, weekCount * 7));
@@ -63,7 +63,7 @@ function isRegularWeekday(
 
 /** Returns an average day's earnings in `range`, or 0 when it has too few paid days. */
 function calculateAverageDayCents(
-  context: QuestionContext,
+  context: PayContext,
   rule: HolidayPayRule,
   range: DateRange,
 ): number {
@@ -77,12 +77,13 @@ function calculateAverageDayCents(
     .getBreakdown(range)
     .lines.filter(({ kind }) => kind === rule.includes || !EXCLUDED_LINE_KINDS.includes(kind));
   const tipsCents = rule.includes === 'netTips' ? context.getNetTipsCents(range) : 0;
-  const earningsCents = sumBy(lines, ({ amountCents }) => amountCents) + tipsCents;
+  const earningsCents =
+    sumBy(lines, ({ amountCents }) => amountCents) - sumGiftCents(context, range) + tipsCents;
   return Math.round(earningsCents / (rule.divisor ?? paidDayCount));
 }
 
 /** Proposes pay for each holiday of the period that has no answer and no paid leave yet. */
-export function listHolidayPayQuestions(context: QuestionContext): HolidayPayQuestion[] {
+export function listHolidayPayQuestions(context: PayContext): HolidayPayQuestion[] {
   const { job, period } = context;
   return listDates(period).flatMap((date): HolidayPayQuestion[] => {
     const rule = getJobRuleSet(job, date).holidayPay;

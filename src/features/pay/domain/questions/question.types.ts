@@ -45,16 +45,19 @@ export interface HolidayPayQuestion {
 export type OpenQuestion =
   JobQuestion | MinimumQuestion | BreakQuestion | TimeOfDayQuestion | HolidayPayQuestion;
 
-export interface QuestionContext {
+export interface PayContext {
   job: Job;
   records: PayRecords;
   period: DateRange;
+  getBreakdown(range: DateRange): PayBreakdown;
+  getNetTipsCents(range: DateRange): number;
+}
+
+export interface QuestionContext extends PayContext {
   /** The job's shifts that started in `period`, oldest first. */
   shifts: readonly Shift[];
   /** Those, and the other shifts that the period's pay depends on. */
   requiredShifts: readonly Shift[];
-  getBreakdown(range: DateRange): PayBreakdown;
-  getNetTipsCents(range: DateRange): number;
   /** Returns what the period's gross gains under `job`, with `editedShifts` replacing their originals. */
   calculateChangeCents(job: Job, editedShifts?: readonly Shift[]): number;
 }
