@@ -7,7 +7,9 @@ export async function selectRegion(name) {
   await enterText('Search for a place', name);
   await pressControl(new RegExp(`^${name.replace(/[().]/g, '\\$&')}(,|$)`));
   await pressControl(`Choose: ${name}`);
-  if (screen.queryByLabelText(/^Somewhere else in/)) await pressControl(/^Somewhere else in/);
+  if (!screen.queryByLabelText(/^Somewhere else in/)) return;
+  await pressControl(/^Somewhere else in/);
+  await pressControl('Done');
 }
 
 /** Goes from the first step to the second and fills it in. `rate` is the text to type. */
