@@ -4,13 +4,11 @@ import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { FLOATING_SHADOW, RADII, TAB_BAR } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
-
 import type { TabParamList } from './navigation.types';
 import { TabButton } from './TabButton';
 import { ShownJobIdsContext } from './useShownJob';
@@ -34,15 +32,21 @@ export function FloatingTabBar({
     navigation.navigate('ShiftEditor', { mode: 'add', jobId: shownJobIds?.get(activeTabName) });
   }
 
+  /** A tab keeps its params while the user is away. Pressing it again returns to today. */
+  function openTab(name: keyof TabParamList): void {
+    if (name !== activeTabName) navigation.navigate(name, undefined, { merge: true });
+    else if (name === 'Stats') navigation.navigate(name, { date: undefined }, { merge: true });
+    else navigation.navigate(name);
+  }
+
   function renderTab(name: keyof TabParamList): ReactElement {
     const isActive = activeTabName === name;
-    // A tab keeps its params while the user is away. Pressing it again resets them.
     return (
       <TabButton
         name={name}
         isActive={isActive}
         isLocked={name === 'Pay' && !isPayAllowed}
-        onPress={() => navigation.navigate(name, undefined, { merge: !isActive })}
+        onPress={() => openTab(name)}
       />
     );
   }

@@ -1,6 +1,6 @@
+import type { PeriodKind } from '@/features/stats/domain/stats.types';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
 import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
 import type { JobSection } from '@/features/jobForm/application/jobSections';
 import type { PayItemOrigin } from '@/features/payItems/application/payItemForm';
@@ -14,7 +14,8 @@ export type TabParamList = {
   Shifts: ShiftListParams | undefined;
   /** Opens the pay period of `jobId` that contains `date`, or the exact dates of `stubId`. */
   Pay: { jobId?: string; date?: CalendarDate; stubId?: string } | undefined;
-  Stats: undefined;
+  /** `selectionKey` is that of a `JobSelection`, and `date` is any day of the period. */
+  Stats: { periodKind?: PeriodKind; selectionKey?: string; date?: CalendarDate } | undefined;
 };
 
 export type OnboardingParamList = {

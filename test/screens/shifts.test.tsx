@@ -5,7 +5,6 @@ import { launchApp, openScreen, renderApp, restartApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-
 import * as shiftListQueries from '@/features/shiftList/application/shiftListQueries';
 import { addDays } from '@/utils/calendarDate';
 
@@ -49,10 +48,10 @@ describe('list', () => {
   it('has a header for a period with only carried wages', async () => {
     await openScreen('Shifts', {
       jobs: [buildJob({ workdayStartMinute: 0 })],
-      shifts: [buildTimedShift('2027-03-13', '20:00-04:00')],
+      shifts: [buildTimedShift('2027-03-06', '20:00-04:00')],
     });
 
-    expect(screen.getByText('Mar 14 – 20')).toBeOnTheScreen();
+    expect(screen.getByText('Mar 7 – 13')).toBeOnTheScreen();
     expect(screen.getByText('+$80.00')).toBeOnTheScreen();
   });
 
@@ -154,6 +153,7 @@ describe('search', () => {
   it('shows no result until the whole history has loaded', async () => {
     const services = await createTestServices({ shifts });
     jest.spyOn(services.database, 'loadHistory').mockResolvedValue();
+    jest.spyOn(services.database, 'loadMonths').mockResolvedValue();
     await launchApp(services);
     await pressControl('Shifts');
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import * as statsQueries from '@/features/stats/application/statsQueries';
 import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
 import { addShift } from '@test/actions/shiftEditor';
@@ -32,6 +31,7 @@ describe('Stats', () => {
   it('shows the loading state until the whole history has loaded', async () => {
     const services = await createTestServices({ shifts: [buildHoursShift('2025-06-02')] });
     jest.spyOn(services.database, 'loadHistory').mockResolvedValue();
+    jest.spyOn(services.database, 'loadMonths').mockResolvedValue();
     await launchApp(services);
 
     await pressControl('Stats');

@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui/Notice';
 import { useSave } from '@/core/useSave';
 import { useIsBackupDue } from '@/features/backup/application/useIsBackupDue';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 
 export function BackupReminder(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock, database } = useServices();
   const { runSave } = useSave();
-  const isDue = useIsBackupDue();
+  const isVisible = useNoticeSlot('backup', useIsBackupDue());
 
   function dismissReminder(): void {
     void runSave(() => updateSettings(database, { backupReminderDismissedAtMs: clock.getNowMs() }));
   }
 
-  if (!isDue) return null;
+  if (!isVisible) return null;
   return (
     <Notice
       tone="accent"

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui/Notice';
 import { useFreeJobChoice } from '@/features/jobs/application/useFreeJobChoice';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 
 /** Asks which job stays usable after the paid tier lapses. */
 export function FreeJobNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const choice = useFreeJobChoice();
-  if (!choice || choice.isConfirmed) return null;
+  const isVisible = useNoticeSlot('freeJob', choice?.isConfirmed === false);
+  if (!choice || !isVisible) return null;
 
   return (
     <Notice

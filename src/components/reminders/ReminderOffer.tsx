@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui/Notice';
 import { useSave } from '@/core/useSave';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
@@ -10,6 +9,7 @@ import { isReminderOfferDue } from '@/features/reminders/application/reminderQue
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
 import { useRecordQuery } from '@/services/useRecordQuery';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 
 /** Accepting turns the reminders on, and shows their days and time. */
 export function ReminderOffer(): ReactElement | null {
@@ -29,7 +29,8 @@ export function ReminderOffer(): ReactElement | null {
     return updateSettings(services.database, { reminderOfferAnswered: true });
   }
 
-  if (!isDue) return null;
+  const isVisible = useNoticeSlot('reminderOffer', isDue === true);
+  if (!isVisible) return null;
   return (
     <Notice
       tone="accent"

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -15,22 +14,27 @@ import { useToday } from '@/services/useClockValue';
 import { useFocusedRecords } from '@/services/useFocusedRecords';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import type { CalendarDate } from '@/utils/calendarDate';
-
 import { StatsCards } from './StatsCards';
 
 interface PeriodStatsProps {
   selection: JobSelection;
   periodKind: PeriodKind;
+  /** Any day of the period. Defaults to today. */
+  date: CalendarDate | undefined;
+  onChangeDate: (date: CalendarDate) => void;
 }
 
-/** Shows one period, the current one at first. */
-export function PeriodStats({ selection, periodKind }: PeriodStatsProps): ReactElement {
+export function PeriodStats({
+  selection,
+  periodKind,
+  date,
+  onChangeDate,
+}: PeriodStatsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deviceLocale } = useLocale();
   const today = useToday();
   const damagedMonths = useFocusedRecords((records) => records.damagedMonths);
-  const [date, setDate] = useState<CalendarDate>();
   const { jobs } = selection;
   const firstWeekday = getFirstWeekday(jobs, today, deviceLocale.firstWeekday);
   const stats = useFocusedRecordQuery(
@@ -64,7 +68,7 @@ export function PeriodStats({ selection, periodKind }: PeriodStatsProps): ReactE
         stats={stats}
         selection={selection}
         firstWeekday={firstWeekday}
-        onChangeDate={setDate}
+        onChangeDate={onChangeDate}
       />
     </>
   );

@@ -1,6 +1,6 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useMemo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { JobFilter } from '@/components/jobs/JobFilter';
 import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { PeriodStats } from '@/components/stats/PeriodStats';
@@ -8,19 +8,30 @@ import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 import { getCurrencyKey, selectJobs } from '@/features/stats/domain/jobSelection';
-import { PERIOD_KINDS, type PeriodKind } from '@/features/stats/domain/stats.types';
+import { PERIOD_KINDS } from '@/features/stats/domain/stats.types';
 import { useFocusedRecords } from '@/services/useFocusedRecords';
+import type { CalendarDate } from '@/utils/calendarDate';
+import type { TabParamList } from '@/navigation/navigation.types';
+import { useShownJob } from '@/navigation/useShownJob';
 
-export function StatsScreen(): ReactElement {
+/** The route params hold the selection. They default to this month, for the active job's currency. */
+export function StatsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Stats'>): ReactElement {
   const { t } = useTranslation();
   const jobs = useFocusedRecords((records) => records.jobs);
   const activeJobId = useFocusedRecords(({ settings }) => settings.activeJobId);
-  const [periodKind, setPeriodKind] = useState<PeriodKind>('month');
-  const [selectionKey, setSelectionKey] = useState<string>();
+  const { periodKind = 'month', selectionKey, date } = route.params ?? {};
+  const changeDate = useCallback(
+    (newDate: CalendarDate) => navigation.setParams({ date: newDate }),
+    [navigation],
+  );
   const selection = useMemo(
     () => selectJobs(jobs, activeJobId, selectionKey),
     [jobs, activeJobId, selectionKey],
   );
+  useShownJob(selection?.jobs.length === 1 ? selection.jobs[0]?.id : undefined);
   const currencies = listCurrencies(jobs, activeJobId);
   const currencyOptions = currencies.map((currency) => ({
     value: getCurrencyKey(currency),
@@ -35,7 +46,7 @@ export function StatsScreen(): ReactElement {
           label={t('stats.period')}
           options={PERIOD_KINDS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
           value={periodKind}
-          onChange={setPeriodKind}
+          onChange={(value) => navigation.setParams({ periodKind: value, date: undefined })}
         />
       }
     >
@@ -45,12 +56,18 @@ export function StatsScreen(): ReactElement {
             <JobFilter
               groupOptions={currencyOptions}
               value={selection.key}
-              onChange={setSelectionKey}
+              onChange={(value) => navigation.setParams({ selectionKey: value })}
             />
           </Row>
         )}
         {selection && (
-          <PeriodStats key={periodKind} selection={selection} periodKind={periodKind} />
+          <PeriodStats
+            key={periodKind}
+            selection={selection}
+            periodKind={periodKind}
+            date={date}
+            onChangeDate={changeDate}
+          />
         )}
       </TabScrollView>
     </TabLayout>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { ActivityNotices } from '@/components/activity/ActivityNotices';
 import { TimerOffNotice } from '@/components/activity/TimerOffNotice';
 import { BackupReminder } from '@/components/backup/BackupReminder';
@@ -11,7 +10,6 @@ import { DraftRecoveryNotice } from '@/components/editor/DraftRecoveryNotice';
 import { TabScrollView } from '@/components/layout/TabLayout';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { DamagedDataNotice } from '@/components/storage/DamagedDataNotice';
-import { PeriodSummaryCard } from '@/components/today/PeriodSummaryCard';
 import { QuickActions } from '@/components/today/QuickActions';
 import { RecentShifts } from '@/components/today/RecentShifts';
 import { RunningShiftCard } from '@/components/today/RunningShiftCard';
@@ -22,6 +20,8 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
 import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
+import { NoticeSlotProvider } from '@/components/ui/NoticeSlot';
+import { WeekCard } from '@/components/today/WeekCard';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,27 +46,27 @@ export function TodayScreen(): ReactElement {
     <View style={styles.screen}>
       <TodayHeader job={job} />
       <TabScrollView>
-        <DamagedDataNotice />
-        <ActivityNotices />
-        <DraftRecoveryNotice />
-        <FreeJobNotice />
-        <FadeIn>{renderClock()}</FadeIn>
-        <TimerOffNotice />
-        <ReminderOffer />
-        {job && (
-          <FadeIn index={1}>
-            <PeriodSummaryCard job={job} />
+        <NoticeSlotProvider>
+          <DamagedDataNotice />
+          <ActivityNotices />
+          <DraftRecoveryNotice />
+          <FreeJobNotice />
+          <FadeIn>{renderClock()}</FadeIn>
+          <TimerOffNotice />
+          <ReminderOffer />
+          {job && (
+            <FadeIn index={1}>
+              <WeekCard job={job} />
+            </FadeIn>
+          )}
+          <FadeIn index={2}>
+            <QuickActions />
           </FadeIn>
-        )}
-        <FadeIn index={2}>
-          <QuickActions />
-        </FadeIn>
-        {job && (
           <FadeIn index={3}>
-            <RecentShifts job={job} />
+            <RecentShifts />
           </FadeIn>
-        )}
-        <BackupReminder />
+          <BackupReminder />
+        </NoticeSlotProvider>
       </TabScrollView>
     </View>
   );
