@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/doubleTap';
+
 /** Operates the app in the browser as a user would. */
 export interface Driver {
   page: Page;
@@ -22,6 +24,7 @@ export function createDriver(page: Page, t: TFunction): Driver {
   async function pressControl(label: string): Promise<void> {
     const selector = `[aria-label=${JSON.stringify(label)}], [aria-label^=${JSON.stringify(`${label},`)}]`;
     await page.locator(selector).filter({ visible: true }).last().click();
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 
   return {

@@ -1,14 +1,22 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, useContext } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { AddTipModal } from '@/components/today/AddTipModal';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
+import { useJob } from '@/features/jobs/application/useJobs';
+import { getTerms } from '@/features/jobs/domain/terms';
+import { useToday } from '@/services/useClockValue';
+import { useRecords } from '@/services/useRecords';
 import { FLOATING_SHADOW, RADII, TAB_BAR } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
+
 import type { TabParamList } from './navigation.types';
 import { TabButton } from './TabButton';
 import { ShownJobIdsContext } from './useShownJob';
@@ -26,9 +34,16 @@ export function FloatingTabBar({
   const isPayAllowed = useIsFeatureAllowed('pay');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const shownJobIds = useContext(ShownJobIdsContext);
+  const runningShift = useRecords((records) => records.runningShift);
+  const runningJob = useJob(runningShift?.jobId);
+  const today = useToday();
+  const offersTip = runningJob !== undefined && getTerms(runningJob, today).tipped;
+  // Holding the id keeps a sheet that a lock-screen End removed from returning with the next shift.
+  const [tipModalShiftId, setTipModalShiftId] = useState<string>();
   const activeTabName = state.routes[state.index]?.name ?? 'Today';
 
   function addShift(): void {
+    setTipModalShiftId(undefined);
     navigation.navigate('ShiftEditor', { mode: 'add', jobId: shownJobIds?.get(activeTabName) });
   }
 
@@ -51,8 +66,7 @@ export function FloatingTabBar({
     );
   }
 
-  if (isKeyboardVisible) return null;
-  return (
+  const bar = (
     <View
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, TAB_BAR.bottomMargin) }]}
     >
@@ -72,8 +86,8 @@ export function FloatingTabBar({
         {renderTab('Stats')}
       </View>
       <Touchable
-        label={t('common.addShift')}
-        onPress={addShift}
+        label={t(offersTip ? 'shifts.addTipOrShift' : 'common.addShift')}
+        onPress={offersTip ? () => setTipModalShiftId(runningShift?.id) : addShift}
         style={[
           styles.addButton,
           { backgroundColor: colors.accent, borderColor: colors.background },
@@ -82,6 +96,17 @@ export function FloatingTabBar({
         <Icon name="add" size={30} color="onAccent" />
       </Touchable>
     </View>
+  );
+
+  return (
+    <>
+      {!isKeyboardVisible && bar}
+      {runningShift && runningShift.id === tipModalShiftId && (
+        <AddTipModal shift={runningShift} onClose={() => setTipModalShiftId(undefined)}>
+          <Button variant="text" label={t('shifts.addPastShift')} onPress={addShift} />
+        </AddTipModal>
+      )}
+    </>
   );
 }
 

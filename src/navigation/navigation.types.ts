@@ -1,11 +1,12 @@
-import type { PeriodKind } from '@/features/stats/domain/stats.types';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
 import type { PaidFeature } from '@/features/billing/domain/tierPolicy';
 import type { JobSection } from '@/features/jobForm/application/jobSections';
 import type { PayItemOrigin } from '@/features/payItems/application/payItemForm';
 import type { ShiftListParams } from '@/features/shiftList/application/useShiftFilters';
 import type { ShiftEditorParams } from '@/features/shifts/application/shiftEditor.types';
+import type { PeriodKind } from '@/features/stats/domain/stats.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
 export type TabParamList = {

@@ -5,6 +5,7 @@ import { launchApp, openScreen, renderApp, restartApp } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
+
 import * as shiftListQueries from '@/features/shiftList/application/shiftListQueries';
 import { addDays } from '@/utils/calendarDate';
 

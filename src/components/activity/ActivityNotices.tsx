@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
 
-import type { ActivityNotice } from '@/features/clock/domain/activityLog.types';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { getNoticeKey, listUnresolvedNotices } from '@/features/clock/domain/activityNotices';
 import { useRecordQuery } from '@/services/useRecordQuery';
 
@@ -9,28 +9,26 @@ import { EndTimePrompt } from './EndTimePrompt';
 import { LongShiftPrompt } from './LongShiftPrompt';
 import { TipsPrompt } from './TipsPrompt';
 
-/** What the taps on the lock screen and the widget left to ask or tell. */
-export function ActivityNotices(): ReactElement {
+/** What the taps on the lock screen and the widget left to ask or tell, one at a time. */
+export function ActivityNotices(): ReactElement | null {
   const notices =
     useRecordQuery(({ activityLog, shiftsByMonth }) =>
       listUnresolvedNotices(activityLog.notices, shiftsByMonth),
     ) ?? [];
-  // One shift at a time, so that a week of widget use does not push Start off the screen.
-  const latestTipsNotice = notices.findLast(({ kind }) => kind === 'tipsMissing');
+  // A question about hours precedes the request for tips.
+  const notice = notices.findLast(({ kind }) => kind !== 'tipsMissing') ?? notices.at(-1);
+  const isVisible = useNoticeSlot('activity', notice !== undefined);
+  if (!notice || !isVisible) return null;
 
-  function renderNotice(notice: ActivityNotice): ReactElement | null {
-    const key = getNoticeKey(notice);
-    switch (notice.kind) {
-      case 'tipsMissing':
-        return notice === latestTipsNotice ? <TipsPrompt key={key} notice={notice} /> : null;
-      case 'longShift':
-        return <LongShiftPrompt key={key} notice={notice} />;
-      case 'endUnconfirmed':
-        return <EndTimePrompt key={key} notice={notice} />;
-      default:
-        return <ActionWarning key={key} notice={notice} />;
-    }
+  const key = getNoticeKey(notice);
+  switch (notice.kind) {
+    case 'tipsMissing':
+      return <TipsPrompt key={key} notice={notice} />;
+    case 'longShift':
+      return <LongShiftPrompt key={key} notice={notice} />;
+    case 'endUnconfirmed':
+      return <EndTimePrompt key={key} notice={notice} />;
+    default:
+      return <ActionWarning key={key} notice={notice} />;
   }
-
-  return <>{notices.map(renderNotice)}</>;
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+
 import { Notice } from '@/components/ui/Notice';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { useSave } from '@/core/useSave';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
 import { useIsPermitted } from '@/services/useIsPermitted';
 import { useRecords } from '@/services/useRecords';
-import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 
 /** Says during a shift that the phone's settings keep its timer off the lock screen. */
 export function TimerOffNotice(): ReactElement | null {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Notice } from '@/components/ui/Notice';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { useSave } from '@/core/useSave';
 import { useIsBackupDue } from '@/features/backup/application/useIsBackupDue';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
-import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 
 export function BackupReminder(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Notice } from '@/components/ui/Notice';
-import { useFreeJobChoice } from '@/features/jobs/application/useFreeJobChoice';
 import { useNoticeSlot } from '@/components/ui/NoticeSlot';
+import { useFreeJobChoice } from '@/features/jobs/application/useFreeJobChoice';
 
 /** Asks which job stays usable after the paid tier lapses. */
 export function FreeJobNotice(): ReactElement | null {

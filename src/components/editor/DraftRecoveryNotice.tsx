@@ -1,12 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Notice } from '@/components/ui/Notice';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { listDrafts, type ShiftDraft } from '@/features/shifts/application/shiftDrafts';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
-import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 
 /** Leads back to an edit that was open when the app ended. The editor saves or discards it. */
 export function DraftRecoveryNotice(): ReactElement | null {

@@ -41,6 +41,7 @@ import { TipOutCheckModal } from './TipOutCheckModal';
 import { TipPoolRow } from './TipPoolRow';
 import { TipsSection } from './TipsSection';
 import { UnsavedShiftGuard } from './UnsavedShiftGuard';
+import { useSavedShiftToast } from './useSavedShiftToast';
 
 /** Keeps the end of the previous section in view, to show that the form continues above. */
 const SCROLL_MARGIN = 130;
@@ -60,6 +61,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
   const { shiftId, savedShift } = target;
   const { t } = useTranslation();
   const services = useServices();
+  const showSavedToast = useSavedShiftToast();
   const { runSave, isSaving } = useSave();
   const [isFinished, setIsFinished] = useState(false);
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
@@ -96,7 +98,7 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
       return;
     }
     services.playSuccessHaptic();
-    showToast('success', t('editor.saved'));
+    showSavedToast(shiftId);
     setIsFinished(true);
   }
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Notice } from '@/components/ui/Notice';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { useSave } from '@/core/useSave';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { changeReminderSettings } from '@/features/reminders/application/reminderActions';
@@ -9,7 +11,6 @@ import { isReminderOfferDue } from '@/features/reminders/application/reminderQue
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
 import { useRecordQuery } from '@/services/useRecordQuery';
-import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 
 /** Accepting turns the reminders on, and shows their days and time. */
 export function ReminderOffer(): ReactElement | null {

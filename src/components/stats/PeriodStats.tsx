@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { MissingShiftsNotice } from '@/components/storage/MissingShiftsNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -14,6 +15,7 @@ import { useToday } from '@/services/useClockValue';
 import { useFocusedRecords } from '@/services/useFocusedRecords';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import type { CalendarDate } from '@/utils/calendarDate';
+
 import { StatsCards } from './StatsCards';
 
 interface PeriodStatsProps {

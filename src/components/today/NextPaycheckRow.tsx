@@ -1,15 +1,16 @@
-import { Divider } from '@/components/ui/Divider';
-import type { Job } from '@/features/jobs/domain/job.types';
-import { ListRow } from '@/components/ui/ListRow';
-import { type ReactElement, useCallback } from 'react';
-import { getNextPaycheck } from '@/features/stubs/application/paycheckQueries';
-import { joinParts } from '@/utils/text';
-import { useFocusedRecordQuery } from '@/services/useRecordQuery';
-import { useFormatter } from '@/i18n/LocaleProvider';
 import { useNavigation } from '@react-navigation/native';
-import { useRecords } from '@/services/useRecords';
-import { useToday } from '@/services/useClockValue';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Job } from '@/features/jobs/domain/job.types';
+import { getNextPaycheck } from '@/features/stubs/application/paycheckQueries';
+import { useFormatter } from '@/i18n/LocaleProvider';
+import { useToday } from '@/services/useClockValue';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
+import { useRecords } from '@/services/useRecords';
+import { joinParts } from '@/utils/text';
 
 /** Draws nothing, not even its divider, while the paycheck is empty. */
 export function NextPaycheckRow({ job }: { job: Job }): ReactElement | null {

@@ -1,15 +1,16 @@
-import { AppText } from '@/components/ui/AppText';
-import { EntryRow } from '@/components/shifts/EntryRow';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EntryRow } from '@/components/shifts/EntryRow';
+import { AppText } from '@/components/ui/AppText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { addDays } from '@/utils/calendarDate';
 import { belongsToJobs, listLatestShifts } from '@/features/shifts/domain/shiftQueries';
-import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useRecords } from '@/services/useRecords';
 import { useToday } from '@/services/useClockValue';
-import { useTranslation } from 'react-i18next';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
+import { useRecords } from '@/services/useRecords';
+import { addDays } from '@/utils/calendarDate';
 
 const RECENT_SHIFT_COUNT = 3;
 /** A date tile has no month, so an older row adds it. */

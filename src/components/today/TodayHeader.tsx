@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { acceptPress } from '@/components/ui/doubleTap';
 import { Grabber } from '@/components/ui/Grabber';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
@@ -71,7 +72,7 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
       <Pressable
         aria-hidden
         hitSlop={{ bottom: SPACING.screen }}
-        onPress={toggleExpanded}
+        onPress={(event) => acceptPress(event) && toggleExpanded()}
         style={styles.grabber}
       >
         <Grabber />

@@ -1,11 +1,12 @@
-import { AppText } from '@/components/ui/AppText';
-import type { DaySummary } from '@/features/stats/application/weekSummary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sumBy } from '@/utils/collections';
-import { useFormatter } from '@/i18n/LocaleProvider';
+
 import { useJobColor } from '@/components/jobs/useJobColor';
+import { AppText } from '@/components/ui/AppText';
+import type { DaySummary } from '@/features/stats/application/weekSummary';
+import { useFormatter } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
+import { sumBy } from '@/utils/collections';
 
 const MAX_BAR_HEIGHT = 48;
 

@@ -1,29 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import type { Job } from '@/features/jobs/domain/job.types';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { NextPaycheckRow } from './NextPaycheckRow';
-import { type ReactElement, useCallback, useMemo } from 'react';
 import { Row } from '@/components/ui/Row';
-import { SPACING } from '@/theme/metrics';
-import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
-import { WeekBars, sumDayCents } from './WeekBars';
-import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
+import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
+import type { Job } from '@/features/jobs/domain/job.types';
 import { filterJobsByCurrency } from '@/features/jobs/domain/jobCurrencies';
+import { calculateRealHourlyCents, calculateTotalCents } from '@/features/pay/domain/earnings';
+import { getWeekSummary } from '@/features/stats/application/weekSummary';
 import { getCurrencyKey } from '@/features/stats/domain/jobSelection';
 import { getFirstWeekday } from '@/features/stats/domain/statsPeriods';
-import { getWeekRange } from '@/utils/calendarDate';
-import { getWeekSummary } from '@/features/stats/application/weekSummary';
-import { joinParts } from '@/utils/text';
-import { useFocusedRecordQuery } from '@/services/useRecordQuery';
-import { useFontScale, useIsNarrowerThan } from '@/theme/fontScale';
-import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useNavigation } from '@react-navigation/native';
-import { useRecords } from '@/services/useRecords';
 import { useToday } from '@/services/useClockValue';
+import { useFocusedRecordQuery } from '@/services/useRecordQuery';
+import { useRecords } from '@/services/useRecords';
+import { useFontScale, useIsNarrowerThan } from '@/theme/fontScale';
+import { SPACING } from '@/theme/metrics';
+import { getWeekRange } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
+
+import { NextPaycheckRow } from './NextPaycheckRow';
+import { sumDayCents, WeekBars } from './WeekBars';
 
 /** Below this window width at the default text size, the figures need the chevron's space. */
 const MIN_WIDTH_FOR_CHEVRON = 360;

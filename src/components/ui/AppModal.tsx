@@ -16,6 +16,7 @@ import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { CoverContext, CoverHost } from './CoverHost';
+import { acceptPress } from './doubleTap';
 import { useAnnouncement } from './useAnnouncement';
 import { useCanPresentModal } from './useCanPresentModal';
 
@@ -49,7 +50,8 @@ function ModalLayer({
     <View aria-hidden={!isTopmost} collapsable={false} style={StyleSheet.absoluteFill}>
       <Pressable
         aria-hidden
-        onPress={() => onClose()}
+        testID="backdrop"
+        onPress={(event) => acceptPress(event) && onClose()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>

@@ -14,6 +14,7 @@ interface IconButtonProps extends ButtonAction {
   color?: ColorName;
   fill?: ColorName;
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -23,12 +24,14 @@ export function IconButton({
   color,
   fill,
   disabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       label={label}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, fill && { backgroundColor: colors[fill] }]}
     >

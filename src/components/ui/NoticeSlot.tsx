@@ -1,13 +1,13 @@
 import {
+  createContext,
   type Dispatch,
-  type SetStateAction,
-  useState,
   type PropsWithChildren,
   type ReactElement,
-  createContext,
+  type SetStateAction,
   useContext,
   useLayoutEffect,
   useMemo,
+  useState,
 } from 'react';
 
 /** Highest priority first. */

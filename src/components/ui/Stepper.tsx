@@ -44,7 +44,7 @@ export function Stepper({
         isPill && [styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]
       }
     >
-      <IconButton icon="chevron-back" {...previous} />
+      <IconButton isRepeatable icon="chevron-back" {...previous} />
       {textAction ? (
         <Touchable
           label={`${textAction.label}, ${text}`}
@@ -56,7 +56,7 @@ export function Stepper({
       ) : (
         textElement
       )}
-      <IconButton icon="chevron-forward" {...next} />
+      <IconButton isRepeatable icon="chevron-forward" {...next} />
     </Row>
   );
 }

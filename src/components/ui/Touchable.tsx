@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type Role,
@@ -9,25 +10,38 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { acceptPress } from './doubleTap';
+
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
   role?: Role;
+  /** Lets both halves of a double tap press it, as for a stepper. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: it requires a label and shows that it is pressed. */
+/** The base of every control: it requires a label, shows a press, and takes a double tap as one. */
 export function Touchable({
   label,
   role = 'button',
+  isRepeatable = false,
   style,
+  onPress,
   ...props
 }: TouchableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const id = useId();
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (acceptPress(event, isRepeatable ? id : undefined)) onPress?.(event);
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
+      onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,

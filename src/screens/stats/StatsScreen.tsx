@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useMemo, useCallback } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { JobFilter } from '@/components/jobs/JobFilter';
 import { TabLayout, TabScrollView } from '@/components/layout/TabLayout';
 import { PeriodStats } from '@/components/stats/PeriodStats';
@@ -9,10 +10,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { listCurrencies } from '@/features/jobs/domain/jobCurrencies';
 import { getCurrencyKey, selectJobs } from '@/features/stats/domain/jobSelection';
 import { PERIOD_KINDS } from '@/features/stats/domain/stats.types';
-import { useFocusedRecords } from '@/services/useFocusedRecords';
-import type { CalendarDate } from '@/utils/calendarDate';
 import type { TabParamList } from '@/navigation/navigation.types';
 import { useShownJob } from '@/navigation/useShownJob';
+import { useFocusedRecords } from '@/services/useFocusedRecords';
+import type { CalendarDate } from '@/utils/calendarDate';
 
 /** The route params hold the selection. They default to this month, for the active job's currency. */
 export function StatsScreen({

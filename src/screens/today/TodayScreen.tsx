@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { ActivityNotices } from '@/components/activity/ActivityNotices';
 import { TimerOffNotice } from '@/components/activity/TimerOffNotice';
 import { BackupReminder } from '@/components/backup/BackupReminder';
@@ -15,13 +16,13 @@ import { RecentShifts } from '@/components/today/RecentShifts';
 import { RunningShiftCard } from '@/components/today/RunningShiftCard';
 import { StartShiftCard } from '@/components/today/StartShiftCard';
 import { TodayHeader } from '@/components/today/TodayHeader';
+import { WeekCard } from '@/components/today/WeekCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { NoticeSlotProvider } from '@/components/ui/NoticeSlot';
 import { useActiveJob, useJob } from '@/features/jobs/application/useJobs';
 import { useRecords } from '@/services/useRecords';
 import { SPACING } from '@/theme/metrics';
-import { NoticeSlotProvider } from '@/components/ui/NoticeSlot';
-import { WeekCard } from '@/components/today/WeekCard';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { type CalendarDate, type DateRange, listDates } from '@/utils/calendarDate';
-import type { Earnings, PayRecords } from '@/features/pay/domain/pay.types';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import { getEarnings } from '@/features/pay/application/payQueries';
+import { calculateTotalCents } from '@/features/pay/domain/earnings';
+import type { Earnings, PayRecords } from '@/features/pay/domain/pay.types';
+import { type CalendarDate, type DateRange, listDates } from '@/utils/calendarDate';
 
 export interface DaySummary {
   date: CalendarDate;
