@@ -7,6 +7,7 @@ import { countBreaks, sumBreakMinutes, sumRunningTips } from '@/features/clock/d
 import type { RunningShift } from '@/features/shifts/domain/shift.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useClockValue } from '@/services/useClockValue';
+import { SPACING } from '@/theme/metrics';
 
 /** Shows the tips so far, and the count and length of the breaks, an open one included. */
 export function RunningTotals({
@@ -22,17 +23,17 @@ export function RunningTotals({
   const count = countBreaks(shift);
   const breakMinutes = useClockValue((clock) => sumBreakMinutes(shift, clock.getNowMs()));
   return (
-    <Row wrap justify="center" rowGap={0}>
+    <Row wrap justify="center" gap={SPACING.gap} rowGap={0}>
       {tipsCents > 0 && (
         <AppText variant="detailStrong" color="positive">
           {t('today.tip.total', { amount: formatMoney(tipsCents, currency) })}
         </AppText>
       )}
-      <AppText variant="detail" color="textMuted">
-        {count === 0
-          ? t('today.noBreaks')
-          : t('today.breakCount', { count, duration: formatDuration(breakMinutes) })}
-      </AppText>
+      {count > 0 && (
+        <AppText variant="detail" color="textMuted">
+          {t('today.breakCount', { count, duration: formatDuration(breakMinutes) })}
+        </AppText>
+      )}
     </Row>
   );
 }
