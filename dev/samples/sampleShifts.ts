@@ -63,7 +63,7 @@ function createSampleShift(
     cashTipsCents: random.nextInteger(8, 55) * 100,
     cardTipsCents: roundCents((salesCents * random.nextInteger(130, 180)) / 1000),
   };
-  const tipOut = calculateTipOut(job.tipOutRules, { ...amounts, categorySales: [] });
+  const tipOut = calculateTipOut(job.tipOutRules, { ...amounts, categorySales: [], unitCents: 1 });
 
   return createShift({
     ...amounts,

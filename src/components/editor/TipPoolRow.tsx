@@ -12,6 +12,7 @@ import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/u
 import type { TipPool } from '@/features/shifts/domain/shift.types';
 import { hasOwnMinutes, setOwnMinutes } from '@/features/shifts/domain/tipPool';
 import { useFormatter } from '@/i18n/LocaleProvider';
+import { roundMoney } from '@/utils/money';
 
 import { TipPoolModal } from './TipPoolModal';
 
@@ -28,16 +29,22 @@ export function TipPoolRow({ job }: { job: Job }): ReactElement {
   }));
   const workedMinutes = getWorkedMinutes(job, shift);
 
+  function updatePool(newPool: TipPool | null): void {
+    updateValues({
+      pool: newPool && { ...newPool, shareCents: roundMoney(newPool.shareCents, job.currency) },
+    });
+  }
+
   // Hours that came from the shift follow it. Those that the user typed stay.
   const [followsShift, setFollowsShift] = useState(() => hasOwnMinutes(pool, workedMinutes));
   const updateOwnHours = useEffectEvent(() => {
     if (pool && followsShift && !hasOwnMinutes(pool, workedMinutes))
-      updateValues({ pool: setOwnMinutes(pool, workedMinutes) });
+      updatePool(setOwnMinutes(pool, workedMinutes));
   });
   useEffect(() => updateOwnHours(), [workedMinutes]);
 
   function confirmPool(confirmedPool: TipPool | null): void {
-    updateValues({ pool: confirmedPool });
+    updatePool(confirmedPool);
     setFollowsShift(hasOwnMinutes(confirmedPool, workedMinutes));
     modal.close();
   }

@@ -19,6 +19,7 @@ function parseTipOutBasis(values: ShiftFormValues): TipOutBasis {
     cardTipsCents: parseOptionalCents(values.cardTips) ?? 0,
     salesCents: parseOptionalCents(values.sales),
     pool: values.pool ?? undefined,
+    unitCents: values.unitCents,
     categorySales: values.categorySales.map(({ category, sales }) => ({
       category,
       salesCents: parseOptionalCents(sales),

@@ -28,6 +28,7 @@ const version1DraftSchema = z
       ...values,
       roleId: deriveRoleId(values.role ?? undefined),
       roleChanges: [],
+      unitCents: 1,
       missedMealBreak: false,
       missedRestBreak: false,
       hasUnsplitTips: false,

@@ -17,6 +17,8 @@ import { MAX_SHIFT_MINUTES } from '../domain/shiftLimits';
 /** The editor's state, with amounts as typed. It accepts any text, so that a draft can hold it. */
 export const shiftFormValuesSchema = z.object({
   jobId: recordIdSchema,
+  /** The smallest amount that the job's currency has. */
+  unitCents: z.int().positive(),
   roleId: roleIdSchema,
   /** By time of day, so that they follow the shift to another date. */
   roleChanges: z.array(z.object({ startMinute: minuteOfDaySchema, roleId: roleIdSchema })),

@@ -2,6 +2,7 @@ import type { Clock } from '@/core/clock';
 import type { Job, TipOutRule } from '@/features/jobs/domain/job.types';
 import type { Formatter } from '@/i18n/locale';
 import type { CalendarDate } from '@/utils/calendarDate';
+import { getCurrencyUnitCents } from '@/utils/money';
 
 import { getMinuteOfDay, getStartDate } from '../domain/clockTime';
 import { createShift } from '../domain/createShift';
@@ -69,6 +70,7 @@ export function toShiftFormValues(
       })),
     ),
     jobId: shift.jobId,
+    unitCents: getCurrencyUnitCents(job.currency),
     roleId: shift.roleId,
     roleChanges:
       time.kind === 'clock'

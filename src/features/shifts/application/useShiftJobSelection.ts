@@ -67,6 +67,7 @@ export function useShiftJobSelection(job: Job, target: EditorTarget): ShiftJobSe
         ...proposal.categorySales,
       ]),
       jobId,
+      unitCents: proposal.unitCents,
       roleId: proposal.roleId,
       roleChanges: proposal.roleChanges,
       distanceUnit: values.distance ? values.distanceUnit : proposal.distanceUnit,

@@ -1,6 +1,7 @@
 import { calculateTipOut } from './tipOut';
 
 const basis = {
+  unitCents: 1,
   cashTipsCents: 4000,
   cardTipsCents: 16005,
   salesCents: 120000,
@@ -27,4 +28,9 @@ it('suggests 48.00 for 5% of 400 in drinks, 2% of 800 in food and 1% of 1,200', 
   ];
 
   expect(calculateTipOut(rules, basis).totalCents).toBe(4800);
+});
+
+it('rounds a tip-out to whole yen', () => {
+  const rules = [{ kind: 'pctSales', percent: 3 }];
+  expect(calculateTipOut(rules, { salesCents: 1234500, unitCents: 100 }).totalCents).toBe(37000);
 });

@@ -17,6 +17,8 @@ export interface TipOutBasis extends Pick<
   'cashTipsCents' | 'cardTipsCents' | 'salesCents' | 'pool'
 > {
   categorySales: readonly CategorySales[];
+  /** The smallest amount that the currency has. */
+  unitCents: number;
 }
 
 export function areTipOutRulesEqual(
@@ -45,27 +47,30 @@ export function listCategorySales(items: readonly TipOutItem[]): CategorySales[]
     .filter(({ salesCents }) => salesCents !== undefined);
 }
 
-function calculatePercentCents(percent: number, basisCents = 0): number {
-  return roundCents((basisCents * percent) / 100);
+function calculatePercentCents(percent: number, unitCents: number, basisCents = 0): number {
+  return roundCents((basisCents * percent) / 100 / unitCents) * unitCents;
 }
 
 function calculateTipOutItem(rule: TipOutRule, basis: TipOutBasis): TipOutItem {
   if (rule.kind === 'fixed') return { rule, amountCents: rule.amountCents };
   if (rule.kind === 'pctTips') {
     const tipsCents = calculateNetTipsCents({ ...basis, tipOutCents: 0 });
-    return { rule, amountCents: calculatePercentCents(rule.percent, tipsCents) };
+    return { rule, amountCents: calculatePercentCents(rule.percent, basis.unitCents, tipsCents) };
   }
   if (rule.salesCategory === undefined)
-    return { rule, amountCents: calculatePercentCents(rule.percent, basis.salesCents) };
+    return {
+      rule,
+      amountCents: calculatePercentCents(rule.percent, basis.unitCents, basis.salesCents),
+    };
 
   const categorySalesCents = basis.categorySales.find(
     ({ category }) => category === rule.salesCategory,
   )?.salesCents;
-  const amountCents = calculatePercentCents(rule.percent, categorySalesCents);
+  const amountCents = calculatePercentCents(rule.percent, basis.unitCents, categorySalesCents);
   return { rule, categorySalesCents, amountCents };
 }
 
-/** Each item is rounded to the cent, because each recipient is paid separately. */
+/** Each item is rounded, because each recipient is paid separately. */
 export function calculateTipOut(
   rules: readonly TipOutRule[],
   basis: TipOutBasis,
