@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Columns } from '@/components/ui/Columns';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { zodResolver } from '@/core/zodResolver';
 import { type Job, type PoolMethod, poolMethodSchema } from '@/features/jobs/domain/job.types';
 import {
   createTipPoolFormValues,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { FormMoneyField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { useSave } from '@/core/useSave';
+import { zodResolver } from '@/core/zodResolver';
 import { deleteGoal, saveGoal } from '@/features/goals/application/goalActions';
 import { goalFormSchema } from '@/features/goals/application/goalForm';
 import { getPreviousMonthCents } from '@/features/goals/application/goalQueries';
