@@ -128,3 +128,13 @@ export function compareEffectiveDates(
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** Lists the part of `range` in each of its months, oldest first. */
+export function splitRangeByMonth(range: DateRange): DateRange[] {
+  return listMonths(range)
+    .map(getMonthRange)
+    .map(({ start, end }) => ({
+      start: start < range.start ? range.start : start,
+      end: end > range.end ? range.end : end,
+    }));
+}

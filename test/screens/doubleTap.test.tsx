@@ -40,7 +40,7 @@ it('counts 7 hours after a double tap on End break', async () => {
   const services = await renderApp({ now: '2027-03-19 19:30', runningShift });
 
   await doubleTapControl('End break', 'Start break');
-  services.clock.setNow('2027-03-19 23:00');
+  await flushUpdates(() => services.clock.setNow('2027-03-19 23:00'));
   await tapControl('End shift');
 
   const [shift] = await readStoredShifts(services);

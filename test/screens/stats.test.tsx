@@ -52,6 +52,15 @@ describe('Stats', () => {
     expect(screen.getByText('65 mi')).toBeOnTheScreen();
   });
 
+  it('returns to today when its tab is pressed again', async () => {
+    await openScreen('Stats', { shifts: SHIFTS });
+    await pressControl(/^Previous/);
+
+    await pressControl('Stats');
+
+    expect(screen.getByLabelText(/^This month, \$400/)).toBeOnTheScreen();
+  });
+
   it('describes each bar of the earnings chart to a screen reader', async () => {
     await openScreen('Stats', { shifts: SHIFTS });
 

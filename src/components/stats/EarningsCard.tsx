@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/components/charts/BarChart';
 import type { ChartBar } from '@/components/charts/chart.types';
 import { ChartLegend } from '@/components/charts/ChartLegend';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
@@ -22,7 +23,7 @@ export function EarningsCard({ stats, currency }: StatsCardProps): ReactElement 
   const today = useToday();
   const { formatter } = locale;
   const { bucketUnit, buckets } = stats;
-  const { wagesCents, netTipsCents } = stats.earnings;
+  const { wagesCents, netTipsCents, reimbursementCents } = stats.earnings;
   const title = t(`stats.earningsBy.${bucketUnit}`);
   const hasRepeatedMonthName = bucketUnit === 'month' && buckets.length > 12;
 
@@ -62,6 +63,11 @@ export function EarningsCard({ stats, currency }: StatsCardProps): ReactElement 
         neutral={{ label: t('stats.wages'), totalText: formatAmount(wagesCents) }}
         accent={{ label: t('stats.netTips'), totalText: formatAmount(netTipsCents) }}
       />
+      {reimbursementCents > 0 && (
+        <AppText variant="detail" color="textMuted">
+          {t('shifts.reimbursement', { amount: formatAmount(reimbursementCents) })}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -9,12 +9,13 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 
 import type { StatsCardProps } from './statsCard.types';
 
-/** Shows how tip-outs and pools turn cash and card tips into net tips. */
+/** Shows how tip-outs, pools and payouts turn cash and card tips into net tips. */
 export function NetTipsCard({ stats, currency }: StatsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney, formatSignedMoney } = useFormatter();
   const { cashTipsCents, cardTipsCents, tipOutCents, poolChangeCents } = stats.tips;
-  if (tipOutCents === 0 && poolChangeCents === 0) return null;
+  const { payoutTipsCents } = stats.earnings;
+  if (tipOutCents === 0 && poolChangeCents === 0 && payoutTipsCents === 0) return null;
 
   return (
     <Card>
@@ -30,6 +31,12 @@ export function NetTipsCard({ stats, currency }: StatsCardProps): ReactElement |
         <AmountRow
           title={t('editor.pool.title')}
           amount={formatSignedMoney(poolChangeCents, currency)}
+        />
+      )}
+      {payoutTipsCents > 0 && (
+        <AmountRow
+          title={t('payItems.kinds.tipPayout')}
+          amount={formatSignedMoney(payoutTipsCents, currency)}
         />
       )}
       <Divider />

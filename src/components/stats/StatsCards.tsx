@@ -5,6 +5,7 @@ import { GoalsOverview } from '@/components/goals/GoalsOverview';
 import { Disclaimer } from '@/components/ui/Disclaimer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { hasRecords } from '@/features/pay/domain/earnings';
 import type { JobSelection } from '@/features/stats/domain/jobSelection';
 import type { Stats } from '@/features/stats/domain/stats.types';
 import { getGoalMonth } from '@/features/stats/domain/statsPeriods';
@@ -13,6 +14,7 @@ import type { CalendarDate } from '@/utils/calendarDate';
 
 import { BestSectionCard } from './BestSectionCard';
 import { ComparisonCard } from './ComparisonCard';
+import { DaypartCard } from './DaypartCard';
 import { DistanceCard } from './DistanceCard';
 import { EarningsCard } from './EarningsCard';
 import { NetTipsCard } from './NetTipsCard';
@@ -39,13 +41,13 @@ export const StatsCards = memo(function StatsCards({
   const today = useToday();
   const { period, historyRange } = stats;
   const { jobs, currency, isSubset } = selection;
-  const hasShifts = stats.earnings.shiftCount > 0;
+  const hasEarnings = hasRecords(stats.earnings) || stats.earnings.carriedWagesCents !== 0;
   const goalMonth = getGoalMonth(period, today);
 
   return (
     <>
       <PeriodStepper stats={stats} onChangeDate={onChangeDate} />
-      {hasShifts ? (
+      {hasEarnings ? (
         <FadeIn>
           <SummaryTiles stats={stats} currency={currency} />
           <WeekdayCard stats={stats} currency={currency} firstWeekday={firstWeekday} />
@@ -61,7 +63,8 @@ export const StatsCards = memo(function StatsCards({
         {goalMonth && (
           <GoalsOverview month={goalMonth} currency={currency} isJobFiltered={isSubset} />
         )}
-        {hasShifts && <EarningsCard stats={stats} currency={currency} />}
+        {hasEarnings && <EarningsCard stats={stats} currency={currency} />}
+        <DaypartCard stats={stats} currency={currency} />
         <ComparisonCard stats={stats} currency={currency} />
         <TipsCard stats={stats} currency={currency} />
         <NetTipsCard stats={stats} currency={currency} />

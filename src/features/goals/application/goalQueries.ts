@@ -1,8 +1,10 @@
 import type { Records } from '@/database/database.types';
 import { filterJobsByCurrency } from '@/features/jobs/domain/jobCurrencies';
 import { getEarnings } from '@/features/pay/application/payQueries';
+import { listOverlappingPayItems } from '@/features/pay/domain/overlappingPayItems';
 import type { Earnings } from '@/features/pay/domain/pay.types';
 import { addMonths, type DateRange, getMonthRange } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
 
 import type { Goal, GoalKey } from '../domain/goal.types';
 import { calculateGoalProgress, getGoalCents, type GoalProgress } from '../domain/goalProgress';
@@ -20,15 +22,29 @@ function getCurrencyEarnings(
   return getEarnings(filterJobsByCurrency(records.jobs, currency), records, range);
 }
 
+/** A bonus or a paid day off says nothing about what another shift would earn. */
+function getEarningsWithoutPayItems(
+  records: EarningsRecords,
+  currency: string,
+  range: DateRange,
+): Earnings {
+  const earnings = getCurrencyEarnings(records, currency, range);
+  const wageItems = filterJobsByCurrency(records.jobs, currency)
+    .flatMap((job) => listOverlappingPayItems(job, records.payItems, range))
+    .filter(({ kind }) => kind !== 'tipPayout');
+  return {
+    ...earnings,
+    wagesCents: earnings.wagesCents - sumBy(wageItems, (item) => item.amountCents),
+  };
+}
+
 /** A goal counts every job in its currency. */
 export function getGoalProgress(records: EarningsRecords, goal: Goal): GoalProgress {
   const range = getMonthRange(goal.month);
   const earnings = getCurrencyEarnings(records, goal.currency, range);
   const extendedRange = { start: getMonthRange(addMonths(goal.month, -1)).start, end: range.end };
-  const sample =
-    earnings.shiftCount >= MIN_SAMPLE_SHIFT_COUNT
-      ? earnings
-      : getCurrencyEarnings(records, goal.currency, extendedRange);
+  const sampleRange = earnings.shiftCount >= MIN_SAMPLE_SHIFT_COUNT ? range : extendedRange;
+  const sample = getEarningsWithoutPayItems(records, goal.currency, sampleRange);
   return calculateGoalProgress(goal, earnings, sample);
 }
 

@@ -9,9 +9,9 @@ import { getMonthShifts } from '@/features/shifts/domain/shiftsByMonth';
 import {
   type CalendarDate,
   type DateRange,
-  getMonthRange,
   isDateInRange,
   listMonths,
+  splitRangeByMonth,
 } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
@@ -99,10 +99,7 @@ export function getEarnings(jobs: readonly Job[], records: PayRecords, range: Da
   const months = listMonths(range);
   // Reading every month first makes those that are missing load together.
   months.forEach((month) => getMonthShifts(records.shiftsByMonth, month, months));
-  const monthRanges = months.map(getMonthRange).map(({ start, end }) => ({
-    start: start < range.start ? range.start : start,
-    end: end > range.end ? range.end : end,
-  }));
+  const monthRanges = splitRangeByMonth(range);
   return sumEarnings(
     jobs.flatMap((job) =>
       monthRanges.map((monthRange) => getMonthEarnings(job, records, monthRange)),

@@ -39,3 +39,7 @@ export function calculateRealHourlyCents(earnings: Earnings): number | undefined
   if (earnings.workedMinutes === 0) return undefined;
   return (earnings.hourlyBasisCents * 60) / earnings.workedMinutes;
 }
+
+export function hasRecords({ shiftCount, payItemCount }: Earnings): boolean {
+  return shiftCount + payItemCount > 0;
+}

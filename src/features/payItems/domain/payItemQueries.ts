@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/utils/calendarDate';
+import type { CalendarDate, DateRange } from '@/utils/calendarDate';
 import { memoizeByIdentity } from '@/utils/memoize';
 
 import type { PayItem } from './payItem.types';
@@ -29,4 +29,14 @@ export function listLatestPayItems(
     if (isMatch(item)) latestItems.push(item);
   }
   return latestItems;
+}
+
+/** Returns the dates of the first and the last pay item that satisfy `isMatch`. */
+export function findPayItemRange(
+  payItems: readonly PayItem[],
+  isMatch: (item: PayItem) => boolean,
+): DateRange | undefined {
+  const lastItem = sortNewestFirst(payItems).find(isMatch);
+  const firstItem = sortNewestFirst(payItems).findLast(isMatch);
+  return firstItem && lastItem && { start: firstItem.date, end: lastItem.date };
 }

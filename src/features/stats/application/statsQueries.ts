@@ -1,19 +1,32 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getEarnings } from '@/features/pay/application/payQueries';
+import { memoizeByRange } from '@/features/pay/application/memoizeByRange';
+import { getEarnings, getShiftEarnings } from '@/features/pay/application/payQueries';
+import { hasRecords } from '@/features/pay/domain/earnings';
 import { MAX_WORKDAY_DISTANCE_DAYS } from '@/features/pay/domain/inputRange';
+import { listOverlappingPayItems } from '@/features/pay/domain/overlappingPayItems';
 import type { PayRecords } from '@/features/pay/domain/pay.types';
-import { memoizeByMonth } from '@/features/shifts/domain/memoizeByMonth';
-import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
+import { findPayItemRange } from '@/features/payItems/domain/payItemQueries';
+import {
+  belongsToJobs,
+  findHistoryRange,
+  listJobShifts,
+} from '@/features/shifts/domain/shiftQueries';
 import {
   addDays,
   type CalendarDate,
   type DateRange,
   getYear,
   getYearRange,
+  splitRangeByMonth,
 } from '@/utils/calendarDate';
 
 import { splitPeriod } from '../domain/chartBuckets';
-import { calculateShiftTotals, mergeShiftTotals, type ShiftTotals } from '../domain/shiftTotals';
+import {
+  calculateShiftTotals,
+  mergeShiftTotals,
+  omitUntippedGroups,
+  type ShiftTotals,
+} from '../domain/shiftTotals';
 import type {
   PeriodComparison,
   PeriodKind,
@@ -36,16 +49,39 @@ interface StatsQuery {
   firstWeekday: number;
 }
 
-const listMonthTotals = memoizeByMonth(calculateShiftTotals);
+/** `range` is within one month. The pay engine runs only when a payout must be shared. */
+const getMonthTotals = memoizeByRange((job, records, range) => {
+  const payItems = listOverlappingPayItems(job, records.payItems, range);
+  const hasPayout = payItems.some(({ kind }) => kind === 'tipPayout');
+  return calculateShiftTotals(listJobShifts(job.id, records.shiftsByMonth, range), job, (shift) =>
+    hasPayout ? getShiftEarnings(job, records, shift).payoutTipsCents : 0,
+  );
+});
 
 /** Fills the caches that `getStats` reads for one job and calendar month. */
 export function precalculateStats(job: Job, records: PayRecords, monthRange: DateRange): void {
   getEarnings([job], records, monthRange);
-  listMonthTotals([job], records.shiftsByMonth, monthRange);
+  getMonthTotals(job, records, monthRange);
 }
 
 function getShiftTotals({ jobs, records }: StatsQuery, range: DateRange): ShiftTotals {
-  return mergeShiftTotals(listMonthTotals(jobs, records.shiftsByMonth, range));
+  const monthRanges = splitRangeByMonth(range);
+  const jobTotals = jobs.map((job) =>
+    mergeShiftTotals(monthRanges.map((monthRange) => getMonthTotals(job, records, monthRange))),
+  );
+  return mergeShiftTotals(jobTotals.map(omitUntippedGroups));
+}
+
+/** Returns the dates of the first and the last shift or pay item. */
+function findRecordRange({ jobs, records }: StatsQuery): DateRange | undefined {
+  const ranges = [
+    findHistoryRange(jobs, records.shiftsByMonth),
+    findPayItemRange(records.payItems, (item) => belongsToJobs(item, jobs)),
+  ];
+  const dates = ranges.flatMap((range) => (range ? [range.start, range.end] : [])).sort();
+  const start = dates.at(0);
+  const end = dates.at(-1);
+  return start && end ? { start, end } : undefined;
 }
 
 function getRangeEarnings({ jobs, records }: StatsQuery, range: DateRange): RangeEarnings {
@@ -65,7 +101,7 @@ function getComparison(
   if (kind === 'all') return undefined;
   const ranges = getComparisonRanges(kind, range, query.today);
   const previousTotal = getRangeEarnings(query, ranges.previousTotal);
-  if (previousTotal.earnings.shiftCount === 0) return undefined;
+  if (!hasRecords(previousTotal.earnings)) return undefined;
   return {
     kind,
     current: getRangeEarnings(query, ranges.current),
@@ -74,10 +110,10 @@ function getComparison(
   };
 }
 
-/** Returns every figure of the Stats tab, or undefined when `query.jobs` have no shift at all. */
+/** Returns every figure of the Stats tab, or undefined when `query.jobs` have no record at all. */
 export function getStats(query: StatsQuery): Stats | undefined {
   const { jobs, records, periodKind: kind, today, date = today, firstWeekday } = query;
-  const historyRange = findHistoryRange(jobs, records.shiftsByMonth);
+  const historyRange = findRecordRange(query);
   if (!historyRange) return undefined;
 
   const range = kind === 'all' ? historyRange : getPeriodRange(kind, date, firstWeekday);

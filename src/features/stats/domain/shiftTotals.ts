@@ -1,11 +1,16 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getTerms } from '@/features/jobs/domain/terms';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
+import { getMinuteOfDay } from '@/features/shifts/domain/clockTime';
 import { calculateNetTipsCents, calculatePoolChangeCents } from '@/features/shifts/domain/netTips';
-import type { Shift } from '@/features/shifts/domain/shift.types';
+import type { ClockTime, Shift } from '@/features/shifts/domain/shift.types';
 import { getWeekday } from '@/utils/calendarDate';
 import { normalizeText } from '@/utils/searchText';
 
-import type { DistanceByUnit } from './stats.types';
+import type { Daypart, DistanceByUnit } from './stats.types';
+
+/** A shift that starts in these minutes of the day is lunch, and any other is dinner. */
+export const LUNCH_START_WINDOW = { startMinute: 4 * 60, endMinute: 14 * 60 };
 
 export interface GroupTotals {
   shiftCount: number;
@@ -22,6 +27,8 @@ interface SectionTotals extends GroupTotals {
 /** Holds only sums, so that the totals of separate months can be cached and merged. */
 export interface ShiftTotals {
   byWeekday: Map<number, GroupTotals>;
+  /** Only the shifts with clock times. */
+  byDaypart: Map<Daypart, GroupTotals>;
   /** Keyed by job id and normalized section name. */
   bySection: Map<string, SectionTotals>;
   cashTipsCents: number;
@@ -37,6 +44,7 @@ export interface ShiftTotals {
 function createEmptyTotals(): ShiftTotals {
   return {
     byWeekday: new Map(),
+    byDaypart: new Map(),
     bySection: new Map(),
     cashTipsCents: 0,
     cardTipsCents: 0,
@@ -63,7 +71,13 @@ function addToGroup<Key, Totals extends GroupTotals>(
   }
 }
 
-function addShift(totals: ShiftTotals, job: Job, shift: Shift): void {
+function getDaypart(time: ClockTime): Daypart {
+  const { startMinute, endMinute } = LUNCH_START_WINDOW;
+  const minuteOfDay = getMinuteOfDay(time, time.startMs);
+  return minuteOfDay >= startMinute && minuteOfDay < endMinute ? 'lunch' : 'dinner';
+}
+
+function addShift(totals: ShiftTotals, job: Job, shift: Shift, payoutCents: number): void {
   totals.cashTipsCents += shift.cashTipsCents;
   totals.cardTipsCents += shift.cardTipsCents;
   totals.tipOutCents += shift.tipOutCents;
@@ -77,7 +91,10 @@ function addShift(totals: ShiftTotals, job: Job, shift: Shift): void {
   const workedMinutes = getWorkedMinutes(job, shift);
   // Tips with no worked time would inflate the hourly rate of their weekday and section.
   if (workedMinutes === 0) return;
-  const group = { shiftCount: 1, workedMinutes, netTipsCents: calculateNetTipsCents(shift) };
+  const netTipsCents = calculateNetTipsCents(shift) + payoutCents;
+  if (netTipsCents === 0 && !getTerms(job, shift.date).tipped) return;
+  const group = { shiftCount: 1, workedMinutes, netTipsCents };
+  if (shift.time.kind === 'clock') addToGroup(totals.byDaypart, getDaypart(shift.time), group);
   addToGroup(totals.byWeekday, getWeekday(shift.date), group);
   const section = shift.section.trim();
   if (section !== '') {
@@ -86,10 +103,20 @@ function addShift(totals: ShiftTotals, job: Job, shift: Shift): void {
   }
 }
 
-export function calculateShiftTotals(shifts: readonly Shift[], job: Job): ShiftTotals {
+export function calculateShiftTotals(
+  shifts: readonly Shift[],
+  job: Job,
+  getPayoutCents: (shift: Shift) => number,
+): ShiftTotals {
   const totals = createEmptyTotals();
-  for (const shift of shifts) addShift(totals, job, shift);
+  for (const shift of shifts) addShift(totals, job, shift, getPayoutCents(shift));
   return totals;
+}
+
+/** Leaves a job with no tips out of the hourly tip rates, which its hours would dilute. */
+export function omitUntippedGroups(jobTotals: ShiftTotals): ShiftTotals {
+  const hasTips = [...jobTotals.byWeekday.values()].some(({ netTipsCents }) => netTipsCents !== 0);
+  return hasTips ? jobTotals : { ...jobTotals, byWeekday: new Map(), byDaypart: new Map() };
 }
 
 /** Returns the sum of `parts`, and leaves them unchanged. */
@@ -97,6 +124,7 @@ export function mergeShiftTotals(parts: readonly ShiftTotals[]): ShiftTotals {
   const totals = createEmptyTotals();
   for (const part of parts) {
     part.byWeekday.forEach((group, weekday) => addToGroup(totals.byWeekday, weekday, group));
+    part.byDaypart.forEach((group, daypart) => addToGroup(totals.byDaypart, daypart, group));
     part.bySection.forEach((group, key) => addToGroup(totals.bySection, key, group));
     totals.cashTipsCents += part.cashTipsCents;
     totals.cardTipsCents += part.cardTipsCents;

@@ -8,7 +8,7 @@ export type CalendarPeriodKind = Exclude<PeriodKind, 'all'>;
 
 export interface StatsPeriod {
   kind: PeriodKind;
-  /** For `all`, from the first shift to the last. */
+  /** For `all`, from the first record to the last. */
   range: DateRange;
 }
 
@@ -46,11 +46,19 @@ interface SectionTipRate extends TipRate {
   section: string;
 }
 
+export type Daypart = 'lunch' | 'dinner';
+
+interface DaypartTipRate extends TipRate {
+  daypart: Daypart;
+}
+
 export interface TipStats {
   /** Only the weekdays with worked time, highest rate first. */
   weekdays: WeekdayTipRate[];
   /** Undefined unless a weekday has positive net tips. */
   bestWeekday: WeekdayTipRate | undefined;
+  /** Only the dayparts with worked time, highest rate first. */
+  dayparts: DaypartTipRate[];
   bestSection: SectionTipRate | undefined;
   cashTipsCents: number;
   cardTipsCents: number;
@@ -73,13 +81,13 @@ interface DistanceStats {
 
 export interface Stats {
   period: StatsPeriod;
-  /** From the jobs' first shift to their last. */
+  /** From the jobs' first shift or pay item to their last. */
   historyRange: DateRange;
   earnings: Earnings;
   bucketUnit: BucketUnit;
   /** Oldest first. Each is rounded by itself, so their sum can differ from `earnings` by cents. */
   buckets: RangeEarnings[];
-  /** Undefined for all time, and when the previous period has no shift. */
+  /** Undefined for all time, and when the previous period has no record. */
   comparison: PeriodComparison | undefined;
   tips: TipStats;
   distance: DistanceStats;

@@ -19,12 +19,16 @@ export function calculateTipStats(totals: ShiftTotals): TipStats {
   const weekdays = [...totals.byWeekday]
     .map(([weekday, group]) => ({ weekday, ...calculateTipRate(group) }))
     .sort(compareTipRates);
+  const dayparts = [...totals.byDaypart]
+    .map(([daypart, group]) => ({ daypart, ...calculateTipRate(group) }))
+    .sort(compareTipRates);
   const sections = [...totals.bySection.values()]
     .map(({ jobName, section, ...group }) => ({ jobName, section, ...calculateTipRate(group) }))
     .sort(compareTipRates);
   return {
     weekdays,
     bestWeekday: weekdays.find(isPositiveRate),
+    dayparts,
     bestSection: sections.find(isPositiveRate),
     cashTipsCents,
     cardTipsCents,
