@@ -40,6 +40,8 @@ function AppContent(): ReactElement {
 export function App({ services }: { services: Services }): ReactElement {
   // A layout effect runs before the effects that open the database.
   useLayoutEffect(() => connectErrorLog(services), [services]);
+  // Android mounts the app again in a recreated activity, with the same services.
+  useLayoutEffect(() => services.systemUi.reset(), [services]);
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>

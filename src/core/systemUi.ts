@@ -6,19 +6,23 @@
 export interface SystemUiTracker {
   track<Result>(openSystemUi: () => Promise<Result>): Promise<Result>;
   isOpen(): boolean;
+  /** Forgets the open calls. One never settles after Android has recreated its activity. */
+  reset(): void;
 }
 
 export function createSystemUiTracker(): SystemUiTracker {
-  let openCount = 0;
+  const openCalls = new Set<symbol>();
   return {
     async track(openSystemUi) {
-      openCount += 1;
+      const call = Symbol();
+      openCalls.add(call);
       try {
         return await openSystemUi();
       } finally {
-        openCount -= 1;
+        openCalls.delete(call);
       }
     },
-    isOpen: () => openCount > 0,
+    isOpen: () => openCalls.size > 0,
+    reset: () => openCalls.clear(),
   };
 }

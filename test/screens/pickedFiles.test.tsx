@@ -1,5 +1,6 @@
+import { openBackupScreen } from '@test/actions/backup';
 import { pressControl } from '@test/actions/controls';
-import { openScreen } from '@test/renderApp';
+import { openScreen, restartApp } from '@test/renderApp';
 
 import { getPickedFileUri } from '@/core/temporaryFiles';
 
@@ -14,4 +15,17 @@ it.each([
   await pressControl(buttonLabel);
 
   expect(files.getSizeBytes(getPickedFileUri(files))).toBeNull();
+});
+
+it('opens a picker again after Android recreates the activity under an earlier one', async () => {
+  const services = await openScreen('Settings');
+  const pickFile = jest.spyOn(services.files, 'pickFile').mockReturnValue(new Promise(() => {}));
+  await pressControl(/^Backup/);
+  await pressControl(/^Restore a backup/);
+
+  await restartApp(services);
+  await openBackupScreen();
+  await pressControl(/^Restore a backup/);
+
+  expect(pickFile).toHaveBeenCalledTimes(2);
 });
