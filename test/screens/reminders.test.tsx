@@ -83,6 +83,14 @@ it('schedules no payday on the free tier', async () => {
   expect(notifier.listReminders()).toEqual([]);
 });
 
+it('asks for the permission on a new phone that has the reminder settings', async () => {
+  const notifier = { ...createFakeNotifier(), hasPermission: async () => false };
+
+  await renderWithReminders(FRIDAYS_AT_10_PM, { overrides: { notifier } });
+
+  expect(notifier.listReminders()[0].fireAtMs).toBe(parseInstant('2027-03-19 22:00'));
+});
+
 it("cancels tonight's reminder when its tips are saved", async () => {
   const { database, notifier } = await renderWithReminders(FRIDAYS_AT_10_PM);
   const savedShifts = [buildDatedShift('2027-03-19', { cashTipsCents: 4000 })];

@@ -32,6 +32,13 @@ function toNotification(
   return { fireAtMs, title: t(`reminders.${subject.kind}.title`), body, data: subject };
 }
 
+/** Restored or transferred settings can have reminders on although this phone never prompted. */
+function obtainPermission({ lifecycle, notifier, systemUi }: Services): Promise<boolean> {
+  return lifecycle.getStatus() === 'active'
+    ? systemUi.track(() => notifier.requestPermission())
+    : notifier.hasPermission();
+}
+
 /** Schedules the reminders again whenever the records or the app's status change, until stopped. */
 function startScheduling(services: Services, payJobs: readonly Job[], locale: Locale): () => void {
   const { clock, database, lifecycle, notifier } = services;
@@ -56,7 +63,7 @@ function startScheduling(services: Services, payJobs: readonly Job[], locale: Lo
       const json = JSON.stringify(reminders);
       if (json === scheduledJson) return;
       // iOS refuses to schedule without the permission.
-      if (reminders.length > 0 && !(await notifier.hasPermission())) return;
+      if (reminders.length > 0 && !(await obtainPermission(services))) return;
       const notifications = reminders.map((reminder) => toNotification(reminder, payJobs, locale));
       await notifier.replaceReminders(notifications, locale.t('reminders.title'));
       scheduledJson = json;
