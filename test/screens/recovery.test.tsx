@@ -5,6 +5,7 @@ import {
   waitForText,
 } from '@test/actions/backup';
 import { flushUpdates, pressControl } from '@test/actions/controls';
+import { createFakeAuthenticator } from '@test/authenticator.fake';
 import { buildDatedShift } from '@test/builders/shifts';
 import { createBackupBytes } from '@test/operations/backupBytes';
 import { launchApp, renderApp } from '@test/renderApp';
@@ -32,7 +33,7 @@ describe('a corrupted month', () => {
 
   it('is named on Today beside the shifts of other months', () => {
     expect(screen.getByText(/^Affected: shifts from March 2027\./)).toBeOnTheScreen();
-    expect(screen.getByText(/Feb 10/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/Feb\w* 10/)).toBeOnTheScreen();
   });
 
   it('is no longer named on Today after the notice is dismissed', async () => {
@@ -86,8 +87,12 @@ describe('a store that cannot be opened', () => {
 });
 
 describe('the safety copy', () => {
-  async function launchAfterCopy(changeStore) {
-    const services = await createOpenServices({ now: '2027-03-18 18:00', shifts: SHIFTS });
+  async function launchAfterCopy(changeStore, options) {
+    const services = await createOpenServices({
+      now: '2027-03-18 18:00',
+      shifts: SHIFTS,
+      ...options,
+    });
     await writeSafetyCopy(services);
     await changeStore(services);
     return launchApp({ ...services, database: createDatabase(services.storage, services.clock) });
@@ -110,6 +115,18 @@ describe('the safety copy', () => {
     await pressControl('Recover');
     await waitForText('Start shift');
     expect(await readStoredShifts(services)).toEqual(SHIFTS);
+  });
+
+  it('is behind the app lock that the lost store had', async () => {
+    const overrides = { authenticator: createFakeAuthenticator('cancelled') };
+    await launchAfterCopy(loseStore, { settings: { lockEnabled: true }, overrides });
+    await waitForText('Shiftjar is locked');
+    expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
+  });
+
+  it('is offered once the app is unlocked', async () => {
+    await launchAfterCopy(loseStore, { settings: { lockEnabled: true } });
+    expect(await waitForText('Recover')).toBeOnTheScreen();
   });
 
   it('is deleted when the user starts over', async () => {

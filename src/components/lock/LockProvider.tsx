@@ -21,8 +21,13 @@ function useInputBlock(isBlocked: boolean): void {
   }, [isBlocked]);
 }
 
-export function LockProvider({ children }: PropsWithChildren): ReactElement {
-  const { isLocked, isContentHidden, hasFailed, requestUnlock } = useAppLock();
+interface LockProviderProps extends PropsWithChildren {
+  /** Turns the lock on whatever the stored settings say. */
+  isForced?: boolean;
+}
+
+export function LockProvider({ children, isForced }: LockProviderProps): ReactElement {
+  const { isLocked, isContentHidden, hasFailed, requestUnlock } = useAppLock(isForced);
   useInputBlock(isLocked);
 
   const cover = isContentHidden ? (

@@ -11,9 +11,8 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
 import { useSave } from '@/core/useSave';
-import { findCopyForStore } from '@/features/backup/application/findSafetyCopy';
 import { restoreBackup } from '@/features/backup/application/restoreBackup';
-import { useSafetyCopySearch } from '@/features/backup/application/useSafetyCopySearch';
+import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
 import { summarizeRecords } from '@/features/backup/domain/recordSummary';
 import { useInstantFormatter } from '@/i18n/useInstantFormatter';
 import { useServices } from '@/services/ServicesContext';
@@ -22,17 +21,16 @@ import { useRecords } from '@/services/useRecords';
 import { StartOverButton } from './StartOverButton';
 
 /** The ways out of a store that cannot be opened, or that opened without its records. */
-export function StoreRecovery(): ReactElement {
+export function StoreRecovery({ copy }: { copy: ValidatedBackup | undefined }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { formatInstant } = useInstantFormatter();
   const fault = useRecords(({ status }) => (status === 'ready' ? 'lost' : 'failed'));
-  const { isSearching, copy } = useSafetyCopySearch(findCopyForStore);
   const { runSave, isSaving, saveError } = useSave('storage.safetyCopy.failed');
   const [hasRetried, setHasRetried] = useState(false);
   const reportModal = useModalState();
 
-  if (isSearching || isSaving) return <LoadingState />;
+  if (isSaving) return <LoadingState />;
   return (
     <>
       <EmptyState

@@ -17,10 +17,11 @@ interface AppLock {
   requestUnlock: () => Promise<void>;
 }
 
-export function useAppLock(): AppLock {
+/** `isForced` turns the lock on whatever the stored settings say. */
+export function useAppLock(isForced = false): AppLock {
   const { t } = useTranslation();
   const { authenticator, clock, database, lifecycle, systemUi } = useServices();
-  const isEnabled = useRecords(({ settings }) => settings.lockEnabled);
+  const isEnabled = useRecords(({ settings }) => settings.lockEnabled) || isForced;
   const [{ phase, appStatus }, dispatch] = useReducer(reduceLockState, isEnabled, createLockState);
 
   useEffect(() => {
@@ -28,14 +29,14 @@ export function useAppLock(): AppLock {
       dispatch({
         type: status,
         nowMs: clock.getNowMs(),
-        isLockEnabled: database.store.getState().settings.lockEnabled,
+        isLockEnabled: database.store.getState().settings.lockEnabled || isForced,
         // An iOS system sheet never sends the app to the background, so there the user has left.
         isCausedBySystemUi: Platform.OS === 'android' && systemUi.isOpen(),
       });
     }
     dispatchStatus(lifecycle.getStatus());
     return lifecycle.subscribe(dispatchStatus);
-  }, [clock, database, lifecycle, systemUi]);
+  }, [clock, database, isForced, lifecycle, systemUi]);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
