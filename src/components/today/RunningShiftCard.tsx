@@ -8,7 +8,6 @@ import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
 import { discardRunningShift } from '@/features/clock/application/clockActions';
-import { endShift } from '@/features/clock/application/endActions';
 import { getClockStatus, getLocalStart } from '@/features/clock/domain/runningShift';
 import { useJob } from '@/features/jobs/application/useJobs';
 import { getTerms } from '@/features/jobs/domain/terms';
