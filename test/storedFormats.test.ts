@@ -1,12 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { parseInstant } from '@test/builders/times';
 import { restoreBackupBytes } from '@test/operations/backupBytes';
 import { createFakeStorage } from '@test/storage.fake';
-import { readUserData } from '@test/storedRecords';
+import { readStoredShifts, readUserData } from '@test/storedRecords';
 import { createOpenServices } from '@test/testServices';
 
 import { SCHEMA_VERSION } from '@/database/migrations';
+import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
+import { createDeviceShiftActivity } from '@/features/clock/infrastructure/deviceShiftActivity';
+
+import { createFakeActivityBridge } from '../dev/activity/activityBridge.fake';
 
 // Users hold data in each of these formats. Never regenerate or edit a released version's store or
 // backups; a migration may change only its expected.json.
@@ -40,5 +45,32 @@ describe.each(SCHEMA_VERSIONS)('version %i', (version) => {
     // A dismissed damage notice belongs to the store that had the damage.
     const settings = { ...expectedData.settings, dismissedDamage: undefined };
     expect(await readUserData(services)).toEqual({ ...expectedData, settings });
+  });
+});
+
+it('ends a running shift of version 1 with the action that version 1 queued', async () => {
+  const { values } = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, 'v1/store.json')));
+  const endMs = parseInstant('2027-03-19 18:00');
+  const action = {
+    schemaVersion: 1,
+    actionId: `${endMs}-end`,
+    kind: 'end',
+    shiftId: 'running-1',
+    jobId: 'job-1',
+    occurredAtMs: endMs,
+    timeZone: 'America/New_York',
+  };
+  const services = await createOpenServices({ overrides: { storage: createFakeStorage(values) } });
+  const shiftActivity = createDeviceShiftActivity({
+    ...createFakeActivityBridge(services).bridge,
+    listPendingActions: async () => [{ actionId: action.actionId, json: JSON.stringify(action) }],
+  });
+
+  await reconcileShiftActions({ ...services, shiftActivity });
+
+  expect((await readStoredShifts(services)).at(-1)).toMatchObject({
+    id: 'running-1',
+    roleId: 'name:Bar',
+    time: { endMs },
   });
 });
