@@ -3,6 +3,8 @@ import type { Files } from './files.types';
 
 const TEMPORARY_DIRECTORY = 'temporary';
 const PICKED_DIRECTORY = 'picked';
+/** Where Expo's modules write the photos and PDFs that they return. */
+const EXPO_CACHE_DIRECTORIES = ['Camera', 'ImageManipulator', 'ImagePicker', 'Print'];
 
 /** Returns a location for a file to share. It is deleted at the next launch. */
 export function getTemporaryFileUri(files: Files, fileName: string): string {
@@ -21,6 +23,11 @@ export function deleteTemporaryFiles(files: Files, subdirectory?: string): void 
     // The next launch retries, and the system may clear the cache directory at any time.
     logError('deleteTemporaryFiles', error);
   }
+}
+
+/** Deletes the photos and PDFs that an interrupted capture or print left in the cache directory. */
+export function deleteExpoCacheFiles(files: Files): void {
+  for (const name of EXPO_CACHE_DIRECTORIES) files.deleteDirectory(files.getCacheUri(name));
 }
 
 /** Returns the location of the copy that a file picker made. The next pick replaces it. */

@@ -3,10 +3,10 @@ import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
 import type { Files, PickedFile } from '../files.types';
-import { getPickedFileUri } from '../temporaryFiles';
+import { getPickedFileUri, getTemporaryFileUri } from '../temporaryFiles';
 import { findDocumentSaverModule } from './documentSaverModule';
 
-const NAME_LOOKUP_DIRECTORY = 'picked-file';
+const NAME_LOOKUP_DIRECTORY = 'name-lookup';
 const MAX_NAME_LOOKUP_BYTES = 32 * 1024 * 1024;
 
 function createEmptyFile(uri: string): File {
@@ -28,9 +28,9 @@ function isAndroidDocument(uri: string): boolean {
 /** An Android document's URI ends in an id such as `msf:42`. Only a copy of it gets its real name. */
 async function readDisplayName(file: File): Promise<string> {
   if (file.size > MAX_NAME_LOOKUP_BYTES) return file.name;
-  const directory = new Directory(Paths.cache, NAME_LOOKUP_DIRECTORY);
+  const directory = new Directory(getTemporaryFileUri(deviceFiles, NAME_LOOKUP_DIRECTORY));
   if (directory.exists) directory.delete();
-  directory.create();
+  directory.create({ intermediates: true });
   try {
     await file.copy(directory);
     return (directory.list()[0] ?? file).name;

@@ -1,5 +1,5 @@
 import { clearErrorLog } from '@/core/errorLog';
-import { deleteTemporaryFiles } from '@/core/temporaryFiles';
+import { deleteExpoCacheFiles, deleteTemporaryFiles } from '@/core/temporaryFiles';
 import {
   isGenerationKey,
   listStoredGenerations,
@@ -7,7 +7,10 @@ import {
   reserveGeneration,
 } from '@/database/generations';
 import { BILLING_KEY_PREFIX } from '@/features/billing/application/billingCaches';
-import { reconcileShiftActions } from '@/features/clock/application/reconcileShiftActions';
+import {
+  discardShiftActions,
+  reconcileShiftActions,
+} from '@/features/clock/application/reconcileShiftActions';
 import { listPhotoGenerations } from '@/features/photos/application/photoUris';
 
 import { deleteCachedKey } from './backupKeyCache';
@@ -18,9 +21,11 @@ import { deleteSafetyCopies, getSafetyCopyQueue } from './safetyCopyFiles';
 /** The records go last, so a failure leaves the user in Settings, able to try again. */
 async function deleteUserData(services: BackupServices): Promise<void> {
   const { database, files, storage } = services;
-  // An action left in the widget's queue would create a shift after the erase.
   await reconcileShiftActions(services);
+  // An action that could not be saved would create a shift after the erase.
+  await discardShiftActions(services);
   deleteTemporaryFiles(files);
+  deleteExpoCacheFiles(files);
   await clearErrorLog(storage);
   // A purchase belongs to the store account, and must still work offline after the erase.
   for (const key of await storage.getAllKeys()) {

@@ -158,3 +158,14 @@ describe('eraseAllData', () => {
     expect(target.secretStore.values.size).toBe(0);
   });
 });
+
+it.each([
+  ['a photo of an interrupted capture', (files) => files.getCacheUri('Camera/1.jpg')],
+  ['a PDF whose print timed out', (files) => files.getCacheUri('Print/1.pdf')],
+  ['a corrupt database', (files) => files.getDocumentUri('safety-copies/RKStorage.corrupt')],
+])('eraseAllData deletes %s', async (_, getUri) => {
+  const { files } = target;
+  files.writeBytes(getUri(files), Uint8Array.of(1));
+  await eraseAllData(target);
+  expect(files.getSizeBytes(getUri(files))).toBeNull();
+});

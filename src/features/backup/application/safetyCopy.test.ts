@@ -181,3 +181,10 @@ it('recovers damaged stubs, and keeps a newer one', async () => {
   await recoverDamagedRecords(services, await findCopyForDamage(services));
   expect((await readStoredRecords(services)).stubs).toEqual([STUB, newerStub]);
 });
+
+it('empties the lock-screen queue when a lost store is erased', async () => {
+  await loseStore();
+  services.shiftActivity.lockScreen.tapEnd({ shiftId: 'running-1', jobId: 'job-1' });
+  await eraseAllData(services);
+  expect(await services.shiftActivity.listPendingActions()).toEqual([]);
+});

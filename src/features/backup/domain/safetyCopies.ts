@@ -1,5 +1,7 @@
 import type { CalendarDate } from '@/utils/calendarDate';
 
+/** In the document directory. The patches of AsyncStorage move an unreadable store here too. */
+export const SAFETY_COPY_DIRECTORY = 'safety-copies';
 const KEPT_COPY_COUNT = 3;
 const FILE_NAME_PATTERN = /^(\d+)_(\d+)_([\d-]{10})_(complete|partial)_([\da-f]+)\.shiftjar$/;
 

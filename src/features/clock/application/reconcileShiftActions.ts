@@ -44,3 +44,11 @@ export async function reconcileShiftActions(services: ReconcileServices): Promis
     return false;
   }
 }
+
+/** Removes the queued taps without saving them. */
+export function discardShiftActions({ shiftActivity }: ReconcileServices): Promise<void> {
+  return enqueueActivityTask(async () => {
+    const pendingActions = await shiftActivity.listPendingActions();
+    await shiftActivity.acknowledgeActions(pendingActions.map(({ actionId }) => actionId));
+  });
+}
