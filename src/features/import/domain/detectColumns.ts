@@ -6,11 +6,18 @@ import {
   hasAnyField,
   type HeaderIndex,
   isColumnOf,
+  listColumnIndexes,
   toHeaderKey,
 } from './columnMapping';
 import { containsDate, isYearlessDate } from './dateCells';
 import type { ColumnMapping, CsvTable } from './import.types';
-import { ADDITIVE_FIELDS, type ImportField, PUNCH_FIELDS, TIP_FIELDS } from './importFields';
+import {
+  ADDITIVE_FIELDS,
+  type ImportField,
+  LENGTH_FIELDS,
+  PUNCH_FIELDS,
+  TIP_FIELDS,
+} from './importFields';
 import { parseIntervalsCell } from './timeCells';
 
 /** Names one part of a day, as in "AM in", "Lunch tips" or "Début soir". */
@@ -20,6 +27,8 @@ const DAY_PART_PATTERN =
 const DATE_PART_FIELDS: readonly ImportField[] = ['dayOfMonth', 'month', 'year'];
 const GRATUITY_PATTERN = /^(total)?gratuit(y|ies)$/;
 const DAY_PATTERN = /^(day|dia|jour)$/;
+/** Two shifts and their total. */
+const MIN_GROUP_TITLE_COUNT = 3;
 
 /** A header that names `field` only in a file with none of `conflictingFields`. */
 interface FallbackRule {
@@ -62,7 +71,8 @@ const FALLBACK_RULES: readonly FallbackRule[] = [
   // "Bartender" can also be the amount that was tipped out to one.
   {
     field: 'worker',
-    keyPattern: /^(server|bartender|barista|driver|stylist|waiter|person|mesero|serveur|garcom)$/,
+    keyPattern:
+      /^(server|bartender|barista|driver|stylist|wait(er|ress)|person|(mese|camare)r[oa]|serveu(r|se)|garco(m|nete))$/,
     conflictingFields: ['worker'],
     isValidColumn: (table, columnIndex) =>
       !isColumnOf(table, columnIndex, (text) => !/[a-z]{3}/i.test(text)),
@@ -111,7 +121,12 @@ function listRepeatedColumns(headers: readonly string[], headerIndex: HeaderInde
     PUNCH_FIELDS.includes(field) ? field : name,
   );
   return [...groups.values()]
-    .flatMap((group) => (group.length > 1 ? group : []))
+    .flatMap((group) => {
+      // Beside "Lunch tips" and "Dinner tips", "Tips" is their total.
+      const dayPartColumns = group.filter(({ hasDayPart }) => hasDayPart);
+      if (dayPartColumns.length > 1) return dayPartColumns;
+      return group.length > 1 ? group : [];
+    })
     .sort((first, second) => first.index - second.index);
 }
 
@@ -135,15 +150,36 @@ function mapRepeatedColumns(headers: readonly string[], headerIndex: HeaderIndex
   return mapping;
 }
 
-function mapKnownHeaders(headers: readonly string[], headerIndex: HeaderIndex): ColumnMapping {
-  const mapping = [...mapRepeatedColumns(headers, headerIndex)];
+/** Empties the headers below "Total" in a title row such as Lunch, Dinner, Total. */
+function omitTotalGroup({ headers, titleRows }: CsvTable): string[] {
+  const titles = titleRows.at(-1)?.cells ?? [];
+  const titleCount = titles.filter((title) => /[a-z]/i.test(title)).length;
+  if (titleCount < MIN_GROUP_TITLE_COUNT) return headers;
+  return headers.map((header, index) => {
+    const title = titles.slice(0, index + 1).findLast(Boolean) ?? '';
+    return /\btota/i.test(title) ? '' : header;
+  });
+}
+
+/** Lists the fields whose one column would cover all the shifts of a line in `mapping`. */
+function listLineTotalFields(mapping: ColumnMapping): ImportField[] {
+  const isRepeated = (field: ImportField): boolean => listColumnIndexes(mapping, field).length > 1;
+  if (!LENGTH_FIELDS.some(isRepeated)) return [];
+  const timeFields: ImportField[] = ['start', ...LENGTH_FIELDS];
+  return TIP_FIELDS.some(isRepeated) ? [...timeFields, 'tips', 'netTips'] : timeFields;
+}
+
+function mapKnownHeaders(table: CsvTable, headerIndex: HeaderIndex): ColumnMapping {
+  const { headers } = table;
+  const mapping = [...mapRepeatedColumns(omitTotalGroup(table), headerIndex)];
+  const totalFields = listLineTotalFields(mapping);
   const matches = headers.flatMap((header, index) => {
     const match = headerIndex.get(toHeaderKey(header));
     return match ? [{ ...match, index }] : [];
   });
   matches.sort((first, second) => first.priority - second.priority);
   for (const { field, index } of matches) {
-    if (!mapping.includes(field)) mapping[index] = field;
+    if (!mapping.includes(field) && !totalFields.includes(field)) mapping[index] = field;
   }
   return mapping;
 }
@@ -165,7 +201,7 @@ function mapDateParts(table: CsvTable, mapping: ColumnMapping): ColumnMapping {
 
 export function detectColumnMapping(table: CsvTable, headerIndex: HeaderIndex): ColumnMapping {
   const keys = table.headers.map(toHeaderKey);
-  const mapping = [...mapKnownHeaders(table.headers, headerIndex)];
+  const mapping = [...mapKnownHeaders(table, headerIndex)];
   const assignedIndexes = new Set<number>();
   for (const { field, keyPattern, conflictingFields, isValidColumn } of FALLBACK_RULES) {
     if (hasAnyField(mapping, conflictingFields)) continue;

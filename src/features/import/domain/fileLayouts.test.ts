@@ -12,6 +12,21 @@ describe('several shifts on a line', () => {
     ]);
   });
 
+  it.each([
+    ',Lunch,,Dinner,,Total,\nDate,Hours,Tips,Hours,Tips,Hours,Tips\n2026-03-13,4,50,6,140,10,190',
+    'Date,Lunch hours,Lunch tips,Dinner hours,Dinner tips,Hours,Tips\n2026-03-13,4,50,6,140,10,190',
+    'Date,In,Out,Tips,In,Out,Tips,Total hours\n2026-03-13,11:00,15:00,50,17:00,23:00,140,10',
+    'Date,Hours,Card,Hours,Card,Total tips\n2026-03-13,4,50,6,140,190',
+    'Date,Hours,Tips,Hours,Tips,Net tips\n2026-03-13,4,50,6,140,190',
+  ])("leaves out the line's totals in %j", async (text) => {
+    const { plan } = await previewCsv(text);
+
+    expect(plan.newRows).toMatchObject([
+      { workedMinutes: 240, values: { cardTipsCents: 5000 } },
+      { workedMinutes: 360, values: { cardTipsCents: 14_000 } },
+    ]);
+  });
+
   it('reads two months that stand side by side', async () => {
     const values = await listImportedValues('Date,Tips,,Date,Tips\n2026-03-13,50,,2026-04-02,60');
 
@@ -30,6 +45,12 @@ it.each([
   expect(await listImportedValues(text, { firstYear: 2026 })).toMatchObject([
     { date: '2026-03-04' },
   ]);
+});
+
+it('adds regular, overtime and double-time hours when there is no total', async () => {
+  const text = 'Date,Regular hours,Overtime hours,Doubletime hours\n2026-03-13,8,4,1';
+
+  expect(await listImportedValues(text)).toMatchObject([{ time: { workedMinutes: 780 } }]);
 });
 
 it('keeps a paid break, and an unpaid one from the next line', async () => {

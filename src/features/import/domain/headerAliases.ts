@@ -19,12 +19,12 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'horário de entrada, horário de início',
   ],
   end: [
-    'end time, time end, clocked out, clock out, clock out time, time out, out time, out date, shift end, punch out, ended, finish, finish time, stop, out, to',
+    'end time, time end, clocked out, clock out, clock out time, time out, out time, out date, shift end, punch out, ended, finish, finish time, stop time, stop, out, to',
     'hora de salida, hora de fin, final, hasta',
     'heure de fin, départ, heure de départ, sortie',
     'hora de saída, horário de saída, fim, término, hora de término',
   ],
-  endDate: ['clock out date'],
+  endDate: ['clock out date, stop date'],
   // Paid hours go first, because they leave out unpaid breaks.
   hours: [
     'paid hours, total paid hours, net hours, payable hours, total hours excluding unpaid breaks, hours, total hours, hours worked, worked hours, total hours worked, work hours, shift hours, hrs, total hrs, hrs worked, duration, time worked, total time, shift length, number of hours, hour',
@@ -43,6 +43,7 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'heures sup, heures supp',
     'hora extra',
   ],
+  doubleTimeHours: ['double time, double overtime hours, dt hours'],
   minutes: [
     'minutes, total minutes, duration min, duration minutes',
     'minutos, duración min',
@@ -109,10 +110,10 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'total de vendas, venda',
   ],
   notes: [
-    'note, comment, comments, memo',
-    'nota, comentario, comentarios, observaciones',
+    'note, comment, comments, memo, description',
+    'nota, comentario, comentarios, observaciones, descripción',
     'commentaire, commentaires, remarque, remarques',
-    'observação, obs',
+    'observação, obs, descrição',
   ],
   section: ['station', 'zona', 'secteur', 'seção, setor'],
   job: [
@@ -122,10 +123,10 @@ export const HEADER_ALIASES: Partial<Record<ImportField, readonly string[]>> = {
     'emprego, empregador',
   ],
   worker: [
-    'employee name, team member, staff, staff name, worker, server name, user, full name, name',
-    'nombre del empleado, trabajador, nombre',
-    'nom de l’employé, salarié, nom',
-    'nome do funcionário, colaborador, nome',
+    'employee name, team member, team member name, crew member, member, associate, staff, staff name, staff member, worker, worker name, server name, user, user name, full name, name',
+    'nombre del empleado, empleada, trabajador, trabajadora, nombre completo, nombre',
+    'nom de l’employé, salarié, salariée, collaborateur, nom complet, nom',
+    'nome do funcionário, funcionária, colaborador, colaboradora, nome completo, nome',
   ],
   role: ['position, job title', 'rol', 'fonction', 'cargo'],
   miles: ['mileage, total mileage, miles driven'],

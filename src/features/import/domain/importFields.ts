@@ -19,6 +19,7 @@ export const SELECTABLE_FIELDS = [
   'timeRange',
   'regularHours',
   'overtimeHours',
+  'doubleTimeHours',
   'minutes',
   'unpaidBreaks',
   'breakMinutes',
@@ -74,7 +75,12 @@ export const ADDITIVE_FIELDS: readonly ImportField[] = [
   'worker',
 ];
 
-export const HOURS_FIELDS: readonly ImportField[] = ['hours', 'regularHours', 'overtimeHours'];
+export const HOURS_FIELDS: readonly ImportField[] = [
+  'hours',
+  'regularHours',
+  'overtimeHours',
+  'doubleTimeHours',
+];
 
 /** One of these columns gives a shift its length. `end` needs `start`. */
 export const LENGTH_FIELDS: readonly ImportField[] = [

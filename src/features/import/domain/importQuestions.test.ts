@@ -17,6 +17,19 @@ describe('workerName', () => {
     });
   });
 
+  it.each(['Member', 'Mesera', 'Serveuse', 'Funcionária'])(
+    'asks about a %s column',
+    async (header) => {
+      expect((await previewCsv(TEXT.replace('Name', header))).question).toBe('workerName');
+    },
+  );
+
+  it('gives a name on a line of its own to the rows below it', async () => {
+    const text = 'Name,Date,Hours\nSam,,\n,2026-03-13,4\n,2026-03-14,5\nAlex,,\n,2026-03-13,6';
+
+    expect(await listWorkedMinutes(text, { workerName: 'Sam' })).toEqual([240, 300]);
+  });
+
   it.each([
     ['Sam', [240, 300, 420]],
     ['Alex', [360]],

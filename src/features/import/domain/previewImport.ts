@@ -121,7 +121,7 @@ export async function previewImport(
   if (columnQuestion) return { question: columnQuestion, assignments: [] };
 
   const lines = await selectShiftLines(table, mapping, scaleProgress(options, 0, 0.05));
-  const worker = selectWorkerRows(lines.rows, mapping, choices.workerName);
+  const worker = selectWorkerRows(lines.rows, choices.workerName);
   const workerNames = worker.workerNames.length > 1 ? worker.workerNames : undefined;
   // Other people's rows would raise questions that the user's own do not.
   const workerQuestion = findOpenQuestion({ workerNames, assignments: [] }, choices);

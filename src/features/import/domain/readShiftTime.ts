@@ -7,6 +7,7 @@ import { sumBy } from '@/utils/collections';
 
 import type { StatedTime } from './import.types';
 import { catchRowError, ImportRowError } from './importErrors';
+import type { ImportField } from './importFields';
 import {
   parseBreakLengthCell,
   parseHoursAndMinutesCell,
@@ -28,11 +29,15 @@ const MIN_UNAMBIGUOUS_MINUTES = 3 * 60;
 function readHours(row: RowReader): number | undefined {
   const parseHours =
     row.conventions.hoursFraction === 'minutes' ? parseHoursAndMinutesCell : parseHoursCell;
-  const totalMinutes = row.readValue('hours', parseHours, 'invalidHours');
+  const readMinutes = (field: ImportField): number | undefined =>
+    row.readValue(field, parseHours, 'invalidHours');
+  const totalMinutes = readMinutes('hours');
   if (totalMinutes !== undefined) return totalMinutes;
-  const regularMinutes = row.readValue('regularHours', parseHours, 'invalidHours');
+  const regularMinutes = readMinutes('regularHours');
   if (regularMinutes === undefined) return undefined;
-  return regularMinutes + (row.readValue('overtimeHours', parseHours, 'invalidHours') ?? 0);
+  return (
+    regularMinutes + (readMinutes('overtimeHours') ?? 0) + (readMinutes('doubleTimeHours') ?? 0)
+  );
 }
 
 function readStatedMinutes(row: RowReader): number | undefined {

@@ -1,7 +1,8 @@
 import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { joinParts } from '@/utils/text';
 
 import { hasNonZeroDigit, normalizeCell } from './cellText';
-import { getDateIndex } from './columnMapping';
+import { getDateIndex, listColumnIndexes } from './columnMapping';
 import type { ColumnMapping, CsvRow, CsvTable, SkippedRow, SkipReason } from './import.types';
 import { type ImportField, LABEL_FIELDS, TIP_FIELDS } from './importFields';
 import { parseAmountCell, parseHoursCell } from './numberCells';
@@ -25,6 +26,11 @@ const TOTAL_LABEL_PATTERN = new RegExp(
 );
 const SUMMARY_PATTERN =
   /\b((sub)?tota(l|ls|les|is|ux)|sum|suma|somme|soma|average|avg|promedio|moyenne|media)\b/;
+
+export interface ShiftLine extends CsvRow {
+  /** The name on this line, or else the nearest one above it. */
+  workerName: string;
+}
 
 /** Returns whether the tips, or else the hours, of `row` add up two or more rows just above it. */
 function isSumOfPreviousRows(
@@ -56,10 +62,12 @@ export async function selectShiftLines(
   { headers, titleRows, rows: allRows }: CsvTable,
   mapping: ColumnMapping,
   options: BatchOptions,
-): Promise<{ rows: CsvRow[]; skippedRows: SkippedRow[] }> {
+): Promise<{ rows: ShiftLine[]; skippedRows: SkippedRow[] }> {
   const dateIndex = getDateIndex(mapping);
   const lastMappedIndex = mapping.findLastIndex(Boolean);
-  const rows: CsvRow[] = [];
+  const workerIndexes = listColumnIndexes(mapping, 'worker');
+  let workerName = '';
+  const rows: ShiftLine[] = [];
   const skippedRows = titleRows.map(({ lineNumber }): SkippedRow => ({
     lineNumber,
     reason: 'heading',
@@ -100,18 +108,24 @@ export async function selectShiftLines(
     );
   }
 
+  function isHeader({ cells }: CsvRow): boolean {
+    return cells.every((cell, index) => cell === headers[index]);
+  }
+
   function findSkipReason(row: CsvRow): SkipReason | undefined {
-    const { cells } = row;
-    const isHeader = cells.every((cell, index) => cell === headers[index]);
-    if (isHeader || !cells.some(hasNonZeroDigit)) return 'heading';
+    if (isHeader(row) || !row.cells.some(hasNonZeroDigit)) return 'heading';
     if (isTotal(row)) return 'total';
     return isBreakLine(row) ? 'breakLine' : undefined;
   }
 
   function appendRow(row: CsvRow): void {
     const reason = findSkipReason(row);
+    if (reason !== 'total' && !isHeader(row)) {
+      const nameParts = workerIndexes.map((index) => row.cells[index]);
+      workerName = joinParts(nameParts, ' ') || workerName;
+    }
     if (reason) skippedRows.push({ lineNumber: row.lineNumber, reason });
-    else rows.push({ ...row, breakLines: [] });
+    else rows.push({ ...row, breakLines: [], workerName });
     if (reason === 'breakLine') rows.at(-1)?.breakLines?.push(row.cells);
   }
 

@@ -1,44 +1,28 @@
 import { groupBy } from '@/utils/collections';
 import { memoizeByKey } from '@/utils/memoize';
-import { joinParts } from '@/utils/text';
 
 import { normalizeCell } from './cellText';
-import { listColumnIndexes } from './columnMapping';
-import type { ColumnMapping, CsvRow, SkippedRow } from './import.types';
+import type { SkippedRow } from './import.types';
+import type { ShiftLine } from './selectShiftLines';
 
-/**
- * Lists the people in `rows`, and keeps the rows of `workerName`, or every row when it is not one of
- * them. A row with no name belongs to the person above it.
- */
+/** Lists the people in `rows`, and keeps the rows of `chosenName`, or all when it is not one of them. */
 export function selectWorkerRows(
-  rows: CsvRow[],
-  mapping: ColumnMapping,
-  workerName: string | null | undefined,
-): { workerNames: string[]; rows: CsvRow[]; skippedRows: SkippedRow[] } {
-  const columnIndexes = listColumnIndexes(mapping, 'worker');
+  rows: ShiftLine[],
+  chosenName: string | null | undefined,
+): { workerNames: string[]; rows: ShiftLine[]; skippedRows: SkippedRow[] } {
   const toKey = memoizeByKey(normalizeCell);
-  let name = '';
-  const namedRows = rows.map((row) => {
-    name =
-      joinParts(
-        columnIndexes.map((index) => row.cells[index]),
-        ' ',
-      ) || name;
-    return { row, name, key: toKey(name) };
-  });
-  const rowsByKey = groupBy(namedRows, ({ key }) => key);
+  const rowsByKey = groupBy(rows, ({ workerName }) => toKey(workerName));
   const workerNames = [...rowsByKey.keys()]
     .sort()
-    .flatMap((key) => rowsByKey.get(key)?.[0]?.name || []);
-  if (!workerName || !workerNames.includes(workerName))
+    .flatMap((key) => rowsByKey.get(key)?.[0]?.workerName || []);
+  if (!chosenName || !workerNames.includes(chosenName)) {
     return { workerNames, rows, skippedRows: [] };
-
-  const ownKey = toKey(workerName);
+  }
   return {
     workerNames,
-    rows: namedRows.filter(({ key }) => key === ownKey).map(({ row }) => row),
-    skippedRows: namedRows
-      .filter(({ key }) => key !== ownKey)
-      .map(({ row }) => ({ lineNumber: row.lineNumber, reason: 'otherWorker' })),
+    rows: rowsByKey.get(toKey(chosenName)) ?? [],
+    skippedRows: rows
+      .filter(({ workerName }) => toKey(workerName) !== toKey(chosenName))
+      .map(({ lineNumber }) => ({ lineNumber, reason: 'otherWorker' })),
   };
 }
