@@ -49,6 +49,7 @@ describe('pairing', () => {
   describe.each([
     'Date,Hours,Tips\n2026-03-13,5,50',
     'Date,In,Out,Tips\n2026-03-13,10:00,15:00,50',
+    'Date,In,Out,Break,Tips\n2026-03-13,10:00,15:30,30,50',
   ])('an import of %j', (text) => {
     it.each([
       [
@@ -93,6 +94,35 @@ describe('pairing', () => {
     const { conflicts } = await compareCsv(text, [buildShift({ breaks: [LUNCH_BREAK] })]);
 
     expect(conflicts).toMatchObject([{ otherRows: [{ lineNumber: 3 }], differenceMinutes: -10 }]);
+  });
+
+  it.each([
+    'Date,In,Out\n2026-03-13,11:00,15:00\n2026-03-13,15:30,21:20',
+    'Date,Hours\n2026-03-13,4\n2026-03-13,6',
+    'Date,Tips\n2026-03-13,50\n2026-03-13,140',
+  ])('compares a day of 10 hours and 190.00 with both of its parts in %j', async (text) => {
+    const shifts = [buildHoursShift('2026-03-13', { hours: 10, cardTipsCents: 19_000 })];
+
+    expect(await compareCsv(text, shifts)).toMatchObject({
+      newRows: [],
+      conflicts: [{ actions: ['keep', 'replace'], differenceCents: 0 }],
+    });
+  });
+
+  it("compares a row of 10 hours with both of the day's shifts of 4 and 6", async () => {
+    const shifts = [4, 6].map((hours) => buildHoursShift('2026-03-13', { hours }));
+
+    const { conflicts } = await compareCsv('Date,Hours\n2026-03-13,10', shifts);
+
+    expect(conflicts).toMatchObject([{ actions: ['keep'], differenceMinutes: 0 }]);
+  });
+
+  it('leaves out a repeated row whose times go in the notes', async () => {
+    const text = `Date,In,Out,Break${'\n2026-03-13,16:00,22:00,30'.repeat(2)}`;
+
+    const { unreadableRows } = await compareCsv(text, []);
+
+    expect(unreadableRows).toEqual([{ lineNumber: 3, reason: 'overlap' }]);
   });
 
   it('compares one row with both shifts that it covers', async () => {

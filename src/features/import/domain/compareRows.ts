@@ -34,6 +34,7 @@ export interface RowComparison {
 function listActions({
   row: { punchedTime },
   shift: { time },
+  otherRows,
   otherShifts,
 }: Pair): ConflictAction[] {
   if (otherShifts.length > 0) return ['keep'];
@@ -41,7 +42,7 @@ function listActions({
     punchedTime &&
     time.kind === 'clock' &&
     (areIntervalsOverlapping(punchedTime, time) || haveSamePunches(punchedTime, time));
-  return isOverlap ? ['keep', 'replace'] : [...CONFLICT_ACTIONS];
+  return isOverlap || otherRows.length > 0 ? ['keep', 'replace'] : [...CONFLICT_ACTIONS];
 }
 
 /** Compares clock times before the job's rounding, which would hide shaved minutes. */

@@ -1,11 +1,12 @@
+import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { getOriginalValue, hasOriginalValues } from '@/features/shifts/domain/editHistory';
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
-import type { Shift, TimeInterval } from '@/features/shifts/domain/shift.types';
+import type { Shift, ShiftValues, TimeInterval } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftOverlap';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
-import { groupBy } from '@/utils/collections';
+import { groupBy, sumBy } from '@/utils/collections';
 import { yieldToEventLoop } from '@/utils/scheduling';
 
 import type { ShiftRow } from './import.types';
@@ -15,13 +16,15 @@ import { haveSamePunches } from './mergeTime';
 const PUNCH_HISTORY_FIELDS = ['start', 'end'] as const;
 const AMOUNT_HISTORY_FIELDS = ['workedMinutes', 'cashTipsCents', 'cardTipsCents'] as const;
 const NEARBY_DAY_OFFSETS = [-1, 0, 1];
+/** A day's total can differ from the sum of its parts by a break or by shaved minutes. */
+const MAX_TOTAL_DIFFERENCE_MINUTES = 60;
 
 export interface Pair {
   row: ShiftRow;
   shift: Shift;
-  /** Further rows that overlap `shift`, as when a time clock starts a row after each break. */
+  /** Further rows that `shift` covers, as when a time clock starts a row after each break. */
   otherRows: ShiftRow[];
-  /** Further stored shifts that `row` overlaps. */
+  /** Further stored shifts that `row` covers. */
   otherShifts: Shift[];
 }
 
@@ -44,6 +47,26 @@ function isOverlapping({ punchedTime }: ShiftRow, interval: TimeInterval | undef
   return Boolean(punchedTime && interval && areIntervalsOverlapping(punchedTime, interval));
 }
 
+function lacksClockTimes({ punchedTime }: ShiftRow, { time }: Shift): boolean {
+  return !punchedTime || time.kind !== 'clock';
+}
+
+/** Returns whether `total` has the hours, or else the tips, of `part` and `otherParts` together. */
+function isTotalOf(
+  job: Job,
+  total: ShiftValues,
+  part: ShiftValues,
+  otherParts: readonly ShiftValues[],
+): boolean {
+  if (otherParts.length === 0) return false;
+  const hasHours = [total, part, ...otherParts].every(({ time }) => time.kind !== 'unknown');
+  const getAmount = (shift: ShiftValues): number =>
+    hasHours ? getWorkedMinutes(job, shift) : calculateNetTipsCents(shift);
+  const remainder = getAmount(total) - getAmount(part);
+  const difference = Math.abs(remainder - sumBy(otherParts, getAmount));
+  return difference < remainder && difference <= (hasHours ? MAX_TOTAL_DIFFERENCE_MINUTES : 0);
+}
+
 /** Pairs each row with at most one stored shift. A row is new when none is left for it. */
 export async function pairRows(
   rows: readonly ShiftRow[],
@@ -55,6 +78,7 @@ export async function pairRows(
     storedShifts.filter(({ history }) => history[0]),
     (shift) => toDayKey(getOriginalValue(shift, 'jobId'), getOriginalValue(shift, 'date')),
   );
+  const rowsByDay = groupBy(rows, ({ values }) => toDayKey(values.jobId, values.date));
   const pairsByShift = new Map<Shift, Pair>();
   const pairedRows = new Set<ShiftRow>();
   const isUnpaired = (shift: Shift): boolean => !pairsByShift.has(shift);
@@ -78,9 +102,9 @@ export async function pairRows(
     const equalShifts = listDayShifts(row).filter(
       ({ time }) => time.kind === 'clock' && haveSamePunches(time, punchedTime),
     );
-    const editedShifts = listDayShifts(row, shiftsByOriginalDay).filter(
-      (shift) =>
-        values.time.kind === 'clock' && hasOriginalValues(shift, values, PUNCH_HISTORY_FIELDS),
+    const fields = values.time.kind === 'clock' ? PUNCH_HISTORY_FIELDS : AMOUNT_HISTORY_FIELDS;
+    const editedShifts = listDayShifts(row, shiftsByOriginalDay).filter((shift) =>
+      hasOriginalValues(shift, values, fields),
     );
     return [equalShifts, editedShifts, listOverlappingShifts(row)].flatMap((shifts, rank) =>
       shifts.map((shift) => {
@@ -93,7 +117,7 @@ export async function pairRows(
   /** Lists the day's unpaired shifts, except those whose clock times the row's own rule out. */
   function listUntimedMatches(row: ShiftRow, index = shiftsByDay): Shift[] {
     return listDayShifts(row, index).filter(
-      (shift) => isUnpaired(shift) && (!row.punchedTime || shift.time.kind !== 'clock'),
+      (shift) => isUnpaired(shift) && lacksClockTimes(row, shift),
     );
   }
 
@@ -144,9 +168,32 @@ export async function pairRows(
     pairedRows.add(row);
   }
 
-  function addOverlappingShifts(pair: Pair): void {
-    pair.otherShifts = listOverlappingShifts(pair.row).filter(isUnpaired);
+  function addOtherShifts(pair: Pair, shifts: readonly Shift[]): void {
+    pair.otherShifts = shifts.filter(isUnpaired);
     for (const shift of pair.otherShifts) pairsByShift.set(shift, pair);
+  }
+
+  /** Without clock times, only a sum shows that one side has in parts what the other has whole. */
+  function addDayParts(pair: Pair): void {
+    const { row, shift } = pair;
+    if (pair.otherRows.length > 0 || pair.otherShifts.length > 0) return;
+    const otherRows = (rowsByDay.get(toDayKey(shift.jobId, shift.date)) ?? []).filter(
+      (other) => !pairedRows.has(other) && lacksClockTimes(other, shift),
+    );
+    const otherShifts = listUntimedMatches(row);
+    if (
+      isTotalOf(
+        row.job,
+        shift,
+        row.values,
+        otherRows.map(({ values }) => values),
+      )
+    ) {
+      pair.otherRows = otherRows;
+      for (const other of otherRows) pairedRows.add(other);
+    } else if (isTotalOf(row.job, row.values, shift, otherShifts)) {
+      addOtherShifts(pair, otherShifts);
+    }
   }
 
   async function runPass<Item, Result>(
@@ -166,9 +213,12 @@ export async function pairRows(
 
   await pairByCost(listClockCandidates);
   await runPass(listUnpairedRows(), addToOverlappingPair);
-  await runPass([...pairsByShift.values()], addOverlappingShifts);
+  await runPass([...pairsByShift.values()], (pair) =>
+    addOtherShifts(pair, listOverlappingShifts(pair.row)),
+  );
   await runPass(listUnpairedRows(), pairWithEqualShift);
   await pairByCost(listUntimedCandidates);
+  await runPass([...pairsByShift.values()], addDayParts);
 
   const pairs = [...new Set(pairsByShift.values())];
   pairs.sort((first, second) => first.row.lineNumber - second.row.lineNumber);

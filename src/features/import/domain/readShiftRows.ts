@@ -33,6 +33,8 @@ import { createRowReader, indexColumns, type RowReader } from './rowReader';
 const PAID_BREAK_FIELDS: readonly ImportField[] = ['paidBreaks', 'breakName'];
 const UNPAID_BREAK_FIELDS: readonly ImportField[] = ['unpaidBreaks', 'breakMinutes', 'breakStart'];
 
+type RowResult = Omit<ShiftRow, 'lineNumber'>;
+
 interface RowContext {
   mapping: ColumnMapping;
   conventions: FileConventions;
@@ -96,7 +98,7 @@ function readDetails(row: RowReader, job: Job): Partial<ShiftValues> {
   };
 }
 
-function readShift(row: RowReader, context: RowContext): Omit<ShiftRow, 'lineNumber'> | SkipReason {
+function readShift(row: RowReader, context: RowContext): RowResult | SkipReason {
   const { conventions, roles, today } = context;
   const job = context.findJob(row.getText('job'));
   if (!job) return 'otherJob';
@@ -182,6 +184,16 @@ export async function readShiftRows(
   const shiftRows: ShiftRow[] = [];
   const unreadableRows: UnreadableRow[] = [];
   const skippedRows: SkippedRow[] = [];
+  const hoursOnlyKeys = new Set<string>();
+
+  /** A row that is saved without its clock times escapes the overlap check of stored shifts. */
+  function isRepeatedRow({ job, values, punchedTime, statedMinutes }: RowResult): boolean {
+    if (!punchedTime || values.time.kind === 'clock') return false;
+    const key = [job.id, punchedTime.startMs, punchedTime.endMs, statedMinutes].join();
+    const isRepeated = hoursOnlyKeys.has(key);
+    hoursOnlyKeys.add(key);
+    return isRepeated;
+  }
 
   function appendRow(csvRow: CsvRow): void {
     const { lineNumber, cells } = csvRow;
@@ -194,6 +206,8 @@ export async function readShiftRows(
       unreadableRows.push({ lineNumber, reason: result.reason, cell: result.cell });
     } else if (typeof result === 'string') {
       skippedRows.push({ lineNumber, reason: result });
+    } else if (isRepeatedRow(result)) {
+      unreadableRows.push({ lineNumber, reason: 'overlap' });
     } else {
       shiftRows.push({ ...result, lineNumber });
     }
