@@ -11,11 +11,16 @@ import { RADII } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 interface AddPhotoRowProps {
+  detail: string;
   onOpenCamera: () => void;
   onOpenLibrary: () => void;
 }
 
-export function AddPhotoRow({ onOpenCamera, onOpenLibrary }: AddPhotoRowProps): ReactElement {
+export function AddPhotoRow({
+  detail,
+  onOpenCamera,
+  onOpenLibrary,
+}: AddPhotoRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isAllowed, runWithAccess } = useFeatureAccess('photos');
@@ -25,7 +30,7 @@ export function AddPhotoRow({ onOpenCamera, onOpenLibrary }: AddPhotoRowProps): 
         <ListRow
           icon="camera-outline"
           title={t('photos.add')}
-          detail={t('photos.addDetail')}
+          detail={detail}
           trailing={false}
           isLocked={!isAllowed}
           onPress={() => runWithAccess(onOpenCamera)}

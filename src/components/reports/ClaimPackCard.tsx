@@ -3,9 +3,11 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobFilter } from '@/components/jobs/JobFilter';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
+import { useModalState } from '@/components/ui/useModalState';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { Records } from '@/database/database.types';
 import { useJob } from '@/features/jobs/application/useJobs';
@@ -24,6 +26,7 @@ import { useToday } from '@/services/useClockValue';
 import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
 
+import { ClaimDetailsModal } from './ClaimDetailsModal';
 import { RangePicker } from './RangePicker';
 import { RangeSummary } from './RangeSummary';
 import { ReportCard, type ShareProps } from './ReportCard';
@@ -39,6 +42,8 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
   const { formatMoney } = useFormatter();
   const today = useToday();
   const jobs = useRecords((records) => records.jobs);
+  const hasWorkerName = useRecords(({ settings }) => Boolean(settings.workerName));
+  const detailsModal = useModalState();
   const [jobId, setJobId] = useState(initialJob.id);
   const job = useJob(jobId) ?? initialJob;
 
@@ -59,6 +64,11 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
   );
   if (!claim) return <LoadingState />;
 
+  function sharePack(): void {
+    detailsModal.close();
+    onShare((context) => createClaimPack(context, job.id, rangeChoice.range));
+  }
+
   function openPay(): void {
     const params = { jobId: job.id, date: rangeChoice.range.start };
     navigation.navigate('Tabs', { screen: 'Pay', params }, { pop: true });
@@ -69,7 +79,10 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
       <RangePicker choice={rangeChoice}>
         {jobs.length > 1 && <JobFilter groupOptions={[]} value={job.id} onChange={setJobId} />}
       </RangePicker>
-      <ReportContent range={claim.range} isEmpty={claim.shifts.length === 0}>
+      <ReportContent
+        range={claim.range}
+        isEmpty={claim.shifts.length + claim.comparedPeriods.length === 0}
+      >
         <RangeSummary range={claim.range} shiftCount={claim.shifts.length} />
         {claim.comparedPeriods.length > 0 ? (
           <ValueRow
@@ -85,9 +98,15 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
         )}
         <Button
           label={t('reports.claim.share')}
-          onPress={() => onShare((context) => createClaimPack(context, claim))}
+          onPress={hasWorkerName && job.employerAddress ? sharePack : detailsModal.open}
         />
       </ReportContent>
+      <AppText variant="detail" color="textMuted">
+        {t('reports.claim.timeLimit')}
+      </AppText>
+      {detailsModal.isOpen && (
+        <ClaimDetailsModal job={job} onContinue={sharePack} onClose={detailsModal.close} />
+      )}
     </ReportCard>
   );
 }

@@ -8,11 +8,9 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { useSave } from '@/core/useSave';
 import { zodResolver } from '@/core/zodResolver';
+import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '@/features/reports/application/partyDetails';
 import { updateSettings } from '@/features/settings/application/updateSettings';
 import { useServices } from '@/services/ServicesContext';
-
-const MAX_NAME_LENGTH = 80;
-const MAX_ADDRESS_LENGTH = 200;
 
 const detailsSchema = z.object({ workerName: z.string().trim(), workerAddress: z.string().trim() });
 

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormMoneyField, FormTextField } from '@/components/forms/FormFields';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { PhotoField } from '@/components/photos/PhotoField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
@@ -13,6 +14,7 @@ import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { zodResolver } from '@/core/zodResolver';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { usePhotoList } from '@/features/photos/application/usePhotoList';
 import { saveStub } from '@/features/stubs/application/stubActions';
 import { createStubFormSchema, toStubFormValues } from '@/features/stubs/application/stubForm';
 import type { Paycheck } from '@/features/stubs/domain/paycheck.types';
@@ -46,10 +48,19 @@ export function StubFormModal({
     resolver: zodResolver(createStubFormSchema(period, stub)),
     defaultValues: toStubFormValues(stub, formatter),
   });
+  const [initialPhotos] = useState(stub?.photos ?? []);
+  const [photos, setPhotos] = useState(initialPhotos);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
+  // The next launch deletes the file of a photo that is removed or never saved.
+  const photoList = usePhotoList({
+    photos,
+    updatePhotos: setPhotos,
+    onBusyChange: setIsAddingPhotos,
+  });
   const fieldProps = { control, job, paycheck, stub };
 
   const submitForm = handleSubmit(async (amounts) => {
-    if (!(await runSave(() => saveStub(services, job.id, period, amounts)))) return;
+    if (!(await runSave(() => saveStub(services, job.id, period, { ...amounts, photos })))) return;
     services.playSuccessHaptic();
     showToast('success', t('stubs.saved'));
     onClose();
@@ -58,13 +69,18 @@ export function StubFormModal({
   return (
     <FormSheet
       title={t(stub ? 'stubs.edit' : 'stubs.compare')}
-      hasChanges={formState.isDirty}
+      hasChanges={formState.isDirty || isAddingPhotos || photos !== initialPhotos}
       error={saveError}
       onClose={onClose}
       footer={
         <>
           <RemainingWagesRow {...fieldProps} />
-          <Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />
+          <Button
+            label={t('common.save')}
+            isLoading={isSaving}
+            disabled={isAddingPhotos}
+            onPress={submitForm}
+          />
         </>
       }
     >
@@ -104,6 +120,11 @@ export function StubFormModal({
         currency={job.currency}
         label={t('stubs.form.net')}
         hint={t('stubs.form.netHint')}
+      />
+      <PhotoField
+        photoList={photoList}
+        detail={t('photos.addStubDetail')}
+        isBusy={isAddingPhotos}
       />
       {stub && <RemoveStubButton stubId={stub.id} />}
     </FormSheet>

@@ -1,6 +1,12 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { PayItem } from '@/features/payItems/domain/payItem.types';
-import { type CalendarMonth, type DateRange, listMonths } from '@/utils/calendarDate';
+import {
+  type CalendarMonth,
+  type DateRange,
+  isDateInRange,
+  listMonths,
+  toEpochDay,
+} from '@/utils/calendarDate';
 import { memoizeByIdentity } from '@/utils/memoize';
 
 function getCoveredRange(item: PayItem): DateRange {
@@ -29,4 +35,15 @@ export function listOverlappingPayItems(
     (item) =>
       item.jobId === job.id && item.date >= range.start && getCoveredRange(item).start <= range.end,
   );
+}
+
+/** Lists the pay items of `job` that are dated in `range`, oldest first. */
+export function listDatedPayItems(
+  job: Job,
+  payItems: readonly PayItem[],
+  range: DateRange,
+): PayItem[] {
+  return listOverlappingPayItems(job, payItems, range)
+    .filter(({ date }) => isDateInRange(date, range))
+    .sort((first, second) => toEpochDay(first.date) - toEpochDay(second.date));
 }

@@ -1,6 +1,8 @@
+import { buildJob } from '@test/builders/jobs';
+
 import { listClaimPeriods } from './claimPeriods';
 
-const WEEKLY = { payPeriod: 'weekly', periodAnchor: '2027-03-07' };
+const WEEKLY = buildJob({ payPeriod: 'weekly', periodAnchor: '2027-03-07' });
 
 describe('listClaimPeriods', () => {
   it('widens the range to whole pay periods', () => {

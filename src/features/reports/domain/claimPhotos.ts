@@ -1,29 +1,31 @@
 import type { Photo, Shift } from '@/features/shifts/domain/shift.types';
+import type { Stub } from '@/features/stubs/domain/stub.types';
 
 const MAX_PHOTO_BYTES_PER_ZIP = 100_000_000;
 
 export interface ClaimPhoto {
   photo: Photo;
-  shift: Shift;
+  owner: Shift | Stub;
   fileName: string;
   /** The zip that holds the photo, from 1. Undefined when the photo's file is missing. */
   zipNumber: number | undefined;
 }
 
-/** Names the photos of `shifts` and assigns them to zips. `getSizeBytes` is null for a missing file. */
+/** Names the photos of `owners` and assigns them to zips. `getSizeBytes` is null for a missing file. */
 export function listClaimPhotos(
-  shifts: readonly Shift[],
+  owners: readonly (Shift | Stub)[],
   getSizeBytes: (photo: Photo) => number | null,
 ): ClaimPhoto[] {
   const claimPhotos: ClaimPhoto[] = [];
   let zipNumber = 1;
   let zipSizeBytes = 0;
-  for (const shift of shifts) {
-    for (const photo of shift.photos) {
-      const fileName = `${shift.date}-${String(claimPhotos.length + 1).padStart(4, '0')}.jpg`;
+  for (const owner of owners) {
+    const prefix = 'date' in owner ? owner.date : `stub-${owner.periodEnd}`;
+    for (const photo of owner.photos) {
+      const fileName = `${prefix}-${String(claimPhotos.length + 1).padStart(4, '0')}.jpg`;
       const sizeBytes = getSizeBytes(photo);
       if (sizeBytes === null) {
-        claimPhotos.push({ photo, shift, fileName, zipNumber: undefined });
+        claimPhotos.push({ photo, owner, fileName, zipNumber: undefined });
         continue;
       }
       if (zipSizeBytes + sizeBytes > MAX_PHOTO_BYTES_PER_ZIP) {
@@ -31,7 +33,7 @@ export function listClaimPhotos(
         zipSizeBytes = 0;
       }
       zipSizeBytes += sizeBytes;
-      claimPhotos.push({ photo, shift, fileName, zipNumber });
+      claimPhotos.push({ photo, owner, fileName, zipNumber });
     }
   }
   return claimPhotos;

@@ -16,7 +16,10 @@ interface AppliedRate {
 /** Lists each combination of role, rate and minimum wage among `shifts`, which are oldest first. */
 export function listAppliedRates(job: Job, shifts: readonly Shift[]): AppliedRate[] {
   const appliedRates = new Map<string, AppliedRate>();
-  for (const { roleId, date } of shifts) {
+  const workedRoles = shifts.flatMap((shift) =>
+    [shift, ...shift.roleChanges].map(({ roleId }) => ({ roleId, date: shift.date })),
+  );
+  for (const { roleId, date } of workedRoles) {
     const rate = getRate(job, roleId, date);
     const minimum = getMinimum(job, date, roleId);
     const terms = {
@@ -24,7 +27,12 @@ export function listAppliedRates(job: Job, shifts: readonly Shift[]): AppliedRat
       paidRateCents: getPaidRateCents(rate),
       minimum: minimum.minWageCents > 0 ? minimum : undefined,
     };
-    const key = JSON.stringify(terms);
+    const key = [
+      terms.role,
+      terms.paidRateCents,
+      minimum.minWageCents,
+      minimum.minPaidRateCents,
+    ].join();
     const start = appliedRates.get(key)?.range.start ?? date;
     appliedRates.set(key, { ...terms, range: { start, end: date } });
   }

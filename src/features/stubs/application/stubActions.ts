@@ -7,12 +7,12 @@ import type { Stub } from '../domain/stub.types';
 import { findPeriodStub } from '../domain/stubPeriods';
 import type { StubFormOutput } from './stubForm';
 
-/** Stores the stub of one pay period. An earlier one keeps its id, photos and answers. */
+/** Stores the stub of one pay period. An earlier one keeps its id and answers. */
 export function saveStub(
   { database, clock, createId }: Pick<Services, 'database' | 'clock' | 'createId'>,
   jobId: string,
   period: DateRange,
-  amounts: StubFormOutput,
+  values: StubFormOutput & Pick<Stub, 'photos'>,
 ): Promise<void> {
   return database.commit(({ stubs }) => {
     const previousStub = findPeriodStub(stubs, jobId, period);
@@ -21,10 +21,9 @@ export function saveStub(
       jobId,
       periodStart: period.start,
       periodEnd: period.end,
-      photos: [],
       createdAtMs: clock.getNowMs(),
       ...previousStub,
-      ...amounts,
+      ...values,
     };
     return { stubs: [...stubs.filter((stub) => stub !== previousStub), savedStub] };
   });

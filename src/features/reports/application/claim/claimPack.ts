@@ -1,24 +1,38 @@
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import type { Photo } from '@/features/shifts/domain/shift.types';
+import { getStubComparison } from '@/features/stubs/application/stubComparisons';
+import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
 import { scaleProgress } from '@/utils/batches';
+import type { DateRange } from '@/utils/calendarDate';
 
 import { type ClaimPhoto, countZips, listClaimPhotos } from '../../domain/claimPhotos';
 import { getEmployerName } from '../../domain/employers';
 import { createFileName } from '../../domain/fileName';
-import { html } from '../../domain/html';
+import { mapInTasks } from '../mapInTasks';
 import { printDocument } from '../pdf/printDocument';
 import type { ReportContext, ReportFile } from '../report.types';
-import { listPeriodPay } from './claimPay';
-import type { Claim } from './claimQueries';
-import { renderCoverPage } from './coverPage';
-import { renderDailyLog, renderEditHistory, renderPhotoIndex } from './evidenceTables';
-import { renderPeriodTable, renderWeekTable } from './payTables';
-import { renderRules } from './rulesSection';
+import { renderClaim } from './claimDocument';
+import { type Claim, getClaim, listCountedPeriods } from './claimQueries';
 import { writeZip } from './writeZip';
 
 function listFileNameParts({ t }: ReportContext, { job, range }: Claim): string[] {
   return [t('reports.claim.title'), getEmployerName(job), range.start, range.end];
+}
+
+/** Compares the stubs in short tasks first, because saving the job empties their cache. */
+async function calculateClaim(
+  context: ReportContext,
+  jobId: string,
+  range: DateRange,
+): Promise<Claim> {
+  const { records } = context;
+  const job = records.jobs.find(({ id }) => id === jobId);
+  if (!job) throw new Error(`records.jobs has no job with jobId ${jobId}`);
+  await mapInTasks(context, listJobStubs(records.stubs, jobId), (stub) =>
+    getStubComparison(job, records, stub),
+  );
+  return getClaim(job, records.shiftsByMonth, listCountedPeriods(job, records), range);
 }
 
 async function printClaim(
@@ -27,38 +41,30 @@ async function printClaim(
   photos: readonly ClaimPhoto[],
 ): Promise<ReportFile> {
   const { t } = context;
-  const periods = await listPeriodPay(context, claim);
-  const contents = [
-    ['periods', renderPeriodTable(context, claim, periods)],
-    ['weeks', renderWeekTable(context, claim, periods)],
-    ['dailyLog', renderDailyLog(context, claim)],
-    ['edits', renderEditHistory(context, claim)],
-    ['photos', renderPhotoIndex(context, photos)],
-    ['rules', renderRules(context, claim)],
-  ] as const;
-  const sections = contents.map(([name, content], index) => ({
-    title: `${index + 1}. ${t(`pdf.claim.sections.${name}`)}`,
-    content,
-  }));
-  const titles = sections.map((section) => section.title);
+  const { job } = claim;
   return printDocument(context, {
     fileName: createFileName(listFileNameParts(context, claim), 'pdf'),
     title: t('pdf.claim.title'),
     subtitle: t('pdf.claim.subtitle'),
-    jobs: [claim.job],
+    jobs: [job],
     range: claim.range,
-    body: html`${renderCoverPage(context, claim, periods, titles)}
-      <div class="new-page">
-        ${sections.map(({ title, content }) => [html`<h2>${title}</h2>`, content])}
-      </div>`,
+    body: await renderClaim({ ...context, job, currency: job.currency }, claim, photos),
   });
 }
 
 /** Creates one zip with the PDF and the photos, or several numbered zips with the PDF in the first. */
-export async function createClaimPack(context: ReportContext, claim: Claim): Promise<ReportFile[]> {
+export async function createClaimPack(
+  context: ReportContext,
+  jobId: string,
+  range: DateRange,
+): Promise<ReportFile[]> {
   const { t, files, records } = context;
+  const claim = await calculateClaim(scaleProgress(context, 0, 0), jobId, range);
   const getUri = ({ id }: Photo): string => getPhotoUri(files, records.generation.current, id);
-  const photos = listClaimPhotos(claim.shifts, (photo) => files.getSizeBytes(getUri(photo)));
+  const stubs = claim.comparedPeriods.map(({ stub }) => stub);
+  const photos = listClaimPhotos([...stubs, ...claim.shifts], (photo) =>
+    files.getSizeBytes(getUri(photo)),
+  );
   const zipCount = countZips(photos);
 
   /** Stage 0 is the PDF, and each zip is one more stage of the progress bar. */

@@ -1,9 +1,12 @@
 import { describeSetting, getSettingLabel } from '@/features/jobForm/application/settingText';
 import { SETTING_NAMES } from '@/features/jobForm/domain/settings';
+import { listHolidays } from '@/features/jobs/domain/holidays';
 import { getTerms, listDatedTerms, listTerms } from '@/features/jobs/domain/terms';
 import type { Terms } from '@/features/jobs/domain/terms.types';
+import { getRegionName } from '@/features/regions/application/regionText';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
-import { addDays, type CalendarDate, isDateInRange } from '@/utils/calendarDate';
+import type { Holiday } from '@/features/regions/domain/publicHolidays';
+import { addDays, isDateInRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { listAppliedRates } from '../../domain/claimRates';
@@ -51,15 +54,17 @@ function listSettingTerms({ t, formatter }: ReportContext, { job, range }: Claim
 }
 
 function listHolidayTerms({ t, formatter }: ReportContext, { job, range }: Claim): Term[] {
-  const formatDates = (dates: readonly CalendarDate[]): string =>
+  const formatDates = (kind: Holiday['kind']): string =>
     joinParts(
-      dates
-        .filter((date) => isDateInRange(date, range))
+      listHolidays(job)
+        .filter((holiday) => holiday.kind === kind && isDateInRange(holiday.date, range))
+        .map(({ date }) => date)
+        .sort()
         .map((date) => formatter.formatDate(date, 'monthDayYear')),
     );
   return [
-    [t('pay.reasons.holiday'), formatDates(job.holidays)],
-    [t('pay.reasons.specialHoliday'), formatDates(job.specialHolidays)],
+    [t('pay.reasons.holiday'), formatDates('regular')],
+    [t('pay.reasons.specialHoliday'), formatDates('special')],
   ];
 }
 
@@ -71,8 +76,8 @@ function renderTermTable(context: ReportContext, claim: Claim): Html {
     ...listSettingTerms(context, claim),
     ...listHolidayTerms(context, claim),
     ...jobTerms.options.map((option): Term => [
+      t('pdf.terms.statement'),
       t(`jobs.options.${option}.title`),
-      t('history.yes'),
     ]),
   ].flatMap(([label, value]) => (value ? { label, value } : []));
   return renderTable(terms, [
@@ -96,7 +101,7 @@ function renderRateTable({ t, formatter }: ReportContext, { job, shifts }: Claim
       formatCell: ({ role }) => role ?? t('common.mainRole'),
     },
     {
-      header: t('pdf.terms.paidRate'),
+      header: t('pdf.terms.agreedRate'),
       kind: 'number',
       formatCell: ({ paidRateCents }) => formatRate(paidRateCents),
     },
@@ -115,12 +120,9 @@ function renderRateTable({ t, formatter }: ReportContext, { job, shifts }: Claim
 }
 
 export function renderRules(context: ReportContext, claim: Claim): Html {
-  const { name, rule, source, notCounted } = describeRuleSet(
-    getTerms(claim.job, claim.range.end),
-    claim.range.end,
-    context,
-  );
-  return html`<p><b>${name}.</b> ${joinParts([rule, source], ' ')}</p>
+  const terms = getTerms(claim.job, claim.range.end);
+  const { rule, source, notCounted } = describeRuleSet(terms, claim.range.end, context);
+  return html`<p><b>${getRegionName(terms, context.t)}.</b> ${joinParts([rule, source], ' ')}</p>
     ${renderRateTable(context, claim)} ${renderTermTable(context, claim)}
     <p class="note">${notCounted}</p>`;
 }

@@ -43,7 +43,18 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       margin: 14pt 0 2pt;
       break-after: avoid;
     }
-    h3::first-letter {
+    h3.period {
+      font-size: 11.5pt;
+      margin-top: 20pt;
+      border-bottom: 1.5pt solid #ef7725;
+    }
+    h4 {
+      font-size: 9.5pt;
+      margin: 10pt 0 0;
+      break-after: avoid;
+    }
+    h3::first-letter,
+    th::first-letter {
       text-transform: uppercase;
     }
     p {
@@ -64,7 +75,7 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       width: 100%;
       border-collapse: collapse;
       font-size: 8.5pt;
-      margin-bottom: 6pt;
+      margin-bottom: 8pt;
     }
     tbody,
     tr,
@@ -112,6 +123,10 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       padding: 0 4pt 3pt 14pt;
       color: #555;
     }
+    .muted {
+      color: #555;
+      font-style: italic;
+    }
     .total {
       font-weight: bold;
       border: none;
@@ -146,6 +161,16 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
     .highlight strong {
       display: block;
       font-size: 24pt;
+    }
+    .totals {
+      display: flex;
+      justify-content: space-between;
+      gap: 14pt;
+    }
+    .totals b {
+      display: block;
+      font-size: 15pt;
+      line-height: 34pt;
     }
     .large table {
       font-size: 11pt;

@@ -1,7 +1,7 @@
 import { type Html, html } from '../../domain/html';
 
 /** A field with no value is left blank, to fill in by hand. */
-type Field = readonly [label: string, value?: string];
+export type Field = readonly [label: string, value?: string];
 
 /** Renders one row of labelled boxes. */
 export function renderFields(...fields: Field[]): Html {

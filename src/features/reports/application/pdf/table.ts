@@ -1,3 +1,4 @@
+import type { MoneyTextContext } from '@/i18n/locale';
 import { sumBy } from '@/utils/collections';
 
 import { type Html, html } from '../../domain/html';
@@ -15,10 +16,9 @@ export interface Column<Row> {
 interface TableOptions<Row> {
   /** Adds a last row with this label and each column's total. */
   totalLabel?: string;
-  /** The rows that the totals cover. The default is every row. */
-  totalRows?: readonly Row[];
   /** Returns text to print under a row, across all columns. */
   formatDetail?: (row: Row) => string;
+  isMuted?: (row: Row) => boolean;
 }
 
 /** A row whose value is undefined has an empty cell and adds nothing to the total. */
@@ -38,11 +38,19 @@ export function createSumColumn<Row>(
   };
 }
 
+export function createMoneyColumn<Row>(
+  { formatter, currency }: Pick<MoneyTextContext, 'formatter' | 'currency'>,
+  header: string,
+  getCents: (row: Row) => number | undefined,
+): Column<Row> {
+  return createSumColumn(header, getCents, (cents) => formatter.formatMoney(cents, currency));
+}
+
 /** A column that is `false` is left out. Each row has its own tbody, to keep it with its detail. */
 export function renderTable<Row>(
   rows: readonly Row[],
   optionalColumns: readonly (Column<Row> | false)[],
-  { totalLabel, totalRows = rows, formatDetail }: TableOptions<Row> = {},
+  { totalLabel, formatDetail, isMuted }: TableOptions<Row> = {},
 ): Html {
   const columns = optionalColumns.filter((column) => column !== false);
 
@@ -58,7 +66,7 @@ export function renderTable<Row>(
   function renderRow(row: Row): Html {
     const detail = formatDetail?.(row);
     const detailCell = html`<td colspan="${String(columns.length)}">${detail}</td>`;
-    return html`<tbody>
+    return html`<tbody class="${isMuted?.(row) && 'muted'}">
       ${renderCells((column) => column.formatCell(row) ?? column.emptyText)}
       ${
         detail &&
@@ -71,7 +79,7 @@ export function renderTable<Row>(
 
   function renderTotalRow(label: string): Html {
     return html`<tbody class="total">
-      ${renderCells((column, index) => (index === 0 ? label : column.formatTotal?.(totalRows)))}
+      ${renderCells((column, index) => (index === 0 ? label : column.formatTotal?.(rows)))}
     </tbody>`;
   }
 
