@@ -43,6 +43,7 @@ const INITIAL_RECORDS: Records = {
   shiftsByMonth: {},
   damagedMonths: [],
   damagedDocuments: [],
+  damageIds: [],
 };
 
 /** A document whose value in `changes` is undefined counts as unchanged. */

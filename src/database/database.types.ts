@@ -17,6 +17,8 @@ export interface Records extends Documents {
   /** Of the months that have been read. */
   damagedMonths: readonly CalendarMonth[];
   damagedDocuments: readonly DocumentName[];
+  /** One for each damaged value: its month or document, then the `+` suffix of its key. */
+  damageIds: readonly string[];
 }
 
 /** The records that are safe to read outside a `RecordQuery`. */

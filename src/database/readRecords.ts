@@ -19,12 +19,14 @@ export async function readMonths(
 
   const shiftsByMonth = { ...records.shiftsByMonth };
   const damagedMonths = [...records.damagedMonths];
+  const damageIds = [...records.damageIds];
   for (const month of missingMonths) {
-    const { shifts, isDamaged } = await repository.readMonth(month);
-    shiftsByMonth[month] = shifts;
-    if (isDamaged) damagedMonths.push(month);
+    const result = await repository.readMonth(month);
+    shiftsByMonth[month] = result.shifts;
+    if (result.damageIds.length > 0) damagedMonths.push(month);
+    damageIds.push(...result.damageIds);
   }
-  return { ...records, shiftsByMonth, damagedMonths };
+  return { ...records, shiftsByMonth, damagedMonths, damageIds };
 }
 
 /** Reads the documents and the months that the first screen needs. */
@@ -33,7 +35,7 @@ export async function readLaunchRecords(
   generation: GenerationPointer,
   today: CalendarDate,
 ): Promise<Records> {
-  const { documents, damagedDocuments } = await repository.readDocuments();
+  const { documents, damagedDocuments, damageIds } = await repository.readDocuments();
   // Without its jobs the store would look like a new install.
   if (damagedDocuments.includes('jobs')) throw new Error('The "jobs" document is damaged');
 
@@ -45,6 +47,7 @@ export async function readLaunchRecords(
     shiftsByMonth: Object.fromEntries(repository.listMonths().map((month) => [month, UNLOADED])),
     damagedMonths: [],
     damagedDocuments,
+    damageIds,
   };
   const range = { start: addDays(today, -LAUNCH_DAY_COUNT), end: addDays(today, 1) };
   return readMonths(repository, records, listMonths(range));

@@ -37,16 +37,20 @@ export interface RecordRepository {
   /** Returns the month in which the shift was last read or written. */
   findShiftMonth(shiftId: string): CalendarMonth | undefined;
   hasDocument(name: DocumentName): boolean;
-  readDocuments(): Promise<{ documents: Documents; damagedDocuments: DocumentName[] }>;
+  readDocuments(): Promise<{
+    documents: Documents;
+    damagedDocuments: DocumentName[];
+    damageIds: string[];
+  }>;
   /** Reads `month` once. Later calls return the same result, also after a write. */
-  readMonth(month: CalendarMonth): Promise<{ shifts: Shift[]; isDamaged: boolean }>;
+  readMonth(month: CalendarMonth): Promise<{ shifts: Shift[]; damageIds: string[] }>;
   /** Replaces the given documents and months in one transaction. */
   write(documents: Partial<Documents>, months: LoadedMonths): Promise<void>;
 }
 
 interface DocumentResult {
   value: unknown;
-  isDamaged: boolean;
+  damagedKeys: string[];
 }
 
 function getMonthKey(month: CalendarMonth): string {
@@ -84,36 +88,36 @@ export async function openRecordRepository(
     baseKey: string,
     kind: string,
     schema: z.ZodType<List>,
-  ): Promise<{ lists: List[]; isDamaged: boolean }> {
-    const { readable, isDamaged, writableKey } = await readStoredValue(
+  ): Promise<{ lists: List[]; damagedKeys: string[] }> {
+    const { readable, damagedKeys, writableKey } = await readStoredValue(
       listStorage,
       baseKey,
       (text) => decodeValue(text, kind, schema),
     );
     writableKeys.set(baseKey, writableKey);
     mergedKeys.set(baseKey, readable.map(({ key }) => key).slice(0, -1));
-    return { lists: readable.map(({ value }) => value), isDamaged };
+    return { lists: readable.map(({ value }) => value), damagedKeys };
   }
 
   async function readRecordList(name: RecordListName): Promise<DocumentResult> {
     const schema: z.ZodType<Documents[RecordListName][number][]> = documentsSchema.shape[name];
-    const { lists, isDamaged } = await readLists(name, name, schema);
+    const { lists, damagedKeys } = await readLists(name, name, schema);
     const [oldest, ...successors] = lists;
-    if (!oldest) return { value: EMPTY_DOCUMENTS[name], isDamaged };
+    if (!oldest) return { value: EMPTY_DOCUMENTS[name], damagedKeys };
     const value = successors.reduce((older, newer) => mergeRecordLists(name, older, newer), oldest);
-    return { value, isDamaged };
+    return { value, damagedKeys };
   }
 
   async function readDocument(name: DocumentName): Promise<DocumentResult> {
     if (isRecordListName(name)) return readRecordList(name);
     const schema: z.ZodType = documentsSchema.shape[name];
     const decodeText = (text: string | null): unknown => decodeValue(text, name, schema);
-    const { readable, isDamaged, writableKey } = await readStoredValue(storage, name, decodeText);
+    const { readable, damagedKeys, writableKey } = await readStoredValue(storage, name, decodeText);
     writableKeys.set(name, writableKey);
     const latest = readable.at(-1);
-    if (latest) return { value: latest.value, isDamaged: false };
+    if (latest) return { value: latest.value, damagedKeys: [] };
     const copy = name === 'jobs' && decodeText(await storage.read(JOBS_COPY_KEY));
-    return copy ? { value: copy, isDamaged: false } : { value: EMPTY_DOCUMENTS[name], isDamaged };
+    return copy ? { value: copy, damagedKeys: [] } : { value: EMPTY_DOCUMENTS[name], damagedKeys };
   }
 
   return {
@@ -131,23 +135,30 @@ export async function openRecordRepository(
     async readDocuments() {
       const documents = { ...EMPTY_DOCUMENTS };
       const damagedDocuments: DocumentName[] = [];
+      const damageIds: string[] = [];
       for (const name of DOCUMENT_NAMES) {
-        const { value, isDamaged } = await readDocument(name);
-        if (isDamaged) damagedDocuments.push(name);
+        const { value, damagedKeys } = await readDocument(name);
+        if (damagedKeys.length > 0) damagedDocuments.push(name);
+        damageIds.push(...damagedKeys);
         Object.assign(documents, { [name]: value });
       }
       // Damage must not turn the app lock off.
       if (damagedDocuments.includes('settings')) {
         documents.settings = { ...documents.settings, lockEnabled: true };
       }
-      return { documents, damagedDocuments };
+      return { documents, damagedDocuments, damageIds };
     },
 
     readMonth: memoizeByKey(async (month) => {
-      const { lists, isDamaged } = await readLists(getMonthKey(month), 'shifts', monthShiftsSchema);
+      const { lists, damagedKeys } = await readLists(
+        getMonthKey(month),
+        'shifts',
+        monthShiftsSchema,
+      );
       const shifts = removeDuplicateShifts(lists.flat());
       indexShifts(month, shifts);
-      return { shifts: shifts.sort(compareShifts), isDamaged };
+      const damageIds = damagedKeys.map((key) => key.replace(getMonthKey(month), month));
+      return { shifts: shifts.sort(compareShifts), damageIds };
     }),
 
     async write(documents, months) {

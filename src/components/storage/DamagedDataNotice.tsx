@@ -29,12 +29,13 @@ function UnresolvedDamageNotice(): ReactElement {
   const { formatInstant } = useInstantFormatter();
   const months = useRecords((records) => records.damagedMonths);
   const documents = useRecords((records) => records.damagedDocuments);
+  const damageIds = useRecords((records) => records.damageIds);
   const items = useDamageText({ months, documents });
   const { isSearching, copy } = useSafetyCopySearch(findCopyForDamage);
   const discardModal = useModalState();
 
   function dismissDamage(): Promise<void> {
-    return updateSettings(services.database, { dismissedDamage: [...months, ...documents] });
+    return updateSettings(services.database, { dismissedDamage: [...damageIds] });
   }
 
   async function recoverRecords(backup: ValidatedBackup): Promise<void> {

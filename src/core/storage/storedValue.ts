@@ -6,9 +6,13 @@ const SUCCESSOR_SUFFIX = '+';
 interface StoredValue<Value> {
   /** The readable values of the key and its successors, oldest first. */
   readable: { key: string; value: Value }[];
-  isDamaged: boolean;
+  damagedKeys: string[];
   /** The key that can be written without destroying a damaged value. */
   writableKey: string;
+}
+
+export function getBaseKey(key: string): string {
+  return key.replaceAll(SUCCESSOR_SUFFIX, '');
 }
 
 /** `decodeText` returns undefined for a damaged value. */
@@ -18,13 +22,13 @@ export async function readStoredValue<Value>(
   decodeText: (text: string | null) => Value | undefined,
 ): Promise<StoredValue<Value>> {
   const readable: StoredValue<Value>['readable'] = [];
-  let isDamaged = false;
+  const damagedKeys: string[] = [];
   let key = baseKey;
   while (storage.keys.has(key)) {
     const value = decodeText(await storage.read(key));
-    if (value === undefined) isDamaged = true;
+    if (value === undefined) damagedKeys.push(key);
     else readable.push({ key, value });
     key += SUCCESSOR_SUFFIX;
   }
-  return { readable, isDamaged, writableKey: readable.at(-1)?.key ?? key };
+  return { readable, damagedKeys, writableKey: readable.at(-1)?.key ?? key };
 }

@@ -7,6 +7,7 @@ import {
   getRecoveryChanges,
   listRecoverableShifts,
   mergeDamagedLists,
+  toDamagedRecords,
 } from './recoverDamagedRecords';
 import { getSafetyCopyUri, listSafetyCopies } from './safetyCopyFiles';
 import { validateBackup, type ValidatedBackup } from './validateBackup';
@@ -27,11 +28,10 @@ async function readSafetyCopy(
 
 /** Returns `partial` with the records that it omitted taken from `complete`. */
 function fillOmissions(partial: ValidatedBackup, complete: ValidatedBackup): ValidatedBackup {
-  const { documents, shiftsByMonth, manifest } = partial;
-  const { months, documents: damagedDocuments } = manifest.omissions;
-  const records = { ...documents, shiftsByMonth, damagedMonths: months, damagedDocuments };
+  const { documents, shiftsByMonth } = partial;
+  const records = toDamagedRecords(partial);
   const filledMonths = applyShiftChanges(shiftsByMonth, {
-    months,
+    months: records.damagedMonths,
     removedShiftIds: new Set(),
     addedShifts: listRecoverableShifts(records, complete),
   });

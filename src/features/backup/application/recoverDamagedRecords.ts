@@ -1,3 +1,4 @@
+import { getBaseKey } from '@/core/storage/storedValue';
 import type { Changes } from '@/database/database.types';
 import type { Documents } from '@/database/documents';
 import { mergeRecordLists, RECORD_LIST_NAMES } from '@/database/recordLists';
@@ -21,21 +22,35 @@ interface DamagedRecords extends Documents {
   shiftsByMonth: ShiftsByMonth;
   damagedMonths: readonly CalendarMonth[];
   damagedDocuments: readonly string[];
+  damageIds: readonly string[];
 }
 
 /** Lists the damaged months and documents that the user has neither recovered nor dismissed. */
-export function listUnresolvedDamage(records: Omit<DamagedRecords, 'shiftsByMonth'>): string[] {
-  const { damagedMonths, damagedDocuments, settings } = records;
-  return [...damagedMonths, ...damagedDocuments].filter(
-    (name) => !settings.dismissedDamage?.includes(name),
-  );
+export function listUnresolvedDamage({
+  damageIds,
+  settings,
+}: Pick<DamagedRecords, 'damageIds' | 'settings'>): string[] {
+  return damageIds.filter((id) => !settings.dismissedDamage?.includes(id)).map(getBaseKey);
+}
+
+/** Returns the records of `backup` with the damage that they had when it was written. */
+export function toDamagedRecords({
+  documents,
+  shiftsByMonth,
+  manifest,
+}: ValidatedBackup): DamagedRecords {
+  const { months: damagedMonths, documents: damagedDocuments } = manifest.omissions;
+  const damageIds = [...damagedMonths, ...damagedDocuments];
+  return { ...documents, shiftsByMonth, damagedMonths, damagedDocuments, damageIds };
 }
 
 /** A safety copy is used only for unresolved damage that happened after it was written. */
 function canRecover(name: string, records: DamagedRecords, backup: ValidatedBackup): boolean {
   if (!backup.isSafetyCopy) return true;
-  const { months, documents } = backup.manifest.omissions;
-  return listUnresolvedDamage(records).includes(name) && ![...months, ...documents].includes(name);
+  return (
+    listUnresolvedDamage(records).includes(name) &&
+    !listUnresolvedDamage(toDamagedRecords(backup)).includes(name)
+  );
 }
 
 /** Detects a re-entered shift, which has a new id. */
@@ -84,7 +99,8 @@ export function getRecoveryChanges(
   const lists = mergeDamagedLists(records, backup);
   const recoveredNames = [...savedShifts.map(({ date }) => getMonth(date)), ...Object.keys(lists)];
   if (recoveredNames.length === 0) return undefined;
-  const dismissedDamage = [...new Set([...(settings.dismissedDamage ?? []), ...recoveredNames])];
+  const recoveredIds = records.damageIds.filter((id) => recoveredNames.includes(getBaseKey(id)));
+  const dismissedDamage = [...new Set([...(settings.dismissedDamage ?? []), ...recoveredIds])];
   return { ...lists, savedShifts, settings: { ...settings, dismissedDamage } };
 }
 

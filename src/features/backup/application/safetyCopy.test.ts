@@ -188,3 +188,14 @@ it('empties the lock-screen queue when a lost store is erased', async () => {
   await eraseAllData(services);
   expect(await services.shiftActivity.listPendingActions()).toEqual([]);
 });
+
+it('recovers a month that is damaged again after its recovery', async () => {
+  await restartAfter(() => damageMonth(services, '2025-06'));
+  await recoverDamagedRecords(services, await findCopyForDamage(services));
+  await saveShiftsWithCopies(LATER_DATES);
+
+  await restartAfter(() => damageMonth(services, '2025-06+'));
+  await recoverDamagedRecords(services, await findCopyForDamage(services));
+
+  expect(await readShiftIds()).toEqual(['2025-06-10', ...LATER_DATES]);
+});

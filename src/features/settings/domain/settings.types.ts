@@ -48,7 +48,7 @@ export const settingsSchema = z.object({
   workerAddress: z.string().optional(),
   lastBackupAtMs: instantSchema.optional(),
   backupReminderDismissedAtMs: instantSchema.optional(),
-  /** The damaged months and documents that Today no longer reports. */
+  /** The `damageIds` that the user has recovered or dismissed. */
   dismissedDamage: z.array(z.string()).optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
