@@ -51,3 +51,10 @@ export async function readUserData(services) {
 export function damageMonth({ storage }, month) {
   return storage.setItem(`shiftjar/1/shifts/${month}`, '[{"id":');
 }
+
+/** Leaves unloaded every month that the launch itself does not read. */
+export function blockMonthLoading({ database }) {
+  jest.spyOn(database, 'loadHistory').mockResolvedValue();
+  jest.spyOn(database, 'loadMonths').mockResolvedValue();
+  jest.spyOn(database, 'runQuery').mockReturnValue(new Promise(() => {}));
+}

@@ -2,6 +2,7 @@ import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
 import { buildJob } from '@test/builders/jobs';
 import { buildHoursShift, buildShift, buildTimedShift } from '@test/builders/shifts';
 import { launchApp, openScreen, renderApp, restartApp } from '@test/renderApp';
+import { blockMonthLoading } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
@@ -153,8 +154,7 @@ describe('search', () => {
 
   it('shows no result until the whole history has loaded', async () => {
     const services = await createTestServices({ shifts });
-    jest.spyOn(services.database, 'loadHistory').mockResolvedValue();
-    jest.spyOn(services.database, 'loadMonths').mockResolvedValue();
+    blockMonthLoading(services);
     await launchApp(services);
     await pressControl('Shifts');
 

@@ -4,7 +4,7 @@ import { buildGoal } from '@test/builders/goals';
 import { buildJob } from '@test/builders/jobs';
 import { buildHoursShift, buildShift } from '@test/builders/shifts';
 import { launchApp, openScreen, renderApp } from '@test/renderApp';
-import { readStoredRecords } from '@test/storedRecords';
+import { blockMonthLoading, readStoredRecords } from '@test/storedRecords';
 import { createTestServices } from '@test/testServices';
 import { screen } from '@testing-library/react-native';
 
@@ -31,8 +31,7 @@ describe('Stats', () => {
 
   it('shows the loading state until the whole history has loaded', async () => {
     const services = await createTestServices({ shifts: [buildHoursShift('2025-06-02')] });
-    jest.spyOn(services.database, 'loadHistory').mockResolvedValue();
-    jest.spyOn(services.database, 'loadMonths').mockResolvedValue();
+    blockMonthLoading(services);
     await launchApp(services);
 
     await pressControl('Stats');
@@ -54,7 +53,7 @@ describe('Stats', () => {
 
   it('returns to today when its tab is pressed again', async () => {
     await openScreen('Stats', { shifts: SHIFTS });
-    await pressControl(/^Previous/);
+    await pressControl('Earlier');
 
     await pressControl('Stats');
 
@@ -207,17 +206,15 @@ it('shows 45 h, 113.98 in wages and 961.00 in net tips for one week on all four 
     jobs: [buildJob({ rateCents: 213, roundingMinutes: 15 })],
     shifts: [buildHoursShift('2027-03-13', { cashTipsCents: 9000 }), ...shifts],
   });
-  expect(screen.getByText('45 h')).toBeOnTheScreen();
-  expect(screen.getByText('$1,074.98')).toBeOnTheScreen();
-  expect(screen.getByText('$961.00 tips')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^This week, \$1,074\.98, 45 h,/)).toBeOnTheScreen();
 
   await pressControl('Shifts');
   expect(screen.getByText('45 h · $1,074.98')).toBeOnTheScreen();
   expect(screen.getByText('$113.98 wages · $961.00 net tips')).toBeOnTheScreen();
 
   await pressControl('Pay');
-  expect(screen.getByLabelText('Gross estimate, $113.98')).toBeOnTheScreen();
-  expect(screen.getByText(/^45 h · .*\$961\.00/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wages, $113.98')).toBeOnTheScreen();
+  expect(screen.getByText(/^40 h × \$2\.13/)).toBeOnTheScreen();
 
   await pressControl('Stats');
   await pressControl('Week');

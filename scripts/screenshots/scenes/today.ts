@@ -9,6 +9,11 @@ async function startShift({ runDevAction, pressControl, t }: Driver): Promise<vo
 export const scenes: Scenes = {
   'today-empty': ({ runDevAction }) => runDevAction('Load a job with no shifts'),
   today: ({ runDevAction }) => runDevAction('Load a year of shifts'),
+  'today-two-jobs': async ({ runDevAction }) => {
+    await runDevAction('Grant Pro');
+    await runDevAction('Load a year of shifts');
+    await runDevAction('Load a second job');
+  },
   'today-running': async (driver) => {
     await startShift(driver);
     await driver.advanceClock(150);

@@ -69,7 +69,7 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
           {joinParts([job.name, role, clockTimes, duration])}
         </AppText>
       </View>
-      {!savedShift && <PayItemChip jobId={job.id} date={date} />}
+      {!savedShift && <PayItemChip jobId={job.id} />}
       {savedShift && (
         <HistoryButton icon="time-outline" label={t('history.title')} onPress={historyModal.open} />
       )}

@@ -1,5 +1,6 @@
 import { buildGoal } from '@test/builders/goals';
 import { buildJob } from '@test/builders/jobs';
+import { buildBonus } from '@test/builders/payItems';
 import { buildHoursShift, buildPayRecords } from '@test/builders/shifts';
 
 import { getGoalProgress } from './goalQueries';
@@ -54,4 +55,15 @@ it('includes last month in the average with fewer than 3 shifts this month', () 
 
 it('gives no estimate with an average of 0', () => {
   expect(queryProgress([buildTipShift('2027-03-01', 0)]).remainingShiftCount).toBeUndefined();
+});
+
+it('counts a bonus toward the goal, but not in the average shift', () => {
+  const records = {
+    jobs: [buildJob()],
+    ...buildPayRecords([buildHoursShift('2027-03-15')], [buildBonus('2027-03-16', 50000)]),
+  };
+
+  expect(
+    getGoalProgress(records, buildGoal({ kind: 'earnings', targetCents: 100000 })),
+  ).toMatchObject({ earnedCents: 60000, remainingShiftCount: 4 });
 });

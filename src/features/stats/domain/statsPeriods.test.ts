@@ -29,7 +29,7 @@ it.each([
 ])('with workweek starts %j and a default of 1, starts the week on %i', (startDays, expected) => {
   const jobs = startDays.map((workweekStartDay) => buildJob({ workweekStartDay }));
 
-  expect(getFirstWeekday(jobs, 1)).toBe(expected);
+  expect(getFirstWeekday(jobs, '2027-03-19', 1)).toBe(expected);
 });
 
 it.each([
