@@ -213,8 +213,9 @@ it('shows 45 h, 113.98 in wages and 961.00 in net tips for one week on all four 
   expect(screen.getByText('$113.98 wages · $961.00 net tips')).toBeOnTheScreen();
 
   await pressControl('Pay');
+  await pressControl(/^Next/);
   expect(screen.getByLabelText('Wages, $113.98')).toBeOnTheScreen();
-  expect(screen.getByText(/^40 h × \$2\.13/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/, \$961\.00$/)).toBeOnTheScreen();
 
   await pressControl('Stats');
   await pressControl('Week');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PayItemChip } from '@/components/payItems/PayItemChip';
+import { useOpenPayItemEditor } from '@/components/payItems/useOpenPayItemEditor';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,7 +27,7 @@ import { joinParts } from '@/utils/text';
 
 import { HistoryModal } from './HistoryModal';
 
-/** Below this window width, divided by the font scale, the history button shows only its icon. */
+/** Below this window width, divided by the font scale, the header's button shows only its icon. */
 const MIN_LABELLED_BUTTON_WIDTH = 360;
 
 interface EditorHeaderProps {
@@ -40,6 +40,7 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const formatter = useFormatter();
+  const openPayItemEditor = useOpenPayItemEditor(job.id);
   const historyModal = useModalState();
   const date = useShiftFormValue(({ clockTime }) => getStartDate(clockTime));
   const role = useShiftFormValue((values) => getRoleName(job, values.roleId) ?? '');
@@ -51,7 +52,7 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
   // The keyboard covers a new shift's proposed times, so the header repeats them.
   const clockTimes = savedShift ? undefined : formatClockTimes(time, formatter);
   const isCurrentYear = getYear(useToday()) === getYear(date);
-  const HistoryButton = useIsNarrowerThan(MIN_LABELLED_BUTTON_WIDTH) ? IconButton : Chip;
+  const HeaderButton = useIsNarrowerThan(MIN_LABELLED_BUTTON_WIDTH) ? IconButton : Chip;
 
   return (
     <Row gap={SPACING.gap} style={[styles.header, { paddingTop: insets.top + SPACING.gap }]}>
@@ -65,13 +66,19 @@ export function EditorHeader({ job, savedShift }: EditorHeaderProps): ReactEleme
         <AppText role="heading" variant="heading">
           {formatter.formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'monthDayYear')}
         </AppText>
-        <AppText variant="detail" color="textMuted" numberOfLines={2}>
+        <AppText variant="detail" color="textMuted" numberOfLines={3}>
           {joinParts([job.name, role, clockTimes, duration])}
         </AppText>
       </View>
-      {!savedShift && <PayItemChip jobId={job.id} />}
+      {!savedShift && (
+        <HeaderButton
+          icon="gift-outline"
+          label={t('payItems.notAShift')}
+          onPress={openPayItemEditor}
+        />
+      )}
       {savedShift && (
-        <HistoryButton icon="time-outline" label={t('history.title')} onPress={historyModal.open} />
+        <HeaderButton icon="time-outline" label={t('history.title')} onPress={historyModal.open} />
       )}
       {savedShift && historyModal.isOpen && (
         <HistoryModal shift={savedShift} currency={job.currency} onClose={historyModal.close} />

@@ -27,8 +27,8 @@ import { joinParts } from '@/utils/text';
 import { NextPaycheckRow } from './NextPaycheckRow';
 import { sumDayCents, WeekBars } from './WeekBars';
 
-/** Below this window width at the default text size, the figures need the chevron's space. */
-const MIN_WIDTH_FOR_CHEVRON = 360;
+/** Below this window width at the default text size, the amount is smaller and has no chevron. */
+const MIN_FULL_SIZE_WIDTH = 360;
 /** With less room at the default text size, the bars move below the figures. */
 const MIN_FIGURES_WIDTH = 125;
 
@@ -39,7 +39,7 @@ export function WeekCard({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const isPayAllowed = useIsFeatureAllowed('pay');
-  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_CHEVRON);
+  const isNarrow = useIsNarrowerThan(MIN_FULL_SIZE_WIDTH);
   const fontScale = useFontScale();
   const allJobs = useRecords((records) => records.jobs);
   const jobs = useMemo(() => filterJobsByCurrency(allJobs, currency), [allJobs, currency]);
@@ -84,7 +84,11 @@ export function WeekCard({ job }: { job: Job }): ReactElement {
             <AppText variant="label" color="textMuted">
               {title}
             </AppText>
-            <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant={isNarrow ? 'heading' : 'amount'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {total}
             </AppText>
             <AppText variant="detail" color="textMuted">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type Role, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { useIsLargeText } from '@/theme/fontScale';
+import { useIsLargeText, useIsNarrowerThan } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Tone } from '@/theme/tones';
@@ -12,7 +12,11 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { LockBadge } from './LockBadge';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
+
+/** Below this window width at the default text size, `amountDetail` moves below `detail`. */
+const MIN_WIDTH_FOR_AMOUNT_COLUMN = 350;
 
 export interface ListRowProps {
   title: string;
@@ -21,7 +25,7 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon, and stays with large text. */
   leading?: ReactNode;
-  /** Replaces the chevron. With large text it moves below `detail`. */
+  /** Replaces the chevron. With large text it follows `title`. */
   amount?: string;
   amountDetail?: string;
   amountDetailColor?: ColorName;
@@ -59,6 +63,8 @@ export function ListRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_AMOUNT_COLUMN);
+  const isStacked = isLargeText || (isNarrow && amountDetail !== undefined);
   const style = [
     styles.row,
     variant === 'bordered' && [
@@ -66,30 +72,39 @@ export function ListRow({
       { backgroundColor: colors.surface, borderColor: colors.border },
     ],
   ];
-  const amounts = amount !== undefined && (
-    <View style={!isLargeText && styles.trailingAmounts}>
-      <AppText variant="rowAmount">{amount}</AppText>
-      {amountDetail ? (
-        <AppText variant="detail" color={amountDetailColor}>
-          {amountDetail}
-        </AppText>
-      ) : null}
-    </View>
-  );
+  const amountText = amount !== undefined && <AppText variant="rowAmount">{amount}</AppText>;
+  const amountDetailText = amountDetail ? (
+    <AppText variant="detail" color={amountDetailColor}>
+      {amountDetail}
+    </AppText>
+  ) : null;
+  const titleText = <AppText variant="rowTitle">{title}</AppText>;
   const hasChevron = onPress !== undefined && amount === undefined;
   const content = (
     <>
       {leading ?? (icon && !isLargeText && <IconBadge name={icon} tone={tone} />)}
       <View style={styles.text}>
-        <AppText variant="rowTitle">{title}</AppText>
+        {isStacked ? (
+          <Row wrap justify="space-between" rowGap={0}>
+            {titleText}
+            {amountText}
+          </Row>
+        ) : (
+          titleText
+        )}
         {detail ? (
           <AppText variant="detail" color="textMuted">
             {detail}
           </AppText>
         ) : null}
-        {isLargeText && amounts}
+        {isStacked && amountDetailText}
       </View>
-      {!isLargeText && amounts}
+      {!isStacked && amountText && (
+        <View style={styles.trailingAmounts}>
+          {amountText}
+          {amountDetailText}
+        </View>
+      )}
       {isLocked && <LockBadge />}
       {trailing ?? (hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>
