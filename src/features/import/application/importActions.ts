@@ -67,12 +67,18 @@ export async function commitImport(
 
   return commitIfUnchanged(database, plan.existingShifts, ({ settings }) => ({
     lastImport: { id: importId, fileName, importedAtMs: nowMs },
-    settings: {
-      ...settings,
-      importLayouts: addLayout(settings.importLayouts ?? [], headers, choices),
-    },
+    settings: addLayout(settings, headers, choices),
     savedShifts: [...addedBatches, ...changedBatches].flat(),
   }));
+}
+
+/** Remembers the column choices of a file that was only compared. */
+export function saveLayout(
+  database: Database,
+  headers: readonly string[],
+  choices: ColumnChoices,
+): Promise<void> {
+  return database.commit(({ settings }) => ({ settings: addLayout(settings, headers, choices) }));
 }
 
 export function getLastImportChanges({

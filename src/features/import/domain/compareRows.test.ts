@@ -117,6 +117,26 @@ describe('pairing', () => {
     expect(conflicts).toMatchObject([{ actions: ['keep'], differenceMinutes: 0 }]);
   });
 
+  it.each(['Tips', 'Card'])(
+    'counts once the %s that only the last part of a shift has',
+    async (header) => {
+      const text = `Date,In,Out,${header}\n2027-03-15,09:00,13:00,\n2027-03-15,13:00,17:00,190`;
+
+      const { conflicts } = await compareCsv(text, [buildShift({ cardTipsCents: 19_000 })]);
+
+      expect(conflicts).toMatchObject([{ mergedValues: { cardTipsCents: 0 }, differenceCents: 0 }]);
+    },
+  );
+
+  it.each([
+    'Date,In,Out\n2027-03-15,09:00,17:00',
+    'Date,Job,Hours,Tips\n2027-03-15,Old name,8,190',
+  ])('pairs %j with the same shift at another job', async (text) => {
+    const shifts = [buildShift({ jobId: 'job-2', cardTipsCents: 19_000 })];
+
+    expect((await compareCsv(text, shifts)).conflicts).toMatchObject([{ changedColumns: ['job'] }]);
+  });
+
   it('leaves out a repeated row whose times go in the notes', async () => {
     const text = `Date,In,Out,Break${'\n2026-03-13,16:00,22:00,30'.repeat(2)}`;
 

@@ -11,6 +11,14 @@ import { listChangedColumns, mergeRow } from './mergeRow';
 import { haveSamePunches } from './mergeTime';
 import { type Pair, pairRows } from './pairRows';
 
+const AMOUNT_KEYS = [
+  'cashTipsCents',
+  'cardTipsCents',
+  'tipOutCents',
+  'salesCents',
+  'serviceChargeCents',
+] as const;
+
 export const CONFLICT_ACTIONS = ['keep', 'replace', 'add'] as const;
 export type ConflictAction = (typeof CONFLICT_ACTIONS)[number];
 
@@ -60,9 +68,20 @@ function calculateDifferenceMinutes(
   return sumBy(fileShifts, getMinutes) - sumBy(storedShifts, getMinutes);
 }
 
+/** An amount that `row` leaves blank is zero when one of `otherRows` has it, so that it counts once. */
+function fillBlankAmounts(row: ShiftRow, otherRows: readonly ShiftRow[]): ShiftRow {
+  const statedValues = { ...row.statedValues };
+  let { tipTotal } = row;
+  for (const other of otherRows) {
+    for (const key of AMOUNT_KEYS) if (other.statedValues[key]) statedValues[key] ??= 0;
+    if (other.tipTotal?.cents) tipTotal ??= { ...other.tipTotal, cents: 0 };
+  }
+  return { ...row, statedValues, tipTotal };
+}
+
 function findConflict(pair: Pair): Conflict | undefined {
   const { row, shift, otherRows, otherShifts } = pair;
-  const mergedValues = mergeRow(shift, row);
+  const mergedValues = mergeRow(shift, fillBlankAmounts(row, otherRows));
   const changedColumns = listChangedColumns(row.job, shift, mergedValues);
   if (changedColumns.length === 0 && otherRows.length === 0) return undefined;
 

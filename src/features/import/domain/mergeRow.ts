@@ -105,6 +105,7 @@ export function mergeRow(stored: ShiftValues, row: ShiftRow): ShiftValues {
   return {
     ...merged,
     jobId: job.id,
+    roleId: stored.jobId === job.id ? merged.roleId : values.roleId,
     date: time.kind === 'clock' ? getStartDate(time) : values.date,
     time,
     roleChanges: mergeRoleChanges(time, stored.roleChanges, statedValues.roleChanges),

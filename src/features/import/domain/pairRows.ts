@@ -67,6 +67,17 @@ function isTotalOf(
   return difference < remainder && difference <= (hasHours ? MAX_TOTAL_DIFFERENCE_MINUTES : 0);
 }
 
+/** Returns whether `shift` is the shift of `row`, whatever its job. Equal hours alone prove little. */
+function isCopyOf({ job, values, punchedTime }: ShiftRow, shift: Shift): boolean {
+  if (punchedTime && shift.time.kind === 'clock') return haveSamePunches(shift.time, punchedTime);
+  const cents = calculateNetTipsCents(values);
+  return (
+    (cents !== 0 || shift.importId !== undefined) &&
+    cents === calculateNetTipsCents(shift) &&
+    getWorkedMinutes(job, values) === getWorkedMinutes(job, shift)
+  );
+}
+
 /** Pairs each row with at most one stored shift. A row is new when none is left for it. */
 export async function pairRows(
   rows: readonly ShiftRow[],
@@ -78,6 +89,7 @@ export async function pairRows(
     storedShifts.filter(({ history }) => history[0]),
     (shift) => toDayKey(getOriginalValue(shift, 'jobId'), getOriginalValue(shift, 'date')),
   );
+  const shiftsByDate = groupBy(storedShifts, ({ date }) => date);
   const rowsByDay = groupBy(rows, ({ values }) => toDayKey(values.jobId, values.date));
   const pairsByShift = new Map<Shift, Pair>();
   const pairedRows = new Set<ShiftRow>();
@@ -196,6 +208,13 @@ export async function pairRows(
     }
   }
 
+  /** A file that names no job, or a job's former name, can be headed for the wrong job. */
+  function pairWithOtherJob(row: ShiftRow): void {
+    const shifts = shiftsByDate.get(row.values.date);
+    const shift = shifts?.find((stored) => isUnpaired(stored) && isCopyOf(row, stored));
+    if (shift) addPair({ row, shift });
+  }
+
   async function runPass<Item, Result>(
     items: readonly Item[],
     mapItem: (item: Item) => Result,
@@ -219,6 +238,7 @@ export async function pairRows(
   await runPass(listUnpairedRows(), pairWithEqualShift);
   await pairByCost(listUntimedCandidates);
   await runPass([...pairsByShift.values()], addDayParts);
+  await runPass(listUnpairedRows(), pairWithOtherJob);
 
   const pairs = [...new Set(pairsByShift.values())];
   pairs.sort((first, second) => first.row.lineNumber - second.row.lineNumber);

@@ -4,7 +4,11 @@ import { createShift } from '@/features/shifts/domain/createShift';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { compareShifts } from '@/features/shifts/domain/shiftQueries';
 import { getMonthShifts, type ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
-import { findTimeError, type ShiftTimeError } from '@/features/shifts/domain/shiftValidation';
+import {
+  findTimeError,
+  isOverlappingRunningShift,
+  type ShiftTimeError,
+} from '@/features/shifts/domain/shiftValidation';
 import { type BatchOptions, mapBatches } from '@/utils/batches';
 import { getMonth } from '@/utils/calendarDate';
 
@@ -72,6 +76,7 @@ export async function planImport(
   options: BatchOptions = {},
 ): Promise<ImportPlan> {
   const { existingShifts, conflicts } = comparison;
+  const { runningShift } = existingShifts;
   const shiftsByMonth = { ...existingShifts.shiftsByMonth };
   const newRows: NewRow[] = [];
   const skippedRows = [...comparison.skippedRows];
@@ -102,10 +107,7 @@ export async function planImport(
   }
 
   function findError(shift: Shift): RowErrorReason | undefined {
-    const error = findTimeError(
-      { shiftsByMonth, runningShift: existingShifts.runningShift },
-      shift,
-    );
+    const error = findTimeError({ shiftsByMonth, runningShift }, shift);
     return error && ROW_ERROR_REASONS[error];
   }
 
@@ -122,6 +124,12 @@ export async function planImport(
   /** Returns the reason why `row` was not added, if any. */
   function addRow(row: ShiftRow): Refusal | undefined {
     if (lockedJobIds.includes(row.job.id)) return 'lockedJob';
+    // The shared validation does not see the clock times of a row that is saved as hours only.
+    const isRunning =
+      runningShift?.jobId === row.job.id &&
+      row.punchedTime &&
+      isOverlappingRunningShift(runningShift, row.punchedTime);
+    if (isRunning) return 'runningOverlap';
     const shift = createShift({ ...row.values, id: `new-${newRows.length}`, createdAtMs: 0 });
     const reason = findError(shift);
     if (reason) return reason;
@@ -141,6 +149,12 @@ export async function planImport(
     if (reason) refusals.set(conflict, reason);
   }
 
+  // A shift that took only the first of its rows would lose the hours of the others.
+  for (const conflict of listConflicts('replace')) {
+    const { row, otherRows } = conflict;
+    if (otherRows.length > 0 && lockedJobIds.includes(row.job.id))
+      refusals.set(conflict, 'lockedJob');
+  }
   // One replacement can make room for another, so all are made before any is validated.
   await mapBatches(
     listConflicts('replace'),

@@ -1,4 +1,4 @@
-import type { ImportLayout } from '@/features/settings/domain/settings.types';
+import type { ImportLayout, Settings } from '@/features/settings/domain/settings.types';
 
 import { truncateCell } from './cellText';
 import { IMPORT_FIELDS } from './importFields';
@@ -21,13 +21,13 @@ export function findSavedChoices(
   return { ...layout.answers, mapping };
 }
 
-/** Returns `layouts` with `choices` first. A file with no headers cannot be recognized again. */
+/** Returns `settings` with `choices` as the first layout. A file with no headers gets none. */
 export function addLayout(
-  layouts: ImportLayout[],
+  settings: Settings,
   headers: readonly string[],
   choices: ColumnChoices,
-): ImportLayout[] {
-  if (!headers.some(Boolean)) return layouts;
+): Settings {
+  if (!headers.some(Boolean)) return settings;
   const { mapping, hasNoHours, isHoursUnitConfirmed, isTipTotalConfirmed, isHoursTotalConfirmed } =
     choices;
   const layout: ImportLayout = {
@@ -35,6 +35,8 @@ export function addLayout(
     fields: mapping.map((field) => field ?? null),
     answers: { hasNoHours, isHoursUnitConfirmed, isTipTotalConfirmed, isHoursTotalConfirmed },
   };
-  const otherLayouts = layouts.filter(({ headersKey }) => headersKey !== layout.headersKey);
-  return [layout, ...otherLayouts].slice(0, MAX_LAYOUT_COUNT);
+  const otherLayouts = (settings.importLayouts ?? []).filter(
+    ({ headersKey }) => headersKey !== layout.headersKey,
+  );
+  return { ...settings, importLayouts: [layout, ...otherLayouts].slice(0, MAX_LAYOUT_COUNT) };
 }

@@ -26,7 +26,7 @@ export interface ExistingShifts {
 }
 
 /** A running shift has no end yet, so it reserves the longest time that a shift can last. */
-function isOverlappingRunningShift({ startMs }: RunningShift, time: ClockTime): boolean {
+export function isOverlappingRunningShift({ startMs }: RunningShift, time: ClockTime): boolean {
   const endMs = startMs + MAX_SHIFT_MINUTES * MS_PER_MINUTE;
   return areIntervalsOverlapping({ startMs, endMs }, time);
 }
