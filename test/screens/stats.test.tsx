@@ -203,7 +203,7 @@ it('shows 45 h, 113.98 in wages and 961.00 in net tips for one week on all four 
     }),
   );
   await renderApp({
-    jobs: [buildJob({ rateCents: 213, roundingMinutes: 15 })],
+    jobs: [buildJob({ rateCents: 213, roundingMinutes: 15, tipPaymentMethod: 'afterShift' })],
     shifts: [buildHoursShift('2027-03-13', { cashTipsCents: 9000 }), ...shifts],
   });
   expect(screen.getByLabelText(/^This week, \$1,074\.98, 45 h,/)).toBeOnTheScreen();
@@ -215,7 +215,7 @@ it('shows 45 h, 113.98 in wages and 961.00 in net tips for one week on all four 
   await pressControl('Pay');
   await pressControl(/^Next/);
   expect(screen.getByLabelText('Wages, $113.98')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/, \$961\.00$/)).toBeOnTheScreen();
+  expect(screen.getByText(/took home \$961\.00 in tips/)).toBeOnTheScreen();
 
   await pressControl('Stats');
   await pressControl('Week');
