@@ -4,9 +4,10 @@ import type { z } from 'zod';
 export function parseJson<Value>(text: string | null, schema: z.ZodType<Value>): Value | undefined {
   if (text === null) return undefined;
   try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
+    return schema.safeParse(JSON.parse(text)).data;
+  } catch (error) {
+    if (error instanceof SyntaxError) return undefined;
+    throw error;
   }
 }
 
