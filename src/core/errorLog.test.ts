@@ -1,6 +1,7 @@
 import { createTestServices } from '@test/testServices';
 
 import { connectErrorLog, logError, readErrorLog } from './errorLog';
+import { StorageError } from './storage/storageErrors';
 
 async function connectTestLog() {
   const services = await createTestServices();
@@ -14,6 +15,12 @@ it('records the operation, and the name and code of the error', async () => {
   expect(await readErrorLog(storage)).toMatchObject([
     { operation: 'saveShift', errorName: 'TypeError', errorCode: 'ERR_DISK_FULL' },
   ]);
+});
+
+it("records SQLite's result for a storage error", async () => {
+  const storage = await connectTestLog();
+  logError('saveShift', new StorageError('database or disk is full (code 13 SQLITE_FULL)'));
+  expect(await readErrorLog(storage)).toMatchObject([{ errorCode: 'SQLITE_FULL' }]);
 });
 
 it.each([

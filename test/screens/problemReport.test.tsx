@@ -38,3 +38,15 @@ it('shows the error of a store that cannot be opened', async () => {
   await pressControl('Report a problem');
   expect(screen.getByText(/openDatabase: StorageError/)).toBeOnTheScreen();
 });
+
+it('shows the error that crashed the screens', async () => {
+  const services = await createTestServices();
+  services.notifier.subscribeToTaps = () => {
+    throw new TypeError();
+  };
+  // React prints each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await launchApp(services);
+  await pressControl('Report a problem');
+  expect(screen.getByText(/render: TypeError/)).toBeOnTheScreen();
+});

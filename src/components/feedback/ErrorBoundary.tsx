@@ -2,6 +2,7 @@ import { Component, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 
 import { CenteredLayout } from '@/components/layout/CenteredLayout';
+import { ProblemReportButton } from '@/components/settings/ProblemReportButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { logError } from '@/core/errorLog';
 
@@ -16,6 +17,7 @@ function RenderFailure({ onRetry }: { onRetry: () => void }): ReactElement {
         message={t('common.crash.message')}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
+      <ProblemReportButton />
     </CenteredLayout>
   );
 }

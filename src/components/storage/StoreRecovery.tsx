@@ -4,12 +4,11 @@ import { View } from 'react-native';
 
 import { RecordSummaryCard } from '@/components/backup/RecordSummaryCard';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
-import { ProblemReportModal } from '@/components/settings/ProblemReportModal';
+import { ProblemReportButton } from '@/components/settings/ProblemReportButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
-import { useModalState } from '@/components/ui/useModalState';
 import { useSave } from '@/core/useSave';
 import { restoreBackup } from '@/features/backup/application/restoreBackup';
 import type { ValidatedBackup } from '@/features/backup/application/validateBackup';
@@ -28,7 +27,6 @@ export function StoreRecovery({ copy }: { copy: ValidatedBackup | undefined }): 
   const fault = useRecords(({ status }) => (status === 'ready' ? 'lost' : 'failed'));
   const { runSave, isSaving, saveError } = useSave('storage.safetyCopy.failed');
   const [hasRetried, setHasRetried] = useState(false);
-  const reportModal = useModalState();
 
   if (isSaving) return <LoadingState />;
   return (
@@ -66,10 +64,9 @@ export function StoreRecovery({ copy }: { copy: ValidatedBackup | undefined }): 
       )}
       <View>
         <RestoreBackupButton />
-        <Button variant="text" label={t('settings.problem.title')} onPress={reportModal.open} />
+        <ProblemReportButton />
         {fault === 'lost' && <StartOverButton />}
       </View>
-      {reportModal.isOpen && <ProblemReportModal onClose={reportModal.close} />}
     </>
   );
 }

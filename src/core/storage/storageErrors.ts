@@ -1,6 +1,8 @@
 /** The phone's key-value store rejected a call, as it does when the disk is full. */
 export class StorageError extends Error {
   override name = 'StorageError';
+  /** Android's SQLite result, such as `SQLITE_FULL`. The error log keeps a code, but no message. */
+  readonly code = /SQLITE_[A-Z_]+/.exec(this.message)?.[0];
 }
 
 export class ValueTooLargeError extends Error {
