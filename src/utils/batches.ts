@@ -48,3 +48,12 @@ export async function mapBatches<Item, Result>(
   }
   return results;
 }
+
+/** Maps each of `items`, yielding as `mapBatches` does. */
+export async function mapItemsInBatches<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+  options: BatchOptions = {},
+): Promise<Result[]> {
+  return (await mapBatches(items, (batch) => batch.map((item) => mapItem(item)), options)).flat();
+}

@@ -4,6 +4,7 @@ import { type CalendarDate, fromEpochDay, MS_PER_DAY, toEpochDay } from './calen
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
+export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_DAY = 1440;
 
 /** Milliseconds since 1970-01-01T00:00Z. */

@@ -59,6 +59,25 @@ export const scenes: Scenes = {
     await driver.pressControl('Sam Ortiz');
   },
   'import-conflicts': (driver) => openConflicts(driver, 2),
+  async 'import-update'(driver) {
+    await openConflicts(driver, 2);
+    await driver.pressControl(driver.t('importer.conflicts.allActions.replace'));
+  },
+  async 'import-undo'(driver) {
+    await openConflicts(driver, 2);
+    await driver.pressControl(driver.t('importer.conflicts.allActions.replace'));
+    await driver.pressControl(driver.t('importer.update', { count: 2 }));
+    await driver.pressControl(driver.t('importer.undo.action'));
+  },
+  async 'import-split-shift'(driver) {
+    await openPreview(driver, 'Date,Hours,Tips\n2025-06-02,10,190');
+    await driver.pressControl(driver.t('importer.confirm', { count: 1 }));
+    await chooseFile(
+      driver,
+      'Date,In,Out,Tips\n2025-06-02,11:00,15:00,50\n2025-06-02,15:30,21:20,140',
+    );
+    await driver.pressControl(driver.t('importer.conflicts.actions.replace'));
+  },
   async 'import-conflict-list'(driver) {
     await openConflicts(driver, 9);
     await driver.pressControl(driver.t('importer.conflicts.compare'));

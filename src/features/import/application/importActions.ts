@@ -3,7 +3,7 @@ import { createShift } from '@/features/shifts/domain/createShift';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { ExistingShifts } from '@/features/shifts/domain/shiftValidation';
 import type { Services } from '@/services/services.types';
-import { mapBatches } from '@/utils/batches';
+import { mapItemsInBatches } from '@/utils/batches';
 import { yieldToEventLoop } from '@/utils/scheduling';
 
 import type { ColumnChoices } from '../domain/importQuestions';
@@ -48,27 +48,17 @@ export async function commitImport(
 ): Promise<boolean> {
   const importId = createId();
   const nowMs = clock.getNowMs();
-  const addedBatches = await mapBatches(
-    plan.newRows,
-    (rows) =>
-      rows.map(({ values }) =>
-        createShift({ ...values, id: createId(), createdAtMs: nowMs, importId }),
-      ),
-    {},
+  const addedShifts = await mapItemsInBatches(plan.newRows, ({ values }) =>
+    createShift({ ...values, id: createId(), createdAtMs: nowMs, importId }),
   );
-  const changedBatches = await mapBatches(
-    plan.replacements,
-    (conflicts) =>
-      conflicts.map(({ shift, mergedValues }) =>
-        applyImportEdit(shift, mergedValues, nowMs, importId),
-      ),
-    {},
+  const changedShifts = await mapItemsInBatches(plan.replacements, ({ shift, mergedValues }) =>
+    applyImportEdit(shift, mergedValues, nowMs, importId),
   );
 
   return commitIfUnchanged(database, plan.existingShifts, ({ settings }) => ({
     lastImport: { id: importId, fileName, importedAtMs: nowMs },
     settings: addLayout(settings, headers, choices),
-    savedShifts: [...addedBatches, ...changedBatches].flat(),
+    savedShifts: [...addedShifts, ...changedShifts],
   }));
 }
 

@@ -1,5 +1,5 @@
 import { LONG_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
-import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { type BatchOptions, mapItemsInBatches } from '@/utils/batches';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 import { memoizeByKey } from '@/utils/memoize';
 
@@ -45,7 +45,7 @@ export async function detectClockFormat(
   const listCellTimes = memoizeByKey(listTimes);
   const listRowTimes = ({ cells }: CsvRow): TimeCell[] =>
     columnIndexes.flatMap((index) => listCellTimes(cells[index] ?? ''));
-  const rowTimes = (await mapBatches(rows, (batch) => batch.map(listRowTimes), options)).flat();
+  const rowTimes = await mapItemsInBatches(rows, listRowTimes, options);
 
   const has24HourTime = rowTimes.some((times) =>
     times.some(({ clock }) => clock === '24Hour' || clock === 'zeroPadded'),

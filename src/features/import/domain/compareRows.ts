@@ -3,7 +3,7 @@ import { getPunchedMinutes, getWorkedMinutes } from '@/features/pay/domain/worke
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift, ShiftValues } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftOverlap';
-import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { type BatchOptions, mapItemsInBatches } from '@/utils/batches';
 import { sumBy } from '@/utils/collections';
 
 import type { ShiftRow } from './import.types';
@@ -115,6 +115,6 @@ export async function compareRows(
     else samePairs.push(pair);
   }
 
-  await mapBatches(pairs, (batch) => batch.forEach(classifyPair), options);
+  await mapItemsInBatches(pairs, classifyPair, options);
   return { newRows, samePairs, conflicts };
 }

@@ -1,7 +1,8 @@
 import { STANDARD_COLUMNS } from '@/features/csvExport/domain/exportColumns';
-import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { type BatchOptions, mapItemsInBatches } from '@/utils/batches';
 import { getYear } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
+import { HOURS_PER_DAY } from '@/utils/localTime';
 
 import { getDateIndex, listColumnIndexes } from './columnMapping';
 import { type DateCandidate, listDateCandidates, splitDateTime } from './dateCells';
@@ -14,7 +15,6 @@ const QUARTER_HOUR_FRACTIONS = [0, 25, 50];
 const OWN_EXPORT_FIELDS = IMPORT_FIELDS.filter((field) =>
   STANDARD_COLUMNS.some((column) => column === field),
 );
-const HOURS_PER_DAY = 24;
 const HOURS_HEADER_PATTERN = /hour|hrs|hora|heure/i;
 const AMOUNT_FIELDS: readonly ImportField[] = [
   ...TIP_FIELDS,
@@ -70,12 +70,12 @@ export async function detectDateOrder(
   mapping: ColumnMapping,
   options: BatchOptions,
 ): Promise<{ dateOrder?: DateOrder; ambiguousDate?: AmbiguousDate }> {
-  const batches = await mapBatches(
+  const allCells = await mapItemsInBatches(
     listDistinctCells(table, mapping, ['date', 'start', 'end', 'endDate']),
-    (texts) => texts.map((text) => ({ text, candidates: listDateCandidates(text) })),
+    (text) => ({ text, candidates: listDateCandidates(text) }),
     options,
   );
-  const cells = removeImplausibleYearFirst(batches.flat()).filter(
+  const cells = removeImplausibleYearFirst(allCells).filter(
     ({ candidates }) => candidates[0]?.order,
   );
   const fittingOrders = DATE_ORDERS.filter((dateOrder) =>

@@ -5,7 +5,7 @@ import {
   type ShiftValues,
 } from '@/features/shifts/domain/shift.types';
 import { findOverlappingShift } from '@/features/shifts/domain/shiftOverlap';
-import { mapBatches } from '@/utils/batches';
+import { mapItemsInBatches } from '@/utils/batches';
 import { getMonth } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 import { yieldToEventLoop } from '@/utils/scheduling';
@@ -61,13 +61,9 @@ export async function planUndo(
   const otherShifts = shifts.filter((shift) => !undoneShifts.has(shift));
   const otherShiftsByMonth = Object.fromEntries(groupBy(otherShifts, ({ date }) => getMonth(date)));
   await yieldToEventLoop();
-  const batches = await mapBatches(
-    changedShifts,
-    (batch) =>
-      batch
-        .map((shift) => undoImportEdit(shift, nowMs, importId))
-        .filter((shift) => !findOverlappingShift(otherShiftsByMonth, shift)),
-    {},
-  );
-  return { deletedShiftIds: addedShifts.map(({ id }) => id), savedShifts: batches.flat() };
+  const restoredShifts = await mapItemsInBatches(changedShifts, (changedShift) => {
+    const shift = undoImportEdit(changedShift, nowMs, importId);
+    return findOverlappingShift(otherShiftsByMonth, shift) ? [] : [shift];
+  });
+  return { deletedShiftIds: addedShifts.map(({ id }) => id), savedShifts: restoredShifts.flat() };
 }

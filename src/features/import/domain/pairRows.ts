@@ -4,7 +4,7 @@ import { getOriginalValue, hasOriginalValues } from '@/features/shifts/domain/ed
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift, ShiftValues, TimeInterval } from '@/features/shifts/domain/shift.types';
 import { areIntervalsOverlapping } from '@/features/shifts/domain/shiftOverlap';
-import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { type BatchOptions, mapItemsInBatches } from '@/utils/batches';
 import { type CalendarDate, toEpochDay } from '@/utils/calendarDate';
 import { groupBy, sumBy } from '@/utils/collections';
 import { yieldToEventLoop } from '@/utils/scheduling';
@@ -220,9 +220,9 @@ export async function pairRows(
     mapItem: (item: Item) => Result,
   ): Promise<Result[]> {
     await yieldToEventLoop();
-    const batches = await mapBatches(items, (batch) => batch.map(mapItem), { signal });
+    const results = await mapItemsInBatches(items, mapItem, { signal });
     await yieldToEventLoop();
-    return batches.flat();
+    return results;
   }
 
   async function pairByCost(listCandidates: (row: ShiftRow) => Candidate[]): Promise<void> {

@@ -9,7 +9,7 @@ import {
   isOverlappingRunningShift,
   type ShiftTimeError,
 } from '@/features/shifts/domain/shiftValidation';
-import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { type BatchOptions, mapItemsInBatches } from '@/utils/batches';
 import { getMonth } from '@/utils/calendarDate';
 
 import type { Conflict, ConflictAction } from './compareRows';
@@ -156,23 +156,21 @@ export async function planImport(
       refusals.set(conflict, 'lockedJob');
   }
   // One replacement can make room for another, so all are made before any is validated.
-  await mapBatches(
+  await mapItemsInBatches(
     listConflicts('replace'),
-    (batch) => batch.forEach((conflict) => replaceShift(conflict.shift, getMergedShift(conflict))),
+    (conflict) => replaceShift(conflict.shift, getMergedShift(conflict)),
     { signal },
   );
   let refusalCount;
   do {
     refusalCount = refusals.size;
-    await mapBatches(listConflicts('replace'), (batch) => batch.forEach(validateReplacement), {
-      signal,
-    });
+    await mapItemsInBatches(listConflicts('replace'), validateReplacement, { signal });
   } while (refusals.size > refusalCount);
 
   const replacements = listConflicts('replace');
   const rows = [...replacements.flatMap(({ otherRows }) => otherRows), ...comparison.newRows];
-  await mapBatches(rows, (batch) => batch.forEach(addNewRow), options);
-  await mapBatches(listConflicts('add'), (batch) => batch.forEach(addConflictRow), { signal });
+  await mapItemsInBatches(rows, addNewRow, options);
+  await mapItemsInBatches(listConflicts('add'), addConflictRow, { signal });
 
   return {
     ...comparison,

@@ -3,7 +3,7 @@ import { findRole } from '@/features/jobs/domain/roles';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import type { ShiftValues } from '@/features/shifts/domain/shift.types';
 import { MAX_NOTES_LENGTH, MAX_SECTION_LENGTH } from '@/features/shifts/domain/shiftLimits';
-import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { type BatchOptions, mapItemsInBatches } from '@/utils/batches';
 import { addDays, type CalendarDate, countDaysBetween } from '@/utils/calendarDate';
 import { MAX_CENTS } from '@/utils/money';
 import { joinParts } from '@/utils/text';
@@ -142,6 +142,7 @@ function readShift(row: RowReader, context: RowContext): RowResult | SkipReason 
     ...statedTime,
     job,
     values: {
+      ...details,
       ...tips.values,
       jobId: job.id,
       roleId: roleId ?? roles.getRoleId(job, ''),
@@ -151,10 +152,7 @@ function readShift(row: RowReader, context: RowContext): RowResult | SkipReason 
       isRestDay: details.isRestDay ?? false,
       missedMealBreak: details.missedMealBreak || undefined,
       missedRestBreak: details.missedRestBreak || undefined,
-      salesCents: details.salesCents,
       serviceChargeCents: details.serviceChargeCents ?? 0,
-      deliveryCount: details.deliveryCount,
-      distance: details.distance,
       section: details.section ?? '',
       notes,
       photos: [],
@@ -213,6 +211,6 @@ export async function readShiftRows(
     }
   }
 
-  await mapBatches(rows, (batch) => batch.forEach(appendRow), options);
+  await mapItemsInBatches(rows, appendRow, options);
   return { shiftRows, unreadableRows, skippedRows };
 }

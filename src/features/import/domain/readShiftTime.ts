@@ -4,6 +4,7 @@ import type { ClockTime, ShiftTime } from '@/features/shifts/domain/shift.types'
 import { MAX_SHIFT_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
+import { HOURS_PER_DAY } from '@/utils/localTime';
 
 import type { StatedTime } from './import.types';
 import { catchRowError, ImportRowError } from './importErrors';
@@ -21,7 +22,6 @@ import { lacksDayPeriod } from './timeCells';
 
 /** Hours written with one decimal differ from the clock times by up to this much. */
 const TOLERANCE_MINUTES = 3;
-const HOURS_PER_DAY = 24;
 /** Without AM and PM, a shorter shift could also be a double that is 12 hours longer. */
 const MIN_UNAMBIGUOUS_MINUTES = 3 * 60;
 

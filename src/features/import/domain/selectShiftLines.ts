@@ -1,4 +1,4 @@
-import { type BatchOptions, mapBatches } from '@/utils/batches';
+import { type BatchOptions, mapItemsInBatches } from '@/utils/batches';
 import { joinParts } from '@/utils/text';
 
 import { hasNonZeroDigit, normalizeCell } from './cellText';
@@ -129,6 +129,6 @@ export async function selectShiftLines(
     if (reason === 'breakLine') rows.at(-1)?.breakLines?.push(row.cells);
   }
 
-  await mapBatches(allRows, (batch) => batch.forEach(appendRow), options);
+  await mapItemsInBatches(allRows, appendRow, options);
   return { rows, skippedRows };
 }
