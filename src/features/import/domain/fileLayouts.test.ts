@@ -53,6 +53,22 @@ it('adds regular, overtime and double-time hours when there is no total', async 
   expect(await listImportedValues(text)).toMatchObject([{ time: { workedMinutes: 780 } }]);
 });
 
+it.each([
+  ['Notes', '2026-03-13,5,20,total'],
+  ['Notes', '2026-03-13,8,20,day total'],
+  ['Description', '2026-03-13,5,30,day total'],
+])('keeps the shift whose %s end %j, below two days of 4 hours and 10.00', async (header, line) => {
+  const text = `Date,Hours,Tips,${header}\n2026-03-11,4,10,\n2026-03-12,4,10,\n${line}`;
+
+  expect(await listImportedValues(text)).toHaveLength(3);
+});
+
+it('skips a "day total" that adds up the shifts of its day', async () => {
+  const text = 'Date,Hours,Notes\n2026-03-13,4,\n2026-03-13,5,\n2026-03-13,9,day total';
+
+  expect(await listImportedValues(text)).toHaveLength(2);
+});
+
 it('keeps a paid break, and an unpaid one from the next line', async () => {
   const text =
     'Date,In,Out,Break name,Break start,Break end\n2026-03-13,16:00,23:00,Rest,18:00,18:10\n,,,Meal,20:00,20:30';

@@ -17,8 +17,8 @@ const BREAK_LINE_FIELDS: readonly ImportField[] = [
   'unpaidBreaks',
   'breakMinutes',
 ];
-const PERIOD =
-  '(daily|day|week(ly)?|month(ly)?|period|grand|d[ií]a|jour|semana|semaine|m[eê]s|mois)';
+const DAY_PATTERN = /daily|day|d[ií]a|jour/i;
+const PERIOD = `(${DAY_PATTERN.source}|week(ly)?|month(ly)?|period|grand|semana|semaine|m[eê]s|mois)`;
 /** A whole cell such as "Subtotal:", "Weekly total" or "Total de la semaine". */
 const TOTAL_LABEL_PATTERN = new RegExp(
   `^(sub-?|sous-|${PERIOD} )?tota(l|ls|les|is|ux)( (d[aeou]l? )?(la )?${PERIOD})? ?:?$`,
@@ -32,26 +32,27 @@ export interface ShiftLine extends CsvRow {
   workerName: string;
 }
 
-/** Returns whether the tips, or else the hours, of `row` add up two or more rows just above it. */
+/** Returns whether the hours and tips of `row` all add up the same two or more rows just above it. */
 function isSumOfPreviousRows(
   row: CsvRow,
   previousRows: readonly CsvRow[],
   mapping: ColumnMapping,
 ): boolean {
-  const tipIndex = mapping.findIndex((field) => field && TIP_FIELDS.includes(field));
-  const getValue = ({ cells }: CsvRow): number | undefined =>
-    row.cells[tipIndex]
-      ? parseAmountCell(cells[tipIndex] ?? '', 'thousands')
-      : parseHoursCell(cells[mapping.indexOf('hours')] ?? '');
-  const total = getValue(row);
-  let sum = 0;
-  return previousRows
-    .slice(-MAX_SUMMED_ROW_COUNT)
-    .reverse()
-    .some((previousRow, index) => {
-      sum += getValue(previousRow) ?? 0;
-      return index > 0 && sum > 0 && sum === total;
+  const listValues = ({ cells }: CsvRow): number[] =>
+    mapping.map((field, index) => {
+      const text = cells[index] ?? '';
+      if (!field || !row.cells[index]) return 0;
+      if (field === 'hours') return parseHoursCell(text) ?? 0;
+      return TIP_FIELDS.includes(field) ? (parseAmountCell(text, 'thousands') ?? 0) : 0;
     });
+  let remainders = listValues(row);
+  if (!remainders.some(Boolean)) return false;
+  return [...previousRows].reverse().some((previousRow, rowIndex) => {
+    const values = listValues(previousRow);
+    remainders = remainders.map((remainder, index) => remainder - (values[index] ?? 0));
+    // Each row is rounded to the minute and the cent.
+    return rowIndex > 0 && remainders.every((remainder) => Math.abs(remainder) <= rowIndex);
+  });
 }
 
 /**
@@ -88,7 +89,11 @@ export async function selectShiftLines(
       // A shift's own text, such as the note "day total", can look like a label.
       const isShiftText =
         hasNonZeroDigit(dateText) && LABEL_FIELDS.some((field) => field === mapping[labelIndex]);
-      return !isShiftText || isSumOfPreviousRows(row, rows, mapping);
+      const isDayTotal = DAY_PATTERN.test(cells[labelIndex] ?? '');
+      const previousRows = rows
+        .slice(-MAX_SUMMED_ROW_COUNT)
+        .filter((other) => !isDayTotal || other.cells[dateIndex] === dateText);
+      return !isShiftText || isSumOfPreviousRows(row, previousRows, mapping);
     }
     if (/^\d/.test(dateText)) return false;
     return SUMMARY_PATTERN.test(normalizeCell(dateText || (cells.find(Boolean) ?? '')));
