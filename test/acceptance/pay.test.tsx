@@ -18,7 +18,7 @@ it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime
 
   expect(screen.getByLabelText('Regular, 8 h × $20.00, $160.00')).toBeOnTheScreen();
   expect(
-    screen.getByLabelText('Daily overtime, 2 h × $20.00 × 1.5, $30.00/h, $60.00'),
+    screen.getByLabelText('Daily overtime · 2 h × $30.00, $20.00 × 1.5, $60.00'),
   ).toBeOnTheScreen();
 });
 
@@ -42,11 +42,10 @@ it('check 6: 45 hours at 2.13 with no tips pay overtime on 7.25 and show the sho
 
   expect(screen.getByText('$230.40 below minimum wage')).toBeOnTheScreen();
   for (const line of [
-    'Regular, 40 h × $7.25, $290.00',
-    'Weekly overtime, 5 h × $7.25 × 1.5, $10.88/h, $54.38',
-    'Tip credit, 45 h × $5.12, −$230.40',
+    'Regular · 40 h × $2.13, $7.25 − $5.12 tip credit, $85.20',
+    'Weekly overtime · 5 h × $5.755, $7.25 × 1.5 − $5.12 tip credit, $28.78',
     'Minimum-wage top-up, $230.40 − $0.00, $230.40',
-    'Gross estimate, $344.38',
+    'Wages, $344.38',
   ]) {
     expect(screen.getByLabelText(line)).toBeOnTheScreen();
   }
@@ -71,9 +70,9 @@ it('shows 142.75 for 50 hours at 2.13 entered on a new install, also after a res
 
   await pressControl('Pay');
   await pressControl(/^Try 7 days/);
-  expect(screen.getByLabelText('Gross estimate, $142.75')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wages, $142.75')).toBeOnTheScreen();
 
   await restartApp(services);
   await pressControl('Pay');
-  expect(screen.getByLabelText('Gross estimate, $142.75')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wages, $142.75')).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import { openScreen } from '@test/renderApp';
 
 const STUB_FIELD_LABELS = {
   gross: 'Gross pay, before tax',
-  tips: 'Tips included in that gross',
+  tipsOwed: 'Tips paid on this check',
+  tipsReceived: 'Tips already taken home',
   hours: 'Total hours',
   overtime: 'Overtime hours',
 };
@@ -24,4 +25,9 @@ export async function submitStubForm(values) {
 export async function enterStub(values) {
   await pressControl('Compare stub');
   await submitStubForm(values);
+}
+
+export async function answerQuestion(answerLabel) {
+  await pressControl(answerLabel);
+  await pressControl('Save answer');
 }

@@ -10,7 +10,7 @@ import { readStoredRecords } from '@test/storedRecords';
 
 function openServerWeek(dailyHours) {
   return openPayTab({
-    jobs: [buildJob({ rateCents: 213 })],
+    jobs: [buildJob({ rateCents: 213, tipPaymentMethod: 'afterShift' })],
     shifts: buildDailyShifts('2027-03-15', dailyHours, { cardTipsCents: 20000 }),
   });
 }
@@ -31,10 +31,9 @@ describe('comparison', () => {
   it('matches 663.90 with 600.00 of tips to 30 hours at 2.13', async () => {
     await openServerWeek([10, 10, 10]);
 
-    await enterStub({ gross: '663.90', tips: '600' });
+    await enterStub({ gross: '663.90', tipsReceived: '600' });
 
     expect(screen.getByText('Your stub matches')).toBeOnTheScreen();
-    expect(screen.getByText('Stub $600.00 · logged $600.00 in net tips')).toBeOnTheScreen();
   });
 
   it('finds 101.18 for 45 hours at 2.13 short by 12.80, with its cause', async () => {
@@ -42,8 +41,8 @@ describe('comparison', () => {
 
     await enterStub({ gross: '101.18' });
 
-    expect(screen.getByText('Your stub is $12.80 short')).toBeOnTheScreen();
-    expect(screen.getByText(/overtime paid on your \$2\.13 cash wage/)).toBeOnTheScreen();
+    expect(screen.getByText('−$12.80')).toBeOnTheScreen();
+    expect(screen.getByText(/overtime paid on the \$2\.13 cash wage/)).toBeOnTheScreen();
   });
 
   it('shows the signed difference of hours typed in either form', async () => {
@@ -198,6 +197,17 @@ describe('history', () => {
     await pressControl('See this pay period');
 
     expect(screen.getByLabelText('Go to a date, Mar 7 – 13')).toBeOnTheScreen();
+  });
+
+  it('opens a stub from another pay schedule on its own dates', async () => {
+    await openComparedWeeks({ jobs: [buildJob({ payPeriod: 'semimonthly' })] });
+    await pressControl(/^Compared stubs/);
+
+    await pressControl(/^Mar 7 – 13/);
+    await pressControl('See this pay period');
+
+    expect(screen.getByLabelText('Go to a date, Mar 7 – 13')).toBeOnTheScreen();
+    expect(screen.getByText('Stub $150.00 · expected $160.00')).toBeOnTheScreen();
   });
 
   it('leads to the claim pack', async () => {

@@ -17,6 +17,10 @@ export const scenes: Scenes = {
     await pressControl(t('common.tabs.Pay'));
   },
   pay: async (driver) => {
+    await openPay(driver, 'Load shifts and pay stubs');
+    await driver.pressControl(driver.t('pay.period.next'));
+  },
+  'pay-tip-question': async (driver) => {
     await openPay(driver, 'Load a second job');
     await driver.pressControl(driver.t('pay.period.previous'));
   },
@@ -26,8 +30,15 @@ export const scenes: Scenes = {
   },
   'pay-stub-form': async (driver) => {
     await openPay(driver);
-    await driver.pressControl(driver.t('pay.period.previous'));
     await driver.pressControl(driver.t('stubs.compare'));
+    await driver.enterText(driver.t('stubs.form.gross'), '1200');
+    await driver.enterText(driver.t('stubs.form.tipsOwed'), '900');
+  },
+  'pay-stub-unchecked': async (driver) => {
+    await openPay(driver, 'Load a second job');
+    await driver.pressControl(driver.t('stubs.compare'));
+    await driver.enterText(driver.t('stubs.form.gross'), '900');
+    await driver.pressControl(driver.t('common.save'));
   },
   'pay-stub-history': openStubHistory,
   'pay-stub-short': async (driver) => {

@@ -70,7 +70,7 @@ export function PayBreakdownCard({
   return (
     <Card>
       <SubtotalRow
-        title={t('stubs.parts.wages')}
+        title={t('pay.gross')}
         amount={formatter.formatMoney(wages.grossCents, currency)}
         onPress={() => setExplanation(explainGross(wages.grossCents, context))}
       />
