@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { enterText, pressControl, pressControlTwice } from '@test/actions/controls';
 import { answerQuestion, enterStub, openPayTab, submitStubForm } from '@test/actions/pay';
 import { buildJob } from '@test/builders/jobs';
@@ -7,6 +5,7 @@ import { buildDailyShifts } from '@test/builders/shifts';
 import { buildWeeklyStub } from '@test/builders/stubs';
 import { restartApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
 
 const MONDAY = '2027-03-15';
 const TIP_TERMS = { tipPaymentMethod: 'paycheck', tipOutSource: 'cardTips' };
@@ -101,7 +100,10 @@ describe('the stub form', () => {
   });
 
   it('has no tip fields for a job with no tips', async () => {
-    await openPayTab({ jobs: [buildJob({ tipped: false })], shifts: buildDailyShifts(MONDAY, [8]) });
+    await openPayTab({
+      jobs: [buildJob({ tipped: false })],
+      shifts: buildDailyShifts(MONDAY, [8]),
+    });
 
     await pressControl('Compare stub');
 

@@ -1,12 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Keyboard, Modal, ScrollView } from 'react-native';
-
 import { enterText, pressControl } from '@test/actions/controls';
 import { enterStub, openPayTab, submitStubForm } from '@test/actions/pay';
 import { buildJob } from '@test/builders/jobs';
 import { buildDailyShifts } from '@test/builders/shifts';
 import { buildWeeklyStub } from '@test/builders/stubs';
 import { readStoredRecords } from '@test/storedRecords';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard, Modal, ScrollView } from 'react-native';
 
 function openServerWeek(dailyHours) {
   return openPayTab({

@@ -20,13 +20,10 @@ export const scenes: Scenes = {
     await openPay(driver, 'Load shifts and pay stubs');
     await driver.pressControl(driver.t('pay.period.next'));
   },
-  'pay-tip-question': async (driver) => {
-    await openPay(driver, 'Load a second job');
-    await driver.pressControl(driver.t('pay.period.previous'));
-  },
+  'pay-tip-question': (driver) => openPay(driver, 'Load a second job'),
   'pay-line': async (driver) => {
     await openPay(driver);
-    await driver.pressControl(driver.t('pay.lines.regular'));
+    await driver.page.getByRole('button', { name: `${driver.t('pay.lines.regular')} ·` }).click();
   },
   'pay-stub-form': async (driver) => {
     await openPay(driver);

@@ -20,11 +20,19 @@ import { PeriodSelector } from './PeriodSelector';
 interface JobPayProps {
   job: Job;
   period: DateRange;
+  /** The route params. Each navigation replaces them, and so returns to the top. */
+  selection: object | undefined;
   onChangeJob: (jobId: string) => void;
   onChangeDate: (date: CalendarDate) => void;
 }
 
-export function JobPay({ job, period, onChangeJob, onChangeDate }: JobPayProps): ReactElement {
+export function JobPay({
+  job,
+  period,
+  selection,
+  onChangeJob,
+  onChangeDate,
+}: JobPayProps): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const hasSeveralJobs = useRecords(({ jobs }) => jobs.length > 1);
@@ -34,7 +42,7 @@ export function JobPay({ job, period, onChangeJob, onChangeDate }: JobPayProps):
   // The total of another period and the verdict on a new stub both appear at the top.
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0 });
-  }, [period.start, stubCount]);
+  }, [period.start, stubCount, selection]);
 
   return (
     <TabLayout

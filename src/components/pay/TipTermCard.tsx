@@ -32,7 +32,7 @@ export function TipTermCard({ job, period, termName }: TipTermCardProps): ReactE
         value,
         label: t(`paycheck.tipTerms.answers.${value}`),
       }))}
-      onSave={(answer) => saveTipTerm(services, job.id, period, termName, answer)}
+      onSave={(value) => saveTipTerm(services, job.id, { period, name: termName, value })}
     />
   );
 }

@@ -28,7 +28,7 @@ interface StubFieldProps {
   stub: Stub | undefined;
 }
 
-/** The fields for the amounts in the gross that are not wages. */
+/** The fields for the amounts in the gross that are not wages. A blank one is not 0. */
 export function IncludedAmountFields({
   control,
   job,
@@ -59,6 +59,7 @@ export function IncludedAmountFields({
           control={control}
           name={name}
           currency={currency}
+          placeholder=""
           label={t(`stubs.form.${name}`)}
           hint={t(`stubs.form.${name}Hint`)}
         />

@@ -43,7 +43,8 @@ export function StubFormModal({
   const formatter = useFormatter();
   const today = useToday();
   const { runSave, isSaving, saveError } = useSave();
-  const { period } = paycheck;
+  // Pay moves to the next paycheck at midnight after payday, possibly while the form is open.
+  const [period] = useState(paycheck.period);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createStubFormSchema(period, stub)),
     defaultValues: toStubFormValues(stub, formatter),
@@ -117,6 +118,7 @@ export function StubFormModal({
       <FormMoneyField
         control={control}
         name="net"
+        placeholder=""
         currency={job.currency}
         label={t('stubs.form.net')}
         hint={t('stubs.form.netHint')}

@@ -56,6 +56,7 @@ export function PayScreen({
     <JobPay
       job={job}
       period={period}
+      selection={params}
       onChangeJob={(jobId) => navigation.setParams({ jobId, stubId: undefined })}
       onChangeDate={(date) => navigation.setParams({ date, stubId: undefined })}
     />

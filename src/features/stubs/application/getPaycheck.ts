@@ -3,6 +3,7 @@ import { memoizeByRange } from '@/features/pay/application/memoizeByRange';
 import { getPayBreakdown } from '@/features/pay/application/payQueries';
 import { listDatedPayItems } from '@/features/pay/domain/overlappingPayItems';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
+import { sumBy } from '@/utils/collections';
 
 import type { Paycheck } from '../domain/paycheck.types';
 import { calculatePeriodTips } from '../domain/periodTips';
@@ -19,6 +20,7 @@ export const getPaycheck = memoizeByRange((job, records, period): Paycheck => {
     wages,
     tips,
     beforeTaxCents: wages.grossCents + tips.owedCents,
+    leaveMinutes: sumBy(payItems, (item) => (item.kind === 'paidLeave' ? (item.minutes ?? 0) : 0)),
     isEmpty: shifts.length === 0 && payItems.length === 0 && wages.workedMinutes === 0,
   };
 });

@@ -1,10 +1,10 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getJobRuleSet, getTerms } from '@/features/jobs/domain/terms';
+import { getTerms } from '@/features/jobs/domain/terms';
 import type { PayExplanation } from '@/features/pay/application/payExplanations';
 import type { Locale } from '@/i18n/locale';
 import { joinParts } from '@/utils/text';
 
-import type { TipLine } from '../domain/periodTips';
+import { isForbiddenCardFee, type TipLine } from '../domain/periodTips';
 
 function joinDistinct(texts: readonly string[]): string {
   return joinParts([...new Set(texts)], ', ');
@@ -27,18 +27,10 @@ export function describeTipLine(
   return recipients || t('common.shiftCount', { count: shifts.length });
 }
 
-export function explainTipLine(
-  { kind, amountCents, shares }: TipLine,
-  job: Job,
-  { t, formatter }: Locale,
-): PayExplanation {
+export function explainTipLine(line: TipLine, job: Job, { t, formatter }: Locale): PayExplanation {
+  const { kind, amountCents, shares } = line;
   const rules: string[] = [t(`paycheck.tipRules.${kind}`)];
-  if (
-    kind === 'cardFee' &&
-    shares.some(({ shift }) => getJobRuleSet(job, shift.date).forbidsCardFee)
-  ) {
-    rules.push(t('causes.notes.forbiddenCardFee'));
-  }
+  if (isForbiddenCardFee(job, line)) rules.push(t('causes.notes.forbiddenCardFee'));
   return {
     title: t(`paycheck.tipLines.${kind}`),
     amount: formatter.formatMoney(amountCents, job.currency),

@@ -47,10 +47,14 @@ describe('45 hours at 20.00, which pay 950.00', () => {
   });
 
   describe('and 160.00 of logged leave', () => {
-    const records = { payItems: [buildPaidLeave('2027-01-16', 16000)] };
+    const records = { payItems: [buildPaidLeave('2027-01-16', 16000, { minutes: 480 })] };
 
     it('matches a gross that includes the leave', () => {
       expect(checkAmounts(111000, {}, records).outcome).toBe('match');
+    });
+
+    it.each([45, 53])('matches a stub that lists %i hours', (hours) => {
+      expect(checkAmounts(111000, { workedMinutes: hours * 60 }, records).outcome).toBe('match');
     });
 
     it.each([

@@ -92,6 +92,15 @@ describe('63.90 of wages, 570.00 of tips owed and 230.00 taken home', () => {
     });
   });
 
+  it('is no plain match after a card fee that the state forbids', () => {
+    const terms = { ...TIP_TERMS, ruleSetId: 'us-pa', rateCents: 283, cardFeePercent: 3 };
+
+    expect(checkAmounts(8490 + 55194, { tipsOwedCents: 55194 }, terms)).toMatchObject({
+      outcome: 'matchSoFar',
+      uncheckedReasons: ['forbiddenCardFee'],
+    });
+  });
+
   it('names a shift whose wages and tips are both missing from the gross', () => {
     expect(checkAmounts(63390 - 2130 - 15000).causes.paycheck).toEqual({
       kind: 'shiftMissing',

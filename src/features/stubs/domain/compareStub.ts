@@ -13,8 +13,14 @@ import type {
   StubQuestion,
   UncheckedReason,
 } from './comparison.types';
+import { isForbiddenCardFee } from './periodTips';
 import { getStubTipsCents, listWageQuestions, splitStub, type StubInputs } from './splitStub';
-import { compareTime, getClockDifferenceCents, hasDifferentHours } from './stubHours';
+import {
+  compareOvertime,
+  compareWorkedTime,
+  getClockDifferenceCents,
+  hasDifferentHours,
+} from './stubHours';
 import { isWithinRounding } from './tolerance';
 
 export interface ComparisonInputs extends StubInputs {
@@ -83,6 +89,7 @@ function listUncheckedReasons(
       unclassifiedTipsCents !== undefined && unclassifiedTipsCents + tips.owedCents > 0,
     ],
     ['blankTipsReceived', mayHideTipsReceived && getOverpaidCents(wages) > 0],
+    ['forbiddenCardFee', tips.lines.some((line) => isForbiddenCardFee(inputs.job, line))],
     ['differentHours', getBalanceCents(wages) === 0 && hasDifferentHours(inputs)],
     ['stubQuestion', questions.some(isUnanswered)],
     ['openQuestion', inputs.hasOpenQuestion],
@@ -101,7 +108,7 @@ function getOutcome(comparison: Omit<StubComparison, 'outcome'>): StubComparison
 
 /** Compares a stub with the expected paycheck. docs/pay-rules.md gives the steps. */
 export function compareStub(inputs: ComparisonInputs): StubComparison {
-  const { job, stub, paycheck } = inputs;
+  const { job } = inputs;
   const split = splitStub(inputs);
   const credited = applyTopUpCredits(split.wages, inputs);
   const wages = applyRounding(applyClockDifference(credited.wages, inputs), job.currency);
@@ -113,8 +120,8 @@ export function compareStub(inputs: ComparisonInputs): StubComparison {
     parts,
     unpaidCents: sumBy(parts, getUnpaidCents),
     overpaidCents: sumBy(parts, getOverpaidCents),
-    workedTime: compareTime(stub.workedMinutes, paycheck.wages.workedMinutes),
-    overtime: compareTime(stub.overtimeMinutes, paycheck.wages.overtimeMinutes),
+    workedTime: compareWorkedTime(inputs),
+    overtime: compareOvertime(inputs),
     questions,
     uncheckedReasons: listUncheckedReasons(inputs, wages, questions),
   };

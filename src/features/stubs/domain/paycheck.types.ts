@@ -14,6 +14,8 @@ export interface Paycheck {
   tips: PeriodTips;
   /** The gross wages and the tips owed. */
   beforeTaxCents: number;
+  /** The paid time off that was logged with its hours. */
+  leaveMinutes: number;
   /** True when the period has no shift, worked time or pay item. */
   isEmpty: boolean;
 }

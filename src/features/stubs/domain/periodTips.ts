@@ -1,5 +1,5 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getTerms } from '@/features/jobs/domain/terms';
+import { getJobRuleSet, getTerms } from '@/features/jobs/domain/terms';
 import type { PayItem } from '@/features/payItems/domain/payItem.types';
 import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
@@ -24,13 +24,13 @@ export interface TipLine {
 export interface PeriodTips {
   /** Their amounts add up to `owedCents`. */
   lines: TipLine[];
-  /** Tips that belong on the paycheck. It leaves out those that cannot be placed yet. */
+  /** Tips that belong on the paycheck. It leaves out those that cannot be classified yet. */
   owedCents: number;
-  /** The rest of the tips. It is 0 while any cannot be placed. */
+  /** The rest of the tips. It is 0 while any cannot be classified. */
   takenHomeCents: number;
   /** All logged tips, before tip-out. */
   loggedCents: number;
-  /** The term that the user must supply before the shifts' tips can be placed. */
+  /** The term that the user must supply before the shifts' tips can be classified. */
   missingTerm: TipTermName | undefined;
   /** True when an imported shift has one total for cash and card. */
   hasUnsplitTips: boolean;
@@ -134,4 +134,10 @@ export function calculatePeriodTips(
 export function getShiftTipsOwedCents({ lines }: PeriodTips, shift: Shift): number {
   const shares = lines.flatMap((line) => line.shares);
   return sumBy(shares, (share) => (share.shift.id === shift.id ? share.cents : 0));
+}
+
+export function isForbiddenCardFee(job: Job, { kind, shares }: TipLine): boolean {
+  return (
+    kind === 'cardFee' && shares.some(({ shift }) => getJobRuleSet(job, shift.date).forbidsCardFee)
+  );
 }
