@@ -1,6 +1,7 @@
 import { getLocalNow } from '@/core/clock';
 import { listAllShifts } from '@/features/shifts/domain/shiftQueries';
 import type { BaseServices } from '@/services/services.types';
+import { addDays } from '@/utils/calendarDate';
 
 import type { DevAction } from '../dev.types';
 import { BARTENDER_JOB, SERVER_JOB, UNREVIEWED_JOB } from './sampleJobs';
@@ -49,6 +50,38 @@ async function loadSampleStubs(services: BaseServices): Promise<void> {
   }));
 }
 
+async function loadSecondJob(services: BaseServices): Promise<void> {
+  const { clock, database } = services;
+  const today = getLocalNow(clock).date;
+  const fields = {
+    jobId: BARTENDER_JOB.id,
+    createdAtMs: clock.getNowMs(),
+    updatedAtMs: clock.getNowMs(),
+  };
+  await loadSampleData(services, BRUNCH_SCHEDULE);
+  await database.commit(({ payItems }) => ({
+    payItems: [
+      ...payItems.filter(({ jobId }) => jobId !== BARTENDER_JOB.id),
+      {
+        ...fields,
+        id: 'sample-leave',
+        kind: 'paidLeave',
+        date: addDays(today, -11),
+        minutes: 480,
+        amountCents: 16_800,
+      },
+      {
+        ...fields,
+        id: 'sample-bonus',
+        kind: 'bonus',
+        date: addDays(today, -25),
+        isDiscretionary: true,
+        amountCents: 10_000,
+      },
+    ],
+  }));
+}
+
 export function createSampleActions(services: BaseServices): DevAction[] {
   return [
     { label: 'Load a year of shifts', run: () => loadSampleData(services, DINNER_SCHEDULE) },
@@ -56,7 +89,7 @@ export function createSampleActions(services: BaseServices): DevAction[] {
       label: 'Load ten years of shifts',
       run: () => loadSampleData(services, { ...DINNER_SCHEDULE, yearCount: 10 }),
     },
-    { label: 'Load a second job', run: () => loadSampleData(services, BRUNCH_SCHEDULE) },
+    { label: 'Load a second job', run: () => loadSecondJob(services) },
     {
       label: 'Load a job with open questions',
       run: () => loadSampleData(services, { ...DINNER_SCHEDULE, job: UNREVIEWED_JOB }),

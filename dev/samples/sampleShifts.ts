@@ -76,6 +76,13 @@ function createSampleShift(
     tipOutCents: tipOut.totalCents,
     section: pickItem(random, SECTIONS),
     notes: random.nextInteger(1, 8) === 1 ? pickItem(random, NOTES) : '',
+    roleChanges:
+      job.roles.length > 1 && role !== job.roles[0]
+        ? [{ startMs: time.startMs + 4 * MS_PER_HOUR, roleId: job.roles[0].id }]
+        : [],
+    startSource: { kind: 'punch' },
+    endSource: { kind: 'punch' },
+    tipsEnteredAtMs: time.endMs,
     createdAtMs: time.startMs,
     updatedAtMs: time.endMs,
   });
