@@ -60,6 +60,22 @@ describe('saving an edit', () => {
     ]);
   });
 
+  it('says that the later raise ends a forgotten one', async () => {
+    await openForm({ rates: [FIRST_RATE, DECEMBER_RAISE] });
+    await enterText(RATE_LABEL, '16');
+    await saveFrom('2026-11-01');
+    expect(screen.getByText(/From Nov 1, 2026 · Until Dec 29, 2026/)).toBeOnTheScreen();
+  });
+
+  it('asks about a rate that is below the minimum of a region that starts next week', async () => {
+    await openForm();
+    await selectRegion('Connecticut');
+    await pressControl(/^I earn tips/);
+    await saveFrom('2027-01-07');
+    await pressControl('Continue');
+    expect(screen.getByText(/\$15.00\/h.* minimum/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['Yes, keep it', [1500, 2300, 2100]],
     ['No, remove it', [1500, 2300]],

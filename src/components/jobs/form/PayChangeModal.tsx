@@ -9,15 +9,18 @@ import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
 import {
-  addRows,
+  applyRows,
   correctValues,
   dateValues,
+  findNextRow,
   listScheduledRows,
   proposeFirstDay,
   removeRow,
 } from '@/features/jobForm/domain/historyEdits';
+import { getSubject, type HistoryRow } from '@/features/jobForm/domain/jobHistory';
+import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import type { CalendarDate } from '@/utils/calendarDate';
+import { addDays, type CalendarDate } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { PayEffectNotice } from '../changes/PayEffectNotice';
@@ -39,6 +42,7 @@ export function PayChangeModal({
   onClose,
 }: PayChangeModalProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
   const today = useToday();
   const describeRow = useRowText(job);
   const formDate = changeDate ?? today;
@@ -53,8 +57,34 @@ export function PayChangeModal({
   const rows = isDated ? dateValues(job, values, firstDay) : correctValues(job, values, formDate);
   const scheduledRows = isDated ? listScheduledRows(job, rows, today) : [];
   const removedRows = keepsScheduledRows === false ? scheduledRows : [];
-  const newJob = removedRows.reduce(removeRow, addRows(job, rows));
+  const newJob = removedRows.reduce(removeRow, applyRows(job, rows));
   const isAnswered = answer && (scheduledRows.length === 0 || keepsScheduledRows !== undefined);
+  const lastStartDate =
+    rows
+      .flatMap((row) => row.effectiveFrom ?? [])
+      .sort()
+      .at(-1) ?? firstDay;
+
+  /** A later change ends `row`, so the value that the user typed may not be today's. */
+  function describeEnd(row: HistoryRow): string | undefined {
+    const nextDate = findNextRow(newJob, row)?.effectiveFrom;
+    return (
+      nextDate &&
+      t('jobs.changes.until', { date: formatDate(addDays(nextDate, -1), 'monthDayYear') })
+    );
+  }
+
+  function renderRow(row: HistoryRow): ReactElement {
+    const { label, value, start } = describeRow(row);
+    return (
+      <View key={getSubject(row)} accessible>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText color="textMuted">
+          {joinParts(answer ? [value, start, describeEnd(row)] : [value])}
+        </AppText>
+      </View>
+    );
+  }
 
   return (
     <BottomSheet
@@ -66,17 +96,12 @@ export function PayChangeModal({
           <Button
             label={t('common.continue')}
             disabled={!isAnswered}
-            onPress={() => onAnswer(newJob, isDated ? firstDay : formDate)}
+            onPress={() => onAnswer(newJob, isDated ? lastStartDate : formDate)}
           />
         </>
       }
     >
-      {rows.map(describeRow).map(({ label, value, start }) => (
-        <View key={label} accessible>
-          <AppText variant="bodyStrong">{label}</AppText>
-          <AppText color="textMuted">{joinParts([value, answer && start])}</AppText>
-        </View>
-      ))}
+      {rows.map(renderRow)}
       <RadioGroup<Answer>
         label={t('jobs.payChange.title')}
         options={[

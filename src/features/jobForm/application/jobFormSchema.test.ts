@@ -20,7 +20,6 @@ const FULL_JOB = buildJob({
     { role: 'Host', effectiveFrom: '2026-01-01', baseRateCents: 1100, archived: true },
   ],
   minimums: [{ effectiveFrom: '2027-01-01', minWageCents: 800, minCashWageCents: 400 }],
-  needsRegionReview: false,
   payPeriod: 'monthly',
   periodAnchor: '2027-01-31',
   commission: { percent: 40, mode: 'greaterOf' },

@@ -126,7 +126,7 @@ function toJobDraft(fields: Fields, context: z.RefinementCtx): JobDraft {
       currency,
       tipOutRules,
       tracksServiceCharge,
-      needsRegionReview: fields.region.needsRegionReview,
+      needsRegionReview: fields.region.needsRegionReview || undefined,
       poolMethod: fields.poolMethod ?? undefined,
       distanceUnit: fields.distance?.unit,
     },

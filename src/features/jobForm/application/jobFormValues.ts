@@ -1,6 +1,6 @@
 import type { Job, Role, TipOutRule } from '@/features/jobs/domain/job.types';
 import { findTypedMinimum, getRate } from '@/features/jobs/domain/rates';
-import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
+import { getTerms } from '@/features/jobs/domain/terms';
 import type { Differential } from '@/features/jobs/domain/terms.types';
 import { createTimeWindow } from '@/features/regions/domain/timeWindow';
 import type { Formatter, Locale } from '@/i18n/locale';
@@ -58,7 +58,7 @@ function toRoleValues(
       kind = 'local',
       minWageCents,
       minCashWageCents,
-    } = findTypedMinimum(overrideTerms(job, { ruleSetId }), role.id, date) ?? {};
+    } = findTypedMinimum(job, role.id, date, ruleSetId) ?? {};
     return {
       kind,
       minWage: formatMoneyInput(minWageCents),
@@ -174,7 +174,7 @@ export function toJobFormValues(job: Job, date: CalendarDate, locale: Locale): J
       rate: formatter.formatMoneyInput(deliveryRateCents),
     },
     distance: {
-      isEnabled: distanceUnit !== undefined,
+      isEnabled: (distanceRate ?? distanceUnit) !== undefined,
       unit: distanceRate?.unit ?? distanceUnit ?? defaultUnit,
       rate: distanceRate
         ? String(Math.round(distanceRate.rateCents * 10) / 1000).replace(

@@ -3,12 +3,14 @@ import { getEarnings, getRequiredRange } from '@/features/pay/application/payQue
 import type { PayRecords } from '@/features/pay/domain/pay.types';
 import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
 
-/** Returns by how much the wages of the saved shifts change when `newJob` replaces `job`. */
+/** Returns by how much the pay of the saved shifts changes when `newJob` replaces `job`. */
 export function getPayEffectCents(job: Job, newJob: Job, records: PayRecords): number {
   const historyRange = findHistoryRange([job], records.shiftsByMonth);
   if (!historyRange) return 0;
   const range = getRequiredRange(job, historyRange);
-  return (
-    getEarnings([newJob], records, range).wagesCents - getEarnings([job], records, range).wagesCents
-  );
+  function getPayCents(version: Job): number {
+    const { wagesCents, reimbursementCents } = getEarnings([version], records, range);
+    return wagesCents + reimbursementCents;
+  }
+  return getPayCents(newJob) - getPayCents(job);
 }

@@ -7,7 +7,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { useServices } from '@/services/ServicesContext';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import { addRows, correctValues } from '../domain/historyEdits';
+import { applyRows, correctValues } from '../domain/historyEdits';
 import {
   applyUndatedFields,
   type JobDraft,
@@ -84,7 +84,7 @@ export function useJobSave(savedJob: Job | undefined, formDate: CalendarDate): J
       // A job with no shifts has no past pay to keep, but a raise may still lie ahead.
       const needsDate = values.some(({ kind }) => hasShifts || kind === 'rate');
       if (needsDate) setPrompt({ kind: 'change', job, values, onAnswer: askForLowerMinimum });
-      else askForLowerMinimum(addRows(job, correctValues(job, values, formDate)), formDate);
+      else askForLowerMinimum(applyRows(job, correctValues(job, values, formDate)), formDate);
     }
 
     function confirmCurrency(): void {

@@ -10,6 +10,7 @@ import {
 } from '@/utils/calendarDate';
 
 import {
+  findRowInForce,
   getRowKey,
   getSubject,
   type HistoryRow,
@@ -17,6 +18,7 @@ import {
   listHistoryRows,
   listSubjectRows,
   replaceHistory,
+  serializeValue,
 } from './jobHistory';
 import type { SettingName } from './settings';
 
@@ -64,6 +66,20 @@ export function removeRow(job: Job, row: HistoryRow): Job {
   );
 }
 
+/** Adds `rows`. One that sets a stored change back to the value before it removes that change. */
+export function applyRows(job: Job, rows: readonly HistoryRow[]): Job {
+  const storedKeys = listHistoryRows(job).map(getRowKey);
+  const revertedRows = rows.filter((row) => {
+    const previousRow = findPreviousRow(job, row);
+    return (
+      storedKeys.includes(getRowKey(row)) &&
+      previousRow &&
+      serializeValue(previousRow) === serializeValue(row)
+    );
+  });
+  return revertedRows.reduce(removeRow, addRows(job, rows));
+}
+
 /** Returns the whole unit around `date` in which `value` cannot start: a period, a week or a day. */
 function getIndivisibleRange(job: Job, value: JobValue, date: CalendarDate): DateRange {
   if (value.kind === 'setting' && value.name === 'paySchedule') {
@@ -96,12 +112,10 @@ export function correctValues(
   values: readonly JobValue[],
   date: CalendarDate,
 ): HistoryRow[] {
-  return values.map((value) => {
-    const row = listSubjectRows(job, value).findLast(
-      ({ effectiveFrom }) => !effectiveFrom || effectiveFrom <= date,
-    );
-    return { ...value, effectiveFrom: row?.effectiveFrom };
-  });
+  return values.map((value) => ({
+    ...value,
+    effectiveFrom: findRowInForce(job, value, date)?.effectiveFrom,
+  }));
 }
 
 /** Lists the rows after `today` that would replace one of `newRows`. */
@@ -113,7 +127,10 @@ export function listScheduledRows(
   return newRows.flatMap((newRow) =>
     listSubjectRows(job, newRow).filter(
       (row) =>
-        row.effectiveFrom && row.effectiveFrom > today && compareEffectiveDates(row, newRow) > 0,
+        getSubject(row) === getSubject(newRow) &&
+        row.effectiveFrom &&
+        row.effectiveFrom > today &&
+        compareEffectiveDates(row, newRow) > 0,
     ),
   );
 }

@@ -5,14 +5,21 @@ import {
   type Role,
   type TypedMinimum,
 } from '@/features/jobs/domain/job.types';
-import { findTypedMinimum, getRate } from '@/features/jobs/domain/rates';
+import { findTypedMinimum } from '@/features/jobs/domain/rates';
 import { findRole } from '@/features/jobs/domain/roles';
-import { getTerms, overrideTerms } from '@/features/jobs/domain/terms';
 import type { Terms } from '@/features/jobs/domain/terms.types';
+import { getRuleSet } from '@/features/regions/domain/ruleSets';
+import { getRuleSetUsage } from '@/features/regions/domain/ruleSetUsage';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-import { type JobValue, listTermValues } from './jobHistory';
-import { serializeSetting } from './settings';
+import {
+  findRowInForce,
+  getSubject,
+  type JobValue,
+  listTermValues,
+  serializeMinimum,
+  serializeValue,
+} from './jobHistory';
 
 export type MinimumDraft = Pick<TypedMinimum, 'kind' | 'minWageCents' | 'minCashWageCents'>;
 
@@ -31,41 +38,45 @@ export interface JobDraft {
   roles: RoleDraft[];
 }
 
-function serializeMinimum(minimum: MinimumDraft | undefined): string {
-  const { kind, minWageCents, minCashWageCents } = minimum ?? {};
-  return JSON.stringify([minWageCents, minCashWageCents, minWageCents !== undefined && kind]);
+/** The form hides the options and the contract overtime that `ruleSetId` ignores. */
+function isUsedByRuleSet(value: JobValue, ruleSetId: string): boolean {
+  const usage = getRuleSetUsage(getRuleSet(ruleSetId));
+  if (value.kind === 'option') return usage.options.includes(value.option);
+  return getSubject(value) !== 'contractOvertime' || usage.usesContractOvertime;
 }
 
-function listChangedTerms(savedTerms: Terms, terms: Terms): JobValue[] {
-  return listTermValues(terms).filter((value) =>
-    value.kind === 'option'
-      ? value.isEnabled !== savedTerms.options.includes(value.option)
-      : value.kind === 'setting' &&
-        serializeSetting(terms, value.name) !== serializeSetting(savedTerms, value.name),
-  );
+function listChangedMinimums(job: Job, draft: JobDraft, date: CalendarDate): JobValue[] {
+  const { ruleSetId } = draft.terms;
+  const roles = draft.roles.filter((role) => !role.archived);
+  // A minimum that every role shares is the job's, so that a role added later has it too.
+  const isShared = new Set(roles.map(({ minimum }) => serializeMinimum(minimum))).size === 1;
+  const valuesByRoleId = new Map<string | undefined, JobValue>();
+  for (const { id, minimum } of roles) {
+    const savedMinimum = findTypedMinimum(job, id, date, ruleSetId);
+    if (serializeMinimum(minimum) === serializeMinimum(savedMinimum)) continue;
+    const roleId = isShared ? savedMinimum?.roleId : id;
+    valuesByRoleId.set(roleId, { kind: 'minimum', minimum: { ...minimum, ruleSetId, roleId } });
+  }
+  return [...valuesByRoleId.values()];
 }
 
 /** Lists the values of `draft` that differ from those that `job` has on `date`. */
 export function listChangedValues(job: Job, draft: JobDraft, date: CalendarDate): JobValue[] {
-  const { ruleSetId } = draft.terms;
-  const roles = draft.roles.filter((role) => !role.archived);
-  const values: JobValue[] = [];
-  for (const { id, rate, minimum } of roles) {
-    const savedRate = getRate(job, id, date);
-    if (
-      rate.baseRateCents !== savedRate.baseRateCents ||
-      rate.cashWageCents !== savedRate.cashWageCents
-    ) {
-      values.push({ kind: 'rate', roleId: id, rate });
-    }
-    const savedMinimum = findTypedMinimum(overrideTerms(job, { ruleSetId }), id, date);
-    if (serializeMinimum(minimum) !== serializeMinimum(savedMinimum)) {
-      // The minimum of an only role is the job's, so that a role added later has it too.
-      const roleId = roles.length === 1 ? savedMinimum?.roleId : id;
-      values.push({ kind: 'minimum', minimum: { ...minimum, ruleSetId, roleId } });
-    }
+  function isChanged(value: JobValue): boolean {
+    const savedRow = findRowInForce(job, value, date);
+    return !savedRow || serializeValue(savedRow) !== serializeValue(value);
   }
-  return [...values, ...listChangedTerms(getTerms(job, date), draft.terms)];
+  const rates = draft.roles.flatMap((role): JobValue[] =>
+    role.archived ? [] : [{ kind: 'rate', roleId: role.id, rate: role.rate }],
+  );
+  const terms = listTermValues(draft.terms).filter((value) =>
+    isUsedByRuleSet(value, draft.terms.ruleSetId),
+  );
+  return [
+    ...rates.filter(isChanged),
+    ...listChangedMinimums(job, draft, date),
+    ...terms.filter(isChanged),
+  ];
 }
 
 /** Applies the parts of `draft` that need no date: the details, role names and new roles. */

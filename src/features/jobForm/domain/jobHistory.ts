@@ -10,7 +10,13 @@ import { type JobOption, jobOptionSchema } from '@/features/regions/domain/overt
 import { type CalendarDate, compareEffectiveDates } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 
-import { listSettingTerms, pickSetting, SETTING_NAMES, type SettingName } from './settings';
+import {
+  listSettingTerms,
+  pickSetting,
+  serializeSetting,
+  SETTING_NAMES,
+  type SettingName,
+} from './settings';
 
 /** One value of one thing that can change about a job. */
 export type JobValue =
@@ -39,6 +45,25 @@ export function getSubject(value: JobValue): string {
 
 export function getRowKey(row: HistoryRow): string {
   return `${getSubject(row)}/${row.effectiveFrom ?? ''}`;
+}
+
+/** Returns equal text for two values of one subject that have the same effect. */
+export function serializeValue(value: JobValue): string {
+  switch (value.kind) {
+    case 'setting':
+      return serializeSetting(value.terms, value.name);
+    case 'option':
+      return String(value.isEnabled);
+    case 'rate':
+      return JSON.stringify([value.rate.baseRateCents, value.rate.cashWageCents]);
+    case 'minimum':
+      return serializeMinimum(value.minimum);
+  }
+}
+
+export function serializeMinimum(minimum: Partial<TypedMinimum> = {}): string {
+  const { kind, minWageCents, minCashWageCents } = minimum;
+  return JSON.stringify([minWageCents, minCashWageCents, minWageCents !== undefined && kind]);
 }
 
 export function listTermValues(terms: Terms): JobValue[] {
@@ -91,9 +116,23 @@ export function listHistoryRows(job: Job): HistoryRow[] {
   return rows.sort(compareEffectiveDates);
 }
 
-/** Lists the rows of `job` that have the subject of `value`, oldest first. */
+/** Lists the rows with the subject of `value`, oldest first. A role's minimums include the job's. */
 export function listSubjectRows(job: Job, value: JobValue): HistoryRow[] {
-  return listHistoryRows(job).filter((row) => getSubject(row) === getSubject(value));
+  const subjects = [getSubject(value)];
+  if (value.kind === 'minimum') {
+    subjects.push(getSubject({ ...value, minimum: { ...value.minimum, roleId: undefined } }));
+  }
+  return listHistoryRows(job).filter((row) => subjects.includes(getSubject(row)));
+}
+
+export function findRowInForce(
+  job: Job,
+  value: JobValue,
+  date: CalendarDate,
+): HistoryRow | undefined {
+  return listSubjectRows(job, value).findLast(
+    ({ effectiveFrom }) => !effectiveFrom || effectiveFrom <= date,
+  );
 }
 
 /** Returns the fields of both the first terms and a change. `jobSchema` keeps those that apply. */

@@ -1,14 +1,14 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { getMinimum, type Minimum } from '@/features/jobs/domain/minimumWage';
+import { getMinimum, listMinimumDates, type Minimum } from '@/features/jobs/domain/minimumWage';
 import { findTypedMinimum, getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { findRole, listRoles } from '@/features/jobs/domain/roles';
 import { getTerms } from '@/features/jobs/domain/terms';
 import { findLegalMinimum } from '@/features/regions/domain/legalMinimum';
-import { type CalendarDate, compareEffectiveDates } from '@/utils/calendarDate';
+import { addDays, type CalendarDate } from '@/utils/calendarDate';
 
-import { addRows, correctValues } from './historyEdits';
+import { addRows } from './historyEdits';
 import type { JobDraft, MinimumDraft } from './jobDraft';
-import type { HistoryRow } from './jobHistory';
+import { findRowInForce, type HistoryRow } from './jobHistory';
 
 /** A rate of this many times the minimum, or the previous rate, probably lacks its decimal point. */
 const IMPLAUSIBLE_RATE_MULTIPLE = 8;
@@ -50,23 +50,26 @@ export function applyLowerMinimum(
   amounts: Omit<MinimumDraft, 'kind'>,
 ): Job {
   const rows = lowRates.map(({ roleId, date }): HistoryRow => {
-    const rateRows = correctValues(
-      job,
-      [{ kind: 'rate', roleId, rate: getRate(job, roleId, date) }],
-      date,
-    );
+    const rate = getRate(job, roleId, date);
     // It must not start before a typed minimum that it replaces.
-    const latestRow = [
-      ...rateRows,
-      findTypedMinimum(job, roleId, date) ?? { effectiveFrom: undefined },
-    ]
-      .sort(compareEffectiveDates)
-      .at(-1);
+    const startDates = [
+      findRowInForce(job, { kind: 'rate', roleId, rate }, date),
+      findTypedMinimum(job, roleId, date),
+    ].flatMap((row) => row?.effectiveFrom ?? []);
+    // Nor may it raise the minimum of dates on which the bundled one was lower still.
+    const raiseDate = listMinimumDates(job).findLast(
+      (changeDate) =>
+        changeDate <= date &&
+        getMinimum(job, addDays(changeDate, -1), roleId).minWageCents < (amounts.minWageCents ?? 0),
+    );
     const { ruleSetId } = getTerms(job, date);
     return {
       kind: 'minimum',
       minimum: { ...amounts, kind: 'reduced', ruleSetId, roleId },
-      effectiveFrom: latestRow?.effectiveFrom,
+      effectiveFrom: startDates
+        .concat(raiseDate ?? [])
+        .sort()
+        .at(-1),
     };
   });
   return addRows(job, rows);

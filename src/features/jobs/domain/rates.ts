@@ -14,8 +14,8 @@ export function findTypedMinimum(
   job: Job,
   roleId: string,
   date: CalendarDate,
+  ruleSetId = getTerms(job, date).ruleSetId,
 ): TypedMinimum | undefined {
-  const { ruleSetId } = getTerms(job, date);
   const role = getPricingRole(job, roleId);
   return job.minimums.findLast(
     (row) =>

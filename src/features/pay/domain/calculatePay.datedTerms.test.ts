@@ -1,4 +1,4 @@
-import { buildJob, buildRegionJob } from '@test/builders/jobs';
+import { buildJob, buildPaySchedule, buildRegionJob } from '@test/builders/jobs';
 import { buildDailyShifts, buildHoursShift, buildTimedShift } from '@test/builders/shifts';
 import { calculateAllPay } from '@test/operations/payCalculation';
 
@@ -84,4 +84,87 @@ it('pays each week its own commission', () => {
   const shifts = [SATURDAY, SUNDAY].map((date) => buildHoursShift(date, { salesCents: 50000 }));
 
   expect(listWeekValues(calculateAllPay(job, shifts), 'grossCents')).toEqual([10000, 15000]);
+});
+
+describe('a change on March 14 to a job at 6.00, with shifts from 19:48 to midnight', () => {
+  const shifts = ['2027-03-13', '2027-03-15'].map((date) =>
+    buildTimedShift(date, '19:48-00:00', { cardTipsCents: 10_000 }),
+  );
+
+  function calculateChangedPay(firstTerms, change) {
+    const termChanges = [{ effectiveFrom: '2027-03-14', ...change }];
+    return calculateAllPay(buildJob({ rateCents: 600, ...firstTerms, termChanges }), shifts);
+  }
+
+  function buildNightPay(amountCents, startMinute = 1320) {
+    return { nightDifferential: { kind: 'flat', amountCents, startMinute, endMinute: 360 } };
+  }
+
+  it.each([
+    ['night differential', buildNightPay(150), buildNightPay(200, 1260), [2820, 3120]],
+    ['rounding', {}, { roundingMinutes: 15 }, [2520, 2550]],
+    ['meal break', {}, { autoMealBreak: { minutes: 12, afterMinutes: 60 } }, [2520, 2400]],
+    ['meal deduction', { mealDeductionCents: 300 }, { mealDeductionCents: 0 }, [2220, 2520]],
+    ['supplement', { wageSupplementPercent: 4 }, { wageSupplementPercent: 6 }, [2621, 2671]],
+    ['tip credit', {}, { tipped: false }, [2520, 3045]],
+  ])('keeps the earlier %s for the earlier shift', (_description, firstTerms, change, expected) => {
+    expect(listWeekValues(calculateChangedPay(firstTerms, change), 'grossCents')).toEqual(expected);
+  });
+
+  it('lists one supplement line for each percentage', () => {
+    const { lines } = calculateChangedPay(
+      { wageSupplementPercent: 4 },
+      { wageSupplementPercent: 6 },
+    );
+
+    expect(lines.filter((line) => line.kind === 'wageSupplement')).toMatchObject([
+      { percent: 4, baseCents: 2520, amountCents: 101, shiftIds: [shifts[0].id] },
+      { percent: 6, baseCents: 2520, amountCents: 151, shiftIds: [shifts[1].id] },
+    ]);
+  });
+
+  it('totals the 5.25 top-ups under both supplements as a shortfall of 10.50', () => {
+    const pay = calculateChangedPay(
+      { tipped: false, wageSupplementPercent: 4 },
+      { wageSupplementPercent: 6 },
+    );
+
+    expect(pay.shortfallCents).toBe(1050);
+  });
+});
+
+describe('a workweek that moves from Sunday to Wednesday on Monday, March 15', () => {
+  function buildChangedJob(ruleSetId) {
+    const paySchedule = buildPaySchedule('weekly', '2027-03-17');
+    return buildJob({
+      ruleSetId,
+      termChanges: [{ effectiveFrom: '2027-03-15', workweekStartDay: 3, paySchedule }],
+    });
+  }
+
+  it.each([
+    ['us', 6, '2027-03-07'],
+    ['us', 6, '2027-03-17'],
+    ['us-8-80', 11, '2027-02-28'],
+    ['us-8-80', 11, '2027-03-17'],
+  ])('counts 8 overtime hours under %s in %i 8-hour days from %s', (ruleSetId, dayCount, date) => {
+    const shifts = buildDailyShifts(date, Array(dayCount).fill(8));
+
+    expect(calculateAllPay(buildChangedJob(ruleSetId), shifts).overtimeMinutes).toBe(480);
+  });
+
+  it('ends the last Sunday workweek after Tuesday, March 16', () => {
+    const pay = calculateAllPay(
+      buildChangedJob('us'),
+      buildDailyShifts('2027-03-14', [8, 8, 8, 8, 8]),
+    );
+
+    expect(listWeekValues(pay, 'workedMinutes')).toEqual([1440, 960]);
+  });
+
+  it('has no seventh day in the three days before the first new workweek', () => {
+    const shifts = buildDailyShifts('2027-03-14', [8, 8, 8]);
+
+    expect(calculateAllPay(buildChangedJob('us-ca'), shifts).overtimeMinutes).toBe(0);
+  });
 });
