@@ -77,6 +77,13 @@ it('keeps 5 hours after switching to times and back', async () => {
   expect((await saveAndReadShift(services)).time.workedMinutes).toBe(300);
 });
 
+it('keeps an unknown length after switching to times and back', async () => {
+  const services = await openSavedShift({ time: { kind: 'unknown' } });
+  await pressControl('Enter start and end');
+  await pressControl('Enter hours only');
+  expect((await saveAndReadShift(services)).time).toEqual({ kind: 'unknown' });
+});
+
 it('saves tips for a shift of unknown length without giving it hours', async () => {
   const services = await openSavedShift({
     time: { kind: 'unknown' },

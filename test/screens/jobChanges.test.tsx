@@ -73,7 +73,7 @@ describe('saving an edit', () => {
     await pressControl(/^I earn tips/);
     await saveFrom('2027-01-07');
     await pressControl('Continue');
-    expect(screen.getByText(/\$15.00\/h.* minimum/)).toBeOnTheScreen();
+    expect(screen.getByText(/\$15.00\/h is below the/)).toBeOnTheScreen();
   });
 
   it.each([

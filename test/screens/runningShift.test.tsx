@@ -97,6 +97,15 @@ describe('Resume', () => {
     expect(screen.queryByLabelText('Resume the last shift')).toBeNull();
   });
 
+  it('is gone while a draft of the shift waits', async () => {
+    const services = await renderRunningShift('2027-03-19 21:00');
+    await pressControl('End shift');
+    await enterText('Cash tips', '40');
+    await flushUpdates(() => services.lifecycle.setStatus('background'));
+    await restartApp(services, () => services.lifecycle.setStatus('active'));
+    expect(screen.queryByLabelText('Resume the last shift')).toBeNull();
+  });
+
   it('is gone once the shift is edited', async () => {
     await renderRunningShift('2027-03-19 21:00');
     await pressControl('End shift');

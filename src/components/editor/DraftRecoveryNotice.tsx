@@ -1,31 +1,19 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useNoticeSlot } from '@/components/ui/NoticeSlot';
-import { listDrafts, type ShiftDraft } from '@/features/shifts/application/shiftDrafts';
+import { useShiftDrafts } from '@/features/shifts/application/useShiftDrafts';
 import { getStartDate } from '@/features/shifts/domain/clockTime';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useServices } from '@/services/ServicesContext';
 
 /** Leads back to an edit that was open when the app ended. The editor saves or discards it. */
 export function DraftRecoveryNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
-  const services = useServices();
-  const [draft, setDraft] = useState<ShiftDraft>();
-
-  useFocusEffect(
-    useCallback(() => {
-      listDrafts(services).then(
-        ([firstDraft]) => setDraft(firstDraft),
-        () => setDraft(undefined),
-      );
-    }, [services]),
-  );
-
+  const [draft] = useShiftDrafts();
   const isVisible = useNoticeSlot('draft', draft !== undefined);
   if (!draft || !isVisible) return null;
   return (

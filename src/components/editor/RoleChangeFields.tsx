@@ -9,14 +9,12 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { ChoiceProps } from '@/components/ui/choice.types';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import type { ShiftFormValues } from '@/features/shifts/application/shiftFormSchema';
+import { parseRoleChange } from '@/features/shifts/application/parseShiftForm';
+import type { RoleChangeValues } from '@/features/shifts/application/shiftFormSchema';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
 import { getMinuteOfDay } from '@/features/shifts/domain/clockTime';
-import { getShiftInstant } from '@/features/shifts/domain/clockTimeEdits';
 import { isRoleChangeInShift } from '@/features/shifts/domain/shiftValidation';
 import { SPACING } from '@/theme/metrics';
-
-type RoleChangeValues = ShiftFormValues['roleChanges'][number];
 
 export function RoleChangeFields({
   roleOptions,
@@ -32,17 +30,14 @@ export function RoleChangeFields({
   function addChange(): void {
     const lastChange = changes.at(-1);
     const lastRoleId = lastChange?.roleId ?? getValues('roleId');
-    const lastStartMs = lastChange ? getShiftInstant(time, lastChange.startMinute) : time.startMs;
+    const lastStartMs = lastChange ? parseRoleChange(time, lastChange).startMs : time.startMs;
     const roleId = roleOptions.find(({ value }) => value !== lastRoleId)?.value ?? lastRoleId;
     const startMinute = getMinuteOfDay(time, Math.round((lastStartMs + time.endMs) / 2));
     updateValues({ roleChanges: [...changes, { startMinute, roleId }] });
   }
 
   function renderChange(change: RoleChangeValues, index: number): ReactElement {
-    const isInShift = isRoleChangeInShift(time, {
-      ...change,
-      startMs: getShiftInstant(time, change.startMinute),
-    });
+    const isInShift = isRoleChangeInShift(time, parseRoleChange(time, change));
     function updateChange(fields: Partial<RoleChangeValues>): void {
       updateValues({
         roleChanges: changes.map((other) => (other === change ? { ...change, ...fields } : other)),

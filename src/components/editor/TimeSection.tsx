@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/forms/DateTimeFields';
@@ -10,6 +10,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { parseShiftValues } from '@/features/shifts/application/parseShiftForm';
+import type { ShiftFormValues } from '@/features/shifts/application/shiftFormSchema';
 import type { EditorTarget } from '@/features/shifts/application/useEditorTarget';
 import { useShiftDateSelection } from '@/features/shifts/application/useShiftDateSelection';
 import { useShiftForm, useShiftFormValue } from '@/features/shifts/application/useShiftForm';
@@ -40,22 +41,22 @@ export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
   const hasClockTimes = useShiftFormValue(({ timeKind }) => timeKind === 'clock');
   const selectDate = useShiftDateSelection(job, target);
   const date = getStartDate(time);
+  /** What the hours field held, until the times change, so that switching back restores it. */
+  const [hiddenHours, setHiddenHours] = useState<Pick<ShiftFormValues, 'timeKind' | 'hours'>>();
 
   function setTime(clockTime: ClockTime): void {
-    updateValues({ clockTime, hours: '' });
+    updateValues({ clockTime });
+    setHiddenHours(undefined);
   }
 
-  /** The hours stay in the form until the times change, so that switching back restores them. */
   function switchToHours(): void {
     const workedMinutes = getWorkedMinutes(job, parseShiftValues(getValues()));
-    updateValues({
-      timeKind: 'duration',
-      hours: getValues('hours') || formatHoursInput(workedMinutes),
-    });
+    updateValues(hiddenHours ?? { timeKind: 'duration', hours: formatHoursInput(workedMinutes) });
   }
 
   function switchToClockTimes(): void {
-    const shift = parseShiftValues(getValues());
+    const values = getValues();
+    const shift = parseShiftValues(values);
     const minutes = getWorkedMinutes(job, shift);
     const keepsTimes = minutes === 0 || minutes === getWorkedMinutes(job, { ...shift, time });
     const resizedTime = createClockTime({
@@ -64,6 +65,7 @@ export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
       breaks: [],
     });
     updateValues({ timeKind: 'clock', clockTime: keepsTimes ? time : resizedTime });
+    setHiddenHours({ timeKind: values.timeKind, hours: values.hours });
   }
 
   return (

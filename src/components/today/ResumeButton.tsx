@@ -7,6 +7,8 @@ import { useSave } from '@/core/useSave';
 import { describeClockError } from '@/features/clock/application/clockErrorText';
 import { resumeShift } from '@/features/clock/application/endActions';
 import { findResumableShift, isWithinResumeWindow } from '@/features/clock/domain/shiftEnd';
+import { useUsableJobs } from '@/features/jobs/application/useJobs';
+import { useShiftDrafts } from '@/features/shifts/application/useShiftDrafts';
 import { useServices } from '@/services/ServicesContext';
 import { useClockValue } from '@/services/useClockValue';
 import { useRecordQuery } from '@/services/useRecordQuery';
@@ -19,16 +21,19 @@ export function ResumeButton(): ReactElement | null {
   const { runSave } = useSave();
   const activityLog = useRecords((records) => records.activityLog);
   const isRecent = useClockValue((clock) => isWithinResumeWindow(activityLog, clock.getNowMs()));
-  const canResume = useRecordQuery(
-    ({ shiftsByMonth }) => isRecent && findResumableShift(activityLog, shiftsByMonth) !== undefined,
+  const shift = useRecordQuery(({ shiftsByMonth }) =>
+    isRecent ? findResumableShift(activityLog, shiftsByMonth) : undefined,
   );
+  // A draft is an edit too: it would bring its old end back.
+  const hasDraft = useShiftDrafts().some(({ shiftId }) => shiftId === shift?.id);
+  const isJobUsable = useUsableJobs().some(({ id }) => id === shift?.jobId);
 
   async function resumeOrExplain(): Promise<void> {
     const error = await resumeShift(services);
     if (error) showToast('error', describeClockError(error, t));
   }
 
-  if (!canResume) return null;
+  if (!shift || hasDraft || !isJobUsable) return null;
   return (
     <Button
       variant="secondary"

@@ -61,3 +61,28 @@ it("begins a break no earlier than its shift after the phone's clock was set bac
     parseInstant('2027-03-19 17:00'),
   );
 });
+
+it('corrects a clock that has run past the end of a shift saved in advance', async () => {
+  const plannedShift = buildShift({ start: '2027-03-19 17:00', end: '2027-03-19 19:30' });
+  const services = await createOpenServices({
+    now: '2027-03-19 20:00',
+    runningShift,
+    shifts: [plannedShift],
+  });
+  const breakStartMs = parseInstant('2027-03-19 19:10');
+
+  expect(await correctRunningShift(services, { ...runningShift, breakStartMs })).toBeUndefined();
+});
+
+it.each([
+  ['the second to before the start', ['17:30', '16:00'], 'startAfterPunch'],
+  ['the first into the future', ['21:00', '18:00'], 'inFuture'],
+])('refuses to move, of two breaks, %s', async (_description, startTimes, expected) => {
+  const breaks = startTimes
+    .map((time) => parseInstant(`2027-03-19 ${time}`))
+    .map((startMs) => ({ startMs, endMs: startMs + 600_000, paid: true }));
+
+  expect(await correctRunningShift(await createServices(), { ...runningShift, breaks })).toBe(
+    expected,
+  );
+});

@@ -31,10 +31,12 @@ export function findRunningShiftError(
     return 'startAfterPunch';
   if (shift.breaks.some(({ startMs, endMs }) => endMs < startMs)) return 'endBeforeStart';
   const completedShift = completeShift(shift, nowMs + MS_PER_MINUTE);
-  // End joins it with a planned shift that is still under way.
-  const plannedTime = findPlannedShift(shiftsByMonth, completedShift)?.time;
-  if (plannedTime?.kind === 'clock' && plannedTime.endMs > nowMs) return undefined;
-  const error = findTimeError({ shiftsByMonth, runningShift: null }, completedShift);
+  // End joins it with a planned shift that had not ended when the clock was started.
+  const plannedShift = findPlannedShift(shiftsByMonth, completedShift);
+  const isJoinable =
+    plannedShift?.time.kind === 'clock' && plannedShift.time.endMs > shift.createdAtMs;
+  const id = isJoinable ? plannedShift.id : shift.id;
+  const error = findTimeError({ shiftsByMonth, runningShift: null }, { ...completedShift, id });
   // Its real end may be earlier than now.
   return error === 'tooLong' ? undefined : error;
 }

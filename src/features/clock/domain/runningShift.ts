@@ -50,9 +50,9 @@ export function getLastPunchMs({
 }: RunningShift): number {
   return Math.max(
     startMs,
-    breaks.at(-1)?.endMs ?? 0,
     breakStartMs ?? 0,
-    roleChanges.at(-1)?.startMs ?? 0,
+    ...breaks.map(({ endMs }) => endMs),
+    ...roleChanges.map((change) => change.startMs),
   );
 }
 
@@ -90,7 +90,8 @@ export function recordCorrection(
     ...(shift.history ?? []),
     ...entries.map((entry) => ({ ...entry, isWhileRunning: true })),
   ];
-  return { ...correctedShift, history };
+  const breaks = [...correctedShift.breaks].sort((first, second) => first.startMs - second.startMs);
+  return { ...correctedShift, breaks, history };
 }
 
 export function getCurrentRoleId({ roleId, roleChanges }: RunningShift): string {

@@ -1,4 +1,4 @@
-import { applyShiftEdit, hasEdits } from '@/features/shifts/domain/editHistory';
+import { applyShiftEdit } from '@/features/shifts/domain/editHistory';
 import type { RunningShift, Shift } from '@/features/shifts/domain/shift.types';
 import { getMonthShifts, type ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
 import { getMonth } from '@/utils/calendarDate';
@@ -48,14 +48,13 @@ export function isWithinResumeWindow({ lastEnd }: ActivityLog, nowMs: number): b
   return lastEnd !== undefined && Math.abs(nowMs - lastEnd.endedAtMs) <= RESUME_WINDOW_MS;
 }
 
-/** Returns the clock of the latest End, unless its shift has been edited or deleted. */
+/** Returns the clock of the latest End, unless its shift has since been changed or deleted. */
 export function findResumableShift(
   { lastEnd }: ActivityLog,
   shiftsByMonth: ShiftsByMonth,
 ): RunningShift | undefined {
   if (!lastEnd) return undefined;
   const shifts = getMonthShifts(shiftsByMonth, getMonth(getLocalStart(lastEnd.shift).date));
-  return shifts.some((shift) => shift.id === lastEnd.shift.id && !hasEdits(shift))
-    ? lastEnd.shift
-    : undefined;
+  const shift = shifts.find(({ id }) => id === lastEnd.shift.id);
+  return shift?.history.every((entry) => entry.isWhileRunning) ? lastEnd.shift : undefined;
 }

@@ -1,11 +1,17 @@
 import { optionalDecimalInput, optionalMoneyInput } from '@/core/inputSchemas';
 
-import { getStartDate } from '../domain/clockTime';
+import { getMinuteOfDay, getStartDate } from '../domain/clockTime';
 import { getShiftInstant } from '../domain/clockTimeEdits';
 import type { TipAmounts } from '../domain/netTips';
-import type { RoleChange, ShiftTime, ShiftValues } from '../domain/shift.types';
+import type { ClockTime, RoleChange, ShiftTime, ShiftValues } from '../domain/shift.types';
+import { isRoleChangeInShift } from '../domain/shiftValidation';
 import { calculateTipOut, type TipOutBasis } from '../domain/tipOut';
-import { deliveriesInput, type ShiftFormValues, workedHoursInput } from './shiftFormSchema';
+import {
+  deliveriesInput,
+  type RoleChangeValues,
+  type ShiftFormValues,
+  workedHoursInput,
+} from './shiftFormSchema';
 
 // Invalid text counts as empty in this module, so that totals can follow a form while it is typed.
 
@@ -54,13 +60,21 @@ export function parseShiftTime({ timeKind, clockTime, hours }: ShiftFormValues):
   return { kind: 'duration', workedMinutes: workedHoursInput.safeParse(hours).data ?? 0 };
 }
 
+export function parseRoleChange(
+  time: ClockTime,
+  { roleId, startMinute, savedStartMs }: RoleChangeValues,
+): RoleChange {
+  const isUnmoved =
+    savedStartMs !== undefined &&
+    getMinuteOfDay(time, savedStartMs) === startMinute &&
+    isRoleChangeInShift(time, { startMs: savedStartMs, roleId });
+  return { startMs: isUnmoved ? savedStartMs : getShiftInstant(time, startMinute), roleId };
+}
+
 function parseRoleChanges({ timeKind, clockTime, roleChanges }: ShiftFormValues): RoleChange[] {
   if (timeKind !== 'clock') return [];
   return roleChanges
-    .map(({ startMinute, roleId }) => ({
-      startMs: getShiftInstant(clockTime, startMinute),
-      roleId,
-    }))
+    .map((change) => parseRoleChange(clockTime, change))
     .sort((first, second) => first.startMs - second.startMs);
 }
 

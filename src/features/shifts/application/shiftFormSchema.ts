@@ -8,11 +8,20 @@ import {
 } from '@/core/inputSchemas';
 import { roleIdSchema, tipOutRuleSchema } from '@/features/jobs/domain/job.types';
 import { distanceUnitSchema } from '@/features/jobs/domain/terms.types';
-import { minuteOfDaySchema } from '@/utils/localTime';
+import { instantSchema, minuteOfDaySchema } from '@/utils/localTime';
 import { recordIdSchema } from '@/utils/recordId';
 
 import { clockTimeSchema, photoSchema, tipPoolSchema } from '../domain/shift.types';
 import { MAX_SHIFT_MINUTES } from '../domain/shiftLimits';
+
+const roleChangeValuesSchema = z.object({
+  roleId: roleIdSchema,
+  /** A time of day, so that the change follows the shift to another date. */
+  startMinute: minuteOfDaySchema,
+  /** The stored instant, which has seconds and tells the two repeated hours of a night apart. */
+  savedStartMs: instantSchema.optional(),
+});
+export type RoleChangeValues = z.infer<typeof roleChangeValuesSchema>;
 
 /** The editor's state, with amounts as typed. It accepts any text, so that a draft can hold it. */
 export const shiftFormValuesSchema = z.object({
@@ -20,8 +29,7 @@ export const shiftFormValuesSchema = z.object({
   /** The smallest amount that the job's currency has. */
   unitCents: z.int().positive(),
   roleId: roleIdSchema,
-  /** By time of day, so that they follow the shift to another date. */
-  roleChanges: z.array(z.object({ startMinute: minuteOfDaySchema, roleId: roleIdSchema })),
+  roleChanges: z.array(roleChangeValuesSchema),
   /** `unknown` is like `duration`, but `hours` may stay empty. */
   timeKind: z.enum(['clock', 'duration', 'unknown']),
   /** Unless `timeKind` is `clock`, only the date of its start is used. */

@@ -1,6 +1,11 @@
 import { buildDeviceLocale } from '@test/builders/deviceLocale';
 import { buildJob } from '@test/builders/jobs';
-import { buildHoursShift, buildShift, groupShiftsByMonth } from '@test/builders/shifts';
+import {
+  buildHoursShift,
+  buildShift,
+  buildTipPool,
+  groupShiftsByMonth,
+} from '@test/builders/shifts';
 import { createFakeClock } from '@test/clock.fake';
 
 import { createLocale } from '@/i18n/locale';
@@ -64,6 +69,34 @@ it.each([
       isRestDay: true,
       serviceChargeCents: 2500,
       distance: { value: 12.5, unit: 'km' },
+    },
+  ],
+  [
+    'an unknown length and unsplit tips',
+    { time: { kind: 'unknown' }, cardTipsCents: 900, hasUnsplitTips: true, importId: 'a' },
+  ],
+  ['tips entered at an unknown time', { cashTipsCents: 900, tipsEnteredAtMs: undefined }],
+  ['running tips', { cashTipsCents: 900, updatedAtMs: Date.parse('2027-03-15T21:00Z') }],
+  ['a typed tip-out and no tips', { tipOutCents: 500, tipOutOverridden: true }],
+  [
+    'a tip-out on its own tips instead of its pool share',
+    {
+      cashTipsCents: 30000,
+      pool: buildTipPool(),
+      tipOutCents: 3000,
+      tipOutItems: [{ rule: { ...OLD_RULE, kind: 'pctTips', percent: 10 }, amountCents: 3000 }],
+    },
+  ],
+  [
+    'a role change with seconds',
+    { roleChanges: [{ startMs: Date.parse('2027-03-15T16:00:42Z'), roleId: 'name:Bar' }] },
+  ],
+  [
+    'a role change in the second 01:30 of a night',
+    {
+      start: '2026-10-31 22:00',
+      end: '2026-11-01 04:00',
+      roleChanges: [{ startMs: Date.parse('2026-11-01T06:30Z'), roleId: 'name:Bar' }],
     },
   ],
 ])('saves an untouched shift with %s unchanged', (_description, fields) => {

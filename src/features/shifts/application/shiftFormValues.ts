@@ -12,7 +12,7 @@ import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTime
 import type { Shift } from '../domain/shift.types';
 import { listLatestShifts } from '../domain/shiftQueries';
 import type { ExistingShifts } from '../domain/shiftValidation';
-import { listCategorySales, listSalesCategories } from '../domain/tipOut';
+import { listCategorySales, listItemRules, listSalesCategories } from '../domain/tipOut';
 import { suggestTipOut } from './parseShiftForm';
 import type { ShiftFormValues } from './shiftFormSchema';
 
@@ -39,20 +39,24 @@ export function createTipOutFields(
   return { tipOutRules, categorySales };
 }
 
-/** A shift keeps the rules that it was saved with. One with no amounts yet, or only the tips of the running clock, takes the job's. */
-function selectTipOutRules(shift: Shift, jobRules: TipOutRule[]): TipOutRule[] {
+/** A shift keeps the rules that it was saved with, unless its tips are still to be entered. */
+function selectTipOutRules(
+  shift: Shift,
+  jobRules: TipOutRule[],
+  isTipEntry: boolean,
+): TipOutRule[] {
   const { cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool, tipOutItems } = shift;
   const hasAmounts = [cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool].some(Boolean);
-  const isFromClock = shift.updatedAtMs > shift.createdAtMs && !shift.importId && !hasEdits(shift);
-  return (hasAmounts && !isFromClock) || tipOutItems.length > 0
-    ? tipOutItems.map(({ rule }) => rule)
-    : jobRules;
+  const awaitsTips = !hasAmounts || (isTipEntry && !hasEdits(shift));
+  return awaitsTips && tipOutItems.length === 0 ? jobRules : listItemRules(tipOutItems);
 }
 
+/** `isTipEntry` is true when the form follows an End, so that running tips get the job's rules. */
 export function toShiftFormValues(
   shift: Shift,
   job: Job,
   { clock, formatter, allowsTipOutRules }: ShiftFormEnvironment,
+  isTipEntry = false,
 ): ShiftFormValues {
   const { time } = shift;
   const { formatMoneyInput } = formatter;
@@ -63,7 +67,7 @@ export function toShiftFormValues(
 
   const values: ShiftFormValues = {
     ...createTipOutFields(
-      selectTipOutRules(shift, allowsTipOutRules ? job.tipOutRules : []),
+      selectTipOutRules(shift, allowsTipOutRules ? job.tipOutRules : [], isTipEntry),
       listCategorySales(shift.tipOutItems).map(({ category, salesCents }) => ({
         category,
         sales: formatMoneyInput(salesCents),
@@ -76,6 +80,7 @@ export function toShiftFormValues(
       time.kind === 'clock'
         ? shift.roleChanges.map(({ startMs, roleId }) => ({
             startMinute: getMinuteOfDay(time, startMs),
+            savedStartMs: startMs,
             roleId,
           }))
         : [],

@@ -14,7 +14,7 @@ import type {
   ShiftTime,
   ShiftValues,
 } from './shift.types';
-import { listCategorySales } from './tipOut';
+import { areTipOutRulesEqual, listCategorySales, listItemRules } from './tipOut';
 
 function serializeValue(value: unknown): string {
   const isUnset = value === undefined || (Array.isArray(value) && value.length === 0);
@@ -106,6 +106,16 @@ const FIELD_SERIALIZERS: Record<EditField, (values: ShiftValues) => string> = {
   photos: ({ photos }) => serializeValue(photos.map(({ id }) => id)),
 };
 
+/** The tip-out and the amounts that it is calculated from. */
+const TIP_OUT_FIELDS: EditField[] = [
+  'tipOutCents',
+  'cashTipsCents',
+  'cardTipsCents',
+  'salesCents',
+  'categorySales',
+  'pool',
+];
+
 export function isEditField(field: string): field is EditField {
   return Object.keys(FIELD_SERIALIZERS).includes(field);
 }
@@ -172,11 +182,17 @@ export function applyShiftEdit(
   const isEdited = (...fields: EditField[]): boolean =>
     fields.some((field) => entries.some((entry) => entry.field === field));
   const source: PunchSource = { kind: importId ? 'import' : 'manual', enteredAtMs: editedAtMs };
+  const { tipOutItems, tipOutOverridden } = shift;
+  const keepsTipOut =
+    !isEdited(...TIP_OUT_FIELDS) &&
+    areTipOutRulesEqual(listItemRules(tipOutItems), listItemRules(values.tipOutItems));
+  const addsFirstTips = hasTips(values) && !hasTips(shift);
   return {
     ...editedShift,
+    ...(keepsTipOut && { tipOutItems, tipOutOverridden }),
     startSource: isEdited('start', 'workedMinutes') ? source : shift.startSource,
     endSource: isEdited('end', 'workedMinutes') ? source : shift.endSource,
-    tipsEnteredAtMs: shift.tipsEnteredAtMs ?? (hasTips(values) ? editedAtMs : undefined),
+    tipsEnteredAtMs: shift.tipsEnteredAtMs ?? (addsFirstTips ? editedAtMs : undefined),
     updatedAtMs: entries.length > 0 ? editedAtMs : shift.updatedAtMs,
     history: [...shift.history, ...entries],
   };

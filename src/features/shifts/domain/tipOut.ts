@@ -28,6 +28,10 @@ export function areTipOutRulesEqual(
   return first.map(stringifyFlatRecord).join() === second.map(stringifyFlatRecord).join();
 }
 
+export function listItemRules(items: readonly TipOutItem[]): TipOutRule[] {
+  return items.map(({ rule }) => rule);
+}
+
 function getSalesCategory(rule: TipOutRule): string | undefined {
   return rule.kind === 'pctSales' ? rule.salesCategory : undefined;
 }
@@ -39,7 +43,7 @@ export function listSalesCategories(rules: readonly TipOutRule[]): string[] {
 
 /** Lists the parts of sales for which `items` hold an amount. */
 export function listCategorySales(items: readonly TipOutItem[]): CategorySales[] {
-  return listSalesCategories(items.map(({ rule }) => rule))
+  return listSalesCategories(listItemRules(items))
     .map((category) => ({
       category,
       salesCents: items.find(({ rule }) => getSalesCategory(rule) === category)?.categorySalesCents,
