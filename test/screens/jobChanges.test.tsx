@@ -69,8 +69,7 @@ describe('saving an edit', () => {
 
   it('asks about a rate that is below the minimum of a region that starts next week', async () => {
     await openForm();
-    await selectRegion('Connecticut');
-    await pressControl(/^I earn tips/);
+    await selectRegion('California');
     await saveFrom('2027-01-07');
     await pressControl('Continue');
     expect(screen.getByText(/\$15.00\/h is below the/)).toBeOnTheScreen();
@@ -117,6 +116,26 @@ describe('saving an edit', () => {
       { start: '2027-01-03', end: '2027-01-09' },
       { start: '2027-01-10', end: '2027-01-23' },
     ]);
+  });
+
+  it('says by how much a past holiday changes past pay', async () => {
+    const holidayDifferential = { kind: 'flat', amountCents: 200, startMinute: 0, endMinute: 0 };
+    await openForm({ holidayDifferential });
+    await pressControl(/^Extra pay/);
+    await pressControl(/^Holiday dates/);
+    await pickDateOrTime('Add a holiday', '2026-12-29');
+    await pressControl('Done');
+    await pressControl('Save job');
+    expect(screen.getByText('Pay for your past shifts goes up by $16.00.')).toBeOnTheScreen();
+  });
+
+  it('says by how much a lower minimum changes past pay', async () => {
+    await openForm({ tipped: false });
+    await enterText('Hourly rate', '5');
+    await saveFrom('2026-12-01');
+    await pressControl('Continue');
+    await pressControl(/^Yes, Because/);
+    expect(screen.getByText('Pay for your past shifts goes down by $80.00.')).toBeOnTheScreen();
   });
 
   it('says that nothing is converted before the currency changes', async () => {

@@ -32,7 +32,7 @@ export function GoalModal({ goalKey, goal, onClose }: GoalModalProps): ReactElem
   const { runSave, isSaving, saveError } = useSave();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(goalFormSchema),
-    defaultValues: { targetCents: formatMoneyInput(goal?.targetCents) },
+    defaultValues: { target: formatMoneyInput(goal?.targetCents) },
   });
   const previousMonthCents =
     useRecordQuery((records) => getPreviousMonthCents(records, goalKey)) ?? 0;
@@ -59,7 +59,7 @@ export function GoalModal({ goalKey, goal, onClose }: GoalModalProps): ReactElem
       <FormMoneyField
         autoFocus
         control={control}
-        name="targetCents"
+        name="target"
         currency={goalKey.currency}
         label={t(`goals.targets.${goalKey.kind}`)}
         hint={previousMonthCents > 0 ? hint : undefined}

@@ -29,8 +29,8 @@ import { sumDayCents, WeekBars } from './WeekBars';
 
 /** Below this window width at the default text size, the amount is smaller and has no chevron. */
 const MIN_FULL_SIZE_WIDTH = 360;
-/** With less room at the default text size, the bars move below the figures. */
-const MIN_FIGURES_WIDTH = 125;
+/** With less room at the default text size, the bars move below the totals. */
+const MIN_TOTALS_WIDTH = 125;
 
 /** Shows this week for all jobs in the currency of `job`, and with Pro the next paycheck of `job`. */
 export function WeekCard({ job }: { job: Job }): ReactElement {
@@ -80,7 +80,7 @@ export function WeekCard({ job }: { job: Job }): ReactElement {
         style={styles.week}
       >
         <Row wrap justify="space-between" style={styles.content}>
-          <View style={[styles.figures, { flexBasis: MIN_FIGURES_WIDTH * fontScale }]}>
+          <View style={[styles.totals, { flexBasis: MIN_TOTALS_WIDTH * fontScale }]}>
             <AppText variant="label" color="textMuted">
               {title}
             </AppText>
@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 4, gap: 0 },
   week: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: SPACING.gap },
   content: { flex: 1 },
-  figures: { flexGrow: 1, flexShrink: 1 },
+  totals: { flexGrow: 1, flexShrink: 1 },
 });

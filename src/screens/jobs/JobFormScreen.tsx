@@ -85,7 +85,9 @@ export function JobFormScreen({ navigation, route }: RootScreenProps<'JobForm'>)
           />
         )}
       </StackLayout>
-      {prompt && <JobPromptModal prompt={prompt} changeDate={changeDate} onClose={closePrompt} />}
+      {prompt && (
+        <JobPromptModal prompt={prompt} editsStoredChange={!!changeDate} onClose={closePrompt} />
+      )}
       <FormState
         control={form.control}
         render={({ isDirty }) => <UnsavedChangesGuard hasChanges={isDirty} isFinished={isSaved} />}

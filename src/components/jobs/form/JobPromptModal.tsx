@@ -5,18 +5,22 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import type { CalendarDate } from '@/utils/calendarDate';
 
+import { PayEffectNotice } from '../changes/PayEffectNotice';
 import { LowerMinimumModal } from './LowerMinimumModal';
 import { PayChangeModal } from './PayChangeModal';
 
 interface JobPromptModalProps {
   prompt: JobPrompt;
-  changeDate?: CalendarDate;
+  editsStoredChange?: boolean;
   onClose: () => void;
 }
 
-export function JobPromptModal({ prompt, changeDate, onClose }: JobPromptModalProps): ReactElement {
+export function JobPromptModal({
+  prompt,
+  editsStoredChange = false,
+  onClose,
+}: JobPromptModalProps): ReactElement {
   const { t } = useTranslation();
   const { formatHourlyRate } = useFormatter();
   const currency = useJobValue('currency');
@@ -46,8 +50,21 @@ export function JobPromptModal({ prompt, changeDate, onClose }: JobPromptModalPr
           onCancel={onClose}
         />
       );
+    case 'holidays':
+      return (
+        <ConfirmDialog
+          icon="calendar-outline"
+          title={t('regions.holidays.title')}
+          message={t('jobs.changes.pastHoliday')}
+          confirmLabel={t('common.continue')}
+          onConfirm={prompt.onConfirm}
+          onCancel={onClose}
+        >
+          <PayEffectNotice newJob={prompt.job} />
+        </ConfirmDialog>
+      );
     case 'change':
-      return <PayChangeModal {...prompt} changeDate={changeDate} onClose={onClose} />;
+      return <PayChangeModal {...prompt} editsStoredChange={editsStoredChange} onClose={onClose} />;
     case 'lowRate':
       return <LowerMinimumModal {...prompt} onClose={onClose} />;
   }

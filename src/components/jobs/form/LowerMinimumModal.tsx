@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormMoneyField } from '@/components/forms/FormFields';
@@ -13,8 +13,11 @@ import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/use
 import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
+import { PayEffectNotice } from '../changes/PayEffectNotice';
+
 export function LowerMinimumModal({
   lowRate: { paidRateCents, minimum },
+  applyMinimum,
   onAnswer,
   onClose,
 }: Extract<JobPrompt, { kind: 'lowRate' }> & { onClose: () => void }): ReactElement {
@@ -31,9 +34,11 @@ export function LowerMinimumModal({
     },
   });
 
+  const typedAmounts = lowerMinimumInput.safeParse(useWatch({ control })).data;
+
   function submitAnswer(): void {
-    if (hasLowerMinimum) void handleSubmit(onAnswer)();
-    else onAnswer(undefined);
+    if (hasLowerMinimum) void handleSubmit((amounts) => onAnswer(applyMinimum(amounts)))();
+    else onAnswer(applyMinimum());
   }
 
   return (
@@ -78,6 +83,7 @@ export function LowerMinimumModal({
           label={t('jobs.lowerMinimum.minCashWage')}
         />
       )}
+      {hasLowerMinimum && typedAmounts && <PayEffectNotice newJob={applyMinimum(typedAmounts)} />}
     </FormSheet>
   );
 }

@@ -20,15 +20,15 @@ import {
 import { getSubject, type HistoryRow } from '@/features/jobForm/domain/jobHistory';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
-import { addDays, type CalendarDate } from '@/utils/calendarDate';
+import { addDays } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { PayEffectNotice } from '../changes/PayEffectNotice';
 import { useRowText } from '../changes/useRowText';
 
 interface PayChangeModalProps extends Extract<JobPrompt, { kind: 'change' }> {
-  /** The date of the stored change that the form is editing, if it is editing one. */
-  changeDate: CalendarDate | undefined;
+  /** True when the form was opened on a row of the Changes list. */
+  editsStoredChange: boolean;
   onClose: () => void;
 }
 
@@ -37,7 +37,8 @@ type Answer = 'dated' | 'correction' | undefined;
 export function PayChangeModal({
   job,
   values,
-  changeDate,
+  formDate,
+  editsStoredChange,
   onAnswer,
   onClose,
 }: PayChangeModalProps): ReactElement {
@@ -45,11 +46,10 @@ export function PayChangeModal({
   const { formatDate } = useFormatter();
   const today = useToday();
   const describeRow = useRowText(job);
-  const formDate = changeDate ?? today;
   const subject = values.some(({ kind }) => kind === 'rate') ? 'rate' : 'setting';
   // A new rate is usually a raise. A new setting is as often one that was never entered.
   const newValueAnswer = subject === 'rate' ? 'dated' : undefined;
-  const [answer, setAnswer] = useState<Answer>(changeDate ? 'correction' : newValueAnswer);
+  const [answer, setAnswer] = useState<Answer>(editsStoredChange ? 'correction' : newValueAnswer);
   const [firstDay, setFirstDay] = useState(() => proposeFirstDay(job, values, formDate));
   const [keepsScheduledRows, setKeepsScheduledRows] = useState<boolean>();
 

@@ -12,7 +12,7 @@ import { OptionalGroup } from './OptionalGroup';
 
 export function TimeClockSection(): ReactElement {
   const { t } = useTranslation();
-  const roundingMinutes = useJobField('roundingMinutes');
+  const roundingField = useJobField('roundingMinutes');
   const roundingMode = useJobField('roundingMode');
   const intervalOptions = [...termsSchema.shape.roundingMinutes.values].map((minutes) => ({
     value: minutes,
@@ -28,9 +28,9 @@ export function TimeClockSection(): ReactElement {
       <SegmentedControl
         label={t('jobs.rounding.title')}
         options={intervalOptions}
-        {...roundingMinutes}
+        {...roundingField}
       />
-      {roundingMinutes.value > 0 && (
+      {roundingField.value > 0 && (
         <SegmentedControl label={t('jobs.rounding.mode')} options={modeOptions} {...roundingMode} />
       )}
       <OptionalGroup

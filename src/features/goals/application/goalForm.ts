@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { moneyInput, toErrorMessage } from '@/core/inputSchemas';
 
-export const goalFormSchema = z.object({
-  targetCents: moneyInput.pipe(z.number().positive(toErrorMessage('goals.targetNotPositive'))),
-});
+export const goalFormSchema = z
+  .object({
+    target: moneyInput.pipe(z.number().positive(toErrorMessage('goals.targetNotPositive'))),
+  })
+  .transform(({ target }) => ({ targetCents: target }));

@@ -10,6 +10,7 @@ import type { CalendarDate } from '@/utils/calendarDate';
 import { applyRows, correctValues } from '../domain/historyEdits';
 import {
   applyUndatedFields,
+  haveSameHolidayDates,
   type JobDraft,
   listChangedValues,
   type MinimumDraft,
@@ -22,22 +23,26 @@ import {
   type RateCheck,
 } from '../domain/rateChecks';
 import { mayHaveShifts, saveJob } from './jobActions';
+import { getPayEffectCents } from './payEffect';
 
 /** What the form must ask before it saves. Each answer leads to the next prompt, or to the save. */
 export type JobPrompt =
   | { kind: 'implausibleRate'; rateCents: number; onConfirm: () => void }
   | { kind: 'currency'; onConfirm: () => void }
+  | { kind: 'holidays'; job: Job; onConfirm: () => void }
   | {
       kind: 'change';
       job: Job;
+      formDate: CalendarDate;
       values: JobValue[];
       onAnswer: (job: Job, date: CalendarDate) => void;
     }
-  /** `amounts` is undefined when the region's minimum applies. */
   | {
       kind: 'lowRate';
       lowRate: RateCheck;
-      onAnswer: (amounts: Omit<MinimumDraft, 'kind'> | undefined) => void;
+      /** `amounts` is undefined when the region's minimum applies. */
+      applyMinimum: (amounts?: Omit<MinimumDraft, 'kind'>) => Job;
+      onAnswer: (job: Job) => void;
     };
 
 interface JobSave {
@@ -73,9 +78,20 @@ export function useJobSave(savedJob: Job | undefined, formDate: CalendarDate): J
       setPrompt({
         kind: 'lowRate',
         lowRate,
-        onAnswer: (amounts) =>
-          void storeJob(amounts ? applyLowerMinimum(job, lowRates, amounts) : job),
+        applyMinimum: (amounts) => (amounts ? applyLowerMinimum(job, lowRates, amounts) : job),
+        onAnswer: storeJob,
       });
+    }
+
+    /** Holiday dates need no first day, but a past one changes pay. */
+    async function confirmHolidays(job: Job): Promise<void> {
+      const onConfirm = (): void => askForLowerMinimum(job, formDate);
+      const changesPastPay =
+        savedJob &&
+        !haveSameHolidayDates(savedJob, job) &&
+        (await database.runQuery((records) => getPayEffectCents(savedJob, job, records))) !== 0;
+      if (changesPastPay) setPrompt({ kind: 'holidays', job, onConfirm });
+      else onConfirm();
     }
 
     function askForDate(): void {
@@ -83,8 +99,9 @@ export function useJobSave(savedJob: Job | undefined, formDate: CalendarDate): J
       const values = listChangedValues(job, draft, formDate);
       // A job with no shifts has no past pay to keep, but a raise may still lie ahead.
       const needsDate = values.some(({ kind }) => hasShifts || kind === 'rate');
-      if (needsDate) setPrompt({ kind: 'change', job, values, onAnswer: askForLowerMinimum });
-      else askForLowerMinimum(applyRows(job, correctValues(job, values, formDate)), formDate);
+      if (needsDate)
+        setPrompt({ kind: 'change', job, formDate, values, onAnswer: askForLowerMinimum });
+      else void confirmHolidays(applyRows(job, correctValues(job, values, formDate)));
     }
 
     function confirmCurrency(): void {

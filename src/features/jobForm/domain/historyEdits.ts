@@ -44,7 +44,7 @@ export function findNextRow(job: Job, row: HistoryRow): HistoryRow | undefined {
   return listSubjectRows(job, row).find((other) => compareEffectiveDates(other, row) > 0);
 }
 
-export function findPreviousRow(job: Job, row: HistoryRow): HistoryRow | undefined {
+function findPreviousRow(job: Job, row: HistoryRow): HistoryRow | undefined {
   return listSubjectRows(job, row).findLast((other) => compareEffectiveDates(other, row) < 0);
 }
 
@@ -69,15 +69,13 @@ export function removeRow(job: Job, row: HistoryRow): Job {
 /** Adds `rows`. One that sets a stored change back to the value before it removes that change. */
 export function applyRows(job: Job, rows: readonly HistoryRow[]): Job {
   const storedKeys = listHistoryRows(job).map(getRowKey);
-  const revertedRows = rows.filter((row) => {
-    const previousRow = findPreviousRow(job, row);
-    return (
-      storedKeys.includes(getRowKey(row)) &&
-      previousRow &&
-      serializeValue(previousRow) === serializeValue(row)
-    );
-  });
-  return revertedRows.reduce(removeRow, addRows(job, rows));
+  const editedJob = addRows(job, rows);
+  function isReverted(row: HistoryRow): boolean {
+    if (!row.effectiveFrom || !storedKeys.includes(getRowKey(row))) return false;
+    const earlierRow = findRowInForce(removeRow(editedJob, row), row, row.effectiveFrom);
+    return earlierRow !== undefined && serializeValue(earlierRow) === serializeValue(row);
+  }
+  return rows.filter(isReverted).reduce(removeRow, editedJob);
 }
 
 /** Returns the whole unit around `date` in which `value` cannot start: a period, a week or a day. */

@@ -95,3 +95,8 @@ export function applyUndatedFields(savedJob: Job | undefined, draft: JobDraft): 
     }),
   });
 }
+
+export function haveSameHolidayDates(first: Job, second: Job): boolean {
+  const names = ['holidays', 'specialHolidays', 'removedHolidays'] as const;
+  return names.every((name) => first[name].join() === second[name].join());
+}
