@@ -68,11 +68,11 @@ describe('saving an edit', () => {
   });
 
   it('asks about a rate that is below the minimum of a region that starts next week', async () => {
-    await openForm();
-    await selectRegion('California');
+    await openForm({ rates: [{ baseRateCents: 213 }] });
+    await selectRegion('Montana');
     await saveFrom('2027-01-07');
     await pressControl('Continue');
-    expect(screen.getByText(/\$15.00\/h is below the/)).toBeOnTheScreen();
+    expect(await screen.findByText(/\$2.13\/h is below the/)).toBeOnTheScreen();
   });
 
   it.each([
