@@ -23,7 +23,7 @@ it.each([
     'mx',
     'Overtime after 8 hours a day or 46 hours a week, at 2 times, and 3 times after 9 overtime hours a week.',
   ],
-  ['gb', 'Overtime is paid as your contract says.'],
+  ['gb', 'Overtime is paid as the contract says.'],
 ])('states the rule of %s in one sentence', (ruleSetId, expected) => {
   expect(describeJob({ ruleSetId }).rule).toBe(expected);
 });
