@@ -1,12 +1,16 @@
 import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
 import { buildJob } from '@test/builders/jobs';
-import { buildShift } from '@test/builders/shifts';
+import { buildDatedShift, buildShift } from '@test/builders/shifts';
 import { readDocument } from '@test/operations/reportDocuments';
 import { openScreen, restartApp } from '@test/renderApp';
 import { screen, within } from '@testing-library/react-native';
 
 function openReports(options) {
   return openScreen('Reports', { shifts: [buildShift({ cashTipsCents: 4000 })], ...options });
+}
+
+function readSharedText(services) {
+  return readDocument(services, services.files.sharedFiles[0]).text;
 }
 
 function getCard(title) {
@@ -42,7 +46,38 @@ describe('Reports', () => {
   it('says that the tip report is due by the 10th', async () => {
     await openReports();
 
-    expect(screen.getByText('In the US it’s due by the 10th: Apr 10, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Like IRS Form 4070. Due by Apr 10, 2027.')).toBeOnTheScreen();
+  });
+
+  it('leaves the notes out of the shift log when their switch is off', async () => {
+    const services = await openReports({ shifts: [buildShift({ notes: 'Rude manager' })] });
+
+    await pressControl('Notes in the PDF');
+    await pressControl('Share PDF');
+
+    expect(readSharedText(services)).not.toContain('Rude manager');
+  });
+
+  it('shares a tip report by pay period outside the US', async () => {
+    const services = await openReports({ jobs: [buildJob({ ruleSetId: 'ca-on' })] });
+
+    await pressControl('By pay period');
+    await pressControl('Share for Harbor Grill LLC');
+
+    expect(readSharedText(services)).toContain('tips were received Mar 14 – Mar 20, 2027');
+    expect(screen.queryByText(/4070/)).toBeNull();
+  });
+
+  it('shares a UK tax year from April 6', async () => {
+    const services = await openReports({
+      jobs: [buildJob({ ruleSetId: 'gb' })],
+      shifts: ['2026-04-05', '2026-04-06', '2027-03-15'].map((date) => buildDatedShift(date)),
+    });
+
+    await pressControl('Tax year from Apr 6');
+    await pressControl('Share 2026–2027 totals');
+
+    expect(readSharedText(services)).toMatch(/Apr 6, 2026 – Apr 5, 2027 .* wages \$320\.00/);
   });
 
   it('shares a CSV of the chosen job alone', async () => {

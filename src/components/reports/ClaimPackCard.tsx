@@ -11,7 +11,7 @@ import { useModalState } from '@/components/ui/useModalState';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { Records } from '@/database/database.types';
 import { useJob } from '@/features/jobs/application/useJobs';
-import type { Job } from '@/features/jobs/domain/job.types';
+import { findRecordRange } from '@/features/pay/domain/recordRange';
 import { createClaimPack } from '@/features/reports/application/claim/claimPack';
 import {
   getClaim,
@@ -20,7 +20,6 @@ import {
 } from '@/features/reports/application/claim/claimQueries';
 import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
-import { findHistoryRange } from '@/features/shifts/domain/shiftQueries';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { useRecordQuery } from '@/services/useRecordQuery';
@@ -28,18 +27,13 @@ import { useRecords } from '@/services/useRecords';
 
 import { ClaimDetailsModal } from './ClaimDetailsModal';
 import { RangePicker } from './RangePicker';
-import { RangeSummary } from './RangeSummary';
-import { ReportCard, type ShareProps } from './ReportCard';
+import { type JobCardProps, ReportCard } from './ReportCard';
 import { ReportContent } from './ReportContent';
 
-interface ClaimPackCardProps extends ShareProps {
-  initialJob: Job;
-}
-
-export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): ReactElement {
+export function ClaimPackCard({ initialJob, onShare }: JobCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatter();
+  const { formatDateRange, formatMoney } = useFormatter();
   const today = useToday();
   const jobs = useRecords((records) => records.jobs);
   const hasWorkerName = useRecords(({ settings }) => Boolean(settings.workerName));
@@ -50,17 +44,14 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
   const countedPeriods = useRecordQuery(
     useCallback((records: Records) => listCountedPeriods(job, records), [job]),
   );
-  const historyRange = useRecordQuery(({ shiftsByMonth }) =>
-    findHistoryRange([job], shiftsByMonth),
-  );
+  const historyRange = useRecordQuery((records) => findRecordRange([job], records));
   const presets = listRangePresets(today, historyRange);
   const shortRange = countedPeriods && getShortRange(countedPeriods);
   const rangeChoice = useRangeChoice(
     shortRange ? [{ name: 'shortStubs', range: shortRange }, ...presets] : presets,
   );
   const claim = useRecordQuery(
-    ({ shiftsByMonth }) =>
-      countedPeriods && getClaim(job, shiftsByMonth, countedPeriods, rangeChoice.range),
+    (records) => countedPeriods && getClaim(job, records, countedPeriods, rangeChoice.range),
   );
   if (!claim) return <LoadingState />;
 
@@ -79,11 +70,10 @@ export function ClaimPackCard({ initialJob, onShare }: ClaimPackCardProps): Reac
       <RangePicker choice={rangeChoice}>
         {jobs.length > 1 && <JobFilter groupOptions={[]} value={job.id} onChange={setJobId} />}
       </RangePicker>
-      <ReportContent
-        range={claim.range}
-        isEmpty={claim.shifts.length + claim.comparedPeriods.length === 0}
-      >
-        <RangeSummary range={claim.range} shiftCount={claim.shifts.length} />
+      <ReportContent range={claim.range} isEmpty={claim.isEmpty}>
+        <AppText variant="detail" color="textMuted">
+          {formatDateRange(claim.range)}
+        </AppText>
         {claim.comparedPeriods.length > 0 ? (
           <ValueRow
             label={t('pdf.claim.unpaidTotal')}

@@ -4,20 +4,26 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import type { Job } from '@/features/jobs/domain/job.types';
 import type { ReportGenerator } from '@/features/reports/application/report.types';
 import { SPACING } from '@/theme/metrics';
 
-export const REPORT_KINDS = ['shiftLog', 'tipReport', 'year', 'claim'] as const;
+export const REPORT_KINDS = ['shiftLog', 'tipReport', 'year', 'income', 'claim'] as const;
 
 const ICONS = {
   shiftLog: 'list-outline',
   tipReport: 'receipt-outline',
   year: 'calendar-outline',
+  income: 'home-outline',
   claim: 'shield-checkmark-outline',
 } as const;
 
 export interface ShareProps {
   onShare: (generateReport: ReportGenerator) => void;
+}
+
+export interface JobCardProps extends ShareProps {
+  initialJob: Job;
 }
 
 interface ReportCardProps {

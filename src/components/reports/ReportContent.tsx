@@ -9,17 +9,27 @@ import type { DateRange } from '@/utils/calendarDate';
 interface ReportContentProps {
   range: DateRange;
   isEmpty: boolean;
+  emptyText?: string;
   children: ReactNode;
 }
 
 /** Shows `children` when `range` has shifts to report, and says so when it has none. */
-export function ReportContent({ range, isEmpty, children }: ReportContentProps): ReactElement {
+export function ReportContent({
+  range,
+  isEmpty,
+  emptyText,
+  children,
+}: ReportContentProps): ReactElement {
   const { t } = useTranslation();
   const damagedMonths = useDamagedMonths(range);
   return (
     <>
       <MissingShiftsNotice months={damagedMonths} />
-      {isEmpty ? <AppText color="textMuted">{t('reports.emptyRange')}</AppText> : children}
+      {isEmpty ? (
+        <AppText color="textMuted">{emptyText ?? t('reports.emptyRange')}</AppText>
+      ) : (
+        children
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { findJobOrFirst } from '@/features/jobs/domain/usableJobs';
 import { useRecords } from '@/services/useRecords';
 
 import { ClaimPackCard } from './ClaimPackCard';
+import { IncomeProofCard } from './IncomeProofCard';
 import type { ShareProps } from './ReportCard';
 import { ShiftLogCard } from './ShiftLogCard';
 import { TipReportCard } from './TipReportCard';
@@ -19,19 +20,21 @@ interface ReportListProps extends ShareProps {
 export const ReportList = memo(function ReportList({
   claimJobId,
   onShare,
-}: ReportListProps): ReactElement {
-  const claimJob = useRecords(({ jobs, settings }) =>
+}: ReportListProps): ReactElement | null {
+  const initialJob = useRecords(({ jobs, settings }) =>
     findJobOrFirst(jobs, claimJobId ?? settings.activeJobId),
   );
+  if (!initialJob) return null;
 
-  const claimCard = claimJob && <ClaimPackCard initialJob={claimJob} onShare={onShare} />;
+  const claimCard = <ClaimPackCard initialJob={initialJob} onShare={onShare} />;
   return (
     <>
       <WorkerDetailsRow />
       {claimJobId !== undefined && claimCard}
       <ShiftLogCard onShare={onShare} />
-      <TipReportCard onShare={onShare} />
+      <TipReportCard initialJob={initialJob} onShare={onShare} />
       <YearReportCard onShare={onShare} />
+      <IncomeProofCard initialJob={initialJob} onShare={onShare} />
       {claimJobId === undefined && claimCard}
     </>
   );

@@ -5,10 +5,13 @@ import { ALL_JOBS, JobFilter } from '@/components/jobs/JobFilter';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { getEarnings } from '@/features/pay/application/payQueries';
+import { findRecordRange } from '@/features/pay/domain/recordRange';
+import { hasEarnings } from '@/features/reports/application/monthEarnings';
 import { createShiftLogCsv, createShiftLogPdf } from '@/features/reports/application/shiftLog';
 import { useRangeChoice } from '@/features/reports/application/useRangeChoice';
 import { listRangePresets } from '@/features/reports/domain/rangePresets';
-import { findHistoryRange, listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { useToday } from '@/services/useClockValue';
 import { useRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
@@ -24,14 +27,15 @@ export function ShiftLogCard({ onShare }: ShareProps): ReactElement {
   const today = useToday();
   const allJobs = useRecords((records) => records.jobs);
   const [jobChoice, setJobChoice] = useState(ALL_JOBS);
+  const [includesNotes, setIncludesNotes] = useState(true);
   const jobs = allJobs.filter(({ id }) => jobChoice === ALL_JOBS || jobChoice === id);
-  const historyRange = useRecordQuery(({ shiftsByMonth }) => findHistoryRange(jobs, shiftsByMonth));
+  const historyRange = useRecordQuery((records) => findRecordRange(jobs, records));
   const rangeChoice = useRangeChoice(listRangePresets(today, historyRange));
   const { range } = rangeChoice;
-  const shiftCount = useRecordQuery(({ shiftsByMonth }) =>
-    sumBy(jobs, ({ id }) => listJobShifts(id, shiftsByMonth, range).length),
+  const jobEarnings = useRecordQuery((records) =>
+    jobs.map((job) => getEarnings([job], records, range)),
   );
-  if (shiftCount === undefined) return <LoadingState />;
+  if (!jobEarnings) return <LoadingState />;
   const scope = { jobs, range };
 
   return (
@@ -45,13 +49,24 @@ export function ShiftLogCard({ onShare }: ShareProps): ReactElement {
           />
         )}
       </RangePicker>
-      <ReportContent range={range} isEmpty={shiftCount === 0}>
-        <RangeSummary range={range} shiftCount={shiftCount} />
+      <ReportContent range={range} isEmpty={!jobEarnings.some(hasEarnings)}>
+        <RangeSummary
+          range={range}
+          shiftCount={sumBy(jobEarnings, (earnings) => earnings.shiftCount)}
+        />
+        <SwitchRow
+          variant="plain"
+          title={t('reports.shiftLog.includeNotes')}
+          value={includesNotes}
+          onChange={setIncludesNotes}
+        />
         <Columns>
           <Button
             variant="tinted"
             label={t('reports.shiftLog.sharePdf')}
-            onPress={() => onShare((context) => createShiftLogPdf(context, scope))}
+            onPress={() =>
+              onShare((context) => createShiftLogPdf(context, { ...scope, includesNotes }))
+            }
           />
           <Button
             variant="tinted"

@@ -9,7 +9,6 @@ import { getMonthShifts } from '@/features/shifts/domain/shiftsByMonth';
 import {
   type CalendarDate,
   type DateRange,
-  isDateInRange,
   listMonths,
   splitRangeByMonth,
 } from '@/utils/calendarDate';
@@ -21,7 +20,7 @@ import { sumEarnings } from '../domain/earnings';
 import type { WeekPay } from '../domain/engine/weekPay';
 import { getInputRange, getWorkdayRange, includePayoutRanges } from '../domain/inputRange';
 import { isEntryInLine, listRangeEntries } from '../domain/lineEntries';
-import { listOverlappingPayItems } from '../domain/overlappingPayItems';
+import { listDatedPayItems, listOverlappingPayItems } from '../domain/overlappingPayItems';
 import type {
   Earnings,
   HourlyPayLine,
@@ -80,9 +79,7 @@ const getMonthEarnings = memoizeByRange((job, records, range) =>
   calculateRangeEarnings(listPeriods(job, records, getWorkdayRange(job, range)), {
     job,
     shifts: listJobShifts(job.id, records.shiftsByMonth, range),
-    payItems: listOverlappingPayItems(job, records.payItems, range).filter(({ date }) =>
-      isDateInRange(date, range),
-    ),
+    payItems: listDatedPayItems(job, records.payItems, range),
     range,
   }),
 );

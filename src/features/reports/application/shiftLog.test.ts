@@ -1,4 +1,5 @@
 import { buildJob } from '@test/builders/jobs';
+import { buildBonus, buildTipPayout } from '@test/builders/payItems';
 import { buildShift } from '@test/builders/shifts';
 import { createReportContext, readDocument } from '@test/operations/reportDocuments';
 
@@ -11,7 +12,7 @@ async function printLog({ damagedMonths = [], ...options }) {
   const records = { ...context.records, damagedMonths };
   const [file] = await createShiftLogPdf(
     { ...context, records },
-    { jobs: records.jobs, range: MARCH },
+    { jobs: records.jobs, range: MARCH, includesNotes: true },
   );
   return readDocument(context, file);
 }
@@ -26,6 +27,39 @@ describe('createShiftLogPdf', () => {
     });
 
     expect(text).toContain('Shifts 1 Hours 6 h Expected gross wages $120.00 Net tips $50.00');
+  });
+
+  it('prints the unpaid break and the wages of a shift', async () => {
+    const breaks = [{ start: '2027-03-15 13:00', end: '2027-03-15 13:30', paid: false }];
+    const { rows } = await printLog({ shifts: [buildShift({ breaks })] });
+
+    expect(rows).toContainEqual([
+      'Mon, Mar 15 9:00 AM – 5:00 PM',
+      '30 min',
+      '7 h 30 min',
+      '$150.00',
+    ]);
+  });
+
+  it('lists a pay item of a job without shifts', async () => {
+    const { rows } = await printLog({ shifts: [], payItems: [buildBonus('2027-03-16', 5000)] });
+
+    expect(rows).toContainEqual(['Bonus', 'Mar 16, 2027', '$50.00']);
+  });
+
+  it('counts a tip payout in the net tips of its shift', async () => {
+    const { rows } = await printLog({ payItems: [buildTipPayout(MARCH, 9000)] });
+
+    expect(rows).toContainEqual(['Total', '8 h', '$160.00', '$90.00', '$90.00']);
+  });
+
+  it('states a reimbursement outside the wages', async () => {
+    const { text } = await printLog({
+      jobs: [buildJob({ distanceRate: { rateCents: 50, unit: 'mi' } })],
+      shifts: [buildShift({ distance: { value: 40, unit: 'mi' } })],
+    });
+
+    expect(text).toMatch(/wages \$160\.00 .* reimbursement of \$20\.00 is in no total/);
   });
 
   it('explains the hours of a job with a fixed workday', async () => {

@@ -1,17 +1,20 @@
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import { exportShiftsCsv } from '@/features/csvExport/application/exportShiftsCsv';
 import type { Job } from '@/features/jobs/domain/job.types';
-import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
-import { completeStep } from '@/utils/batches';
-import { type DateRange, getMonth } from '@/utils/calendarDate';
-import { groupBy } from '@/utils/collections';
+import { getEarnings } from '@/features/pay/application/payQueries';
+import { sumEarnings } from '@/features/pay/domain/earnings';
+import { scaleProgress } from '@/utils/batches';
+import { type DateRange, splitRangeByMonth } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
 import { createFileName } from '../domain/fileName';
-import type { Html } from '../domain/html';
+import type { HtmlContent } from '../domain/html';
+import { createCachedFormatter } from './cachedFormatter';
+import { mapInTasks } from './mapInTasks';
+import { hasEarnings } from './monthEarnings';
 import { printDocument } from './pdf/printDocument';
 import { renderJobSummary, renderShiftMonth } from './pdf/shiftLogSection';
-import type { ReportContext, ReportFile } from './report.types';
+import type { JobReportContext, ReportContext, ReportFile } from './report.types';
 
 interface ShiftLogScope {
   jobs: readonly Job[];
@@ -43,33 +46,49 @@ export async function createShiftLogCsv(
   return [{ uri, name, mimeType: 'text/csv' }];
 }
 
-async function renderSections(context: ReportContext, scope: ShiftLogScope): Promise<Html[]> {
-  const { jobs, range } = scope;
-  const shifts = listShiftsInRange(context.records.shiftsByMonth, range);
-  const sections: Html[] = [];
-  for (const [jobIndex, job] of jobs.entries()) {
-    const jobShifts = shifts.filter((shift) => shift.jobId === job.id);
-    const months = [...groupBy(jobShifts, (shift) => getMonth(shift.date))];
-    if (months.length > 0) sections.push(renderJobSummary(context, job, range));
-    for (const [monthIndex, [month, monthShifts]] of months.entries()) {
-      sections.push(renderShiftMonth(context, job, month, monthShifts));
-      await completeStep(context, (jobIndex + monthIndex / months.length) / jobs.length);
-    }
-  }
-  return sections;
+/** The months come first, because they fill the pay cache in short tasks. */
+async function renderJob(
+  context: JobReportContext,
+  range: DateRange,
+  includesNotes: boolean,
+): Promise<HtmlContent> {
+  const { job, records } = context;
+  const months = await mapInTasks(
+    scaleProgress(context, 0, 0.9),
+    splitRangeByMonth(range),
+    (monthRange) => ({
+      earnings: getEarnings([job], records, monthRange),
+      content: renderShiftMonth(context, monthRange, includesNotes),
+    }),
+  );
+  const earnings = sumEarnings(months.map((month) => month.earnings));
+  if (!hasEarnings(earnings)) return undefined;
+  const summary = await renderJobSummary(scaleProgress(context, 0.9, 1), range, earnings);
+  return [summary, months.map((month) => month.content)];
 }
 
 export async function createShiftLogPdf(
   context: ReportContext,
-  scope: ShiftLogScope,
+  { includesNotes, ...scope }: ShiftLogScope & { includesNotes: boolean },
 ): Promise<ReportFile[]> {
-  const { t, formatter, records } = context;
+  const { t, records } = context;
+  const formatter = createCachedFormatter(context.formatter);
+  const { jobs, range } = scope;
+  const sections: HtmlContent[] = [];
+  for (const [index, job] of jobs.entries()) {
+    const jobContext = scaleProgress(
+      { ...context, formatter, job, currency: job.currency },
+      index / jobs.length,
+      (index + 1) / jobs.length,
+    );
+    sections.push(await renderJob(jobContext, range, includesNotes));
+  }
   const file = await printDocument(context, {
     ...scope,
     fileName: createShiftLogFileName(context, scope, 'pdf'),
     title: t('reports.shiftLog.title'),
-    subtitle: joinParts([records.settings.workerName, formatter.formatDateRange(scope.range)]),
-    body: await renderSections(context, scope),
+    subtitle: joinParts([records.settings.workerName, formatter.formatDateRange(range)]),
+    body: sections,
   });
   return [file];
 }

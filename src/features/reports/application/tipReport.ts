@@ -1,22 +1,28 @@
 import { getHistoryLocalTime } from '@/features/shifts/domain/editHistory';
 import { calculatePooledTipsCents } from '@/features/shifts/domain/netTips';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { type CalendarMonth, getMonthRange } from '@/utils/calendarDate';
+import { type CalendarDate, getMonth } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
+import { getZonedTime } from '@/utils/timeZone';
 
-import type { Employer } from '../domain/employers';
 import { createFileName } from '../domain/fileName';
 import { type Html, html } from '../domain/html';
 import { getTipLineCents, getTipReportDueDate, TIP_LINES, type TipLine } from '../domain/tipLines';
 import { renderFields } from './pdf/fields';
+import { describePayItem } from './pdf/payItemTable';
 import { printDocument } from './pdf/printDocument';
-import { type Column, createSumColumn, renderTable } from './pdf/table';
+import { renderSalesRatios } from './pdf/salesRatioTable';
+import { type Column, createMoneyColumn, renderTable } from './pdf/table';
 import type { ReportContext, ReportFile } from './report.types';
+import { type TipRecord, type TipSummary, usesForm4070 } from './tipQueries';
 
-function renderLineTable({ t, formatter }: ReportContext, { shifts, currency }: Employer): Html {
+function renderLineTable(
+  { t, formatter }: ReportContext,
+  { tipRecords, employer: { currency } }: TipSummary,
+): Html {
   const sumLineCents = (line: TipLine): number =>
-    sumBy(shifts, (shift) => getTipLineCents(line, shift));
+    sumBy(tipRecords, (record) => getTipLineCents(line, record));
   return renderTable(TIP_LINES, [
     {
       header: t('pdf.tipReport.line'),
@@ -24,32 +30,30 @@ function renderLineTable({ t, formatter }: ReportContext, { shifts, currency }: 
       formatCell: (line) => String(TIP_LINES.indexOf(line) + 1),
     },
     { header: '', kind: 'text', formatCell: (line) => t(`pdf.tipReport.lines.${line}`) },
-    createSumColumn(t('pdf.amount'), sumLineCents, (cents) =>
-      formatter.formatMoney(cents, currency),
-    ),
+    createMoneyColumn({ formatter, currency }, t('pdf.amount'), sumLineCents),
   ]);
 }
 
-function renderForm(context: ReportContext, employer: Employer, month: CalendarMonth): Html {
+function renderForm(context: ReportContext, summary: TipSummary): Html {
   const { t, formatter } = context;
   const { workerName, workerAddress } = context.records.settings;
-  const establishments = employer.jobs.map((job) => job.name !== employer.name && job.name);
-  const employerText = joinParts([employer.name, ...establishments, employer.address], '\n');
-  const dueDate = formatter.formatDate(getTipReportDueDate(month), 'monthDayYear');
+  const { employer, range } = summary;
+  const isForm4070 = usesForm4070(summary);
+  const dueDate = formatter.formatDate(getTipReportDueDate(getMonth(range.start)), 'monthDayYear');
   const identityFields = [
     renderFields(
       [t('pdf.tipReport.employee'), joinParts([workerName, workerAddress], '\n')],
-      [t('pdf.tipReport.socialSecurityNumber')],
+      [t(isForm4070 ? 'pdf.tipReport.socialSecurityNumber' : 'pdf.tipReport.employeeNumber')],
     ),
     renderFields(
-      [t('pdf.tipReport.employer'), employerText],
-      [t('pdf.tipReport.period'), formatter.formatDateRange(getMonthRange(month))],
+      [t('pdf.tipReport.employer'), joinParts([employer.name, employer.address], '\n')],
+      [t('pdf.tipReport.period'), formatter.formatDateRange(range)],
     ),
   ];
   return html`<section class="large">
-    ${identityFields} ${renderLineTable(context, employer)}
+    ${identityFields} ${renderLineTable(context, summary)}
     ${renderFields([t('pdf.signature')], [t('pdf.date')])}
-    <p class="note">${t('pdf.tipReport.note', { date: dueDate })}</p>
+    ${isForm4070 && html`<p class="note">${t('pdf.tipReport.note', { date: dueDate })}</p>`}
   </section>`;
 }
 
@@ -67,62 +71,80 @@ function formatRecipients(context: ReportContext, shift: Shift, currency: string
   return joinParts([...recipients, pool], '\n');
 }
 
+/** Returns undefined for a shift whose tips were never entered. */
+function getEntryDate({ clock }: ReportContext, record: TipRecord): CalendarDate | undefined {
+  const timeZone = clock.getTimeZone();
+  if ('payout' in record) return getZonedTime(record.payout.createdAtMs, timeZone).date;
+  if (record.tipsEnteredAtMs === undefined) return undefined;
+  return getHistoryLocalTime(record, record.tipsEnteredAtMs, timeZone).date;
+}
+
 function renderDailyRecord(
   context: ReportContext,
-  { name, shifts, currency }: Employer,
-  month: CalendarMonth,
+  { employer, range, tipRecords }: TipSummary,
 ): Html {
-  const { t, formatter, clock, records } = context;
-  const columns: Column<Shift>[] = [
+  const { t, formatter, records } = context;
+  const { name, currency } = employer;
+  const columns: Column<TipRecord>[] = [
     {
       header: t('pdf.tipReport.dateReceived'),
       kind: 'label',
-      formatCell: (shift) => formatter.formatDate(shift.date, 'weekdayMonthDay'),
+      formatCell: ({ date }) => formatter.formatDate(date, 'weekdayMonthDay'),
     },
     {
       header: t('pdf.tipReport.dateEntered'),
       kind: 'label',
-      formatCell(shift) {
-        const { date } = getHistoryLocalTime(shift, shift.createdAtMs, clock.getTimeZone());
-        return formatter.formatDate(date, 'monthDayYear');
+      formatCell(record) {
+        const date = getEntryDate(context, record);
+        return date && formatter.formatDate(date, 'monthDayYear');
       },
     },
     ...TIP_LINES.map((line) =>
-      createSumColumn<Shift>(
-        t(`pdf.tipLines.${line}`),
-        (shift) => getTipLineCents(line, shift),
-        (cents) => formatter.formatMoney(cents, currency),
+      createMoneyColumn<TipRecord>({ formatter, currency }, t(`pdf.tipLines.${line}`), (record) =>
+        getTipLineCents(line, record),
       ),
     ),
     {
       header: t('pdf.tipReport.paidTo'),
       kind: 'text',
-      formatCell: (shift) => formatRecipients(context, shift, currency),
+      formatCell: (record) =>
+        'payout' in record ? undefined : formatRecipients(context, record, currency),
     },
   ];
-  const hasPool = shifts.some((shift) => shift.pool);
+  const table = renderTable(tipRecords, columns, {
+    totalLabel: t('pdf.total'),
+    formatDetail: (record) => ('payout' in record ? describePayItem(context, record.payout) : ''),
+  });
+  const hasPool = tipRecords.some((record) => record.pool);
   return html`<section class="new-page">
     <h2>${t('pdf.tipReport.dailyRecord')}</h2>
-    <p>${joinParts([records.settings.workerName, name, formatter.formatMonth(month)])}</p>
-    ${renderTable(shifts, columns, { totalLabel: t('pdf.total') })}
-    ${hasPool && html`<p class="note">${t('pdf.poolNote')}</p>`}
+    <p>${joinParts([records.settings.workerName, name, formatter.formatDateRange(range)])}</p>
+    ${table} ${hasPool && html`<p class="note">${t('pdf.poolNote')}</p>`}
   </section>`;
 }
 
-/** Creates the monthly report in the layout of IRS Form 4070. `employer` holds the month's shifts. */
+/** Creates the report in the layout of IRS Form 4070, which it names only where that applies. */
 export async function createTipReport(
   context: ReportContext,
-  employer: Employer,
-  month: CalendarMonth,
+  summary: TipSummary,
 ): Promise<ReportFile[]> {
   const { t, formatter } = context;
+  const { job, employer, range } = summary;
+  const dates = formatter.formatDateRange(range);
   const file = await printDocument(context, {
-    fileName: createFileName([t('reports.tipReport.title'), employer.name, month], 'pdf'),
+    fileName: createFileName(
+      [t('reports.tipReport.title'), employer.name, range.start, range.end],
+      'pdf',
+    ),
     title: t('pdf.tipReport.title'),
-    subtitle: t('pdf.tipReport.subtitle', { month: formatter.formatMonth(month) }),
-    jobs: employer.jobs,
-    range: getMonthRange(month),
-    body: [renderForm(context, employer, month), renderDailyRecord(context, employer, month)],
+    subtitle: joinParts([dates, usesForm4070(summary) && t('pdf.tipReport.form4070')]),
+    jobs: [job],
+    range,
+    body: [
+      renderForm(context, summary),
+      renderSalesRatios(context, summary),
+      renderDailyRecord(context, summary),
+    ],
   });
   return [file];
 }

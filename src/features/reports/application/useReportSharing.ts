@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 
+import { logError } from '@/core/errorLog';
 import { showToast } from '@/core/toast';
 import { useCancellableTask } from '@/core/useCancellableTask';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -25,10 +26,14 @@ export function useReportSharing(): ReportSharing {
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [parts, setParts] = useState<ReportFile[]>([]);
 
-  const showFailure = useCallback(() => {
-    setParts([]);
-    showToast('error', t('reports.failed'));
-  }, [t]);
+  const showFailure = useCallback(
+    (error: unknown) => {
+      logError('shareReport', error);
+      setParts([]);
+      showToast('error', t('reports.failed'));
+    },
+    [t],
+  );
 
   const shareFile = useCallback(
     async ({ uri, mimeType }: ReportFile) => {

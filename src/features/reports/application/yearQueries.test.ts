@@ -1,15 +1,17 @@
 import { buildJob } from '@test/builders/jobs';
 import { buildHoursShift, buildShift } from '@test/builders/shifts';
 
+import { getYear, getYearRange } from '@/utils/calendarDate';
+
 import { listEmployerYears } from './yearQueries';
 
 function listTips(jobs) {
   const shifts = jobs.map((job) => buildShift({ jobId: job.id, cashTipsCents: 5000 }));
   const employers = listEmployerYears(
     { jobs, payItems: [], shiftsByMonth: { '2027-03': shifts } },
-    2027,
+    getYearRange(2027),
   );
-  return employers.map(({ name, currency, netTipsCents }) => [name, currency, netTipsCents]);
+  return employers.map(({ name, currency, total }) => [name, currency, total.netTipsCents]);
 }
 
 /** Returns the qualified overtime of a 63-hour week that starts on Sunday `${month}-14`. */
@@ -22,7 +24,7 @@ function getOvertime(ruleSetId, month) {
     payItems: [],
     shiftsByMonth: { [month]: shifts },
   };
-  return listEmployerYears(records, Number(month.slice(0, 4)))[0].qualifiedOvertime;
+  return listEmployerYears(records, getYearRange(getYear(month)))[0].qualifiedOvertime;
 }
 
 describe('listEmployerYears', () => {

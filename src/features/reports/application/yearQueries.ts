@@ -1,30 +1,33 @@
 import type { Records } from '@/database/database.types';
 import { getQualifiedOvertime } from '@/features/pay/application/payQueries';
+import { sumEarnings } from '@/features/pay/domain/earnings';
+import type { Earnings } from '@/features/pay/domain/pay.types';
 import type { QualifiedOvertime } from '@/features/pay/domain/qualifiedOvertime';
-import { listShiftsInRange } from '@/features/shifts/domain/shiftQueries';
-import { getYearRange } from '@/utils/calendarDate';
+import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
 import { type Employer, listEmployers } from '../domain/employers';
+import { isCalendarYear } from '../domain/reportYears';
+import { hasEarnings, listMonthEarnings, type MonthEarnings } from './monthEarnings';
 
-const FIRST_DEDUCTION_YEAR = 2025;
-const LAST_DEDUCTION_YEAR = 2028;
+const US_DEDUCTION_YEARS: DateRange = { start: '2025-01-01', end: '2028-12-31' };
 
 export interface EmployerYear extends Employer {
-  /** Undefined outside US rules, and outside the years of the US deduction. */
+  /** The months with earnings, oldest first. */
+  months: MonthEarnings[];
+  total: Earnings;
+  /** Undefined outside US rules, and outside the calendar years of the US deduction. */
   qualifiedOvertime: QualifiedOvertime | undefined;
 }
 
+/** Lists the employers with earnings in `year`, a calendar year or a tax year. */
 export function listEmployerYears(
   records: Pick<Records, 'jobs' | 'shiftsByMonth' | 'payItems'>,
-  year: number,
+  year: DateRange,
 ): EmployerYear[] {
-  const { jobs, shiftsByMonth } = records;
-  const range = getYearRange(year);
-
   function sumQualifiedOvertime(employer: Employer): QualifiedOvertime | undefined {
-    if (year < FIRST_DEDUCTION_YEAR || year > LAST_DEDUCTION_YEAR) return undefined;
-    const totals = employer.jobs.flatMap((job) => getQualifiedOvertime(job, records, range) ?? []);
+    if (!isCalendarYear(year) || !isDateInRange(year.start, US_DEDUCTION_YEARS)) return undefined;
+    const totals = employer.jobs.flatMap((job) => getQualifiedOvertime(job, records, year) ?? []);
     if (totals.length === 0) return undefined;
     return {
       minutes: sumBy(totals, (total) => total.minutes),
@@ -32,8 +35,12 @@ export function listEmployerYears(
     };
   }
 
-  return listEmployers(jobs, listShiftsInRange(shiftsByMonth, range)).map((employer) => ({
-    ...employer,
-    qualifiedOvertime: sumQualifiedOvertime(employer),
-  }));
+  return listEmployers(records.jobs).flatMap((employer) => {
+    const months = listMonthEarnings(employer.jobs, records, year).filter(({ earnings }) =>
+      hasEarnings(earnings),
+    );
+    if (months.length === 0) return [];
+    const total = sumEarnings(months.map(({ earnings }) => earnings));
+    return { ...employer, months, total, qualifiedOvertime: sumQualifiedOvertime(employer) };
+  });
 }

@@ -1,9 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
-import { calculateNetTipsCents } from '@/features/shifts/domain/netTips';
-import type { Shift } from '@/features/shifts/domain/shift.types';
-import { belongsToJobs } from '@/features/shifts/domain/shiftQueries';
-import { groupBy, sumBy } from '@/utils/collections';
 
+/** Jobs with the same employer name and currency have one employer. */
 export interface Employer {
   /** Unique among the employers of one list. */
   key: string;
@@ -11,8 +8,6 @@ export interface Employer {
   address: string | undefined;
   currency: string;
   jobs: Job[];
-  shifts: Shift[];
-  netTipsCents: number;
 }
 
 export function getEmployerName(job: Job): string {
@@ -23,20 +18,22 @@ function getEmployerKey(job: Job): string {
   return `${job.currency} ${getEmployerName(job).toLowerCase()}`;
 }
 
-/** Lists the employers of `shifts`. Jobs with the same employer name and currency are one employer. */
-export function listEmployers(allJobs: readonly Job[], allShifts: readonly Shift[]): Employer[] {
-  return [...groupBy(allJobs, getEmployerKey)].flatMap(([key, jobs]) => {
-    const [firstJob] = jobs;
-    const shifts = allShifts.filter((shift) => belongsToJobs(shift, jobs));
-    if (!firstJob || shifts.length === 0) return [];
-    return {
-      key,
-      name: getEmployerName(firstJob),
-      address: jobs.find((job) => job.employerAddress)?.employerAddress,
-      currency: firstJob.currency,
-      jobs,
-      shifts,
-      netTipsCents: sumBy(shifts, calculateNetTipsCents),
-    };
+/** Returns the employer of `job`, with its other jobs among `allJobs`. */
+export function getEmployer(job: Job, allJobs: readonly Job[]): Employer {
+  const key = getEmployerKey(job);
+  const jobs = allJobs.filter((otherJob) => getEmployerKey(otherJob) === key);
+  return {
+    key,
+    name: getEmployerName(job),
+    address: jobs.find(({ employerAddress }) => employerAddress)?.employerAddress,
+    currency: job.currency,
+    jobs,
+  };
+}
+
+export function listEmployers(jobs: readonly Job[]): Employer[] {
+  return jobs.flatMap((job) => {
+    const employer = getEmployer(job, jobs);
+    return employer.jobs[0] === job ? employer : [];
   });
 }

@@ -5,12 +5,8 @@ import { hasRecords } from '@/features/pay/domain/earnings';
 import { MAX_WORKDAY_DISTANCE_DAYS } from '@/features/pay/domain/inputRange';
 import { listOverlappingPayItems } from '@/features/pay/domain/overlappingPayItems';
 import type { PayRecords } from '@/features/pay/domain/pay.types';
-import { findPayItemRange } from '@/features/payItems/domain/payItemQueries';
-import {
-  belongsToJobs,
-  findHistoryRange,
-  listJobShifts,
-} from '@/features/shifts/domain/shiftQueries';
+import { findRecordRange } from '@/features/pay/domain/recordRange';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import {
   addDays,
   type CalendarDate,
@@ -72,18 +68,6 @@ function getShiftTotals({ jobs, records }: StatsQuery, range: DateRange): ShiftT
   return mergeShiftTotals(jobTotals.map(omitUntippedGroups));
 }
 
-/** Returns the dates of the first and the last shift or pay item. */
-function findRecordRange({ jobs, records }: StatsQuery): DateRange | undefined {
-  const ranges = [
-    findHistoryRange(jobs, records.shiftsByMonth),
-    findPayItemRange(records.payItems, (item) => belongsToJobs(item, jobs)),
-  ];
-  const dates = ranges.flatMap((range) => (range ? [range.start, range.end] : [])).sort();
-  const start = dates.at(0);
-  const end = dates.at(-1);
-  return start && end ? { start, end } : undefined;
-}
-
 function getRangeEarnings({ jobs, records }: StatsQuery, range: DateRange): RangeEarnings {
   return { range, earnings: getEarnings(jobs, records, range) };
 }
@@ -113,7 +97,7 @@ function getComparison(
 /** Returns every figure of the Stats tab, or undefined when `query.jobs` have no record at all. */
 export function getStats(query: StatsQuery): Stats | undefined {
   const { jobs, records, periodKind: kind, today, date = today, firstWeekday } = query;
-  const historyRange = findRecordRange(query);
+  const historyRange = findRecordRange(jobs, records);
   if (!historyRange) return undefined;
 
   const range = kind === 'all' ? historyRange : getPeriodRange(kind, date, firstWeekday);

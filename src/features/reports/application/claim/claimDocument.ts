@@ -48,7 +48,7 @@ export async function renderClaim(
     renderPeriodSection(context, period),
   );
   const history = await renderHistory(scaleProgress(context, 0.7, 0.85), printedShifts);
-  const rules = renderRules(context, { ...claim, shifts: printedShifts });
+  const rules = renderRules(context, claim, printedShifts);
   const caveats = await renderCaveats(scaleProgress(context, 0.85, 0.9), periods);
   const photoIndex = await renderPhotoIndex(scaleProgress(context, 0.9, 1), photos);
 

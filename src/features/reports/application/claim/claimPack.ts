@@ -1,6 +1,7 @@
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import { getPhotoUri } from '@/features/photos/application/photoUris';
 import type { Photo } from '@/features/shifts/domain/shift.types';
+import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { getStubComparison } from '@/features/stubs/application/stubComparisons';
 import { listJobStubs } from '@/features/stubs/domain/stubPeriods';
 import { scaleProgress } from '@/utils/batches';
@@ -9,6 +10,7 @@ import type { DateRange } from '@/utils/calendarDate';
 import { type ClaimPhoto, countZips, listClaimPhotos } from '../../domain/claimPhotos';
 import { getEmployerName } from '../../domain/employers';
 import { createFileName } from '../../domain/fileName';
+import { createCachedFormatter } from '../cachedFormatter';
 import { mapInTasks } from '../mapInTasks';
 import { printDocument } from '../pdf/printDocument';
 import type { ReportContext, ReportFile } from '../report.types';
@@ -32,7 +34,7 @@ async function calculateClaim(
   await mapInTasks(context, listJobStubs(records.stubs, jobId), (stub) =>
     getStubComparison(job, records, stub),
   );
-  return getClaim(job, records.shiftsByMonth, listCountedPeriods(job, records), range);
+  return getClaim(job, records, listCountedPeriods(job, records), range);
 }
 
 async function printClaim(
@@ -42,13 +44,14 @@ async function printClaim(
 ): Promise<ReportFile> {
   const { t } = context;
   const { job } = claim;
+  const formatter = createCachedFormatter(context.formatter);
   return printDocument(context, {
     fileName: createFileName(listFileNameParts(context, claim), 'pdf'),
     title: t('pdf.claim.title'),
     subtitle: t('pdf.claim.subtitle'),
     jobs: [job],
     range: claim.range,
-    body: await renderClaim({ ...context, job, currency: job.currency }, claim, photos),
+    body: await renderClaim({ ...context, formatter, job, currency: job.currency }, claim, photos),
   });
 }
 
@@ -62,7 +65,8 @@ export async function createClaimPack(
   const claim = await calculateClaim(scaleProgress(context, 0, 0), jobId, range);
   const getUri = ({ id }: Photo): string => getPhotoUri(files, records.generation.current, id);
   const stubs = claim.comparedPeriods.map(({ stub }) => stub);
-  const photos = listClaimPhotos([...stubs, ...claim.shifts], (photo) =>
+  const shifts = listJobShifts(jobId, records.shiftsByMonth, claim.range);
+  const photos = listClaimPhotos([...stubs, ...shifts], (photo) =>
     files.getSizeBytes(getUri(photo)),
   );
   const zipCount = countZips(photos);

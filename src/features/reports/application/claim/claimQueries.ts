@@ -1,20 +1,20 @@
 import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
-import type { Shift } from '@/features/shifts/domain/shift.types';
-import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
-import type { ShiftsByMonth } from '@/features/shifts/domain/shiftsByMonth';
+import { getEarnings } from '@/features/pay/application/payQueries';
 import { type ComparedPeriod, getStubHistory } from '@/features/stubs/application/stubQueries';
 import { type DateRange, isDateInRange } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 
 import { getClaimRange } from '../../domain/claimPeriods';
+import { hasEarnings } from '../monthEarnings';
 
 /** The scope and total of a claim pack. */
 export interface Claim {
   job: Job;
   /** Whole pay periods. */
   range: DateRange;
-  shifts: Shift[];
+  /** True when `range` has neither a stub nor earnings. */
+  isEmpty: boolean;
   /** The periods in `range` that have a stub. */
   comparedPeriods: ComparedPeriod[];
   unpaidCents: number;
@@ -36,7 +36,7 @@ export function getShortRange(countedPeriods: readonly ComparedPeriod[]): DateRa
 
 export function getClaim(
   job: Job,
-  shiftsByMonth: ShiftsByMonth,
+  records: Records,
   countedPeriods: readonly ComparedPeriod[],
   chosenRange: DateRange,
 ): Claim {
@@ -48,7 +48,7 @@ export function getClaim(
   return {
     job,
     range,
-    shifts: listJobShifts(job.id, shiftsByMonth, range),
+    isEmpty: comparedPeriods.length === 0 && !hasEarnings(getEarnings([job], records, range)),
     comparedPeriods,
     unpaidCents: sumBy(comparedPeriods, (period) => period.comparison.unpaidCents),
   };

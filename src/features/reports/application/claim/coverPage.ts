@@ -72,7 +72,7 @@ function renderShortages(context: JobReportContext, rows: readonly ComparisonRow
 
 export function renderCoverPage(
   context: JobReportContext,
-  { job, range, shifts, comparedPeriods }: Claim,
+  { job, range, comparedPeriods }: Claim,
   { periods, sectionTitles, hasCaveats }: CoverContents,
 ): Html {
   const { t, formatter, records } = context;
@@ -80,7 +80,7 @@ export function renderCoverPage(
   const rows = listComparisonRows(periods);
   const workText = joinParts([
     job.name,
-    t('common.shiftCount', { count: shifts.length }),
+    t('common.shiftCount', { count: sumBy(periods, ({ paycheck }) => paycheck.shifts.length) }),
     formatter.formatDuration(sumBy(periods, ({ paycheck }) => paycheck.wages.workedMinutes)),
   ]);
   const identityFields = [

@@ -6,6 +6,7 @@ import type { Terms } from '@/features/jobs/domain/terms.types';
 import { getRegionName } from '@/features/regions/application/regionText';
 import { describeRuleSet } from '@/features/regions/application/ruleSetText';
 import type { Holiday } from '@/features/regions/domain/publicHolidays';
+import type { Shift } from '@/features/shifts/domain/shift.types';
 import { addDays, isDateInRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
@@ -86,7 +87,11 @@ function renderTermTable(context: ReportContext, claim: Claim): Html {
   ]);
 }
 
-function renderRateTable({ t, formatter }: ReportContext, { job, shifts }: Claim): Html {
+function renderRateTable(
+  { t, formatter }: ReportContext,
+  { job }: Claim,
+  shifts: readonly Shift[],
+): Html {
   const rates = listAppliedRates(job, shifts);
   const formatRate = (cents: number): string => formatter.formatHourlyRate(cents, job.currency);
   return renderTable(rates, [
@@ -119,10 +124,10 @@ function renderRateTable({ t, formatter }: ReportContext, { job, shifts }: Claim
   ]);
 }
 
-export function renderRules(context: ReportContext, claim: Claim): Html {
+export function renderRules(context: ReportContext, claim: Claim, shifts: readonly Shift[]): Html {
   const terms = getTerms(claim.job, claim.range.end);
   const { rule, source, notCounted } = describeRuleSet(terms, claim.range.end, context);
   return html`<p><b>${getRegionName(terms, context.t)}.</b> ${joinParts([rule, source], ' ')}</p>
-    ${renderRateTable(context, claim)} ${renderTermTable(context, claim)}
+    ${renderRateTable(context, claim, shifts)} ${renderTermTable(context, claim)}
     <p class="note">${notCounted}</p>`;
 }

@@ -172,6 +172,12 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       font-size: 15pt;
       line-height: 34pt;
     }
+    .dense table {
+      font-size: 7.5pt;
+    }
+    .dense .number {
+      padding-left: 1pt;
+    }
     .large table {
       font-size: 11pt;
       margin: 12pt 0;

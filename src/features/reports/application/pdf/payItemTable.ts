@@ -2,10 +2,10 @@ import type { PayItem } from '@/features/payItems/domain/payItem.types';
 import { joinParts } from '@/utils/text';
 
 import type { HtmlContent } from '../../domain/html';
-import type { JobReportContext } from '../report.types';
+import type { JobReportContext, ReportContext } from '../report.types';
 import { createMoneyColumn, renderTable } from './table';
 
-function describePayItem({ t, formatter }: JobReportContext, item: PayItem): string {
+export function describePayItem({ t, formatter }: ReportContext, item: PayItem): string {
   const kindName = t(`payItems.kinds.${item.kind}`);
   switch (item.kind) {
     case 'paidLeave':
