@@ -16,7 +16,14 @@ const WAGES = '$348.40';
 function openMarch(screenName, now = '2027-03-31 23:30') {
   return openScreen(screenName, {
     now,
-    jobs: [buildJob({ rateCents: 1733, payPeriod: 'monthly', workdayStartMinute: 0 })],
+    jobs: [
+      buildJob({
+        rateCents: 1733,
+        payPeriod: 'monthly',
+        periodAnchor: '2027-01-01',
+        workdayStartMinute: 0,
+      }),
+    ],
     shifts: [
       buildTimedShift('2027-02-28', '20:00-03:00'),
       buildTimedShift('2027-03-10', '09:00-16:20'),

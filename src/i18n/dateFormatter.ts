@@ -42,6 +42,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 /** With the default matcher, Android formats a pair such as `fr-US` in the phone's own locale. */
 const BASE_OPTIONS: Intl.DateTimeFormatOptions = { localeMatcher: 'lookup', timeZone: 'UTC' };
 const NO_BREAK_SPACE = '\u00a0';
+const REFERENCE_LEAP_YEAR = '2024';
 const REFERENCE_SUNDAY = '2023-01-01';
 
 export interface DateFormatter {
@@ -65,10 +66,10 @@ export function createDateFormatter(
   { regionCode, uses24HourClock }: DeviceLocale,
 ): DateFormatter {
   const locale = regionCode ? `${language}-${regionCode}` : language;
-  const getDateFormat = memoizeByKey(
-    (style: DateStyle) =>
-      new Intl.DateTimeFormat(locale, { ...BASE_OPTIONS, ...DATE_STYLES[style] }),
-  );
+  const getDateFormat = memoizeByKey((style: DateStyle) => {
+    const dateFormat = new Intl.DateTimeFormat(locale, { ...BASE_OPTIONS, ...DATE_STYLES[style] });
+    return memoizeByKey((date: CalendarDate) => dateFormat.format(toEpochDay(date) * MS_PER_DAY));
+  });
   const timeFormat = new Intl.DateTimeFormat(locale, {
     ...BASE_OPTIONS,
     hour: 'numeric',
@@ -80,7 +81,9 @@ export function createDateFormatter(
   );
 
   function formatDate(date: CalendarDate, style: DateStyle): string {
-    return getDateFormat(style).format(toEpochDay(date) * MS_PER_DAY);
+    // These styles are the same in every year, so all years share one year's cache entries.
+    const isYearless = style === 'day' || style === 'monthDay';
+    return getDateFormat(style)(isYearless ? REFERENCE_LEAP_YEAR + date.slice(4) : date);
   }
 
   function formatDateRange({ start, end }: DateRange, today?: CalendarDate): string {

@@ -86,9 +86,11 @@ export function createNumberFormatter(
     return value === undefined ? '' : String(value).replace('.', decimalSeparator);
   }
 
+  const formatHourCount = memoizeByKey((hourCount: number) => formatNumber(hourCount));
+
   function formatDuration(totalMinutes: number): string {
     if (totalMinutes < 0) return MINUS_SIGN + formatDuration(-totalMinutes);
-    const hours = formatNumber(Math.floor(totalMinutes / 60));
+    const hours = formatHourCount(Math.floor(totalMinutes / 60));
     const minutes = totalMinutes % 60;
     if (minutes === 0) return t('common.hours', { hours });
     return totalMinutes < 60

@@ -60,7 +60,7 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
     p {
       margin: 2pt 0 6pt;
     }
-    h2 + p {
+    h2 + p.employer {
       break-after: avoid;
     }
     small,
@@ -77,6 +77,7 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       font-size: 8.5pt;
       margin-bottom: 8pt;
     }
+    p,
     tbody,
     tr,
     .fields,
