@@ -15,7 +15,7 @@ export interface JpegOptions {
   quality: number;
 }
 
-export interface DecodedImage {
+interface DecodedImage {
   /** Writes the pixels, without metadata such as location, to a new cache file. Returns its URI. */
   encodeJpeg(options: JpegOptions): Promise<string>;
   /** Frees the full-size bitmap, which takes tens of megabytes. */

@@ -25,7 +25,7 @@ export interface EndRequest {
   joinsPlannedShift?: boolean;
 }
 
-export type EndError = ClockError | 'plannedShift';
+type EndError = ClockError | 'plannedShift';
 
 /** Ends the running shift, or one that waits in a notice. Resolves to the reason for a refusal. */
 export async function endShift(

@@ -14,7 +14,7 @@ const NO_VALUE = '–';
 
 type TextLocale = Pick<Locale, 't' | 'formatter'>;
 
-export interface DifferenceText {
+interface DifferenceText {
   label: string;
   storedText: string;
   fileText: string;

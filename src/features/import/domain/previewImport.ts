@@ -37,7 +37,7 @@ import { selectShiftLines } from './selectShiftLines';
 import { selectWorkerRows } from './selectWorkerRows';
 import { appendYears, findYearlessDate } from './yearlessDates';
 
-export interface PreviewRequest {
+interface PreviewRequest {
   table: CsvTable;
   choices: ImportChoices;
   /** Every job on the phone, also those that can take no new shift. */

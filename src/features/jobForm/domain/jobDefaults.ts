@@ -18,7 +18,7 @@ import {
 
 const FRIDAY = 5;
 
-export type JobSchedule = Pick<Terms, 'ruleSetId'> & Pick<PaySchedule, 'kind' | 'periodAnchor'>;
+type JobSchedule = Pick<Terms, 'ruleSetId'> & Pick<PaySchedule, 'kind' | 'periodAnchor'>;
 
 export type MonthPaydayName = 'firstHalfPayday' | 'secondHalfPayday' | 'payday';
 

@@ -6,7 +6,7 @@ import { addDays, type CalendarDate, type DateRange, isDateInRange } from '@/uti
 const MAX_EARLY_PAY_DAYS = 10;
 const MONTH_OFFSETS = [0, 1, 2, 3];
 
-export interface PaydayOption {
+interface PaydayOption {
   payday: MonthPayday;
   date: CalendarDate;
 }

@@ -10,7 +10,7 @@ import { type TermChange, type Terms, termsSchema } from './terms.types';
 type JobTerms = Pick<Job, 'terms'>;
 
 /** The whole of a job's terms from the date of one change. */
-export interface DatedTerms {
+interface DatedTerms {
   effectiveFrom: CalendarDate;
   terms: Terms;
 }

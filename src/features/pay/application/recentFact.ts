@@ -5,7 +5,7 @@ import type { PayRecords } from '../domain/pay.types';
 import { getWorkweekRange } from '../domain/workweekRange';
 import { getPayBreakdown } from './payQueries';
 
-export interface RecentFact {
+interface RecentFact {
   kind: 'overtime' | 'worked';
   week: 'lastWeek' | 'thisWeek';
   minutes: number;

@@ -70,7 +70,7 @@ export const PAY_LINE_FORMULAS = {
 export type PayLineKind = keyof typeof PAY_LINE_FORMULAS;
 
 /** The paid rate is `baseRateCents` × `multiplier` − `tipCreditCents` − `belowMinimumCents`. */
-export interface RateParts {
+interface RateParts {
   baseRateCents: number;
   multiplier: number;
   /** The part of the minimum that tips may cover. */

@@ -51,7 +51,7 @@ function toPayItemValues(
 }
 
 export const payItemFormSchema = fieldsSchema.transform(toPayItemValues);
-export type PayItemFormValues = z.input<typeof payItemFormSchema>;
+type PayItemFormValues = z.input<typeof payItemFormSchema>;
 export type PayItemFormState = UseFormReturn<PayItemFormValues, unknown, PayItemValues>;
 
 /** Where a new pay item starts. */

@@ -1,7 +1,7 @@
 import { getRuleSet } from './ruleSets';
 
 /** Series of comma-separated rows, by id. They stay text until a job needs one. */
-export type DataTable = Partial<Record<string, string>>;
+type DataTable = Partial<Record<string, string>>;
 
 export function getTableId(ruleSetId: string): string {
   return getRuleSet(ruleSetId).tableId ?? ruleSetId;

@@ -8,7 +8,7 @@ import { getTableId, parseSeries } from './dataTables';
 import type { MinimumTerms } from './region.types';
 import { getRuleSet } from './ruleSets';
 
-export interface MinimumWage {
+interface MinimumWage {
   minWageCents: number;
   /** Undefined where tips may not count toward the minimum. */
   minCashWageCents: number | undefined;
@@ -20,7 +20,7 @@ interface MinimumRow extends MinimumWage {
 }
 
 /** The dates for which the tables have a job's own minimum. */
-export interface MinimumCoverage {
+interface MinimumCoverage {
   effectiveFrom: CalendarDate;
   /** The day on which a figure that the tables lack is expected. */
   outdatedFrom: CalendarDate | undefined;

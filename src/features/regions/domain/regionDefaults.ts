@@ -9,7 +9,7 @@ interface DeviceRegion {
   timeZone: string;
 }
 
-export interface RegionProposal {
+interface RegionProposal {
   /** A rule set with `isFederal` supplies a new job's other defaults, but is not preselected. */
   ruleSetId: string;
   currency: string;

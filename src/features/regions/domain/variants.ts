@@ -11,7 +11,7 @@ export type VariantSeriesId = Extract<SeriesId, `${string}/${string}`>;
 type VariantTableId = VariantSeriesId extends `${infer TableId}/${string}` ? TableId : never;
 
 /** A city, county, state or age band that has its own minimums or holidays inside a rule set. */
-export interface Variant {
+interface Variant {
   id: string;
   tableId: VariantTableId;
   seriesId: VariantSeriesId;

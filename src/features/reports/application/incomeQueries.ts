@@ -15,7 +15,7 @@ import { roundMoney } from '@/utils/money';
 
 import { hasEarnings, listMonthEarnings, type MonthEarnings } from './monthEarnings';
 
-export interface IncomeScope {
+interface IncomeScope {
   currency: string;
   range: DateRange;
 }

@@ -22,7 +22,7 @@ import { isPayItem, type ListEntry, mergeEntries, type PeriodGroup } from '../do
 import { matchesSearchTerms } from '../domain/shiftSearch';
 
 /** Lists up to `limit` shifts and pay items, newest first. A search matches no pay item. */
-export function listLatestEntries(
+function listLatestEntries(
   jobs: readonly Job[],
   records: PayRecords,
   limit: number,

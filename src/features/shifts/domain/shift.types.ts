@@ -70,7 +70,7 @@ export const photoSchema = z.object({ id: recordIdSchema, takenAtMs: instantSche
 export type Photo = z.infer<typeof photoSchema>;
 
 /** From `startMs`, the rest of a shift with clock times is worked in `roleId`. */
-export const roleChangeSchema = z.object({ startMs: instantSchema, roleId: roleIdSchema });
+const roleChangeSchema = z.object({ startMs: instantSchema, roleId: roleIdSchema });
 export type RoleChange = z.infer<typeof roleChangeSchema>;
 
 /** The fields that a user can edit. */

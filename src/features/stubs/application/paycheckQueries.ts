@@ -28,7 +28,7 @@ export interface TakeHome {
   stubCount: number;
 }
 
-export interface NextPaycheck extends Paycheck {
+interface NextPaycheck extends Paycheck {
   /** Undefined until a stub has a net amount or the user types a deduction rate. */
   takeHomeCents: number | undefined;
   /** Undefined until the user enters the stub. */

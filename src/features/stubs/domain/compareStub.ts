@@ -23,7 +23,7 @@ import {
 } from './stubHours';
 import { isWithinRounding } from './tolerance';
 
-export interface ComparisonInputs extends StubInputs {
+interface ComparisonInputs extends StubInputs {
   /** Wages overpaid on the stub just before, up to the top-up of the workweek that both share. */
   earlierTopUpCents: number;
   hasOpenQuestion: boolean;

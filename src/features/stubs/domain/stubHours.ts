@@ -14,7 +14,7 @@ export function areMinutesEqual(stubMinutes: number | undefined, minutes: number
 }
 
 /** Returns the stub's total hours, less the logged leave when they appear to include it. */
-export function getStubWorkedMinutes({
+function getStubWorkedMinutes({
   stub,
   paycheck,
 }: Pick<StubInputs, 'stub' | 'paycheck'>): number | undefined {

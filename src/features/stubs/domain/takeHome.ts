@@ -9,7 +9,7 @@ export interface DeductionSample {
   takenHomeCents: number;
 }
 
-export interface DeductionModel {
+interface DeductionModel {
   /** The fraction of taxed pay that is withheld. */
   deductionRate: number;
   /** The fraction of the tips taken home that the stubs list for tax. */

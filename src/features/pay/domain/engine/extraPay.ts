@@ -9,7 +9,7 @@ import { type Segment, sumHourlyCents, type WorkedShift } from './segments';
 import type { Workweek } from './workweeks';
 
 /** The wages that a job pays besides its hourly rates. */
-export interface ExtraPay {
+interface ExtraPay {
   entries: PayEntry[];
   /** The part that US rules count toward the minimum and the regular rate. */
   countedCents: number;

@@ -15,7 +15,7 @@ import type { CalendarDate } from '@/utils/calendarDate';
 
 import type { JobQuestion, QuestionContext } from './question.types';
 
-export type ReviewedRegion = Pick<Terms, 'ruleSetId' | 'variantId' | 'options'>;
+type ReviewedRegion = Pick<Terms, 'ruleSetId' | 'variantId' | 'options'>;
 
 /**
  * Corrects all the terms of `job` that are under `oldRuleSetId`: the user says where she has worked
