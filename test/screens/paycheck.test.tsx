@@ -54,6 +54,15 @@ describe('the expected paycheck', () => {
     expect(screen.queryByText('Where do your tip-outs come from?')).toBeNull();
   });
 
+  it('shows the open questions only after the tip question', async () => {
+    await openServerWeek({ needsRegionReview: true });
+    expect(screen.queryByText('Only you can tell us')).toBeNull();
+
+    await answerQuestion('After each shift');
+
+    expect(screen.getByText('Only you can tell us')).toBeOnTheScreen();
+  });
+
   it('dates an answer from its period when an earlier stub exists', async () => {
     const services = await openServerWeek({}, { stubs: [buildWeeklyStub('2027-03-07', 0)] });
 

@@ -138,6 +138,20 @@ describe('an End from 12 hours on', () => {
     await pressControl('End shift');
     expect(screen.getByText('15 h: is that right?')).toBeOnTheScreen();
   });
+
+  it('stops asking once the end is edited', async () => {
+    await renderRunningShift('2027-03-20 08:00');
+    await pressControl('End shift');
+    await pickDateOrTime(/^End time/, '23:00');
+    expect(screen.queryByText('15 h: is that right?')).toBeNull();
+  });
+
+  it('shows only the warning beside the times after 16 hours', async () => {
+    await renderRunningShift('2027-03-20 10:00');
+    await pressControl('End shift');
+    expect(screen.getByText(/^That’s over 16 hours/)).toBeOnTheScreen();
+    expect(screen.queryByText('17 h: is that right?')).toBeNull();
+  });
 });
 
 describe('the pencil', () => {

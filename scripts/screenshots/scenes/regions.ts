@@ -18,6 +18,8 @@ async function openQuestions({ runDevAction, pressControl, t }: Driver): Promise
   await runDevAction('Load a job with open questions');
   await runDevAction('Grant Pro');
   await pressControl(t('common.tabs.Pay'));
+  await pressControl(t('paycheck.tipTerms.answers.afterShift'));
+  await pressControl(t('paycheck.saveAnswer'));
 }
 
 async function answerOakland(driver: Driver): Promise<void> {

@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { StackLayout } from '@/components/layout/StackLayout';
 import { PhotoSection } from '@/components/photos/PhotoSection';
+import { NoticeSlotProvider } from '@/components/ui/NoticeSlot';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModalState } from '@/components/ui/useModalState';
 import { showToast } from '@/core/toast';
@@ -131,31 +132,33 @@ export function ShiftForm({ target }: { target: EditorTarget }): ReactElement {
           />
         }
       >
-        {savedShift && (
-          <ClockedShiftNotice
-            shift={savedShift}
-            onShowTimes={scrollToTimeSection}
-            onDeleted={() => setIsFinished(true)}
+        <NoticeSlotProvider>
+          {savedShift && (
+            <ClockedShiftNotice
+              shift={savedShift}
+              onShowTimes={scrollToTimeSection}
+              onDeleted={() => setIsFinished(true)}
+            />
+          )}
+          <TipsSection
+            job={job}
+            autoFocus={
+              initialSection === 'tips' &&
+              getTerms(job, getStartDate(target.initialValues.clockTime)).tipped
+            }
           />
-        )}
-        <TipsSection
-          job={job}
-          autoFocus={
-            initialSection === 'tips' &&
-            getTerms(job, getStartDate(target.initialValues.clockTime)).tipped
-          }
-        />
-        <JobRoleSection job={job} target={target} />
-        <View style={styles.section} onLayout={handleTimeSectionLayout}>
-          <TimeSection job={job} target={target} />
-        </View>
-        <SectionLabel title={t('editor.sections.more')} />
-        <TipPoolRow job={job} />
-        <PhotoSection target={target} isBusy={isAddingPhotos} onBusyChange={setIsAddingPhotos} />
-        <DetailFields key={job.id} job={job} />
-        {savedShift && (
-          <DeleteShiftButton shiftId={shiftId} onDeleted={() => setIsFinished(true)} />
-        )}
+          <JobRoleSection job={job} target={target} />
+          <View style={styles.section} onLayout={handleTimeSectionLayout}>
+            <TimeSection job={job} target={target} />
+          </View>
+          <SectionLabel title={t('editor.sections.more')} />
+          <TipPoolRow job={job} />
+          <PhotoSection target={target} isBusy={isAddingPhotos} onBusyChange={setIsAddingPhotos} />
+          <DetailFields key={job.id} job={job} />
+          {savedShift && (
+            <DeleteShiftButton shiftId={shiftId} onDeleted={() => setIsFinished(true)} />
+          )}
+        </NoticeSlotProvider>
       </StackLayout>
       {tipOutModal.isOpen && (
         <TipOutCheckModal

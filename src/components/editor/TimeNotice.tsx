@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { parseShiftTime } from '@/features/shifts/application/parseShiftForm';
 import { formatInterval } from '@/features/shifts/application/shiftText';
 import { useShiftFormValue } from '@/features/shifts/application/useShiftForm';
@@ -28,6 +29,8 @@ export function TimeNotice({ shiftId, jobId, date }: TimeNoticeProps): ReactElem
     findOverlappingShift(shiftsByMonth, shift),
   );
   const warning = useClockValue((clock) => findTimeWarning(shift.time, clock.getNowMs()) ?? false);
+  const isVisible = useNoticeSlot('shiftTime', Boolean(error) || Boolean(warning));
+  if (!isVisible) return null;
 
   if (error === 'overlap' && otherShift?.time.kind === 'clock') {
     const { time } = otherShift;

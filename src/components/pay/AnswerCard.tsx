@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { ChoiceProps } from '@/components/ui/choice.types';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useSave } from '@/core/useSave';
 import { SPACING } from '@/theme/metrics';
@@ -21,10 +22,12 @@ export function AnswerCard<Value>({
   detail,
   options,
   onSave,
-}: AnswerCardProps<Value>): ReactElement {
+}: AnswerCardProps<Value>): ReactElement | null {
   const { t } = useTranslation();
   const { runSave, isSaving } = useSave();
   const [answer, setAnswer] = useState<Value>();
+  const isVisible = useNoticeSlot('answerCard', true);
+  if (!isVisible) return null;
   return (
     <Card>
       <AppText role="heading" variant="value">

@@ -6,6 +6,7 @@ import { StubResult } from '@/components/stubs/StubResult';
 import { AppText } from '@/components/ui/AppText';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { NoticeSlotProvider } from '@/components/ui/NoticeSlot';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -49,7 +50,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
     );
   }
   return (
-    <>
+    <NoticeSlotProvider>
       <FadeIn>
         {stub ? (
           <StubResult hasClaimPackButton job={job} stub={stub} />
@@ -86,6 +87,6 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
           <WeekSubtotalsCard weeks={wages.weeks} currency={job.currency} />
         )}
       </FadeIn>
-    </>
+    </NoticeSlotProvider>
   );
 }

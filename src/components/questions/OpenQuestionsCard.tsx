@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import type { Records } from '@/database/database.types';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { listOpenQuestions } from '@/features/pay/application/openQuestions';
@@ -26,6 +27,7 @@ export function OpenQuestionsCard({ job, period }: { job: Job; period: DateRange
   const questions = (openQuestions ?? []).filter(
     (question) => question.kind !== 'holidayPay' || question.lookbackRange.end < today,
   );
+  const isVisible = useNoticeSlot('openQuestions', questions.length > 0);
   const textContext = { t, formatter, currency: job.currency };
 
   function renderQuestion(question: OpenQuestion): ReactElement {
@@ -42,7 +44,7 @@ export function OpenQuestionsCard({ job, period }: { job: Job; period: DateRange
 
   return (
     <>
-      {questions.length > 0 && (
+      {isVisible && (
         <ListGroup title={t('questions.title')}>{questions.map(renderQuestion)}</ListGroup>
       )}
       {selectedQuestion && (

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
+import { useNoticeSlot } from '@/components/ui/NoticeSlot';
 import { useModalState } from '@/components/ui/useModalState';
 import { discardRunningShift } from '@/features/clock/application/clockActions';
 import { getClockStatus, getLocalStart } from '@/features/clock/domain/runningShift';
@@ -36,11 +37,12 @@ export function RunningShiftCard({ shift }: { shift: RunningShift }): ReactEleme
   const isOnBreak = shift.breakStartMs !== undefined;
   const isTipped = job && getTerms(job, getLocalStart(shift).date).tipped;
   const warning = refusalMessage ?? (status === 'current' ? undefined : t('today.stillWorking'));
+  const isWarningVisible = useNoticeSlot('runningShift', warning !== undefined);
 
   return (
     <Card style={{ borderColor: colors.accent }}>
       {job && <RunningShiftSummary shift={shift} job={job} />}
-      {warning && (
+      {warning && isWarningVisible && (
         <Notice
           tone="caution"
           message={warning}

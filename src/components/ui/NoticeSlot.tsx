@@ -12,12 +12,20 @@ import {
 
 /** Highest priority first. */
 const NOTICE_NAMES = [
+  // Today
+  'runningShift',
   'activity',
   'draft',
   'freeJob',
   'timerOff',
   'backup',
   'reminderOffer',
+  // Pay
+  'answerCard',
+  'openQuestions',
+  // Shift editor
+  'shiftTime',
+  'clockedShift',
 ] as const;
 type NoticeName = (typeof NOTICE_NAMES)[number];
 type DueNotices = Partial<Record<NoticeName, boolean>>;
