@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
-import { getPayEffectCents } from '@/features/jobForm/application/payEffect';
-import { useJob } from '@/features/jobs/application/useJobs';
+import { usePayEffectCents } from '@/features/jobForm/application/usePayEffectCents';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
-import { useRecordQuery } from '@/services/useRecordQuery';
 
 interface PayEffectNoticeProps {
   newJob: Job;
@@ -17,8 +15,7 @@ interface PayEffectNoticeProps {
 export function PayEffectNotice({ newJob }: PayEffectNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const job = useJob(newJob.id) ?? newJob;
-  const effectCents = useRecordQuery((records) => getPayEffectCents(job, newJob, records));
+  const effectCents = usePayEffectCents(newJob);
   if (effectCents === undefined) return <LoadingState />;
   if (effectCents === 0) return null;
 

@@ -23,7 +23,7 @@ import {
   type RateCheck,
 } from '../domain/rateChecks';
 import { mayHaveShifts, saveJob } from './jobActions';
-import { getPayEffectCents } from './payEffect';
+import { calculatePayEffectCents } from './payEffect';
 
 /** What the form must ask before it saves. Each answer leads to the next prompt, or to the save. */
 export type JobPrompt =
@@ -89,7 +89,7 @@ export function useJobSave(savedJob: Job | undefined, formDate: CalendarDate): J
       const changesPastPay =
         savedJob &&
         !haveSameHolidayDates(savedJob, job) &&
-        (await database.runQuery((records) => getPayEffectCents(savedJob, job, records))) !== 0;
+        (await calculatePayEffectCents(database, savedJob, job)) !== 0;
       if (changesPastPay) setPrompt({ kind: 'holidays', job, onConfirm });
       else onConfirm();
     }

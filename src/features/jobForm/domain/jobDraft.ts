@@ -96,7 +96,8 @@ export function applyUndatedFields(savedJob: Job | undefined, draft: JobDraft): 
   });
 }
 
+export const HOLIDAY_FIELD_NAMES = ['holidays', 'specialHolidays', 'removedHolidays'] as const;
+
 export function haveSameHolidayDates(first: Job, second: Job): boolean {
-  const names = ['holidays', 'specialHolidays', 'removedHolidays'] as const;
-  return names.every((name) => first[name].join() === second[name].join());
+  return HOLIDAY_FIELD_NAMES.every((name) => first[name].join() === second[name].join());
 }
