@@ -1,4 +1,6 @@
-export function buildDeviceLocale(overrides = {}) {
+import type { DeviceLocale } from '@/core/deviceLocale.types';
+
+export function buildDeviceLocale(overrides = {}): DeviceLocale {
   return {
     languageTag: 'en-US',
     languageCodes: ['en'],
