@@ -240,4 +240,12 @@ describe('a shift saved in advance', () => {
       },
     ]);
   });
+
+  it('says why it cannot join a clock that ran for over 24 hours', async () => {
+    const services = await clockPlannedShift();
+    await setNow(services, '2027-03-20 18:00');
+    await flushUpdates(() => services.shiftActivity.lockScreen.tapEnd());
+    await pressControl('Join with the saved shift');
+    expect(screen.getByText('A shift can’t be longer than 24 hours.')).toBeOnTheScreen();
+  });
 });

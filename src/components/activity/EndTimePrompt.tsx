@@ -17,7 +17,7 @@ export function EndTimePrompt({ notice }: { notice: EndUnconfirmedNotice }): Rea
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const services = useServices();
-  const { askForEndTime, askToDiscard, runEnd, modal } = useEndShift(
+  const { askForEndTime, askToDiscard, runEnd, refusalMessage, modal } = useEndShift(
     shift,
     () => dismissNotice(services, notice),
     stoppedAtMs,
@@ -31,10 +31,13 @@ export function EndTimePrompt({ notice }: { notice: EndUnconfirmedNotice }): Rea
       <Notice
         tone="caution"
         title={t('activity.endUnconfirmed.title')}
-        message={t('activity.endUnconfirmed.message', {
-          start: formatDateTime(getLocalStart(shift), 'monthDay'),
-          stop: formatDateTime(getZonedTime(stoppedAtMs, shift.timeZone), 'monthDay'),
-        })}
+        message={
+          refusalMessage ??
+          t('activity.endUnconfirmed.message', {
+            start: formatDateTime(getLocalStart(shift), 'monthDay'),
+            stop: formatDateTime(getZonedTime(stoppedAtMs, shift.timeZone), 'monthDay'),
+          })
+        }
         actions={[
           ...(plannedShift
             ? [

@@ -7,7 +7,7 @@ import { useSave } from '@/core/useSave';
 import { describeClockError } from '@/features/clock/application/clockErrorText';
 import { resumeShift } from '@/features/clock/application/endActions';
 import { findResumableShift, isWithinResumeWindow } from '@/features/clock/domain/shiftEnd';
-import { useUsableJobs } from '@/features/jobs/application/useJobs';
+import { useJob } from '@/features/jobs/application/useJobs';
 import { useShiftDrafts } from '@/features/shifts/application/useShiftDrafts';
 import { useServices } from '@/services/ServicesContext';
 import { useClockValue } from '@/services/useClockValue';
@@ -26,14 +26,14 @@ export function ResumeButton(): ReactElement | null {
   );
   // A draft is an edit too: it would bring its old end back.
   const hasDraft = useShiftDrafts().some(({ shiftId }) => shiftId === shift?.id);
-  const isJobUsable = useUsableJobs().some(({ id }) => id === shift?.jobId);
+  const job = useJob(shift?.jobId);
 
   async function resumeOrExplain(): Promise<void> {
     const error = await resumeShift(services);
     if (error) showToast('error', describeClockError(error, t));
   }
 
-  if (!shift || hasDraft || !isJobUsable) return null;
+  if (!job || job.archived || hasDraft) return null;
   return (
     <Button
       variant="secondary"
