@@ -21,6 +21,9 @@ export function createCachedFormatter(formatter: Formatter): Formatter {
   const formatTwoDigits = memoizeByKey((value: number) =>
     formatter.formatNumber(100 + value).slice(-2),
   );
+  const getNumberCache = memoizeByKey((digitCount: number | undefined) =>
+    memoizeByKey((value: number) => formatter.formatNumber(value, digitCount)),
+  );
 
   /** Amounts rarely repeat but their whole units do, so the cents replace the last two zeros. */
   function formatMoney(exactCents: number, currency: string): string {
@@ -37,6 +40,7 @@ export function createCachedFormatter(formatter: Formatter): Formatter {
     ...formatter,
     formatMoney,
     formatPreciseMoney: memoizeMoneyFormat(formatter.formatPreciseMoney),
+    formatNumber: (value, digitCount) => getNumberCache(digitCount)(value),
     formatDuration: memoizeByKey(formatter.formatDuration),
   };
 }

@@ -1,4 +1,6 @@
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
+import { listDatedPayItems } from '@/features/pay/domain/overlappingPayItems';
+import { sumBy } from '@/utils/collections';
 import { getMonth } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
 
@@ -7,13 +9,24 @@ import { createFileName } from '../domain/fileName';
 import { type Html, html } from '../domain/html';
 import type { Income } from './incomeQueries';
 import type { MonthEarnings } from './monthEarnings';
-import { renderFields } from './pdf/fields';
+import { renderFields, renderSignature } from './pdf/fields';
 import { printDocument } from './pdf/printDocument';
 import { createMoneyColumn, createSumColumn, renderTable } from './pdf/table';
 import type { ReportContext, ReportFile } from './report.types';
 
-function renderMonthTable({ t, formatter }: ReportContext, { months, currency }: Income): Html {
+function renderMonthTable(
+  { t, formatter, records }: ReportContext,
+  { jobs, months, currency }: Income,
+): Html {
   const money = { formatter, currency };
+
+  function sumLeaveAndBonusCents({ range }: MonthEarnings): number | undefined {
+    const payItems = jobs.flatMap((job) => listDatedPayItems(job, records.payItems, range));
+    return (
+      sumBy(payItems, (item) => (item.kind === 'tipPayout' ? 0 : item.amountCents)) || undefined
+    );
+  }
+
   return renderTable<MonthEarnings>(
     months,
     [
@@ -28,6 +41,8 @@ function renderMonthTable({ t, formatter }: ReportContext, { months, currency }:
         formatter.formatDuration,
       ),
       createMoneyColumn(money, t('pdf.wages'), ({ earnings }) => earnings.wagesCents),
+      months.some(sumLeaveAndBonusCents) &&
+        createMoneyColumn(money, t('pdf.income.payItems'), sumLeaveAndBonusCents),
       createMoneyColumn(money, t('pdf.netTips'), ({ earnings }) => earnings.netTipsCents),
       createMoneyColumn(money, t('pdf.total'), ({ earnings }) => calculateTotalCents(earnings)),
     ],
@@ -59,7 +74,7 @@ function renderIncome(context: ReportContext, income: Income): Html {
     ${renderMonthTable(context, income)}
     <p class="note">${t('pdf.income.method')} ${reimbursementText}</p>
     <p>${t('pdf.income.about')}</p>
-    ${renderFields([t('pdf.signature')], [t('pdf.date')])}`;
+    ${renderSignature(t)}`;
 }
 
 /** Creates one page for a landlord or a lender. It has no detail of any shift. */

@@ -9,7 +9,7 @@ import { getZonedTime } from '@/utils/timeZone';
 import { createFileName } from '../domain/fileName';
 import { type Html, html } from '../domain/html';
 import { getTipLineCents, getTipReportDueDate, TIP_LINES, type TipLine } from '../domain/tipLines';
-import { renderFields } from './pdf/fields';
+import { renderFields, renderSignature } from './pdf/fields';
 import { describePayItem } from './pdf/payItemTable';
 import { printDocument } from './pdf/printDocument';
 import { renderSalesRatios } from './pdf/salesRatioTable';
@@ -51,8 +51,7 @@ function renderForm(context: ReportContext, summary: TipSummary): Html {
     ),
   ];
   return html`<section class="large">
-    ${identityFields} ${renderLineTable(context, summary)}
-    ${renderFields([t('pdf.signature')], [t('pdf.date')])}
+    ${identityFields} ${renderLineTable(context, summary)} ${renderSignature(t)}
     ${isForm4070 && html`<p class="note">${t('pdf.tipReport.note', { date: dueDate })}</p>`}
   </section>`;
 }

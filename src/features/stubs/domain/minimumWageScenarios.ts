@@ -1,13 +1,20 @@
 import { getMinimum, overrideMinimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { getTerms } from '@/features/jobs/domain/terms';
+import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 
 /** Pays every hour and every premium on the paid rate, as if no minimum existed. */
-function calculatePayWithoutMinimum({ job, recalculate }: ScenarioContext): PayBreakdown {
-  return recalculate({ job: overrideMinimum(job, { minWageCents: 0, minPaidRateCents: 0 }) });
+function calculatePayWithoutMinimum(
+  { job, recalculate }: ScenarioContext,
+  ruleSet?: RuleSet,
+): PayBreakdown {
+  return recalculate({
+    job: overrideMinimum(job, { minWageCents: 0, minPaidRateCents: 0 }),
+    ruleSet,
+  });
 }
 
 /** Returns the wages of the last shift that has a tip credit, or undefined when none has. */
@@ -41,7 +48,17 @@ export function listMinimumWageScenarios(context: ScenarioContext): Scenario[] {
 
   if (tippedWages && expected.overtimeMinutes > 0) {
     addScenario({ kind: 'overtimeOnCashWage', ...tippedWages }, withoutMinimumCents + topUpCents);
-    if (topUpCents > 0) addScenario({ kind: 'cashWageOnly', ...tippedWages }, withoutMinimumCents);
+    if (topUpCents > 0) {
+      const error: PayrollError = { kind: 'cashWageOnly', ...tippedWages };
+      const straightTimePay = calculatePayWithoutMinimum(context, {
+        ...context.ruleSet,
+        overtime: {},
+      });
+      addScenario(error, withoutMinimumCents);
+      // A stub that pays straight time may or may not list the overtime hours.
+      addScenario(error, straightTimePay.grossCents);
+      scenarios.push({ error, pay: straightTimePay });
+    }
   }
   if (topUpCents > 0) {
     const error: PayrollError = { kind: 'noMinimumTopUp', amountCents: shortfallCents };

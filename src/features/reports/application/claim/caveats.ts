@@ -13,7 +13,14 @@ function listCaveats(context: JobReportContext, { compared, openQuestions }: Per
   const { uncheckedReasons, questions } = compared.comparison;
   return uncheckedReasons.flatMap((reason) => {
     if (reason === 'openQuestion') {
-      return openQuestions.map((question) => describeCaveat(question, context));
+      return openQuestions.map((question) => {
+        const shifts = 'shifts' in question ? question.shifts : [];
+        const dates = shifts.map(({ date }) => formatter.formatDate(date, 'monthDay')).join(', ');
+        return joinParts(
+          [describeCaveat(question, context), dates && t('pdf.claim.caveatShifts', { dates })],
+          ' ',
+        );
+      });
     }
     if (reason !== 'stubQuestion') return t(`pdf.claim.caveats.${reason}`);
     return questions
@@ -37,6 +44,10 @@ export async function renderCaveats(
   );
   return [...groupBy(caveats.flat(), ({ text }) => text)].map(
     ([text, group]) =>
-      html`<p>${text}<small>${joinParts(group.map(({ dates }) => dates))}</small></p>`,
+      html`<p>
+        ${text}<small
+          >${joinParts([context.t('pdf.claim.payPeriod'), ...group.map(({ dates }) => dates)])}</small
+        >
+      </p>`,
   );
 }

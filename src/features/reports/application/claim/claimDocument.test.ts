@@ -43,14 +43,32 @@ describe('the first page', () => {
     expect(firstPage).toContain('The difference matches 8 h of overtime paid as regular hours.');
   });
 
-  it('totals the shortages beyond the four largest', async () => {
+  it('names both the overtime and the top-up when every hour got the cash wage', async () => {
+    const { firstPage } = await printClaim({
+      jobs: [buildJob({ rateCents: 213, payPeriod: 'biweekly' })],
+      shifts: [
+        ...buildDailyShifts('2027-03-01', [10, 10, 10, 10, 10], { cashTipsCents: 15_000 }),
+        buildDatedShift('2027-03-08'),
+      ],
+      stubs: [
+        buildWeeklyStub('2027-02-28', 12_354, { periodEnd: '2027-03-13', workedMinutes: 3480 }),
+      ],
+    });
+
+    expect(firstPage).toContain('every hour, overtime too, paid on the $2.13 cash wage');
+    expect(firstPage).toContain('10 h of overtime (Feb 28 – Mar 6: 50 h worked)');
+    expect(firstPage).toContain('$40.96 that is needed to reach the minimum wage');
+    expect(firstPage).toContain('The stub confirms the 58 h worked.');
+  });
+
+  it('totals the shortages beyond the three largest', async () => {
     const sundays = ['2027-02-28', '2027-03-07', '2027-03-14', '2027-03-21', '2027-03-28'];
     const { firstPage } = await printClaim({
       shifts: sundays.map((date) => buildDatedShift(date)),
       stubs: sundays.map((date, index) => buildWeeklyStub(date, 15_000 - index * 100)),
     });
 
-    expect(firstPage).toMatch(/\$50\.00 1 smaller shortage adds \$10\.00/);
+    expect(firstPage).toMatch(/\$39\.00 2 more shortages add \$21\.00/);
   });
 
   it('does not call a shortage wages when the stub’s tips were left blank', async () => {
@@ -76,7 +94,7 @@ describe('the calculation', () => {
     const { text } = await printClaim(lowTipOptions);
 
     expect(text).toMatch(
-      /\$40\.96 under the minimum \(8 h × \$5\.12\).* \$10\.00, which leaves \$30\.96/,
+      /needs another \$40\.96 \(8 h × \$5\.12\).* \$10\.00, which leaves \$30\.96/,
     );
   });
 
@@ -109,7 +127,7 @@ describe('the calculation', () => {
       stubs: [buildWeeklyStub('2027-03-14', 15_000)],
     });
 
-    expect(firstPage).toContain('Some facts are not confirmed');
+    expect(firstPage).toContain('what this total leaves out or assumes');
     expect(text).toMatch(/Signature .* Open points .*meal break/);
   });
 });
@@ -120,8 +138,8 @@ describe('the rules and rates', () => {
     const shifts = ['2027-03-01', '2027-03-08', '2027-03-15'].map((date) => buildDatedShift(date));
     const { rows } = await printClaim({ jobs: [buildJob({ rates })], shifts });
 
-    expect(rows).toContainEqual(['Mar 1 – Mar 8, 2027', '$2.13/h', '$7.25/h', '$2.13/h']);
-    expect(rows).toContainEqual(['Mar 15, 2027', '$3.00/h', '$7.25/h', '$2.13/h']);
+    expect(rows).toContainEqual(['Feb 28 – Mar 9, 2027', '$2.13/h', '$7.25/h', '$2.13/h']);
+    expect(rows).toContainEqual(['Mar 10 – Apr 3, 2027', '$3.00/h', '$7.25/h', '$2.13/h']);
   });
 
   it('lists both values of a meal deduction that changed inside the range', async () => {
@@ -135,6 +153,15 @@ describe('the rules and rates', () => {
 });
 
 describe('the shifts', () => {
+  it('lists tips that were typed with their shift as a first entry', async () => {
+    const tipsEnteredAtMs = parseInstant('2027-03-18 10:00');
+    const { rows } = await printClaim({
+      shifts: [buildShift({ cashTipsCents: 4000, tipsEnteredAtMs })],
+    });
+
+    expect(rows.at(-1)).toEqual(['Mar 15', 'Mar 18, 10:00 AM', 'Cash tips $40.00']);
+  });
+
   it('shows raw and rounded times', async () => {
     const { text } = await printClaim({
       jobs: [buildJob({ roundingMinutes: 15 })],

@@ -39,16 +39,17 @@ export async function renderClaim(
 ): Promise<Html> {
   const { t, job, records } = context;
   // The days that are printed as context affect the amount, so their history and rates count too.
-  const printedShifts = listJobShifts(job.id, records.shiftsByMonth, {
+  const printedRange = {
     start: getWorkweekRange(job, claim.range.start).start,
     end: getWorkweekRange(job, claim.range.end).end,
-  });
+  };
+  const printedShifts = listJobShifts(job.id, records.shiftsByMonth, printedRange);
   const periods = await listPeriodPay(scaleProgress(context, 0, 0.3), claim);
   const periodSections = await mapInTasks(scaleProgress(context, 0.3, 0.7), periods, (period) =>
     renderPeriodSection(context, period),
   );
   const history = await renderHistory(scaleProgress(context, 0.7, 0.85), printedShifts);
-  const rules = renderRules(context, claim, printedShifts);
+  const rules = renderRules(context, { ...claim, range: printedRange }, printedShifts);
   const caveats = await renderCaveats(scaleProgress(context, 0.85, 0.9), periods);
   const photoIndex = await renderPhotoIndex(scaleProgress(context, 0.9, 1), photos);
 

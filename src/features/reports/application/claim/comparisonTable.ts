@@ -1,3 +1,4 @@
+import { getPayBreakdown } from '@/features/pay/application/payQueries';
 import { describePayrollError } from '@/features/stubs/application/causeText';
 import { describeAdjustment } from '@/features/stubs/application/comparisonText';
 import {
@@ -27,17 +28,44 @@ export function listComparisonRows(periods: readonly PeriodPay[]): ComparisonRow
 }
 
 function describeCause(context: JobReportContext, { period, part }: ComparisonRow): string {
-  const { t, formatter } = context;
   const cause = period.causes[part.kind];
-  if (cause) return t('pdf.claim.cause', { cause: describePayrollError(cause, context) });
-  const time = period.compared?.comparison.workedTime;
-  if (part.kind === 'tips' || !time || areMinutesEqual(time.stubMinutes, time.expectedMinutes)) {
-    return t(`pdf.claim.noCause.${part.kind}`);
-  }
-  return t('pdf.claim.differentHours', {
-    stub: formatter.formatDuration(time.stubMinutes),
-    recorded: formatter.formatDuration(time.expectedMinutes),
-  });
+  return cause
+    ? context.t('pdf.claim.cause', { cause: describePayrollError(cause, context) })
+    : context.t(`pdf.claim.noCause.${part.kind}`);
+}
+
+/** States the overtime and top-up in the wages earned, and whether the stub has the same hours. */
+function describeWageFacts(
+  { t, formatter, job, records, currency }: JobReportContext,
+  { paycheck: { wages, period }, compared }: PeriodPay,
+): string {
+  const { formatDuration } = formatter;
+  const time = compared?.comparison.workedTime;
+  const weekTexts = wages.weeks
+    .filter(({ overtimeMinutes }) => overtimeMinutes > 0)
+    .map(({ workweek }) =>
+      t('pdf.claim.facts.week', {
+        dates: formatter.formatDateRange(workweek, period.end),
+        hours: formatDuration(getPayBreakdown(job, records, workweek).workedMinutes),
+      }),
+    );
+  const texts = [
+    weekTexts.length > 0 &&
+      t('pdf.claim.facts.overtime', {
+        overtime: formatDuration(wages.overtimeMinutes),
+        weeks: joinParts(weekTexts),
+      }),
+    wages.shortfallCents > 0 &&
+      t('pdf.claim.facts.topUp', { amount: formatter.formatMoney(wages.shortfallCents, currency) }),
+    time &&
+      t(
+        areMinutesEqual(time.stubMinutes, time.expectedMinutes)
+          ? 'pdf.claim.facts.sameHours'
+          : 'pdf.claim.differentHours',
+        { stub: formatDuration(time.stubMinutes), recorded: formatDuration(time.expectedMinutes) },
+      ),
+  ];
+  return joinParts(texts, ' ');
 }
 
 function explainRow(context: JobReportContext, row: ComparisonRow): string {
@@ -46,6 +74,7 @@ function explainRow(context: JobReportContext, row: ComparisonRow): string {
   return joinParts(
     [
       getUnpaidCents(part) > 0 && describeCause(context, row),
+      getUnpaidCents(part) > 0 && part.kind !== 'tips' && describeWageFacts(context, row.period),
       ...part.adjustments.map((adjustment) => describeAdjustment(adjustment, context)),
       getOverpaidCents(part) > 0 && t('pdf.claim.overpaid'),
       !isPartChecked(part) && t('pdf.claim.notCompared'),

@@ -5,14 +5,14 @@ import { joinParts } from '@/utils/text';
 
 import { getEmployerName } from '../../domain/employers';
 import { type Html, html, type HtmlContent } from '../../domain/html';
-import { type Field, renderFields } from '../pdf/fields';
+import { type Field, renderFields, renderSignature } from '../pdf/fields';
 import type { JobReportContext } from '../report.types';
 import type { PeriodPay } from './claimPay';
 import type { Claim } from './claimQueries';
 import { type ComparisonRow, listComparisonRows, renderComparisonTable } from './comparisonTable';
 
 /** More rows would push the signature to a second page. */
-const MAX_SHORTAGE_ROW_COUNT = 4;
+const MAX_SHORTAGE_ROW_COUNT = 3;
 
 interface CoverContents {
   periods: readonly PeriodPay[];
@@ -66,7 +66,7 @@ function renderShortages(context: JobReportContext, rows: readonly ComparisonRow
     amount: formatter.formatMoney(sumUnpaidCents(otherRows), currency),
   });
   return html`<h3>${t('pdf.claim.why')}</h3>
-    ${renderComparisonTable(context, largestRows)}
+    <div class="reasons">${renderComparisonTable(context, largestRows)}</div>
     ${otherRows.length > 0 && html`<p>${otherText}</p>`}`;
 }
 
@@ -101,5 +101,5 @@ export function renderCoverPage(
     <h3>${t('pdf.claim.aboutTitle')}</h3>
     <p class="note">${t('pdf.claim.about')}</p>
     <p class="note"><b>${t('pdf.claim.contents')}</b> ${joinParts(sectionTitles)}</p>
-    ${renderFields([t('pdf.signature')], [t('pdf.date')])}`;
+    ${renderSignature(t)}`;
 }

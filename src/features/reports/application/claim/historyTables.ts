@@ -1,5 +1,5 @@
 import { describeEditEntry } from '@/features/shifts/application/editHistoryText';
-import { hasCorrections } from '@/features/shifts/domain/editHistory';
+import { getOriginalValue, hasCorrections } from '@/features/shifts/domain/editHistory';
 import type { EditEntry, Shift } from '@/features/shifts/domain/shift.types';
 import { getMonth } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
@@ -17,7 +17,7 @@ interface HistorySections {
   firstEntries: HtmlContent;
 }
 
-function describeEntry(
+export function describeEntry(
   { t, formatter, currency, job, records }: JobReportContext,
   entry: EditEntry,
 ): ReturnType<typeof describeEditEntry> {
@@ -62,6 +62,21 @@ function renderCorrections(
   ]);
 }
 
+/** Tips that are typed with a new, finished shift have no history, so this derives their entries. */
+function listInitialTipEntries(shift: Shift): EditEntry[] {
+  const { time, tipsEnteredAtMs: editedAtMs } = shift;
+  if (editedAtMs === undefined || (time.kind === 'clock' && editedAtMs < time.endMs)) return [];
+  return (['cashTipsCents', 'cardTipsCents', 'tipOutCents'] as const)
+    .map((field) => ({
+      editedAtMs,
+      field,
+      oldValue: '0',
+      newValue: getOriginalValue(shift, field),
+      isCorrection: false,
+    }))
+    .filter(({ oldValue, newValue }) => newValue !== oldValue);
+}
+
 /** Renders one row for each save, with all the values that it added. */
 function renderFirstEntries(
   context: JobReportContext,
@@ -70,7 +85,10 @@ function renderFirstEntries(
 ): HtmlContent {
   const { t, formatter } = context;
   const rows = shifts.flatMap((shift) => {
-    const firstEntries = shift.history.filter((entry) => !entry.isCorrection);
+    const firstEntries = [
+      ...listInitialTipEntries(shift),
+      ...shift.history.filter((entry) => !entry.isCorrection),
+    ];
     return [...groupBy(firstEntries, (entry) => entry.editedAtMs)].map(([editedAtMs, entries]) => ({
       shift,
       editedAtMs,
@@ -90,7 +108,7 @@ function renderFirstEntries(
       formatCell: ({ shift, editedAtMs }) => formatTimestamp(context, shift, editedAtMs),
     },
     {
-      header: '',
+      header: t('pdf.claim.enteredValues'),
       kind: 'text',
       formatCell: ({ texts }) =>
         joinParts(texts.map(({ label, newText }) => `${label} ${newText}`)),
@@ -115,7 +133,7 @@ export async function renderHistory(
   const introKey = shifts.some(hasCorrections) ? 'correctionsIntro' : 'noCorrections';
   return {
     corrections: [
-      html`<p>${t(`pdf.claim.${introKey}`)}</p>`,
+      html`<p>${t(`pdf.claim.${introKey}`)} ${t('pdf.claim.historyScope')}</p>`,
       tables.map((table) => table.corrections),
     ],
     firstEntries: tables.some((table) => table.firstEntries)

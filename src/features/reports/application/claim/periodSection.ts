@@ -85,6 +85,10 @@ function renderTipTables(context: JobReportContext, { shifts, tips }: Paycheck):
   ]);
   return [
     html`<h4>${t('pdf.claim.paycheckTips')}</h4>`,
+    tips.takenHomeCents > 0 &&
+      html`<p>
+        ${t('pdf.claim.takenHome', { amount: formatter.formatMoney(tips.takenHomeCents, currency) })}
+      </p>`,
     tipShifts.length > 0 &&
       renderTable(tipShifts, [dateColumn, ...lineColumns], { totalLabel: t('pdf.total') }),
     renderSum(context, t('pdf.claim.parts.tips'), sumRows, t('pdf.claim.tipsEarned')),
@@ -161,10 +165,15 @@ function renderComparison(context: JobReportContext, period: PeriodPay): HtmlCon
 export function renderPeriodSection(context: JobReportContext, period: PeriodPay): Html {
   const { t, formatter, job, records } = context;
   const { wages, period: range } = period.paycheck;
-  return html`<h3 class="period">
-      ${t('pdf.claim.payPeriod')} · ${formatter.formatDateRange(range)}
-    </h3>
+  const title = joinParts([
+    t('pdf.claim.payPeriod'),
+    formatter.formatDateRange(range),
+    records.settings.workerName,
+  ]);
+  return html`<section class="${wages.weeks.length === 1 && 'unbroken'}">
+    <h3 class="period">${title}</h3>
     ${wages.weeks.map((week) => renderWorkweek(context, week, wages))}
     ${renderPayItemTable(context, listDatedPayItems(job, records.payItems, range))}
-    ${renderWageTable(context, wages.lines)} ${renderComparison(context, period)}`;
+    ${renderWageTable(context, wages.lines)} ${renderComparison(context, period)}
+  </section>`;
 }

@@ -89,16 +89,16 @@ function renderTermTable(context: ReportContext, claim: Claim): Html {
 
 function renderRateTable(
   { t, formatter }: ReportContext,
-  { job }: Claim,
+  { job, range }: Claim,
   shifts: readonly Shift[],
 ): Html {
-  const rates = listAppliedRates(job, shifts);
+  const rates = listAppliedRates(job, shifts, range);
   const formatRate = (cents: number): string => formatter.formatHourlyRate(cents, job.currency);
   return renderTable(rates, [
     {
       header: t('pdf.dates'),
       kind: 'label',
-      formatCell: ({ range }) => formatter.formatDateRange(range),
+      formatCell: (rate) => formatter.formatDateRange(rate.range),
     },
     rates.some(({ role }) => role !== undefined) && {
       header: t('common.role'),
@@ -108,18 +108,18 @@ function renderRateTable(
     {
       header: t('pdf.terms.agreedRate'),
       kind: 'number',
-      formatCell: ({ paidRateCents }) => formatRate(paidRateCents),
+      formatCell: ({ agreedRateCents }) => formatRate(agreedRateCents),
     },
     {
       header: t('pdf.terms.minimumWage'),
       kind: 'number',
-      formatCell: ({ minimum }) => minimum && formatRate(minimum.minWageCents),
+      formatCell: ({ minWageCents }) => (minWageCents > 0 ? formatRate(minWageCents) : undefined),
       emptyText: t('pdf.terms.notChecked'),
     },
-    rates.some(({ minimum }) => minimum && minimum.minPaidRateCents < minimum.minWageCents) && {
+    rates.some((rate) => rate.minPaidRateCents < rate.minWageCents) && {
       header: t('pdf.terms.minimumCashWage'),
       kind: 'number',
-      formatCell: ({ minimum }) => minimum && formatRate(minimum.minPaidRateCents),
+      formatCell: (rate) => (rate.minWageCents > 0 ? formatRate(rate.minPaidRateCents) : undefined),
     },
   ]);
 }

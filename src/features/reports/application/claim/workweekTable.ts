@@ -3,7 +3,6 @@ import { getPayBreakdown, getShiftEarnings } from '@/features/pay/application/pa
 import type { PayBreakdown, WeekSubtotal } from '@/features/pay/domain/pay.types';
 import { getRoundedTimes, getWorkedMinutes } from '@/features/pay/domain/workedTime';
 import { formatInterval } from '@/features/shifts/application/shiftText';
-import { hasCorrections } from '@/features/shifts/domain/editHistory';
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { type DateRange, getWeekday, isDateInRange } from '@/utils/calendarDate';
@@ -14,15 +13,22 @@ import { type Html, html, type HtmlContent } from '../../domain/html';
 import { describeShiftFacts, formatShiftTimes } from '../pdf/shiftCells';
 import { createMoneyColumn, createSumColumn, renderTable } from '../pdf/table';
 import type { JobReportContext } from '../report.types';
+import { describeEntry } from './historyTables';
 import { describeRecording } from './recordingText';
 
 function describeShift(context: JobReportContext, shift: Shift, range: DateRange): string {
   const { t, formatter, job, currency } = context;
   const { date, notes, salesCents } = shift;
+  const correctedLabels = new Set(
+    shift.history
+      .filter((entry) => entry.isCorrection)
+      .map((entry) => describeEntry(context, entry).label),
+  );
   const details = joinParts([
     date < range.start && t('pdf.claim.earlierContext'),
     date > range.end && t('pdf.claim.laterContext'),
-    hasCorrections(shift) && t('pdf.claim.corrected'),
+    correctedLabels.size > 0 &&
+      t('pdf.claim.corrected', { fields: [...correctedLabels].join(', ') }),
     describeShiftFacts(context, shift),
     salesCents !== undefined &&
       getTerms(job, date).commission &&
@@ -136,7 +142,7 @@ function explainRegularRate(
 }
 
 function describeWeek(context: JobReportContext, week: WeekSubtotal, wages: PayBreakdown): string {
-  const { t, formatter, job, records, currency } = context;
+  const { t, formatter, job, records } = context;
   const { range, workweek } = week;
   const formatTimes = (
     totals: PayBreakdown | WeekSubtotal,
@@ -150,10 +156,7 @@ function describeWeek(context: JobReportContext, week: WeekSubtotal, wages: PayB
   return joinParts(
     [
       isPartial && t('pdf.claim.wholeWeek', formatTimes(getWholeWeek())),
-      t(isPartial ? 'pdf.claim.weekPart' : 'pdf.claim.weekTotal', {
-        ...formatTimes(week),
-        wages: formatter.formatMoney(week.grossCents, currency),
-      }),
+      t(isPartial ? 'pdf.claim.weekPart' : 'pdf.claim.weekTotal', formatTimes(week)),
       week.shortfallCents > 0 && explainTopUp(context, week, getWholeWeek()),
       hasPremium && explainRegularRate(context, getWholeWeek()),
     ],

@@ -1,12 +1,24 @@
 import { type Html, html } from '../../domain/html';
 import type { PageLayout } from '../../domain/pageLayout';
 
+/** Escapes every character, so that `text` can end neither a CSS string nor the style element. */
+function escapeCssText(text: string): string {
+  return [...text].map((character) => `\\${character.codePointAt(0)?.toString(16)}`).join('');
+}
+
 /** The app's fonts are not available to the printer, so documents use the system's. */
-export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLayout): Html {
+export function renderStyles(
+  { widthPoints, heightPoints, marginPoints }: PageLayout,
+  footerText: string,
+): Html {
   return html`<style>
     @page {
       size: ${`${widthPoints}pt ${heightPoints}pt`};
       margin: ${`${marginPoints}pt`};
+      @bottom-left {
+        content: '${escapeCssText(footerText)}';
+        font: 8pt sans-serif;
+      }
       @bottom-right {
         content: counter(page) ' / ' counter(pages);
         font: 8pt sans-serif;
@@ -172,6 +184,11 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageLa
       display: block;
       font-size: 15pt;
       line-height: 34pt;
+    }
+    .reasons table,
+    .reasons .detail td {
+      color: inherit;
+      font-size: 9.5pt;
     }
     .dense table {
       font-size: 7.5pt;

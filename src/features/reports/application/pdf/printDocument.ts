@@ -2,6 +2,7 @@ import { getLocalNow } from '@/core/clock';
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getJobRuleSet } from '@/features/jobs/domain/terms';
+import { joinParts } from '@/utils/text';
 import { type DateRange, filterMonthsInRange } from '@/utils/calendarDate';
 
 import { type Html, html, type HtmlContent } from '../../domain/html';
@@ -33,14 +34,14 @@ function renderDocument(
   document: ReportDocument,
   layout: PageLayout,
 ): Html {
-  const { t, formatter, clock, language } = context;
+  const { t, formatter, clock, language, records } = context;
   const date = formatter.formatDateTime(getLocalNow(clock));
   return html`<!doctype html>
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <title>${document.title}</title>
-        ${renderStyles(layout)}
+        ${renderStyles(layout, joinParts([records.settings.workerName, document.title]))}
       </head>
       <body>
         <header>
