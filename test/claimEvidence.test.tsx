@@ -107,7 +107,7 @@ describe('how a shift was recorded', () => {
 
     expect(rows.slice(-3)).toEqual([
       ['Mar 15 5:00 – 11:00 PM', 'Mar 16, 9:00 AM', 'Cash tips', '$40.00', '$55.00'],
-      ['March 2027', 'Entered on', ''],
+      ['March 2027', 'Entered on', 'What was entered'],
       ['Mar 15', 'Mar 15, 11:00 PM', 'Cash tips $40.00 · Card tips $100.00'],
     ]);
   });

@@ -50,10 +50,10 @@ describe('createIncomeProof', () => {
     );
   });
 
-  it('counts paid leave as wages', async () => {
+  it('shows paid leave as a part of the wages', async () => {
     const { rows } = await printProof(3, { payItems: [buildPaidLeave('2027-02-10', 12_000)] });
 
-    expect(rows[1]).toEqual(['February 2027', '0 h', '$120.00', '$0.00', '$120.00']);
+    expect(rows[1]).toEqual(['February 2027', '0 h', '$120.00', '$120.00', '$0.00', '$120.00']);
   });
 
   it('says whose record it is, and has no notes', async () => {

@@ -59,7 +59,7 @@ describe('createShiftLogPdf', () => {
       shifts: [buildShift({ distance: { value: 40, unit: 'mi' } })],
     });
 
-    expect(text).toMatch(/wages \$160\.00 .* reimbursement of \$20\.00 is in no total/);
+    expect(text).toMatch(/wages \$160\.00 .* Not counted here: \$20\.00/);
   });
 
   it('explains the hours of a job with a fixed workday', async () => {

@@ -11,7 +11,7 @@ import type { PeriodPay } from './claimPay';
 import type { Claim } from './claimQueries';
 import { type ComparisonRow, listComparisonRows, renderComparisonTable } from './comparisonTable';
 
-/** More rows would push the signature to a second page. */
+/** About as many rows as fit on the first page with their explanations. */
 const MAX_SHORTAGE_ROW_COUNT = 3;
 
 interface CoverContents {

@@ -133,12 +133,12 @@ export async function renderHistory(
   const introKey = shifts.some(hasCorrections) ? 'correctionsIntro' : 'noCorrections';
   return {
     corrections: [
-      html`<p>${t(`pdf.claim.${introKey}`)} ${t('pdf.claim.historyScope')}</p>`,
+      html`<p class="intro">${t(`pdf.claim.${introKey}`)} ${t('pdf.claim.historyScope')}</p>`,
       tables.map((table) => table.corrections),
     ],
     firstEntries: tables.some((table) => table.firstEntries)
       ? [
-          html`<p>${t('pdf.claim.firstEntriesIntro')}</p>`,
+          html`<p class="intro">${t('pdf.claim.firstEntriesIntro')}</p>`,
           tables.map((table) => table.firstEntries),
         ]
       : undefined,

@@ -72,7 +72,7 @@ export function renderStyles(
     p {
       margin: 2pt 0 6pt;
     }
-    h2 + p.employer {
+    .intro {
       break-after: avoid;
     }
     small,

@@ -87,7 +87,7 @@ export async function renderJobSummary(
       t('pdf.reimbursementNote', { amount: formatCents(reimbursementCents) }),
   ];
   return html`<h2>${job.name}</h2>
-    <p class="employer">${joinParts([job.employer, job.employerAddress])}</p>
+    <p class="intro">${joinParts([job.employer, job.employerAddress])}</p>
     ${totals} ${wageTable} ${renderWorkdayNote(context, job, range)}
     <p class="note">${joinParts(notes, '\n')}</p>`;
 }
