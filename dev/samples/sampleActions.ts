@@ -4,7 +4,7 @@ import type { BaseServices } from '@/services/services.types';
 import { addDays } from '@/utils/calendarDate';
 
 import type { DevAction } from '../dev.types';
-import { BARTENDER_JOB, SERVER_JOB, UNREVIEWED_JOB } from './sampleJobs';
+import { BARTENDER_JOB, QUEBEC_JOB, SERVER_JOB, UNREVIEWED_JOB } from './sampleJobs';
 import { createSampleShifts, type SampleSchedule } from './sampleShifts';
 import { createSampleStubs } from './sampleStubs';
 
@@ -93,6 +93,11 @@ export function createSampleActions(services: BaseServices): DevAction[] {
     {
       label: 'Load a job with open questions',
       run: () => loadSampleData(services, { ...DINNER_SCHEDULE, job: UNREVIEWED_JOB }),
+    },
+    {
+      label: 'Load a Québec job with hours only',
+      run: () =>
+        loadSampleData(services, { ...DINNER_SCHEDULE, job: QUEBEC_JOB, isHoursOnly: true }),
     },
     { label: 'Load shifts and pay stubs', run: () => loadSampleStubs(services) },
     { label: 'Load one shift', run: () => loadSampleData(services, DINNER_SCHEDULE, 1) },

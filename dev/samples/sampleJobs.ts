@@ -38,7 +38,22 @@ export const BARTENDER_JOB: Job = {
   tipOutRules: [],
 };
 
-/** Pay asks for its city, and then for its holidays. */
+/** Pay asks for its holiday pay, and for the times of a shift that has only hours. */
+export const QUEBEC_JOB = createJob({
+  id: 'sample-quebec',
+  name: 'Bistro du Port',
+  currency: 'CAD',
+  terms: [
+    {
+      ...SERVER_JOB.terms[0],
+      ruleSetId: 'ca-qc',
+      nightDifferential: { kind: 'pct', percent: 10, startMinute: 22 * 60, endMinute: 6 * 60 },
+    },
+  ],
+  roles: [createRole({ rates: [{ baseRateCents: 1400 }] })],
+});
+
+/** Pay asks for its city, and then for its minimum wage. */
 export const UNREVIEWED_JOB: Job = {
   ...BARTENDER_JOB,
   id: 'sample-unreviewed',

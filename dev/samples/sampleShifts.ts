@@ -22,6 +22,7 @@ export interface SampleSchedule {
   hourCount: number;
   yearCount: number;
   seed: number;
+  isHoursOnly?: boolean;
 }
 
 function pickItem<Item>(random: RandomGenerator, items: readonly [Item, ...Item[]]): Item {
@@ -71,7 +72,7 @@ function createSampleShift(
     jobId: job.id,
     roleId: role.id,
     date,
-    time,
+    time: schedule.isHoursOnly ? { kind: 'duration', workedMinutes: hourCount * 60 } : time,
     tipOutItems: tipOut.items,
     tipOutCents: tipOut.totalCents,
     section: pickItem(random, SECTIONS),
@@ -80,8 +81,7 @@ function createSampleShift(
       job.roles.length > 1 && role !== job.roles[0]
         ? [{ startMs: time.startMs + 4 * MS_PER_HOUR, roleId: job.roles[0].id }]
         : [],
-    startSource: { kind: 'punch' },
-    endSource: { kind: 'punch' },
+    ...(!schedule.isHoursOnly && { startSource: { kind: 'punch' }, endSource: { kind: 'punch' } }),
     tipsEnteredAtMs: time.endMs,
     createdAtMs: time.startMs,
     updatedAtMs: time.endMs,

@@ -103,6 +103,7 @@ it('shows the rule, its date and what is not counted for the tapped region', asy
 
   await enterText('Search for a place', 'quebec');
   await pressControl('Québec, Canada');
+  await pressControl('Details');
 
   expect(screen.getByText('Overtime after 40 hours a week, at 1.5 times.')).toBeOnTheScreen();
   expect(screen.getByText(/^Rules as of Jan 8, 2027/)).toBeOnTheScreen();

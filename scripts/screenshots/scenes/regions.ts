@@ -14,21 +14,6 @@ async function chooseRegion(driver: Driver, name: string): Promise<void> {
   await driver.pressControl(driver.t('regions.picker.confirm', { name }));
 }
 
-async function openQuestions({ runDevAction, pressControl, t }: Driver): Promise<void> {
-  await runDevAction('Load a job with open questions');
-  await runDevAction('Grant Pro');
-  await pressControl(t('common.tabs.Pay'));
-  await pressControl(t('paycheck.tipTerms.answers.afterShift'));
-  await pressControl(t('paycheck.saveAnswer'));
-}
-
-async function answerOakland(driver: Driver): Promise<void> {
-  await openQuestions(driver);
-  await driver.pressControl(driver.t('questions.region.title'));
-  await driver.pressControl(driver.t('regions.variants.us-ca/oakland'));
-  await driver.pressControl(driver.t('common.done'));
-}
-
 export const scenes: Scenes = {
   'region-search': async (driver) => {
     await searchRegion(driver, 'LA');
@@ -50,14 +35,5 @@ export const scenes: Scenes = {
     await pressControl(t('regions.picker.confirm', { name }));
     await pressControl(t('jobs.sections.differentials.title'));
     await pressControl(t('regions.holidays.title'));
-  },
-  questions: openQuestions,
-  'questions-meal-break': async (driver) => {
-    await openQuestions(driver);
-    await driver.pressControl(driver.t('questions.mealBreak.title'));
-  },
-  'questions-minimum': async (driver) => {
-    await answerOakland(driver);
-    await driver.pressControl(driver.t('questions.minimum.title'));
   },
 };

@@ -11,6 +11,13 @@ async function openPaywall(driver: Driver): Promise<void> {
 }
 
 export const scenes: Scenes = {
+  crash: async ({ page, runDevAction, pressControl, t }) => {
+    await runDevAction('Load one shift');
+    // Stats constructs a date format while it renders, which then throws.
+    await page.evaluate(() => Reflect.deleteProperty(Intl, 'DateTimeFormat'));
+    await pressControl(t('common.tabs.Stats'));
+    await page.getByText(t('common.crash.title')).waitFor();
+  },
   paywall: openPaywall,
   settings: openSettings,
   reminders: async (driver) => {

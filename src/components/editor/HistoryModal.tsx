@@ -38,7 +38,9 @@ function EditRow({
       <AppText variant="detail" color="textMuted">
         {label}
       </AppText>
-      <AppText variant="rowTitle">{`${oldText} → ${newText}`}</AppText>
+      <AppText variant="rowTitle">
+        {entry.isCorrection ? `${oldText} → ${newText}` : newText}
+      </AppText>
     </View>
   );
 }

@@ -88,4 +88,4 @@ export function RoleChangeFields({
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACING.small }, time: { flex: 1 } });
+const styles = StyleSheet.create({ list: { gap: SPACING.small, marginTop: 4 }, time: { flex: 1 } });

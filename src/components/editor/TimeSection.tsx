@@ -99,7 +99,7 @@ export function TimeSection({ job, target }: TimeSectionProps): ReactElement {
       {hasClockTimes && !target.savedShift && time.breaks.length === 0 && (
         <UsualBreakChip jobId={job.id} time={time} onChange={setTime} />
       )}
-      <Row wrap justify="space-between">
+      <Row wrap justify="space-between" rowGap={0}>
         {hasClockTimes && <AddBreakButton time={time} onChange={setTime} />}
         <Button
           variant="text"

@@ -10,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { zodResolver } from '@/core/zodResolver';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -63,7 +62,6 @@ export function StubFormModal({
   const submitForm = handleSubmit(async (amounts) => {
     if (!(await runSave(() => saveStub(services, job.id, period, { ...amounts, photos })))) return;
     services.playSuccessHaptic();
-    showToast('success', t('stubs.saved'));
     onClose();
   });
 

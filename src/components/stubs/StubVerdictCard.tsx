@@ -26,6 +26,12 @@ export function StubVerdictCard({ comparison, currency }: StubVerdictCardProps):
   const title = t(`stubs.outcomes.${outcome}`);
   const hasAmount = outcome === 'short' || outcome === 'over';
   const amount = hasAmount && formatter.formatMoney(unpaidCents || overpaidCents, currency);
+  // Pay lists its open questions only after the question below this card is answered.
+  const hasQuestionBelow =
+    uncheckedReasons.includes('missingTipTerm') || uncheckedReasons.includes('stubQuestion');
+  const visibleReasons = uncheckedReasons.filter(
+    (reason) => reason !== 'openQuestion' || !hasQuestionBelow,
+  );
   useAnnouncement(joinParts([title, amount], ' '));
 
   return (
@@ -41,7 +47,7 @@ export function StubVerdictCard({ comparison, currency }: StubVerdictCardProps):
       <AppText variant="detail" color="textMuted">
         {t('stubs.beforeTax', { amounts: describeAmounts(parts, { t, formatter, currency }) })}
       </AppText>
-      {uncheckedReasons.map((reason) => (
+      {visibleReasons.map((reason) => (
         <AppText key={reason} style={styles.reason}>
           {t(`stubs.unchecked.${reason}`)}
         </AppText>

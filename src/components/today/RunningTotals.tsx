@@ -22,6 +22,8 @@ export function RunningTotals({
   const tipsCents = sumRunningTips(shift);
   const count = countBreaks(shift);
   const breakMinutes = useClockValue((clock) => sumBreakMinutes(shift, clock.getNowMs()));
+  const duration =
+    breakMinutes === 0 ? t('common.minutes', { minutes: 0 }) : formatDuration(breakMinutes);
   return (
     <Row wrap justify="center" gap={SPACING.gap} rowGap={0}>
       {tipsCents > 0 && (
@@ -31,7 +33,7 @@ export function RunningTotals({
       )}
       {count > 0 && (
         <AppText variant="detail" color="textMuted">
-          {t('today.breakCount', { count, duration: formatDuration(breakMinutes) })}
+          {t('today.breakCount', { count, duration })}
         </AppText>
       )}
     </Row>

@@ -15,7 +15,7 @@ import { LockBadge } from './LockBadge';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
-/** Below this window width at the default text size, `amountDetail` moves below `detail`. */
+/** Below this window width at the default text size, `amountDetail` takes a line of its own. */
 const MIN_WIDTH_FOR_AMOUNT_COLUMN = 350;
 
 export interface ListRowProps {
@@ -92,12 +92,12 @@ export function ListRow({
         ) : (
           titleText
         )}
+        {isStacked && amountDetailText}
         {detail ? (
           <AppText variant="detail" color="textMuted">
             {detail}
           </AppText>
         ) : null}
-        {isStacked && amountDetailText}
       </View>
       {!isStacked && amountText && (
         <View style={styles.trailingAmounts}>
