@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { claimBreaks, confirmShifts } from '@/features/pay/application/questionActions';
+import { replacesAutoMealBreak } from '@/features/pay/domain/questions/breakQuestions';
 import type { BreakQuestion } from '@/features/pay/domain/questions/question.types';
 import { formatClockTimes } from '@/features/shifts/application/shiftText';
 import type { Shift } from '@/features/shifts/domain/shift.types';
@@ -16,6 +17,7 @@ import type { QuestionModalProps } from './questionModal.types';
 
 /** An answer applies to the checked shifts. The question stays open for the others. */
 export function BreakQuestionModal({
+  job,
   question: { kind, shifts },
   title,
   onClose,
@@ -58,7 +60,7 @@ export function BreakQuestionModal({
       answers={[
         {
           label: t(`questions.${kind}.accept`),
-          save: () => claimBreaks(services, kind, checkedIds),
+          save: () => claimBreaks(services, job, kind, checkedIds),
         },
         {
           label: t(`questions.${kind}.decline`),
@@ -67,6 +69,9 @@ export function BreakQuestionModal({
       ]}
     >
       <AppText>{t(`questions.${kind}.explanation`)}</AppText>
+      {kind === 'shortBreaks' && shifts.some((shift) => replacesAutoMealBreak(job, shift)) && (
+        <AppText>{t('questions.shortBreaks.withoutMeal')}</AppText>
+      )}
       <View>{shifts.map(renderShift)}</View>
     </AnswerSheet>
   );

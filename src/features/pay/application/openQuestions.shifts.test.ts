@@ -87,6 +87,22 @@ describe('shortBreaks', () => {
     expect(findQuestion('shortBreaks', buildRegionJob('us-ca'), shifts).amountCents).toBe(1500);
   });
 
+  it('values a short break that replaces the automatic meal break', () => {
+    const job = buildRegionJob('us-tx', { autoMealBreak: { minutes: 30, afterMinutes: 360 } });
+    const shift = buildShiftWithBreaks('09:00-17:00', ['12:00-12:15']);
+
+    expect(findQuestion('shortBreaks', job, [shift]).amountCents).toBe(500);
+  });
+
+  it('leaves such a California shift to the meal break question', () => {
+    const job = buildRegionJob('us-ca', { autoMealBreak: { minutes: 30, afterMinutes: 360 } });
+    const shift = buildShiftWithBreaks('09:00-17:00', ['12:00-12:15']);
+
+    expect(listOpenQuestions(job, buildPayRecords([shift]), WEEK)).toMatchObject([
+      { kind: 'mealBreak' },
+    ]);
+  });
+
   it('is not asked outside US rules', () => {
     expect(findQuestion('shortBreaks', buildRegionJob('gb'), shifts)).toBeUndefined();
   });

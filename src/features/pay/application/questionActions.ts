@@ -4,7 +4,7 @@ import type { Shift } from '@/features/shifts/domain/shift.types';
 import { findShift } from '@/features/shifts/domain/shiftQueries';
 import type { Services } from '@/services/services.types';
 
-import { BREAK_CLAIMS } from '../domain/questions/breakQuestions';
+import { applyBreakClaim } from '../domain/questions/breakQuestions';
 import type {
   BreakQuestionKind,
   HolidayPayQuestion,
@@ -37,11 +37,12 @@ function saveShiftAnswer(
 
 export function claimBreaks(
   services: Services,
+  job: Job,
   kind: BreakQuestionKind,
   shiftIds: readonly string[],
 ): Promise<void> {
   return saveShiftAnswer(services, shiftIds, (shift) =>
-    applyShiftEdit(shift, BREAK_CLAIMS[kind](shift), services.clock.getNowMs()),
+    applyShiftEdit(shift, applyBreakClaim(job, shift, kind), services.clock.getNowMs()),
   );
 }
 

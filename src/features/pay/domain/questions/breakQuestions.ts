@@ -1,9 +1,11 @@
+import type { Job } from '@/features/jobs/domain/job.types';
 import { getJobRuleSet } from '@/features/jobs/domain/terms';
 import type { Break, Shift } from '@/features/shifts/domain/shift.types';
 import { SHORT_BREAK_MINUTES } from '@/features/shifts/domain/shiftLimits';
 import { groupBy } from '@/utils/collections';
 import { countMinutesBetween } from '@/utils/localTime';
 
+import { getWorkedMinutes } from '../workedTime';
 import { findShiftWithoutTimelyMeal } from './mealBreaks';
 import type { BreakQuestion, BreakQuestionKind, QuestionContext } from './question.types';
 
@@ -28,8 +30,23 @@ function markMealBreakMissed(shift: Shift): Shift {
   return { ...shift, missedMealBreak: true };
 }
 
-/** The edit that a shift takes when the user claims the amount of a question. */
-export const BREAK_CLAIMS = { mealBreak: markMealBreakMissed, shortBreaks: markShortBreaksPaid };
+/** True when only the short unpaid breaks of `shift` keep the automatic meal break from applying. */
+export function replacesAutoMealBreak(job: Job, shift: Shift): boolean {
+  const paidShift = markShortBreaksPaid(shift);
+  return getWorkedMinutes(job, paidShift) < getWorkedMinutes(job, markMealBreakMissed(paidShift));
+}
+
+/**
+ * Returns `shift` after the user claims the amount of a question. Where `missedMealBreak` earns a
+ * premium, only the answer to the `mealBreak` question sets it.
+ */
+export function applyBreakClaim(job: Job, shift: Shift, kind: BreakQuestionKind): Shift {
+  if (kind === 'mealBreak') return markMealBreakMissed(shift);
+  const paidShift = markShortBreaksPaid(shift);
+  return replacesAutoMealBreak(job, shift) && !getJobRuleSet(job, shift.date).mealBreakRule
+    ? markMealBreakMissed(paidShift)
+    : paidShift;
+}
 
 function listBreakQuestions(
   { job, calculateChangeCents }: QuestionContext,
@@ -38,7 +55,10 @@ function listBreakQuestions(
 ): BreakQuestion[] {
   const shifts = candidates.filter((shift) => !shift.answeredQuestions?.includes(kind));
   if (shifts.length === 0) return [];
-  const amountCents = calculateChangeCents(job, shifts.map(BREAK_CLAIMS[kind]));
+  const amountCents = calculateChangeCents(
+    job,
+    shifts.map((shift) => applyBreakClaim(job, shift, kind)),
+  );
   return amountCents > 0 ? [{ kind, shifts, amountCents }] : [];
 }
 
@@ -56,10 +76,13 @@ export function listMealBreakQuestions(context: QuestionContext): BreakQuestion[
 
 /** US rules count an unpaid break of 20 minutes or less as work (29 CFR 785.18). */
 export function listShortBreakQuestions(context: QuestionContext): BreakQuestion[] {
-  const candidates = context.shifts.filter(
+  const { job, shifts } = context;
+  const candidates = shifts.filter(
     (shift) =>
-      getJobRuleSet(context.job, shift.date).paysShortBreaks &&
-      listShortUnpaidBreaks(shift).length > 0,
+      getJobRuleSet(job, shift.date).paysShortBreaks &&
+      listShortUnpaidBreaks(shift).length > 0 &&
+      getWorkedMinutes(job, applyBreakClaim(job, shift, 'shortBreaks')) >
+        getWorkedMinutes(job, shift),
   );
   return listBreakQuestions(context, 'shortBreaks', candidates);
 }
