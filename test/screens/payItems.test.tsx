@@ -7,7 +7,6 @@ import { openScreen } from '@test/renderApp';
 import { readStoredRecords, readStoredShifts } from '@test/storedRecords';
 import { screen } from '@testing-library/react-native';
 
-
 const WEEK = { start: '2027-03-14', end: '2027-03-18' };
 
 async function openNewPayItem(kindLabel, options) {
@@ -119,6 +118,31 @@ describe('a tip payout', () => {
       start: '2027-03-08',
       isOnPaycheck: true,
     });
+  });
+
+  it('proposes the last whole workweek, and names its paycheck', async () => {
+    const services = await openNewPayItem('Tip payout', { now: '2027-03-22 12:00' });
+
+    await enterText('Amount', '90');
+    await pressControl('On my paycheck, The one on Mar 26');
+
+    expect(await saveAndReadPayItems(services)).toMatchObject([
+      { start: '2027-03-14', date: '2027-03-20' },
+    ]);
+  });
+
+  it('continues from the previous payout of a job that is selected in the form', async () => {
+    const services = await openNewPayItem('Tip payout', {
+      jobs: [buildJob(), buildJob({ id: 'job-2', name: 'Luna Café' })],
+      payItems: [
+        buildTipPayout({ start: '2027-02-21', end: '2027-02-27' }, 100, { jobId: 'job-2' }),
+      ],
+    });
+
+    await pressControl('Luna Café');
+    await enterText('Amount', '300');
+
+    expect((await saveAndReadPayItems(services))[1]).toMatchObject({ start: '2027-02-28' });
   });
 
   it('refuses a first day after the last', async () => {

@@ -11,6 +11,8 @@ import { RadioGroup } from '@/components/ui/RadioGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getPayday } from '@/features/jobs/domain/payday';
+import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 import type { PayItemFormState } from '@/features/payItems/application/payItemForm';
 import { proposeLeaveCents } from '@/features/payItems/domain/proposals';
 import { useFormatter } from '@/i18n/LocaleProvider';
@@ -23,7 +25,7 @@ interface PayItemFieldsProps {
 
 interface ItemDateFieldProps {
   form: PayItemFormState;
-  name: 'date' | 'start';
+  name: 'date' | 'start' | 'end';
   label: string;
 }
 
@@ -116,18 +118,24 @@ export function BonusFields({ form, job }: PayItemFieldsProps): ReactElement {
 export function TipPayoutFields({ form, job }: PayItemFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: 'isOnPaycheck' });
+  const end = useWatch({ control: form.control, name: 'end' });
+  const payday = useFormatter().formatDate(getPayday(job, getPayPeriod(job, end)), 'monthDay');
   return (
     <>
       <Columns>
         <ItemDateField form={form} name="start" label={t('payItems.firstDay')} />
-        <ItemDateField form={form} name="date" label={t('payItems.lastDay')} />
+        <ItemDateField form={form} name="end" label={t('payItems.lastDay')} />
       </Columns>
       <AmountField form={form} job={job} hint={t('payItems.payoutHint')} />
       <SectionLabel title={t('payItems.payment')} />
       <RadioGroup
         label={t('payItems.payment')}
         options={[
-          { value: true, label: t('payItems.onPaycheck') },
+          {
+            value: true,
+            label: t('payItems.onPaycheck'),
+            detail: t('payItems.payday', { date: payday }),
+          },
           { value: false, label: t('payItems.offPaycheck') },
         ]}
         value={field.value}

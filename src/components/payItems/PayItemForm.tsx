@@ -27,6 +27,7 @@ import {
   type PayItem,
   type PayItemValues,
 } from '@/features/payItems/domain/payItem.types';
+import { proposePayout } from '@/features/payItems/domain/proposals';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { useRecords } from '@/services/useRecords';
@@ -50,7 +51,9 @@ export function PayItemForm({ source, initialJob }: PayItemFormProps): ReactElem
   const payItems = useRecords((records) => records.payItems);
   const savedItem = 'id' in source ? source : undefined;
   const [itemId] = useState(() => savedItem?.id ?? services.createId());
-  const [defaultValues] = useState(() => getPayItemFormValues(source, payItems, formatter));
+  const [defaultValues] = useState(() =>
+    getPayItemFormValues(source, initialJob, payItems, formatter),
+  );
   const [isFinished, setIsFinished] = useState(false);
   const form = useForm({ defaultValues, resolver: zodResolver(payItemFormSchema) });
   const [kind, jobId, date] = useWatch({ control: form.control, name: ['kind', 'jobId', 'date'] });
@@ -65,6 +68,20 @@ export function PayItemForm({ source, initialJob }: PayItemFormProps): ReactElem
     // An invalid value in a hidden field would block the save.
     form.resetField('hours');
     form.setValue('kind', newKind, { shouldDirty: savedItem !== undefined });
+  }
+
+  /** A new item takes the job's payout proposal in the fields that the user has not changed. */
+  function selectJob(newJobId: string): void {
+    form.setValue('jobId', newJobId, { shouldDirty: true });
+    if (savedItem) return;
+    const proposal = proposePayout(
+      jobs.find(({ id }) => id === newJobId) ?? job,
+      payItems,
+      source.date,
+    );
+    for (const name of ['start', 'end', 'isOnPaycheck'] as const) {
+      if (!form.getFieldState(name).isDirty) form.setValue(name, proposal[name]);
+    }
   }
 
   async function saveValues(values: PayItemValues): Promise<void> {
@@ -114,7 +131,7 @@ export function PayItemForm({ source, initialJob }: PayItemFormProps): ReactElem
               label={t('common.job')}
               options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
               value={job.id}
-              onChange={(value) => form.setValue('jobId', value, { shouldDirty: true })}
+              onChange={selectJob}
             />
           </View>
         )}

@@ -3,6 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { moneyInput, optionalHoursInput, toErrorMessage } from '@/core/inputSchemas';
+import type { Job } from '@/features/jobs/domain/job.types';
 import type { NumberFormatter } from '@/i18n/numberFormatter';
 import { addDays } from '@/utils/calendarDate';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
@@ -25,6 +26,7 @@ const fieldsSchema = z.object({
   ),
   isDiscretionary: z.boolean(),
   start: z.string(),
+  end: z.string(),
   /** Null until the user has answered. */
   isOnPaycheck: z.boolean().nullable(),
 });
@@ -33,7 +35,7 @@ function toPayItemValues(
   fields: z.output<typeof fieldsSchema>,
   context: z.RefinementCtx,
 ): PayItemValues {
-  const { kind, jobId, date, start, isOnPaycheck } = fields;
+  const { kind, jobId, date, start, end, isOnPaycheck } = fields;
   const values = { jobId, date, amountCents: fields.amount };
 
   function rejectField(name: keyof typeof fields, message: ParseKeys): never {
@@ -43,11 +45,11 @@ function toPayItemValues(
 
   if (kind === 'paidLeave') return { ...values, kind, minutes: fields.hours };
   if (kind === 'bonus') return { ...values, kind, isDiscretionary: fields.isDiscretionary };
-  if (start > date) return rejectField('start', 'payItems.errors.startAfterEnd');
-  if (addDays(start, MAX_PAYOUT_DAY_COUNT) <= date)
+  if (start > end) return rejectField('start', 'payItems.errors.startAfterEnd');
+  if (addDays(start, MAX_PAYOUT_DAY_COUNT) <= end)
     return rejectField('start', 'payItems.errors.rangeTooLong');
   if (isOnPaycheck === null) return rejectField('isOnPaycheck', 'payItems.errors.unanswered');
-  return { ...values, kind, start, isOnPaycheck };
+  return { ...values, kind, start, date: end, isOnPaycheck };
 }
 
 export const payItemFormSchema = fieldsSchema.transform(toPayItemValues);
@@ -59,13 +61,14 @@ export type PayItemOrigin = Pick<PayItem, 'jobId' | 'date'>;
 
 export function getPayItemFormValues(
   source: PayItem | PayItemOrigin,
+  job: Job,
   payItems: readonly PayItem[],
   formatter: NumberFormatter,
 ): PayItemFormValues {
   const { jobId, date } = source;
   const item = 'kind' in source ? source : undefined;
-  const { start, isOnPaycheck } =
-    item?.kind === 'tipPayout' ? item : proposePayout(payItems, jobId, date);
+  const { start, end, isOnPaycheck } =
+    item?.kind === 'tipPayout' ? { ...item, end: date } : proposePayout(job, payItems, date);
   return {
     kind: item?.kind ?? 'paidLeave',
     jobId,
@@ -74,6 +77,7 @@ export function getPayItemFormValues(
     hours: formatter.formatHoursInput(item?.kind === 'paidLeave' ? item.minutes : undefined),
     isDiscretionary: item?.kind === 'bonus' && item.isDiscretionary,
     start,
+    end,
     isOnPaycheck,
   };
 }

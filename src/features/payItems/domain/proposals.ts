@@ -2,13 +2,13 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { listRoles } from '@/features/jobs/domain/roles';
-import { addDays, type CalendarDate } from '@/utils/calendarDate';
+import { getTerms } from '@/features/jobs/domain/terms';
+import { addDays, type CalendarDate, type DateRange, getWeekRange } from '@/utils/calendarDate';
 import { roundMoney } from '@/utils/money';
 
 import type { PayItem } from './payItem.types';
 import { listLatestPayItems } from './payItemQueries';
 
-const DEFAULT_PAYOUT_DAY_COUNT = 7;
 /** A payout from longer ago says nothing about where the next one starts. */
 const MAX_PROPOSED_DAY_COUNT = 35;
 
@@ -20,22 +20,30 @@ export function proposeLeaveCents(job: Job, date: CalendarDate, minutes: number)
   return roundMoney((fullRateCents * minutes) / 60, job.currency);
 }
 
-/** Proposes the days since the job's previous payout, or else one week, paid in the same way. */
+interface PayoutProposal extends DateRange {
+  isOnPaycheck: boolean | null;
+}
+
+/**
+ * Proposes the days from the job's previous payout to the end of the last whole workweek, paid in
+ * the same way. The last day selects the paycheck, and `date` is usually in the next pay period.
+ */
 export function proposePayout(
+  job: Job,
   payItems: readonly PayItem[],
-  jobId: string,
   date: CalendarDate,
-): { start: CalendarDate; isOnPaycheck: boolean | null } {
-  const weekStart = addDays(date, 1 - DEFAULT_PAYOUT_DAY_COUNT);
+): PayoutProposal {
+  const week = getWeekRange(addDays(date, -6), getTerms(job, date).workweekStartDay);
   const [previous] = listLatestPayItems(
     payItems,
     1,
-    (item) => item.kind === 'tipPayout' && item.jobId === jobId && item.date < date,
+    (item) => item.kind === 'tipPayout' && item.jobId === job.id && item.date < date,
   );
-  if (previous?.kind !== 'tipPayout') return { start: weekStart, isOnPaycheck: null };
+  if (previous?.kind !== 'tipPayout') return { ...week, isOnPaycheck: null };
   const isRecent = addDays(previous.date, MAX_PROPOSED_DAY_COUNT) >= date;
   return {
-    start: isRecent ? addDays(previous.date, 1) : weekStart,
+    start: isRecent ? addDays(previous.date, 1) : week.start,
+    end: previous.date < week.end ? week.end : date,
     isOnPaycheck: previous.isOnPaycheck,
   };
 }
