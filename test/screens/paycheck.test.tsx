@@ -1,4 +1,4 @@
-import { enterText, pressControl, pressControlTwice } from '@test/actions/controls';
+import { enterText, flushUpdates, pressControl, pressControlTwice } from '@test/actions/controls';
 import { answerQuestion, enterStub, openPayTab, submitStubForm } from '@test/actions/pay';
 import { buildJob } from '@test/builders/jobs';
 import { buildDailyShifts } from '@test/builders/shifts';
@@ -198,5 +198,35 @@ describe('500.00 of tips on a stub that were never logged', () => {
     await pressControl(/Change your answer$/);
 
     expect(screen.getByText('Did you get these tips?')).toBeOnTheScreen();
+  });
+});
+
+describe('midnight after payday', () => {
+  async function openPayBeforeMidnight() {
+    const { clock } = await openPayTab({
+      now: '2027-03-26 23:59',
+      shifts: buildDailyShifts('2027-03-15', [8]),
+    });
+    return () => flushUpdates(() => clock.setNow('2027-03-27 00:01'));
+  }
+
+  it('keeps an open stub form on its period', async () => {
+    const passMidnight = await openPayBeforeMidnight();
+    await pressControl('Compare stub');
+
+    await passMidnight();
+    await submitStubForm({ gross: '160' });
+
+    expect(screen.getByText('Your stub matches')).toBeOnTheScreen();
+  });
+
+  it('opens on the following paycheck at the next visit', async () => {
+    const passMidnight = await openPayBeforeMidnight();
+
+    await passMidnight();
+    await pressControl('Today');
+    await pressControl('Pay');
+
+    expect(screen.getByLabelText(/^Go to a date, Mar 21/)).toBeOnTheScreen();
   });
 });

@@ -42,8 +42,7 @@ export function StubFormModal({
   const formatter = useFormatter();
   const today = useToday();
   const { runSave, isSaving, saveError } = useSave();
-  // Pay moves to the next paycheck at midnight after payday, possibly while the form is open.
-  const [period] = useState(paycheck.period);
+  const { period } = paycheck;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createStubFormSchema(period, stub)),
     defaultValues: toStubFormValues(stub, formatter),

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { JobPay } from '@/components/pay/JobPay';
 import { LockedPay } from '@/components/pay/LockedPay';
@@ -17,22 +18,31 @@ import { useShownJob } from '@/navigation/useShownJob';
 import { useToday } from '@/services/useClockValue';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
-import type { DateRange } from '@/utils/calendarDate';
+import type { CalendarDate, DateRange } from '@/utils/calendarDate';
+
+/** Returns the date on which the tab gained focus, so that midnight cannot close an open form. */
+function useFocusDate(): CalendarDate {
+  const today = useToday();
+  const isFocused = useIsFocused();
+  const [state, setState] = useState({ isFocused, date: today });
+  if (state.isFocused !== isFocused) setState({ isFocused, date: today });
+  return state.date;
+}
 
 /** The result keeps its identity while its dates do. It is undefined while shifts are loading. */
 function useSelectedPeriod(
   job: Job | undefined,
   { date, stubId }: TabParamList['Pay'] = {},
 ): DateRange | undefined {
-  const today = useToday();
+  const focusDate = useFocusDate();
   const selectPeriod = useCallback(
     (records: Records) => {
       if (!job) return undefined;
       const stub = stubId && listJobStubs(records.stubs, job.id).find(({ id }) => id === stubId);
       if (stub) return getStubRange(stub);
-      return date ? getPayPeriod(job, date) : getDefaultPeriod(job, records, today);
+      return date ? getPayPeriod(job, date) : getDefaultPeriod(job, records, focusDate);
     },
-    [job, date, stubId, today],
+    [job, date, stubId, focusDate],
   );
   const { start, end } = useFocusedRecordQuery(selectPeriod) ?? {};
   return useMemo(() => (start && end ? { start, end } : undefined), [start, end]);
