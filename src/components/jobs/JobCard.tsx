@@ -13,7 +13,7 @@ import type { Job } from '@/features/jobs/domain/job.types';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { listRoles } from '@/features/jobs/domain/roles';
 import { getTerms } from '@/features/jobs/domain/terms';
-import { getRuleSetName } from '@/features/regions/application/ruleSetText';
+import { getRegionName } from '@/features/regions/application/regionText';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { useRecordQuery } from '@/services/useRecordQuery';
@@ -39,10 +39,10 @@ export function JobCard({ job, isLocked, children }: JobCardProps): ReactElement
     const rateText = formatHourlyRate(getPaidRateCents(getRate(job, role.id, today)), job.currency);
     return role.name ? `${role.name} ${rateText}` : rateText;
   });
-  const { paySchedule, ruleSetId } = getTerms(job, today);
+  const { paySchedule, ruleSetId, variantId } = getTerms(job, today);
   const terms: { icon: IconName; text: string }[] = [
     { icon: 'cash-outline', text: rateTexts.join('\n') },
-    { icon: 'location-outline', text: getRuleSetName(ruleSetId, t) },
+    { icon: 'location-outline', text: getRegionName({ ruleSetId, variantId }, t) },
     { icon: 'calendar-outline', text: t(`jobs.payPeriod.kinds.${paySchedule.kind}`) },
   ];
 
