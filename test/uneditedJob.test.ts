@@ -71,6 +71,7 @@ describe.each(jobs.map((job, index) => [index, job]))(
       const resolveJob = (version) => ({
         ...version,
         needsRegionReview: version.needsRegionReview === true,
+        needsOptionAnswer: version.needsOptionAnswer === true,
         terms: dates
           .map((date) => getTerms(version, date))
           .map((terms) => ({ ...terms, options: new Set(terms.options) })),

@@ -43,6 +43,22 @@ describe('local rules', () => {
     ]);
   });
 
+  it('asks only for the industry when the city is known', async () => {
+    const services = await openQuestion('us-ny', {
+      variantId: 'new-york-city',
+      needsRegionReview: false,
+      needsOptionAnswer: true,
+    });
+
+    await pressControl('No');
+    await pressControl('Save');
+
+    expect((await readStoredJob(services)).terms).toMatchObject([
+      { variantId: 'new-york-city', options: ['outsideHospitality'] },
+    ]);
+    await expectNoQuestionAfterRestart(services);
+  });
+
   it('stays answered after "Somewhere else"', async () => {
     const services = await openQuestion('us-il');
 

@@ -102,6 +102,21 @@ it('asks for the state in a proposed Australia', async () => {
   expect((await finishFirstJob(services)).terms[0].variantId).toBe('vic');
 });
 
+it('leaves a skipped restaurant question for Pay to ask', async () => {
+  const services = await startFirstJob();
+  await chooseRegion('NYC', 'New York City');
+
+  expect((await finishFirstJob(services)).needsOptionAnswer).toBe(true);
+});
+
+it('records an answer that equals the default', async () => {
+  const services = await startFirstJob({ regionCode: 'BR' });
+
+  await pressAnswer('Does your rate already include rest days?', 'No');
+
+  expect((await finishFirstJob(services)).needsOptionAnswer).toBeUndefined();
+});
+
 it('leaves a skipped age question for Pay to ask', async () => {
   const services = await startFirstJob({ regionCode: 'GB' });
 

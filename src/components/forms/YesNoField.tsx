@@ -3,13 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { ChoiceProps } from '@/components/ui/choice.types';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
-export function YesNoField(props: Omit<ChoiceProps<boolean>, 'options'>): ReactElement {
+interface YesNoFieldProps {
+  label: string;
+  /** Undefined selects neither answer. */
+  value: boolean | undefined;
+  onChange: (value: boolean) => void;
+}
+
+export function YesNoField({ label, value, onChange }: YesNoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const options = [
@@ -19,10 +25,15 @@ export function YesNoField(props: Omit<ChoiceProps<boolean>, 'options'>): ReactE
   return (
     <Row wrap justify="space-between" style={[styles.field, { borderColor: colors.border }]}>
       <AppText variant="rowTitle" style={styles.label}>
-        {props.label}
+        {label}
       </AppText>
       <View style={styles.control}>
-        <SegmentedControl options={options} {...props} />
+        <SegmentedControl
+          label={label}
+          options={options}
+          value={value}
+          onChange={(answer) => onChange(answer === true)}
+        />
       </View>
     </Row>
   );

@@ -6,10 +6,12 @@ import { useSave } from '@/core/useSave';
 import { getTerms } from '@/features/jobs/domain/terms';
 import { saveJobAnswer } from '@/features/pay/application/questionActions';
 import type { JobQuestion } from '@/features/pay/domain/questions/question.types';
-import { applyRegionReview } from '@/features/pay/domain/questions/regionQuestion';
+import {
+  applyRegionReview,
+  getRegionAnswers,
+} from '@/features/pay/domain/questions/regionQuestion';
 import {
   answerOptionQuestion,
-  createRegionAnswers,
   isRegionMissing,
   type RegionAnswers,
   selectRegion,
@@ -29,8 +31,8 @@ export function RegionReviewModal({
 }: QuestionModalProps<JobQuestion>): ReactElement {
   const services = useServices();
   const { runSave } = useSave();
-  const { ruleSetId, options, tipped } = getTerms(job, question.date);
-  const [answers, setAnswers] = useState({ ...createRegionAnswers(ruleSetId), options });
+  const { ruleSetId, tipped } = getTerms(job, question.date);
+  const [answers, setAnswers] = useState(() => getRegionAnswers(job, question.date));
   const terms = { ...answers, tipped };
   const optionQuestion = findOptionQuestion(answers.ruleSetId);
 
@@ -41,7 +43,7 @@ export function RegionReviewModal({
   }
 
   async function submitStep(newAnswers: RegionAnswers): Promise<void> {
-    if (newAnswers.needsRegionReview || findOptionQuestion(newAnswers.ruleSetId)) {
+    if (newAnswers.needsRegionReview || newAnswers.needsOptionAnswer) {
       setAnswers(newAnswers);
       return;
     }

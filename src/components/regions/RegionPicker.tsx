@@ -86,7 +86,11 @@ export function RegionPicker({
       {optionQuestion && (
         <YesNoField
           label={t(`regions.optionQuestions.${optionQuestion.option}`)}
-          value={value.options.includes(optionQuestion.option) === optionQuestion.enablingAnswer}
+          value={
+            value.needsOptionAnswer
+              ? undefined
+              : value.options.includes(optionQuestion.option) === optionQuestion.enablingAnswer
+          }
           onChange={(answer) => onChange(answerOptionQuestion(value, optionQuestion, answer))}
         />
       )}

@@ -1,5 +1,6 @@
 import type { TypedMinimum } from '@/features/jobs/domain/job.types';
 import { deriveRoleId } from '@/features/jobs/domain/roles';
+import { findOptionQuestion } from '@/features/regions/domain/regionQuestions';
 import { addDays, type CalendarDate, compareEffectiveDates } from '@/utils/calendarDate';
 import { groupBy } from '@/utils/collections';
 
@@ -79,6 +80,7 @@ export function migrateJob(value: unknown): object {
       .flatMap(([, rates]) => listTypedMinimums(job, rates))
       .sort(compareEffectiveDates),
     needsRegionReview: true,
+    ...(findOptionQuestion(job.ruleSetId) && { needsOptionAnswer: true }),
     removedHolidays: [],
   };
 }

@@ -127,6 +127,7 @@ function toJobDraft(fields: Fields, context: z.RefinementCtx): JobDraft {
       tipOutRules,
       tracksServiceCharge,
       needsRegionReview: fields.region.needsRegionReview || undefined,
+      needsOptionAnswer: fields.region.needsOptionAnswer || undefined,
       poolMethod: fields.poolMethod ?? undefined,
       distanceUnit: fields.distance?.unit,
     },

@@ -100,7 +100,7 @@ export function proposeSchedule(ruleSetId: string, today: CalendarDate): JobSche
 /** Returns the defaults of a new job. The user still has to give its name and its rate. */
 export function proposeJob(
   id: string,
-  { needsRegionReview, ...region }: RegionAnswers,
+  { needsRegionReview, needsOptionAnswer, ...region }: RegionAnswers,
   currency: string,
   today: CalendarDate,
 ): Job {
@@ -110,6 +110,7 @@ export function proposeJob(
     name: '',
     currency,
     needsRegionReview,
+    needsOptionAnswer,
     terms: [createTerms({ ...region, paySchedule })],
     roles: [createRole({ rates: [{ baseRateCents: 0 }] })],
   });

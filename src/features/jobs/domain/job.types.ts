@@ -77,8 +77,10 @@ export const jobSchema = z.object({
   roles: z.tuple([roleSchema], roleSchema),
   /** Oldest first. Read them with `findTypedMinimum`. */
   minimums: z.array(typedMinimumSchema),
-  /** True until the user has been asked for the variant and options of the job's rule set. */
+  /** True until the user has chosen the state or variant of the job's rule set. */
   needsRegionReview: z.boolean().optional(),
+  /** True until the user has answered the option question of the job's rule set. */
+  needsOptionAnswer: z.boolean().optional(),
   /** The user has said that a shift belongs to the day on which it starts. */
   isWorkdayConfirmed: z.boolean().optional(),
   /** Added to the bundled holidays. */

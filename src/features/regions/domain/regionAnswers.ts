@@ -1,6 +1,11 @@
 import type { JobOption } from './overtimeSettings.types';
 import type { Region } from './region.types';
-import { type OptionQuestion, setOption } from './regionQuestions';
+import {
+  findOptionQuestion,
+  hasSubregions,
+  type OptionQuestion,
+  setOption,
+} from './regionQuestions';
 import { getRuleSet } from './ruleSets';
 import { listVariants } from './variants';
 
@@ -9,15 +14,17 @@ export interface RegionAnswers extends Region {
   options: JobOption[];
   /** True until she has chosen her state or variant, where the rule set has any. */
   needsRegionReview: boolean;
+  /** True while `options` holds only a default for the rule set's option question. */
+  needsOptionAnswer?: boolean;
 }
 
 /** Returns the answers of a new job whose rule set was proposed from the phone's settings. */
 export function createRegionAnswers(ruleSetId: string): RegionAnswers {
-  const { isFederal = false } = getRuleSet(ruleSetId);
   return {
     ruleSetId,
     options: [],
-    needsRegionReview: isFederal || listVariants(ruleSetId).length > 0,
+    needsRegionReview: hasSubregions(ruleSetId),
+    needsOptionAnswer: findOptionQuestion(ruleSetId) !== undefined,
   };
 }
 
@@ -31,7 +38,9 @@ export function selectRegion(
   { ruleSetId, variantId }: Region,
 ): RegionAnswers {
   const needsRegionReview = !variantId && listVariants(ruleSetId).length > 0;
-  return { ...answers, ruleSetId, variantId, needsRegionReview };
+  const { needsOptionAnswer } =
+    ruleSetId === answers.ruleSetId ? answers : createRegionAnswers(ruleSetId);
+  return { ...answers, ruleSetId, variantId, needsRegionReview, needsOptionAnswer };
 }
 
 export function selectVariant(
@@ -46,5 +55,6 @@ export function answerOptionQuestion(
   { option, enablingAnswer }: OptionQuestion,
   answer: boolean,
 ): RegionAnswers {
-  return { ...answers, options: setOption(answers.options, option, answer === enablingAnswer) };
+  const options = setOption(answers.options, option, answer === enablingAnswer);
+  return { ...answers, options, needsOptionAnswer: false };
 }

@@ -15,13 +15,9 @@ export function findOptionQuestion(ruleSetId: string): OptionQuestion | undefine
   return OPTION_QUESTIONS.find(({ option }) => options.includes(option));
 }
 
-/** True when pay under the rule set depends on a state, a variant or an option question. */
-export function hasRegionQuestions(ruleSetId: string): boolean {
-  return (
-    getRuleSet(ruleSetId).isFederal === true ||
-    listVariants(ruleSetId).length > 0 ||
-    findOptionQuestion(ruleSetId) !== undefined
-  );
+/** True when pay under the rule set depends on a state or a variant. */
+export function hasSubregions(ruleSetId: string): boolean {
+  return getRuleSet(ruleSetId).isFederal === true || listVariants(ruleSetId).length > 0;
 }
 
 /** Returns `options` with `option` enabled or disabled, in the order of `jobOptionSchema`. */

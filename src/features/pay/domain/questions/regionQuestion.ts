@@ -4,9 +4,10 @@ import type { Terms } from '@/features/jobs/domain/terms.types';
 import { findLegalMinimum } from '@/features/regions/domain/legalMinimum';
 import { hasPublicHolidays } from '@/features/regions/domain/publicHolidays';
 import type { Region } from '@/features/regions/domain/region.types';
+import type { RegionAnswers } from '@/features/regions/domain/regionAnswers';
 import {
   findOptionQuestion,
-  hasRegionQuestions,
+  hasSubregions,
   setOption,
 } from '@/features/regions/domain/regionQuestions';
 import { getRuleSet, listRuleSets } from '@/features/regions/domain/ruleSets';
@@ -30,6 +31,7 @@ export function applyRegionReview(job: Job, oldRuleSetId: string, region: Review
   return {
     ...job,
     needsRegionReview: false,
+    needsOptionAnswer: false,
     terms: [
       firstTerms.ruleSetId === oldRuleSetId
         ? { ...firstTerms, ruleSetId, variantId, options }
@@ -64,18 +66,32 @@ function listCandidateRegions(terms: Terms, date: CalendarDate): Region[] {
     .filter((_, index) => index === 0 || index === regions.length - 1);
 }
 
+/** Returns the region of `job` on `date`, and which of its questions are unanswered. */
+export function getRegionAnswers(job: Job, date: CalendarDate): RegionAnswers {
+  const terms = getTerms(job, date);
+  const { ruleSetId, variantId, options } = terms;
+  const lacksState = getRuleSet(ruleSetId).variantKind === 'state' && !findVariant(terms);
+  return {
+    ruleSetId,
+    variantId,
+    options,
+    needsRegionReview: lacksState || (job.needsRegionReview === true && hasSubregions(ruleSetId)),
+    needsOptionAnswer: job.needsOptionAnswer && findOptionQuestion(ruleSetId) !== undefined,
+  };
+}
+
 export function listRegionQuestions(context: QuestionContext): JobQuestion[] {
   const { job, shifts, calculateChangeCents } = context;
   const date = shifts.at(-1)?.date;
   if (!date) return [];
-  const terms = getTerms(job, date);
-  const isUnreviewed = job.needsRegionReview && hasRegionQuestions(terms.ruleSetId);
-  const lacksState = getRuleSet(terms.ruleSetId).variantKind === 'state' && !findVariant(terms);
-  if (!isUnreviewed && !lacksState) return [];
+  const { needsRegionReview, needsOptionAnswer } = getRegionAnswers(job, date);
+  if (!needsRegionReview && !needsOptionAnswer) return [];
 
-  const candidates = listCandidateRegions(terms, date).map((region) => ({ ...terms, ...region }));
+  const terms = getTerms(job, date);
+  const regions = needsRegionReview ? listCandidateRegions(terms, date) : [];
+  const candidates = regions.map((region) => ({ ...terms, ...region }));
   const option = findOptionQuestion(terms.ruleSetId)?.option;
-  if (option) {
+  if (option && needsOptionAnswer) {
     const options = setOption(terms.options, option, !terms.options.includes(option));
     candidates.push({ ...terms, options });
   }
