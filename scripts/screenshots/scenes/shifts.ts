@@ -42,7 +42,7 @@ export const scenes: Scenes = {
   'shifts-payout-saved': async (driver) => {
     await openPayItem(driver, 'tipPayout');
     await driver.enterText(driver.t('payItems.amount'), '300');
-    await driver.pressControl(driver.t('payItems.offPaycheck'));
+    await driver.pressControl(driver.t('payItems.onPaycheck'));
     await driver.pressControl(driver.t('common.save'));
   },
 };
