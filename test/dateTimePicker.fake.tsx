@@ -1,6 +1,5 @@
-import { TextInput } from 'react-native';
-
 import { parseMinuteOfDay } from '@test/builders/times';
+import { TextInput } from 'react-native';
 
 export const PICKER_LABEL = 'Date and time picker';
 

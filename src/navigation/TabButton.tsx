@@ -1,4 +1,3 @@
-import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { LockBadge } from '@/components/ui/LockBadge';
 import { Touchable } from '@/components/ui/Touchable';
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 
 import type { TabParamList } from './navigation.types';
 

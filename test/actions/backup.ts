@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { pressControl } from '@test/actions/controls';
+import { screen } from '@testing-library/react-native';
 
 /** In fake time. Zip work takes many event loop turns, and each poll of 50 ms allows one. */
 const ZIP_TIMEOUT_MS = 30_000;

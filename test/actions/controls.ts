@@ -1,6 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { PICKER_LABEL } from '@test/dateTimePicker.fake';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Long enough for navigation, list batches and deferred loading, and shorter than a toast. */
 const FLUSH_DURATION_MS = 200;

@@ -1,9 +1,8 @@
-import { screen } from '@testing-library/react-native';
-
 import { enterText, pickDateOrTime, pressControl } from '@test/actions/controls';
 import { buildShift } from '@test/builders/shifts';
 import { openScreen, renderApp } from '@test/renderApp';
 import { readStoredShifts } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
 
 const AMOUNT_LABELS = {
   cashTips: 'Cash tips',

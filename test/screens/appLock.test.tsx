@@ -1,11 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
-
 import { enterText, flushUpdates, pressControl } from '@test/actions/controls';
 import { createFakeAuthenticator } from '@test/authenticator.fake';
 import { createFakeLifecycle } from '@test/lifecycle.fake';
 import { renderApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/storedRecords';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 // Queries skip what is hidden from screen readers, unless they set includeHiddenElements.
 

@@ -1,12 +1,12 @@
-import { screen } from '@testing-library/react-native';
-
-import { updateSettings } from '@/features/settings/application/updateSettings';
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
 import { buildJob } from '@test/builders/jobs';
 import { buildRunningShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
 import { renderApp, restartApp } from '@test/renderApp';
 import { readStoredRecords } from '@test/storedRecords';
+import { screen } from '@testing-library/react-native';
+
+import { updateSettings } from '@/features/settings/application/updateSettings';
 
 const runningShift = buildRunningShift({ start: '2027-03-19 17:00' });
 

@@ -1,4 +1,3 @@
-import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TEXT_STYLES } from '@/theme/typography';

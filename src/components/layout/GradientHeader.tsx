@@ -1,4 +1,3 @@
-import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccentGradient } from '@/components/ui/AccentGradient';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { PINNED_MAX_FONT_SCALE } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 
 const TITLE_MAX_FONT_SCALE = 1.15;

@@ -1,4 +1,3 @@
-import { useIsLargeText } from '@/theme/fontScale';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LockBadge } from '@/components/ui/LockBadge';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
+import { useIsLargeText } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 
 const TILES = [

@@ -1,8 +1,8 @@
-import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { type ReactElement, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 

@@ -1,7 +1,7 @@
-import { useFontScale } from '@/theme/fontScale';
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 
 const MIN_COLUMN_WIDTH = 116;

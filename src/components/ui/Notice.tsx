@@ -1,4 +1,3 @@
-import { useAnnouncement } from './useAnnouncement';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { useAnnouncement } from './useAnnouncement';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   accent: 'information-circle',

@@ -1,4 +1,3 @@
-import { MS_PER_DAY } from '@/utils/calendarDate';
 import {
   buildPurchase,
   buildTrialOffer,
@@ -8,6 +7,8 @@ import {
 } from '@test/builders/billing';
 import { createFakeClock } from '@test/clock.fake';
 import { createFakeStorage } from '@test/storage.fake';
+
+import { MS_PER_DAY } from '@/utils/calendarDate';
 
 import { createDeviceBilling } from './deviceBilling';
 import { loadStoreBillingModule } from './storeBillingModule';

@@ -41,7 +41,8 @@ export function readRoleChanges(
     return { startMs: getInstantFromStart(time, cell), roleId };
   });
   const areInOrder = changes.every(
-    ({ startMs }, index) => startMs >= (changes[index - 1] ?? time).startMs && startMs <= time.endMs,
+    ({ startMs }, index) =>
+      startMs >= (changes[index - 1] ?? time).startMs && startMs <= time.endMs,
   );
   if (!areInOrder) throw row.createError('invalidRoleChange', 'roleChanges');
   return changes;

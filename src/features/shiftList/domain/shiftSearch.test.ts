@@ -1,5 +1,6 @@
-import { parseSearchTerms } from '@/utils/searchText';
 import { buildShift } from '@test/builders/shifts';
+
+import { parseSearchTerms } from '@/utils/searchText';
 
 import { getSearchExcerpt, matchesSearchTerms } from './shiftSearch';
 
