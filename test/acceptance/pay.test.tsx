@@ -7,7 +7,7 @@ import { buildDailyShifts } from '@test/builders/shifts';
 import { renderApp, restartApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
-it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime hours at 30', async () => {
+it('a 10-hour California shift at 20 has 8 regular hours and 2 overtime hours at 30', async () => {
   await openPayTab({
     tier: 'free',
     jobs: [buildJob({ ruleSetId: 'us-ca', rateCents: 2000 })],
@@ -22,7 +22,7 @@ it('check 4: a 10-hour California shift at 20 has 8 regular hours and 2 overtime
   ).toBeOnTheScreen();
 });
 
-it('check 5: five 9-hour shifts under federal rules have 40 regular and 5 overtime hours', async () => {
+it('five 9-hour shifts under federal rules have 40 regular and 5 overtime hours', async () => {
   await openPayTab({
     jobs: [buildJob({ ruleSetId: 'us' })],
     shifts: buildDailyShifts('2027-03-15', [9, 9, 9, 9, 9]),
@@ -32,7 +32,7 @@ it('check 5: five 9-hour shifts under federal rules have 40 regular and 5 overti
   expect(screen.getByLabelText(/^Weekly overtime/)).toHaveTextContent(/5 h × \$30\.00/);
 });
 
-it('check 6: 45 hours at 2.13 with no tips pay overtime on 7.25 and show the shortfall', async () => {
+it('45 hours at 2.13 with no tips pay overtime on 7.25 and show the shortfall', async () => {
   const rates = [{ effectiveFrom: '2027-01-01', baseRateCents: 725, cashWageCents: 213 }];
 
   await openPayTab({
@@ -51,7 +51,7 @@ it('check 6: 45 hours at 2.13 with no tips pay overtime on 7.25 and show the sho
   }
 });
 
-it('check 12: a stub gross 10 below the estimate shows a difference of −10.00', async () => {
+it('a stub gross 10 below the estimate shows a difference of −10.00', async () => {
   await openPayTab({ shifts: buildDailyShifts('2027-03-15', [9, 9, 9, 9, 9]) });
 
   await enterStub({ gross: '940' });
