@@ -4,6 +4,7 @@ import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { type BatchOptions, completeStep, mapBatches } from '@/utils/batches';
 import { MS_PER_DAY } from '@/utils/calendarDate';
 import { MS_PER_HOUR } from '@/utils/localTime';
+import { yieldToEventLoop } from '@/utils/scheduling';
 
 import type { CsvRow } from './import.types';
 import { ImportFileError } from './importErrors';
@@ -97,7 +98,9 @@ async function formatRows(data: readonly Row[], options: BatchOptions): Promise<
 async function parseSheets(bytes: Uint8Array): Promise<{ sheet: string; data: Row[] }[]> {
   try {
     if (sumUnpackedBytes(bytes) > MAX_FILE_BYTES) throw new ImportFileError('workbookTooLarge');
-    return await readXlsxFile(repackWorkbook(bytes));
+    const repackedBytes = repackWorkbook(bytes);
+    await yieldToEventLoop();
+    return await readXlsxFile(repackedBytes);
   } catch (error) {
     throw error instanceof ImportFileError ? error : new ImportFileError('invalidWorkbook');
   }
