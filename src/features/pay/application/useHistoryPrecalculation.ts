@@ -12,10 +12,14 @@ function countStoredMonths({ shiftsByMonth }: PayRecords): number {
   return Object.keys(shiftsByMonth).length;
 }
 
-/** Fills the caches of past pay in the background, and again when a job changes or months are added. */
+/**
+ * Fills the caches of past pay in the background, and again when a job or a pay item changes or
+ * months are added.
+ */
 export function useHistoryPrecalculation(calculateMonth: MonthCalculation): void {
   const { database } = useServices();
   const jobs = useRecords((records) => records.jobs);
+  const payItems = useRecords((records) => records.payItems);
   const monthCount = useRecordQuery(countStoredMonths);
 
   useEffect(() => {
@@ -24,5 +28,5 @@ export function useHistoryPrecalculation(calculateMonth: MonthCalculation): void
       logError('precalculateHistory', error),
     );
     return () => controller.abort();
-  }, [database, calculateMonth, jobs, monthCount]);
+  }, [database, calculateMonth, jobs, payItems, monthCount]);
 }

@@ -27,8 +27,6 @@ export type StubRecords = PayRecords &
 
 const comparisonCache = new WeakMap<Stub, { inputs: unknown[]; comparison: StubComparison }>();
 
-const getPreviousDate = memoizeByIdentity((stub: Stub) => addDays(stub.periodStart, -1));
-
 const listInputMonths = memoizeByIdentity((stub: Stub) =>
   listMonths({
     start: addDays(stub.periodStart, -QUESTION_LOOKBACK_DAYS),
@@ -69,7 +67,7 @@ export function getSharedWeekTopUpCents(
 }
 
 function findPreviousStub({ stubs }: StubRecords, stub: Stub): Stub | undefined {
-  return listStubsEndingOn(stubs, stub.jobId, getPreviousDate(stub)).find((previousStub) =>
+  return listStubsEndingOn(stubs, stub.jobId, addDays(stub.periodStart, -1)).find((previousStub) =>
     isStubCounted(stubs, previousStub),
   );
 }
