@@ -134,7 +134,9 @@ describe('meal break', () => {
     await pressControl(/^Tue, Mar 16, 6:00/);
     await pressControl('I wasn’t given it');
 
-    expect(screen.getByText('1 shift shows none in time: $20.00.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 shift has none, or a late one. It could add $20.00.'),
+    ).toBeOnTheScreen();
   });
 
   it("records a denied break in the shift's edit history", async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { useFontScale } from '@/theme/fontScale';
+import { useFontScale, useIsNarrowerThan } from '@/theme/fontScale';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { joinParts } from '@/utils/text';
 
@@ -12,6 +12,8 @@ import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 const MIN_TEXT_WIDTH = 100;
+/** Below this window width at the default text size, `detail` runs under the amount too. */
+const MIN_WIDTH_FOR_DETAIL_COLUMN = 350;
 
 interface AmountRowProps {
   title: string;
@@ -35,15 +37,17 @@ export function AmountRow({
 }: AmountRowProps): ReactElement {
   const minWidth = MIN_TEXT_WIDTH * useFontScale();
   const label = joinParts([title, detail, amountDetail, amount], ', ');
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_DETAIL_COLUMN);
+  const detailText = detail ? (
+    <AppText variant="detail" color="textMuted" style={styles.detail}>
+      {detail}
+    </AppText>
+  ) : null;
   const content = (
     <Row wrap rowGap={0} style={styles.content}>
       <View style={[styles.text, { minWidth }]}>
         <AppText variant={isTotal ? 'bodyStrong' : 'rowTitle'}>{title}</AppText>
-        {detail ? (
-          <AppText variant="detail" color="textMuted">
-            {detail}
-          </AppText>
-        ) : null}
+        {!isNarrow && detailText}
       </View>
       <View style={styles.amount}>
         <AppText variant="rowAmount" color={amountColor} align="right">
@@ -55,6 +59,7 @@ export function AmountRow({
           </AppText>
         ) : null}
       </View>
+      {isNarrow && detailText}
     </Row>
   );
 
@@ -82,5 +87,6 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   text: { flexGrow: 1, flexBasis: '45%' },
+  detail: { width: '100%' },
   amount: { marginLeft: 'auto', maxWidth: '100%' },
 });
