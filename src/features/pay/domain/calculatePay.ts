@@ -56,7 +56,6 @@ export function summarizeWeeks(
     tipDependentTopUpCents: Math.max(0, shortfallCents - roundMoney(rateTopUpCents, currency)),
     serviceChargeCents: sumKinds('serviceCharge'),
     mealDeductionCents: Math.abs(sumKinds('mealDeduction', 'deductionLimit')),
-    payItemCents: sumKinds('paidLeave', 'bonus'),
   };
 }
 

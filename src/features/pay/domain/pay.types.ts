@@ -134,8 +134,6 @@ export interface PayBreakdown extends PayTotals {
   serviceChargeCents: number;
   /** What meals took from the gross, as a positive amount. */
   mealDeductionCents: number;
-  /** Paid leave and bonuses. */
-  payItemCents: number;
 }
 
 /** The money of a range, a shift or a pay item. A shift counts on its start day. */

@@ -133,3 +133,13 @@ it('matches only so far while the minimum is an open question', () => {
     checkStub(job, buildDailyShifts(MONDAY, [8]), buildWeeklyStub(SUNDAY, 16000)),
   ).toMatchObject({ outcome: 'matchSoFar', uncheckedReasons: ['openQuestion'] });
 });
+
+it('asks whether other pay is the expected premium for a missed meal break', () => {
+  const shift = buildTimedShift(MONDAY, '09:00-17:00', { missedMealBreak: true });
+  const stub = buildWeeklyStub(SUNDAY, 18000, { otherPayCents: 2000 });
+
+  expect(checkStub(buildRegionJob('us-ca'), [shift], stub)).toMatchObject({
+    unpaidCents: 0,
+    questions: [{ kind: 'isOtherPayLogged', amountCents: 2000 }],
+  });
+});

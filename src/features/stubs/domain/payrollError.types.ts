@@ -8,7 +8,7 @@ import type { PremiumReason, RuleSet } from '@/features/regions/domain/ruleSet.t
 import type { Shift } from '@/features/shifts/domain/shift.types';
 import type { CalendarDate } from '@/utils/calendarDate';
 
-/** The lines that a payroll can leave out whole. */
+/** The lines that a payroll lists apart from the hours, and can leave out whole. */
 export const OMISSIBLE_LINE_KINDS = [
   'splitShift',
   'missedMealBreak',

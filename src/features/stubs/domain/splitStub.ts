@@ -1,8 +1,10 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { sumBy } from '@/utils/collections';
 
 import { addAdjustment, getBalanceCents, getUnpaidCents } from './comparedPart';
 import type { ComparedPart, StubQuestion } from './comparison.types';
 import type { Paycheck } from './paycheck.types';
+import { OMISSIBLE_LINE_KINDS } from './payrollError.types';
 import type { Stub } from './stub.types';
 import { isWithinRounding } from './tolerance';
 
@@ -41,9 +43,10 @@ export function areTipsOwedBlank(stub: GrossAmounts): boolean {
   return stub.tipsOwedCents === undefined && stub.unclassifiedTipsCents === undefined;
 }
 
-/** Returns how much of the stub's other pay can be leave or a bonus that the user logged. */
+/** Returns how much of the stub's other pay can be expected wages, such as leave or a commission. */
 function getOtherPayOverlapCents({ stub, paycheck }: StubInputs): number {
-  return Math.min(stub.otherPayCents ?? 0, paycheck.wages.payItemCents);
+  const lines = paycheck.wages.lines.filter((line) => OMISSIBLE_LINE_KINDS.some((kind) => kind === line.kind));
+  return Math.min(stub.otherPayCents ?? 0, sumBy(lines, ({ amountCents }) => amountCents));
 }
 
 /** Lists the questions that decide which amounts are compared as wages. */
