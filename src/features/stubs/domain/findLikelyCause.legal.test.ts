@@ -44,3 +44,21 @@ it.each([
     lineKind,
   });
 });
+
+it('names the meal premium when unpaid daily overtime gives the same gross', () => {
+  const shift = buildTimedShift(MONDAY, '09:00-19:00', { missedMealBreak: true });
+
+  expect(findWageCause(buildRegionJob('us-ca'), [shift], 22000)).toEqual({
+    kind: 'lineUnpaid',
+    lineKind: 'missedMealBreak',
+  });
+});
+
+it.each([
+  ['deliveryPay', { deliveryRateCents: 150 }, { deliveryCount: 10 }],
+  ['commission', { commission: { percent: 10, mode: 'added' } }, { salesCents: 15000 }],
+])('names an unpaid %s that is missing from the overtime rate too', (lineKind, terms, values) => {
+  const shifts = buildDailyShifts(MONDAY, [9, 9, 9, 9, 9], values);
+
+  expect(findWageCause(buildJob(terms), shifts, 95000)).toEqual({ kind: 'lineUnpaid', lineKind });
+});

@@ -76,8 +76,8 @@ function hasStubHours(stub: StubWages, pay: Scenario['pay']): boolean {
 
 /**
  * Returns the payroll error that reproduces the gross and the hours of `stub`, or undefined when
- * the stub is right or no single error does. Of several, one with the stub's overtime hours is
- * preferred, and then the one with the closest gross.
+ * the stub is right or no single error does. Of several, one with the stub's overtime hours, or
+ * the logged ones if it has none, is preferred, and then the one with the closest gross.
  */
 export function findLikelyCause(inputs: PayInputs, stub: StubWages): PayrollError | undefined {
   const { currency } = inputs.job;
@@ -96,7 +96,7 @@ export function findLikelyCause(inputs: PayInputs, stub: StubWages): PayrollErro
     ...listMidnightWorkdayScenarios(context),
   ].filter(({ pay }) => hasStubGross(stub, pay, currency) && hasStubHours(stub, pay));
   const overtimeMatches = matches.filter(({ pay }) =>
-    areMinutesEqual(stub.overtimeMinutes, pay.overtimeMinutes),
+    areMinutesEqual(stub.overtimeMinutes ?? context.expected.overtimeMinutes, pay.overtimeMinutes),
   );
   const candidates = overtimeMatches.length > 0 ? overtimeMatches : matches;
   const minDistanceCents = Math.min(...candidates.map(({ pay }) => getDistanceCents(stub, pay)));

@@ -11,6 +11,12 @@ const DIFFERENTIAL_REMOVALS: Partial<Terms>[] = [
   { holidayDifferential: undefined },
 ];
 
+const LINE_TERMS = [
+  ['deliveryPay', 'deliveryRateCents'],
+  ['commission', 'commission'],
+  ['commissionExcess', 'commission'],
+] as const;
+
 /** Leaves out all of the job's differentials, and then each one alone. */
 function listDifferentialScenarios({ job, recalculate }: ScenarioContext): Scenario[] {
   return DIFFERENTIAL_REMOVALS.map((removal) => ({
@@ -43,10 +49,19 @@ function listOmittedLineScenarios({ job, range, expected }: ScenarioContext): Sc
   });
 }
 
+/** Leaves out deliveries or a commission, together with the overtime that they add. */
+function listOmittedTermScenarios({ job, expected, recalculate }: ScenarioContext): Scenario[] {
+  return LINE_TERMS.filter(([lineKind]) => expected.lines.some(({ kind }) => kind === lineKind)).map(([lineKind, termName]) => ({
+    error: { kind: 'lineUnpaid', lineKind },
+    pay: recalculate({ job: overrideTerms(job, { [termName]: undefined }) }),
+  }));
+}
+
 export function listPremiumScenarios(context: ScenarioContext): Scenario[] {
   return [
     ...listDifferentialScenarios(context),
     ...listStatutoryScenarios(context),
     ...listOmittedLineScenarios(context),
+    ...listOmittedTermScenarios(context),
   ];
 }
