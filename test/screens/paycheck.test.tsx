@@ -230,3 +230,14 @@ describe('midnight after payday', () => {
     expect(screen.getByLabelText(/^Go to a date, Mar 21/)).toBeOnTheScreen();
   });
 });
+
+it('says that a matching stub leaves the distance reimbursement unchecked', async () => {
+  await openPayTab({
+    jobs: [buildJob({ distanceRate: { rateCents: 40, unit: 'mi' } })],
+    shifts: buildDailyShifts(MONDAY, [8], { distance: { value: 50, unit: 'mi' } }),
+  });
+
+  await enterStub({ gross: '160' });
+
+  expect(screen.getByText(/^You’re also due \$20\.00 for distance driven/)).toBeOnTheScreen();
+});

@@ -18,6 +18,7 @@ import type { DateRange } from '@/utils/calendarDate';
 import { EmptyPeriod } from './EmptyPeriod';
 import { PayBreakdownCard } from './PayBreakdownCard';
 import { PaySummaryCard } from './PaySummaryCard';
+import { ReimbursementNote } from './ReimbursementNote';
 import { ShortfallNotice } from './ShortfallNotice';
 import { TipTermCard } from './TipTermCard';
 import { WeekSubtotalsCard } from './WeekSubtotalsCard';
@@ -82,6 +83,7 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
             })}
           </AppText>
         )}
+        {!stub && <ReimbursementNote amountCents={paycheck.reimbursementCents} currency={job.currency} />}
         {!stub && <StubButton job={job} paycheck={paycheck} />}
         {wages.weeks.length > 1 && (
           <WeekSubtotalsCard weeks={wages.weeks} currency={job.currency} />

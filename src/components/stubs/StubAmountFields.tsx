@@ -20,6 +20,7 @@ import {
 } from '@/features/stubs/domain/splitStub';
 import type { Stub } from '@/features/stubs/domain/stub.types';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { joinParts } from '@/utils/text';
 
 interface StubFieldProps {
   control: Control<StubFormValues, unknown, StubFormOutput>;
@@ -42,6 +43,7 @@ export function IncludedAmountFields({
     paycheck.tips.loggedCents > 0 ||
     (stub !== undefined && getStubTipsCents(stub) > 0);
   const tipFieldNames = hasTips ? (['tipsOwed', 'tipsReceived'] as const) : [];
+  const otherPayHint = joinParts([t('stubs.form.otherPayHint'), paycheck.reimbursementCents > 0 && t('stubs.form.reimbursementHint')], ' ');
   return (
     <>
       <SectionLabel title={t('stubs.form.included')} detail={t('stubs.form.optional')} />
@@ -61,7 +63,7 @@ export function IncludedAmountFields({
           currency={currency}
           placeholder=""
           label={t(`stubs.form.${name}`)}
-          hint={t(`stubs.form.${name}Hint`)}
+          hint={name === 'otherPay' ? otherPayHint : t(`stubs.form.${name}Hint`)}
         />
       ))}
     </>

@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback } from 'react';
 
+import { ReimbursementNote } from '@/components/pay/ReimbursementNote';
 import { TipTermCard } from '@/components/pay/TipTermCard';
 import { Columns } from '@/components/ui/Columns';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -50,6 +51,7 @@ export function StubResult({ job, stub, hasClaimPackButton }: StubResultProps): 
         <ComparedPartCard key={part.kind} job={job} part={part} analysis={analysis} />
       ))}
       <StubHoursCard comparison={comparison} />
+      <ReimbursementNote amountCents={paycheck.reimbursementCents} currency={job.currency} />
       {answeredQuestions.map((question) => (
         <StubAnswerRow key={question.kind} stub={stub} question={question} />
       ))}

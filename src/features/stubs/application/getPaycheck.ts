@@ -2,6 +2,7 @@ import { getPayday } from '@/features/jobs/domain/payday';
 import { memoizeByRange } from '@/features/pay/application/memoizeByRange';
 import { getPayBreakdown } from '@/features/pay/application/payQueries';
 import { listDatedPayItems } from '@/features/pay/domain/overlappingPayItems';
+import { calculateReimbursementCents } from '@/features/pay/domain/reimbursement';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
 import { sumBy } from '@/utils/collections';
 
@@ -20,6 +21,7 @@ export const getPaycheck = memoizeByRange((job, records, period): Paycheck => {
     wages,
     tips,
     beforeTaxCents: wages.grossCents + tips.owedCents,
+    reimbursementCents: sumBy(shifts, (shift) => calculateReimbursementCents(job, shift)),
     leaveMinutes: sumBy(payItems, (item) => (item.kind === 'paidLeave' ? (item.minutes ?? 0) : 0)),
     isEmpty: shifts.length === 0 && payItems.length === 0 && wages.workedMinutes === 0,
   };

@@ -14,6 +14,8 @@ export interface Paycheck {
   tips: PeriodTips;
   /** The gross wages and the tips owed. */
   beforeTaxCents: number;
+  /** What the job repays for distance. It is in neither the wages nor the stub check. */
+  reimbursementCents: number;
   /** The paid time off that was logged with its hours. */
   leaveMinutes: number;
   /** True when the period has no shift, worked time or pay item. */
