@@ -83,7 +83,9 @@ export function PeriodPay({ job, period }: PeriodPayProps): ReactElement {
             })}
           </AppText>
         )}
-        {!stub && <ReimbursementNote amountCents={paycheck.reimbursementCents} currency={job.currency} />}
+        {!stub && (
+          <ReimbursementNote amountCents={paycheck.reimbursementCents} currency={job.currency} />
+        )}
         {!stub && <StubButton job={job} paycheck={paycheck} />}
         {wages.weeks.length > 1 && (
           <WeekSubtotalsCard weeks={wages.weeks} currency={job.currency} />

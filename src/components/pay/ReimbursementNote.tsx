@@ -8,7 +8,10 @@ interface ReimbursementNoteProps {
   currency: string;
 }
 
-export function ReimbursementNote({ amountCents, currency }: ReimbursementNoteProps): ReactElement | null {
+export function ReimbursementNote({
+  amountCents,
+  currency,
+}: ReimbursementNoteProps): ReactElement | null {
   const { t, formatter } = useLocale();
   if (amountCents === 0) return null;
   return (

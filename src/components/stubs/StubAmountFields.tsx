@@ -43,7 +43,13 @@ export function IncludedAmountFields({
     paycheck.tips.loggedCents > 0 ||
     (stub !== undefined && getStubTipsCents(stub) > 0);
   const tipFieldNames = hasTips ? (['tipsOwed', 'tipsReceived'] as const) : [];
-  const otherPayHint = joinParts([t('stubs.form.otherPayHint'), paycheck.reimbursementCents > 0 && t('stubs.form.reimbursementHint')], ' ');
+  const otherPayHint = joinParts(
+    [
+      t('stubs.form.otherPayHint'),
+      paycheck.reimbursementCents > 0 && t('stubs.form.reimbursementHint'),
+    ],
+    ' ',
+  );
   return (
     <>
       <SectionLabel title={t('stubs.form.included')} detail={t('stubs.form.optional')} />

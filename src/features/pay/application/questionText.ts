@@ -33,6 +33,9 @@ function translateQuestion(
   if (part !== 'title' && kind === 'workday' && amountCents < 0) {
     return t(`questions.workday.${part}Less`, values);
   }
+  if (part !== 'title' && kind === 'holidayPay' && amountCents === 0) {
+    return t(`questions.holidayPay.${part}WithoutAmount`, values);
+  }
   if (part !== 'title' && (kind === 'region' || kind === 'holidays') && amountCents === 0) {
     return t(
       part === 'detail' ? 'questions.noEffect' : `questions.${kind}.caveatWithoutAmount`,

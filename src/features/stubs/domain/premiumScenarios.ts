@@ -51,7 +51,9 @@ function listOmittedLineScenarios({ job, range, expected }: ScenarioContext): Sc
 
 /** Leaves out deliveries or a commission, together with the overtime that they add. */
 function listOmittedTermScenarios({ job, expected, recalculate }: ScenarioContext): Scenario[] {
-  return LINE_TERMS.filter(([lineKind]) => expected.lines.some(({ kind }) => kind === lineKind)).map(([lineKind, termName]) => ({
+  return LINE_TERMS.filter(([lineKind]) =>
+    expected.lines.some(({ kind }) => kind === lineKind),
+  ).map(([lineKind, termName]) => ({
     error: { kind: 'lineUnpaid', lineKind },
     pay: recalculate({ job: overrideTerms(job, { [termName]: undefined }) }),
   }));

@@ -45,8 +45,13 @@ export function areTipsOwedBlank(stub: GrossAmounts): boolean {
 
 /** Returns how much of the stub's other pay can be expected wages, such as leave or a commission. */
 function getOtherPayOverlapCents({ stub, paycheck }: StubInputs): number {
-  const lines = paycheck.wages.lines.filter((line) => OMISSIBLE_LINE_KINDS.some((kind) => kind === line.kind));
-  return Math.min(stub.otherPayCents ?? 0, sumBy(lines, ({ amountCents }) => amountCents));
+  const lines = paycheck.wages.lines.filter((line) =>
+    OMISSIBLE_LINE_KINDS.some((kind) => kind === line.kind),
+  );
+  return Math.min(
+    stub.otherPayCents ?? 0,
+    sumBy(lines, ({ amountCents }) => amountCents),
+  );
 }
 
 /** Lists the questions that decide which amounts are compared as wages. */

@@ -82,17 +82,32 @@ function calculateAverageDayCents(
   return Math.round(earningsCents / (rule.divisor ?? paidDayCount));
 }
 
-/** Proposes pay for each holiday of the period that has no answer and no paid leave yet. */
+/** False when the first week of the days that `rule` reads has no shift, as in a new log. */
+function isLookbackLogged(context: PayContext, rule: HolidayPayRule, date: CalendarDate): boolean {
+  const { start } = rule.regularWeekday
+    ? getPrecedingRange(date, rule.regularWeekday.weekCount * 7)
+    : getLookbackRange(context.job, rule, date);
+  return listWorkedDates(context, { start, end: addDays(start, 6) }).length > 0;
+}
+
+/**
+ * Proposes pay for each holiday of the period that has no answer and no paid leave yet. The amount
+ * is 0 when the period has shifts, but the log is too short to give one or to rule it out.
+ */
 export function listHolidayPayQuestions(context: PayContext): HolidayPayQuestion[] {
   const { job, period } = context;
   return listDates(period).flatMap((date): HolidayPayQuestion[] => {
     const rule = getJobRuleSet(job, date).holidayPay;
     if (!rule || !findHoliday(job, date) || job.answeredHolidayPayDates?.includes(date)) return [];
-    const isPaid = listPaidLeaveDates(context, period).includes(date);
-    if (isPaid || !isRegularWeekday(context, rule, date)) return [];
+    if (listPaidLeaveDates(context, period).includes(date)) return [];
 
     const lookbackRange = getLookbackRange(job, rule, date);
-    const amountCents = calculateAverageDayCents(context, rule, lookbackRange);
-    return amountCents > 0 ? [{ kind: 'holidayPay', date, lookbackRange, amountCents }] : [];
+    const amountCents = isRegularWeekday(context, rule, date)
+      ? calculateAverageDayCents(context, rule, lookbackRange)
+      : 0;
+    const isOpen =
+      amountCents > 0 ||
+      (listWorkedDates(context, period).length > 0 && !isLookbackLogged(context, rule, date));
+    return isOpen ? [{ kind: 'holidayPay', date, lookbackRange, amountCents }] : [];
   });
 }
