@@ -102,7 +102,7 @@ export function getStubComparison(job: Job, records: StubRecords, stub: Stub): S
   const comparison = compareStub({
     ...getStubInputs(job, records, stub),
     earlierTopUpCents: getEarlierTopUpCents(job, records, stub),
-    hasOpenQuestion: listOpenQuestions(job, records, getStubRange(stub)).length > 0,
+    openQuestions: listOpenQuestions(job, records, getStubRange(stub)),
   });
   comparisonCache.set(stub, { inputs, comparison });
   return comparison;

@@ -143,3 +143,17 @@ it('asks whether other pay is the expected premium for a missed meal break', () 
     questions: [{ kind: 'isOtherPayLogged', amountCents: 2000 }],
   });
 });
+
+it.each([
+  [22000, true, 'inconclusive'],
+  [22000, false, 'short'],
+  [21000, true, 'short'],
+])(
+  'reads %i for 11 hours in New York, with needsOptionAnswer %s, as %s',
+  (grossCents, needsOptionAnswer, expected) => {
+    const job = buildRegionJob('us-ny', { needsOptionAnswer });
+    const shift = buildTimedShift(MONDAY, '09:00-20:00');
+
+    expect(checkStub(job, [shift], buildWeeklyStub(SUNDAY, grossCents)).outcome).toBe(expected);
+  },
+);

@@ -1,3 +1,4 @@
+import type { OpenQuestion } from '@/features/pay/domain/questions/question.types';
 import { sumBy } from '@/utils/collections';
 
 import {
@@ -26,7 +27,7 @@ import { isWithinRounding } from './tolerance';
 interface ComparisonInputs extends StubInputs {
   /** Wages overpaid on the stub just before, up to the top-up of the workweek that both share. */
   earlierTopUpCents: number;
-  hasOpenQuestion: boolean;
+  openQuestions: readonly OpenQuestion[];
 }
 
 /** Adjusts `wages` toward a balance of 0 by the pay for a clock difference in that direction. */
@@ -66,6 +67,18 @@ function applyTopUpCredits(
   };
 }
 
+/** Leaves short `wages` unchecked when an answer to the open region question makes them right. */
+function applyRegionQuestion(
+  wages: ComparedPart,
+  { job, openQuestions }: ComparisonInputs,
+): ComparedPart {
+  const unpaidCents = getUnpaidCents(wages);
+  const mayBeRight = openQuestions
+    .flatMap((question) => (question.kind === 'region' ? (question.answerChangesCents ?? []) : []))
+    .some((changeCents) => isWithinRounding(unpaidCents + changeCents, job.currency));
+  return unpaidCents > 0 && mayBeRight ? { ...wages, certainty: 'unknown' } : wages;
+}
+
 function isUnanswered({ answer }: StubQuestion): boolean {
   return answer === undefined;
 }
@@ -92,7 +105,7 @@ function listUncheckedReasons(
     ['forbiddenCardFee', tips.lines.some((line) => isForbiddenCardFee(inputs.job, line))],
     ['differentHours', getBalanceCents(wages) === 0 && hasDifferentHours(inputs)],
     ['stubQuestion', questions.some(isUnanswered)],
-    ['openQuestion', inputs.hasOpenQuestion],
+    ['openQuestion', inputs.openQuestions.length > 0],
   ];
   return conditions.filter(([, applies]) => applies).map(([reason]) => reason);
 }
@@ -111,7 +124,8 @@ export function compareStub(inputs: ComparisonInputs): StubComparison {
   const { job } = inputs;
   const split = splitStub(inputs);
   const credited = applyTopUpCredits(split.wages, inputs);
-  const wages = applyRounding(applyClockDifference(credited.wages, inputs), job.currency);
+  const roundedWages = applyRounding(applyClockDifference(credited.wages, inputs), job.currency);
+  const wages = applyRegionQuestion(roundedWages, inputs);
   const parts: StubComparison['parts'] = split.tips
     ? [wages, applyRounding(split.tips, job.currency)]
     : [wages];

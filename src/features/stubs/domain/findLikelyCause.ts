@@ -76,8 +76,8 @@ function hasStubHours(stub: StubWages, pay: Scenario['pay']): boolean {
 
 /**
  * Returns the payroll error that reproduces the gross and the hours of `stub`, or undefined when
- * the stub is right or no single error does. Of several, one with the stub's overtime hours, or
- * the logged ones if it has none, is preferred, and then the one with the closest gross.
+ * the stub is right or no single error does. Of several, one with the stub's overtime hours is
+ * preferred, and then the one with the closest gross.
  */
 export function findLikelyCause(inputs: PayInputs, stub: StubWages): PayrollError | undefined {
   const { currency } = inputs.job;
@@ -88,15 +88,16 @@ export function findLikelyCause(inputs: PayInputs, stub: StubWages): PayrollErro
     ...listOldRateScenarios(context),
     ...listWrongMinimumScenarios(context),
     ...listMinimumWageScenarios(context),
-    ...listOvertimeScenarios(context),
+    // The first of two equal amounts wins. A break premium equals that of 2 overtime hours.
     ...listPremiumScenarios(context),
+    ...listOvertimeScenarios(context),
     ...listOldSettingsScenarios(context),
     ...listMissingShiftScenarios(context, stub.combinedTips),
     ...listMealBreakScenarios(context),
     ...listMidnightWorkdayScenarios(context),
   ].filter(({ pay }) => hasStubGross(stub, pay, currency) && hasStubHours(stub, pay));
   const overtimeMatches = matches.filter(({ pay }) =>
-    areMinutesEqual(stub.overtimeMinutes ?? context.expected.overtimeMinutes, pay.overtimeMinutes),
+    areMinutesEqual(stub.overtimeMinutes, pay.overtimeMinutes),
   );
   const candidates = overtimeMatches.length > 0 ? overtimeMatches : matches;
   const minDistanceCents = Math.min(...candidates.map(({ pay }) => getDistanceCents(stub, pay)));

@@ -10,6 +10,8 @@ export interface JobQuestion {
   date: CalendarDate;
   /** What an answer could change in the gross. Only that of `workday` has a sign. */
   amountCents: number;
+  /** For `region`, the signed change in the gross under each answer that was calculated. */
+  answerChangesCents?: number[];
 }
 
 export interface MinimumQuestion {

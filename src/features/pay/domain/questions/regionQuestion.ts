@@ -95,8 +95,9 @@ export function listRegionQuestions(context: QuestionContext): JobQuestion[] {
     const options = setOption(terms.options, option, !terms.options.includes(option));
     candidates.push({ ...terms, options });
   }
-  const changes = candidates.map((region) =>
-    Math.abs(calculateChangeCents(applyRegionReview(job, terms.ruleSetId, region))),
+  const answerChangesCents = candidates.map((region) =>
+    calculateChangeCents(applyRegionReview(job, terms.ruleSetId, region)),
   );
-  return [{ kind: 'region', date, amountCents: Math.max(...changes) }];
+  const amountCents = Math.max(...answerChangesCents.map(Math.abs));
+  return [{ kind: 'region', date, amountCents, answerChangesCents }];
 }
