@@ -52,6 +52,14 @@ describe('the wages of a month whose first and last workday split a shift', () =
     expect(screen.getByLabelText(`Wages, ${WAGES}`)).toBeOnTheScreen();
   });
 
+  it("are 348.40 in the calendar's month total", async () => {
+    await openMarch('Shifts');
+
+    await pressControl('Calendar');
+
+    expect(screen.getByText(`2 shifts · ${WAGES} earned`)).toBeOnTheScreen();
+  });
+
   it('are 348.40 in the shift log PDF', async () => {
     const { text } = await shareDocument('Share PDF');
 

@@ -1,4 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
+import { getEarnings } from '@/features/pay/application/payQueries';
+import { calculateTotalCents, hasRecords } from '@/features/pay/domain/earnings';
 import type { PayRecords } from '@/features/pay/domain/pay.types';
 import { listLatestPayItems } from '@/features/payItems/domain/payItemQueries';
 import type { CurrencyAmount } from '@/features/shifts/domain/netTips';
@@ -9,7 +11,7 @@ import {
   getMonth,
   getMonthRange,
 } from '@/utils/calendarDate';
-import { groupBy } from '@/utils/collections';
+import { groupBy, sumBy } from '@/utils/collections';
 
 import { isPayItem, type ListEntry, type PeriodGroup } from '../domain/periodGroups';
 import { listEntriesInRange, listPeriodGroups, sumEntriesByCurrency } from './shiftListQueries';
@@ -44,6 +46,27 @@ function calculateIntensity(
   return Math.max(0, ...shares);
 }
 
+/** Unlike the sum of its entries, this includes the wages that a set workday moves across its ends. */
+function getMonthTotals(
+  jobs: readonly Job[],
+  records: PayRecords,
+  month: CalendarMonth,
+): EntryTotals {
+  const totals = [...groupBy(jobs, (job) => job.currency)]
+    .map(([currency, currencyJobs]) => ({
+      currency,
+      earnings: getEarnings(currencyJobs, records, getMonthRange(month)),
+    }))
+    .filter(({ earnings }) => hasRecords(earnings) || earnings.carriedWagesCents !== 0);
+  return {
+    shiftCount: sumBy(totals, ({ earnings }) => earnings.shiftCount),
+    amounts: totals.map(({ currency, earnings }) => ({
+      currency,
+      cents: calculateTotalCents(earnings),
+    })),
+  };
+}
+
 export function getCalendarContent(
   jobs: readonly Job[],
   records: PayRecords,
@@ -65,7 +88,7 @@ export function getCalendarContent(
     ...latestItems.map(({ date }) => getMonth(date)),
   ];
   return {
-    monthTotals: sumEntries(monthEntries),
+    monthTotals: getMonthTotals(jobs, records, month),
     totalsByDate: new Map(
       days.map(({ date, ...totals }) => [
         date,
