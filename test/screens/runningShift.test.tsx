@@ -1,4 +1,5 @@
 import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
+import { saveAndReadShift } from '@test/actions/shiftEditor';
 import { buildJob } from '@test/builders/jobs';
 import { buildRunningShift, buildShift } from '@test/builders/shifts';
 import { parseInstant } from '@test/builders/times';
@@ -45,13 +46,67 @@ describe('running tips', () => {
     expect(screen.getByLabelText('Cash tips')).toHaveDisplayValue('15.00');
   });
 
-  it("applies the job's tip-out rules to them", async () => {
-    const tipOutRules = [{ id: 'bar', name: 'Bar', kind: 'pctTips', percent: 10 }];
-    await renderRunningShift('2027-03-19 23:00', { jobs: [buildJob({ tipOutRules })] });
+  it.each([
+    ['100', false],
+    ['60', true],
+  ])(
+    'records %s in place of their total of 80 with isCorrection %s',
+    async (total, isCorrection) => {
+      const services = await renderRunningShift('2027-03-19 23:00');
+      await addTip('80', 'Card');
+      await pressControl('End shift');
+      await enterText('Card tips', total);
+      expect((await saveAndReadShift(services)).history).toMatchObject([{ isCorrection }]);
+    },
+  );
+
+  it('records a higher total as a correction after the first save', async () => {
+    const services = await renderRunningShift('2027-03-19 23:00');
     await addTip('80', 'Card');
+    await pressControl('End shift');
+    await pressControl('Save shift');
+    await pressControl(/^Fri, Mar 19, /);
+    await enterText('Card tips', '100');
+    expect((await saveAndReadShift(services)).history).toMatchObject([{ isCorrection: true }]);
+  });
+});
+
+describe('a tip-out rule of 10% on a running tip of 80.00', () => {
+  async function renderTippedShift() {
+    const tipOutRules = [{ id: 'bar', name: 'Bar', kind: 'pctTips', percent: 10 }];
+    const jobs = [buildJob({ tipOutRules })];
+    const services = await renderRunningShift('2027-03-19 23:00', { jobs });
+    await addTip('80', 'Card');
+    return services;
+  }
+
+  it('suggests 8.00 after End', async () => {
+    await renderTippedShift();
     await pressControl('End shift');
     expect(screen.getByLabelText('Tip-out')).toHaveDisplayValue('8.00');
   });
+
+  it('suggests 8.00 when the editor is closed unsaved and reopened', async () => {
+    await renderTippedShift();
+    await pressControl('End shift');
+    await pressControl('Close');
+    await pressControl(/^Fri, Mar 19, /);
+    expect(screen.getByLabelText('Tip-out')).toHaveDisplayValue('8.00');
+  });
+
+  it('cannot be skipped with Done after a lock-screen End', async () => {
+    const services = await renderTippedShift();
+    await flushUpdates(() => services.shiftActivity.lockScreen.tapEnd());
+    expect(screen.getByLabelText('Add tips')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Done')).toBeNull();
+  });
+});
+
+it('names an unnamed role beside the other on the row of a shift with both', async () => {
+  const rates = [{ baseRateCents: 1900 }, { role: 'Lead', baseRateCents: 2400 }];
+  const roleChanges = [{ startMs: parseInstant('2027-03-15 16:00'), roleId: 'name:Lead' }];
+  await renderApp({ jobs: [buildJob({ rates })], shifts: [buildShift({ roleChanges })] });
+  expect(screen.getByText('Main role, Lead')).toBeOnTheScreen();
 });
 
 it('switches role without ending the shift', async () => {

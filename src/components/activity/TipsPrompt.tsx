@@ -10,6 +10,7 @@ import { Columns } from '@/components/ui/Columns';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Row';
 import { useSave } from '@/core/useSave';
+import { useIsFeatureAllowed } from '@/features/billing/application/useFeatureAccess';
 import { confirmTips } from '@/features/clock/application/noticeActions';
 import type { TipsMissingNotice } from '@/features/clock/domain/activityLog.types';
 import { findShiftWithoutTips } from '@/features/clock/domain/activityNotices';
@@ -29,12 +30,15 @@ export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElem
   const { runSave } = useSave();
   const shift = useRecordQuery(({ shiftsByMonth }) => findShiftWithoutTips(notice, shiftsByMonth));
   const job = useJob(shift?.jobId);
+  const allowsTipOutRules = useIsFeatureAllowed('tipOutRules');
   if (!job || shift?.time.kind !== 'clock') return null;
 
   function openEditor(): void {
     navigation.navigate('ShiftEditor', { mode: 'edit', shiftId: notice.shiftId, focusTips: true });
   }
 
+  // Only the editor applies tip-out rules, so running tips that owe a tip-out cannot skip it.
+  const needsTipOut = shift.hasProvisionalTips && allowsTipOutRules && job.tipOutRules.length > 0;
   const localEnd = getShiftLocalTime(shift.time, shift.time.endMs);
   return (
     <Card style={styles.card}>
@@ -48,11 +52,13 @@ export function TipsPrompt({ notice }: { notice: TipsMissingNotice }): ReactElem
         </View>
       </Row>
       <Columns>
-        <Button
-          variant="secondary"
-          label={t(hasTips(shift) ? 'common.done' : 'activity.tipsMissing.skip')}
-          onPress={() => void runSave(() => confirmTips(services, notice))}
-        />
+        {!needsTipOut && (
+          <Button
+            variant="secondary"
+            label={t(hasTips(shift) ? 'common.done' : 'activity.tipsMissing.skip')}
+            onPress={() => void runSave(() => confirmTips(services, notice))}
+          />
+        )}
         <Button label={t('activity.tipsMissing.add')} onPress={openEditor} />
       </Columns>
     </Card>

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,10 +25,11 @@ export interface ShiftRowViewProps {
   onPress?: () => void;
 }
 
-/** Returns "Server, Bartender", or an empty string when no role of `shift` has a name. */
-function formatRoleNames(job: Job, shift: Shift): string {
+/** Returns "Server, Bartender", or undefined when the only role of `shift` has no name. */
+function formatRoleNames(job: Job, shift: Shift, t: TFunction): string | undefined {
+  if (shift.roleChanges.length === 0) return getRoleName(job, shift.roleId);
   const roleIds = new Set([shift.roleId, ...shift.roleChanges.map(({ roleId }) => roleId)]);
-  return [...roleIds].flatMap((roleId) => getRoleName(job, roleId) ?? []).join(', ');
+  return [...roleIds].map((roleId) => getRoleName(job, roleId) ?? t('common.mainRole')).join(', ');
 }
 
 function hasTipAmounts(shift: Shift, { payoutTipsCents }: Earnings): boolean {
@@ -50,7 +52,7 @@ export function ShiftRowView({
   const hasTips = hasTipAmounts(shift, earnings);
   const lacksTips = !hasTips && getTerms(job, shift.date).tipped;
 
-  const jobAndRoles = joinParts([showsJob ? job.name : undefined, formatRoleNames(job, shift)]);
+  const jobAndRoles = joinParts([showsJob ? job.name : undefined, formatRoleNames(job, shift, t)]);
   const total = formatAmount(calculateTotalCents(earnings));
   const tipsText = hasTips
     ? t('shifts.tips', { amount: formatAmount(earnings.netTipsCents) })

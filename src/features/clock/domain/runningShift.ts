@@ -171,6 +171,7 @@ export function completeShift(
     cashTipsCents: sumRunningTips(shift, 'cash'),
     cardTipsCents: sumRunningTips(shift, 'card'),
     tipsEnteredAtMs: shift.tips?.[0]?.enteredAtMs,
+    hasProvisionalTips: sumRunningTips(shift) > 0 || undefined,
     history: shift.history ?? [],
     startedRetroactively,
   });

@@ -41,7 +41,8 @@ export function joinShifts(plannedShift: Shift, shift: Shift): Shift {
   };
   const history = [...plannedShift.history, ...shift.history];
   const joinedShift = applyShiftEdit({ ...plannedShift, history }, values, shift.updatedAtMs);
-  return { ...joinedShift, id, startSource, endSource, startedRetroactively };
+  const { hasProvisionalTips } = shift;
+  return { ...joinedShift, id, startSource, endSource, startedRetroactively, hasProvisionalTips };
 }
 
 export function isWithinResumeWindow({ lastEnd }: ActivityLog, nowMs: number): boolean {

@@ -104,6 +104,7 @@ const FIELD_FORMATTERS: Record<keyof Shift, FieldFormatter | null> = {
   startSource: null,
   endSource: null,
   tipsEnteredAtMs: null,
+  hasProvisionalTips: null,
   answeredQuestions: null,
   importId: null,
   beforeImport: null,

@@ -38,7 +38,7 @@ export function saveShift(
     const storedShift = savedShift && findShift(records.shiftsByMonth, shiftId);
     const values = { ...formValues, roleId: replaceOutdatedRole(records, formValues, storedShift) };
     const shift = storedShift
-      ? applyShiftEdit(storedShift, values, nowMs)
+      ? { ...applyShiftEdit(storedShift, values, nowMs), hasProvisionalTips: undefined }
       : createShift({ ...values, id: shiftId, createdAtMs: nowMs });
     return findShiftError(records, shift) ?? { savedShifts: [shift] };
   });

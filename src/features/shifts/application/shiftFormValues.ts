@@ -7,7 +7,6 @@ import { getCurrencyUnitCents } from '@/utils/money';
 import { getMinuteOfDay, getStartDate } from '../domain/clockTime';
 import { createShift } from '../domain/createShift';
 import { getDefaultRoleId } from '../domain/defaultRole';
-import { hasEdits } from '../domain/editHistory';
 import { createDefaultClockTime, proposeClockTime } from '../domain/proposedTimes';
 import type { Shift } from '../domain/shift.types';
 import { listLatestShifts } from '../domain/shiftQueries';
@@ -40,23 +39,17 @@ export function createTipOutFields(
 }
 
 /** A shift keeps the rules that it was saved with, unless its tips are still to be entered. */
-function selectTipOutRules(
-  shift: Shift,
-  jobRules: TipOutRule[],
-  isTipEntry: boolean,
-): TipOutRule[] {
+function selectTipOutRules(shift: Shift, jobRules: TipOutRule[]): TipOutRule[] {
   const { cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool, tipOutItems } = shift;
   const hasAmounts = [cashTipsCents, cardTipsCents, salesCents, tipOutCents, pool].some(Boolean);
-  const awaitsTips = !hasAmounts || (isTipEntry && !hasEdits(shift));
+  const awaitsTips = !hasAmounts || shift.hasProvisionalTips;
   return awaitsTips && tipOutItems.length === 0 ? jobRules : listItemRules(tipOutItems);
 }
 
-/** `isTipEntry` is true when the form follows an End, so that running tips get the job's rules. */
 export function toShiftFormValues(
   shift: Shift,
   job: Job,
   { clock, formatter, allowsTipOutRules }: ShiftFormEnvironment,
-  isTipEntry = false,
 ): ShiftFormValues {
   const { time } = shift;
   const { formatMoneyInput } = formatter;
@@ -67,7 +60,7 @@ export function toShiftFormValues(
 
   const values: ShiftFormValues = {
     ...createTipOutFields(
-      selectTipOutRules(shift, allowsTipOutRules ? job.tipOutRules : [], isTipEntry),
+      selectTipOutRules(shift, allowsTipOutRules ? job.tipOutRules : []),
       listCategorySales(shift.tipOutItems).map(({ category, salesCents }) => ({
         category,
         sales: formatMoneyInput(salesCents),

@@ -52,7 +52,7 @@ export function useEditorTarget(routeParams: ShiftEditorParams): EditorTarget | 
         const savedShift = findShift(records.shiftsByMonth, params.shiftId);
         const job = records.jobs.find(({ id }) => id === savedShift?.jobId);
         if (!savedShift || !job) return null;
-        const initialValues = toShiftFormValues(savedShift, job, environment, params.focusTips);
+        const initialValues = toShiftFormValues(savedShift, job, environment);
         return { params, shiftId: savedShift.id, savedShift, initialJob: job, initialValues };
       }
       case 'recover': {

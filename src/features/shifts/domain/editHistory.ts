@@ -66,6 +66,7 @@ type UnrecordedField =
   | 'startSource'
   | 'endSource'
   | 'tipsEnteredAtMs'
+  | 'hasProvisionalTips'
   | 'answeredQuestions'
   | 'importId'
   | 'beforeImport'
@@ -164,6 +165,12 @@ export function listEditEntries(
     .map((entry) => ({ ...entry, isCorrection: isCorrection(entry) }));
 }
 
+/** Raising a total of running tips adds the tips that are missing, and so corrects nothing. */
+function completesProvisionalTips(shift: Shift, { field, oldValue, newValue }: EditEntry): boolean {
+  const isTipField = field === 'cashTipsCents' || field === 'cardTipsCents';
+  return shift.hasProvisionalTips === true && isTipField && Number(newValue) > Number(oldValue);
+}
+
 /**
  * Returns `shift` with `values`, and one more history entry for each field that differs. `importId`
  * identifies the import that makes the edit, if the user does not.
@@ -177,6 +184,7 @@ export function applyShiftEdit(
   const editedShift = { ...shift, ...values };
   const entries = listEditEntries(shift, editedShift, editedAtMs).map((entry) => ({
     ...entry,
+    isCorrection: entry.isCorrection && !completesProvisionalTips(shift, entry),
     ...(importId && { importId }),
   }));
   const isEdited = (...fields: EditField[]): boolean =>

@@ -145,6 +145,8 @@ export const shiftSchema = shiftValuesSchema.extend({
   endSource: punchSourceSchema,
   /** When the user first entered tips, or said that there were none. */
   tipsEnteredAtMs: instantSchema.optional(),
+  /** True from an End that totalled running tips until the editor first saves the shift. */
+  hasProvisionalTips: z.boolean().optional(),
   /** The questions about this shift that Pay does not ask again. */
   answeredQuestions: z.array(z.enum(['mealBreak', 'shortBreaks', 'timeOfDay'])).optional(),
   /** Identifies the import that created the shift. */
