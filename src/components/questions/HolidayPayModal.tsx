@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { acceptHolidayPay, declineHolidayPay } from '@/features/pay/application/questionActions';
 import type { HolidayPayQuestion } from '@/features/pay/domain/questions/question.types';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -57,6 +58,9 @@ export function HolidayPayModal({
         {formatter.formatMoney(question.amountCents, job.currency)}
       </AppText>
       <AppText>{t('questions.holidayPay.explanation', { dates })}</AppText>
+      {question.isLogShort && (
+        <Notice tone="caution" message={t('questions.holidayPay.shortLog')} />
+      )}
     </AnswerSheet>
   );
 }

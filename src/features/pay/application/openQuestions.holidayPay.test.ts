@@ -90,6 +90,15 @@ it.each(['ca-on', 'ca-qc', 'ca-bc', 'ca-ab'])(
   },
 );
 
+it.each([
+  [1, true],
+  [4, false],
+])('with %i of 4 weeks logged, sets isLogShort to %s', (weekCount, isLogShort) => {
+  const records = buildPayRecords(buildWeeks(Array(weekCount).fill([6])));
+
+  expect(listOpenQuestions(buildRegionJob('ca-qc'), records, WEEK)).toMatchObject([{ isLogShort }]);
+});
+
 it('does not ask when a whole log has too few days to qualify', () => {
   const shifts = [...buildWeeks(Array(5).fill([6])), buildHoursShift(HOLIDAY)];
 

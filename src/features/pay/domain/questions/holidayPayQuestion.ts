@@ -105,9 +105,8 @@ export function listHolidayPayQuestions(context: PayContext): HolidayPayQuestion
     const amountCents = isRegularWeekday(context, rule, date)
       ? calculateAverageDayCents(context, rule, lookbackRange)
       : 0;
-    const isOpen =
-      amountCents > 0 ||
-      (listWorkedDates(context, period).length > 0 && !isLookbackLogged(context, rule, date));
-    return isOpen ? [{ kind: 'holidayPay', date, lookbackRange, amountCents }] : [];
+    const isLogShort = !isLookbackLogged(context, rule, date);
+    const isOpen = amountCents > 0 || (isLogShort && listWorkedDates(context, period).length > 0);
+    return isOpen ? [{ kind: 'holidayPay', date, lookbackRange, isLogShort, amountCents }] : [];
   });
 }

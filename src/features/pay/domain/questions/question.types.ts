@@ -40,6 +40,8 @@ export interface HolidayPayQuestion {
   date: CalendarDate;
   /** The days whose earnings give `amountCents`. */
   lookbackRange: DateRange;
+  /** True when the first of those weeks has no shift, so `amountCents` may be wrong or 0. */
+  isLogShort: boolean;
   amountCents: number;
 }
 
