@@ -1,6 +1,6 @@
 import { getWorkweekRange } from '@/features/pay/domain/workweekRange';
 import { listJobShifts } from '@/features/shifts/domain/shiftQueries';
-import { scaleProgress } from '@/utils/batches';
+import { completeStep, scaleProgress } from '@/utils/batches';
 
 import type { ClaimPhoto } from '../../domain/claimPhotos';
 import { type Html, html } from '../../domain/html';
@@ -52,10 +52,12 @@ export async function renderClaim(
   const rules = renderRules(context, { ...claim, range: printedRange }, printedShifts);
   const caveats = await renderCaveats(scaleProgress(context, 0.85, 0.9), periods);
   const photoIndex = await renderPhotoIndex(scaleProgress(context, 0.9, 1), photos);
+  const comparisonTable =
+    claim.comparedPeriods.length > 1 && renderComparisonTable(context, listComparisonRows(periods));
+  await completeStep(context, 1);
 
-  const hasSeveralStubs = claim.comparedPeriods.length > 1;
   const contents = [
-    ['periods', hasSeveralStubs && renderComparisonTable(context, listComparisonRows(periods))],
+    ['periods', comparisonTable],
     ['rules', rules],
     ['caveats', caveats.length > 0 && caveats],
     ['calculation', [renderCalculationIntro(context, claim, periods), periodSections]],
