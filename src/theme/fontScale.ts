@@ -6,6 +6,9 @@ export const MAX_FONT_SCALE = 2;
 /** The limit in headers and footers, which do not scroll and must leave room for the content. */
 export const PINNED_MAX_FONT_SCALE = 1.3;
 
+/** Below this window width, divided by the font scale, rows and cards take their compact layout. */
+const MIN_REGULAR_WIDTH = 370;
+
 /** Below this window width, divided by the font scale, a row has room for one column of text. */
 const MIN_MULTI_COLUMN_WIDTH = 270;
 
@@ -21,6 +24,10 @@ export function useFontScale(): number {
 export function useIsNarrowerThan(minWidth: number): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / Math.min(fontScale, MAX_FONT_SCALE) < minWidth;
+}
+
+export function useIsNarrow(): boolean {
+  return useIsNarrowerThan(MIN_REGULAR_WIDTH);
 }
 
 export function useIsLargeText(): boolean {

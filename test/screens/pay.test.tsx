@@ -142,7 +142,7 @@ describe('a period with no shifts', () => {
 describe('notices', () => {
   it.each([
     ['provisional during', '2027-03-20 12:00', /so far this workweek/],
-    ['owed after', '2027-03-21 12:00', /^Your wages and tips don’t reach the minimum/],
+    ['owed after', '2027-03-21 12:00', /^Your wages and tips don’t reach the minimum\./],
   ])('words a shortfall from low tips as %s its workweek', async (_description, now, expected) => {
     await openPayTab({
       now,

@@ -5,7 +5,7 @@ import { useFormatter } from '@/i18n/LocaleProvider';
 import type { DateTimePickerProps } from '@/services/services.types';
 import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/useClockValue';
-import { useIsNarrowerThan } from '@/theme/fontScale';
+import { useIsNarrow } from '@/theme/fontScale';
 import { type CalendarDate, getYear } from '@/utils/calendarDate';
 import type { LocalTime } from '@/utils/localTime';
 
@@ -14,8 +14,6 @@ import { SelectField } from './SelectField';
 
 /** Fills the half of the picker's value that a field does not edit. */
 const REFERENCE_TIME: LocalTime = { date: '2020-01-15', minuteOfDay: 720 };
-/** Below this window width, a half-width field has no room for both a date and the icon. */
-const MIN_WIDTH_FOR_ICON = 350;
 
 interface PickerFieldProps extends FieldProps {
   valueText: string;
@@ -25,7 +23,7 @@ interface PickerFieldProps extends FieldProps {
 function PickerField({ picker, ...fieldProps }: PickerFieldProps): ReactElement {
   const { DateTimePicker } = useServices();
   const pickerModal = useModalState();
-  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_ICON);
+  const isNarrow = useIsNarrow();
 
   function handleConfirm(value: LocalTime): void {
     pickerModal.close();

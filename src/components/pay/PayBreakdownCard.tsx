@@ -16,6 +16,7 @@ import { describeTipLine, explainTipLine } from '@/features/stubs/application/ti
 import type { Paycheck } from '@/features/stubs/domain/paycheck.types';
 import type { TipLine } from '@/features/stubs/domain/periodTips';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useIsNarrow } from '@/theme/fontScale';
 import { joinParts } from '@/utils/text';
 
 import { PayExplanationModal } from './PayExplanationModal';
@@ -37,6 +38,7 @@ export function PayBreakdownCard({
   roundingEffectCents,
 }: PayBreakdownCardProps): ReactElement {
   const locale = useLocale();
+  const isNarrow = useIsNarrow();
   const [explanation, setExplanation] = useState<PayExplanation>();
   const { t, formatter } = locale;
   const { currency } = job;
@@ -44,11 +46,12 @@ export function PayBreakdownCard({
 
   function renderPayLine(line: PayLine, index: number): ReactElement {
     const { title, arithmetic, rateDetail } = describePayLine(line, { ...locale, currency });
+    const hasArithmeticInTitle = rateDetail !== undefined && !isNarrow;
     return (
       <AmountRow
         key={index}
-        title={rateDetail ? joinParts([title, arithmetic]) : title}
-        detail={rateDetail ?? arithmetic}
+        title={hasArithmeticInTitle ? joinParts([title, arithmetic]) : title}
+        detail={hasArithmeticInTitle ? rateDetail : joinParts([arithmetic, rateDetail], '\n')}
         amount={formatter.formatMoney(line.amountCents, currency)}
         onPress={() => setExplanation(explainPayLine(line, context))}
       />

@@ -12,6 +12,8 @@ interface Answer {
 interface AnswerSheetProps {
   title: string;
   answers: readonly Answer[];
+  /** Shown below the answers. */
+  secondaryAction?: ReactNode;
   canAnswer?: boolean;
   hasChanges?: boolean;
   onClose: () => void;
@@ -21,6 +23,7 @@ interface AnswerSheetProps {
 /** A sheet with one button per answer. It closes when the answer has been stored. */
 export function AnswerSheet({
   answers,
+  secondaryAction,
   canAnswer = true,
   hasChanges = false,
   ...sheetProps
@@ -36,15 +39,20 @@ export function AnswerSheet({
       {...sheetProps}
       hasChanges={hasChanges}
       error={saveError}
-      footer={answers.map((answer) => (
-        <Button
-          key={answer.label}
-          variant={answers.length > 1 ? 'tinted' : 'primary'}
-          label={answer.label}
-          disabled={!canAnswer || isSaving}
-          onPress={() => submitAnswer(answer)}
-        />
-      ))}
+      footer={
+        <>
+          {answers.map((answer) => (
+            <Button
+              key={answer.label}
+              variant={answers.length > 1 ? 'tinted' : 'primary'}
+              label={answer.label}
+              disabled={!canAnswer || isSaving}
+              onPress={() => submitAnswer(answer)}
+            />
+          ))}
+          {secondaryAction}
+        </>
+      }
     />
   );
 }

@@ -38,9 +38,11 @@ export function WorkdayModal({ job, title, onClose }: QuestionModalProps): React
           save: () => saveJobAnswer(services, job.id, confirmWorkday),
         },
       ]}
+      secondaryAction={
+        <Button variant="text" label={t('questions.workday.other')} onPress={openJobForm} />
+      }
     >
       <AppText>{t('questions.workday.explanation')}</AppText>
-      <Button variant="text" label={t('questions.workday.other')} onPress={openJobForm} />
     </AnswerSheet>
   );
 }

@@ -14,13 +14,10 @@ import { type Clock, getLocalNow } from '@/core/clock';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useClockValue, useToday } from '@/services/useClockValue';
-import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE, useIsNarrowerThan } from '@/theme/fontScale';
+import { MaxFontScaleContext, PINNED_MAX_FONT_SCALE, useIsNarrow } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 
 import { JobPicker } from './JobPicker';
-
-/** Below this window width, divided by the font scale, the logo is hidden and the date is short. */
-const MIN_FULL_HEADER_WIDTH = 360;
 
 function getDayPeriod(clock: Clock): 'morning' | 'afternoon' | 'evening' {
   const hour = getLocalNow(clock).minuteOfDay / 60;
@@ -33,7 +30,7 @@ export function TodayHeader({ job }: { job: Job | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrowerThan(MIN_FULL_HEADER_WIDTH);
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const dayPeriod = useClockValue(getDayPeriod);
   const [isExpanded, setIsExpanded] = useState(false);

@@ -19,7 +19,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/services/useClockValue';
 import { useFocusedRecordQuery } from '@/services/useRecordQuery';
 import { useRecords } from '@/services/useRecords';
-import { useFontScale, useIsNarrowerThan } from '@/theme/fontScale';
+import { useFontScale, useIsNarrow } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 import { getWeekRange } from '@/utils/calendarDate';
 import { joinParts } from '@/utils/text';
@@ -27,8 +27,6 @@ import { joinParts } from '@/utils/text';
 import { NextPaycheckRow } from './NextPaycheckRow';
 import { sumDayCents, WeekBars } from './WeekBars';
 
-/** Below this window width at the default text size, the amount is smaller and has no chevron. */
-const MIN_FULL_SIZE_WIDTH = 360;
 /** With less room at the default text size, the bars move below the totals. */
 const MIN_TOTALS_WIDTH = 125;
 
@@ -39,7 +37,7 @@ export function WeekCard({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const isPayAllowed = useIsFeatureAllowed('pay');
-  const isNarrow = useIsNarrowerThan(MIN_FULL_SIZE_WIDTH);
+  const isNarrow = useIsNarrow();
   const fontScale = useFontScale();
   const allJobs = useRecords((records) => records.jobs);
   const jobs = useMemo(() => filterJobsByCurrency(allJobs, currency), [allJobs, currency]);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { useFontScale, useIsNarrowerThan } from '@/theme/fontScale';
+import { useFontScale, useIsNarrow } from '@/theme/fontScale';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { joinParts } from '@/utils/text';
 
@@ -12,8 +12,6 @@ import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 const MIN_TEXT_WIDTH = 100;
-/** Below this window width at the default text size, `detail` runs under the amount too. */
-const MIN_WIDTH_FOR_DETAIL_COLUMN = 350;
 
 interface AmountRowProps {
   title: string;
@@ -37,7 +35,7 @@ export function AmountRow({
 }: AmountRowProps): ReactElement {
   const minWidth = MIN_TEXT_WIDTH * useFontScale();
   const label = joinParts([title, detail, amountDetail, amount], ', ');
-  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_DETAIL_COLUMN);
+  const isNarrow = useIsNarrow();
   const detailText = detail ? (
     <AppText variant="detail" color="textMuted" style={styles.detail}>
       {detail}

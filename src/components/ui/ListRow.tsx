@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type Role, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { useIsLargeText, useIsNarrowerThan } from '@/theme/fontScale';
+import { useIsLargeText, useIsNarrow } from '@/theme/fontScale';
 import { RADII, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Tone } from '@/theme/tones';
@@ -14,9 +14,6 @@ import { IconBadge } from './IconBadge';
 import { LockBadge } from './LockBadge';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
-
-/** Below this window width at the default text size, `amountDetail` takes a line of its own. */
-const MIN_WIDTH_FOR_AMOUNT_COLUMN = 350;
 
 export interface ListRowProps {
   title: string;
@@ -63,7 +60,7 @@ export function ListRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_AMOUNT_COLUMN);
+  const isNarrow = useIsNarrow();
   const isStacked = isLargeText || (isNarrow && amountDetail !== undefined);
   const style = [
     styles.row,
