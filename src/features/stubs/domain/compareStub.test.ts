@@ -4,6 +4,8 @@ import { buildDailyShifts, buildShift, buildTimedShift } from '@test/builders/sh
 import { buildWeeklyStub } from '@test/builders/stubs';
 import { checkStub } from '@test/operations/stubCheck';
 
+import { confirmWorkday } from '@/features/pay/domain/questions/timeQuestions';
+
 const SUNDAY = '2027-01-10';
 const MONDAY = '2027-01-11';
 
@@ -157,3 +159,37 @@ it.each([
     expect(checkStub(job, [shift], buildWeeklyStub(SUNDAY, grossCents)).outcome).toBe(expected);
   },
 );
+
+describe('a shift from 23:00 to 07:00 on the period’s last day, at 20.00', () => {
+  const shifts = [buildTimedShift('2027-01-16', '23:00-07:00')];
+  const checkGross = (job, grossCents) =>
+    checkStub(job, shifts, buildWeeklyStub(SUNDAY, grossCents));
+
+  it('is not short while a workday from midnight would make the stub right', () => {
+    expect(checkGross(buildJob(), 2000)).toMatchObject({ outcome: 'inconclusive', unpaidCents: 0 });
+  });
+
+  it('is short once the user confirms the workday', () => {
+    expect(checkGross(confirmWorkday(buildJob()), 2000)).toMatchObject({
+      outcome: 'short',
+      unpaidCents: 14000,
+    });
+  });
+});
+
+describe('160.00 of wages and 50.00 of distance reimbursement', () => {
+  const job = buildJob({ distanceRate: { rateCents: 50, unit: 'mi' } });
+  const shifts = buildDailyShifts(MONDAY, [8], { distance: { value: 100, unit: 'mi' } });
+
+  it.each([
+    [16000, {}, 'match', 0],
+    [19000, {}, 'inconclusive', 0],
+    [19000, { otherPayCents: 5000 }, 'short', 2000],
+    [19000, { otherPayCents: 0 }, 'over', 0],
+    [21000, { otherPayCents: 5000 }, 'match', 0],
+  ])('reads a gross of %i with %j as %s', (grossCents, amounts, outcome, unpaidCents) => {
+    const stub = buildWeeklyStub(SUNDAY, grossCents, amounts);
+
+    expect(checkStub(job, shifts, stub)).toMatchObject({ outcome, unpaidCents });
+  });
+});

@@ -67,14 +67,20 @@ function applyTopUpCredits(
   };
 }
 
-/** Leaves short `wages` unchecked when an answer to the open region question makes them right. */
-function applyRegionQuestion(
+/** Lists the signed changes in the gross under the answers to `question` that can lower it. */
+function listAnswerChangesCents(question: OpenQuestion): number[] {
+  if (question.kind === 'workday') return [question.amountCents];
+  return question.kind === 'region' ? (question.answerChangesCents ?? []) : [];
+}
+
+/** Leaves short `wages` unchecked when an answer to an open question makes them right. */
+function applyOpenQuestions(
   wages: ComparedPart,
   { job, openQuestions }: ComparisonInputs,
 ): ComparedPart {
   const unpaidCents = getUnpaidCents(wages);
   const mayBeRight = openQuestions
-    .flatMap((question) => (question.kind === 'region' ? (question.answerChangesCents ?? []) : []))
+    .flatMap(listAnswerChangesCents)
     .some((changeCents) => isWithinRounding(unpaidCents + changeCents, job.currency));
   return unpaidCents > 0 && mayBeRight ? { ...wages, certainty: 'unknown' } : wages;
 }
@@ -88,10 +94,11 @@ function listUncheckedReasons(
   wages: ComparedPart,
   questions: readonly StubQuestion[],
 ): UncheckedReason[] {
-  const { unclassifiedTipsCents, tipsReceivedCents } = inputs.stub;
-  const { tips } = inputs.paycheck;
+  const { unclassifiedTipsCents, tipsReceivedCents, otherPayCents } = inputs.stub;
+  const { tips, reimbursementCents } = inputs.paycheck;
   const mayHideTipsReceived =
     tipsReceivedCents === undefined && !unclassifiedTipsCents && tips.takenHomeCents > 0;
+  const mayHideReimbursement = otherPayCents === undefined && reimbursementCents > 0;
   const conditions: [UncheckedReason, boolean][] = [
     ['damagedRecords', inputs.hasDamagedRecords],
     ['unknownHours', inputs.hasUnknownHours],
@@ -102,6 +109,7 @@ function listUncheckedReasons(
       unclassifiedTipsCents !== undefined && unclassifiedTipsCents + tips.owedCents > 0,
     ],
     ['blankTipsReceived', mayHideTipsReceived && getOverpaidCents(wages) > 0],
+    ['blankOtherPay', mayHideReimbursement && getOverpaidCents(wages) > 0],
     ['forbiddenCardFee', tips.lines.some((line) => isForbiddenCardFee(inputs.job, line))],
     ['differentHours', getBalanceCents(wages) === 0 && hasDifferentHours(inputs)],
     ['stubQuestion', questions.some(isUnanswered)],
@@ -115,6 +123,7 @@ function getOutcome(comparison: Omit<StubComparison, 'outcome'>): StubComparison
   if (comparison.unpaidCents > 0) return 'short';
   if (!isPartChecked(wages) || comparison.questions.some(isUnanswered)) return 'inconclusive';
   if (comparison.uncheckedReasons.includes('blankTipsReceived')) return 'inconclusive';
+  if (comparison.uncheckedReasons.includes('blankOtherPay')) return 'inconclusive';
   if (comparison.overpaidCents > 0) return 'over';
   return comparison.uncheckedReasons.length > 0 ? 'matchSoFar' : 'match';
 }
@@ -125,7 +134,7 @@ export function compareStub(inputs: ComparisonInputs): StubComparison {
   const split = splitStub(inputs);
   const credited = applyTopUpCredits(split.wages, inputs);
   const roundedWages = applyRounding(applyClockDifference(credited.wages, inputs), job.currency);
-  const wages = applyRegionQuestion(roundedWages, inputs);
+  const wages = applyOpenQuestions(roundedWages, inputs);
   const parts: StubComparison['parts'] = split.tips
     ? [wages, applyRounding(split.tips, job.currency)]
     : [wages];

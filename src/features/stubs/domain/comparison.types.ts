@@ -54,6 +54,8 @@ export type UncheckedReason =
   | 'unclassifiedTips'
   /** The gross is too high, and may include tips taken home that hide a shortage. */
   | 'blankTipsReceived'
+  /** The gross is too high, and may include a distance reimbursement that hides a shortage. */
+  | 'blankOtherPay'
   /** The expected tips are reduced by the job's card fee, which its state forbids. */
   | 'forbiddenCardFee'
   | 'differentHours'

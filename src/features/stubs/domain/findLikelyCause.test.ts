@@ -3,6 +3,8 @@ import { buildDailyShifts, buildHoursShift, buildTimedShift } from '@test/builde
 import { buildWeeklyStub } from '@test/builders/stubs';
 import { checkStub } from '@test/operations/stubCheck';
 
+import { confirmWorkday } from '@/features/pay/domain/questions/timeQuestions';
+
 const SUNDAY = '2027-01-10';
 const MONDAY = '2027-01-11';
 const SERVER_JOB = buildJob({ rateCents: 213 });
@@ -271,7 +273,7 @@ it('names unpaid overtime on a stub that a paid day off puts above the estimate'
 it('names a midnight workday when the stub stops at midnight on the period’s last day', () => {
   const shifts = [buildTimedShift('2027-01-16', '23:00-07:00')];
 
-  expect(findWageCause(buildJob(), shifts, buildWeeklyStub(SUNDAY, 2000))).toEqual({
+  expect(findWageCause(confirmWorkday(buildJob()), shifts, buildWeeklyStub(SUNDAY, 2000))).toEqual({
     kind: 'midnightWorkday',
   });
 });
