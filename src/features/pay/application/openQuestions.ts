@@ -1,6 +1,6 @@
 import type { Job } from '@/features/jobs/domain/job.types';
 import type { Shift } from '@/features/shifts/domain/shift.types';
-import { type DateRange, isDateInRange } from '@/utils/calendarDate';
+import { type CalendarDate, type DateRange, isDateInRange } from '@/utils/calendarDate';
 
 import { calculatePay } from '../domain/calculatePay';
 import type { PayRecords } from '../domain/pay.types';
@@ -8,7 +8,11 @@ import {
   listMealBreakQuestions,
   listShortBreakQuestions,
 } from '../domain/questions/breakQuestions';
-import { listHolidayPayQuestions } from '../domain/questions/holidayPayQuestion';
+import {
+  type AverageDay,
+  calculateAverageDay,
+  listHolidayPayQuestions,
+} from '../domain/questions/holidayPayQuestion';
 import { listHolidayQuestions } from '../domain/questions/holidayQuestion';
 import { listMinimumQuestions } from '../domain/questions/minimumQuestion';
 import type { OpenQuestion, PayContext, QuestionContext } from '../domain/questions/question.types';
@@ -76,4 +80,13 @@ export function listOpenQuestions(
     // Holiday pay reads earlier weeks, which the cache of `period` does not track.
     ...listHolidayPayQuestions(createPayContext(job, records, period)),
   ];
+}
+
+/** Returns the calculation behind the holiday pay that is proposed for `date`, if there is one. */
+export function findHolidayPay(
+  job: Job,
+  records: PayRecords,
+  date: CalendarDate,
+): AverageDay | undefined {
+  return calculateAverageDay(createPayContext(job, records, { start: date, end: date }), date);
 }

@@ -28,6 +28,14 @@ const EXCLUDED_LINE_KINDS: readonly PayLineKind[] = [
   'deductionLimit',
 ];
 
+/** The pay of a holiday: `amountCents` is the `earningsCents` of `lookbackRange` ÷ `divisor`. */
+export interface AverageDay {
+  lookbackRange: DateRange;
+  earningsCents: number;
+  divisor: number;
+  amountCents: number;
+}
+
 function getPrecedingRange(date: CalendarDate, dayCount: number): DateRange {
   return { start: addDays(date, -dayCount), end: addDays(date, -1) };
 }
@@ -61,17 +69,21 @@ function isRegularWeekday(context: PayContext, rule: HolidayPayRule, date: Calen
   return workedDates.filter((day) => getWeekday(day) === getWeekday(date)).length >= minCount;
 }
 
-/** Returns an average day's earnings in `range`, or 0 when it has too few paid days. */
-function calculateAverageDayCents(
+/** Returns undefined when `date` is not a paid holiday, or the log has too few days before it. */
+export function calculateAverageDay(
   context: PayContext,
-  rule: HolidayPayRule,
-  range: DateRange,
-): number {
+  date: CalendarDate,
+): AverageDay | undefined {
+  const { job } = context;
+  const rule = getJobRuleSet(job, date).holidayPay;
+  if (!rule || !findHoliday(job, date) || !isRegularWeekday(context, rule, date)) return undefined;
+
+  const range = getLookbackRange(job, rule, date);
   const paidDayCount = new Set([
     ...listWorkedDates(context, range),
     ...(rule.includes === 'paidLeave' ? listPaidLeaveDates(context, range) : []),
   ]).size;
-  if (paidDayCount < (rule.minPaidDays ?? 1)) return 0;
+  if (paidDayCount < (rule.minPaidDays ?? 1)) return undefined;
 
   const lines = context
     .getBreakdown(range)
@@ -79,7 +91,13 @@ function calculateAverageDayCents(
   const tipsCents = rule.includes === 'netTips' ? context.getNetTipsCents(range) : 0;
   const earningsCents =
     sumBy(lines, ({ amountCents }) => amountCents) - sumGiftCents(context, range) + tipsCents;
-  return Math.round(earningsCents / (rule.divisor ?? paidDayCount));
+  const divisor = rule.divisor ?? paidDayCount;
+  return {
+    lookbackRange: range,
+    earningsCents,
+    divisor,
+    amountCents: Math.round(earningsCents / divisor),
+  };
 }
 
 /** False when the first week of the days that `rule` reads has no shift, as in a new log. */
@@ -102,9 +120,7 @@ export function listHolidayPayQuestions(context: PayContext): HolidayPayQuestion
     if (listPaidLeaveDates(context, period).includes(date)) return [];
 
     const lookbackRange = getLookbackRange(job, rule, date);
-    const amountCents = isRegularWeekday(context, rule, date)
-      ? calculateAverageDayCents(context, rule, lookbackRange)
-      : 0;
+    const amountCents = calculateAverageDay(context, date)?.amountCents ?? 0;
     const isLogShort = !isLookbackLogged(context, rule, date);
     const isOpen = amountCents > 0 || (isLogShort && listWorkedDates(context, period).length > 0);
     return isOpen ? [{ kind: 'holidayPay', date, lookbackRange, isLogShort, amountCents }] : [];

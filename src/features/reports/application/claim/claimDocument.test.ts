@@ -1,5 +1,5 @@
 import { buildJob } from '@test/builders/jobs';
-import { buildBonus } from '@test/builders/payItems';
+import { buildBonus, buildPaidLeave } from '@test/builders/payItems';
 import { buildDailyShifts, buildDatedShift, buildShift } from '@test/builders/shifts';
 import { buildWeeklyStub } from '@test/builders/stubs';
 import { parseInstant } from '@test/builders/times';
@@ -206,5 +206,27 @@ describe('the shifts', () => {
     const { rows } = await printClaim({ shifts: [buildShift(values)] });
 
     expect(rows).toContainEqual([expectedDetail]);
+  });
+});
+
+describe('paid leave on a Québec holiday', () => {
+  function printHolidayClaim(amountCents) {
+    return printClaim({
+      jobs: [buildJob({ ruleSetId: 'ca-qc' })],
+      shifts: [buildDatedShift('2027-02-23', { cashTipsCents: 4000 })],
+      payItems: [buildPaidLeave('2027-03-26', amountCents)],
+    });
+  }
+
+  it('shows the arithmetic of the proposed amount', async () => {
+    const { text } = await printHolidayClaim(1000);
+
+    expect(text).toContain('Holiday pay: $200.00 earned (Feb 21 – Mar 20, 2027) ÷ 20');
+  });
+
+  it('shows none for another amount', async () => {
+    const { text } = await printHolidayClaim(1500);
+
+    expect(text).not.toContain('Holiday pay:');
   });
 });

@@ -1,3 +1,4 @@
+import { findHolidayPay } from '@/features/pay/application/openQuestions';
 import type { PayItem } from '@/features/payItems/domain/payItem.types';
 import { joinParts } from '@/utils/text';
 
@@ -24,6 +25,21 @@ export function describePayItem({ t, formatter }: ReportContext, item: PayItem):
   }
 }
 
+/** Returns the arithmetic of paid leave whose amount is the holiday pay of its date. */
+function explainHolidayPay(
+  { t, formatter, job, records }: JobReportContext,
+  item: PayItem,
+): string | undefined {
+  if (item.kind !== 'paidLeave') return undefined;
+  const holidayPay = findHolidayPay(job, records, item.date);
+  if (holidayPay?.amountCents !== item.amountCents) return undefined;
+  return t('questions.holidayPay.calculation', {
+    earnings: formatter.formatMoney(holidayPay.earningsCents, job.currency),
+    dates: formatter.formatDateRange(holidayPay.lookbackRange),
+    divisor: holidayPay.divisor,
+  });
+}
+
 export function renderPayItemTable(
   context: JobReportContext,
   payItems: readonly PayItem[],
@@ -34,7 +50,8 @@ export function renderPayItemTable(
     {
       header: t('pdf.payItems'),
       kind: 'text',
-      formatCell: (item) => describePayItem(context, item),
+      formatCell: (item) =>
+        joinParts([describePayItem(context, item), explainHolidayPay(context, item)], '\n'),
     },
     {
       header: t('pdf.date'),
