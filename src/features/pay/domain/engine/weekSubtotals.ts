@@ -1,3 +1,4 @@
+import { fromEpochDay } from '@/utils/calendarDate';
 import { sumBy } from '@/utils/collections';
 import { allocateMoney, roundMoney } from '@/utils/money';
 
@@ -16,12 +17,13 @@ export interface ExactWeekTotals extends WeekSubtotal {
 /** Totals a week that is already clipped to `days`. */
 export function calculateWeekTotals(week: WeekPay, days: DayRange): ExactWeekTotals {
   const { rules, segments, entries, tipTopUps } = week;
+  const workweek = toDateRange(rules);
   return {
-    range: toDateRange({
-      startDay: Math.max(rules.startDay, days.startDay),
-      endDay: Math.min(rules.endDay, days.endDay),
-    }),
-    workweek: toDateRange(rules),
+    range: {
+      start: days.startDay > rules.startDay ? fromEpochDay(days.startDay) : workweek.start,
+      end: days.endDay < rules.endDay ? fromEpochDay(days.endDay) : workweek.end,
+    },
+    workweek,
     workedMinutes: sumMinutes(segments),
     overtimeMinutes: sumOvertimeMinutes(segments),
     tier2OvertimeMinutes: sumMinutes(segments.filter(({ mark }) => mark.tier === 2)),
