@@ -1,4 +1,4 @@
-import './switchThumb.css';
+import './preview.css';
 
 import type { ExpoServices } from '@/services/services.types';
 

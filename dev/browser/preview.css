@@ -2,3 +2,8 @@
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A hidden toast waits below the window, where it would let a focus change scroll the whole page. */
+#root {
+  overflow: clip;
+}
