@@ -175,3 +175,20 @@ describe('a workweek at 2.13 with no tips that two periods share', () => {
     expect(checkStub(job, shifts, stubs[0], { stubs }).causes.wages.kind).toBe('topUpPaidEarly');
   });
 });
+
+describe('a stub with 90.00 of 100.00 in running tips, at a job with a 10% tip-out rule', () => {
+  const job = buildJob({
+    ...TIP_TERMS,
+    tipOutRules: [{ id: 'bar', name: 'Bar', kind: 'pctTips', percent: 10 }],
+  });
+  const stub = buildWeeklyStub(SUNDAY, 25000, { tipsOwedCents: 9000 });
+
+  it.each([
+    [true, 'matchSoFar', 0],
+    [undefined, 'short', 1000],
+  ])('with hasProvisionalTips %s is %s', (hasProvisionalTips, outcome, unpaidCents) => {
+    const shifts = buildDailyShifts(MONDAY, [8], { cardTipsCents: 10000, hasProvisionalTips });
+
+    expect(checkStub(job, shifts, stub)).toMatchObject({ outcome, unpaidCents });
+  });
+});

@@ -103,6 +103,7 @@ function listUncheckedReasons(
     ['damagedRecords', inputs.hasDamagedRecords],
     ['unknownHours', inputs.hasUnknownHours],
     ['unsplitTips', tips.hasUnsplitTips],
+    ['pendingTipOut', tips.hasPendingTipOut],
     ['missingTipTerm', tips.missingTerm !== undefined],
     [
       'unclassifiedTips',

@@ -50,6 +50,7 @@ export type UncheckedReason =
   | 'damagedRecords'
   | 'unknownHours'
   | 'unsplitTips'
+  | 'pendingTipOut'
   | 'missingTipTerm'
   | 'unclassifiedTips'
   /** The gross is too high, and may include tips taken home that hide a shortage. */

@@ -34,6 +34,8 @@ export interface PeriodTips {
   missingTerm: TipTermName | undefined;
   /** True when an imported shift has one total for cash and card. */
   hasUnsplitTips: boolean;
+  /** True when a tip-out rule would reduce `owedCents` once its shift is saved in the editor. */
+  hasPendingTipOut: boolean;
 }
 
 function getUnpooledCardTipsCents(shift: Shift): number {
@@ -56,6 +58,11 @@ function getShareCents(job: Job, shift: Shift, kind: ShiftLineKind): number {
 
 function isPaidOnPaycheck(job: Job, shift: Shift): boolean {
   return getTerms(job, shift.date).tipPaymentMethod === 'paycheck';
+}
+
+function isTipOutPending(job: Job, shift: Shift): boolean {
+  if (!shift.hasProvisionalTips || job.tipOutRules.length === 0) return false;
+  return isPaidOnPaycheck(job, shift) && getTerms(job, shift.date).tipOutSource !== 'cash';
 }
 
 /** Returns the first unanswered term that would change the tips owed for `shifts`. */
@@ -127,6 +134,7 @@ export function calculatePeriodTips(
     loggedCents: sumBy(shifts, getLoggedCents) + payoutCents,
     missingTerm,
     hasUnsplitTips,
+    hasPendingTipOut: shifts.some((shift) => isTipOutPending(job, shift)),
   };
 }
 

@@ -72,7 +72,7 @@ export function listWageQuestions(inputs: StubInputs): StubQuestion[] {
 }
 
 function areTipsOwedKnown({ paycheck: { tips }, hasDamagedRecords }: StubInputs): boolean {
-  return !tips.missingTerm && !tips.hasUnsplitTips && !hasDamagedRecords;
+  return !tips.missingTerm && !tips.hasUnsplitTips && !tips.hasPendingTipOut && !hasDamagedRecords;
 }
 
 function compareWages(inputs: StubInputs): ComparedPart {
