@@ -13,8 +13,12 @@ async function openPaywall(driver: Driver): Promise<void> {
 export const scenes: Scenes = {
   crash: async ({ page, runDevAction, pressControl, t }) => {
     await runDevAction('Load one shift');
-    // Stats constructs a date format while it renders, which then throws.
-    await page.evaluate(() => Reflect.deleteProperty(Intl, 'DateTimeFormat'));
+    // The click on Stats deletes `Intl.DateTimeFormat`, so that its first render throws.
+    await page.evaluate(() =>
+      document.addEventListener('click', () => Reflect.deleteProperty(Intl, 'DateTimeFormat'), {
+        capture: true,
+      }),
+    );
     await pressControl(t('common.tabs.Stats'));
     await page.getByText(t('common.crash.title')).waitFor();
   },
