@@ -73,7 +73,9 @@ export function addMonths(month: CalendarMonth, monthCount: number): CalendarMon
 }
 
 export function getMonthRange(month: CalendarMonth): DateRange {
-  return { start: `${month}-01`, end: addDays(`${addMonths(month, 1)}-01`, -1) };
+  // Day 0 of the next month is the last day of this one.
+  const dayCount = new Date(Date.UTC(getYear(month), Number(month.slice(5)), 0)).getUTCDate();
+  return { start: `${month}-01`, end: `${month}-${dayCount}` };
 }
 
 export function getYearRange(year: number): DateRange {
