@@ -1,7 +1,7 @@
 import { calculateTotalCents } from '@/features/pay/domain/earnings';
 import { listDatedPayItems } from '@/features/pay/domain/overlappingPayItems';
-import { sumBy } from '@/utils/collections';
 import { getMonth } from '@/utils/calendarDate';
+import { sumBy } from '@/utils/collections';
 import { joinParts } from '@/utils/text';
 
 import { getEmployerName } from '../domain/employers';

@@ -1,8 +1,8 @@
 import { getMinimum, overrideMinimum } from '@/features/jobs/domain/minimumWage';
 import { getPaidRateCents, getRate } from '@/features/jobs/domain/rates';
 import { getTerms } from '@/features/jobs/domain/terms';
-import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 import type { PayBreakdown } from '@/features/pay/domain/pay.types';
+import type { RuleSet } from '@/features/regions/domain/ruleSet.types';
 
 import type { PayrollError, Scenario, ScenarioContext } from './payrollError.types';
 

@@ -2,8 +2,9 @@ import { getLocalNow } from '@/core/clock';
 import { getTemporaryFileUri } from '@/core/temporaryFiles';
 import type { Job } from '@/features/jobs/domain/job.types';
 import { getJobRuleSet } from '@/features/jobs/domain/terms';
-import { joinParts } from '@/utils/text';
+import { completeStep } from '@/utils/batches';
 import { type DateRange, filterMonthsInRange } from '@/utils/calendarDate';
+import { joinParts } from '@/utils/text';
 
 import { type Html, html, type HtmlContent } from '../../domain/html';
 import { getPageLayout, type PageLayout } from '../../domain/pageLayout';
@@ -64,6 +65,8 @@ export async function printDocument(
     (job) => getJobRuleSet(job, document.range.end).countryCode,
   );
   const layout = getPageLayout(jobCountryCode ?? deviceLocale.regionCode);
+  // A long body is several megabytes, so it is copied in a task of its own.
+  await completeStep(context, 1);
   const { markup } = renderDocument(context, document, layout);
   const uri = getTemporaryFileUri(files, document.fileName);
   await files.moveFile(await pdfPrinter.printToFile(markup, layout), uri);
