@@ -7,8 +7,7 @@ import { runExpo } from './expoCli';
 const OUTPUT_DIRECTORY = 'dist/production';
 const TOOLING_PATTERN = /^\/?(dev|test|bench|scripts)\/|^\/?src\/.*\.test\./;
 const BYTES_PER_MB = 1_000_000;
-/** Stops growth. The target is 6 MB, and docs/performance.md says why it is missed. */
-const MAX_ANDROID_BYTECODE_MB = 6.1;
+const MAX_ANDROID_BYTECODE_MB = 6;
 /** hermesc has no build for Linux on Arm, where the export stops at JavaScript. */
 const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 

@@ -283,7 +283,9 @@ it('deletes a shift only after confirmation', async () => {
 });
 
 it('calculates no pay, and so renders no shift row, on a keystroke', async () => {
-  const querySpies = Object.keys(payQueries).map((name) => jest.spyOn(payQueries, name));
+  const querySpies = Object.keys(payQueries)
+    .filter((name) => name !== '__esModule')
+    .map((name) => jest.spyOn(payQueries, name));
   const countQueries = () => querySpies.flatMap((spy) => spy.mock.calls).length;
   await openSavedShift();
   const queryCountBefore = countQueries();
