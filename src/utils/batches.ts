@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from './scheduling';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 export interface BatchOptions {
   signal?: AbortSignal;
