@@ -4,6 +4,7 @@ import { buildWorkbook } from '@test/builders/workbook';
 import { readCsv, readSheets } from '@test/operations/csvImport';
 
 import { MAX_FILE_BYTES } from './importLimits';
+import { parseWorkbookRows } from './workbookRows';
 
 const HEADERS = ['Date', 'Tips'];
 const JUNE_18 = { serial: 46_191 };
@@ -46,6 +47,84 @@ it('offers only the sheets that have dates', async () => {
   );
 
   expect(sheets.map(({ name }) => name)).toEqual(['June', 'July']);
+});
+
+it('reads the sheets beside one that holds only a chart', async () => {
+  const bytes = buildWorkbook({ Chart: [], Tips: [HEADERS, [JUNE_18, 80]] }, (xml) =>
+    xml.replace('/worksheet" Target', '/chartsheet" Target'),
+  );
+
+  expect((await readSheets(bytes)).map(({ name }) => name)).toEqual(['Tips']);
+});
+
+describe('a workbook of several slices', () => {
+  const createRows = (label) =>
+    Array.from({ length: 3000 }, (_, index) => [`${label} ${index}`, index]);
+  const rowsBySheet = { Bar: createRows('Café 🍺'), Short: [['Rate', 9]], Diner: createRows('$1') };
+  const expectedSheets = Object.entries(rowsBySheet).map(([name, rows]) => ({
+    name,
+    rows: rows.map((cells, index) => ({ lineNumber: index + 1, cells: cells.map(String) })),
+  }));
+
+  it.each([
+    ['as Excel writes it', (xml) => xml],
+    ['with namespace prefixes', (xml) => xml.replace(/<(\/?)/g, '<$1x-1:')],
+    ['with indentation', (xml) => xml.replaceAll('><', '>\n  <')],
+    ['with formulas', (xml) => xml.replaceAll('<v>', '<f>A1&gt;2</f><v>')],
+  ])('keeps every row and its line number, %s', async (_, editXml) => {
+    const sheets = await parseWorkbookRows(buildWorkbook(rowsBySheet, editXml), {});
+
+    expect(sheets).toEqual(expectedSheets);
+  });
+
+  it('gives the header a column that only the last row fills', async () => {
+    const rows = [HEADERS, ...Array(3000).fill([JUNE_18, 80]), [JUNE_18, 80, 'Patio']];
+
+    const { table } = await readCsv(buildWorkbook({ Tips: rows }));
+
+    expect(table.headers).toEqual(['Date', 'Tips', '']);
+  });
+
+  it('stops between slices when it is cancelled', async () => {
+    const controller = new AbortController();
+    const onProgress = (fraction) => fraction > 0.3 && controller.abort();
+
+    const result = parseWorkbookRows(buildWorkbook(rowsBySheet), {
+      signal: controller.signal,
+      onProgress,
+    });
+
+    await expect(result).rejects.toThrow('signal was aborted at fraction 0.');
+  });
+});
+
+it('counts an empty shared string in the indexes of the later ones', async () => {
+  const bytes = buildWorkbook({ Tips: [['Removed', 'Patio']] }, (xml) =>
+    xml.replace('<si><t>Removed</t></si>', '<si/>'),
+  );
+
+  const [{ rows }] = await parseWorkbookRows(bytes, {});
+
+  expect(rows[0].cells).toEqual(['', 'Patio']);
+});
+
+it.each([
+  ['a missing shared string', '<si><t>Tips</t></si>'],
+  ['a sheet that is cut short', '</sheetData></worksheet>'],
+])('refuses a workbook with %s', async (_, removedXml) => {
+  const bytes = buildWorkbook({ Tips: [HEADERS, [JUNE_18, 80]] }, (xml) =>
+    xml.replace(removedXml, ''),
+  );
+
+  await expect(readCsv(bytes)).rejects.toMatchObject({ reason: 'invalidWorkbook' });
+});
+
+it.each([-1, 1])('refuses an entry whose declared size is off by %d', async (difference) => {
+  const bytes = Buffer.from(buildWorkbook({ Tips: [HEADERS, [JUNE_18, 80]] }));
+  const sizeOffset = bytes.indexOf('PK\x01\x02') + 24;
+  bytes.writeUInt32LE(bytes.readUInt32LE(sizeOffset) + difference, sizeOffset);
+
+  await expect(readCsv(bytes)).rejects.toMatchObject({ reason: 'invalidWorkbook' });
 });
 
 it('reads a sheet of over 512 KB without a Worker, which Hermes lacks', async () => {

@@ -1,50 +1,29 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 
-import { type BatchOptions, completeStep, mapBatches } from '@/utils/batches';
+import { type BatchOptions, completeStep, mapItemsInBatches, scaleProgress } from '@/utils/batches';
 import { MS_PER_DAY } from '@/utils/calendarDate';
 import { MS_PER_HOUR } from '@/utils/localTime';
-import { yieldToEventLoop } from '@/utils/scheduling';
 
 import type { CsvRow } from './import.types';
 import { ImportFileError } from './importErrors';
-import { MAX_FILE_BYTES } from './importLimits';
+import { unpackEntries } from './workbookEntries';
+import { sliceWorkbook } from './workbookSlices';
 
 /** A cell with only a time, or with a length, is dated from one of a workbook's two epochs. */
 const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
 const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
 const FIRST_DATE_MS = Date.UTC(1905, 0, 1);
-const XML_ENTRY_PATTERN = /\.(xml|rels)$/;
+/** The part of the reported progress that inflating takes. */
+const UNPACK_FRACTION = 0.2;
+
+interface SheetRow {
+  lineNumber: number;
+  values: Row;
+}
 
 /** Returns whether `bytes` start like a zip archive, which an .xlsx file is. */
 export function isWorkbook(bytes: Uint8Array): boolean {
   return [0x50, 0x4b, 3, 4].every((byte, index) => bytes[index] === byte);
-}
-
-function sumUnpackedBytes(bytes: Uint8Array): number {
-  let totalBytes = 0;
-  unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (XML_ENTRY_PATTERN.test(name)) totalBytes += originalSize;
-      return false;
-    },
-  });
-  return totalBytes;
-}
-
-/**
- * Works around two behaviours of read-excel-file. It inflates an entry over 512 KB in a Worker,
- * which Hermes lacks, so the entries are stored uncompressed. It reads an error such as `#REF!` as
- * an empty cell, which would drop an amount silently, so errors become text.
- */
-function repackWorkbook(bytes: Uint8Array): Uint8Array {
-  const entries = unzipSync(bytes, { filter: ({ name }) => XML_ENTRY_PATTERN.test(name) });
-  for (const [name, content] of Object.entries(entries)) {
-    // Latin-1 maps each byte to one character and back.
-    const xml = name.includes('worksheets/') ? strFromU8(content, true) : '';
-    if (xml.includes(' t="e"')) entries[name] = strToU8(xml.replaceAll(' t="e"', ' t="str"'), true);
-  }
-  return zipSync(entries, { level: 0 });
 }
 
 function roundToSecond(date: Date): number {
@@ -78,32 +57,44 @@ function formatValue(value: unknown, includesTime: boolean): string {
   return String(value ?? '').replace(/\r\n?/g, '\n');
 }
 
-async function formatRows(data: readonly Row[], options: BatchOptions): Promise<CsvRow[]> {
+async function formatRows(rows: readonly SheetRow[], { signal }: BatchOptions): Promise<CsvRow[]> {
   // In a column of dates with times, a whole day is midnight.
-  const hasTimes = (data[0] ?? []).map((_, index) =>
-    data.some((row) => isDateWithTime(row[index])),
+  const hasTimes: boolean[] = [];
+  await mapItemsInBatches(
+    rows,
+    ({ values }) => values.forEach((value, index) => (hasTimes[index] ||= isDateWithTime(value))),
+    { signal },
   );
-  const batches = await mapBatches(
-    [...data.entries()],
-    (batch) =>
-      batch.map(([rowIndex, row]) => ({
-        lineNumber: rowIndex + 1,
-        cells: row.map((value, index) => formatValue(value, hasTimes[index] ?? false)),
-      })),
-    { signal: options.signal },
+  return mapItemsInBatches(
+    rows,
+    ({ lineNumber, values }) => ({
+      lineNumber,
+      cells: hasTimes.map((includesTime, index) => formatValue(values[index], includesTime)),
+    }),
+    { signal },
   );
-  return batches.flat().filter(({ cells }) => cells.some(Boolean));
 }
 
-async function parseSheets(bytes: Uint8Array): Promise<{ sheet: string; data: Row[] }[]> {
-  try {
-    if (sumUnpackedBytes(bytes) > MAX_FILE_BYTES) throw new ImportFileError('workbookTooLarge');
-    const repackedBytes = repackWorkbook(bytes);
-    await yieldToEventLoop();
-    return await readXlsxFile(repackedBytes);
-  } catch (error) {
-    throw error instanceof ImportFileError ? error : new ImportFileError('invalidWorkbook');
+/** Returns the non-empty rows of each sheet, by its name. */
+async function parseSheets(
+  bytes: Uint8Array,
+  options: BatchOptions,
+): Promise<Map<string, SheetRow[]>> {
+  const entries = await unpackEntries(bytes, scaleProgress(options, 0, UNPACK_FRACTION));
+  const rowsBySheet = new Map<string, SheetRow[]>();
+  for (const slice of sliceWorkbook(entries)) {
+    await completeStep(scaleProgress(options, UNPACK_FRACTION, 1), slice.fraction);
+    // A sheet that holds only a chart has no `data`, despite its type.
+    for (const { sheet, data = [] } of await readXlsxFile(slice.bytes)) {
+      const rows = rowsBySheet.get(sheet) ?? [];
+      for (let index = rows.at(-1)?.lineNumber ?? 0; index < data.length; index += 1) {
+        const values = data[index];
+        if (values?.some((value) => value !== null)) rows.push({ lineNumber: index + 1, values });
+      }
+      rowsBySheet.set(sheet, rows);
+    }
   }
+  return rowsBySheet;
 }
 
 /** Reads the non-empty rows of each sheet as the text that a CSV would hold. */
@@ -111,12 +102,12 @@ export async function parseWorkbookRows(
   bytes: Uint8Array,
   options: BatchOptions,
 ): Promise<{ name: string; rows: CsvRow[] }[]> {
-  await completeStep(options, 0);
-  const sheets = await parseSheets(bytes);
-  const results = [];
-  for (const [index, { sheet, data }] of sheets.entries()) {
-    await completeStep(options, (index + 1) / sheets.length);
-    results.push({ name: sheet, rows: await formatRows(data, options) });
-  }
-  return results;
+  const rowsBySheet = await parseSheets(bytes, options).catch((error: unknown) => {
+    if (error instanceof ImportFileError || options.signal?.aborted) throw error;
+    throw new ImportFileError('invalidWorkbook');
+  });
+  const sheets = [];
+  for (const [name, rows] of rowsBySheet)
+    sheets.push({ name, rows: await formatRows(rows, options) });
+  return sheets;
 }
