@@ -4,6 +4,7 @@ import { buildJob } from '@test/builders/jobs';
 import { buildHoursShift, buildRunningShift, buildTimedShift } from '@test/builders/shifts';
 import { readStoredShifts } from '@test/storedRecords';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 describe("an employer's export that ends three shifts at 21:56 instead of 23:00", () => {
   const DATES = ['2026-03-13', '2026-03-14', '2026-03-15'];
@@ -29,6 +30,18 @@ describe("an employer's export that ends three shifts at 21:56 instead of 23:00"
     expect(screen.getAllByLabelText(/^End, Your log 11:00\sPM, The file 9:56\sPM$/)).toHaveLength(
       3,
     );
+  });
+
+  it('labels each value on its own line with large text', async () => {
+    const window = Dimensions.get('window');
+    const getDimensions = jest.spyOn(Dimensions, 'get');
+    getDimensions.mockReturnValue({ ...window, width: 390, fontScale: 2 });
+    await renderPreview(TEXT, { shifts });
+
+    await pressControl('Compare one by one');
+    getDimensions.mockRestore();
+
+    expect(screen.getAllByText(/^The file\s·\s9:56\sPM$/)).toHaveLength(3);
   });
 
   it("uses the file's for all at once", async () => {

@@ -23,7 +23,10 @@ export const scenes: Scenes = {
   'pay-tip-question': (driver) => openPay(driver, 'Load a second job'),
   'pay-line': async (driver) => {
     await openPay(driver);
-    await driver.page.getByRole('button', { name: `${driver.t('pay.lines.regular')} ·` }).click();
+    await driver.page
+      .getByRole('button', { name: driver.t('pay.lines.regular') })
+      .first()
+      .click();
   },
   'pay-stub-form': async (driver) => {
     await openPay(driver);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { LockBadge } from '@/components/ui/LockBadge';
@@ -52,14 +53,18 @@ export function TipOutRulesButton({ job }: { job: Job }): ReactElement | null {
 
   if (!isOffered) return null;
   return (
-    <Row wrap>
-      <Chip
-        icon="calculator-outline"
-        label={label}
-        accessibilityLabel={isAllowed ? label : `${label}, ${t('common.proFeature')}`}
-        onPress={() => runWithAccess(hasJobRules ? applyJobRules : openJobRules)}
-      />
+    <Row>
+      <View style={styles.chip}>
+        <Chip
+          icon="calculator-outline"
+          label={label}
+          accessibilityLabel={isAllowed ? label : `${label}, ${t('common.proFeature')}`}
+          onPress={() => runWithAccess(hasJobRules ? applyJobRules : openJobRules)}
+        />
+      </View>
       {!isAllowed && <LockBadge />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chip: { flexShrink: 1 } });

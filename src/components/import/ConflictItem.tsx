@@ -10,6 +10,7 @@ import type { Conflict, ConflictAction } from '@/features/import/domain/compareR
 import type { Refusal } from '@/features/import/domain/planImport';
 import { useFormatter } from '@/i18n/LocaleProvider';
 import { useRecords } from '@/services/useRecords';
+import { useIsLargeText } from '@/theme/fontScale';
 import { SPACING } from '@/theme/metrics';
 import { joinParts } from '@/utils/text';
 
@@ -20,7 +21,7 @@ interface ConflictItemProps {
   onChange: (action: ConflictAction) => void;
 }
 
-/** Shows a stored shift beside the file's row, in the columns that differ. */
+/** Shows a stored shift beside the file's row, in the columns that differ. Large text stacks them. */
 export function ConflictItem({
   conflict,
   action,
@@ -33,6 +34,10 @@ export function ConflictItem({
   const date = formatter.formatDate(conflict.shift.date, 'weekdayMonthDayYear');
   const storedLabel = t('importer.conflicts.stored');
   const fileLabel = t('importer.conflicts.file');
+  const lineLabel = t('importer.line', { lineNumber: conflict.row.lineNumber });
+  const isStacked = useIsLargeText();
+  const cellStyle = !isStacked && styles.cell;
+  const headings = isStacked ? [lineLabel] : [lineLabel, storedLabel, fileLabel];
 
   return (
     <Card>
@@ -40,13 +45,11 @@ export function ConflictItem({
         {joinParts([date, jobs.length > 1 && conflict.row.job.name])}
       </AppText>
       <View style={styles.tableRow}>
-        {[t('importer.line', { lineNumber: conflict.row.lineNumber }), storedLabel, fileLabel].map(
-          (heading) => (
-            <AppText key={heading} variant="detail" color="textMuted" style={styles.cell}>
-              {heading}
-            </AppText>
-          ),
-        )}
+        {headings.map((heading) => (
+          <AppText key={heading} variant="detail" color="textMuted" style={styles.cell}>
+            {heading}
+          </AppText>
+        ))}
       </View>
       {describeDifferences(conflict, jobs, { t, formatter }).map(
         ({ label, storedText, fileText }) => (
@@ -54,16 +57,16 @@ export function ConflictItem({
             key={label}
             accessible
             aria-label={`${label}, ${storedLabel} ${storedText}, ${fileLabel} ${fileText}`}
-            style={styles.tableRow}
+            style={!isStacked && styles.tableRow}
           >
-            <AppText variant="detail" style={styles.cell}>
+            <AppText variant="detail" style={cellStyle}>
               {label}
             </AppText>
-            <AppText variant="detailStrong" style={styles.cell}>
-              {storedText}
+            <AppText variant="detailStrong" style={cellStyle}>
+              {joinParts([isStacked && storedLabel, storedText])}
             </AppText>
-            <AppText variant="detailStrong" color="accentText" style={styles.cell}>
-              {fileText}
+            <AppText variant="detailStrong" color="accentText" style={cellStyle}>
+              {joinParts([isStacked && fileLabel, fileText])}
             </AppText>
           </View>
         ),

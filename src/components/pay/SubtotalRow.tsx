@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/theme/fontScale';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 
 const ICON_SIZE = 16;
+const MIN_TITLE_WIDTH = 100;
 
 interface SubtotalRowProps {
   title: string;
@@ -17,12 +20,17 @@ interface SubtotalRowProps {
 /** Heads a group of `AmountRow`s with their total, aligned with their amounts. */
 export function SubtotalRow({ title, amount, onPress }: SubtotalRowProps): ReactElement {
   const label = `${title}, ${amount}`;
+  const minWidth = MIN_TITLE_WIDTH * useFontScale();
   const content = (
     <>
-      <AppText variant="label" color="textMuted" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText variant="rowAmount">{amount}</AppText>
+      <Row wrap rowGap={0} style={styles.text}>
+        <AppText variant="label" color="textMuted" style={[styles.text, { minWidth }]}>
+          {title}
+        </AppText>
+        <AppText variant="rowAmount" style={styles.amount}>
+          {amount}
+        </AppText>
+      </Row>
       <View style={styles.icon}>
         {onPress && <Icon name="information-circle-outline" size={ICON_SIZE} color="textMuted" />}
       </View>
@@ -47,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.small,
   },
-  title: { flex: 1 },
+  text: { flex: 1 },
+  amount: { marginLeft: 'auto' },
   icon: { width: ICON_SIZE },
 });
