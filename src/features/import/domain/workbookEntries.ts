@@ -16,12 +16,14 @@ export interface WorkbookEntry {
   xml: string;
 }
 
-function listEmptyEntries(bytes: Uint8Array): WorkbookEntry[] {
+/** Lists the XML entries of the zip's central directory, each with an empty `xml`. */
+function listXmlEntries(bytes: Uint8Array): WorkbookEntry[] {
   const entries: WorkbookEntry[] = [];
   unzipSync(bytes, {
     filter({ name, originalSize }) {
-      if (XML_ENTRY_PATTERN.test(name))
+      if (XML_ENTRY_PATTERN.test(name)) {
         entries.push({ name, declaredBytes: originalSize, xml: '' });
+      }
       return false;
     },
   });
@@ -54,7 +56,7 @@ export async function unpackEntries(
   bytes: Uint8Array,
   options: BatchOptions,
 ): Promise<WorkbookEntry[]> {
-  const entries = listEmptyEntries(bytes);
+  const entries = listXmlEntries(bytes);
   if (sumBy(entries, ({ declaredBytes }) => declaredBytes) > MAX_FILE_BYTES) {
     throw new ImportFileError('workbookTooLarge');
   }

@@ -2,9 +2,12 @@ import workerThreads from 'node:worker_threads';
 
 import { buildWorkbook } from '@test/builders/workbook';
 import { readCsv, readSheets } from '@test/operations/csvImport';
+import readXlsxFile from 'read-excel-file/universal';
 
-import { MAX_FILE_BYTES } from './importLimits';
+import { MAX_COLUMN_COUNT, MAX_FILE_BYTES } from './importLimits';
+import { unpackEntries } from './workbookEntries';
 import { parseWorkbookRows } from './workbookRows';
+import { sliceWorkbook } from './workbookSlices';
 
 const HEADERS = ['Date', 'Tips'];
 const JUNE_18 = { serial: 46_191 };
@@ -21,6 +24,65 @@ it.each([
   const { table } = await readCsv(buildWorkbook({ Tips: [HEADERS, [JUNE_18, value]] }));
 
   expect(table.rows[0].cells[1]).toBe(expected);
+});
+
+it.each([
+  ['2026-06-18', '2026-06-18'],
+  ['2026-06-18T22:00:00', '2026-06-18 22:00'],
+  ['2026-06-18T22:00:00.000Z', '2026-06-18 22:00'],
+  ['17:30:00.000', '17:30'],
+])('reads the ISO 8601 cell %s as %s', async (isoText, expected) => {
+  const bytes = buildWorkbook({ Tips: [[0]] }, (xml) =>
+    xml.replace('><v>0<', ` t="d"><v>${isoText}<`),
+  );
+
+  const [{ rows }] = await parseWorkbookRows(bytes, {});
+
+  expect(rows[0].cells).toEqual([expected]);
+});
+
+it.each([
+  ['1', '2030-06-19'],
+  ['true', '2030-06-19'],
+  ['false', '2026-06-18'],
+])('reads a date with date1904="%s" as %s', async (flag, expected) => {
+  const bytes = buildWorkbook({ Tips: [[JUNE_18]] }, (xml) =>
+    xml.replace('<sheets>', `<workbookPr date1904="${flag}"/><sheets>`),
+  );
+
+  const [{ rows }] = await parseWorkbookRows(bytes, {});
+
+  expect(rows[0].cells).toEqual([expected]);
+});
+
+it("keeps inline text that looks like a cell's type attribute", async () => {
+  const bytes = buildWorkbook({ Tips: [[0]] }, (xml) =>
+    xml.replace('><v>0</v>', ' t="inlineStr"><is><t>Table t="e"</t></is>'),
+  );
+
+  const [{ rows }] = await parseWorkbookRows(bytes, {});
+
+  expect(rows[0].cells).toEqual(['Table t="e"']);
+});
+
+describe('a row far below the others', () => {
+  const bytes = buildWorkbook({ Tips: [HEADERS, [JUNE_18, 80]] }, (xml) =>
+    xml.replace(/( r="[A-Z]?)2"/g, (_, start) => `${start}100000"`),
+  );
+
+  it('keeps its line number', async () => {
+    const [{ rows }] = await parseWorkbookRows(bytes, {});
+
+    expect(rows.map(({ lineNumber }) => lineNumber)).toEqual([1, 100_000]);
+  });
+
+  it('is parsed without the empty rows above it', async () => {
+    const [slice] = sliceWorkbook(await unpackEntries(bytes, {}));
+
+    const [{ data }] = await readXlsxFile(slice.bytes);
+
+    expect(data.length).toBe(2);
+  });
 });
 
 it('reads a whole day as midnight in a column of dates with times', async () => {
@@ -70,6 +132,9 @@ describe('a workbook of several slices', () => {
     ['as Excel writes it', (xml) => xml],
     ['with namespace prefixes', (xml) => xml.replace(/<(\/?)/g, '<$1x-1:')],
     ['with indentation', (xml) => xml.replaceAll('><', '>\n  <')],
+    ['with no row numbers', (xml) => xml.replace(/<row r="\d+"/g, '<row')],
+    ['with an empty last row', (xml) => xml.replace('</sheetData>', '<row r="9000"/>$&')],
+    ['with page breaks', (xml) => xml.replace('</sheetData>', '$&<rowBreaks/>')],
     ['with formulas', (xml) => xml.replaceAll('<v>', '<f>A1&gt;2</f><v>')],
   ])('keeps every row and its line number, %s', async (_, editXml) => {
     const sheets = await parseWorkbookRows(buildWorkbook(rowsBySheet, editXml), {});
@@ -83,6 +148,15 @@ describe('a workbook of several slices', () => {
     const { table } = await readCsv(buildWorkbook({ Tips: rows }));
 
     expect(table.headers).toEqual(['Date', 'Tips', '']);
+  });
+
+  it('reports a progress of 1 only after its last task', async () => {
+    const laterTask = jest.fn();
+    const onProgress = (fraction) => fraction === 1 && setTimeout(laterTask, 0);
+
+    await parseWorkbookRows(buildWorkbook(rowsBySheet), { onProgress });
+
+    expect(laterTask).not.toHaveBeenCalled();
   });
 
   it('stops between slices when it is cancelled', async () => {
@@ -148,4 +222,11 @@ it('refuses a sheet of 50,001 rows', async () => {
   const bytes = buildWorkbook({ Tips: [HEADERS, ...Array(50_001).fill([JUNE_18])] });
 
   await expect(readCsv(bytes)).rejects.toMatchObject({ reason: 'tooManyRows' });
+});
+
+it('refuses a cell past the last allowed column, also far below the header', async () => {
+  const wideRow = [...Array(MAX_COLUMN_COUNT).fill(''), 'x'];
+  const bytes = buildWorkbook({ Tips: [HEADERS, ...Array(100).fill([JUNE_18, 80]), wideRow] });
+
+  await expect(readCsv(bytes)).rejects.toMatchObject({ reason: 'tooManyColumns' });
 });

@@ -6,6 +6,7 @@ import { MS_PER_HOUR } from '@/utils/localTime';
 
 import type { CsvRow } from './import.types';
 import { ImportFileError } from './importErrors';
+import { MAX_COLUMN_COUNT } from './importLimits';
 import { unpackEntries } from './workbookEntries';
 import { sliceWorkbook } from './workbookSlices';
 
@@ -13,12 +14,15 @@ import { sliceWorkbook } from './workbookSlices';
 const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
 const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
 const FIRST_DATE_MS = Date.UTC(1905, 0, 1);
-/** The part of the reported progress that inflating takes. */
-const UNPACK_FRACTION = 0.2;
+/** The reported progress once the entries are inflated, and once their rows are parsed. */
+const UNPACKED_FRACTION = 0.2;
+const PARSED_FRACTION = 0.8;
 
-interface SheetRow {
-  lineNumber: number;
-  values: Row;
+interface ParsedSheet {
+  name: string;
+  rows: { lineNumber: number; values: Row }[];
+  /** Whether each column has a date with a time. A whole day in such a column is midnight. */
+  hasTimeByColumn: boolean[];
 }
 
 /** Returns whether `bytes` start like a zip archive, which an .xlsx file is. */
@@ -57,44 +61,41 @@ function formatValue(value: unknown, includesTime: boolean): string {
   return String(value ?? '').replace(/\r\n?/g, '\n');
 }
 
-async function formatRows(rows: readonly SheetRow[], { signal }: BatchOptions): Promise<CsvRow[]> {
-  // In a column of dates with times, a whole day is midnight.
-  const hasTimes: boolean[] = [];
-  await mapItemsInBatches(
-    rows,
-    ({ values }) => values.forEach((value, index) => (hasTimes[index] ||= isDateWithTime(value))),
-    { signal },
-  );
+function formatRows(sheet: ParsedSheet, options: BatchOptions): Promise<CsvRow[]> {
   return mapItemsInBatches(
-    rows,
+    sheet.rows,
     ({ lineNumber, values }) => ({
       lineNumber,
-      cells: hasTimes.map((includesTime, index) => formatValue(values[index], includesTime)),
+      cells: sheet.hasTimeByColumn.map((hasTime, index) => formatValue(values[index], hasTime)),
     }),
-    { signal },
+    options,
   );
 }
 
-/** Returns the non-empty rows of each sheet, by its name. */
-async function parseSheets(
-  bytes: Uint8Array,
-  options: BatchOptions,
-): Promise<Map<string, SheetRow[]>> {
-  const entries = await unpackEntries(bytes, scaleProgress(options, 0, UNPACK_FRACTION));
-  const rowsBySheet = new Map<string, SheetRow[]>();
+function appendRow({ rows, hasTimeByColumn }: ParsedSheet, lineNumber: number, values: Row): void {
+  // Every row is padded to the widest, so one stray cell in column XFD could exhaust memory.
+  if (values.length > MAX_COLUMN_COUNT) throw new ImportFileError('tooManyColumns');
+  rows.push({ lineNumber, values });
+  values.forEach((value, index) => (hasTimeByColumn[index] ||= isDateWithTime(value)));
+}
+
+/** Returns each sheet with its non-empty rows. */
+async function parseSheets(bytes: Uint8Array, options: BatchOptions): Promise<ParsedSheet[]> {
+  const entries = await unpackEntries(bytes, scaleProgress(options, 0, UNPACKED_FRACTION));
+  const sheetsByName = new Map<string, ParsedSheet>();
   for (const slice of sliceWorkbook(entries)) {
-    await completeStep(scaleProgress(options, UNPACK_FRACTION, 1), slice.fraction);
+    await completeStep(scaleProgress(options, UNPACKED_FRACTION, PARSED_FRACTION), slice.fraction);
     // A sheet that holds only a chart has no `data`, despite its type.
-    for (const { sheet, data = [] } of await readXlsxFile(slice.bytes)) {
-      const rows = rowsBySheet.get(sheet) ?? [];
-      for (let index = rows.at(-1)?.lineNumber ?? 0; index < data.length; index += 1) {
+    for (const { sheet: name, data = [] } of await readXlsxFile(slice.bytes)) {
+      const sheet = sheetsByName.get(name) ?? { name, rows: [], hasTimeByColumn: [] };
+      sheetsByName.set(name, sheet);
+      slice.lineNumbers.forEach((lineNumber, index) => {
         const values = data[index];
-        if (values?.some((value) => value !== null)) rows.push({ lineNumber: index + 1, values });
-      }
-      rowsBySheet.set(sheet, rows);
+        if (values?.some((value) => value !== null)) appendRow(sheet, lineNumber, values);
+      });
     }
   }
-  return rowsBySheet;
+  return [...sheetsByName.values()];
 }
 
 /** Reads the non-empty rows of each sheet as the text that a CSV would hold. */
@@ -102,12 +103,16 @@ export async function parseWorkbookRows(
   bytes: Uint8Array,
   options: BatchOptions,
 ): Promise<{ name: string; rows: CsvRow[] }[]> {
-  const rowsBySheet = await parseSheets(bytes, options).catch((error: unknown) => {
+  const sheets = await parseSheets(bytes, options).catch((error: unknown) => {
     if (error instanceof ImportFileError || options.signal?.aborted) throw error;
     throw new ImportFileError('invalidWorkbook');
   });
-  const sheets = [];
-  for (const [name, rows] of rowsBySheet)
-    sheets.push({ name, rows: await formatRows(rows, options) });
-  return sheets;
+  const formatOptions = scaleProgress(options, PARSED_FRACTION, 1);
+  const sheetCount = sheets.length;
+  const results = [];
+  for (const [index, sheet] of sheets.entries()) {
+    const sheetOptions = scaleProgress(formatOptions, index / sheetCount, (index + 1) / sheetCount);
+    results.push({ name: sheet.name, rows: await formatRows(sheet, sheetOptions) });
+  }
+  return results;
 }
