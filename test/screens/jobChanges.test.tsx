@@ -1,10 +1,11 @@
-import { enterText, pickDateOrTime, pressControl } from '@test/actions/controls';
+import { enterText, flushUpdates, pickDateOrTime, pressControl } from '@test/actions/controls';
 import { openJobForm, RATE_LABEL } from '@test/actions/jobForm';
 import { selectRegion } from '@test/actions/onboarding';
 import { buildDatedShift } from '@test/builders/shifts';
 import { readStoredJob } from '@test/storedRecords';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as payEffect from '@/features/jobForm/application/payEffect';
 import { getMinimum } from '@/features/jobs/domain/minimumWage';
 import { getPayPeriod } from '@/features/jobs/domain/payPeriod';
 
@@ -34,6 +35,25 @@ describe('saving an edit', () => {
     await enterText(RATE_LABEL, '18');
     await saveFrom('2026-12-01');
     expect(screen.getByText('Pay for your past shifts goes up by $24.00.')).toBeOnTheScreen();
+  });
+
+  it('saves nothing while the effect on past pay is being calculated', async () => {
+    const services = await openForm();
+    await enterText(RATE_LABEL, '18');
+    await pressControl('Save job');
+    fireEvent.press(screen.getByLabelText(/^I’m fixing a mistake/));
+    await flushUpdates(() => fireEvent.press(screen.getByLabelText('Continue')));
+    expect(await readRates(services)).toEqual([FIRST_RATE]);
+  });
+
+  it('says so when the effect on past pay cannot be calculated', async () => {
+    await openForm();
+    jest
+      .spyOn(payEffect, 'calculatePayEffectCents')
+      .mockRejectedValueOnce(new Error('read failed'));
+    await enterText(RATE_LABEL, '18');
+    await pressControl('Save job');
+    expect(screen.getByText(/^Your past shifts couldn’t be checked/)).toBeOnTheScreen();
   });
 
   it('replaces only the current rate when it was a mistake', async () => {

@@ -6,12 +6,12 @@ import { DateField } from '@/components/forms/DateTimeFields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { saveJob } from '@/features/jobForm/application/jobActions';
 import { findValueSection } from '@/features/jobForm/application/jobSections';
+import { usePayEffect } from '@/features/jobForm/application/usePayEffect';
 import {
   addRows,
   dateValues,
@@ -25,6 +25,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/services/useClockValue';
 import { addDays } from '@/utils/calendarDate';
 
+import { PayEffectDialog } from './PayEffectDialog';
 import { PayEffectNotice } from './PayEffectNotice';
 import { useRowText } from './useRowText';
 
@@ -50,6 +51,7 @@ export function ChangeModal({ job, row, onClose }: ChangeModalProps): ReactEleme
     isMoved && listSubjectRows(job, row).some((other) => getRowKey(other) === getRowKey(movedRow));
   const jobWithoutRow = removeRow(job, row);
   const movedJob = addRows(jobWithoutRow, [movedRow]);
+  const payEffect = usePayEffect(isMoved && !isDateTaken ? movedJob : job);
   const replacementRow = findReplacementRow(job, row);
 
   async function saveAndClose(newJob: Job): Promise<void> {
@@ -77,11 +79,11 @@ export function ChangeModal({ job, row, onClose }: ChangeModalProps): ReactEleme
       footer={
         isMoved ? (
           <>
-            {!isDateTaken && <PayEffectNotice newJob={movedJob} />}
+            <PayEffectNotice effect={payEffect} />
             <Button
               label={t('common.save')}
               disabled={isDateTaken}
-              isLoading={isSaving}
+              isLoading={isSaving || payEffect.isCalculating}
               onPress={() => void runSave(() => saveAndClose(movedJob))}
             />
           </>
@@ -107,7 +109,8 @@ export function ChangeModal({ job, row, onClose }: ChangeModalProps): ReactEleme
         />
       )}
       {removeModal.isOpen && (
-        <ConfirmSaveDialog
+        <PayEffectDialog
+          newJob={jobWithoutRow}
           isDestructive
           icon="trash-outline"
           title={t('jobs.changes.removeTitle', { value: describeRow(row).value })}
@@ -122,9 +125,7 @@ export function ChangeModal({ job, row, onClose }: ChangeModalProps): ReactEleme
           confirmLabel={t('jobs.changes.remove')}
           onConfirm={() => saveAndClose(jobWithoutRow)}
           onCancel={removeModal.close}
-        >
-          <PayEffectNotice newJob={jobWithoutRow} />
-        </ConfirmSaveDialog>
+        />
       )}
     </FormSheet>
   );

@@ -6,7 +6,7 @@ import { useJobValue } from '@/features/jobForm/application/useJobForm';
 import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
-import { PayEffectNotice } from '../changes/PayEffectNotice';
+import { PayEffectDialog } from '../changes/PayEffectDialog';
 import { LowerMinimumModal } from './LowerMinimumModal';
 import { PayChangeModal } from './PayChangeModal';
 
@@ -52,16 +52,15 @@ export function JobPromptModal({
       );
     case 'holidays':
       return (
-        <ConfirmDialog
+        <PayEffectDialog
+          newJob={prompt.job}
           icon="calendar-outline"
           title={t('regions.holidays.title')}
           message={t('jobs.changes.pastHoliday')}
           confirmLabel={t('common.continue')}
-          onConfirm={prompt.onConfirm}
+          onConfirm={async () => prompt.onConfirm()}
           onCancel={onClose}
-        >
-          <PayEffectNotice newJob={prompt.job} />
-        </ConfirmDialog>
+        />
       );
     case 'change':
       return <PayChangeModal {...prompt} editsStoredChange={editsStoredChange} onClose={onClose} />;

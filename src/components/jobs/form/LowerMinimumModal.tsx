@@ -11,6 +11,7 @@ import { zodResolver } from '@/core/zodResolver';
 import { lowerMinimumInput } from '@/features/jobForm/application/roleInputs';
 import { useHasTipCredit, useJobValue } from '@/features/jobForm/application/useJobForm';
 import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
+import { usePayEffect } from '@/features/jobForm/application/usePayEffect';
 import { useFormatter } from '@/i18n/LocaleProvider';
 
 import { PayEffectNotice } from '../changes/PayEffectNotice';
@@ -35,6 +36,7 @@ export function LowerMinimumModal({
   });
 
   const typedAmounts = lowerMinimumInput.safeParse(useWatch({ control })).data;
+  const payEffect = usePayEffect(applyMinimum(hasLowerMinimum ? typedAmounts : undefined));
 
   function submitAnswer(): void {
     if (hasLowerMinimum) void handleSubmit((amounts) => onAnswer(applyMinimum(amounts)))();
@@ -46,7 +48,13 @@ export function LowerMinimumModal({
       title={t('jobs.lowerMinimum.title')}
       hasChanges={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={submitAnswer} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={hasLowerMinimum && payEffect.isCalculating}
+          onPress={submitAnswer}
+        />
+      }
     >
       <AppText color="textMuted">
         {t('jobs.lowerMinimum.message', {
@@ -83,7 +91,7 @@ export function LowerMinimumModal({
           label={t('jobs.lowerMinimum.minCashWage')}
         />
       )}
-      {hasLowerMinimum && typedAmounts && <PayEffectNotice newJob={applyMinimum(typedAmounts)} />}
+      {hasLowerMinimum && typedAmounts && <PayEffectNotice effect={payEffect} />}
     </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import type { JobPrompt } from '@/features/jobForm/application/useJobSave';
+import { usePayEffect } from '@/features/jobForm/application/usePayEffect';
 import {
   applyRows,
   correctValues,
@@ -58,6 +59,7 @@ export function PayChangeModal({
   const scheduledRows = isDated ? listScheduledRows(job, rows, today) : [];
   const removedRows = keepsScheduledRows === false ? scheduledRows : [];
   const newJob = removedRows.reduce(removeRow, applyRows(job, rows));
+  const payEffect = usePayEffect(answer ? newJob : job);
   const isAnswered = answer && (scheduledRows.length === 0 || keepsScheduledRows !== undefined);
   const lastStartDate =
     rows
@@ -92,10 +94,11 @@ export function PayChangeModal({
       onClose={onClose}
       footer={
         <>
-          {answer && <PayEffectNotice newJob={newJob} />}
+          {answer && <PayEffectNotice effect={payEffect} />}
           <Button
             label={t('common.continue')}
             disabled={!isAnswered}
+            isLoading={payEffect.isCalculating}
             onPress={() => onAnswer(newJob, isDated ? lastStartDate : formDate)}
           />
         </>
