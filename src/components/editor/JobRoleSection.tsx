@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { JobPicker } from '@/components/jobs/JobPicker';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Job } from '@/features/jobs/domain/job.types';
@@ -31,17 +32,7 @@ export function JobRoleSection({ job, target }: JobRoleSectionProps): ReactEleme
 
   return (
     <>
-      {jobs.length > 1 && (
-        <View>
-          <SectionLabel title={t('common.job')} />
-          <ChipGroup
-            label={t('common.job')}
-            options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
-            value={job.id}
-            onChange={selectJob}
-          />
-        </View>
-      )}
+      <JobPicker jobs={jobs} jobId={job.id} onChange={selectJob} />
       {roleIds.length > 1 && (
         <View>
           <SectionLabel title={t('common.role')} />

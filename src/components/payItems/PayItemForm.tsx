@@ -2,14 +2,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { UnsavedChangesGuard } from '@/components/forms/UnsavedChangesGuard';
+import { JobPicker } from '@/components/jobs/JobPicker';
 import { GradientHeader } from '@/components/layout/GradientHeader';
 import { StackLayout } from '@/components/layout/StackLayout';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { showToast } from '@/core/toast';
 import { useSave } from '@/core/useSave';
 import { zodResolver } from '@/core/zodResolver';
@@ -124,17 +124,7 @@ export function PayItemForm({ source, initialJob }: PayItemFormProps): ReactElem
           onChange={selectKind}
         />
         <KindFields form={form} job={job} />
-        {jobs.length > 1 && (
-          <View>
-            <SectionLabel title={t('common.job')} />
-            <ChipGroup
-              label={t('common.job')}
-              options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
-              value={job.id}
-              onChange={selectJob}
-            />
-          </View>
-        )}
+        <JobPicker jobs={jobs} jobId={job.id} onChange={selectJob} />
         {savedItem && (
           <DeletePayItemButton item={savedItem} onDeleted={() => setIsFinished(true)} />
         )}
