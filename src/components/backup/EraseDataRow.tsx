@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { useModalState } from '@/components/ui/useModalState';
-import { eraseAllData } from '@/features/backup/application/eraseAllData';
 import { useChangesSinceBackup } from '@/features/backup/application/useChangesSinceBackup';
-import { useServices } from '@/services/ServicesContext';
 
+import { EraseDataDialog } from './EraseDataDialog';
 import { formatChangeCounts } from './recordCountText';
 import { useLastBackupText } from './useLastBackupText';
 
@@ -32,7 +30,6 @@ function LastBackupNotice({ onBackUp }: { onBackUp: () => void }): ReactElement 
 export function EraseDataRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const services = useServices();
   const confirmModal = useModalState();
 
   function openBackupScreen(): void {
@@ -50,18 +47,13 @@ export function EraseDataRow(): ReactElement {
         onPress={confirmModal.open}
       />
       {confirmModal.isOpen && (
-        <ConfirmSaveDialog
-          isDestructive
-          icon="trash-outline"
+        <EraseDataDialog
           title={t('backup.erase.title')}
           message={t('backup.erase.message')}
-          confirmLabel={t('backup.erase.confirm')}
-          failureKey="backup.erase.failed"
-          onConfirm={() => eraseAllData(services)}
           onCancel={confirmModal.close}
         >
           <LastBackupNotice onBackUp={openBackupScreen} />
-        </ConfirmSaveDialog>
+        </EraseDataDialog>
       )}
     </>
   );

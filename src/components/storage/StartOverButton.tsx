@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EraseDataDialog } from '@/components/backup/EraseDataDialog';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSaveDialog } from '@/components/ui/ConfirmSaveDialog';
 import { useModalState } from '@/components/ui/useModalState';
-import { eraseAllData } from '@/features/backup/application/eraseAllData';
-import { useServices } from '@/services/ServicesContext';
 
 /** Discards the safety copies and photos that remain of a lost store. */
 export function StartOverButton(): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
   const confirmModal = useModalState();
   return (
     <>
@@ -20,14 +17,9 @@ export function StartOverButton(): ReactElement {
         onPress={confirmModal.open}
       />
       {confirmModal.isOpen && (
-        <ConfirmSaveDialog
-          isDestructive
-          icon="trash-outline"
+        <EraseDataDialog
           title={t('storage.startOver.title')}
           message={t('storage.startOver.message')}
-          confirmLabel={t('backup.erase.confirm')}
-          failureKey="backup.erase.failed"
-          onConfirm={() => eraseAllData(services)}
           onCancel={confirmModal.close}
         />
       )}
