@@ -15,13 +15,17 @@ import {
 } from '../domain/questions/holidayPayQuestion';
 import { listHolidayQuestions } from '../domain/questions/holidayQuestion';
 import { listMinimumQuestions } from '../domain/questions/minimumQuestion';
-import type { OpenQuestion, PayContext, QuestionContext } from '../domain/questions/question.types';
+import type {
+  OpenQuestion,
+  PeriodContext,
+  QuestionContext,
+} from '../domain/questions/question.types';
 import { listRegionQuestions } from '../domain/questions/regionQuestion';
 import { listTimeOfDayQuestions, listWorkdayQuestions } from '../domain/questions/timeQuestions';
 import { memoizeByRange } from './memoizeByRange';
 import { getEarnings, getPayBreakdown, getPayInputs } from './payQueries';
 
-function createPayContext(job: Job, records: PayRecords, period: DateRange): PayContext {
+function createPeriodContext(job: Job, records: PayRecords, period: DateRange): PeriodContext {
   return {
     job,
     records,
@@ -45,7 +49,7 @@ function createQuestionContext(job: Job, records: PayRecords, period: DateRange)
   }
 
   return {
-    ...createPayContext(job, records, period),
+    ...createPeriodContext(job, records, period),
     shifts: requiredShifts.filter(({ date }) => isDateInRange(date, period)),
     requiredShifts,
     calculateChangeCents,
@@ -78,7 +82,7 @@ export function listOpenQuestions(
   return [
     ...listPeriodQuestions(job, records, period),
     // Holiday pay reads earlier weeks, which the cache of `period` does not track.
-    ...listHolidayPayQuestions(createPayContext(job, records, period)),
+    ...listHolidayPayQuestions(createPeriodContext(job, records, period)),
   ];
 }
 
@@ -88,5 +92,5 @@ export function findHolidayPay(
   records: PayRecords,
   date: CalendarDate,
 ): AverageDay | undefined {
-  return calculateAverageDay(createPayContext(job, records, { start: date, end: date }), date);
+  return calculateAverageDay(createPeriodContext(job, records, { start: date, end: date }), date);
 }

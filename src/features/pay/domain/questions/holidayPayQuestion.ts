@@ -15,7 +15,7 @@ import { sumBy } from '@/utils/collections';
 
 import { listOverlappingPayItems } from '../overlappingPayItems';
 import type { PayLineKind } from '../pay.types';
-import type { HolidayPayQuestion, PayContext } from './question.types';
+import type { HolidayPayQuestion, PeriodContext } from './question.types';
 
 /** The lines that are not wages here, unless a rule's `includes` names them. */
 const EXCLUDED_LINE_KINDS: readonly PayLineKind[] = [
@@ -45,24 +45,28 @@ function getLookbackRange(job: Job, rule: HolidayPayRule, date: CalendarDate): D
   return getPrecedingRange(rule.lookbackEnd === 'workweek' ? weekStart : date, rule.lookbackDays);
 }
 
-function listWorkedDates({ job, records }: PayContext, range: DateRange): CalendarDate[] {
+function listWorkedDates({ job, records }: PeriodContext, range: DateRange): CalendarDate[] {
   return [...new Set(listJobShifts(job.id, records.shiftsByMonth, range).map(({ date }) => date))];
 }
 
-function listPaidLeaveDates({ job, records }: PayContext, range: DateRange): CalendarDate[] {
+function listPaidLeaveDates({ job, records }: PeriodContext, range: DateRange): CalendarDate[] {
   return listOverlappingPayItems(job, records.payItems, range)
     .filter(({ kind }) => kind === 'paidLeave')
     .map(({ date }) => date);
 }
 
 /** A gift shares its line with the other bonuses, but is not wages. */
-function sumGiftCents({ job, records }: PayContext, range: DateRange): number {
+function sumGiftCents({ job, records }: PeriodContext, range: DateRange): number {
   return sumBy(listOverlappingPayItems(job, records.payItems, range), (item) =>
     item.kind === 'bonus' && item.isDiscretionary ? item.amountCents : 0,
   );
 }
 
-function isRegularWeekday(context: PayContext, rule: HolidayPayRule, date: CalendarDate): boolean {
+function isRegularWeekday(
+  context: PeriodContext,
+  rule: HolidayPayRule,
+  date: CalendarDate,
+): boolean {
   if (!rule.regularWeekday) return true;
   const { minCount, weekCount } = rule.regularWeekday;
   const workedDates = listWorkedDates(context, getPrecedingRange(date, weekCount * 7));
@@ -71,7 +75,7 @@ function isRegularWeekday(context: PayContext, rule: HolidayPayRule, date: Calen
 
 /** Returns undefined when `date` is not a paid holiday, or the log has too few days before it. */
 export function calculateAverageDay(
-  context: PayContext,
+  context: PeriodContext,
   date: CalendarDate,
 ): AverageDay | undefined {
   const { job } = context;
@@ -101,7 +105,11 @@ export function calculateAverageDay(
 }
 
 /** False when the first week of the days that `rule` reads has no shift, as in a new log. */
-function isLookbackLogged(context: PayContext, rule: HolidayPayRule, date: CalendarDate): boolean {
+function isLookbackLogged(
+  context: PeriodContext,
+  rule: HolidayPayRule,
+  date: CalendarDate,
+): boolean {
   const { start } = rule.regularWeekday
     ? getPrecedingRange(date, rule.regularWeekday.weekCount * 7)
     : getLookbackRange(context.job, rule, date);
@@ -112,7 +120,7 @@ function isLookbackLogged(context: PayContext, rule: HolidayPayRule, date: Calen
  * Proposes pay for each holiday of the period that has no answer and no paid leave yet. The amount
  * is 0 when the period has shifts, but the log is too short to give one or to rule it out.
  */
-export function listHolidayPayQuestions(context: PayContext): HolidayPayQuestion[] {
+export function listHolidayPayQuestions(context: PeriodContext): HolidayPayQuestion[] {
   const { job, period } = context;
   return listDates(period).flatMap((date): HolidayPayQuestion[] => {
     const rule = getJobRuleSet(job, date).holidayPay;

@@ -49,7 +49,7 @@ export interface HolidayPayQuestion {
 export type OpenQuestion =
   JobQuestion | MinimumQuestion | BreakQuestion | TimeOfDayQuestion | HolidayPayQuestion;
 
-export interface PayContext {
+export interface PeriodContext {
   job: Job;
   records: PayRecords;
   period: DateRange;
@@ -57,7 +57,7 @@ export interface PayContext {
   getNetTipsCents(range: DateRange): number;
 }
 
-export interface QuestionContext extends PayContext {
+export interface QuestionContext extends PeriodContext {
   /** The job's shifts that started in `period`, oldest first. */
   shifts: readonly Shift[];
   /** Those, and the other shifts that the period's pay depends on. */
